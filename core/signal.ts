@@ -1,0 +1,44 @@
+export type Cancel = () => void;
+
+/** A value that changes over time. `get` returns the same object until it does. */
+export type Signal<T> = {
+  get(): T;
+  watch(listener: (value: T) => void): Cancel;
+};
+
+export type WritableSignal<T> = Signal<T> & { set(next: T): void };
+
+export type Emitter<T> = {
+  on(listener: (event: T) => void): Cancel;
+  emit(event: T): void;
+};
+
+export function createEmitter<T = void>(): Emitter<T> {
+  // Replaced rather than mutated, so a listener may unsubscribe during an emit.
+  let listeners: readonly ((event: T) => void)[] = [];
+  return {
+    on(listener) {
+      listeners = [...listeners, listener];
+      return () => {
+        listeners = listeners.filter((other) => other !== listener);
+      };
+    },
+    emit(event) {
+      for (const listener of listeners) listener(event);
+    },
+  };
+}
+
+export function createSignal<T>(initial: T): WritableSignal<T> {
+  const changes = createEmitter<T>();
+  let current = initial;
+  return {
+    get: () => current,
+    watch: changes.on,
+    set(next) {
+      if (Object.is(next, current)) return;
+      current = next;
+      changes.emit(next);
+    },
+  };
+}

@@ -1,0 +1,31 @@
+export type DepositMethod = "deposit" | "beforeAfter" | "film";
+
+/** What was typed about a rack, in metric. Blank is not 0, and every method keeps its fields. */
+export type WeighIn = {
+  method: DepositMethod;
+  depositedKg: number | null;
+  beforeKg: number | null;
+  afterKg: number | null;
+  filmUm: number | null;
+  parts: number | null;
+  rejects: number | null;
+  /** Of one part. */
+  areaM2: number | null;
+  densityGcm3: number | null;
+  reclaimedKg: number | null;
+  targetFilmUm: number | null;
+};
+
+export const BLANK_WEIGH_IN: WeighIn = {
+  method: "deposit",
+  depositedKg: null,
+  beforeKg: null,
+  afterKg: null,
+  filmUm: null,
+  parts: null,
+  rejects: null,
+  areaM2: null,
+  densityGcm3: null,
+  reclaimedKg: null,
+  targetFilmUm: null,
+};

@@ -1,0 +1,37 @@
+import type { Cancel, Signal } from "@/core/signal";
+import type { Device } from "@/domain/catalogue/entries";
+import type { Gun } from "@/domain/guns/gun";
+
+/** `unknown` until the radio is first needed; `blocked` is denied for good. */
+export type RadioStatus =
+  "unknown" | "ready" | "off" | "denied" | "blocked" | "locationOff" | "unsupported";
+
+export type NearbyGun = { bleId: string; name: string; rssi: number };
+
+export type ScanState = { scanning: boolean; failed: boolean; nearby: readonly NearbyGun[] };
+
+export type PairOutcome =
+  | { status: "paired"; device: Device }
+  /** Its serial is in the list already, under this device's name. */
+  | { status: "known"; device: Device }
+  | { status: "unreachable" };
+
+/** Holds a link to every known gun, and follows the device catalogue as it changes. */
+export type Fleet = {
+  /** The same object for the same id, known or not. */
+  gun(id: string): Gun;
+  radioStatus: Signal<RadioStatus>;
+  scanState: Signal<ScanState>;
+  /** Asks for permission if needed, then scans until cancelled or for a limited time. */
+  scan(): Cancel;
+  pair(bleId: string, name: string): Promise<PairOutcome>;
+  /** These guns reconnect first and are never dropped to make room. */
+  setRecording(ids: readonly string[]): void;
+  /** The guns of the open group or screen: others give up their links first. */
+  focus(ids: readonly string[]): Cancel;
+  /** Guns in range will not connect while six or more are up. */
+  atLinkLimit: Signal<boolean>;
+  /** Call on return to the foreground. */
+  recheck(): void;
+  close(): void;
+};

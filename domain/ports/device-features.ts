@@ -1,0 +1,34 @@
+import type { Cancel } from "@/core/signal";
+
+export type Haptics = { confirm(): void; fail(): void; alert(): void };
+
+/** An export file being written. Nothing is left of it after `discard`. */
+export type OutgoingFile = {
+  append(text: string): void;
+  /** Closes the file and offers it in the share sheet. `anchor` places the sheet on an iPad. */
+  share(anchor?: { x: number; y: number }): Promise<void>;
+  discard(): void;
+};
+
+export type OutgoingFiles = {
+  create(name: string, mimeType: string): OutgoingFile;
+  /** Removes the files of earlier exports. */
+  removeAll(): void;
+};
+
+/** Keeps a recording going. Both calls may be repeated with the same value. */
+export type Wakefulness = {
+  keepScreenOn(on: boolean): void;
+  /** The notice is shown while the app records out of sight; blank lets the app rest. */
+  keepRunning(notice: { title: string; text: string } | null): void;
+};
+
+export type Foreground = { onChange(listener: (inFront: boolean) => void): Cancel };
+
+export type DeviceFeatures = {
+  haptics: Haptics;
+  files: OutgoingFiles;
+  wakefulness: Wakefulness;
+  foreground: Foreground;
+  openSystemSettings(page: "app" | "bluetooth" | "location"): void;
+};

@@ -1,0 +1,31 @@
+import type { Measures } from "@/domain/guns/gun";
+import type { Mark, RunEdit, RunRecord } from "@/domain/recording/run";
+
+/** The lowest and highest value between two samples' offsets; one sample when those are equal. */
+export type TracePoint = { fromMs: number; toMs: number; min: number; max: number };
+
+export type TraceRequest = {
+  sessionId: number;
+  measure: keyof Measures;
+  fromMs: number;
+  toMs: number;
+  /** At most this many points come back. */
+  points: number;
+};
+
+/** Stored runs, one at a time. */
+export type RunArchive = {
+  get(runId: number): Promise<RunRecord | null>;
+  /** The run started last, or last with this job name. */
+  latest(job?: string): Promise<RunRecord | null>;
+  /** Job names, the most recent first. */
+  recentJobs(limit: number): Promise<string[]>;
+  edit(runId: number, edit: RunEdit): Promise<void>;
+  /** Only completed runs can be deleted; deleting a run's last session deletes the run. */
+  deleteRun(runId: number): Promise<void>;
+  deleteSession(runId: number, sessionId: number): Promise<void>;
+  marks(sessionId: number): Promise<Mark[]>;
+  trace(request: TraceRequest): Promise<TracePoint[]>;
+  /** The sample at or before this offset. */
+  sampleAt(sessionId: number, offsetMs: number): Promise<(Measures & { offsetMs: number }) | null>;
+};

@@ -1,0 +1,16 @@
+export type UnitSystem = "metric" | "imperial";
+
+/** Shared by real and demo records, unlike the prices. */
+export type AppPreferences = {
+  unitSystem: UnitSystem;
+  theme: "auto" | "light" | "dark";
+  demoMode: boolean;
+  safetyNoticeSeen: boolean;
+};
+
+export const FRESH_PREFERENCES: AppPreferences = {
+  unitSystem: "metric",
+  theme: "auto",
+  demoMode: false,
+  safetyNoticeSeen: false,
+};

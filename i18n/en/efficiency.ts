@@ -1,0 +1,1 @@
+export const efficiency = {} as const;

@@ -1,0 +1,35 @@
+import { analysis } from "@/i18n/en/analysis";
+import { batch } from "@/i18n/en/batch";
+import { common } from "@/i18n/en/common";
+import { demo } from "@/i18n/en/demo";
+import { devices } from "@/i18n/en/devices";
+import { efficiency } from "@/i18n/en/efficiency";
+import { exporting } from "@/i18n/en/exporting";
+import { format } from "@/i18n/en/format";
+import { groups } from "@/i18n/en/groups";
+import { history } from "@/i18n/en/history";
+import { live } from "@/i18n/en/live";
+import { recipes } from "@/i18n/en/recipes";
+import { runs } from "@/i18n/en/runs";
+import { settings } from "@/i18n/en/settings";
+import { shell } from "@/i18n/en/shell";
+import { timeline } from "@/i18n/en/timeline";
+
+export const english = {
+  analysis,
+  batch,
+  common,
+  demo,
+  devices,
+  efficiency,
+  exporting,
+  format,
+  groups,
+  history,
+  live,
+  recipes,
+  runs,
+  settings,
+  shell,
+  timeline,
+} as const;
