@@ -3,7 +3,7 @@ import type { Cancel } from "@/core/signal";
 export type TimeSource = {
   /** Wall-clock milliseconds since 1970. The user can move it. */
   now(): number;
-  /** Whole milliseconds that only ever rise. */
+  /** Whole milliseconds that only ever rise, also while the device sleeps. */
   elapsed(): number;
   after(delayMs: number, run: () => void): Cancel;
   /** Phones stop timers in the background while frames go on, so each frame calls this. */
@@ -12,9 +12,34 @@ export type TimeSource = {
 
 type Deadline = { dueAt: number; fire(): void };
 
-export function createDeviceClock(): TimeSource {
+type Visibility = { onChange(listener: (inFront: boolean) => void): Cancel };
+
+/** Below this, the two clocks differ by rounding and not by sleep. */
+const SHORTEST_SLEEP_MS = 50;
+
+/** `performance.now()` stops while a phone sleeps, so out of sight the wall clock's lead is added. */
+function countThroughSleep(visibility?: Visibility): () => number {
+  let inFront = true;
+  let sleptMs = 0;
+  let lastLead = Date.now() - performance.now();
+  function elapsed(): number {
+    const awakeMs = performance.now();
+    const lead = Date.now() - awakeMs;
+    if (!inFront && lead - lastLead >= SHORTEST_SLEEP_MS) sleptMs += lead - lastLead;
+    lastLead = lead;
+    return Math.floor(awakeMs + sleptMs);
+  }
+  visibility?.onChange((next) => {
+    elapsed();
+    inFront = next;
+  });
+  return elapsed;
+}
+
+/** `visibility` is left out only where nothing sleeps, such as a script. */
+export function createDeviceClock(visibility?: Visibility): TimeSource {
   const deadlines = new Set<Deadline>();
-  const elapsed = (): number => Math.floor(performance.now());
+  const elapsed = countThroughSleep(visibility);
   return {
     now: () => Date.now(),
     elapsed,

@@ -2,7 +2,7 @@ import type { Cancel } from "@/core/signal";
 
 export type Haptics = { confirm(): void; fail(): void; alert(): void };
 
-/** An export file being written. Nothing is left of it after `discard`. */
+/** An export file being written. Nothing is left of it after `discard`, or after a call throws. */
 export type OutgoingFile = {
   append(text: string): void;
   /** Closes the file and offers it in the share sheet. `anchor` places the sheet on an iPad. */
@@ -16,19 +16,23 @@ export type OutgoingFiles = {
   removeAll(): void;
 };
 
+export type RecordingNotice = { title: string; text: string };
+
 /** Keeps a recording going. Both calls may be repeated with the same value. */
 export type Wakefulness = {
   keepScreenOn(on: boolean): void;
   /** The notice is shown while the app records out of sight; blank lets the app rest. */
-  keepRunning(notice: { title: string; text: string } | null): void;
+  keepRunning(notice: RecordingNotice | null): void;
 };
 
 export type Foreground = { onChange(listener: (inFront: boolean) => void): Cancel };
+
+export type SettingsPage = "app" | "bluetooth" | "location";
 
 export type DeviceFeatures = {
   haptics: Haptics;
   files: OutgoingFiles;
   wakefulness: Wakefulness;
   foreground: Foreground;
-  openSystemSettings(page: "app" | "bluetooth" | "location"): void;
+  openSystemSettings(page: SettingsPage): void;
 };

@@ -1,0 +1,18 @@
+import type { DeviceFeatures } from "@/domain/ports/device-features";
+import { foreground } from "@/infrastructure/device/foreground";
+import { haptics } from "@/infrastructure/device/haptics";
+import { outgoingFiles } from "@/infrastructure/device/outgoing-files";
+import { createRecordingService } from "@/infrastructure/device/recording-service";
+import { createScreenLock } from "@/infrastructure/device/screen-lock";
+import { openSystemSettings } from "@/infrastructure/device/system-settings";
+
+export const deviceFeatures: DeviceFeatures = {
+  haptics,
+  files: outgoingFiles,
+  wakefulness: {
+    keepScreenOn: createScreenLock(foreground),
+    keepRunning: createRecordingService(foreground),
+  },
+  foreground,
+  openSystemSettings,
+};
