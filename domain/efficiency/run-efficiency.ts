@@ -1,0 +1,137 @@
+import { quotient, sumOf } from "@/core/numbers";
+import { priced } from "@/domain/costs/costs";
+import { coatedAreaM2, filmMassKg, meanFilmUm, rackDepositKg } from "@/domain/efficiency/deposit";
+import { cappedPct } from "@/domain/efficiency/pooled-efficiency";
+import { type WeighInProblem, weighInProblems } from "@/domain/efficiency/weigh-in-problems";
+import { isUnaccountedFor, runUsage, sessionUsage } from "@/domain/recording/figures";
+import type { RunRecord, SessionRecord } from "@/domain/recording/run";
+import { quantitiesOf } from "@/domain/recording/tally";
+
+/** One gun's part of the rack. All blank for an unticked gun, or one without powder. */
+export type SessionEfficiency = {
+  /** What it aimed at the rack: 0 when unticked. */
+  sprayedKg: number;
+  depositedKg: number | null;
+  reclaimedKg: number | null;
+  efficiencyPct: number | null;
+  shared: boolean;
+};
+
+/** Metric, unrounded, and in the run's currency. Blank is never 0. */
+export type RunEfficiency = {
+  /** By the guns that coated the rack. */
+  sprayedKg: number;
+  depositedKg: number | null;
+  reclaimedKg: number | null;
+  /** First pass. */
+  efficiencyPct: number | null;
+  /** With reclaim. */
+  utilisationPct: number | null;
+  lostKg: number | null;
+  lostCost: number | null;
+  netPowderCost: number | null;
+  /** Parts less rejects; blank when there are none, or a session was deleted. */
+  goodParts: number | null;
+  costPerPart: number | null;
+  costPerM2: number | null;
+  filmUm: number | null;
+  /** The powder in the film above its target; 0 at or under it. */
+  excessKg: number | null;
+  excessCost: number | null;
+  /** The deposit comes from film thickness, not from a scale. */
+  estimate: boolean;
+  /** One weight stands for several guns. */
+  shared: boolean;
+  /** Powder went unrecorded, so the true efficiency is no higher. */
+  atMost: boolean;
+  /** More was deposited than sprayed, and the efficiency is capped. */
+  over100: boolean;
+  /** It has an efficiency, and its weights can all be true. */
+  plausible: boolean;
+  problems: readonly WeighInProblem[];
+  sessions: Readonly<Record<number, SessionEfficiency>>;
+};
+
+const aimedKg = (session: SessionRecord): number =>
+  session.coated ? quantitiesOf(session.tally).powderKg : 0;
+
+const shareOf = (kg: number | null, share: number | null): number | null =>
+  kg === null || share === null ? null : kg * share;
+
+const remainder = (kg: number | null, lessKg: number | null): number | null =>
+  kg === null || lessKg === null ? null : Math.max(0, kg - lessKg);
+
+const hidesPowder = (run: RunRecord, session: SessionRecord): boolean =>
+  isUnaccountedFor(session) || (session.coated && sessionUsage(run, session).incomplete);
+
+type PerPartFigures = Pick<
+  RunEfficiency,
+  "goodParts" | "costPerPart" | "costPerM2" | "filmUm" | "excessKg" | "excessCost"
+>;
+
+function perPartFigures(run: RunRecord, totalCost: number | null): PerPartFigures {
+  // What is left after a deletion did not coat these parts alone.
+  const weighIn = run.deleted.sessions > 0 ? { ...run.weighIn, parts: null } : run.weighIn;
+  const depositedKg = rackDepositKg(weighIn);
+  const goodParts = (weighIn.parts ?? 0) - (weighIn.rejects ?? 0);
+  const filmUm = meanFilmUm(weighIn, depositedKg);
+  const excessKg =
+    filmUm === null ? null : remainder(depositedKg, filmMassKg(weighIn, weighIn.targetFilmUm));
+  return {
+    goodParts: goodParts > 0 ? goodParts : null,
+    costPerPart: quotient(totalCost, goodParts),
+    costPerM2: quotient(totalCost, coatedAreaM2(weighIn)),
+    filmUm,
+    excessKg,
+    excessCost: priced(excessKg, run.prices.powderPerKg),
+  };
+}
+
+export function runEfficiency(run: RunRecord): RunEfficiency {
+  const { weighIn, deleted, prices } = run;
+  const usage = runUsage(run);
+  const sprayedKg = sumOf(run.sessions, aimedKg);
+  // Deleted powder stays in the divisor, so that the other guns keep their shares.
+  const rackSprayedKg = sprayedKg + deleted.coatedKg;
+  const rackKg = rackDepositKg(weighIn);
+  const keptShare = quotient(sprayedKg, rackSprayedKg) ?? 1;
+  const depositedKg = shareOf(rackKg, keptShare);
+  const reclaimedKg = shareOf(weighIn.reclaimedKg, keptShare);
+  const efficiencyPct = cappedPct(depositedKg, sprayedKg);
+  const lostKg = remainder(sprayedKg - (reclaimedKg ?? 0), depositedKg);
+  const coaters = run.sessions.filter((session) => aimedKg(session) > 0).length;
+  const shared = efficiencyPct !== null && (coaters > 1 || deleted.coatedKg > 0);
+  const problems = weighInProblems(weighIn, rackSprayedKg);
+
+  function sessionEfficiency(session: SessionRecord): SessionEfficiency {
+    const ownKg = aimedKg(session);
+    const share = ownKg > 0 ? ownKg / rackSprayedKg : null;
+    return {
+      sprayedKg: ownKg,
+      depositedKg: shareOf(rackKg, share),
+      reclaimedKg: shareOf(weighIn.reclaimedKg, share),
+      efficiencyPct: share === null ? null : efficiencyPct,
+      shared: shared && share !== null,
+    };
+  }
+
+  return {
+    sprayedKg,
+    depositedKg,
+    reclaimedKg,
+    efficiencyPct,
+    utilisationPct: cappedPct(depositedKg, remainder(sprayedKg, reclaimedKg)),
+    lostKg,
+    lostCost: priced(lostKg, prices.powderPerKg),
+    netPowderCost: priced(remainder(usage.powderKg, reclaimedKg), prices.powderPerKg),
+    ...perPartFigures(run, usage.costs.total),
+    estimate: weighIn.method === "film" && depositedKg !== null,
+    shared,
+    atMost: run.sessions.some((session) => hidesPowder(run, session)),
+    over100: problems.some(({ kind }) => kind === "depositAboveSprayed"),
+    plausible:
+      efficiencyPct !== null && problems.every(({ kind }) => kind === "moreRejectsThanParts"),
+    problems,
+    sessions: Object.fromEntries(run.sessions.map((one) => [one.id, sessionEfficiency(one)])),
+  };
+}
