@@ -1,0 +1,139 @@
+import type { Purse } from "@/domain/costs/costs";
+import { CURRENCIES, type Currency } from "@/domain/costs/prices";
+import type { UnitSystem } from "@/domain/preferences";
+import {
+  type PriceKind,
+  type QuantityKind,
+  scaleOf,
+  toShown,
+  toStored,
+} from "@/domain/units/quantities";
+import { roundHalfUp } from "@/domain/units/rounding";
+import type { Translate } from "@/i18n/translator";
+
+/** A big number and its smaller unit. A blank one has a dash and no unit. */
+export type Figure = { value: string; unit: string };
+
+/** Every value goes in as stored: metric and unrounded. */
+export type NumberFormat = {
+  unitSystem: UnitSystem;
+  decimalMark: "." | ",";
+  /** "0.50 kg". `decimals` replaces the usual places, as for a reading of "68 kV". */
+  amount(kind: QuantityKind, stored: number | null, decimals?: number): string;
+  figure(kind: QuantityKind, stored: number | null, decimals?: number): Figure;
+  unit(kind: QuantityKind): string;
+  /** The number in the displayed unit, for chart axes and sliders. */
+  toShown(kind: QuantityKind, stored: number): number;
+  toStored(kind: QuantityKind, shown: number): number;
+  /** A bare number, such as an axis tick, with at most these decimals. */
+  number(value: number, maxDecimals?: number): string;
+  currencySign(currency: Currency): string;
+  /** "€2.98", "<€0.01" or "No price set". */
+  money(amount: number | null, currency: Currency): string;
+  /** "€194.00 + $52.00" */
+  purse(purse: Purse): string;
+  /** "€9.20", as in "4.96 kg × €9.20". Air in imperial keeps its unit: "€0.71/1,000 ft³". */
+  price(kind: PriceKind, stored: number | null, currency: Currency): string;
+  /** "€9.20/kg" */
+  pricePerUnit(kind: PriceKind, stored: number | null, currency: Currency): string;
+  /** "€/kg" */
+  priceUnit(kind: PriceKind, currency: Currency): string;
+  /** Each leaves the text alone unless the bound applies and there is a figure to bound. */
+  atLeast(figure: string, applies?: boolean): string;
+  atMost(figure: string, applies?: boolean): string;
+};
+
+export function joinFigure({ value, unit }: Figure): string {
+  return unit === "" || unit === "%" ? value + unit : `${value} ${unit}`;
+}
+
+/** Enough places for two significant digits, within the unit's range. */
+function placesFor(shown: number, decimals: number, finest: number): number {
+  if (shown === 0) return decimals;
+  const needed = 1 - Math.floor(Math.log10(Math.abs(shown)));
+  return Math.min(finest, Math.max(decimals, needed));
+}
+
+export function createNumberFormat(
+  t: Translate,
+  locale: string,
+  unitSystem: UnitSystem,
+): NumberFormat {
+  // Intl formatters and dictionary look-ups cost far more than formatting, and tiles redraw each second.
+  const formatters = new Map<number, Intl.NumberFormat>();
+  const units = t("format.units", { returnObjects: true });
+  const signs = t("format.currencies", { returnObjects: true });
+  const blank = t("format.blank");
+  const noPrice = t("format.noPrice");
+
+  function digits(value: number, least: number, most: number): string {
+    const key = least * 100 + most;
+    const formatter =
+      formatters.get(key) ??
+      new Intl.NumberFormat(locale, { minimumFractionDigits: least, maximumFractionDigits: most });
+    formatters.set(key, formatter);
+    return formatter.format(roundHalfUp(value, most));
+  }
+
+  const unit = (kind: QuantityKind): string => units[scaleOf(kind, unitSystem).unit];
+
+  function figure(kind: QuantityKind, stored: number | null, decimals?: number): Figure {
+    if (stored === null) return { value: blank, unit: "" };
+    const scale = scaleOf(kind, unitSystem);
+    const shown = stored * scale.perStored;
+    const places = decimals ?? placesFor(shown, scale.decimals, scale.finest);
+    const least = scale.trim && decimals === undefined ? 0 : places;
+    const vanishes = shown > 0 && roundHalfUp(shown, places) === 0;
+    const value = vanishes
+      ? `<${digits(10 ** -places, places, places)}`
+      : digits(shown, least, places);
+    return { value, unit: unit(kind) };
+  }
+
+  function cash(amount: number | null, currency: Currency, places: number): string {
+    if (amount === null) return noPrice;
+    const smallest = 10 ** -places;
+    const tiny = amount > 0 && roundHalfUp(amount, 12) < smallest;
+    const prefix = tiny ? "<" : roundHalfUp(amount, places) < 0 ? "−" : "";
+    return prefix + signs[currency] + digits(tiny ? smallest : Math.abs(amount), 2, places);
+  }
+
+  function barePrice(kind: PriceKind, stored: number | null, currency: Currency): string {
+    const shown = stored === null ? null : toShown(kind, stored, unitSystem);
+    return cash(shown, currency, scaleOf(kind, unitSystem).finest);
+  }
+
+  function pricePerUnit(kind: PriceKind, stored: number | null, currency: Currency): string {
+    return stored === null ? noPrice : `${barePrice(kind, stored, currency)}/${unit(kind)}`;
+  }
+
+  function bound(key: "format.atLeast" | "format.atMost"): NumberFormat["atLeast"] {
+    return (text, applies = true) =>
+      applies && text !== blank && text !== noPrice ? t(key, { figure: text }) : text;
+  }
+
+  return {
+    unitSystem,
+    decimalMark: digits(1.5, 1, 1).includes(",") ? "," : ".",
+    amount: (kind, stored, decimals) => joinFigure(figure(kind, stored, decimals)),
+    figure,
+    unit,
+    toShown: (kind, stored) => toShown(kind, stored, unitSystem),
+    toStored: (kind, shown) => toStored(kind, shown, unitSystem),
+    number: (value, maxDecimals = 3) => digits(value, 0, maxDecimals),
+    currencySign: (currency) => signs[currency],
+    money: (amount, currency) => cash(amount, currency, 2),
+    purse: (purse) =>
+      CURRENCIES.filter((currency) => purse[currency] !== undefined)
+        .map((currency) => cash(purse[currency] ?? null, currency, 2))
+        .join(" + ") || noPrice,
+    price: (kind, stored, currency) =>
+      scaleOf(kind, unitSystem).unit === "thousandFt3"
+        ? pricePerUnit(kind, stored, currency)
+        : barePrice(kind, stored, currency),
+    pricePerUnit,
+    priceUnit: (kind, currency) => `${signs[currency]}/${unit(kind)}`,
+    atLeast: bound("format.atLeast"),
+    atMost: bound("format.atMost"),
+  };
+}
