@@ -1,0 +1,66 @@
+import {
+  type NavigatorScreenParams,
+  type RouteProp,
+  useNavigation,
+} from "@react-navigation/native";
+import type { NativeStackNavigationProp } from "@react-navigation/native-stack";
+import type { Currency } from "@/domain/costs/prices";
+
+/** Inside the Groups tab, so that the tab bar stays under the board. */
+export type GroupRoutes = {
+  GroupList: undefined;
+  Board: { groupId: string };
+};
+
+export type TabRoutes = {
+  Devices: undefined;
+  Groups: NavigatorScreenParams<GroupRoutes> | undefined;
+  Analysis: undefined;
+  History: { needsWeight?: boolean; fromMs?: number; toMs?: number } | undefined;
+  Settings: undefined;
+};
+
+/** The tabs, and what opens over them. */
+export type RootRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  LiveControl: { deviceId: string };
+  Recipes: undefined;
+  RecipeForm: { recipeId?: string } | undefined;
+  GroupForm: { groupId?: string } | undefined;
+  /** Live while the run is open, its summary afterwards. */
+  Run: { runId: number };
+  WeighIn: { runId: number };
+  Quote: { runId: number };
+  Timeline: { runId: number; sessionId: number };
+  CorrectPrices: { runId: number };
+  RunList: { title: string; runIds: readonly number[] };
+  Prices: { currency?: Currency } | undefined;
+  Powders: undefined;
+  PowderForm: { powderId?: string } | undefined;
+};
+
+type AllRoutes = RootRoutes & TabRoutes & GroupRoutes;
+
+export type ScreenProps<Name extends keyof AllRoutes> = { route: RouteProp<AllRoutes, Name> };
+
+export type AppNavigation = NativeStackNavigationProp<RootRoutes>;
+
+/** Opens anything over the tabs. `showTab` and `showBoard` lead back into them. */
+export function useAppNavigation(): AppNavigation {
+  return useNavigation<AppNavigation>();
+}
+
+/** Closes whatever covers the tabs, and shows this one. */
+export function showTab<Name extends keyof TabRoutes>(
+  navigation: AppNavigation,
+  screen: Name,
+  params?: TabRoutes[Name],
+): void {
+  const tab = { screen, params } as NavigatorScreenParams<TabRoutes>;
+  navigation.navigate("Tabs", tab, { pop: true });
+}
+
+/** Shows a group's board from anywhere, with the list of groups behind it. */
+export function showBoard(navigation: AppNavigation, groupId: string): void {
+  showTab(navigation, "Groups", { screen: "Board", params: { groupId }, initial: false, pop: true });
+}
