@@ -1,0 +1,51 @@
+import type { ReactNode } from "react";
+import { Text, type TextStyle } from "react-native";
+import { useInk } from "@/design-system/theme/backing";
+import type { InkTone } from "@/design-system/theme/ink";
+import { FACE, FIGURE, type FigureSize } from "@/design-system/tokens";
+
+export const FIGURE_MAX_SCALE = 1.25;
+
+export function figureStyle(size: FigureSize): TextStyle {
+  const fontSize = FIGURE[size].value;
+  return {
+    fontFamily: FACE.heavy,
+    fontSize,
+    lineHeight: Math.round(fontSize * 1.12),
+    letterSpacing: fontSize * -0.03,
+    fontVariant: ["tabular-nums"],
+  };
+}
+
+export type FigureProps = {
+  value: string;
+  unit?: string;
+  /** A small word before the value, such as "at least". */
+  prefix?: string;
+  size?: FigureSize;
+  tone?: InkTone;
+  testID?: string;
+};
+
+export function Figure({
+  value,
+  unit,
+  prefix,
+  size = "medium",
+  tone = "ink",
+  testID,
+}: FigureProps): ReactNode {
+  const color = useInk(tone);
+  const small = { fontSize: FIGURE[size].unit, letterSpacing: 0 };
+  return (
+    <Text
+      testID={testID}
+      maxFontSizeMultiplier={FIGURE_MAX_SCALE}
+      style={[figureStyle(size), { color, flexShrink: 1 }]}
+    >
+      {prefix ? <Text style={small}>{`${prefix} `}</Text> : null}
+      {value}
+      {unit ? <Text style={small}>{` ${unit}`}</Text> : null}
+    </Text>
+  );
+}

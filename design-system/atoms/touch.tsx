@@ -1,0 +1,56 @@
+import type { ReactNode } from "react";
+import { Pressable, type PressableProps, type StyleProp, View, type ViewStyle } from "react-native";
+import { DIM } from "@/design-system/tokens";
+
+type Props = Omit<PressableProps, "style"> & { style?: StyleProp<ViewStyle> };
+
+/** A button that dims while pressed or disabled. */
+export function Touch({ style, disabled, ...rest }: Props): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      {...rest}
+      disabled={disabled}
+      style={({ pressed }) => [
+        style,
+        pressed && { opacity: DIM.pressed },
+        disabled && { opacity: DIM.disabled },
+      ]}
+    />
+  );
+}
+
+export type PressProps = {
+  onPress?: () => void;
+  onLongPress?: () => void;
+  /** Read in place of the content. */
+  accessibilityLabel?: string;
+  /** Makes it a checkbox in this state. */
+  checked?: boolean;
+  style?: StyleProp<ViewStyle>;
+  testID?: string;
+};
+
+/** A button when it has something to do, and a plain view otherwise. */
+export function MaybeTouch({
+  onPress,
+  onLongPress,
+  accessibilityLabel,
+  checked,
+  ...rest
+}: PressProps & { children: ReactNode }): ReactNode {
+  if (!onPress) {
+    const named = accessibilityLabel !== undefined;
+    return <View {...rest} role={named ? "group" : undefined} aria-label={accessibilityLabel} />;
+  }
+  return (
+    <Touch
+      {...rest}
+      role={checked === undefined ? "button" : "checkbox"}
+      aria-checked={checked}
+      aria-label={accessibilityLabel}
+      onPress={onPress}
+      onLongPress={onLongPress}
+    />
+  );
+}

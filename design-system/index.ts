@@ -1,0 +1,18 @@
+export { ActionButton, type ActionButtonProps, IconButton } from "./atoms/action-button";
+export { AppText } from "./atoms/app-text";
+export { Figure, type FigureProps } from "./atoms/figure";
+export { Icon, type IconId } from "./atoms/icon";
+export { Column, Row } from "./atoms/layout";
+export { Level } from "./atoms/level";
+export { Chip, Pill, StatusMark } from "./atoms/pill";
+export { ProgressMeter } from "./atoms/progress-meter";
+export { Stripes } from "./atoms/stripes";
+export { CheckRow, SwitchRow } from "./atoms/toggle-rows";
+export { Touch } from "./atoms/touch";
+export type { Question } from "./overlays/confirm-dialog";
+export { OverlayProvider, useConfirm, useToaster } from "./overlays/overlay-provider";
+export { AppearanceProvider, themedStyles, useColours, useScheme } from "./theme/appearance";
+export { FONT_FILES } from "./theme/fonts";
+export type { InkTone } from "./theme/ink";
+export { useWindowClass, type WindowClass } from "./theme/use-window-class";
+export * from "./tokens";

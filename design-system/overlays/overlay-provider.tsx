@@ -1,0 +1,107 @@
+import {
+  createContext,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useId,
+  useMemo,
+  useState,
+} from "react";
+import { AccessibilityInfo, Keyboard } from "react-native";
+import { ConfirmDialog, type Question } from "@/design-system/overlays/confirm-dialog";
+import {
+  ToastBubble,
+  type ToastKind,
+  type ToastMessage,
+} from "@/design-system/overlays/toast-bubble";
+
+const TOAST_MS: Record<ToastKind, number> = { done: 3000, failed: 7000 };
+
+type Asked = { question: Question; answer: (confirmed: boolean) => void };
+
+type Controls = {
+  toast: (text: string, kind?: ToastKind) => void;
+  confirm: (question: Question) => Promise<boolean>;
+  addOutlet: (id: string) => () => void;
+};
+
+type Showing = { toast: ToastMessage | null; asked?: Asked; topOutlet?: string };
+
+const ControlsContext = createContext<Controls | null>(null);
+const ShowingContext = createContext<Showing>({ toast: null });
+
+/** Gives the app its toasts and confirm dialogs. Mount it inside the appearance and safe-area providers. */
+export function OverlayProvider({ children }: { children: ReactNode }): ReactNode {
+  const [toast, setToast] = useState<ToastMessage | null>(null);
+  const [questions, setQuestions] = useState<Asked[]>([]);
+  const [outlets, setOutlets] = useState<string[]>([]);
+
+  const controls = useMemo<Controls>(
+    () => ({
+      toast: (text, kind = "done") => setToast({ text, kind }),
+      confirm: (question) =>
+        new Promise((resolve) => {
+          const answer = (confirmed: boolean): void => {
+            setQuestions((all) => all.filter((asked) => asked.answer !== answer));
+            resolve(confirmed);
+          };
+          Keyboard.dismiss();
+          setQuestions((all) => [...all, { question, answer }]);
+        }),
+      addOutlet: (id) => {
+        setOutlets((all) => [...all, id]);
+        return () => setOutlets((all) => all.filter((other) => other !== id));
+      },
+    }),
+    [],
+  );
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.text);
+    const timer = setTimeout(() => setToast(null), TOAST_MS[toast.kind]);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <ControlsContext value={controls}>
+      <ShowingContext value={{ toast, asked: questions[0], topOutlet: outlets.at(-1) }}>
+        {children}
+        <Overlays outlet={undefined} />
+      </ShowingContext>
+    </ControlsContext>
+  );
+}
+
+function Overlays({ outlet }: { outlet: string | undefined }): ReactNode {
+  const { toast, asked, topOutlet } = useContext(ShowingContext);
+  if (outlet !== topOutlet) return null;
+  return (
+    <>
+      {toast && <ToastBubble {...toast} />}
+      {asked && <ConfirmDialog {...asked.question} onAnswer={asked.answer} />}
+    </>
+  );
+}
+
+/** Draws toasts and dialogs inside a modal, which would hide the root's and, on iOS, block them. */
+export function OverlayOutlet(): ReactNode {
+  const id = useId();
+  const { addOutlet } = useControls();
+  useEffect(() => addOutlet(id), [addOutlet, id]);
+  return <Overlays outlet={id} />;
+}
+
+function useControls(): Controls {
+  const controls = useContext(ControlsContext);
+  if (!controls) throw new Error("Toasts, dialogs and sheets need an OverlayProvider above them");
+  return controls;
+}
+
+export function useToaster(): Controls["toast"] {
+  return useControls().toast;
+}
+
+export function useConfirm(): Controls["confirm"] {
+  return useControls().confirm;
+}

@@ -1,0 +1,48 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { AppText } from "@/design-system/atoms/app-text";
+import { Icon } from "@/design-system/atoms/icon";
+import { themedStyles } from "@/design-system/theme/appearance";
+import { RADIUS, SIZE, SPACE } from "@/design-system/tokens";
+
+export type ToastKind = "done" | "failed";
+export type ToastMessage = { text: string; kind: ToastKind };
+
+/** At the top, where no keyboard, footer or hand covers it. It lets presses through. */
+export function ToastBubble({ text, kind }: ToastMessage): ReactNode {
+  const styles = useToastStyles();
+  return (
+    <View style={[styles.lane, { top: useSafeAreaInsets().top + SPACE.s }]}>
+      <View role={kind === "failed" ? "alert" : "status"} style={[styles.bubble, styles[kind]]}>
+        <Icon name={kind === "failed" ? "error" : "check-circle"} tone="onInk" />
+        <AppText variant="strong" tone="onInk">
+          {text}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const useToastStyles = themedStyles((colours) => ({
+  lane: {
+    position: "absolute",
+    left: SPACE.gutter,
+    right: SPACE.gutter,
+    flexDirection: "row",
+    justifyContent: "center",
+    pointerEvents: "none",
+  },
+  bubble: {
+    flexDirection: "row",
+    flexShrink: 1,
+    alignItems: "center",
+    gap: SPACE.s,
+    maxWidth: SIZE.column,
+    paddingHorizontal: SPACE.l,
+    paddingVertical: SPACE.m,
+    borderRadius: RADIUS.control,
+  },
+  done: { backgroundColor: colours.ink },
+  failed: { backgroundColor: colours.edge.loss },
+}));
