@@ -1,0 +1,2 @@
+export { numberField, textField } from "@/components/forms/fields";
+export { type Form, type InputProps, useForm } from "@/components/forms/use-form";
