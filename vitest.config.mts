@@ -1,10 +1,31 @@
 import { defineConfig } from "vitest/config";
 
+const EXTENSIONS = [".ts", ".tsx", ".mjs", ".js", ".json"];
+
 export default defineConfig({
   resolve: { alias: { "@": import.meta.dirname } },
   test: {
-    include: ["**/__tests__/**/*.test.{ts,tsx}"],
     setupFiles: ["test-support/setup.ts"],
     testTimeout: 120_000,
+    projects: [
+      { extends: true, test: { name: "logic", include: ["**/__tests__/**/*.test.ts"] } },
+      {
+        // Components run as their web build does: on react-native-web, with `.web` twins.
+        extends: true,
+        define: { __DEV__: "false" },
+        resolve: {
+          alias: { "react-native": "react-native-web" },
+          extensions: [...EXTENSIONS.map((extension) => `.web${extension}`), ...EXTENSIONS],
+          mainFields: ["module", "main"],
+        },
+        test: {
+          name: "components",
+          include: ["**/__tests__/**/*.test.tsx"],
+          environment: "jsdom",
+          setupFiles: ["test-support/component-setup.ts"],
+          server: { deps: { inline: [/react-navigation/, /node_modules\/react-native-(?!web)/] } },
+        },
+      },
+    ],
   },
 });
