@@ -1,0 +1,40 @@
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useRef } from "react";
+import { useWording } from "@/components/wording";
+import { useConfirm } from "@/design-system";
+
+/** Leaves without the question: back, or by the navigation given. */
+export type Leave = (navigate?: () => void) => void;
+
+/** Asks before unsaved typing is dropped, however the screen is left. Call the result after Save. */
+export function useLeaveGuard(dirty: boolean): Leave {
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const { t } = useWording();
+  const excused = useRef(false);
+  const asking = useRef(false);
+
+  async function mayDiscard(): Promise<boolean> {
+    if (asking.current) return false;
+    asking.current = true;
+    const discard = await confirm({
+      title: t("format.leave.title"),
+      message: t("format.leave.body"),
+      confirmLabel: t("format.leave.discard"),
+      cancelLabel: t("format.leave.stay"),
+      destructive: true,
+    });
+    asking.current = false;
+    return discard;
+  }
+
+  usePreventRemove(dirty, async ({ data }) => {
+    if (excused.current || (await mayDiscard())) navigation.dispatch(data.action);
+  });
+
+  return (navigate = navigation.goBack) => {
+    excused.current = true;
+    navigate();
+    excused.current = false;
+  };
+}
