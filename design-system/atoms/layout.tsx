@@ -24,6 +24,6 @@ export function Row({
   return <Column {...rest} align={align} style={[ACROSS, wrap && WRAP, style]} />;
 }
 
-export const GROW: ViewStyle = { flex: 1 };
+const GROW: ViewStyle = { flex: 1 };
 const ACROSS: ViewStyle = { flexDirection: "row" };
 const WRAP: ViewStyle = { flexWrap: "wrap" };

@@ -15,19 +15,20 @@ export function useScheme(): Scheme {
   return useContext(SchemeContext);
 }
 
+function useForScheme<T>(choices: Record<Scheme, T>): T {
+  return choices[useScheme()];
+}
+
 export function useColours(): Colours {
-  return COLOURS[useScheme()];
+  return useForScheme(COLOURS);
 }
 
 /** Call at module level; the hook that it returns gives the styles of the current scheme. */
 export function themedStyles<T extends StyleSheet.NamedStyles<T>>(
   build: (colours: Colours) => T,
 ): () => T {
-  const built: Partial<Record<Scheme, T>> = {};
-  return function useThemedStyles(): T {
-    const scheme = useScheme();
-    const styles = built[scheme] ?? StyleSheet.create(build(COLOURS[scheme]));
-    built[scheme] = styles;
-    return styles;
-  };
+  return (useForScheme<T>).bind(null, {
+    light: StyleSheet.create(build(COLOURS.light)),
+    dark: StyleSheet.create(build(COLOURS.dark)),
+  });
 }

@@ -1,0 +1,85 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { AppText } from "@/design-system/atoms/app-text";
+import { Figure } from "@/design-system/atoms/figure";
+import { Icon, type IconId } from "@/design-system/atoms/icon";
+import { Column, Row } from "@/design-system/atoms/layout";
+import { Level, type LevelProps } from "@/design-system/atoms/level";
+import { SPACE } from "@/design-system/tokens";
+
+type Props = Omit<LevelProps, "axis"> & {
+  label: string;
+  value: string;
+  unit?: string;
+  /** A small word before the value, such as "at least". */
+  prefix?: string;
+  detail?: string;
+};
+
+export function LevelRow({
+  icon,
+  label,
+  detail,
+  value,
+  unit,
+  prefix,
+  style,
+  ...level
+}: Props & { icon?: IconId }): ReactNode {
+  return (
+    <Level {...level} style={[styles.row, style]}>
+      <Row>
+        {icon && <Icon name={icon} size={24} />}
+        <Column grow gap="none">
+          <AppText variant="label">{label}</AppText>
+          {detail ? <AppText variant="mono">{detail}</AppText> : null}
+        </Column>
+        <Row style={styles.value}>
+          <Figure size="small" value={value} unit={unit} prefix={prefix} />
+        </Row>
+      </Row>
+    </Level>
+  );
+}
+
+/** The headline figure of a screen. */
+export function LevelHero({
+  label,
+  detail,
+  value,
+  unit,
+  prefix,
+  style,
+  ...level
+}: Props): ReactNode {
+  return (
+    <Level {...level} style={[styles.hero, style]}>
+      <AppText variant="label">{label}</AppText>
+      <Row wrap gap="xs" align="flex-end" justify="space-between">
+        <Figure size="hero" value={value} unit={unit} prefix={prefix} />
+        {detail ? (
+          <AppText variant="mono" align="right" style={styles.aside}>
+            {detail}
+          </AppText>
+        ) : null}
+      </Row>
+    </Level>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    justifyContent: "center",
+    minHeight: 64,
+    paddingHorizontal: SPACE.l,
+    paddingVertical: SPACE.m,
+  },
+  value: { maxWidth: "55%" },
+  hero: {
+    justifyContent: "space-between",
+    minHeight: 124,
+    padding: SPACE.l,
+    paddingBottom: SPACE.m,
+  },
+  aside: { flexGrow: 1, flexBasis: 84, paddingBottom: SPACE.xs },
+});

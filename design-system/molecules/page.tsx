@@ -1,0 +1,95 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { type ReactNode, useContext } from "react";
+import { View, type ViewStyle } from "react-native";
+import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Column } from "@/design-system/atoms/layout";
+import { useSize } from "@/design-system/atoms/use-size";
+import { PageTitleBar, type TitleBarProps } from "@/design-system/molecules/page-title-bar";
+import { themedStyles } from "@/design-system/theme/appearance";
+import { SIZE, SPACE } from "@/design-system/tokens";
+
+type Props = TitleBarProps & {
+  /** False when the content fills the page or scrolls by itself, as a list does. */
+  scroll?: boolean;
+  /** Pinned to the bottom, and above the keyboard. */
+  footer?: ReactNode;
+  /** Keeps the page to one centred column on a tablet. */
+  narrow?: boolean;
+  testID?: string;
+  children?: ReactNode;
+};
+
+export function Page({
+  scroll = true,
+  footer,
+  narrow,
+  testID,
+  children,
+  ...titleBar
+}: Props): ReactNode {
+  const styles = usePageStyles();
+  const insets = useSafeAreaInsets();
+  const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const [footerSize, measureFooter] = useSize();
+  // A tab bar already keeps clear of the home bar.
+  const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;
+  const column: ViewStyle[] = narrow ? [styles.column, styles.narrow] : [styles.column];
+
+  return (
+    <View
+      testID={testID}
+      style={[
+        styles.page,
+        { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
+      <View style={column}>
+        <PageTitleBar {...titleBar} />
+      </View>
+      {scroll ? (
+        <KeyboardAwareScrollView
+          bottomOffset={(footer ? footerSize.height : 0) + SPACE.xxl}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.scrolled}
+        >
+          <Column
+            style={[
+              column,
+              styles.scrolled,
+              { paddingBottom: SPACE.m + (footer ? 0 : bottomInset) },
+            ]}
+          >
+            {children}
+          </Column>
+        </KeyboardAwareScrollView>
+      ) : (
+        <Column grow style={[column, { paddingBottom: footer ? SPACE.xs : SPACE.m + bottomInset }]}>
+          {children}
+        </Column>
+      )}
+      {footer ? (
+        <KeyboardStickyView
+          offset={{ opened: tabBarHeight ?? insets.bottom }}
+          style={styles.footer}
+        >
+          <Column
+            gap="s"
+            onLayout={measureFooter}
+            style={[column, { paddingBottom: SPACE.l + bottomInset }]}
+          >
+            {footer}
+          </Column>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}
+
+const usePageStyles = themedStyles((colours) => ({
+  page: { flex: 1, backgroundColor: colours.ground },
+  column: { width: "100%", alignSelf: "center", paddingHorizontal: SPACE.gutter },
+  narrow: { maxWidth: SIZE.column },
+  scrolled: { flexGrow: 1 },
+  footer: { paddingTop: SPACE.s, backgroundColor: colours.ground },
+}));

@@ -1,0 +1,49 @@
+import { Picker } from "@react-native-picker/picker";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import type { SelectControlProps } from "@/design-system/molecules/select-props";
+import { DIM } from "@/design-system/tokens";
+
+const NOTHING_CHOSEN = "\u200b";
+
+/** The platform's own picker, lying unseen over the face. */
+export function SelectControl<T extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  placeholder,
+  disabled,
+  children,
+}: SelectControlProps<T> & { children: ReactNode }): ReactNode {
+  const chosen = options.find((option) => option.value === value);
+  return (
+    <View style={disabled && styles.disabled}>
+      {children}
+      <Picker<string>
+        accessibilityLabel={label}
+        prompt={label}
+        enabled={!disabled}
+        selectedValue={chosen?.value ?? NOTHING_CHOSEN}
+        onValueChange={(picked) => {
+          const option = options.find((candidate) => candidate.value === picked);
+          if (option && option !== chosen) onChange(option.value);
+        }}
+        style={[StyleSheet.absoluteFill, styles.unseen]}
+      >
+        {!chosen && (
+          <Picker.Item enabled={false} label={placeholder ?? label} value={NOTHING_CHOSEN} />
+        )}
+        {options.map((option) => (
+          <Picker.Item key={option.value} {...option} />
+        ))}
+      </Picker>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Screen readers skip a view that is wholly transparent.
+  unseen: { width: "100%", height: "100%", opacity: 0.011 },
+  disabled: { opacity: DIM.disabled },
+});

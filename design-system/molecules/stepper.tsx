@@ -1,0 +1,119 @@
+import { type ReactNode, useState } from "react";
+import { StyleSheet, Text, useWindowDimensions } from "react-native";
+import { IconButton } from "@/design-system/atoms/action-button";
+import { FIGURE_MAX_SCALE } from "@/design-system/atoms/figure";
+import { Column, Row } from "@/design-system/atoms/layout";
+import { Entry } from "@/design-system/molecules/entry";
+import { FieldError } from "@/design-system/molecules/field-frame";
+import { useScheme } from "@/design-system/theme/appearance";
+import { useInk } from "@/design-system/theme/backing";
+import { FACE, FIGURE, SIZE } from "@/design-system/tokens";
+
+const FONT_SIZE = 38;
+const DIGIT_WIDTH = FONT_SIZE * 0.62;
+const LONGEST_ENTRY = 12;
+
+type Props = {
+  /** Names the typed value for assistive technology. */
+  label: string;
+  value: string;
+  unit?: string;
+  decreaseLabel: string;
+  increaseLabel: string;
+  onStep: (direction: -1 | 1) => void;
+  /** Called once typing ends. Return false to refuse the text, which then stays for correction. */
+  onCommit: (text: string) => boolean;
+  error?: string | null;
+  disabled?: boolean;
+};
+
+/** A refused draft is shown only as long as the value that it was to replace. */
+type Draft = { text: string; refusedOver?: string };
+
+export function Stepper({
+  label,
+  value,
+  unit,
+  decreaseLabel,
+  increaseLabel,
+  onStep,
+  onCommit,
+  error,
+  disabled,
+}: Props): ReactNode {
+  const color = useInk(disabled ? "muted" : "ink");
+  const scheme = useScheme();
+  const scale = Math.min(useWindowDimensions().fontScale, FIGURE_MAX_SCALE);
+  const [draft, setDraft] = useState<Draft | null>(null);
+  if (draft?.refusedOver !== undefined && draft.refusedOver !== value) setDraft(null);
+  const text = draft?.text ?? value;
+
+  const commit = (): void => {
+    if (!draft || draft.refusedOver !== undefined) return;
+    const settled = disabled || onCommit(draft.text);
+    setDraft(settled ? null : { text: draft.text, refusedOver: value });
+  };
+  const stepButton = (direction: -1 | 1): ReactNode => (
+    <IconButton
+      booth
+      variant="outline"
+      icon={direction < 0 ? "remove" : "add"}
+      label={direction < 0 ? decreaseLabel : increaseLabel}
+      disabled={disabled}
+      onPress={() => {
+        setDraft(null);
+        onStep(direction);
+      }}
+    />
+  );
+
+  return (
+    <Column gap="s">
+      <Row gap="xs">
+        {stepButton(-1)}
+        <Row grow gap="xs" align="baseline" justify="center">
+          <Entry
+            aria-label={label}
+            aria-invalid={Boolean(error)}
+            accessibilityHint={error ?? unit}
+            value={text}
+            onChangeText={(typed) => setDraft({ text: typed })}
+            onBlur={commit}
+            readOnly={disabled}
+            selectTextOnFocus
+            inputMode="decimal"
+            enterKeyHint="done"
+            keyboardAppearance={scheme}
+            maxLength={LONGEST_ENTRY}
+            maxFontSizeMultiplier={FIGURE_MAX_SCALE}
+            style={[
+              styles.value,
+              { color, width: Math.max(text.length, 2.1) * DIGIT_WIDTH * scale },
+            ]}
+          />
+          {unit ? (
+            <Text maxFontSizeMultiplier={FIGURE_MAX_SCALE} style={[styles.unit, { color }]}>
+              {unit}
+            </Text>
+          ) : null}
+        </Row>
+        {stepButton(1)}
+      </Row>
+      {error ? <FieldError message={error} /> : null}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  value: {
+    flexShrink: 1,
+    minWidth: SIZE.touch,
+    minHeight: SIZE.booth,
+    padding: 0,
+    fontFamily: FACE.heavy,
+    fontSize: FONT_SIZE,
+    letterSpacing: -1,
+    textAlign: "right",
+  },
+  unit: { fontFamily: FACE.heavy, fontSize: FIGURE.large.unit },
+});

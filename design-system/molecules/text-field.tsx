@@ -1,0 +1,102 @@
+import { type ReactNode, useState } from "react";
+import { StyleSheet, type TextInputProps, View } from "react-native";
+import { AppText } from "@/design-system/atoms/app-text";
+import { Entry } from "@/design-system/molecules/entry";
+import { FieldFrame, type FieldProps, useWellStyle } from "@/design-system/molecules/field-frame";
+import { useColours, useScheme } from "@/design-system/theme/appearance";
+import { DIM, SIZE, SPACE, TYPE } from "@/design-system/tokens";
+
+export type TextFieldProps = FieldProps &
+  Pick<TextInputProps, "placeholder" | "multiline" | "maxLength" | "autoFocus" | "testID"> & {
+    value: string;
+    onChangeText: (text: string) => void;
+    unit?: string;
+    keypad?: "text" | "decimal" | "numeric";
+    disabled?: boolean;
+    onSubmit?: () => void;
+    onBlur?: () => void;
+    /** Where the visible label alone would not tell two fields apart. */
+    accessibilityLabel?: string;
+  };
+
+export function TextField({
+  label,
+  hideLabel,
+  hint,
+  error,
+  grow,
+  style,
+  unit,
+  keypad = "text",
+  disabled,
+  onSubmit,
+  onBlur,
+  accessibilityLabel,
+  ...input
+}: TextFieldProps): ReactNode {
+  const colours = useColours();
+  const scheme = useScheme();
+  const well = useWellStyle();
+  const [focused, setFocused] = useState(false);
+  const words = keypad === "text";
+  return (
+    <FieldFrame {...{ label, hideLabel, hint, error, grow, style }}>
+      <View
+        style={[
+          well,
+          focused && { borderColor: colours.ink },
+          error ? { borderColor: colours.edge.loss } : null,
+          disabled && { opacity: DIM.disabled },
+        ]}
+      >
+        <Entry
+          {...input}
+          aria-label={accessibilityLabel ?? label}
+          aria-invalid={Boolean(error)}
+          accessibilityHint={error ?? unit}
+          inputMode={keypad}
+          enterKeyHint={input.multiline ? undefined : "done"}
+          autoComplete="off"
+          autoCorrect={Boolean(input.multiline)}
+          readOnly={disabled}
+          keyboardAppearance={scheme}
+          placeholderTextColor={colours.muted}
+          maxFontSizeMultiplier={1.6}
+          onSubmitEditing={onSubmit}
+          onFocus={() => setFocused(true)}
+          onBlur={() => {
+            setFocused(false);
+            onBlur?.();
+          }}
+          style={[
+            styles.input,
+            words ? styles.words : styles.digits,
+            input.multiline && styles.multiline,
+            { color: colours.ink },
+          ]}
+        />
+        {unit ? (
+          <AppText variant="mono" tone="muted" style={styles.unit}>
+            {unit}
+          </AppText>
+        ) : null}
+      </View>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: SIZE.booth - 2 * SIZE.edge,
+    padding: 0,
+    outlineWidth: 0,
+    outlineStyle: "solid",
+  },
+  // A line height pushes a single line of input off centre on iOS.
+  words: { fontFamily: TYPE.body.fontFamily, fontSize: TYPE.body.fontSize },
+  digits: { fontFamily: TYPE.entry.fontFamily, fontSize: TYPE.entry.fontSize },
+  multiline: { minHeight: 84, paddingVertical: SPACE.l, textAlignVertical: "top" },
+  unit: { flexShrink: 0 },
+});

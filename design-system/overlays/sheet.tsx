@@ -1,0 +1,157 @@
+import BottomSheet from "@gorhom/bottom-sheet";
+import { type ReactNode, useRef } from "react";
+import { Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { IconButton } from "@/design-system/atoms/action-button";
+import { AppText } from "@/design-system/atoms/app-text";
+import { Column, Row } from "@/design-system/atoms/layout";
+import { useSize } from "@/design-system/atoms/use-size";
+import { FullScreenModal } from "@/design-system/overlays/full-screen-modal";
+import { OverlayOutlet } from "@/design-system/overlays/overlay-provider";
+import { themedStyles } from "@/design-system/theme/appearance";
+import { RADIUS, SIZE, SPACE } from "@/design-system/tokens";
+
+const GRIP_HEIGHT = 20;
+const SLIDE = { duration: 200 };
+
+type Props = {
+  /** Asks to close. The sheet stays until `open` turns false, so its owner can ask a question first. */
+  onClose: () => void;
+  title: string;
+  /** A label above the title. */
+  eyebrow?: string;
+  /** Names the close button, which is drawn only with it. */
+  closeLabel?: string;
+  /** Neither a drag nor a press beside the sheet closes it. */
+  persistent?: boolean;
+  footer?: ReactNode;
+  children?: ReactNode;
+};
+
+/** Its content is mounted only while it is open. */
+export function Sheet({ open, ...sheet }: Props & { open: boolean }): ReactNode {
+  if (!open) return null;
+  return (
+    <FullScreenModal label={sheet.title} onBack={sheet.onClose}>
+      <RisingSheet {...sheet} />
+      <OverlayOutlet />
+    </FullScreenModal>
+  );
+}
+
+function RisingSheet({
+  onClose,
+  title,
+  eyebrow,
+  closeLabel,
+  persistent,
+  footer,
+  children,
+}: Props): ReactNode {
+  const styles = useSheetStyles();
+  const insets = useSafeAreaInsets();
+  const sheet = useRef<BottomSheet>(null);
+  const [room, measureRoom] = useSize();
+  const [head, measureHead] = useSize();
+  const [body, measureBody] = useSize();
+  const [foot, measureFoot] = useSize();
+  const topInset = insets.top + SPACE.xl;
+  const wanted = GRIP_HEIGHT + head.height + body.height + foot.height;
+  const height = Math.max(SIZE.booth, Math.min(Math.ceil(wanted), room.height - topInset));
+
+  return (
+    <GestureHandlerRootView style={styles.scrim}>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={persistent ? undefined : onClose}
+        style={StyleSheet.absoluteFill}
+      />
+      <View onLayout={measureRoom} style={styles.room}>
+        <BottomSheet
+          ref={sheet}
+          snapPoints={[height]}
+          topInset={topInset}
+          animationConfigs={SLIDE}
+          enableDynamicSizing={false}
+          enableOverDrag={false}
+          enableContentPanningGesture={false}
+          enablePanDownToClose={!persistent}
+          keyboardBlurBehavior="restore"
+          onClose={() => {
+            onClose();
+            sheet.current?.expand();
+          }}
+          // By default the sheet is one accessible element, which hides all that it holds.
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          backgroundComponent={null}
+          handleComponent={persistent ? BlankGrip : Grip}
+          style={styles.sheet}
+        >
+          <Row onLayout={measureHead} style={styles.head}>
+            <Column grow gap="none">
+              {eyebrow ? (
+                <AppText variant="label" tone="muted">
+                  {eyebrow}
+                </AppText>
+              ) : null}
+              <AppText role="heading" variant="title" numberOfLines={2}>
+                {title}
+              </AppText>
+            </Column>
+            {closeLabel ? (
+              <IconButton icon="close" label={closeLabel} onPress={onClose} style={styles.close} />
+            ) : null}
+          </Row>
+          <ScrollView keyboardShouldPersistTaps="handled" style={styles.scroller}>
+            <Column onLayout={measureBody} style={styles.body}>
+              {children}
+            </Column>
+          </ScrollView>
+          <Column
+            gap="s"
+            onLayout={measureFoot}
+            style={[
+              styles.body,
+              { paddingTop: SPACE.l, paddingBottom: insets.bottom + (footer ? SPACE.l : 0) },
+            ]}
+          >
+            {footer}
+          </Column>
+        </BottomSheet>
+      </View>
+    </GestureHandlerRootView>
+  );
+}
+
+function Grip(): ReactNode {
+  const styles = useSheetStyles();
+  return (
+    <View style={styles.grip}>
+      <View style={styles.gripBar} />
+    </View>
+  );
+}
+
+function BlankGrip(): ReactNode {
+  return <View style={useSheetStyles().grip} />;
+}
+
+const useSheetStyles = themedStyles((colours) => ({
+  scrim: { flex: 1, alignItems: "center", backgroundColor: colours.scrim },
+  room: { flex: 1, width: "100%", maxWidth: SIZE.column, pointerEvents: "box-none" },
+  sheet: {
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colours.card,
+  },
+  grip: { height: GRIP_HEIGHT, alignItems: "center", justifyContent: "center" },
+  gripBar: { width: 40, height: 4, borderRadius: RADIUS.round, backgroundColor: colours.rule },
+  head: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.m },
+  close: { marginRight: -SPACE.s },
+  scroller: { flex: 1 },
+  body: { paddingHorizontal: SPACE.gutter },
+}));
