@@ -12,7 +12,7 @@ import { checkText, type TextRule } from "@/domain/input/text-rule";
 import { isPriceKind, scaleOf } from "@/domain/units/quantities";
 import { denoised, roundHalfUp } from "@/domain/units/rounding";
 
-export type Keypad = "default" | "decimal-pad" | "number-pad";
+export type Keypad = "text" | "decimal" | "numeric";
 
 /** One input of a form. It holds a `Live` value while it is typed, and submits a `Valid` one. */
 export type FormField<Live, Valid extends Live = Live> = {
@@ -76,7 +76,7 @@ export function numberField(
   return {
     stored,
     blank: null,
-    keypad: rule.decimals === 0 ? "number-pad" : "decimal-pad",
+    keypad: rule.decimals === 0 ? "numeric" : "decimal",
     unit: (wording) => unit(wording) || undefined,
     show: (value, wording) => (value === null ? "" : entryText(value, rule, wording)),
     read(text, wording) {
@@ -96,7 +96,7 @@ export function textField(rule: TextRule, stored: string): FormField<string> {
   return {
     stored,
     blank: "",
-    keypad: "default",
+    keypad: "text",
     unit: () => undefined,
     show: (value) => value,
     read,

@@ -16,7 +16,7 @@ export type InputProps = {
   onChangeText(text: string): void;
   error: string | undefined;
   unit: string | undefined;
-  keyboardType: Keypad;
+  keypad: Keypad;
 };
 
 export type Form<F extends Fields> = {
@@ -80,7 +80,7 @@ export function useForm<F extends Fields>(fields: F): Form<F> {
         onChangeText: (text) => setTyped((all) => ({ ...all, [name]: { text, wording } })),
         error: attempted && !input.verdict.ok ? input.verdict.refusal : undefined,
         unit: input.field.unit(wording),
-        keyboardType: input.field.keypad,
+        keypad: input.field.keypad,
       };
     },
     values: values as LiveValues<F>,

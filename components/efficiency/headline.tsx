@@ -1,0 +1,34 @@
+import type { ReactNode } from "react";
+import type { HeadlineView } from "@/components/efficiency/headline-view";
+import { useWording } from "@/components/wording";
+import { Banner, LevelHero } from "@/design-system";
+
+export function FirstPassHero({ headline }: { headline: HeadlineView }): ReactNode {
+  const { t } = useWording();
+  return (
+    <LevelHero
+      testID="first-pass"
+      label={[t("efficiency.firstPass"), ...headline.markers].join(" · ")}
+      tone="efficiency"
+      ratio={headline.level}
+      hatched={headline.level === null}
+      prefix={headline.bound}
+      detail={headline.detail}
+      {...headline.figure}
+    />
+  );
+}
+
+/** A caution and not a fault: these come and go while a weight is half typed. */
+export function WeighInCautions({ problems }: Pick<HeadlineView, "problems">): ReactNode {
+  const { t } = useWording();
+  if (problems.length === 0) return null;
+  return (
+    <Banner
+      icon="warning-amber"
+      tone="powder"
+      title={t("efficiency.weighIn.doubtTitle")}
+      message={problems.join("\n")}
+    />
+  );
+}

@@ -1,0 +1,117 @@
+import type { Wording } from "@/components/wording";
+import type { SharePart } from "@/design-system";
+import { type RunEfficiency, runEfficiency } from "@/domain/efficiency/run-efficiency";
+import { runUsage } from "@/domain/recording/figures";
+import type { RunRecord } from "@/domain/recording/run";
+
+export type ResultTile = {
+  label: string;
+  value: string;
+  unit?: string;
+  /** "at least" or "at most". */
+  prefix?: string;
+  detail?: string;
+};
+
+export type RunResultView = {
+  /** Empty until there is an efficiency. */
+  shares: SharePart[];
+  /** Only the figures that the weigh-in has enough for. */
+  tiles: ResultTile[];
+  /** The mean film against its target. */
+  film: { text: string; onTarget: boolean } | null;
+  /** Why the figures need care, a sentence each. */
+  notes: string[];
+};
+
+/** A mass, with its worth where the powder has a price. */
+function massAndCost(run: RunRecord, kg: number, cost: number | null, wording: Wording): string {
+  const { format } = wording;
+  const mass = format.amount("mass", kg);
+  return cost === null ? mass : `${mass} · ${format.money(cost, run.prices.currency)}`;
+}
+
+function sharesOf(run: RunRecord, result: RunEfficiency, wording: Wording): SharePart[] {
+  const { t, format } = wording;
+  const { depositedKg, reclaimedKg, lostKg } = result;
+  if (result.efficiencyPct === null || depositedKg === null || lostKg === null) return [];
+  const weighed = (kg: number | null): Pick<SharePart, "amount" | "value"> => ({
+    amount: kg ?? 0,
+    value: format.amount("mass", kg),
+  });
+  const lost = format.atLeast(massAndCost(run, lostKg, result.lostCost, wording), result.atMost);
+  return [
+    { label: t("efficiency.onParts"), tone: "efficiency", ...weighed(depositedKg) },
+    { label: t("efficiency.reclaimed"), tone: "air", ...weighed(reclaimedKg) },
+    { label: t("efficiency.lost"), tone: "loss", amount: lostKg, value: lost },
+  ];
+}
+
+function tilesOf(run: RunRecord, result: RunEfficiency, { t, format }: Wording): ResultTile[] {
+  const { incomplete, costs } = runUsage(run);
+
+  function costTile(label: string, cost: number | null, lowerBound: boolean): ResultTile {
+    if (cost === null) return { label, value: t("format.blank"), detail: t("format.noPrice") };
+    const prefix = lowerBound ? t("efficiency.atLeast") : undefined;
+    return { label, prefix, value: format.money(cost, costs.currency) };
+  }
+
+  const tiles: ResultTile[] = [];
+  const understated = incomplete || costs.unpriced;
+  if (result.goodParts !== null) {
+    tiles.push(costTile(t("efficiency.perPart"), result.costPerPart, understated));
+  }
+  if (result.costPerM2 !== null) {
+    const label = t("efficiency.perArea", { unit: format.unit("area") });
+    tiles.push(costTile(label, format.toShown("areaPrice", result.costPerM2), understated));
+  }
+  if (result.filmUm !== null) {
+    tiles.push({ label: t("efficiency.film"), ...format.figure("film", result.filmUm) });
+  }
+  if (result.utilisationPct !== null) {
+    tiles.push({
+      label: t("efficiency.withReclaim"),
+      prefix: result.atMost ? t("efficiency.atMost") : undefined,
+      ...format.figure("percent", result.utilisationPct),
+    });
+  }
+  if (result.reclaimedKg !== null) {
+    tiles.push(costTile(t("efficiency.netPowder"), result.netPowderCost, incomplete));
+  }
+  return tiles;
+}
+
+function filmOf(run: RunRecord, result: RunEfficiency, wording: Wording): RunResultView["film"] {
+  const { t, format } = wording;
+  const { filmUm, excessKg, excessCost } = result;
+  const { targetFilmUm } = run.weighIn;
+  if (filmUm === null || excessKg === null || targetFilmUm === null) return null;
+  const target = format.amount("film", targetFilmUm);
+  if (format.amount("film", filmUm) === target) {
+    return { text: t("efficiency.target.on", { target }), onTarget: true };
+  }
+  const off = format.amount("film", Math.abs(filmUm - targetFilmUm));
+  const excess = massAndCost(run, excessKg, excessCost, wording);
+  const text =
+    filmUm > targetFilmUm
+      ? t("efficiency.target.over", { over: off, target, excess })
+      : t("efficiency.target.under", { under: off, target });
+  return { text, onTarget: false };
+}
+
+export function runResultView(run: RunRecord, wording: Wording): RunResultView {
+  const result = runEfficiency(run);
+  const weighed = result.efficiencyPct !== null;
+  const cautions = (["estimate", "shared", "atMost"] as const).filter(
+    (caution) => weighed && result[caution],
+  );
+  const shrunk = run.deleted.sessions > 0 && (weighed || run.weighIn.parts !== null);
+  return {
+    shares: sharesOf(run, result, wording),
+    tiles: tilesOf(run, result, wording),
+    film: filmOf(run, result, wording),
+    notes: [...cautions, ...(shrunk ? (["deleted"] as const) : [])].map((note) =>
+      wording.t(`efficiency.note.${note}`),
+    ),
+  };
+}
