@@ -6,7 +6,8 @@ import type { Gun } from "@/domain/guns/gun";
 export type RadioStatus =
   "unknown" | "ready" | "off" | "denied" | "blocked" | "locationOff" | "unsupported";
 
-export type NearbyGun = { bleId: string; name: string; rssi: number };
+/** `serial` is what the gun advertises; only a connection proves it. */
+export type NearbyGun = { bleId: string; name: string; rssi: number; serial?: string };
 
 export type ScanState = { scanning: boolean; failed: boolean; nearby: readonly NearbyGun[] };
 
@@ -24,6 +25,7 @@ export type Fleet = {
   scanState: Signal<ScanState>;
   /** Asks for permission if needed, then scans until cancelled or for a limited time. */
   scan(): Cancel;
+  /** Rejects only when the device could not be saved. */
   pair(bleId: string, name: string): Promise<PairOutcome>;
   /** These guns reconnect first and are never dropped to make room. */
   setRecording(ids: readonly string[]): void;

@@ -1,0 +1,45 @@
+import type { TimeSource } from "@/core/clock";
+import type { Cancel } from "@/core/signal";
+import type { GunPort } from "@/domain/ports/gun-port";
+
+const SEARCH_MS = 3000;
+// After the first gun, the others that are in range advertise within this long.
+const GATHER_MS = 500;
+
+/** Bluetooth ids by serial; null when the radio cannot scan. */
+export type Sightings = ReadonlyMap<string, string> | null;
+
+export type Search = { done: Promise<Sightings>; abandon(): void };
+
+/** Listens for known guns, so that no time goes into dialling one that is not there. */
+export function searchFor(
+  sought: readonly { id: string; bleId: string }[],
+  port: GunPort,
+  clock: TimeSource,
+): Search {
+  const seen = new Map<string, string>();
+  const cancels: Cancel[] = [];
+  let finish: (sightings: Sightings) => void;
+  const done = new Promise<Sightings>((resolve) => {
+    finish = (sightings) => {
+      for (const cancel of cancels.splice(0)) cancel();
+      resolve(sightings);
+    };
+  });
+  const abandon = (): void => finish(seen);
+
+  cancels.push(
+    clock.after(SEARCH_MS, abandon),
+    port.scan(
+      ({ bleId, serial }) => {
+        const gun = sought.find((one) => (serial ? one.id === serial : one.bleId === bleId));
+        if (!gun) return;
+        if (seen.size === 0) cancels.push(clock.after(GATHER_MS, abandon));
+        seen.set(gun.id, bleId);
+        if (seen.size === sought.length) abandon();
+      },
+      () => finish(null),
+    ),
+  );
+  return { done, abandon };
+}

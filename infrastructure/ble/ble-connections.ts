@@ -1,0 +1,102 @@
+import { fromByteArray, toByteArray } from "base64-js";
+import type { BleManager } from "react-native-ble-plx";
+import type { TimeSource } from "@/core/clock";
+import type { Cancel } from "@/core/signal";
+import { CONNECT_TIMEOUT_MS, type GunLink } from "@/domain/ports/gun-link";
+import { GUN_GATT } from "@/infrastructure/profile/codec";
+import { createFrameListeners } from "@/infrastructure/profile/frame-listeners";
+
+// The library's timeout covers neither the wait in Android's queue nor discovery.
+const SET_UP_TIMEOUT_MS = CONNECT_TIMEOUT_MS + 4000;
+
+type Connection = { cleanUps: Cancel[] };
+
+export function createBleConnections(
+  manager: () => BleManager,
+  clock: TimeSource,
+  pauseScan: () => Cancel,
+): Omit<GunLink, "scan"> {
+  const connections = new Map<string, Connection>();
+  const closing = new Map<string, Promise<unknown>>();
+  const framesOf = createFrameListeners();
+
+  async function disconnect(bleId: string): Promise<void> {
+    const connection = connections.get(bleId);
+    if (connection) {
+      connections.delete(bleId);
+      for (const cleanUp of connection.cleanUps) cleanUp();
+      // It rejects when the link has gone already.
+      const cancelled = manager().cancelDeviceConnection(bleId);
+      closing.set(
+        bleId,
+        cancelled.catch(() => {}),
+      );
+    }
+    await closing.get(bleId);
+  }
+
+  function connect(bleId: string, onLost: () => void): Promise<void> {
+    const earlier = disconnect(bleId);
+    const mine: Connection = { cleanUps: [] };
+    connections.set(bleId, mine);
+    const isCurrent = (): boolean => connections.get(bleId) === mine;
+    let established = false;
+
+    function lose(): void {
+      if (!isCurrent()) return;
+      void disconnect(bleId);
+      if (established) onLost();
+    }
+
+    async function setUp(): Promise<void> {
+      await earlier;
+      if (!isCurrent()) return;
+      await manager().connectToDevice(bleId, { timeout: CONNECT_TIMEOUT_MS });
+      if (!isCurrent()) return;
+      // Only now: the event also fires for a failed connect, and for the link before this one.
+      const disconnection = manager().onDeviceDisconnected(bleId, lose);
+      mine.cleanUps.push(() => disconnection.remove());
+      await manager().discoverAllServicesAndCharacteristicsForDevice(bleId);
+      if (!isCurrent()) return;
+      const frames = framesOf(bleId);
+      const monitor = manager().monitorCharacteristicForDevice(
+        bleId,
+        GUN_GATT.service,
+        GUN_GATT.reports,
+        (error, report) => {
+          if (error) lose();
+          else if (report?.value && isCurrent()) frames.emit(toByteArray(report.value));
+        },
+      );
+      mine.cleanUps.push(() => monitor.remove());
+      established = true;
+    }
+
+    return new Promise((resolve, reject) => {
+      const resumeScan = pauseScan();
+      const stopWaiting = clock.after(SET_UP_TIMEOUT_MS, lose);
+      mine.cleanUps.push(resumeScan, stopWaiting, () =>
+        reject(new Error(`No connection to ${bleId}`)),
+      );
+      setUp().then(() => {
+        resumeScan();
+        stopWaiting();
+        resolve();
+      }, lose);
+    });
+  }
+
+  return {
+    connect,
+    async write(bleId, frame) {
+      await manager().writeCharacteristicWithResponseForDevice(
+        bleId,
+        GUN_GATT.service,
+        GUN_GATT.commands,
+        fromByteArray(frame),
+      );
+    },
+    onNotify: (bleId, listener) => framesOf(bleId).on(listener),
+    disconnect,
+  };
+}
