@@ -94,6 +94,7 @@ export const FACE = {
   medium: "Archivo_500Medium",
   bold: "Archivo_700Bold",
   heavy: "Archivo_800ExtraBold",
+  black: "Archivo_900Black",
   mono: "SpaceMono_400Regular",
   monoBold: "SpaceMono_700Bold",
 } as const;
@@ -101,16 +102,22 @@ export const FACE = {
 const CAPITALS = { textTransform: "uppercase", letterSpacing: 1.2 } as const;
 
 export const TYPE = {
-  title: { fontFamily: FACE.heavy, fontSize: 26, lineHeight: 32, letterSpacing: -0.6 },
+  title: { fontFamily: FACE.black, fontSize: 26, lineHeight: 32, letterSpacing: -0.6 },
   heading: { fontFamily: FACE.heavy, fontSize: 20, lineHeight: 25, letterSpacing: -0.2 },
-  action: { fontFamily: FACE.heavy, fontSize: 16, lineHeight: 20 },
+  action: { fontFamily: FACE.black, fontSize: 16, lineHeight: 20 },
   strong: { fontFamily: FACE.bold, fontSize: 16, lineHeight: 21 },
   body: { fontFamily: FACE.medium, fontSize: 16, lineHeight: 22 },
   caption: { fontFamily: FACE.medium, fontSize: 14, lineHeight: 19 },
   status: { fontFamily: FACE.bold, fontSize: 13, lineHeight: 17 },
   label: { fontFamily: FACE.heavy, fontSize: 12.5, lineHeight: 17, ...CAPITALS },
   mono: { fontFamily: FACE.mono, fontSize: 12, lineHeight: 17 },
-  monoLabel: { fontFamily: FACE.monoBold, fontSize: 12, lineHeight: 16 },
+  monoLabel: {
+    fontFamily: FACE.monoBold,
+    fontSize: 12,
+    lineHeight: 16,
+    ...CAPITALS,
+    letterSpacing: 0,
+  },
   readout: { fontFamily: FACE.monoBold, fontSize: 14, lineHeight: 20 },
   entry: { fontFamily: FACE.monoBold, fontSize: 19, lineHeight: 26 },
 } as const satisfies Record<string, TextStyle>;

@@ -7,7 +7,6 @@ import { type TextVariant, TYPE } from "@/design-system/tokens";
 const VARIANTS = StyleSheet.create(TYPE);
 
 type Props = TextProps & {
-  /** "label" sets capitals, so keep units such as µA out of it. */
   variant?: TextVariant;
   tone?: InkTone;
   align?: "left" | "center" | "right";
@@ -21,6 +20,7 @@ export function AppText({
   align,
   grow,
   style,
+  children,
   ...rest
 }: Props): ReactNode {
   const color = useInk(tone);
@@ -34,8 +34,31 @@ export function AppText({
         { color, textAlign: align },
         style,
       ]}
-    />
+    >
+      {"textTransform" in TYPE[variant] && typeof children === "string"
+        ? keepUnits(children)
+        : children}
+    </Text>
   );
 }
 
-const styles = StyleSheet.create({ grow: { flex: 1 }, shrink: { flexShrink: 1 } });
+const CASED_UNIT = /\b(?:k|m)[AVW]h?\b|µ\w+/;
+
+/** Capitals would turn milliamps and microamps alike into "MA". */
+function keepUnits(text: string): ReactNode {
+  const unit = CASED_UNIT.exec(text);
+  if (!unit) return text;
+  return (
+    <>
+      {text.slice(0, unit.index)}
+      <Text style={styles.asTyped}>{unit[0]}</Text>
+      {keepUnits(text.slice(unit.index + unit[0].length))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  grow: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  asTyped: { textTransform: "none" },
+});

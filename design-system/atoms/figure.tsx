@@ -1,12 +1,15 @@
 import type { ReactNode } from "react";
-import { Text, type TextStyle } from "react-native";
+import { Platform, Text, type TextStyle } from "react-native";
 import { useInk } from "@/design-system/theme/backing";
 import type { InkTone } from "@/design-system/theme/ink";
 import { FACE, FIGURE, type FigureSize } from "@/design-system/tokens";
 
 export const FIGURE_MAX_SCALE = 1.25;
 
-export function figureStyle(size: FigureSize): TextStyle {
+// In a browser, a smaller span that inherits the line height makes the line taller.
+const SPAN = Platform.select({ web: { lineHeight: 0 } });
+
+function figureStyle(size: FigureSize): TextStyle {
   const fontSize = FIGURE[size].value;
   return {
     fontFamily: FACE.heavy,
@@ -36,7 +39,7 @@ export function Figure({
   testID,
 }: FigureProps): ReactNode {
   const color = useInk(tone);
-  const small = { fontSize: FIGURE[size].unit, letterSpacing: 0 };
+  const small = { ...SPAN, fontSize: FIGURE[size].unit, letterSpacing: 0 };
   return (
     <Text
       testID={testID}

@@ -1,15 +1,20 @@
-import type { ReactNode } from "react";
+import { createContext, type ReactNode, useContext } from "react";
 import { Pressable, type PressableProps, type StyleProp, View, type ViewStyle } from "react-native";
 import { DIM } from "@/design-system/tokens";
+
+/** True inside a row that is being swiped, since a browser ends that drag with a click. */
+export const SwipingContext = createContext(false);
 
 type Props = Omit<PressableProps, "style"> & { style?: StyleProp<ViewStyle> };
 
 /** A button that dims while pressed or disabled. */
-export function Touch({ style, disabled, ...rest }: Props): ReactNode {
+export function Touch({ style, disabled, onPress, ...rest }: Props): ReactNode {
+  const swiping = useContext(SwipingContext);
   return (
     <Pressable
       role="button"
       {...rest}
+      onPress={swiping ? undefined : onPress}
       disabled={disabled}
       style={({ pressed }) => [
         style,

@@ -81,5 +81,5 @@ const styles = StyleSheet.create({
     padding: SPACE.l,
     paddingBottom: SPACE.m,
   },
-  aside: { flexGrow: 1, flexBasis: 84, paddingBottom: SPACE.xs },
+  aside: { flexGrow: 1, flexBasis: 84, paddingLeft: SPACE.xl, paddingBottom: SPACE.xs },
 });

@@ -37,7 +37,7 @@ export function ShareBar({ parts, inline }: Props): ReactNode {
       </View>
       <Column gap="s" style={inline && styles.inline}>
         {parts.map(({ label, tone, value }) => (
-          <Row key={label} gap="s">
+          <Row key={label} gap="s" style={inline && styles.spaced}>
             <Swatch tone={tone} />
             <AppText grow={!inline}>{label}</AppText>
             <AppText variant="readout">{value}</AppText>
@@ -55,6 +55,7 @@ export function Swatch({ tone }: { tone: Tone }): ReactNode {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: "row", gap: SIZE.edge, borderRadius: RADIUS.inner, overflow: "hidden" },
-  inline: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACE.xl },
+  inline: { flexDirection: "row", flexWrap: "wrap" },
+  spaced: { marginRight: SPACE.m },
   swatch: { width: 13, height: 13, borderWidth: 1, borderRadius: RADIUS.swatch },
 });

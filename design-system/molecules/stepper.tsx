@@ -88,6 +88,7 @@ export function Stepper({
             maxFontSizeMultiplier={FIGURE_MAX_SCALE}
             style={[
               styles.value,
+              draft && styles.unsent,
               { color, width: Math.max(text.length, 2.1) * DIGIT_WIDTH * scale },
             ]}
           />
@@ -115,5 +116,6 @@ const styles = StyleSheet.create({
     letterSpacing: -1,
     textAlign: "right",
   },
+  unsent: { textDecorationLine: "underline" },
   unit: { fontFamily: FACE.heavy, fontSize: FIGURE.large.unit },
 });

@@ -3,9 +3,11 @@ import { StyleSheet, View } from "react-native";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 import { AppText } from "@/design-system/atoms/app-text";
 import { Icon, type IconId } from "@/design-system/atoms/icon";
-import { Touch } from "@/design-system/atoms/touch";
+import { SwipingContext, Touch } from "@/design-system/atoms/touch";
 import { useColours } from "@/design-system/theme/appearance";
 import { RADIUS, SPACE, type Tone } from "@/design-system/tokens";
+
+const ACTION_WIDTH = 84;
 
 export type SwipeAction = { label: string; icon: IconId; tone?: Tone; onPress: () => void };
 
@@ -42,15 +44,10 @@ export function SwipeRow({ actions, children }: Props): ReactNode {
         </View>
       )}
     >
-      <View>
-        {children}
-        {uncovered && <View style={StyleSheet.absoluteFill} />}
-      </View>
+      <SwipingContext value={uncovered}>{children}</SwipingContext>
     </Swipeable>
   );
 }
-
-const ACTION_WIDTH = 84;
 
 const styles = StyleSheet.create({
   actions: { flexDirection: "row" },

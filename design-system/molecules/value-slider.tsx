@@ -1,11 +1,11 @@
 import Slider from "@react-native-community/slider";
 import { type ReactNode, useRef } from "react";
-import { StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { useSize } from "@/design-system/atoms/use-size";
 import { nearestStep, type SliderRange } from "@/design-system/molecules/slider-value";
 import { useColours } from "@/design-system/theme/appearance";
-import { DIM, SIZE } from "@/design-system/tokens";
+import { DIM, SIZE, SPACE } from "@/design-system/tokens";
 
 const THUMB = 26;
 const SLOP = 10;
@@ -45,6 +45,7 @@ export function ValueSlider({
     .activeOffsetX([-SLOP, SLOP])
     .failOffsetY([-SLOP, SLOP])
     .onStart(({ translationX }) => {
+      Keyboard.dismiss();
       grabbed.current = { value, x: translationX };
     })
     .onUpdate(({ translationX }) => {
@@ -84,7 +85,7 @@ export function ValueSlider({
 }
 
 const styles = StyleSheet.create({
-  reach: { height: SIZE.touch, justifyContent: "center" },
+  reach: { height: SIZE.touch, marginBottom: -SPACE.s, justifyContent: "center" },
   drawing: { pointerEvents: "none" },
   disabled: { opacity: DIM.disabled },
 });

@@ -74,6 +74,8 @@ function RisingSheet({
           snapPoints={[height]}
           topInset={topInset}
           animationConfigs={SLIDE}
+          // Attached, its frame clips, and a browser scrolls that frame towards a field that takes focus.
+          detached
           enableDynamicSizing={false}
           enableOverDrag={false}
           enableContentPanningGesture={false}
