@@ -1,4 +1,5 @@
 import type { Signal } from "@/core/signal";
+import type { BoothSetup, Device, GunGroup, Powder, Recipe } from "@/domain/catalogue/entries";
 
 /** A short list kept in memory, sorted by name. It changes only after a write has succeeded. */
 export type Catalogue<Entry extends { id: string }> = Signal<readonly Entry[]> & {
@@ -12,3 +13,11 @@ export type Catalogue<Entry extends { id: string }> = Signal<readonly Entry[]> &
 
 /** One stored value, kept in memory. It changes only after a write has succeeded. */
 export type Stored<Value> = Signal<Value> & { update(change: Partial<Value>): Promise<void> };
+
+export type Catalogues = {
+  devices: Catalogue<Device>;
+  recipes: Catalogue<Recipe>;
+  groups: Catalogue<GunGroup>;
+  setups: Catalogue<BoothSetup>;
+  powders: Catalogue<Powder>;
+};

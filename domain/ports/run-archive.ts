@@ -1,3 +1,4 @@
+import type { WeighIn } from "@/domain/efficiency/weigh-in";
 import type { Measures } from "@/domain/guns/gun";
 import type { Mark, RunEdit, RunRecord } from "@/domain/recording/run";
 
@@ -18,6 +19,8 @@ export type RunArchive = {
   get(runId: number): Promise<RunRecord | null>;
   /** The run started last, or last with this job name. */
   latest(job?: string): Promise<RunRecord | null>;
+  /** The area and the target film that were last given for this job. */
+  jobDefaults(job: string): Promise<Pick<WeighIn, "areaM2" | "targetFilmUm">>;
   /** Job names, the most recent first. */
   recentJobs(limit: number): Promise<string[]>;
   edit(runId: number, edit: RunEdit): Promise<void>;

@@ -9,6 +9,9 @@ export type StartRequest = Partial<RackPlan> & { deviceIds: readonly string[]; g
 export type JoinResult =
   | { status: "recording" }
   | { status: "notConnected" }
+  /** Next rack resumes no gun by itself; this one is connected and can join. */
+  | { status: "awaitsResume" }
+  | { status: "storageFault" }
   | { status: "recordingElsewhere"; run: RunRecord };
 
 /** There is no run when no gun could start. */

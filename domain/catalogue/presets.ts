@@ -1,0 +1,59 @@
+import { createSignal, type Signal } from "@/core/signal";
+import type { BoothSetup, Recipe } from "@/domain/catalogue/entries";
+import { SETPOINT_DECIMALS, SETPOINT_FIELDS, type Setpoints } from "@/domain/guns/gun";
+import type { Catalogues, Stored } from "@/domain/ports/catalogue";
+import type { NamedRef } from "@/domain/recording/run";
+
+/** Recipes and booth setups, which count alike for badges and comparisons. */
+export type PresetBook = {
+  recipes: readonly Recipe[];
+  setups: readonly BoothSetup[];
+  /** By device, the preset last applied. It only decides among presets with the same values. */
+  preferred: Readonly<Record<string, string>>;
+};
+
+export type Presets = Signal<PresetBook> & {
+  /** Call when a recipe or a setup is sent to these guns. */
+  prefer(deviceIds: readonly string[], presetId: string): void;
+};
+
+export const sameSetpoints = (a: Setpoints, b: Setpoints): boolean =>
+  SETPOINT_FIELDS.every(
+    (field) => Math.abs(a[field] - b[field]) < 10 ** -SETPOINT_DECIMALS[field] / 2,
+  );
+
+/** The preset whose values a gun reports; blank when it holds none. */
+export function presetHeld(book: PresetBook, deviceId: string, held: Setpoints): NamedRef | null {
+  const matches = [
+    ...book.recipes.filter((recipe) => sameSetpoints(recipe, held)),
+    ...book.setups.filter((setup) => {
+      const own = setup.setpoints[deviceId];
+      return own !== undefined && sameSetpoints(own, held);
+    }),
+  ];
+  const preset = matches.find((match) => match.id === book.preferred[deviceId]) ?? matches[0];
+  return preset ? { id: preset.id, name: preset.name } : null;
+}
+
+export function createPresets(
+  { recipes, setups }: Pick<Catalogues, "recipes" | "setups">,
+  stored: Stored<Record<string, string>>,
+): Presets {
+  const book = createSignal<PresetBook>({
+    recipes: recipes.get(),
+    setups: setups.get(),
+    preferred: stored.get(),
+  });
+  recipes.watch((next) => book.set({ ...book.get(), recipes: next }));
+  setups.watch((next) => book.set({ ...book.get(), setups: next }));
+  return {
+    get: book.get,
+    watch: book.watch,
+    prefer(deviceIds, presetId) {
+      const change = Object.fromEntries(deviceIds.map((id) => [id, presetId]));
+      book.set({ ...book.get(), preferred: { ...book.get().preferred, ...change } });
+      // A tie-break that was not stored must not hold up a command, or fail it.
+      stored.update(change).catch(() => undefined);
+    },
+  };
+}

@@ -1,0 +1,98 @@
+import type { TimeSource } from "@/core/clock";
+import { createSignal, type Signal, type WritableSignal } from "@/core/signal";
+import type { PresetBook } from "@/domain/catalogue/presets";
+import type { Gun } from "@/domain/guns/gun";
+import type { RecordingBatch, StoredOpenRuns } from "@/domain/ports/recording-store";
+import { lastInstantOf } from "@/domain/recording/figures";
+import { LiveSession, type SessionHost } from "@/domain/recording/live-session";
+import { editRun, type RunEdit, type RunRecord } from "@/domain/recording/run";
+
+export type RunSurroundings = {
+  clock: TimeSource;
+  presets: Signal<PresetBook>;
+  gun(id: string): Gun;
+};
+
+/** An open run in memory, with all that has not been handed to storage yet. */
+export class LiveRun {
+  readonly id: number;
+  readonly sessions: readonly LiveSession[];
+  readonly live: WritableSignal<{ record: RunRecord; elapsedMs: number }>;
+  /** More than its totals changed since the last batch. */
+  changed = true;
+  recovered: boolean;
+  private record: RunRecord;
+  private readonly host: SessionHost;
+
+  constructor(around: RunSurroundings, record: RunRecord, tails?: StoredOpenRuns["tails"]) {
+    const { clock, presets } = around;
+    const openedElapsed = clock.elapsed();
+    this.id = record.id;
+    this.record = record;
+    this.recovered = tails !== undefined;
+    this.host = {
+      clock,
+      presets,
+      quarters: new Map(),
+      instant: () => openedAt + clock.elapsed() - openedElapsed,
+    };
+    this.sessions = record.sessions.map(
+      (one) => new LiveSession(this.host, around.gun(one.device.id), one, tails?.get(one.id)),
+    );
+    const openedAt = this.sessionsInstant() ?? Math.max(record.startedAt, tails ? clock.now() : 0);
+    this.live = createSignal({ record, elapsedMs: openedAt - record.startedAt });
+  }
+
+  snapshot(): RunRecord {
+    return { ...this.record, sessions: this.sessions.map((session) => session.snapshot()) };
+  }
+
+  publish(): void {
+    const record = this.snapshot();
+    const running = this.sessions.some((session) => session.state === "recording");
+    const until = running ? this.host.instant() : lastInstantOf(record);
+    this.live.set({ record, elapsedMs: until - record.startedAt });
+  }
+
+  sessionOf(deviceId: string): LiveSession | undefined {
+    return this.sessions.find((session) => session.gun.id === deviceId);
+  }
+
+  edit(edit: RunEdit): void {
+    this.record = editRun(this.snapshot(), edit);
+    for (const session of this.record.sessions) this.sessionOf(session.device.id)?.declare(session);
+    this.changed = true;
+  }
+
+  /** Each session ends on its own timeline, so a gun's drifting tick makes no missing time. */
+  endNow(): void {
+    const endedAt = Math.max(this.record.startedAt, this.sessionsInstant() ?? this.host.instant());
+    this.end(endedAt, (session) => session.instant() ?? endedAt);
+  }
+
+  endAtLastSample(): void {
+    const endedAt = lastInstantOf(this.snapshot());
+    this.end(endedAt, () => endedAt);
+  }
+
+  takeBatch(): RecordingBatch | null {
+    const sessions = this.sessions.flatMap((session) => session.takeProgress() ?? []);
+    if (sessions.length === 0 && !this.changed) return null;
+    const { quarters } = this.host;
+    const changedRun = this.changed ? this.snapshot() : null;
+    this.host.quarters = new Map();
+    this.changed = false;
+    return { runId: this.id, changedRun, sessions, quarters };
+  }
+
+  private end(endedAt: number, endOf: (session: LiveSession) => number): void {
+    for (const session of this.sessions) session.end(endOf(session));
+    this.record = { ...this.record, endedAt };
+    this.changed = true;
+  }
+
+  private sessionsInstant(): number | null {
+    const instants = this.sessions.flatMap((session) => session.instant() ?? []);
+    return instants.length === 0 ? null : Math.max(...instants);
+  }
+}

@@ -1,0 +1,61 @@
+import type { Signal } from "@/core/signal";
+import { type Prices, pricesWithPowder } from "@/domain/costs/prices";
+import { BLANK_WEIGH_IN } from "@/domain/efficiency/weigh-in";
+import type { Catalogues } from "@/domain/ports/catalogue";
+import type { RecordingStore } from "@/domain/ports/recording-store";
+import type { StartRequest } from "@/domain/recording/recorder";
+import type { RunRecord } from "@/domain/recording/run";
+import { emptyTally } from "@/domain/recording/tally";
+
+export type RunSources = Pick<Catalogues, "devices" | "powders"> & {
+  prices: Signal<Prices>;
+  store: Pick<RecordingStore, "nextId">;
+};
+
+/** A run as it stands at Start: the guns named in `recording` record, the others are only listed. */
+export function newRun(
+  { devices, powders, prices, store }: RunSources,
+  request: StartRequest,
+  recording: readonly string[],
+  startedAt: number,
+): RunRecord {
+  const powder = request.powderId ? powders.find(request.powderId) : undefined;
+  return {
+    id: store.nextId("run"),
+    group: request.group ? { id: request.group.id, name: request.group.name } : null,
+    job: request.job?.trim() ?? "",
+    powder: powder ? { id: powder.id, name: powder.name } : null,
+    startedAt,
+    endedAt: null,
+    prices: pricesWithPowder(prices.get(), powder),
+    weighIn: {
+      ...BLANK_WEIGH_IN,
+      method: request.beforeKg == null ? "deposit" : "beforeAfter",
+      beforeKg: request.beforeKg ?? null,
+      densityGcm3: powder?.densityGcm3 ?? null,
+    },
+    note: "",
+    deleted: { sessions: 0, coatedKg: 0 },
+    sessions: [...new Set(request.deviceIds)].map((id) => ({
+      id: store.nextId("session"),
+      device: { id, name: devices.find(id)?.name ?? id },
+      state: recording.includes(id) ? "recording" : "notRecorded",
+      startedAt,
+      endedAt: null,
+      firstSampleAt: null,
+      lastSampleAt: null,
+      samples: 0,
+      tally: emptyTally(),
+      recipe: null,
+      coated: true,
+      didNotSpray: false,
+    })),
+  };
+}
+
+/** An open run follows Settings. If its powder was deleted meanwhile, it keeps that one's price. */
+export function currentPrices({ powders, prices }: RunSources, run: RunRecord): Prices {
+  if (!run.powder) return prices.get();
+  const powder = powders.find(run.powder.id) ?? { pricePerKg: run.prices.powderPerKg };
+  return pricesWithPowder(prices.get(), powder);
+}

@@ -1,0 +1,159 @@
+import type { Signal } from "@/core/signal";
+import type { PresetBook } from "@/domain/catalogue/presets";
+import { hasLink } from "@/domain/guns/gun";
+import type { RunArchive } from "@/domain/ports/run-archive";
+import { LiveRun } from "@/domain/recording/live-run";
+import { currentPrices, newRun, type RunSources } from "@/domain/recording/new-run";
+import { OpenRuns, type OpenRunsNeeds } from "@/domain/recording/open-runs";
+import type { JoinResult, Recorder, StartRequest } from "@/domain/recording/recorder";
+import type { RunEdit } from "@/domain/recording/run";
+
+export type RecorderNeeds = OpenRunsNeeds &
+  RunSources & { presets: Signal<PresetBook>; jobDefaults: RunArchive["jobDefaults"] };
+
+const RECORDING: JoinResult = { status: "recording" };
+
+/** Opens with the runs that the last launch left open, interrupted at their last samples. */
+export async function openRecorder(needs: RecorderNeeds): Promise<Recorder> {
+  const { clock, fleet, presets, store } = needs;
+  const around = { clock, presets, gun: (id: string) => fleet.gun(id) };
+  const left = await store.loadOpenRuns();
+  const open = new OpenRuns(needs);
+
+  function edit(run: LiveRun, change: RunEdit): void {
+    run.edit(change);
+    run.edit({ prices: currentPrices(needs, run.snapshot()) });
+  }
+
+  function followPrices(): void {
+    for (const run of open.all()) edit(run, {});
+    open.announce();
+  }
+
+  function admission(deviceId: string, own?: LiveRun): JoinResult {
+    const holder = open.holding(deviceId);
+    if (holder && holder !== own) return { status: "recordingElsewhere", run: holder.snapshot() };
+    if (open.writer.fault.get()) return { status: "storageFault" };
+    // An interrupted session may be resumed ahead of its link, as it is just after a launch.
+    if (holder || hasLink(fleet.gun(deviceId).state.get().link)) return RECORDING;
+    return { status: "notConnected" };
+  }
+
+  async function recallJob(run: LiveRun, job: string): Promise<void> {
+    const recalled = await needs.jobDefaults(job).catch(() => null);
+    if (!recalled || open.find(run.id) !== run) return;
+    const { weighIn } = run.snapshot();
+    const areaM2 = weighIn.areaM2 ?? recalled.areaM2;
+    const targetFilmUm = weighIn.targetFilmUm ?? recalled.targetFilmUm;
+    if (areaM2 === weighIn.areaM2 && targetFilmUm === weighIn.targetFilmUm) return;
+    edit(run, { weighIn: { ...weighIn, areaM2, targetFilmUm } });
+    open.announce();
+  }
+
+  function begin(request: StartRequest, recording: readonly string[]): LiveRun {
+    const record = newRun(needs, request, recording, clock.now());
+    const run = new LiveRun(around, record);
+    open.add(run);
+    if (record.job) void recallJob(run, record.job);
+    return run;
+  }
+
+  function end(runId: number, how: (run: LiveRun) => void): Promise<void> {
+    const run = open.find(runId);
+    if (run) {
+      how(run);
+      open.remove(run);
+      open.announce();
+    }
+    return open.writer.flush();
+  }
+
+  for (const record of left.runs) {
+    const run = new LiveRun(around, record, left.tails);
+    for (const session of run.sessions) session.interrupt();
+    open.add(run);
+  }
+  followPrices();
+  const stopFollowing = [needs.prices.watch(followPrices), needs.powders.watch(followPrices)];
+
+  return {
+    openRuns: open.shown,
+    fault: open.writer.fault,
+
+    start(request) {
+      const guns = Object.fromEntries(request.deviceIds.map((id) => [id, admission(id)]));
+      const recording = request.deviceIds.filter((id) => guns[id] === RECORDING);
+      if (recording.length === 0) return { runId: null, guns };
+      const run = begin(request, recording);
+      open.announce();
+      return { runId: run.id, guns };
+    },
+
+    resume(runId, deviceIds) {
+      open.interruptLost();
+      const run = open.find(runId);
+      const guns: Record<string, JoinResult> = {};
+      if (!run) return guns;
+      for (const session of run.sessions) {
+        const { id } = session.gun;
+        if (!(deviceIds?.includes(id) ?? session.waitsForResume)) continue;
+        guns[id] = admission(id, run);
+        if (guns[id] !== RECORDING || session.state === "recording") continue;
+        session.resume();
+        run.changed = true;
+        run.recovered = false;
+      }
+      open.announce();
+      return guns;
+    },
+
+    stop: (runId) => end(runId, (run) => run.endNow()),
+
+    finish: (runId) =>
+      end(runId, (run) => {
+        const recording = run.sessions.some((session) => session.state === "recording");
+        return recording ? run.endNow() : run.endAtLastSample();
+      }),
+
+    nextRack(runId, plan) {
+      open.interruptLost();
+      const previous = open.find(runId);
+      if (!previous) return { runId: null, guns: {} };
+      const { group, job, powder } = previous.snapshot();
+      const deviceIds = previous.sessions.map((session) => session.gun.id);
+      const carried = previous.sessions.filter((session) => session.state === "recording");
+      previous.endNow();
+      open.remove(previous);
+
+      const request = { deviceIds, group: group ?? undefined, job, powderId: powder?.id, ...plan };
+      const recording = carried.map((session) => session.gun.id);
+      const run = begin(request, recording);
+      for (const session of carried) {
+        if (run.sessionOf(session.gun.id)?.takeOver(session)) open.writer.noteSample();
+      }
+      open.announce();
+      const resultOf = (id: string): JoinResult => {
+        if (recording.includes(id)) return RECORDING;
+        const result = admission(id);
+        return result === RECORDING ? { status: "awaitsResume" } : result;
+      };
+      return { runId: run.id, guns: Object.fromEntries(deviceIds.map((id) => [id, resultOf(id)])) };
+    },
+
+    amend(runId, change) {
+      const run = open.find(runId);
+      if (run) edit(run, change);
+      open.announce();
+    },
+
+    flush: open.writer.flush,
+
+    runOf: (deviceId) =>
+      open.shown.get().find((run) => run.record.id === open.holding(deviceId)?.id),
+
+    close() {
+      for (const stop of stopFollowing) stop();
+      open.close();
+    },
+  };
+}

@@ -1,0 +1,143 @@
+import { repeatEvery, type TimeSource } from "@/core/clock";
+import { type Cancel, createSignal } from "@/core/signal";
+import type { Fleet } from "@/domain/guns/fleet";
+import type { RecordingStore } from "@/domain/ports/recording-store";
+import {
+  type BatchWriter,
+  createBatchWriter,
+  type StoredChange,
+} from "@/domain/recording/batch-writer";
+import type { LiveRun } from "@/domain/recording/live-run";
+import type { LiveSession } from "@/domain/recording/live-session";
+import type { OpenRun } from "@/domain/recording/recorder";
+import { isOpenSession } from "@/domain/recording/run";
+
+const BEAT_MS = 1000;
+/** A beat this late means that the app stood still, and the guns' frames may be queued behind it. */
+const STALL_MS = 5000;
+
+export type OpenRunsNeeds = {
+  clock: TimeSource;
+  fleet: Pick<Fleet, "gun" | "setRecording">;
+  store: RecordingStore;
+  onStored(change: StoredChange): void;
+};
+
+/** Feeds the open runs with readings, watches for lost guns, and tells screens and storage. */
+export class OpenRuns {
+  readonly shown = createSignal<readonly OpenRun[]>([]);
+  readonly writer: BatchWriter;
+  private readonly needs: OpenRunsNeeds;
+  private readonly listening = new Map<LiveRun, Cancel[]>();
+  private stopBeat: Cancel | null = null;
+
+  constructor(needs: OpenRunsNeeds) {
+    this.needs = needs;
+    this.writer = createBatchWriter({
+      ...needs,
+      takeBatches: () => this.all().flatMap((run) => run.takeBatch() ?? []),
+    });
+    this.writer.fault.watch((fault) => {
+      if (fault) this.interrupt((session) => session.state === "recording");
+    });
+  }
+
+  all(): LiveRun[] {
+    return [...this.listening.keys()];
+  }
+
+  find(runId: number): LiveRun | undefined {
+    return this.all().find((run) => run.id === runId);
+  }
+
+  /** The run in which this gun records or is interrupted. */
+  holding(deviceId: string): LiveRun | undefined {
+    return this.all().find((run) => {
+      const session = run.sessionOf(deviceId);
+      return session !== undefined && isOpenSession(session);
+    });
+  }
+
+  add(run: LiveRun): void {
+    const listen = (session: LiveSession): Cancel =>
+      session.gun.onReading((reading) => {
+        const fate = session.offer(reading);
+        if (fate === "kept") this.writer.noteSample();
+        if (fate === "lost") this.interrupt((other) => other === session);
+      });
+    this.listening.set(run, run.sessions.map(listen));
+    this.stopBeat ??= this.startBeat();
+  }
+
+  /** Call once the run has ended. */
+  remove(run: LiveRun): void {
+    run.publish();
+    this.writer.add(run.takeBatch());
+    this.stopListening(run);
+  }
+
+  interruptLost(): void {
+    this.interrupt((session) => session.isLost());
+  }
+
+  /** Shows and stores a change of state. */
+  announce(): void {
+    const open = this.all().flatMap((run) => run.sessions.filter(isOpenSession));
+    this.needs.fleet.setRecording(open.map((session) => session.gun.id));
+    this.show();
+    this.writer.flushInBackground();
+  }
+
+  close(): void {
+    for (const run of this.all()) this.stopListening(run);
+    this.writer.close();
+  }
+
+  private stopListening(run: LiveRun): void {
+    for (const cancel of this.listening.get(run) ?? []) cancel();
+    this.listening.delete(run);
+    if (this.listening.size > 0) return;
+    this.stopBeat?.();
+    this.stopBeat = null;
+  }
+
+  private interrupt(affects: (session: LiveSession) => boolean): void {
+    const runs = this.all().filter((run) => run.sessions.some(affects));
+    for (const run of runs) {
+      for (const session of run.sessions.filter(affects)) session.interrupt();
+      run.changed = true;
+    }
+    if (runs.length > 0) this.announce();
+  }
+
+  private gunsBack(run: LiveRun): string[] {
+    if (this.writer.fault.get()) return [];
+    return run.sessions
+      .filter(({ waitsForResume, gun }) => waitsForResume && gun.state.get().link === "live")
+      .map((session) => session.gun.id)
+      .filter((id) => (this.holding(id) ?? run) === run);
+  }
+
+  private show(): void {
+    this.shown.set(
+      this.all().map((run) => {
+        run.publish();
+        const { live, recovered } = run;
+        return { record: live.get().record, live, recovered, gunsBack: this.gunsBack(run) };
+      }),
+    );
+  }
+
+  private startBeat(): Cancel {
+    const { clock } = this.needs;
+    let lastBeat = clock.elapsed();
+    return repeatEvery(clock, BEAT_MS, () => {
+      if (clock.elapsed() - lastBeat < STALL_MS) this.interruptLost();
+      lastBeat = clock.elapsed();
+      const backShown = this.shown.get().map((run) => run.gunsBack.join());
+      const runs = this.all();
+      if (runs.some((run, index) => this.gunsBack(run).join() !== backShown[index])) this.show();
+      else for (const run of runs) run.publish();
+    });
+  }
+}

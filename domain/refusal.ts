@@ -1,0 +1,11 @@
+export type RefusalReason = "openSession" | "favouritesFull" | "runDeleted";
+
+/** An action that the rules forbid for now, as opposed to one that failed. */
+export class Refusal extends Error {
+  readonly reason: RefusalReason;
+
+  constructor(reason: RefusalReason) {
+    super(reason);
+    this.reason = reason;
+  }
+}

@@ -1,0 +1,78 @@
+import { causeOf } from "@/core/errors";
+import { createQueue } from "@/core/queue";
+import { UnusableDatabase } from "@/domain/ports/storage-errors";
+import type { SqlDriver } from "@/infrastructure/sqlite/driver";
+import { MIGRATIONS } from "@/infrastructure/sqlite/schema";
+
+/** The one connection. Work is queued, so no transaction can interleave with anything else. */
+export type Database = {
+  read<T>(work: (sql: SqlDriver) => Promise<T>): Promise<T>;
+  write<T>(work: (sql: SqlDriver) => Promise<T>): Promise<T>;
+  /** For statements that cannot run inside a transaction. */
+  maintain(script: string): Promise<void>;
+  close(): Promise<void>;
+};
+
+/** One side of the database: the real records (0) or the demo ones (1). */
+export type Realm = { database: Database; isDemo: 0 | 1 };
+
+// auto_vacuum takes effect only before the first table. A flat battery is a power cut, hence FULL.
+const AT_CREATION = "PRAGMA auto_vacuum = INCREMENTAL;";
+const AT_EACH_OPEN = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;
+  PRAGMA foreign_keys = ON;`;
+
+function rethrowNamingDamage(error: unknown): never {
+  const cause = causeOf(error);
+  const damaged = /not a database|malformed|corrupt/i.test(cause);
+  throw damaged ? new UnusableDatabase("damaged", cause) : error;
+}
+
+async function inTransaction<T>(sql: SqlDriver, work: (sql: SqlDriver) => Promise<T>): Promise<T> {
+  await sql.script("BEGIN IMMEDIATE");
+  try {
+    const result = await work(sql);
+    await sql.script("COMMIT");
+    return result;
+  } catch (error) {
+    // After a full disk SQLite has rolled back already, and refuses to do it again.
+    await sql.script("ROLLBACK").catch(() => undefined);
+    throw error;
+  }
+}
+
+/** Reads only, so that a database which is refused stays as it was. */
+async function usableVersion(sql: SqlDriver): Promise<number> {
+  const [found] = await sql.rows<{ version: number; tables: number }>(
+    `SELECT user_version AS version, (SELECT count(*) FROM sqlite_master) AS tables
+     FROM pragma_user_version`,
+    [],
+  );
+  const { version = 0, tables = 0 } = found ?? {};
+  if (version > MIGRATIONS.length) throw new UnusableDatabase("newer", `format ${version}`);
+  if (version < 0 || (version === 0) !== (tables === 0)) {
+    throw new UnusableDatabase("damaged", `format ${version} with ${tables} tables`);
+  }
+  return version;
+}
+
+async function migrate(sql: SqlDriver): Promise<void> {
+  const version = await usableVersion(sql);
+  await sql.script((version === 0 ? AT_CREATION : "") + AT_EACH_OPEN);
+  for (const [from, migration] of MIGRATIONS.entries()) {
+    if (from < version) continue;
+    await inTransaction(sql, () => sql.script(`${migration} PRAGMA user_version = ${from + 1};`));
+  }
+}
+
+export async function openDatabase(sql: SqlDriver): Promise<Database> {
+  await migrate(sql).catch(rethrowNamingDamage);
+  const queue = createQueue();
+  return {
+    read: (work) => queue(() => work(sql)).catch(rethrowNamingDamage),
+    write: (work) => queue(() => inTransaction(sql, work)).catch(rethrowNamingDamage),
+    maintain: (script) => queue(() => sql.script(script)),
+    close: () => queue(() => sql.close()),
+  };
+}

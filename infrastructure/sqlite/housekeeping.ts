@@ -1,0 +1,31 @@
+import type { Database } from "@/infrastructure/sqlite/database";
+import type { SqlDriver } from "@/infrastructure/sqlite/driver";
+import { FLAGGED_TABLES } from "@/infrastructure/sqlite/schema";
+
+export const releaseFreePages = (sql: SqlDriver): Promise<void> =>
+  sql.script("PRAGMA incremental_vacuum");
+
+export function eraseDemoRecords(database: Database): Promise<void> {
+  return database.write(async (sql) => {
+    await sql.script(FLAGGED_TABLES.map((table) => `DELETE FROM ${table} WHERE isDemo;`).join(""));
+    await releaseFreePages(sql);
+  });
+}
+
+export async function eraseEverything(database: Database): Promise<void> {
+  // Samples go first and at once, before the sessions' trigger would take them one by one.
+  const tables = ["sample", ...FLAGGED_TABLES];
+  await database.write((sql) => sql.script(tables.map((name) => `DELETE FROM ${name};`).join("")));
+  // Rewriting the file also wipes what deleted rows leave behind in half-used pages and in the log.
+  await database.maintain("VACUUM; PRAGMA wal_checkpoint(TRUNCATE);");
+}
+
+export async function storageBytes(database: Database): Promise<number> {
+  const [row] = await database.read((sql) =>
+    sql.rows<{ bytes: number }>(
+      "SELECT page_count * page_size AS bytes FROM pragma_page_count, pragma_page_size",
+      [],
+    ),
+  );
+  return row?.bytes ?? 0;
+}
