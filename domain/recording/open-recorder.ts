@@ -1,6 +1,7 @@
 import type { Signal } from "@/core/signal";
 import type { PresetBook } from "@/domain/catalogue/presets";
 import { hasLink } from "@/domain/guns/gun";
+import type { StoredOpenRuns } from "@/domain/ports/recording-store";
 import type { RunArchive } from "@/domain/ports/run-archive";
 import { LiveRun } from "@/domain/recording/live-run";
 import { currentPrices, newRun, type RunSources } from "@/domain/recording/new-run";
@@ -14,10 +15,9 @@ export type RecorderNeeds = OpenRunsNeeds &
 const RECORDING: JoinResult = { status: "recording" };
 
 /** Opens with the runs that the last launch left open, interrupted at their last samples. */
-export async function openRecorder(needs: RecorderNeeds): Promise<Recorder> {
-  const { clock, fleet, presets, store } = needs;
+export function openRecorder(needs: RecorderNeeds, left: StoredOpenRuns): Recorder {
+  const { clock, fleet, presets } = needs;
   const around = { clock, presets, gun: (id: string) => fleet.gun(id) };
-  const left = await store.loadOpenRuns();
   const open = new OpenRuns(needs);
 
   function edit(run: LiveRun, change: RunEdit): void {

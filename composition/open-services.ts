@@ -1,0 +1,97 @@
+import { openDemoWorkspace } from "@/composition/demo/open-demo";
+import { openWorkspace, type Workspace } from "@/composition/workspace";
+import type { TimeSource } from "@/core/clock";
+import { createQueue } from "@/core/queue";
+import { createSignal, type Signal } from "@/core/signal";
+import type { Stored } from "@/domain/ports/catalogue";
+import type { OutgoingFiles } from "@/domain/ports/device-features";
+import type { Radio } from "@/domain/ports/gun-link";
+import { type AppPreferences, FRESH_PREFERENCES } from "@/domain/preferences";
+import { Refusal } from "@/domain/refusal";
+import { openDatabase } from "@/infrastructure/sqlite/database";
+import type { SqlDriver } from "@/infrastructure/sqlite/driver";
+import {
+  eraseDemoRecords,
+  eraseEverything,
+  storageBytes,
+} from "@/infrastructure/sqlite/housekeeping";
+import { loadIdSource } from "@/infrastructure/sqlite/recording-store";
+import { loadStored } from "@/infrastructure/sqlite/stored-value";
+
+export type Adapters = { clock: TimeSource; sql: SqlDriver; radio: Radio; files: OutgoingFiles };
+
+/** The three calls that replace the workspace reject with a `Refusal` while it has an open run. */
+export type Services = {
+  clock: TimeSource;
+  preferences: Stored<AppPreferences>;
+  /** The real records or the demo ones, never both. */
+  workspace: Signal<Workspace>;
+  setDemoMode(on: boolean): Promise<void>;
+  /** Also switches the demo off. */
+  deleteDemoData(): Promise<void>;
+  deleteAllData(): Promise<void>;
+  storageBytes(): Promise<number>;
+  close(): Promise<void>;
+};
+
+/** Wires the whole app below its screens, for the app, the scenario player and the benchmark. */
+export async function openServices({ clock, sql, radio, files }: Adapters): Promise<Services> {
+  const database = await openDatabase(sql);
+  const nextId = await loadIdSource(database);
+  const preferences = await loadStored({ database, isDemo: 0 }, "preferences", FRESH_PREFERENCES);
+  const inTurn = createQueue();
+  let opened = 0;
+
+  function openChosen(): Promise<Workspace> {
+    const parts = { key: `workspace-${++opened}`, clock, nextId };
+    return preferences.get().demoMode
+      ? openDemoWorkspace({ ...parts, realm: { database, isDemo: 1 } })
+      : openWorkspace({ ...parts, realm: { database, isDemo: 0 }, radio });
+  }
+
+  const workspace = createSignal(await openChosen());
+
+  /** A workspace is opened again whether or not `meanwhile` succeeds. */
+  async function replaceWorkspace(meanwhile: () => Promise<void>): Promise<void> {
+    if (workspace.get().recorder.openRuns.get().length > 0) throw new Refusal("openSession");
+    workspace.get().close();
+    try {
+      await meanwhile();
+    } finally {
+      workspace.set(await openChosen());
+    }
+  }
+
+  async function switchDemo(demoMode: boolean): Promise<void> {
+    if (demoMode === workspace.get().isDemo) return;
+    await workspace.get().recorder.flush();
+    await replaceWorkspace(() => preferences.update({ demoMode }));
+  }
+
+  return {
+    clock,
+    preferences,
+    workspace,
+    setDemoMode: (on) => inTurn(() => switchDemo(on)),
+    deleteDemoData: () =>
+      inTurn(async () => {
+        await switchDemo(false);
+        await eraseDemoRecords(database);
+      }),
+    deleteAllData: () =>
+      inTurn(() =>
+        replaceWorkspace(async () => {
+          files.removeAll();
+          await eraseEverything(database);
+          await preferences.update(FRESH_PREFERENCES);
+        }),
+      ),
+    storageBytes: () => storageBytes(database),
+    close: () =>
+      inTurn(async () => {
+        await workspace.get().recorder.flush();
+        workspace.get().close();
+        await database.close();
+      }),
+  };
+}

@@ -1,0 +1,95 @@
+import { openFleet } from "@/composition/open-fleet";
+import type { TimeSource } from "@/core/clock";
+import { type Cancel, createEmitter } from "@/core/signal";
+import { createDeviceActions, type DeviceActions } from "@/domain/catalogue/device-actions";
+import { createPresets, type Presets } from "@/domain/catalogue/presets";
+import { NO_PRICES, type Prices } from "@/domain/costs/prices";
+import type { Fleet } from "@/domain/guns/fleet";
+import type { Catalogues, Stored } from "@/domain/ports/catalogue";
+import type { Radio } from "@/domain/ports/gun-link";
+import type { RunArchive } from "@/domain/ports/run-archive";
+import type { StoredChange } from "@/domain/recording/batch-writer";
+import { openRecorder } from "@/domain/recording/open-recorder";
+import type { Recorder } from "@/domain/recording/recorder";
+import { withOpenRuns } from "@/domain/recording/with-open-runs";
+import { Refusal } from "@/domain/refusal";
+import { loadCatalogues } from "@/infrastructure/sqlite/catalogues";
+import type { Realm } from "@/infrastructure/sqlite/database";
+import { createRecordingStore, type IdSource } from "@/infrastructure/sqlite/recording-store";
+import { createRunArchive } from "@/infrastructure/sqlite/run-archive";
+import { loadStored } from "@/infrastructure/sqlite/stored-value";
+
+/** The real guns and records, or the demo ones. */
+export type Workspace = Catalogues &
+  DeviceActions & {
+    /** New for each workspace opened, so that nothing cached outlives it. */
+    key: string;
+    isDemo: boolean;
+    /** A change of currency is refused while a run is open. */
+    prices: Stored<Prices>;
+    presets: Presets;
+    fleet: Fleet;
+    recorder: Recorder;
+    runs: RunArchive;
+    onStored(listener: (change: StoredChange) => void): Cancel;
+    close(): void;
+  };
+
+export type WorkspaceParts = {
+  key: string;
+  clock: TimeSource;
+  realm: Realm;
+  nextId: IdSource;
+  radio: Radio;
+};
+
+export async function openWorkspace(parts: WorkspaceParts): Promise<Workspace> {
+  const { clock, realm, radio } = parts;
+  const stored = createEmitter<StoredChange>();
+  const catalogues = await loadCatalogues(realm);
+  const prices = await loadStored(realm, "prices", NO_PRICES);
+  const presets = createPresets(catalogues, await loadStored(realm, "presets", {}));
+  const archive = createRunArchive(realm, () => stored.emit("runs"));
+  const store = createRecordingStore(realm, parts.nextId);
+  const leftOpen = await store.loadOpenRuns();
+
+  // Nothing below reads the disk, so a failure to open leaves no link or timer behind.
+  const fleet = openFleet({ radio, devices: catalogues.devices, clock });
+  const recorder = openRecorder(
+    {
+      ...catalogues,
+      clock,
+      fleet,
+      prices,
+      presets,
+      store,
+      jobDefaults: archive.jobDefaults,
+      onStored: stored.emit,
+    },
+    leftOpen,
+  );
+
+  return {
+    ...catalogues,
+    ...createDeviceActions(catalogues, recorder),
+    key: parts.key,
+    isDemo: realm.isDemo === 1,
+    prices: {
+      ...prices,
+      async update(change) {
+        const newCurrency = change.currency && change.currency !== prices.get().currency;
+        if (newCurrency && recorder.openRuns.get().length > 0) throw new Refusal("openSession");
+        await prices.update(change);
+      },
+    },
+    presets,
+    fleet,
+    recorder,
+    runs: withOpenRuns(archive, recorder),
+    onStored: stored.on,
+    close() {
+      recorder.close();
+      fleet.close();
+    },
+  };
+}
