@@ -1,0 +1,41 @@
+import type { Measures } from "@/domain/guns/gun";
+import type { Step, Story } from "@/scenarios/story";
+
+const EPILOGUE_S = 10;
+const IDLE: Measures = { kV: 0, mA: 0, powderGs: 0, airM3h: 0, powerW: 10 };
+
+export type Happening = { atMs: number } & ({ step: Step } | { gun: string; measures: Measures });
+
+const toMs = (seconds: number): number => Math.round(seconds * 1000);
+
+/** Prices that open an instant go first, since an open run would refuse a new currency. */
+function precedesReadings(step: Step, index: number, steps: Step[]): boolean {
+  if (step.do !== "prices") return step.do === "start" || step.do === "resume";
+  return steps.slice(0, index).every((other) => other.at !== step.at || other.do === "prices");
+}
+
+/** Everything in a story, in the order in which it happens. */
+export function scheduleOf({ guns, steps }: Story): { happenings: Happening[]; endsAtMs: number } {
+  const spans = Object.values(guns).flatMap((gun) => gun.readings ?? []);
+  const lastS = [
+    ...spans.map(({ from, to }) => from + Math.floor((toMs(to) - toMs(from)) / 1000)),
+    ...steps.map((step) => step.at),
+  ].reduce((a, b) => Math.max(a, b), 0);
+  const endsAtS = lastS + EPILOGUE_S;
+
+  const readings: Happening[] = [];
+  for (const [gun, script] of Object.entries(guns)) {
+    for (const { from, to, ...measures } of script.readings ?? [{ from: 0, to: endsAtS, ...IDLE }]) {
+      for (let atMs = toMs(from); atMs <= toMs(to); atMs += 1000) {
+        readings.push({ atMs, gun, measures });
+      }
+    }
+  }
+
+  const early = steps.filter(precedesReadings);
+  const late = steps.filter((step) => !early.includes(step));
+  const timed = (step: Step): Happening => ({ atMs: toMs(step.at), step });
+  // The sort is stable, so this order holds within an instant.
+  const happenings = [...early.map(timed), ...readings, ...late.map(timed)];
+  return { happenings: happenings.sort((a, b) => a.atMs - b.atMs), endsAtMs: toMs(endsAtS) };
+}
