@@ -25,7 +25,9 @@ export function scheduleOf({ guns, steps }: Story): { happenings: Happening[]; e
 
   const readings: Happening[] = [];
   for (const [gun, script] of Object.entries(guns)) {
-    for (const { from, to, ...measures } of script.readings ?? [{ from: 0, to: endsAtS, ...IDLE }]) {
+    for (const { from, to, ...measures } of script.readings ?? [
+      { from: 0, to: endsAtS, ...IDLE },
+    ]) {
       for (let atMs = toMs(from); atMs <= toMs(to); atMs += 1000) {
         readings.push({ atMs, gun, measures });
       }

@@ -78,6 +78,8 @@ export function parseStory(json: unknown): Story {
   const parsed = storySchema.safeParse(json);
   if (!parsed.success) throw new Error(z.prettifyError(parsed.error));
   // An unknown zone throws here; as TZ it would silently mean UTC.
-  const { timeZone } = new Intl.DateTimeFormat("en", { timeZone: parsed.data.zone }).resolvedOptions();
+  const { timeZone } = new Intl.DateTimeFormat("en", {
+    timeZone: parsed.data.zone,
+  }).resolvedOptions();
   return { ...parsed.data, zone: timeZone };
 }

@@ -1,0 +1,96 @@
+import { sumOf } from "@/core/numbers";
+import { addToPurse, type Purse } from "@/domain/costs/costs";
+import { poolEfficiency, type Weighed } from "@/domain/efficiency/pooled-efficiency";
+import { runEfficiency } from "@/domain/efficiency/run-efficiency";
+import { runUsage, sessionUsage } from "@/domain/recording/figures";
+import type { RunRecord, SessionRecord } from "@/domain/recording/run";
+import type { VirtualShop } from "@/test-support/virtual-shop";
+
+/** The story's names for things, and what became of its commands. */
+export type Played = {
+  shop: VirtualShop;
+  serials: ReadonlyMap<string, string>;
+  runIds: Map<string, number | null>;
+  commands: Record<string, Record<string, "applied" | "notApplied">>;
+};
+
+type Figures = Record<string, number | string | null>;
+
+export type Report = {
+  sessions: Record<string, Figures>;
+  runs: Record<string, Figures>;
+  commands: Played["commands"];
+  setpoints: Record<string, { kV: number; mA: number }>;
+  total: { powderKg: number; efficiencyPct: number | null; cost: Purse };
+};
+
+function sessionReport(run: RunRecord, session: SessionRecord): Figures {
+  const { countedMs, missingMs, powderKg, airM3, energyKWh, costs } = sessionUsage(run, session);
+  const share = runEfficiency(run).sessions[session.id];
+  return {
+    state: session.state,
+    samples: session.samples,
+    countedS: countedMs / 1000,
+    missingS: missingMs / 1000,
+    powderKg,
+    airM3,
+    energyKWh,
+    currency: costs.currency,
+    powderCost: costs.powder,
+    airCost: costs.air,
+    energyCost: costs.energy,
+    depositedKg: share?.depositedKg ?? null,
+    efficiencyPct: share?.efficiencyPct ?? null,
+  };
+}
+
+function runReport(run: RunRecord): Figures {
+  const { powderKg, costs } = runUsage(run);
+  const { depositedKg, efficiencyPct, utilisationPct, lostKg, costPerPart, costPerM2, filmUm } =
+    runEfficiency(run);
+  return {
+    powderKg,
+    totalCost: costs.total,
+    depositedKg,
+    efficiencyPct,
+    utilisationPct,
+    lostKg,
+    costPerPart,
+    costPerM2,
+    filmUm,
+  };
+}
+
+function totalOf(runs: RunRecord[]): Report["total"] {
+  const weighed: Weighed[] = runs.map(runEfficiency);
+  const completed = runs.filter((run) => run.endedAt !== null).map((run) => runUsage(run).costs);
+  return {
+    powderKg: sumOf(runs, (run) => runUsage(run).powderKg),
+    efficiencyPct: poolEfficiency(weighed).efficiencyPct,
+    cost: completed.reduce((purse, costs) => addToPurse(purse, costs.currency, costs.total), {}),
+  };
+}
+
+export async function reportOn({ shop, serials, runIds, commands }: Played): Promise<Report> {
+  const stored: [string, RunRecord][] = [];
+  for (const [name, runId] of runIds) {
+    const run = runId === null ? null : await shop.workspace.runs.get(runId);
+    if (run) stored.push([name, run]);
+  }
+  return {
+    sessions: Object.fromEntries(
+      stored.flatMap(([name, run]) =>
+        run.sessions.map((one) => [`${name}/${one.device.name}`, sessionReport(run, one)]),
+      ),
+    ),
+    runs: Object.fromEntries(stored.map(([name, run]) => [name, runReport(run)])),
+    commands,
+    setpoints: Object.fromEntries(
+      [...serials].map(([name, serial]) => {
+        const { kV, mA } = shop.booth.gun(serial).setpoints();
+        return [name, { kV, mA }];
+      }),
+    ),
+    total: totalOf(stored.map(([, run]) => run)),
+  };
+}
