@@ -21,6 +21,8 @@ export type InputProps = {
 
 export type Form<F extends Fields> = {
   field(name: keyof F & string): InputProps;
+  /** Types a stored value into a field, as a suggestion or a stepper does. */
+  fill<Name extends keyof F & string>(name: Name, value: F[Name]["stored"]): void;
   /** Metric, and following the typing. A refused text counts as blank. */
   values: LiveValues<F>;
   /** The fields whose text is refused, whether or not that shows yet. */
@@ -71,18 +73,27 @@ export function useForm<F extends Fields>(fields: F): Form<F> {
   );
   const refused = inputs.filter(({ verdict }) => !verdict.ok).map(({ name }) => name);
 
+  function inputNamed(name: string): (typeof inputs)[number] {
+    const input = inputs.find((one) => one.name === name);
+    if (!input) throw new Error(`The form has no field "${name}"`);
+    return input;
+  }
+
+  const type = (name: string, text: string): void =>
+    setTyped((all) => ({ ...all, [name]: { text, wording } }));
+
   return {
     field(name) {
-      const input = inputs.find((one) => one.name === name);
-      if (!input) throw new Error(`The form has no field "${name}"`);
+      const input = inputNamed(name);
       return {
         value: input.text,
-        onChangeText: (text) => setTyped((all) => ({ ...all, [name]: { text, wording } })),
+        onChangeText: (text) => type(name, text),
         error: attempted && !input.verdict.ok ? input.verdict.refusal : undefined,
         unit: input.field.unit(wording),
         keypad: input.field.keypad,
       };
     },
+    fill: (name, value) => type(name, inputNamed(name).field.show(value, wording)),
     values: values as LiveValues<F>,
     refused,
     dirty: inputs.some(({ changed }) => changed),

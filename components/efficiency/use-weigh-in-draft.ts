@@ -1,0 +1,49 @@
+import { useState } from "react";
+import type { WeighInField } from "@/components/efficiency/weigh-in-view";
+import { type Form, numberField, useForm } from "@/components/forms";
+import type { FormField } from "@/components/forms/fields";
+import type { DepositMethod } from "@/domain/efficiency/weigh-in";
+import { WEIGH_IN_RULES } from "@/domain/input/field-rules";
+import { editRun, type RunEdit, type RunRecord } from "@/domain/recording/run";
+
+type WeighInFields = Record<WeighInField, FormField<number | null>>;
+
+export type WeighInDraft = {
+  form: Form<WeighInFields>;
+  /** The run as it would be if saved now. */
+  run: RunRecord;
+  edit: RunEdit;
+  dirty: boolean;
+  chooseMethod(method: DepositMethod): void;
+  setCoated(deviceId: string, coated: boolean): void;
+};
+
+const FIELD_NAMES = Object.keys(WEIGH_IN_RULES) as WeighInField[];
+
+export function useWeighInDraft(stored: RunRecord): WeighInDraft {
+  const [chosen, chooseMethod] = useState<DepositMethod | null>(null);
+  const [ticks, setTicks] = useState<Record<string, boolean>>({});
+  const form = useForm(
+    Object.fromEntries(
+      FIELD_NAMES.map((name) => [name, numberField(WEIGH_IN_RULES[name], stored.weighIn[name])]),
+    ) as WeighInFields,
+  );
+
+  const method = chosen ?? stored.weighIn.method;
+  const coatedBy = stored.sessions
+    .filter(({ device, coated }) => ticks[device.id] ?? coated)
+    .map(({ device }) => device.id);
+  const edit = { weighIn: { ...form.values, method }, coatedBy };
+  const reticked = stored.sessions.some(
+    ({ device, coated }) => coatedBy.includes(device.id) !== coated,
+  );
+
+  return {
+    form,
+    run: editRun(stored, edit),
+    edit,
+    dirty: form.dirty || reticked || method !== stored.weighIn.method,
+    chooseMethod,
+    setCoated: (deviceId, coated) => setTicks((all) => ({ ...all, [deviceId]: coated })),
+  };
+}

@@ -1,0 +1,87 @@
+import type { Wording } from "@/components/wording";
+import type { DepositMethod, WeighIn } from "@/domain/efficiency/weigh-in";
+import type { RunRecord } from "@/domain/recording/run";
+import { quantitiesOf } from "@/domain/recording/tally";
+
+export type WeighInField = Exclude<keyof WeighIn, "method">;
+export type JobMemory = Pick<WeighIn, "areaM2" | "targetFilmUm">;
+
+export const DEPOSIT_METHODS = ["deposit", "beforeAfter", "film"] as const;
+
+const LEADING: Record<DepositMethod, readonly WeighInField[]> = {
+  deposit: ["depositedKg", "parts"],
+  beforeAfter: ["beforeKg", "afterKg"],
+  film: ["filmUm", "densityGcm3", "parts", "areaM2"],
+};
+
+const FOR_ANY_METHOD: readonly WeighInField[] = [
+  "parts",
+  "rejects",
+  "areaM2",
+  "reclaimedKg",
+  "targetFilmUm",
+  "densityGcm3",
+];
+
+/** What a method needs, and what may be added to it. */
+export function fieldsOfMethod(
+  method: DepositMethod,
+): Record<"leading" | "optional", readonly WeighInField[]> {
+  const leading = LEADING[method];
+  return { leading, optional: FOR_ANY_METHOD.filter((name) => !leading.includes(name)) };
+}
+
+/** Says where to look, since a refused field may be scrolled away or under another method. */
+export function refusedFieldsText(
+  refused: readonly WeighInField[],
+  shown: DepositMethod,
+  { t }: Wording,
+): string {
+  const names = refused.map((name) => {
+    const field = t(`efficiency.weighIn.fields.${name}`);
+    const home = DEPOSIT_METHODS.find((method) => LEADING[method].includes(name));
+    if (!home || home === shown || FOR_ANY_METHOD.includes(name)) return field;
+    const method = t(`efficiency.weighIn.methods.${home}`);
+    return t("efficiency.weighIn.underMethod", { field, method });
+  });
+  return t("efficiency.weighIn.fixFields", { fields: names.join(", ") });
+}
+
+export type CoatingGun = { deviceId: string; label: string; coated: boolean };
+
+/** Empty when there is nothing to choose. */
+export function coatingGuns(run: RunRecord, { format }: Wording): CoatingGun[] {
+  const guns = run.sessions
+    .filter((session) => session.state !== "notRecorded")
+    .map(({ device, tally, coated }) => ({
+      deviceId: device.id,
+      label: `${device.name} · ${format.amount("mass", quantitiesOf(tally).powderKg)}`,
+      coated,
+    }));
+  return guns.length > 1 || guns.some((gun) => !gun.coated) ? guns : [];
+}
+
+export type Recall = { label: string; values: [keyof JobMemory, number][] };
+
+/** What the job remembers for fields that are still blank, as when it was named after Start. */
+export function recallOffer(
+  weighIn: WeighIn,
+  memory: JobMemory | undefined,
+  { t, format }: Wording,
+): Recall | null {
+  const values = (["areaM2", "targetFilmUm"] as const).flatMap((name): Recall["values"] => {
+    const remembered = memory?.[name] ?? null;
+    return weighIn[name] === null && remembered !== null ? [[name, remembered]] : [];
+  });
+  if (values.length === 0) return null;
+  const figures = values.map(([name, value]) =>
+    format.amount(name === "areaM2" ? "area" : "film", value),
+  );
+  return { label: t("efficiency.weighIn.recall", { figures: figures.join(" · ") }), values };
+}
+
+/** "Garden gates · 11 Jan 2027, 11:02" */
+export function runCaption(run: RunRecord, { format }: Wording): string {
+  const name = run.job || run.group?.name || run.sessions[0]?.device.name;
+  return [name, format.instant("dateTime", run.startedAt)].filter(Boolean).join(" · ");
+}
