@@ -93,11 +93,17 @@ export function quoteView(
   const { t, format } = wording;
   const { goodParts } = runEfficiency(run);
   const { incomplete, powderKg } = runUsage(run);
-  const order = { parts: parts ?? 1, prices: pricesWithPowder(list.prices, list.powder), incomplete };
+  const order = {
+    parts: parts ?? 1,
+    prices: pricesWithPowder(list.prices, list.powder),
+    incomplete,
+  };
   const quote = quoteFromRun(run, order.parts, order.prices);
   if (!quote || goodParts === null) return null;
 
-  const cards = [cardOf(t("efficiency.quote.withoutReclaim"), quote.withoutReclaim, order, wording)];
+  const cards = [
+    cardOf(t("efficiency.quote.withoutReclaim"), quote.withoutReclaim, order, wording),
+  ];
   if (quote.withReclaim) {
     cards.push(cardOf(t("efficiency.withReclaim"), quote.withReclaim, order, wording));
   }
