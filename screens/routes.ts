@@ -62,5 +62,10 @@ export function showTab<Name extends keyof TabRoutes>(
 
 /** Shows a group's board from anywhere, with the list of groups behind it. */
 export function showBoard(navigation: AppNavigation, groupId: string): void {
-  showTab(navigation, "Groups", { screen: "Board", params: { groupId }, initial: false, pop: true });
+  showTab(navigation, "Groups", {
+    screen: "Board",
+    params: { groupId },
+    initial: false,
+    pop: true,
+  });
 }

@@ -1,1 +1,34 @@
-export const shell = {} as const;
+export const shell = {
+  tabs: {
+    Devices: "Devices",
+    Groups: "Groups",
+    Analysis: "Analysis",
+    History: "History",
+    Settings: "Settings",
+  },
+  showOpenRuns: "Show the open sessions again",
+  demoBand: "Demo · simulated guns and records",
+  notice: { title: "Recording", text: "Open the app to see the guns or to stop the session." },
+  boot: {
+    damaged: {
+      title: "The records cannot be read",
+      body: "The database on this device is damaged. The app has not changed it. Restart the device and try again. Reinstalling the app or clearing its data starts afresh, and deletes all history for good.",
+    },
+    newer: {
+      title: "This app is older than its records",
+      body: "A newer release wrote the records on this device. They have not been changed. Install the newer release to open them.",
+    },
+    otherTab: {
+      title: "The app is open in another tab",
+      body: "Only one tab can use the records. Carry on in the other tab, or close it and try again here.",
+    },
+    unknown: {
+      title: "The app could not start",
+      body: "Your records have not been changed. Check that the device has free storage, then try again.",
+    },
+  },
+  screenError: {
+    title: "This screen ran into a problem",
+    body: "Any recording carries on, and the rest of the app still works.",
+  },
+} as const;

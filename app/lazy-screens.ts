@@ -1,0 +1,22 @@
+/** Each screen's code first runs when the screen is opened, which keeps the launch short. */
+export const load = {
+  Devices: () => require("@/screens/devices/devices-screen").DevicesScreen,
+  GroupList: () => require("@/screens/groups/group-list-screen").GroupListScreen,
+  Board: () => require("@/screens/groups/board-screen").BoardScreen,
+  Analysis: () => require("@/screens/analysis/analysis-screen").AnalysisScreen,
+  History: () => require("@/screens/history/history-screen").HistoryScreen,
+  Settings: () => require("@/screens/settings/settings-screen").SettingsScreen,
+  LiveControl: () => require("@/screens/live/live-control-screen").LiveControlScreen,
+  Recipes: () => require("@/screens/recipes/recipes-screen").RecipesScreen,
+  RecipeForm: () => require("@/screens/recipes/recipe-form-screen").RecipeFormScreen,
+  GroupForm: () => require("@/screens/groups/group-form-screen").GroupFormScreen,
+  Run: () => require("@/screens/runs/run-screen").RunScreen,
+  WeighIn: () => require("@/screens/efficiency/weigh-in-screen").WeighInScreen,
+  Quote: () => require("@/screens/efficiency/quote-screen").QuoteScreen,
+  Timeline: () => require("@/screens/runs/timeline-screen").TimelineScreen,
+  CorrectPrices: () => require("@/screens/runs/correct-prices-screen").CorrectPricesScreen,
+  RunList: () => require("@/screens/history/run-list-screen").RunListScreen,
+  Prices: () => require("@/screens/settings/prices-screen").PricesScreen,
+  Powders: () => require("@/screens/settings/powders-screen").PowdersScreen,
+  PowderForm: () => require("@/screens/settings/powder-form-screen").PowderFormScreen,
+};

@@ -1,0 +1,20 @@
+import { openServices, type Services } from "@/composition/open-services";
+import { createDeviceClock } from "@/core/clock";
+import type { DeviceFeatures } from "@/domain/ports/device-features";
+import { createBleRadio } from "@/infrastructure/ble/ble-radio";
+import { deviceFeatures } from "@/infrastructure/device/device-features";
+import type { SqlDriver } from "@/infrastructure/sqlite/driver";
+
+/** What the app runs on. The test rig takes this module's place at build time. */
+export type AppAdapters = {
+  features: DeviceFeatures;
+  servicesOn(sql: SqlDriver): Promise<Services>;
+};
+
+const clock = createDeviceClock();
+const radio = createBleRadio(clock);
+
+export const appAdapters: AppAdapters = {
+  features: deviceFeatures,
+  servicesOn: (sql) => openServices({ clock, sql, radio, files: deviceFeatures.files }),
+};

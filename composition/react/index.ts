@@ -1,0 +1,2 @@
+export { useDeviceFeatures, useServices, useWorkspace } from "@/composition/react/services-context";
+export { useStoredPages, useStoredQuery } from "@/composition/react/use-stored-query";

@@ -1,0 +1,67 @@
+import {
+  type InfiniteData,
+  keepPreviousData,
+  type QueryKey,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+  useInfiniteQuery,
+  useQuery,
+} from "@tanstack/react-query";
+import { createContext, useContext } from "react";
+import { useWorkspace } from "@/composition/react/services-context";
+import type { Workspace } from "@/composition/workspace";
+
+/** False under a hidden tab or a covered screen, whose reads wait until it shows again. */
+export const ScreenShownContext = createContext(true);
+
+export type StoredQueryOptions = {
+  enabled?: boolean;
+  /** Also reads again every few seconds while samples are being stored. */
+  followSamples?: boolean;
+  /** Shows the last key's result while a new key loads. */
+  keepPrevious?: boolean;
+};
+
+type SharedOptions = {
+  queryKey: QueryKey;
+  enabled: boolean;
+  subscribed: boolean;
+  meta: { followSamples: boolean };
+  placeholderData: typeof keepPreviousData | undefined;
+};
+
+function useSharedOptions(key: QueryKey, options: StoredQueryOptions): SharedOptions {
+  return {
+    queryKey: [useWorkspace().key, ...key],
+    enabled: options.enabled ?? true,
+    subscribed: useContext(ScreenShownContext),
+    meta: { followSamples: options.followSamples ?? false },
+    placeholderData: options.keepPrevious ? keepPreviousData : undefined,
+  };
+}
+
+/** Reads from storage, and again whenever a run changes. `key` must name all that `read` uses. */
+export function useStoredQuery<Result>(
+  key: QueryKey,
+  read: (workspace: Workspace) => Promise<Result>,
+  options: StoredQueryOptions = {},
+): UseQueryResult<Result> {
+  const workspace = useWorkspace();
+  return useQuery({ ...useSharedOptions(key, options), queryFn: () => read(workspace) });
+}
+
+/** The same for a paged list. The first page's cursor is null, and so is the one after the last. */
+export function useStoredPages<Page, Cursor>(
+  key: QueryKey,
+  read: (workspace: Workspace, cursor: Cursor | null) => Promise<Page>,
+  cursorAfter: (page: Page) => Cursor | null,
+  options: StoredQueryOptions = {},
+): UseInfiniteQueryResult<InfiniteData<Page>> {
+  const workspace = useWorkspace();
+  return useInfiniteQuery<Page, Error, InfiniteData<Page>, QueryKey, Cursor | null>({
+    ...useSharedOptions(key, options),
+    queryFn: ({ pageParam }) => read(workspace, pageParam as Cursor | null),
+    initialPageParam: null,
+    getNextPageParam: cursorAfter,
+  });
+}

@@ -1,0 +1,2 @@
+/** Another browser tab has the database open. */
+export class DatabaseInUse extends Error {}

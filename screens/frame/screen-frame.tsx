@@ -1,0 +1,79 @@
+import { useIsFocused } from "@react-navigation/native";
+import { type ReactNode, Suspense, use, useEffect, useState } from "react";
+import { Platform, StyleSheet, View } from "react-native";
+import { useWording } from "@/components/wording";
+import { ScreenShownContext } from "@/composition/react/use-stored-query";
+import { ActionButton } from "@/design-system";
+import { ErrorFence } from "@/screens/frame/error-fence";
+import { TroublePage } from "@/screens/frame/trouble-page";
+import { useAppNavigation } from "@/screens/routes";
+
+/** On iOS a back swipe uncovers a screen before it has focus, so the navigator does the freezing. */
+export const NATIVE_FREEZE = Platform.OS === "ios";
+
+/** Long enough for a transition to end, and for a sheet on the screen to close. */
+const FREEZE_AFTER_MS = 700;
+
+const NEVER = new Promise<never>(() => {});
+
+type Children = { children: ReactNode };
+
+/** A suspended tree keeps its state and is not rendered. */
+function Freezer({ frozen, children }: Children & { frozen: boolean }): ReactNode {
+  return frozen ? use(NEVER) : children;
+}
+
+/** Stops the renders and stored reads of what cannot be seen; it catches up when it shows again. */
+export function RestWhileHidden({ children }: Children): ReactNode {
+  const shown = useIsFocused();
+  const [longHidden, setLongHidden] = useState(false);
+
+  useEffect(() => {
+    if (shown || NATIVE_FREEZE) return;
+    const timer = setTimeout(() => setLongHidden(true), FREEZE_AFTER_MS);
+    return () => {
+      clearTimeout(timer);
+      setLongHidden(false);
+    };
+  }, [shown]);
+
+  return (
+    <ScreenShownContext value={shown}>
+      <Suspense>
+        <Freezer frozen={longHidden && !shown}>{children}</Freezer>
+      </Suspense>
+    </ScreenShownContext>
+  );
+}
+
+function ScreenError({ detail, onRetry }: { detail: string; onRetry: () => void }): ReactNode {
+  const { t } = useWording();
+  const navigation = useAppNavigation();
+  return (
+    <TroublePage
+      icon="error"
+      title={t("shell.screenError.title")}
+      body={t("shell.screenError.body")}
+      detail={detail}
+    >
+      <ActionButton label={t("common.tryAgain")} onPress={onRetry} />
+      {navigation.canGoBack() && (
+        <ActionButton variant="outline" label={t("common.back")} onPress={navigation.goBack} />
+      )}
+    </TroublePage>
+  );
+}
+
+export function ScreenFrame({ children }: Children): ReactNode {
+  // A browser's hidden tabs are only stacked behind, where the keyboard would still reach them.
+  const hidden = !useIsFocused() && Platform.OS === "web";
+  return (
+    <View style={hidden ? styles.hidden : styles.shown}>
+      <ErrorFence fallback={(detail, retry) => <ScreenError detail={detail} onRetry={retry} />}>
+        <RestWhileHidden>{children}</RestWhileHidden>
+      </ErrorFence>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ shown: { flex: 1 }, hidden: { display: "none" } });
