@@ -1,0 +1,86 @@
+import { expect, it } from "vitest";
+import { openApp } from "@/e2e/support/app";
+
+const TABS = ["Devices", "Groups", "Analysis", "History", "Settings"] as const;
+const STEADY = { kV: 70, mA: 0.06, powderGs: 2, airM3h: 4, powerW: 30 };
+
+it("opens each of the five tabs, and shows only that one", async () => {
+  const app = await openApp();
+  for (const name of TABS) {
+    await app.tab(name);
+    await app.page.getByRole("tab", { name, selected: true }).waitFor();
+    await app.page.getByRole("heading", { name }).first().waitFor();
+    const others = new RegExp(`^(${TABS.filter((tab) => tab !== name).join("|")})$`);
+    expect(await app.page.getByRole("heading", { name: others, level: 1 }).count()).toBe(0);
+  }
+});
+
+it("turns a second tab away until the first one closes", async () => {
+  const first = await openApp();
+  const second = await first.openAnotherTab();
+  await second.see("The app is open in another tab");
+  await second.shot("shell-second-tab");
+
+  await first.page.close();
+  await second.press("Try again");
+  await second.tab("Settings");
+});
+
+it("never takes a quick reload for a second tab", async () => {
+  const app = await openApp({ guns: 2 });
+  for (let reloads = 0; reloads < 6; reloads += 1) {
+    await app.page.reload({ waitUntil: reloads % 2 ? "commit" : "load" });
+    await app.reload();
+    expect(await app.page.getByRole("tab").count()).toBe(5);
+  }
+});
+
+it.each([
+  ["PRAGMA user_version = 999", "This app is older than its records"],
+  ["PRAGMA user_version = 0", "The records cannot be read"],
+])("leaves the database alone after %s, and says why", async (statement, message) => {
+  const app = await openApp();
+  await app.rig.sql(statement);
+  await app.reload();
+  await app.see(message);
+  await app.reload();
+  await app.see(message);
+});
+
+it("shows the demo band and stays on the same tab as the demo comes and goes", async () => {
+  const app = await openApp();
+  await app.tab("History");
+
+  await app.inPage((rig) => rig.services().setDemoMode(true));
+  await app.see("Demo · simulated guns and records");
+  await app.page.getByRole("tab", { name: "History", selected: true }).waitFor();
+  await app.shot("shell-demo");
+
+  await app.inPage((rig) => rig.services().setDemoMode(false));
+  await app.miss("Demo · simulated guns and records");
+  await app.page.getByRole("tab", { name: "History", selected: true }).waitFor();
+});
+
+it("records an exact hour of sixteen guns on the rig's clock", async () => {
+  const guns = Array.from({ length: 16 }, (_, index) => ({ name: `G${index}`, steady: STEADY }));
+  const app = await openApp({ guns });
+  const runId = await app.rig.recordRun({ seconds: 3600 });
+
+  const run = await app.inPage((rig, id) => rig.workspace().runs.get(id), runId);
+  expect(run.sessions.map((session) => session.samples)).toEqual(Array(16).fill(3601));
+});
+
+it("carries a gun's tick and setpoints over a reload", async () => {
+  const app = await openApp({ guns: 1 });
+  const state = () => app.inPage((rig) => rig.workspace().fleet.gun("RIG-1").state.get());
+  await app.gun("A1").changeAtGun({ kV: 81 });
+  await app.rig.fastForward(600_000);
+  const before = await state();
+
+  await app.reload();
+
+  const after = await state();
+  expect(after.setpoints.kV).toBe(81);
+  expect(after.reading.boot).toBe(before.reading.boot);
+  expect(after.reading.tickMs).toBeGreaterThan(before.reading.tickMs);
+});
