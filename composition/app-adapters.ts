@@ -11,7 +11,7 @@ export type AppAdapters = {
   servicesOn(sql: SqlDriver): Promise<Services>;
 };
 
-const clock = createDeviceClock();
+const clock = createDeviceClock(deviceFeatures.foreground);
 const radio = createBleRadio(clock);
 
 export const appAdapters: AppAdapters = {
