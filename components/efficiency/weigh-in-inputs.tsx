@@ -23,6 +23,7 @@ function FieldGrid({ draft, names }: Props & { names: readonly WeighInField[] })
           key={name}
           label={t(`efficiency.weighIn.fields.${name}`)}
           style={styles.half}
+          hint={draft.form.advice(name)}
           {...draft.form.field(name)}
         />
       ))}

@@ -21,6 +21,8 @@ export type InputProps = {
 
 export type Form<F extends Fields> = {
   field(name: keyof F & string): InputProps;
+  /** Why typed text counts as blank, as a quiet hint for a form whose result follows the typing. */
+  advice(name: keyof F & string): string | undefined;
   /** Types a stored value into a field, as a suggestion or a stepper does. */
   fill<Name extends keyof F & string>(name: Name, value: F[Name]["stored"]): void;
   /** Metric, and following the typing. A refused text counts as blank. */
@@ -92,6 +94,10 @@ export function useForm<F extends Fields>(fields: F): Form<F> {
         unit: input.field.unit(wording),
         keypad: input.field.keypad,
       };
+    },
+    advice(name) {
+      const { changed, verdict } = inputNamed(name);
+      return changed && !verdict.ok ? verdict.refusal : undefined;
     },
     fill: (name, value) => type(name, inputNamed(name).field.show(value, wording)),
     values: values as LiveValues<F>,
