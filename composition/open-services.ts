@@ -6,7 +6,7 @@ import { createSignal, type Signal } from "@/core/signal";
 import type { Stored } from "@/domain/ports/catalogue";
 import type { OutgoingFiles } from "@/domain/ports/device-features";
 import type { Radio } from "@/domain/ports/gun-link";
-import { type AppPreferences, FRESH_PREFERENCES } from "@/domain/preferences";
+import { type UserPreferences, FRESH_PREFERENCES } from "@/domain/preferences";
 import { Refusal } from "@/domain/refusal";
 import { openDatabase } from "@/infrastructure/sqlite/database";
 import type { SqlDriver } from "@/infrastructure/sqlite/driver";
@@ -23,7 +23,7 @@ export type Adapters = { clock: TimeSource; sql: SqlDriver; radio: Radio; files:
 /** The three calls that replace the workspace reject with a `Refusal` while it has an open run. */
 export type Services = {
   clock: TimeSource;
-  preferences: Stored<AppPreferences>;
+  preferences: Stored<UserPreferences>;
   /** The real records or the demo ones, never both. */
   workspace: Signal<Workspace>;
   setDemoMode(on: boolean): Promise<void>;

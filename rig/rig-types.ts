@@ -3,7 +3,7 @@ import type { Workspace } from "@/composition/workspace";
 import type { Powder, Recipe } from "@/domain/catalogue/entries";
 import type { Prices } from "@/domain/costs/prices";
 import type { RadioStatus } from "@/domain/guns/fleet";
-import type { AppPreferences } from "@/domain/preferences";
+import type { UserPreferences } from "@/domain/preferences";
 import type { RunEdit } from "@/domain/recording/run";
 import type { BoothOptions, SimulatedPermission } from "@/infrastructure/simulator/booth";
 import type {
@@ -28,7 +28,7 @@ export type RigSetup = Pick<BoothOptions, "connectMs" | "echoMs" | "linkLimit"> 
   now?: string;
   holdClock?: boolean;
   prices?: Partial<Prices>;
-  preferences?: Partial<AppPreferences>;
+  preferences?: Partial<UserPreferences>;
   recipes?: readonly (Partial<Recipe> & { name: string })[];
   powders?: readonly (Partial<Powder> & { name: string })[];
   /** A group holds every paired gun unless `guns` names some. */

@@ -8,4 +8,9 @@ export const common = {
   delete: "Delete",
   tryAgain: "Try again",
   saveFailed: "Not saved: {{cause}}",
+  refused: {
+    openSession: "A session is still open. Stop or finish it first.",
+    favouritesFull: "You can have {{max}} favourites. Remove one first.",
+    runDeleted: "This run has been deleted.",
+  },
 } as const;

@@ -6,7 +6,7 @@ import { WordingProvider } from "@/components/wording";
 import { useServices } from "@/composition/react";
 import { useSignal } from "@/core/react/use-signal";
 import { AppearanceProvider, OverlayProvider, useColours, useScheme } from "@/design-system";
-import type { AppPreferences } from "@/domain/preferences";
+import type { UserPreferences } from "@/domain/preferences";
 
 type Children = { children: ReactNode };
 
@@ -19,7 +19,7 @@ function Ground({ children }: Children): ReactNode {
   );
 }
 
-type Props = Children & Pick<AppPreferences, "theme" | "unitSystem">;
+type Props = Children & Pick<UserPreferences, "theme" | "unitSystem">;
 
 /** The theme, wording, toasts and dialogs that every screen stands on. */
 export function AppFrame({ theme, unitSystem, children }: Props): ReactNode {
