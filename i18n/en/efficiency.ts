@@ -83,7 +83,6 @@ export const efficiency = {
     parts: "Good parts to deliver",
     basis_one: "This run took {{powder}} for {{parts}} good part.",
     basis_other: "This run took {{powder}} for {{parts}} good parts.",
-    prices: "Today’s prices",
     arithmetic: "{{quantity}} × {{price}}",
     perPart: "{{cost}} a part",
     setPrices: "Set prices",

@@ -1,7 +1,112 @@
 import type { ReactNode } from "react";
-import { Page } from "@/design-system";
-import type { ScreenProps } from "@/screens/routes";
+import { Footnotes } from "@/components/efficiency/footnotes";
+import { QuoteCard } from "@/components/efficiency/quote-card";
+import { type QuoteView, quoteView } from "@/components/efficiency/quote-view";
+import { runCaption } from "@/components/efficiency/weigh-in-view";
+import { numberField, useForm } from "@/components/forms";
+import { useWording } from "@/components/wording";
+import { useWorkspace } from "@/composition/react";
+import { useSignal } from "@/core/react/use-signal";
+import { AppText, Banner, EmptyState, Page, Panel, TextField, TwoPane } from "@/design-system";
+import { runEfficiency } from "@/domain/efficiency/run-efficiency";
+import { QUOTE_PARTS_RULE } from "@/domain/input/field-rules";
+import type { RunRecord } from "@/domain/recording/run";
+import { WithRun } from "@/screens/efficiency/with-run";
+import { type ScreenProps, useAppNavigation } from "@/screens/routes";
 
 export function QuoteScreen({ route }: ScreenProps<"Quote">): ReactNode {
-  return <Page title={route.name} />;
+  const { t } = useWording();
+  return (
+    <WithRun runId={route.params.runId} title={t("efficiency.quote.title")}>
+      {(run) => <QuotePage run={run} />}
+    </WithRun>
+  );
+}
+
+function QuotePage({ run }: { run: RunRecord }): ReactNode {
+  const wording = useWording();
+  const { t } = wording;
+  const navigation = useAppNavigation();
+  const workspace = useWorkspace();
+  const prices = useSignal(workspace.prices);
+  const powder = useSignal(workspace.powders).find(({ id }) => id === run.powder?.id);
+  const form = useForm({ parts: numberField(QUOTE_PARTS_RULE, runEfficiency(run).goodParts) });
+  const view = quoteView(run, form.values.parts, { prices, powder }, wording);
+
+  return (
+    <Page
+      title={t("efficiency.quote.title")}
+      subtitle={runCaption(run, wording)}
+      back={{ label: t("common.back"), onPress: navigation.goBack }}
+    >
+      {view ? (
+        <TwoPane
+          splitOnTablet
+          share={0.4}
+          first={
+            <>
+              <Panel gap="s">
+                <TextField
+                  label={t("efficiency.quote.parts")}
+                  hint={form.advice("parts")}
+                  {...form.field("parts")}
+                />
+                <AppText variant="caption" tone="muted">
+                  {view.basis}
+                </AppText>
+              </Panel>
+              <QuoteCautions view={view} />
+            </>
+          }
+          second={
+            <>
+              {view.cards.map((card) => (
+                <QuoteCard key={card.label} card={card} />
+              ))}
+              <Footnotes notes={view.notes} />
+            </>
+          }
+        />
+      ) : (
+        <NothingToScale run={run} />
+      )}
+    </Page>
+  );
+}
+
+function QuoteCautions({ view }: { view: QuoteView }): ReactNode {
+  const { t } = useWording();
+  const navigation = useAppNavigation();
+  const setPrices = {
+    label: t("efficiency.quote.setPrices"),
+    onPress: () => navigation.navigate("Prices"),
+  };
+  return (
+    <>
+      {view.incomplete && (
+        <Banner tone="powder" icon="warning-amber" title={t("efficiency.quote.incomplete")} />
+      )}
+      {view.unpriced && (
+        <Banner hatched icon="sell" title={t("efficiency.quote.unpriced")} actions={[setPrices]} />
+      )}
+    </>
+  );
+}
+
+function NothingToScale({ run }: { run: RunRecord }): ReactNode {
+  const { t } = useWording();
+  const navigation = useAppNavigation();
+  const reason = run.deleted.sessions > 0 ? "deleted" : "needsParts";
+  const enterParts = {
+    label: t("efficiency.quote.enterParts"),
+    onPress: () => navigation.navigate("WeighIn", { runId: run.id }, { pop: true }),
+  };
+  return (
+    <EmptyState
+      icon="request-quote"
+      title={t(`efficiency.quote.${reason}`)}
+      message={t(`efficiency.quote.${reason}Body`)}
+      actions={reason === "needsParts" ? [enterParts] : []}
+    />
+  );
 }

@@ -1,7 +1,134 @@
-import type { ReactNode } from "react";
-import { Page } from "@/design-system";
-import type { ScreenProps } from "@/screens/routes";
+import { useMutation } from "@tanstack/react-query";
+import { type ReactNode, useState } from "react";
+import { FirstPassHero, WeighInCautions } from "@/components/efficiency/headline";
+import { efficiencyHeadline } from "@/components/efficiency/headline-view";
+import { RunResult } from "@/components/efficiency/run-result";
+import { useWeighInDraft } from "@/components/efficiency/use-weigh-in-draft";
+import {
+  CoatingGunsInput,
+  DepositInputs,
+  OptionalInputs,
+} from "@/components/efficiency/weigh-in-inputs";
+import { refusedFieldsText, runCaption } from "@/components/efficiency/weigh-in-view";
+import { useWording } from "@/components/wording";
+import { useStoredQuery, useWorkspace } from "@/composition/react";
+import {
+  ActionButton,
+  Banner,
+  FieldError,
+  Page,
+  TwoPane,
+  useConfirm,
+  useToaster,
+  useWindowClass,
+} from "@/design-system";
+import type { RunRecord } from "@/domain/recording/run";
+import { WithRun } from "@/screens/efficiency/with-run";
+import { useLeaveGuard } from "@/screens/hooks/use-leave-guard";
+import { type ScreenProps, useAppNavigation } from "@/screens/routes";
 
 export function WeighInScreen({ route }: ScreenProps<"WeighIn">): ReactNode {
-  return <Page title={route.name} />;
+  const { t } = useWording();
+  return (
+    <WithRun runId={route.params.runId} title={t("efficiency.title")}>
+      {(run) => <WeighInPage key={run.id} stored={run} />}
+    </WithRun>
+  );
+}
+
+function WeighInPage({ stored }: { stored: RunRecord }): ReactNode {
+  const wording = useWording();
+  const { t } = wording;
+  const navigation = useAppNavigation();
+  const { runs } = useWorkspace();
+  const confirm = useConfirm();
+  const toast = useToaster();
+  const onPhone = useWindowClass() === "phone";
+  const memory = useStoredQuery(["jobDefaults", stored.job], () => runs.jobDefaults(stored.job));
+  const draft = useWeighInDraft(stored);
+  const leave = useLeaveGuard(draft.dirty);
+  const saving = useMutation({ mutationFn: () => runs.edit(stored.id, draft.edit) });
+  const [attempted, setAttempted] = useState(false);
+  const headline = efficiencyHeadline(draft.run, wording);
+  const { refused } = draft.form;
+
+  const keepsDoubts = (): Promise<boolean> =>
+    confirm({
+      title: t("efficiency.weighIn.doubtTitle"),
+      message: headline.problems.join("\n\n"),
+      confirmLabel: t("efficiency.weighIn.saveAnyway"),
+      cancelLabel: t("format.leave.stay"),
+    });
+
+  async function saveThen(goOn: () => void): Promise<void> {
+    if (!draft.dirty) return goOn();
+    setAttempted(true);
+    if (!draft.form.submit()) return;
+    if (headline.problems.length > 0 && !(await keepsDoubts())) return;
+    saving.mutate(undefined, {
+      onSuccess() {
+        toast(t("efficiency.weighIn.saved"));
+        leave(goOn);
+      },
+    });
+  }
+
+  const openQuote = (): void => navigation.navigate("Quote", { runId: stored.id }, { pop: true });
+  const hero = <FirstPassHero headline={headline} />;
+  const cautions = <WeighInCautions problems={headline.problems} />;
+
+  return (
+    <Page
+      title={t("efficiency.title")}
+      subtitle={runCaption(stored, wording)}
+      back={{ label: t("common.back"), onPress: navigation.goBack }}
+      footer={
+        <>
+          {attempted && refused.length > 0 && (
+            <FieldError message={refusedFieldsText(refused, draft.run.weighIn.method, wording)} />
+          )}
+          {saving.error && (
+            <FieldError message={t("common.saveFailed", { cause: saving.error.message })} />
+          )}
+          <ActionButton
+            label={t("common.save")}
+            busy={saving.isPending}
+            onPress={() => saveThen(navigation.goBack)}
+          />
+        </>
+      }
+    >
+      <TwoPane
+        splitOnTablet
+        first={
+          <>
+            {onPhone && hero}
+            <DepositInputs draft={draft} />
+            {onPhone && cautions}
+            <OptionalInputs draft={draft} memory={memory.data} />
+            <CoatingGunsInput draft={draft} />
+          </>
+        }
+        second={
+          <>
+            {!onPhone && hero}
+            {!onPhone && cautions}
+            {headline.level === null && headline.problems.length === 0 && (
+              <Banner icon="scale" title={t("efficiency.weighIn.awaiting")} />
+            )}
+            <RunResult run={draft.run} />
+            {draft.run.weighIn.parts !== null && (
+              <ActionButton
+                variant="outline"
+                icon="request-quote"
+                label={t(draft.dirty ? "efficiency.weighIn.saveAndQuote" : "efficiency.quote.open")}
+                disabled={saving.isPending}
+                onPress={() => saveThen(openQuote)}
+              />
+            )}
+          </>
+        }
+      />
+    </Page>
+  );
 }

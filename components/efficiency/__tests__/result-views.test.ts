@@ -1,0 +1,125 @@
+import { describe, expect, it } from "vitest";
+import { efficiencyHeadline } from "@/components/efficiency/headline-view";
+import { quoteView } from "@/components/efficiency/quote-view";
+import { runResultView } from "@/components/efficiency/run-result-view";
+import { recallOffer, refusedFieldsText } from "@/components/efficiency/weigh-in-view";
+import { createWording } from "@/components/wording";
+import { NO_PRICES } from "@/domain/costs/prices";
+import { manualRack, sprayingSession, weighedRun } from "@/test-support/weighed-run";
+
+const metric = createWording({ locale: "en-GB", unitSystem: "metric" });
+const imperial = createWording({ locale: "en-US", unitSystem: "imperial" });
+
+const withGap = (weighIn) =>
+  weighedRun([sprayingSession(1, 0.5, { firstSampleAt: 60_000, lastSampleAt: 310_000 })], weighIn);
+
+const tilesOf = (run, wording = metric) =>
+  runResultView(run, wording).tiles.map(({ label, prefix, value, unit, detail }) =>
+    [label, prefix, value, unit, detail].filter(Boolean).join(" "),
+  );
+
+describe("the headline", () => {
+  it("is blank, not 0, without a weight", () => {
+    expect(efficiencyHeadline(withGap({}), metric)).toMatchObject({
+      text: "—",
+      bound: undefined,
+      level: null,
+      detail: "0.50 kg sprayed, no weight yet",
+      markers: [],
+    });
+  });
+
+  it("reads at most where data is missing", () => {
+    expect(efficiencyHeadline(withGap({ depositedKg: 0.3 }), metric)).toMatchObject({
+      text: "at most 60%",
+      detail: "0.30 of 0.50 kg",
+      markers: ["Data missing"],
+    });
+  });
+
+  it("explains a capped figure in the displayed unit", () => {
+    const headline = efficiencyHeadline(weighedRun([0.5], { depositedKg: 0.6 }), imperial);
+    expect(headline).toMatchObject({ text: "100%", markers: ["Capped"] });
+    expect(headline.problems).toEqual([expect.stringMatching(/^1.32 lb .* 1.10 lb sprayed.*tare/)]);
+  });
+});
+
+describe("a run's result", () => {
+  it("reads as the manual's example does", () => {
+    const { shares, film } = runResultView(manualRack(), metric);
+    expect(shares.map(({ value }) => value)).toEqual(["3.00 kg", "1.50 kg", "0.50 kg · €5.00"]);
+    expect(tilesOf(manualRack())).toEqual([
+      "Per good part €2.50",
+      "Per m² €2.00",
+      "Mean film 80 µm",
+      "With reclaim 85.7 %",
+      "Net powder cost €35.00",
+    ]);
+    expect(film.text).toBe(
+      "The film is 10 µm over its 70 µm target. The excess took 0.38 kg · €3.75.",
+    );
+  });
+
+  it("prices a square foot in imperial", () => {
+    expect(tilesOf(manualRack(), imperial)).toContain("Per ft² €0.19");
+  });
+
+  it("shows nothing for a blank weigh-in", () => {
+    const nothing = { shares: [], tiles: [], film: null, notes: [] };
+    expect(runResultView(weighedRun([1, 1]), metric)).toEqual(nothing);
+  });
+
+  it("bounds its costs where data or a price is missing, and never shows 0.00 for no price", () => {
+    const priced = (prices) => weighedRun([0.5], { parts: 5 }, { prices });
+    expect(tilesOf(withGap({ parts: 5 }))).toEqual(["Per good part at least €1.00"]);
+    expect(tilesOf(priced({ ...NO_PRICES, powderPerKg: 10 }))).toEqual([
+      "Per good part at least €1.00",
+    ]);
+    expect(tilesOf(priced(NO_PRICES))).toEqual(["Per good part — No price set"]);
+  });
+});
+
+describe("the weigh-in's form", () => {
+  it("says under which method a refused field is hidden", () => {
+    expect(refusedFieldsText(["beforeKg", "areaM2"], "deposit", metric)).toBe(
+      "Not saved. Check: Before (under Before / after), Area each.",
+    );
+  });
+
+  it("offers only what the job remembers and is still blank", () => {
+    const { weighIn } = weighedRun([1], { areaM2: 2 });
+    expect(recallOffer(weighIn, { areaM2: 1.1, targetFilmUm: 70 }, metric)).toEqual({
+      label: "Use 70 µm, as before",
+      values: [["targetFilmUm", 70]],
+    });
+    expect(recallOffer(weighIn, { areaM2: 1.1, targetFilmUm: null }, metric)).toBeNull();
+  });
+});
+
+describe("a quote", () => {
+  const prices = { currency: "EUR", powderPerKg: 8, airPerM3: 0.04, energyPerKWh: 0.3 };
+  const run = { ...manualRack(), powder: { id: "p", name: "Black" } };
+
+  it("takes the current price of the run's powder", () => {
+    const { cards } = quoteView(run, 500, { prices, powder: { pricePerKg: 12 } }, metric);
+    expect(cards.map(({ powder, cost }) => [powder.value, cost.value, cost.detail])).toEqual([
+      ["125.00", "€1,501.00", "€3.00 a part"],
+      ["87.50", "€1,051.00", "€2.10 a part"],
+    ]);
+  });
+
+  it("says so when that powder has gone, and takes the default price", () => {
+    const { cards, notes } = quoteView(run, 500, { prices, powder: undefined }, metric);
+    expect(cards[0].items[0].arithmetic).toBe("125.00 kg × €8.00");
+    expect(notes).toContain("“Black” is no longer in your powders, so the default price is used.");
+  });
+
+  it("is a lower bound when the run is incomplete", () => {
+    const view = quoteView(withGap({ parts: 1 }), 10, { prices, powder: undefined }, metric);
+    expect(view).toMatchObject({
+      basis: "This run took at least 0.50 kg for 1 good part.",
+      incomplete: true,
+      cards: [{ powder: { prefix: "at least" }, cost: { prefix: "at least" } }],
+    });
+  });
+});
