@@ -15,6 +15,8 @@ export type HeadlineView = {
   level: number | null;
   /** "3.15 of 4.96 kg" */
   detail: string;
+  /** The same on two lines, to stand beside the figure. */
+  aside: string;
   /** One word for each reason to read the figure with care. */
   markers: string[];
   /** What cannot be true about the weigh-in, and what to check. */
@@ -50,12 +52,14 @@ export function efficiencyHeadline(run: RunRecord, wording: Wording): HeadlineVi
   const result = runEfficiency(run);
   const pct = result.efficiencyPct;
   const markers = pct === null ? [] : MARKERS.filter((marker) => result[marker]);
+  const aside = detailOf(result, wording);
   return {
     figure: format.figure("percent", pct),
     bound: markers.includes("atMost") ? t("efficiency.atMost") : undefined,
     text: format.atMost(format.amount("percent", pct), result.atMost),
     level: pct === null ? null : pct / 100,
-    detail: detailOf(result, wording),
+    detail: aside.replace("\n", " "),
+    aside,
     markers: markers.map((marker) => t(`efficiency.marker.${marker}`)),
     problems: result.problems.map((problem) => problemText(problem, result.estimate, wording)),
   };

@@ -13,7 +13,7 @@ export function FirstPassHero({ headline }: { headline: HeadlineView }): ReactNo
       ratio={headline.level}
       hatched={headline.level === null}
       prefix={headline.bound}
-      detail={headline.detail}
+      detail={headline.aside}
       {...headline.figure}
     />
   );

@@ -26,9 +26,10 @@ export type RunResultView = {
 
 /** A mass, with its worth where the powder has a price. */
 function massAndCost(run: RunRecord, kg: number, cost: number | null, wording: Wording): string {
-  const { format } = wording;
+  const { t, format } = wording;
   const mass = format.amount("mass", kg);
-  return cost === null ? mass : `${mass} · ${format.money(cost, run.prices.currency)}`;
+  if (cost === null) return mass;
+  return t("efficiency.massAndCost", { mass, cost: format.money(cost, run.prices.currency) });
 }
 
 function sharesOf(run: RunRecord, result: RunEfficiency, wording: Wording): SharePart[] {
@@ -90,12 +91,11 @@ function filmOf(run: RunRecord, result: RunEfficiency, wording: Wording): RunRes
   if (format.amount("film", filmUm) === target) {
     return { text: t("efficiency.target.on", { target }), onTarget: true };
   }
-  const off = format.amount("film", Math.abs(filmUm - targetFilmUm));
   const excess = massAndCost(run, excessKg, excessCost, wording);
   const text =
     filmUm > targetFilmUm
-      ? t("efficiency.target.over", { over: off, target, excess })
-      : t("efficiency.target.under", { under: off, target });
+      ? t("efficiency.target.over", { target, excess })
+      : t("efficiency.target.under", { target });
   return { text, onTarget: false };
 }
 

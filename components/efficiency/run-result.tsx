@@ -5,16 +5,32 @@ import { useWording } from "@/components/wording";
 import { AppText, FigureTile, Icon, Panel, Row, ShareBar } from "@/design-system";
 import type { RunRecord } from "@/domain/recording/run";
 
+type Props = { run: RunRecord };
+
 /** All that a run's weigh-in tells, below its headline. It draws nothing for a blank one. */
-export function RunResult({ run }: { run: RunRecord }): ReactNode {
-  const { shares, tiles, film, notes } = runResultView(run, useWording());
+export function RunResult({ run }: Props): ReactNode {
   return (
     <>
-      {shares.length > 0 && (
-        <Panel testID="powder-shares">
-          <ShareBar parts={shares} />
-        </Panel>
-      )}
+      <PowderShares run={run} />
+      <ResultFigures run={run} />
+    </>
+  );
+}
+
+export function PowderShares({ run }: Props): ReactNode {
+  const { shares } = runResultView(run, useWording());
+  if (shares.length === 0) return null;
+  return (
+    <Panel testID="powder-shares">
+      <ShareBar parts={shares} />
+    </Panel>
+  );
+}
+
+export function ResultFigures({ run }: Props): ReactNode {
+  const { tiles, film, notes } = runResultView(run, useWording());
+  return (
+    <>
       {tiles.length > 0 && (
         <Row wrap gap="s">
           {tiles.map((tile) => (

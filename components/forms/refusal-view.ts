@@ -32,7 +32,7 @@ export function numberRefusalText(
         example: typeable(rule.decimals === 0 ? 12 : 0.1, wording),
       });
     case "ambiguous":
-      return t("format.refusal.ambiguous", refusal);
+      return t(`format.refusal.${rule.decimals === 0 ? "ambiguousWhole" : "ambiguous"}`, refusal);
     case "wrongUnit":
       return unit === ""
         ? t("format.refusal.noUnit", { typed: refusal.typed })

@@ -46,6 +46,7 @@ export const format = {
     tooLong: "That is too long for a number.",
     exponent: "Write the number out in full, without “e”.",
     ambiguous: "“{{typed}}” could mean {{whole}} or {{fraction}}. Type one of those.",
+    ambiguousWhole: "“{{typed}}” could be a decimal. For {{whole}}, leave out the separator.",
     badGrouping: "The separators are unclear. Use digits and one decimal mark.",
     wrongUnit: "This field is in {{unit}}, not “{{typed}}”.",
     noUnit: "Enter just the number, without “{{typed}}”.",

@@ -7,7 +7,16 @@ import { numberField, useForm } from "@/components/forms";
 import { useWording } from "@/components/wording";
 import { useWorkspace } from "@/composition/react";
 import { useSignal } from "@/core/react/use-signal";
-import { AppText, Banner, EmptyState, Page, Panel, TextField, TwoPane } from "@/design-system";
+import {
+  AppText,
+  Banner,
+  EmptyState,
+  Page,
+  Panel,
+  TextField,
+  TwoPane,
+  useWindowClass,
+} from "@/design-system";
 import { runEfficiency } from "@/domain/efficiency/run-efficiency";
 import { QUOTE_PARTS_RULE } from "@/domain/input/field-rules";
 import type { RunRecord } from "@/domain/recording/run";
@@ -30,6 +39,7 @@ function QuotePage({ run }: { run: RunRecord }): ReactNode {
   const workspace = useWorkspace();
   const prices = useSignal(workspace.prices);
   const powder = useSignal(workspace.powders).find(({ id }) => id === run.powder?.id);
+  const onPhone = useWindowClass() === "phone";
   const form = useForm({ parts: numberField(QUOTE_PARTS_RULE, runEfficiency(run).goodParts) });
   const view = quoteView(run, form.values.parts, { prices, powder }, wording);
 
@@ -56,6 +66,7 @@ function QuotePage({ run }: { run: RunRecord }): ReactNode {
                 </AppText>
               </Panel>
               <QuoteCautions view={view} />
+              {!onPhone && <Footnotes notes={view.notes} />}
             </>
           }
           second={
@@ -63,7 +74,7 @@ function QuotePage({ run }: { run: RunRecord }): ReactNode {
               {view.cards.map((card) => (
                 <QuoteCard key={card.label} card={card} />
               ))}
-              <Footnotes notes={view.notes} />
+              {onPhone && <Footnotes notes={view.notes} />}
             </>
           }
         />

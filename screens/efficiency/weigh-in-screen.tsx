@@ -2,7 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import { type ReactNode, useState } from "react";
 import { FirstPassHero, WeighInCautions } from "@/components/efficiency/headline";
 import { efficiencyHeadline } from "@/components/efficiency/headline-view";
-import { RunResult } from "@/components/efficiency/run-result";
+import { PowderShares, ResultFigures } from "@/components/efficiency/run-result";
 import { useWeighInDraft } from "@/components/efficiency/use-weigh-in-draft";
 import {
   CoatingGunsInput,
@@ -75,7 +75,12 @@ function WeighInPage({ stored }: { stored: RunRecord }): ReactNode {
 
   const openQuote = (): void => navigation.navigate("Quote", { runId: stored.id }, { pop: true });
   const hero = <FirstPassHero headline={headline} />;
-  const cautions = <WeighInCautions problems={headline.problems} />;
+  const balance = (
+    <>
+      <WeighInCautions problems={headline.problems} />
+      <PowderShares run={draft.run} />
+    </>
+  );
 
   return (
     <Page
@@ -104,7 +109,7 @@ function WeighInPage({ stored }: { stored: RunRecord }): ReactNode {
           <>
             {onPhone && hero}
             <DepositInputs draft={draft} />
-            {onPhone && cautions}
+            {onPhone && balance}
             <OptionalInputs draft={draft} memory={memory.data} />
             <CoatingGunsInput draft={draft} />
           </>
@@ -112,11 +117,11 @@ function WeighInPage({ stored }: { stored: RunRecord }): ReactNode {
         second={
           <>
             {!onPhone && hero}
-            {!onPhone && cautions}
-            {headline.level === null && headline.problems.length === 0 && (
+            {!onPhone && balance}
+            {!onPhone && headline.level === null && headline.problems.length === 0 && (
               <Banner icon="scale" title={t("efficiency.weighIn.awaiting")} />
             )}
-            <RunResult run={draft.run} />
+            <ResultFigures run={draft.run} />
             {draft.run.weighIn.parts !== null && (
               <ActionButton
                 variant="outline"

@@ -47,7 +47,7 @@ describe("the headline", () => {
 describe("a run's result", () => {
   it("reads as the manual's example does", () => {
     const { shares, film } = runResultView(manualRack(), metric);
-    expect(shares.map(({ value }) => value)).toEqual(["3.00 kg", "1.50 kg", "0.50 kg · €5.00"]);
+    expect(shares.map(({ value }) => value)).toEqual(["3.00 kg", "1.50 kg", "0.50 kg (€5.00)"]);
     expect(tilesOf(manualRack())).toEqual([
       "Per good part €2.50",
       "Per m² €2.00",
@@ -55,9 +55,7 @@ describe("a run's result", () => {
       "With reclaim 85.7 %",
       "Net powder cost €35.00",
     ]);
-    expect(film.text).toBe(
-      "The film is 10 µm over its 70 µm target. The excess took 0.38 kg · €3.75.",
-    );
+    expect(film.text).toBe("The film is over its 70 µm target. The excess took 0.38 kg (€3.75).");
   });
 
   it("prices a square foot in imperial", () => {

@@ -102,6 +102,11 @@ describe("a refusal", () => {
 
   it.each([
     [weight, "1,250", "“1,250” could mean 1250 or 1.250. Type one of those."],
+    [
+      numberField(WEIGH_IN_RULES.parts, null),
+      "1,250",
+      "“1,250” could be a decimal. For 1250, leave out the separator.",
+    ],
     [weight, "abc", "That is not a number. Use digits, such as 0.1."],
     [weight, "3 lb", "This field is in kg, not “lb”."],
     [price, "$8", "This field is in €/kg, not “$”."],
