@@ -12,9 +12,16 @@ const GroupStack = createNativeStackNavigator<GroupRoutes>();
 
 const OPTIONS = { headerShown: false, freezeOnBlur: NATIVE_FREEZE };
 
-type Layout = (props: { children: ReactElement }) => ReactElement;
+type Layout = (props: { route: { params?: object }; children: ReactElement }) => ReactElement;
 
-const framed: Layout = ({ children }) => <ScreenFrame>{children}</ScreenFrame>;
+/** A screen that is pointed at another gun, group or run starts afresh, with nothing pending. */
+function subjectOf(params: object = {}): string {
+  return JSON.stringify(Object.entries(params).filter(([name]) => name.endsWith("Id")));
+}
+
+const framed: Layout = ({ route, children }) => (
+  <ScreenFrame key={subjectOf(route.params)}>{children}</ScreenFrame>
+);
 
 /** For a navigator, whose own screens are framed. */
 const bare: Layout = ({ children }) => children;

@@ -3,19 +3,35 @@ import { DatabaseInUse } from "@/infrastructure/sqlite/database-in-use";
 /** A page that is being reloaded lets go well within this. */
 const HANDOVER_MS = 2000;
 
+let holdsLock = false;
 let claimed = false;
 
 /** Takes a lock that the browser releases when the page goes. */
-export function claimDatabase(): Promise<void> {
-  if (claimed) return Promise.resolve();
+function takeLock(): Promise<void> {
   return new Promise((resolve, reject) => {
     const signal = AbortSignal.timeout(HANDOVER_MS);
     navigator.locks
       .request("coating-database", { signal }, () => {
-        claimed = true;
         resolve();
         return new Promise<never>(() => {});
       })
       .catch((error: unknown) => reject(signal.aborted ? new DatabaseInUse() : error));
   });
+}
+
+/** A busy database worker outlives its page, and expo-sqlite never recovers from meeting it. */
+function untilFilesAreFree(): Promise<void> {
+  const probe = new Worker(new URL("./free-files.worker", window.location.href));
+  return new Promise<void>((resolve, reject) => {
+    probe.onmessage = ({ data: free }) => (free ? resolve() : reject(new DatabaseInUse()));
+    probe.onerror = () => reject(new Error("A worker did not load."));
+  }).finally(() => probe.terminate());
+}
+
+/** Resolves once this tab alone may open the database. It may be called again after a failure. */
+export async function claimDatabase(): Promise<void> {
+  if (!holdsLock) await takeLock();
+  holdsLock = true;
+  if (!claimed) await untilFilesAreFree();
+  claimed = true;
 }
