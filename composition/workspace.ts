@@ -5,6 +5,7 @@ import { createDeviceActions, type DeviceActions } from "@/domain/catalogue/devi
 import { createPresets, type Presets } from "@/domain/catalogue/presets";
 import { NO_PRICES, type Prices } from "@/domain/costs/prices";
 import type { Fleet } from "@/domain/guns/fleet";
+import type { Practice } from "@/domain/guns/practice";
 import type { Catalogues, Stored } from "@/domain/ports/catalogue";
 import type { Radio } from "@/domain/ports/gun-link";
 import type { RunArchive } from "@/domain/ports/run-archive";
@@ -29,6 +30,8 @@ export type Workspace = Catalogues &
     prices: Stored<Prices>;
     presets: Presets;
     fleet: Fleet;
+    /** Only the demo has it. */
+    practice?: Practice;
     recorder: Recorder;
     runs: RunArchive;
     onStored(listener: (change: StoredChange) => void): Cancel;

@@ -1,0 +1,25 @@
+import type { Wording } from "@/components/wording";
+import type { IconId, InkTone } from "@/design-system";
+import { type PresetBook, presetHeld } from "@/domain/catalogue/presets";
+import type { Setpoints } from "@/domain/guns/gun";
+
+export type RecipeBadge = {
+  /** Ready to spread on a `StatusMark` or a `Pill`. */
+  mark: { label: string; icon: IconId; tone: InkTone };
+  /** Blank for "Modified". */
+  presetId: string | null;
+};
+
+/** From what the gun reports, never from the last tap. There is none until it has reported. */
+export function recipeBadgeView(
+  book: PresetBook,
+  deviceId: string,
+  held: Setpoints | null,
+  { t }: Wording,
+): RecipeBadge | null {
+  if (!held) return null;
+  const preset = presetHeld(book, deviceId, held);
+  return preset
+    ? { mark: { label: preset.name, icon: "palette", tone: "ink" }, presetId: preset.id }
+    : { mark: { label: t("devices.modified"), icon: "tune", tone: "muted" }, presetId: null };
+}
