@@ -23,7 +23,13 @@ export default defineConfig({
           include: ["**/__tests__/**/*.test.tsx"],
           environment: "jsdom",
           setupFiles: ["test-support/component-setup.ts"],
-          server: { deps: { inline: [/react-navigation/, /node_modules\/react-native-(?!web)/] } },
+          server: {
+            deps: {
+              inline: [
+                /react-navigation|gorhom|victory-native|@react-native-|\/react-native-(?!web\/)/,
+              ],
+            },
+          },
         },
       },
     ],

@@ -6,6 +6,7 @@ afterEach(cleanup);
 // These ship font files or uncompiled source that only Metro can load.
 vi.mock("@/design-system/theme/fonts", () => ({ FONT_FILES: {} }));
 vi.mock("@expo/vector-icons/MaterialIcons", () => ({ default: () => null }));
+vi.mock("@react-native-community/slider", () => ({ default: () => null }));
 
 // jsdom lays nothing out, so there is never a size to report.
 vi.stubGlobal(
@@ -16,3 +17,4 @@ vi.stubGlobal(
     disconnect() {}
   },
 );
+vi.stubGlobal("matchMedia", () => ({ matches: false, addListener() {}, removeListener() {} }));

@@ -1,0 +1,71 @@
+import { expect, it, vi } from "vitest";
+import { takeDeviceDuties } from "@/composition/device-duties";
+import { createEmitter } from "@/core/signal";
+import { openVirtualShop } from "@/test-support/virtual-shop";
+
+async function openOnDevice() {
+  const shop = await openVirtualShop({ guns: ["A1"] });
+  const foreground = createEmitter();
+  const device = { screenOn: false, running: false };
+  takeDeviceDuties(shop.services, {
+    foreground: { onChange: foreground.on },
+    wakefulness: {
+      keepScreenOn: (screenOn) => Object.assign(device, { screenOn }),
+      keepRunning: (notice) => Object.assign(device, { running: notice !== null }),
+    },
+  });
+  const start = () =>
+    shop.workspace.recorder.start({ deviceIds: [shop.workspace.devices.get()[0].id] }).runId;
+  return { shop, device, start, setInFront: foreground.emit };
+}
+
+it("keeps the screen on and the app running from Start to Stop", async () => {
+  const { shop, device, start } = await openOnDevice();
+  const runId = start();
+  expect(device).toEqual({ screenOn: true, running: true });
+
+  await shop.workspace.recorder.stop(runId);
+  expect(device).toEqual({ screenOn: false, running: false });
+});
+
+it("lets the app rest, with the screen on, once every gun is interrupted", async () => {
+  const { shop, device, start } = await openOnDevice();
+  start();
+  await shop.clock.play(3000);
+  shop.booth.gun("A1").set({ powered: false });
+  await shop.clock.play(40_000);
+  expect(device).toEqual({ screenOn: true, running: false });
+});
+
+it("never asks to run in the background for the demo", async () => {
+  const { shop, device, start } = await openOnDevice();
+  await shop.services.setDemoMode(true);
+  await shop.clock.play(3000);
+  start();
+  expect(device).toEqual({ screenOn: true, running: false });
+});
+
+it("stores what is waiting when the app leaves the front", async () => {
+  const { shop, start, setInFront } = await openOnDevice();
+  const stored = () => shop.sql.connection.prepare("SELECT count(*) FROM sample").pluck().get();
+  start();
+  await shop.clock.play(2000);
+  expect(stored()).toBeLessThan(2);
+
+  setInFront(false);
+  await shop.clock.play(0);
+  expect(stored()).toBe(2);
+});
+
+it("fires overdue deadlines and checks the guns on return to the front", async () => {
+  const { shop, setInFront } = await openOnDevice();
+  const recheck = vi.spyOn(shop.workspace.fleet, "recheck");
+  const overdue = vi.fn();
+  shop.clock.after(1000, overdue);
+  shop.clock.skip(5000);
+
+  setInFront(true);
+
+  expect(overdue).toHaveBeenCalledOnce();
+  expect(recheck).toHaveBeenCalledOnce();
+});
