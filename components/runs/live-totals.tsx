@@ -1,0 +1,93 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { dotted } from "@/components/runs/run-title-view";
+import { spokenTotal, type TotalsView, totalsView } from "@/components/runs/totals-view";
+import { useWording } from "@/components/wording";
+import { useSignal } from "@/core/react/use-signal";
+import { AppText, Column, Icon, Panel, Row, SPACE, Stat, useWindowClass } from "@/design-system";
+import type { OpenRun } from "@/domain/recording/recorder";
+
+type Props = {
+  run: OpenRun;
+  /** Makes the strip a button, usually to the Run screen. */
+  onPress?: () => void;
+  /** The phone's form, for a narrow pane of a tablet. */
+  compact?: boolean;
+};
+
+/** An open run's totals. It follows the run by itself, so its parent need not redraw. */
+export function LiveTotals({ run, onPress, compact }: Props): ReactNode {
+  const wording = useWording();
+  const { record, elapsedMs } = useSignal(run.live);
+  const view = totalsView(record, elapsedMs, wording);
+  const windowClass = useWindowClass();
+  const spoken = [view.heading, ...Object.values(view.totals).map(spokenTotal)].join(", ");
+  return (
+    <Panel
+      testID="live-totals"
+      gap="xs"
+      onPress={onPress}
+      accessibilityLabel={onPress && `${wording.t("runs.totals.open")}: ${spoken}`}
+      style={styles.strip}
+    >
+      {compact || windowClass === "phone" ? (
+        <Stacked view={view} />
+      ) : (
+        <Spread view={view} wide={windowClass === "wide"} />
+      )}
+    </Panel>
+  );
+}
+
+function Heading({ view: { state, heading } }: { view: TotalsView }): ReactNode {
+  return (
+    <Row gap="xs" style={styles.heading}>
+      <Icon name={state.icon} tone={state.tone} size={14} />
+      <AppText variant="label" tone={state.tone} numberOfLines={1}>
+        {heading}
+      </AppText>
+    </Row>
+  );
+}
+
+function Stacked({ view }: { view: TotalsView }): ReactNode {
+  const { time, powder, cost, air, energy, perHour } = view.totals;
+  const rest = [air, energy, perHour].map((total) => spokenTotal(total).replaceAll(" ", "\u00a0"));
+  return (
+    <>
+      <Heading view={view} />
+      <Row wrap gap="s" justify="space-between" align="flex-start">
+        {[time, powder, cost].map((total) => (
+          <Stat key={total.label} size="small" {...total} />
+        ))}
+      </Row>
+      <AppText variant="caption" tone="muted" style={styles.rest}>
+        {dotted(...rest)}
+      </AppText>
+    </>
+  );
+}
+
+function Spread({ view, wide }: { view: TotalsView; wide: boolean }): ReactNode {
+  return (
+    <Row wrap gap="s" justify="space-between">
+      <Column gap="xs" style={wide ? styles.beside : styles.above}>
+        <Heading view={view} />
+        <AppText variant="mono" tone="muted" numberOfLines={1}>
+          {view.powder}
+        </AppText>
+      </Column>
+      {Object.values(view.totals).map((total) => (
+        <Stat key={total.label} size={wide ? "medium" : "small"} {...total} />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { paddingVertical: SPACE.m },
+  heading: { flexShrink: 1 },
+  rest: { fontSize: 13, fontVariant: ["tabular-nums"] },
+  beside: { width: "22%" },
+  above: { width: "100%", flexDirection: "row", justifyContent: "space-between" },
+});

@@ -1,0 +1,42 @@
+import type { Wording } from "@/components/wording";
+import type { RunRecord } from "@/domain/recording/run";
+
+export const dotted = (...parts: (string | null | undefined | false)[]): string =>
+  parts.filter(Boolean).join(" · ");
+
+const NAMED_GUNS_MAX = 2;
+
+/** "A1, A2", or "5 guns" where the names would not fit. */
+export function gunNames(
+  sessions: readonly { device: { name: string } }[],
+  { t }: Wording,
+): string {
+  return sessions.length > NAMED_GUNS_MAX
+    ? t("runs.guns", { count: sessions.length })
+    : sessions.map((session) => session.device.name).join(", ");
+}
+
+const placeOf = (run: RunRecord, wording: Wording): string =>
+  run.group?.name ?? gunNames(run.sessions, wording);
+
+/** The job; without one, the group or the gun. */
+export const runTitle = (run: RunRecord, wording: Wording): string =>
+  run.job || placeOf(run, wording);
+
+/** "Booth 1 · 10 guns · 11:02–11:07 · 5 min 12 s". It does not repeat the title. */
+export function runSubtitle(
+  run: RunRecord,
+  wording: Wording,
+  { dated = false }: { dated?: boolean } = {},
+): string {
+  const { t, format } = wording;
+  const { startedAt, endedAt } = run;
+  return dotted(
+    run.job && placeOf(run, wording),
+    run.group && t("runs.guns", { count: run.sessions.length }),
+    dated && format.instant("date", startedAt),
+    endedAt === null
+      ? t("runs.since", { time: format.instant("time", startedAt) })
+      : dotted(format.timeRange(startedAt, endedAt), format.duration(endedAt - startedAt)),
+  );
+}

@@ -1,0 +1,71 @@
+import { dotted } from "@/components/runs/run-title-view";
+import type { Wording } from "@/components/wording";
+import type { IconId, InkTone } from "@/design-system";
+import { runUsage, type UsageFigures } from "@/domain/recording/figures";
+import type { RunRecord } from "@/domain/recording/run";
+
+export type StateMark = { label: string; icon: IconId; tone: InkTone };
+
+export type CostFigure = { value: string; prefix?: string; detail?: string };
+
+export type TotalName = "time" | "powder" | "air" | "energy" | "cost" | "perHour";
+export type Total = CostFigure & { label: string; unit?: string };
+
+export type TotalsView = {
+  state: StateMark;
+  /** "Recording · Garden gates" */
+  heading: string;
+  /** "RAL 9005 matte · €9.20/kg" */
+  powder: string;
+  totals: Record<TotalName, Total>;
+};
+
+export function openRunState(run: RunRecord, { t }: Wording): StateMark {
+  const all = run.sessions.filter((session) => !session.didNotSpray).length;
+  const recording = run.sessions.filter((session) => session.state === "recording").length;
+  if (recording === 0) {
+    return { label: t("runs.state.interrupted"), icon: "pause-circle", tone: "loss" };
+  }
+  return recording < all
+    ? { label: t("runs.state.partly", { recording, all }), icon: "warning", tone: "powder" }
+    : { label: t("runs.state.recording"), icon: "fiber-manual-record", tone: "efficiency" };
+}
+
+/** A sum of all three costs is a lower bound where data or a price is missing. */
+export function costFigure(
+  amount: number | null,
+  { costs, incomplete }: UsageFigures,
+  { t, format }: Wording,
+): CostFigure {
+  if (amount === null) return { value: t("format.blank") };
+  return {
+    value: format.money(amount, costs.currency),
+    prefix: incomplete || costs.unpriced ? t("runs.atLeast") : undefined,
+  };
+}
+
+export function totalsView(run: RunRecord, elapsedMs: number, wording: Wording): TotalsView {
+  const { t, format } = wording;
+  const usage = runUsage(run);
+  const state = openRunState(run, wording);
+  const { powderPerKg, currency } = run.prices;
+  return {
+    state,
+    heading: dotted(state.label, run.job),
+    powder: dotted(run.powder?.name, format.pricePerUnit("powderPrice", powderPerKg, currency)),
+    totals: {
+      time: { label: t("runs.totals.time"), value: format.stopwatch(elapsedMs) },
+      powder: { label: t("runs.totals.powder"), ...format.figure("mass", usage.powderKg) },
+      air: { label: t("runs.totals.air"), ...format.figure("airVolume", usage.airM3) },
+      energy: { label: t("runs.totals.energy"), ...format.figure("energy", usage.energyKWh) },
+      cost: { label: t("runs.totals.cost"), ...costFigure(usage.costs.total, usage, wording) },
+      perHour: {
+        label: t("runs.totals.perHour"),
+        ...costFigure(usage.costPerHour, usage, wording),
+      },
+    },
+  };
+}
+
+export const spokenTotal = ({ label, prefix, value, unit }: Total): string =>
+  [label, prefix, value, unit].filter(Boolean).join(" ");

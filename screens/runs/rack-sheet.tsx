@@ -1,0 +1,52 @@
+import type { ComponentProps, ReactNode } from "react";
+import { useRackDraft } from "@/components/runs/use-rack-draft";
+import { useWording } from "@/components/wording";
+import { ActionButton, Sheet, useConfirm } from "@/design-system";
+import type { RackPlan } from "@/domain/recording/recorder";
+import { RackFields } from "@/screens/runs/rack-fields";
+
+type Props = Omit<ComponentProps<typeof RackFields>, "draft"> & {
+  title: string;
+  confirmLabel: string;
+  plan: RackPlan;
+  onConfirm(plan: RackPlan): void;
+  onClose(): void;
+  /** Above the fields. */
+  children?: ReactNode;
+};
+
+/** Edits a rack plan, and asks before it drops typing. Mount it only while it is open. */
+export function RackSheet(props: Props): ReactNode {
+  const { title, confirmLabel, plan, onConfirm, onClose, children, ...fields } = props;
+  const { t } = useWording();
+  const confirm = useConfirm();
+  const draft = useRackDraft(plan);
+
+  function submit(): void {
+    const typed = draft.submit();
+    if (typed) onConfirm(typed);
+  }
+
+  async function close(): Promise<void> {
+    const question = {
+      title: t("format.leave.title"),
+      confirmLabel: t("format.leave.discard"),
+      cancelLabel: t("format.leave.stay"),
+      destructive: true,
+    };
+    if (!draft.dirty || (await confirm(question))) onClose();
+  }
+
+  return (
+    <Sheet
+      open
+      title={title}
+      closeLabel={t("common.close")}
+      onClose={close}
+      footer={<ActionButton label={confirmLabel} onPress={submit} />}
+    >
+      {children}
+      <RackFields draft={draft} {...fields} />
+    </Sheet>
+  );
+}
