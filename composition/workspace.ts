@@ -6,6 +6,7 @@ import { createPresets, type Presets } from "@/domain/catalogue/presets";
 import { NO_PRICES, type Prices } from "@/domain/costs/prices";
 import type { Fleet } from "@/domain/guns/fleet";
 import type { Practice } from "@/domain/guns/practice";
+import type { AnalysisSource } from "@/domain/ports/analysis-source";
 import type { Catalogues, Stored } from "@/domain/ports/catalogue";
 import type { Radio } from "@/domain/ports/gun-link";
 import type { RunArchive } from "@/domain/ports/run-archive";
@@ -14,6 +15,7 @@ import { openRecorder } from "@/domain/recording/open-recorder";
 import type { Recorder } from "@/domain/recording/recorder";
 import { withOpenRuns } from "@/domain/recording/with-open-runs";
 import { Refusal } from "@/domain/refusal";
+import { createAnalysisSource } from "@/infrastructure/sqlite/analysis-source";
 import { loadCatalogues } from "@/infrastructure/sqlite/catalogues";
 import type { Realm } from "@/infrastructure/sqlite/database";
 import { createRecordingStore, type IdSource } from "@/infrastructure/sqlite/recording-store";
@@ -34,6 +36,7 @@ export type Workspace = Catalogues &
     practice?: Practice;
     recorder: Recorder;
     runs: RunArchive;
+    analysis: AnalysisSource;
     onStored(listener: (change: StoredChange) => void): Cancel;
     close(): void;
   };
@@ -89,6 +92,7 @@ export async function openWorkspace(parts: WorkspaceParts): Promise<Workspace> {
     fleet,
     recorder,
     runs: withOpenRuns(archive, recorder),
+    analysis: createAnalysisSource(realm),
     onStored: stored.on,
     close() {
       recorder.close();

@@ -1,4 +1,7 @@
+import { format } from "date-fns/format";
 import { sumOf } from "@/core/numbers";
+import { type Grain, periodAt } from "@/domain/analysis/periods";
+import { readUsage } from "@/domain/analysis/usage";
 import { addToPurse, type Purse } from "@/domain/costs/costs";
 import { poolEfficiency, type Weighed } from "@/domain/efficiency/pooled-efficiency";
 import { runEfficiency } from "@/domain/efficiency/run-efficiency";
@@ -22,6 +25,8 @@ export type Report = {
   commands: Played["commands"];
   setpoints: Record<string, { kV: number; mA: number }>;
   total: { powderKg: number; efficiencyPct: number | null; cost: Purse };
+  powderKgByHour: Record<string, number>;
+  powderKgByDay: Record<string, number>;
 };
 
 function sessionReport(run: RunRecord, session: SessionRecord): Figures {
@@ -71,12 +76,37 @@ function totalOf(runs: RunRecord[]): Report["total"] {
   };
 }
 
+/** The buckets with powder, from every chart that the runs' samples fall in. */
+async function chartedPowder(
+  shop: VirtualShop,
+  runs: RunRecord[],
+  grain: Grain,
+  keyPattern: string,
+): Promise<Record<string, number>> {
+  const starts = new Set<number>();
+  for (const { firstSampleAt, lastSampleAt } of runs.flatMap((run) => run.sessions)) {
+    if (firstSampleAt === null || lastSampleAt === null) continue;
+    for (let at = firstSampleAt; at <= lastSampleAt; at = periodAt(grain, at).toMs) {
+      starts.add(periodAt(grain, at).fromMs);
+    }
+  }
+  const charted: Record<string, number> = {};
+  for (const start of [...starts].sort((a, b) => a - b)) {
+    const { buckets } = await readUsage(shop.workspace.analysis, periodAt(grain, start));
+    for (const { fromMs, powderKg } of buckets) {
+      if (powderKg > 0) charted[format(fromMs, keyPattern)] = powderKg;
+    }
+  }
+  return charted;
+}
+
 export async function reportOn({ shop, serials, runIds, commands }: Played): Promise<Report> {
   const stored: [string, RunRecord][] = [];
   for (const [name, runId] of runIds) {
     const run = runId === null ? null : await shop.workspace.runs.get(runId);
     if (run) stored.push([name, run]);
   }
+  const runs = stored.map(([, run]) => run);
   return {
     sessions: Object.fromEntries(
       stored.flatMap(([name, run]) =>
@@ -91,6 +121,8 @@ export async function reportOn({ shop, serials, runIds, commands }: Played): Pro
         return [name, { kV, mA }];
       }),
     ),
-    total: totalOf(stored.map(([, run]) => run)),
+    total: totalOf(runs),
+    powderKgByHour: await chartedPowder(shop, runs, "hour", "yyyy-MM-dd'T'HH':00'xxx"),
+    powderKgByDay: await chartedPowder(shop, runs, "day", "yyyy-MM-dd"),
   };
 }

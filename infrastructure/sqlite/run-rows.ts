@@ -1,6 +1,7 @@
 import type { Prices } from "@/domain/costs/prices";
 import type { Mark, NamedRef, RunRecord, SessionRecord } from "@/domain/recording/run";
 import type { Tally } from "@/domain/recording/tally";
+import { factColumns } from "@/infrastructure/sqlite/analysis-facts";
 import type { SqlDriver, SqlValue } from "@/infrastructure/sqlite/driver";
 import { upsert } from "@/infrastructure/sqlite/upsert";
 
@@ -14,6 +15,9 @@ type RunRow = Prices &
     deletedCoatedKg: number;
     weighIn: string;
   };
+
+const RUN_COLUMNS = `id, startedAt, endedAt, groupId, groupName, job, powderId, powderName, currency,
+  powderPerKg, airPerM3, energyPerKWh, deletedSessions, deletedCoatedKg, weighIn, note`;
 
 /** A session apart from its totals, which only the recorder's batches move. */
 type SessionOutline = Pick<SessionRecord, "id" | "state" | "startedAt" | "endedAt"> & {
@@ -105,13 +109,13 @@ function sessionToRow(runId: number, session: SessionRecord): SessionOutline {
   };
 }
 
-/** Whole runs with their sessions. `clause` follows `SELECT * FROM run`. */
+/** Whole runs with their sessions. `clause` follows `FROM run`. */
 export async function readRuns(
   sql: SqlDriver,
   clause: string,
   params: readonly SqlValue[],
 ): Promise<RunRecord[]> {
-  const runs = await sql.rows<RunRow>(`SELECT * FROM run ${clause}`, params);
+  const runs = await sql.rows<RunRow>(`SELECT ${RUN_COLUMNS} FROM run ${clause}`, params);
   if (runs.length === 0) return [];
   const sessions = new Map<number, SessionRecord[]>(runs.map((run) => [run.id, []]));
   const rows = await sql.rows<SessionRow>(
@@ -124,7 +128,7 @@ export async function readRuns(
 
 /** Every change to a run, from the recorder or from the user, is written here. */
 export async function writeRun(sql: SqlDriver, isDemo: number, run: RunRecord): Promise<void> {
-  await upsert(sql, "run", [{ isDemo, ...runToRow(run) }]);
+  await upsert(sql, "run", [{ isDemo, ...runToRow(run), ...factColumns(run) }]);
   await upsert(
     sql,
     "session",

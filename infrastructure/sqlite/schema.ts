@@ -36,10 +36,13 @@ export const MIGRATIONS: readonly string[] = [
     groupId TEXT, groupName TEXT, job TEXT NOT NULL, powderId TEXT, powderName TEXT,
     currency TEXT NOT NULL, powderPerKg REAL, airPerM3 REAL, energyPerKWh REAL,
     deletedSessions INTEGER NOT NULL, deletedCoatedKg REAL NOT NULL,
-    weighIn TEXT NOT NULL, note TEXT NOT NULL
+    -- These two and the facts follow from the rest of the run, and are written with it.
+    incomplete INTEGER NOT NULL, needsWeight INTEGER NOT NULL,
+    weighIn TEXT NOT NULL, facts TEXT, gunFacts TEXT, note TEXT NOT NULL
   );
   CREATE INDEX runByStart ON run (isDemo, startedAt);
   CREATE INDEX runByEnd ON run (isDemo, endedAt);
+  CREATE INDEX runNeedingWeight ON run (isDemo, startedAt) WHERE needsWeight;
   CREATE INDEX runByJob ON run (isDemo, job);
 
   CREATE TABLE session (
