@@ -30,7 +30,7 @@ export function DayControl({
       <DateTimePickerModal
         isVisible={open}
         mode="date"
-        date={dateOf(value)}
+        date={dateOf(value) ?? new Date()}
         minimumDate={dateOf(min)}
         maximumDate={dateOf(max)}
         isDarkModeEnabled={scheme === "dark"}

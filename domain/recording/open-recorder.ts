@@ -119,13 +119,14 @@ export function openRecorder(needs: RecorderNeeds, left: StoredOpenRuns): Record
       open.interruptLost();
       const previous = open.find(runId);
       if (!previous) return { runId: null, guns: {} };
-      const { group, job, powder } = previous.snapshot();
+      const last = previous.snapshot();
       const deviceIds = previous.sessions.map((session) => session.gun.id);
       const carried = previous.sessions.filter((session) => session.state === "recording");
       previous.endNow();
       open.remove(previous);
 
-      const request = { deviceIds, group: group ?? undefined, job, powderId: powder?.id, ...plan };
+      const { job = last.job, powderId = last.powder?.id, beforeKg } = plan ?? {};
+      const request = { deviceIds, group: last.group ?? undefined, job, powderId, beforeKg };
       const recording = carried.map((session) => session.gun.id);
       const run = begin(request, recording);
       for (const session of carried) {

@@ -25,7 +25,7 @@ const AT_EACH_OPEN = `
 
 function rethrowNamingDamage(error: unknown): never {
   const cause = causeOf(error);
-  const damaged = /not a database|malformed|corrupt/i.test(cause);
+  const damaged = /not a database|malformed|corrupt|no such table/i.test(cause);
   throw damaged ? new UnusableDatabase("damaged", cause) : error;
 }
 

@@ -1,0 +1,95 @@
+import { expect, it } from "vitest";
+import { BACKLOG_MAX_SAMPLES } from "@/domain/recording/batch-writer";
+import { openSteadyShop } from "@/test-support/steady-shop";
+
+const liveSamples = (shop) =>
+  shop.workspace.recorder.openRuns
+    .get()[0]
+    .live.get()
+    .record.sessions.reduce((sum, session) => sum + session.samples, 0);
+
+const storedSamples = (shop) =>
+  shop.sql.connection.prepare("SELECT count(*) FROM sample").pluck().get();
+
+/** SQLite's own limit gives the very error of a full disk. Returns a way to make room. */
+function fillDisk({ sql: { connection } }) {
+  connection.pragma(`max_page_count = ${connection.pragma("page_count", { simple: true })}`);
+  return () => connection.pragma("max_page_count = 1000000");
+}
+
+function stallDisk({ sql }) {
+  const { script } = sql;
+  let release;
+  const released = new Promise((resolve) => {
+    release = resolve;
+  });
+  sql.script = (text) => released.then(() => script(text));
+  return release;
+}
+
+it("interrupts on a full disk, keeps the batch, and stores it once there is room", async () => {
+  const shop = await openSteadyShop(["A", "B"]);
+  const { recorder } = shop.workspace;
+  const runId = shop.record();
+  await shop.seconds(5);
+  const makeRoom = fillDisk(shop);
+  await shop.seconds(600);
+  expect(recorder.fault.get()).toEqual({
+    kind: "writeFailed",
+    message: "database or disk is full",
+  });
+  expect(shop.states()).toEqual(["interrupted", "interrupted"]);
+  expect(recorder.resume(runId).A).toEqual({ status: "storageFault" });
+  expect(storedSamples(shop)).toBeLessThan(liveSamples(shop));
+  shop.expectSumsAgree();
+
+  makeRoom();
+  await shop.seconds(6);
+  expect(recorder.fault.get()).toBeNull();
+  expect(storedSamples(shop)).toBe(liveSamples(shop));
+  expect(recorder.openRuns.get()[0].gunsBack).toEqual(["A", "B"]);
+  shop.expectSumsAgree();
+});
+
+it("keeps a run that was stopped on a full disk until it can be stored", async () => {
+  const shop = await openSteadyShop();
+  const { recorder, runs } = shop.workspace;
+  const runId = shop.record();
+  await shop.seconds(5);
+  const makeRoom = fillDisk(shop);
+  await shop.seconds(600);
+  const samples = liveSamples(shop);
+  await expect(recorder.stop(runId)).rejects.toThrow("disk is full");
+  await expect(shop.services.setDemoMode(true)).rejects.toThrow("disk is full");
+  makeRoom();
+  await recorder.flush();
+  expect((await runs.get(runId)).sessions[0]).toMatchObject({ state: "completed", samples });
+});
+
+it("delays only the writes on a slow disk", async () => {
+  const shop = await openSteadyShop();
+  shop.record();
+  await shop.seconds(1);
+  const release = stallDisk(shop);
+  await shop.seconds(120);
+  expect(liveSamples(shop)).toBeGreaterThanOrEqual(120);
+  expect([storedSamples(shop), ...shop.states()]).toEqual([0, "recording"]);
+  release();
+  await shop.workspace.recorder.flush();
+  expect(storedSamples(shop)).toBe(121);
+  shop.expectSumsAgree();
+});
+
+it("interrupts when the backlog is full, and loses none of it", async () => {
+  const shop = await openSteadyShop(Array.from({ length: 16 }, (_, n) => `G${n}`));
+  shop.record();
+  await shop.seconds(1);
+  const release = stallDisk(shop);
+  await shop.seconds(700);
+  expect(shop.workspace.recorder.fault.get()).toEqual({ kind: "backlog" });
+  expect(liveSamples(shop)).toBe(BACKLOG_MAX_SAMPLES);
+  release();
+  await shop.workspace.recorder.flush();
+  expect(storedSamples(shop)).toBe(BACKLOG_MAX_SAMPLES);
+  expect(shop.workspace.recorder.fault.get()).toBeNull();
+});
