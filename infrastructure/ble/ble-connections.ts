@@ -20,17 +20,22 @@ export function createBleConnections(
   const closing = new Map<string, Promise<unknown>>();
   const framesOf = createFrameListeners();
 
+  function hangUp(bleId: string): void {
+    // It rejects when the link has gone already.
+    closing.set(
+      bleId,
+      manager()
+        .cancelDeviceConnection(bleId)
+        .catch(() => {}),
+    );
+  }
+
   async function disconnect(bleId: string): Promise<void> {
     const connection = connections.get(bleId);
     if (connection) {
       connections.delete(bleId);
       for (const cleanUp of connection.cleanUps) cleanUp();
-      // It rejects when the link has gone already.
-      const cancelled = manager().cancelDeviceConnection(bleId);
-      closing.set(
-        bleId,
-        cancelled.catch(() => {}),
-      );
+      hangUp(bleId);
     }
     await closing.get(bleId);
   }
@@ -52,6 +57,8 @@ export function createBleConnections(
       await earlier;
       if (!isCurrent()) return;
       await manager().connectToDevice(bleId, { timeout: CONNECT_TIMEOUT_MS });
+      // On Android the library asks a question first, and a cancel in that gap is missed.
+      if (!connections.has(bleId)) hangUp(bleId);
       if (!isCurrent()) return;
       // Only now: the event also fires for a failed connect, and for the link before this one.
       const disconnection = manager().onDeviceDisconnected(bleId, lose);

@@ -6,67 +6,106 @@ const FEWEST_LINKS = 6;
 const REFUSALS_AT_LIMIT = 2;
 const BLAME_WITHIN_MS = 2000;
 // One loss may be chance, which is no reason to give up on a gun that is recording.
-const LOSSES_TO_STOP_RECORDING_GUNS = 3;
+const LOSSES_TO_STOP_ALL = 3;
 
 /** What the app has learnt about how many links this phone holds; no API tells it. */
-export type LinkBudget = ReturnType<typeof createLinkBudget>;
+export class LinkBudget {
+  private ceiling: number | null = null;
+  private mostHeld = 0;
+  private refusalsInARow = 0;
+  private losses = 0;
+  private costARecording = false;
+  private lastDial: { bleId: string; linksBefore: number; blameUntil: number } | null = null;
 
-export function createLinkBudget(slots: () => readonly LinkSlot[]) {
-  let ceiling = Number.POSITIVE_INFINITY;
-  let recordingLosses = 0;
-  let lastDial: { bleId: string; linksBefore: number; blameUntil: number } | null = null;
+  constructor(private readonly slots: () => readonly LinkSlot[]) {}
 
-  const links = (): number => slots().filter(isLinked).length;
-  const isFull = (): boolean => links() >= ceiling;
-  const isCrowdedOut = (slot: LinkSlot): boolean =>
-    slot.refusals >= REFUSALS_AT_LIMIT && links() >= FEWEST_LINKS;
+  isFull(): boolean {
+    return this.links() === this.ceiling;
+  }
+
+  mayBeFull(): boolean {
+    return this.links() >= FEWEST_LINKS;
+  }
 
   /** The least needed gun that could give its link to one of this rank. */
-  function donorFor(rank: number): LinkSlot | undefined {
-    return slots()
+  donorFor(rank: number): LinkSlot | undefined {
+    return this.slots()
       .filter((slot) => isLinked(slot) && slot.rank > rank && !slot.gun.state.get().unconfirmed)
       .sort((a, b) => b.rank - a.rank)[0];
   }
 
-  function mayDial(rank: number): boolean {
-    const tolerated = rank === LINK_RANK.recording ? LOSSES_TO_STOP_RECORDING_GUNS : 1;
-    return recordingLosses < tolerated || !isFull() || donorFor(rank) !== undefined;
+  /** True when a dial now could push another gun off its link, as dials have done before. */
+  isRisky(rank: number): boolean {
+    const burnt =
+      this.losses >= LOSSES_TO_STOP_ALL || (this.costARecording && rank !== LINK_RANK.recording);
+    return burnt && this.isFull();
   }
 
-  return {
-    isFull,
-    mayBeFull: (): boolean => links() >= FEWEST_LINKS,
-    donorFor,
-    mayDial,
-    atLimit: (): boolean =>
-      slots().some((slot) => !isLinked(slot) && (isCrowdedOut(slot) || !mayDial(slot.rank))),
-    dialling(bleId: string): void {
-      lastDial = { bleId, linksBefore: links(), blameUntil: Number.POSITIVE_INFINITY };
-    },
-    dialEnded(opened: boolean, now: number): void {
-      lastDial = opened && lastDial ? { ...lastDial, blameUntil: now + BLAME_WITHIN_MS } : null;
-    },
-    linked(): void {
-      if (links() > ceiling && recordingLosses === 0) ceiling = Number.POSITIVE_INFINITY;
-    },
-    refused(slot: LinkSlot): void {
-      if (isCrowdedOut(slot) && recordingLosses === 0) ceiling = links();
-    },
-    /** Room was made and the dial failed all the same, so the limit was not the cause. */
-    roomDidNotHelp(): void {
-      if (recordingLosses === 0) ceiling = Number.POSITIVE_INFINITY;
-    },
-    /** Whether the newest connection is the likely cause of this gun's loss. */
-    blameDialFor(slot: LinkSlot, now: number): boolean {
-      if (!lastDial || lastDial.bleId === slot.bleId || now > lastDial.blameUntil) return false;
-      if (lastDial.linksBefore < FEWEST_LINKS) return false;
-      ceiling = lastDial.linksBefore;
-      if (isRecording(slot)) recordingLosses += 1;
-      lastDial = null;
-      return true;
-    },
-    runEnded(): void {
-      recordingLosses = 0;
-    },
-  };
+  mayDial(rank: number): boolean {
+    return !this.isRisky(rank) || this.donorFor(rank) !== undefined;
+  }
+
+  /** While a group is open, guns outside it are meant to go without. */
+  atLimit(): boolean {
+    const groupOpen = this.slots().some((slot) => slot.rank === LINK_RANK.focused);
+    const leftOut = (slot: LinkSlot): boolean =>
+      !isLinked(slot) &&
+      !(groupOpen && slot.rank === LINK_RANK.other) &&
+      (slot.refusals > 0 || !this.mayDial(slot.rank));
+    return this.isFull() && this.slots().some(leftOut);
+  }
+
+  dialling(bleId: string, now: number): void {
+    this.countHeld(now);
+    this.lastDial = { bleId, linksBefore: this.links(), blameUntil: Number.POSITIVE_INFINITY };
+  }
+
+  dialEnded(opened: boolean, now: number): void {
+    if (opened) this.refusalsInARow = 0;
+    this.lastDial =
+      opened && this.lastDial ? { ...this.lastDial, blameUntil: now + BLAME_WITHIN_MS } : null;
+  }
+
+  /** A gun in range would not connect. */
+  refused(): void {
+    this.refusalsInARow += 1;
+    if (this.refusalsInARow >= REFUSALS_AT_LIMIT && this.mayBeFull()) this.ceiling = this.links();
+  }
+
+  /** Whether the newest connection is the likely cause of this gun's loss. */
+  blameDialFor(slot: LinkSlot, now: number): boolean {
+    this.countHeld(now);
+    const dial = this.lastDial;
+    if (!dial || dial.bleId === slot.bleId || now > dial.blameUntil) return false;
+    if (dial.linksBefore < Math.max(FEWEST_LINKS, this.mostHeld)) return false;
+    this.ceiling = dial.linksBefore;
+    this.losses += 1;
+    this.costARecording ||= isRecording(slot);
+    this.lastDial = null;
+    return true;
+  }
+
+  /** Without a run or without a radio there is nothing to protect, so guns may be tried afresh. */
+  relax(): void {
+    const runEnded = this.costARecording && !this.slots().some(isRecording);
+    if (runEnded || this.slots().length === 0) this.forgive();
+  }
+
+  private links(): number {
+    return this.slots().filter(isLinked).length;
+  }
+
+  private forgive(): void {
+    this.losses = 0;
+    this.costARecording = false;
+  }
+
+  /** Links that outlast the newest connection prove that the phone can hold that many. */
+  private countHeld(now: number): void {
+    if (this.lastDial && now <= this.lastDial.blameUntil) return;
+    this.mostHeld = Math.max(this.mostHeld, this.links());
+    if (this.ceiling === null || this.links() <= this.ceiling) return;
+    this.ceiling = null;
+    this.forgive();
+  }
 }
