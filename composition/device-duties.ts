@@ -26,6 +26,10 @@ export function takeDeviceDuties(services: Services, features: DeviceFeatures): 
     return recorder.openRuns.watch(apply);
   });
 
+  followWorkspace(services, ({ batches }) =>
+    batches.onSettled((allApplied) => features.haptics[allApplied ? "confirm" : "fail"]()),
+  );
+
   features.foreground.onChange((inFront) => {
     const { fleet, recorder } = services.workspace.get();
     if (inFront) {

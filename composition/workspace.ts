@@ -1,6 +1,8 @@
 import { openFleet } from "@/composition/open-fleet";
 import type { TimeSource } from "@/core/clock";
 import { type Cancel, createEmitter } from "@/core/signal";
+import { type BatchDesks, createBatchDesks } from "@/domain/batch/batch-desk";
+import { createGroupActions, type GroupActions } from "@/domain/batch/group-actions";
 import { createDeviceActions, type DeviceActions } from "@/domain/catalogue/device-actions";
 import { createPresets, type Presets } from "@/domain/catalogue/presets";
 import { NO_PRICES, type Prices } from "@/domain/costs/prices";
@@ -24,7 +26,8 @@ import { loadStored } from "@/infrastructure/sqlite/stored-value";
 
 /** The real guns and records, or the demo ones. */
 export type Workspace = Catalogues &
-  DeviceActions & {
+  DeviceActions &
+  GroupActions & {
     /** New for each workspace opened, so that nothing cached outlives it. */
     key: string;
     isDemo: boolean;
@@ -32,6 +35,7 @@ export type Workspace = Catalogues &
     prices: Stored<Prices>;
     presets: Presets;
     fleet: Fleet;
+    batches: BatchDesks;
     /** Only the demo has it. */
     practice?: Practice;
     recorder: Recorder;
@@ -74,9 +78,12 @@ export async function openWorkspace(parts: WorkspaceParts): Promise<Workspace> {
     },
     leftOpen,
   );
+  const batches = createBatchDesks({ fleet, presets });
 
   return {
     ...catalogues,
+    ...createGroupActions({ ...catalogues, fleet, recorder, presets, batches }),
+    batches,
     ...createDeviceActions(catalogues, recorder),
     key: parts.key,
     isDemo: realm.isDemo === 1,

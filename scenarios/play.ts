@@ -1,3 +1,4 @@
+import { planBatch } from "@/domain/batch/plan";
 import { BLANK_WEIGH_IN, type DepositMethod } from "@/domain/efficiency/weigh-in";
 import { Refusal } from "@/domain/refusal";
 import { type Played, type Report, reportOn } from "@/scenarios/report";
@@ -17,7 +18,7 @@ function methodOf(step: Extract<Step, { do: "weigh" }>): DepositMethod {
 }
 
 async function take(step: Step, { shop, serials, runIds, commands }: Played): Promise<void> {
-  const { recorder, runs, prices, fleet } = shop.workspace;
+  const { recorder, runs, prices, fleet, batches } = shop.workspace;
   const serialsOf = (names: string[]): string[] => names.map((name) => known(serials, "gun", name));
   if (step.do === "restart") return shop.restart();
   if (step.do === "clock") return shop.clock.shiftWall(Math.round(step.shiftS * 1000));
@@ -27,16 +28,15 @@ async function take(step: Step, { shop, serials, runIds, commands }: Played): Pr
   }
   if (step.do === "apply") {
     const { at, do: _, id, guns, ...setpoints } = step;
-    const results: Played["commands"][string] = {};
-    commands[id] = results;
-    for (const name of guns) {
-      void fleet
-        .gun(known(serials, "gun", name))
-        .send(setpoints)
-        .then((outcome) => {
-          results[name] = outcome.status === "applied" ? "applied" : "notApplied";
-        });
-    }
+    const desk = batches.of(id);
+    desk.watch((batch) => {
+      const answered = guns.flatMap((name, index) => {
+        const status = batch?.results[index]?.outcome?.status;
+        return status ? [[name, status === "applied" ? status : "notApplied"] as const] : [];
+      });
+      commands[id] = Object.fromEntries(answered);
+    });
+    desk.send(planBatch({ kind: "set", values: setpoints }, serialsOf(guns).map(fleet.gun)));
     return;
   }
   if (step.do === "start") {

@@ -1,0 +1,157 @@
+import { type Cancel, createEmitter, createSignal, type Signal } from "@/core/signal";
+import {
+  type Batch,
+  canRetry,
+  contradicts,
+  countResults,
+  type GunResult,
+  restoringOrder,
+} from "@/domain/batch/batch";
+import {
+  type BatchAction,
+  type BatchPlan,
+  foreseenRefusal,
+  type GunOrder,
+} from "@/domain/batch/plan";
+import { type Presets, presetHeld } from "@/domain/catalogue/presets";
+import type { Fleet } from "@/domain/guns/fleet";
+import type { GunState } from "@/domain/guns/gun";
+import { holdsAllOf } from "@/domain/guns/setpoint-rules";
+
+/** One group's latest batch, which stays until it is dismissed or the next one is sent. */
+export type BatchDesk = Signal<Batch | null> & {
+  send(plan: BatchPlan): void;
+  /** Sends the same absolute values again, to the guns that may yet take them. */
+  retryFailed(): void;
+  canRestore(): boolean;
+  restorePrevious(): void;
+  dismiss(): void;
+};
+
+export type BatchDesks = {
+  /** The same object for the same group. */
+  of(groupId: string): BatchDesk;
+  /** Once for each send, retry or restore, when its last gun has answered or given up. */
+  onSettled(listener: (allApplied: boolean) => void): Cancel;
+};
+
+type Needs = { fleet: Pick<Fleet, "gun">; presets: Presets };
+
+function createDesk({ fleet, presets }: Needs, settled: (allApplied: boolean) => void): BatchDesk {
+  const shown = createSignal<Batch | null>(null);
+  const stateOf = (deviceId: string): GunState => fleet.gun(deviceId).state.get();
+  let watches: Cancel[] = [];
+  // Answers to a batch that has left the desk must not be written into the next one.
+  let generation = 0;
+
+  function amend(deviceId: string, change: Partial<GunResult>): void {
+    const batch = shown.get();
+    if (!batch) return;
+    const results = batch.results.map((one) =>
+      one.deviceId === deviceId ? { ...one, ...change } : one,
+    );
+    shown.set({ ...batch, results });
+  }
+
+  function clear(): void {
+    generation += 1;
+    for (const cancel of watches) cancel();
+    watches = [];
+  }
+
+  function preferPresets(results: readonly GunResult[]): void {
+    const going = results.filter((one) => !foreseenRefusal(one.change, stateOf(one.deviceId)));
+    for (const presetId of new Set(going.map((one) => one.presetId))) {
+      const ids = going.filter((one) => one.presetId === presetId).map((one) => one.deviceId);
+      if (presetId !== null) presets.prefer(ids, presetId);
+    }
+  }
+
+  /** The values to go back to are those held now, unless an earlier try has landed. */
+  function startingPoint(result: GunResult): Pick<GunResult, "before" | "presetBefore"> {
+    const held = stateOf(result.deviceId).setpoints;
+    if (!held || (result.before && result.mayHaveLanded && holdsAllOf(held, result.change))) {
+      return { before: result.before, presetBefore: result.presetBefore };
+    }
+    const presetBefore = presetHeld(presets.get(), result.deviceId, held)?.id ?? null;
+    return { before: held, presetBefore };
+  }
+
+  async function deliver({ deviceId, change, mayHaveLanded }: GunResult): Promise<void> {
+    const own = generation;
+    const goesOut = !foreseenRefusal(change, stateOf(deviceId));
+    amend(deviceId, { mayHaveLanded: mayHaveLanded || goesOut });
+    const outcome = await fleet.gun(deviceId).send(change);
+    const batch = shown.get();
+    if (own !== generation || !batch) return;
+    const turnedDown = outcome.status === "notApplied" && outcome.reason === "refusedByGun";
+    amend(deviceId, turnedDown ? { outcome, mayHaveLanded } : { outcome });
+    const { waiting, failed } = countResults(shown.get() ?? batch);
+    if (waiting === 0) settled(failed === 0);
+  }
+
+  function dispatch(results: readonly GunResult[]): void {
+    for (const one of results) amend(one.deviceId, { ...startingPoint(one), outcome: null });
+    preferPresets(results);
+    for (const one of results) void deliver(one);
+  }
+
+  function watchForNewerValue({ deviceId, change }: GunOrder): Cancel {
+    const cancel = fleet.gun(deviceId).state.watch(({ unconfirmed }) => {
+      if (!unconfirmed || !contradicts(unconfirmed, change)) return;
+      cancel();
+      amend(deviceId, { overtaken: true });
+    });
+    return cancel;
+  }
+
+  function begin(action: BatchAction, restoring: boolean, orders: readonly GunOrder[]): void {
+    clear();
+    const fresh = { outcome: null, mayHaveLanded: false, overtaken: false, presetBefore: null };
+    const results = orders.map((order) => ({ ...order, ...fresh }));
+    const toSend = results.filter((one) => !one.omission);
+    shown.set({ action, restoring, results });
+    dispatch(toSend);
+    watches = toSend.map(watchForNewerValue);
+    if (toSend.length === 0) settled(false);
+  }
+
+  function restoringOrders(): GunOrder[] {
+    const batch = shown.get();
+    if (!batch || batch.restoring) return [];
+    return batch.results.flatMap(
+      (one) => restoringOrder(one, stateOf(one.deviceId).setpoints) ?? [],
+    );
+  }
+
+  const canRestore = (): boolean => restoringOrders().some((order) => !order.omission);
+
+  return {
+    get: shown.get,
+    watch: shown.watch,
+    send: ({ action, orders }) => begin(action, false, orders),
+    retryFailed: () => dispatch(shown.get()?.results.filter(canRetry) ?? []),
+    canRestore,
+    restorePrevious() {
+      const batch = shown.get();
+      if (batch && canRestore()) begin(batch.action, true, restoringOrders());
+    },
+    dismiss() {
+      clear();
+      shown.set(null);
+    },
+  };
+}
+
+export function createBatchDesks(needs: Needs): BatchDesks {
+  const desks = new Map<string, BatchDesk>();
+  const settled = createEmitter<boolean>();
+  return {
+    of(groupId) {
+      const desk = desks.get(groupId) ?? createDesk(needs, settled.emit);
+      desks.set(groupId, desk);
+      return desk;
+    },
+    onSettled: settled.on,
+  };
+}

@@ -1,0 +1,38 @@
+import type { GunGroup } from "@/domain/catalogue/entries";
+import type { OpenRun } from "@/domain/recording/recorder";
+import { isOpenSession, type RunRecord } from "@/domain/recording/run";
+
+/** The open runs that touch a group. */
+export type GroupRuns = {
+  /** Started from this group's board. */
+  own: OpenRun | null;
+  /** Started elsewhere, with the members that each one holds. */
+  others: readonly { run: OpenRun; deviceIds: readonly string[] }[];
+};
+
+/** A member's part in recording. `leftOut` is a gun that the group's run was started without. */
+export type Standing =
+  | { kind: "noRun" | "recording" | "interrupted" | "notRecorded" | "leftOut" }
+  | { kind: "elsewhere"; run: RunRecord };
+
+export function runsOfGroup(group: GunGroup, openRuns: readonly OpenRun[]): GroupRuns {
+  const own = openRuns.find((run) => run.record.group?.id === group.id) ?? null;
+  const others = openRuns
+    .filter((run) => run !== own)
+    .map((run) => ({
+      run,
+      deviceIds: group.deviceIds.filter((id) =>
+        run.record.sessions.some((session) => session.device.id === id && isOpenSession(session)),
+      ),
+    }))
+    .filter(({ deviceIds }) => deviceIds.length > 0);
+  return { own, others };
+}
+
+export function standingOf(deviceId: string, { own, others }: GroupRuns): Standing {
+  const holder = others.find(({ deviceIds }) => deviceIds.includes(deviceId));
+  if (holder) return { kind: "elsewhere", run: holder.run.record };
+  if (!own) return { kind: "noRun" };
+  const state = own.record.sessions.find((session) => session.device.id === deviceId)?.state;
+  return { kind: state === undefined || state === "completed" ? "leftOut" : state };
+}
