@@ -19,7 +19,7 @@ function fillDisk({ sql: { connection } }) {
 
 function stallDisk({ sql }) {
   const { script } = sql;
-  let release;
+  let release = () => {};
   const released = new Promise((resolve) => {
     release = resolve;
   });

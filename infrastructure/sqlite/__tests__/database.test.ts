@@ -7,8 +7,8 @@ import { openNodeSqlite } from "@/test-support/node-sqlite";
 import { openSteadyShop } from "@/test-support/steady-shop";
 import { openVirtualShop } from "@/test-support/virtual-shop";
 
-let folder;
-let path;
+let folder = "";
+let path = "";
 beforeEach(async () => {
   folder = mkdtempSync(join(tmpdir(), "database-"));
   path = join(folder, "shop.db");
