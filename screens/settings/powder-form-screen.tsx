@@ -1,7 +1,80 @@
-import type { ReactNode } from "react";
-import { Page } from "@/design-system";
-import type { ScreenProps } from "@/screens/routes";
+import { type ReactNode, useState } from "react";
+import { numberField, textField, useForm } from "@/components/forms";
+import { useWording } from "@/components/wording";
+import { useWorkspace } from "@/composition/react";
+import { ActionButton, Page, Panel, TextField, useToaster } from "@/design-system";
+import { POWDER_RULES } from "@/domain/input/field-rules";
+import { nameRule } from "@/domain/input/text-rule";
+import { useAttempt } from "@/screens/hooks/use-attempt";
+import { useDeletion } from "@/screens/hooks/use-deletion";
+import { useLeaveGuard } from "@/screens/hooks/use-leave-guard";
+import { type ScreenProps, useAppNavigation } from "@/screens/routes";
 
 export function PowderFormScreen({ route }: ScreenProps<"PowderForm">): ReactNode {
-  return <Page title={route.name} />;
+  const { t } = useWording();
+  const { powders, prices } = useWorkspace();
+  const navigation = useAppNavigation();
+  const toast = useToaster();
+  const { busy, attempt } = useAttempt();
+  const { askAndDelete } = useDeletion();
+  // As they stood on opening: once saved, a new powder would find its own name taken.
+  const [known] = useState(powders.get);
+  const powder = known.find(({ id }) => id === route.params?.powderId);
+  const taken = known.filter((other) => other !== powder).map(({ name }) => name);
+
+  const form = useForm({
+    name: textField(nameRule(taken), powder?.name ?? ""),
+    pricePerKg: numberField(
+      POWDER_RULES.pricePerKg,
+      powder?.pricePerKg ?? null,
+      prices.get().currency,
+    ),
+    densityGcm3: numberField(POWDER_RULES.densityGcm3, powder?.densityGcm3 ?? null),
+  });
+  const leave = useLeaveGuard(form.dirty);
+
+  async function save(): Promise<void> {
+    const values = form.submit();
+    if (!values || !(await attempt(() => powders.save({ ...values, id: powder?.id })))) return;
+    toast(t("settings.powders.saved"));
+    leave();
+  }
+
+  async function erase(id: string, name: string): Promise<void> {
+    const question = {
+      title: t("settings.powders.eraseTitle", { name }),
+      message: t("settings.powders.eraseBody"),
+    };
+    if (await askAndDelete(question, () => powders.remove(id))) leave();
+  }
+
+  return (
+    <Page
+      narrow
+      title={t(powder ? "settings.powders.editTitle" : "settings.powders.newTitle")}
+      back={{ label: t("common.back"), onPress: navigation.goBack }}
+      footer={<ActionButton label={t("common.save")} busy={busy} onPress={save} />}
+    >
+      <Panel>
+        <TextField label={t("settings.powders.name")} {...form.field("name")} />
+        <TextField
+          label={t("settings.powders.price")}
+          hint={t("settings.powders.priceHint")}
+          {...form.field("pricePerKg")}
+        />
+        <TextField
+          label={t("settings.powders.density")}
+          hint={t("settings.powders.densityHint")}
+          {...form.field("densityGcm3")}
+        />
+      </Panel>
+      {powder && (
+        <ActionButton
+          variant="danger"
+          label={t("settings.powders.erase")}
+          onPress={() => erase(powder.id, powder.name)}
+        />
+      )}
+    </Page>
+  );
 }

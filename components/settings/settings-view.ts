@@ -1,0 +1,33 @@
+import type { Wording } from "@/components/wording";
+import type { Powder } from "@/domain/catalogue/entries";
+import type { Currency, Prices } from "@/domain/costs/prices";
+import type { PRICE_RULES } from "@/domain/input/field-rules";
+
+const PRICE_NAMES = ["powderPerKg", "airPerM3", "energyPerKWh"] as const;
+const PRICE_KINDS = {
+  powderPerKg: "powderPrice",
+  airPerM3: "airPrice",
+  energyPerKWh: "energyPrice",
+} as const satisfies Record<keyof typeof PRICE_RULES, string>;
+
+/** One line for each of the three prices. */
+export function pricesSummary(prices: Prices, { t, format }: Wording): string {
+  return PRICE_NAMES.map((name) =>
+    t("settings.prices.summary", {
+      name: t(`settings.prices.named.${name}`),
+      price: format.pricePerUnit(PRICE_KINDS[name], prices[name], prices.currency),
+    }),
+  ).join("\n");
+}
+
+export function powderSummary(powder: Powder, currency: Currency, { t, format }: Wording): string {
+  const price =
+    powder.pricePerKg === null
+      ? t("settings.powders.defaultPrice")
+      : format.pricePerUnit("powderPrice", powder.pricePerKg, currency);
+  if (powder.densityGcm3 === null) return price;
+  return `${price} · ${format.amount("density", powder.densityGcm3)}`;
+}
+
+export const storageSize = (bytes: number, { t, format }: Wording): string =>
+  t("settings.data.size", { megabytes: format.number(bytes / 1e6, bytes < 1e7 ? 1 : 0) });

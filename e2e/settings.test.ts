@@ -1,0 +1,92 @@
+import { expect, it } from "vitest";
+import { openApp } from "@/e2e/support/app";
+
+const storedPrices = (app) => app.inPage((rig) => rig.workspace().prices.get());
+
+async function openPrices(options) {
+  const app = await openApp(options);
+  await app.tab("Settings");
+  await app.press(/^Prices/);
+  return app;
+}
+
+it("reads prices as people type them, and refuses the rest with the cause", async () => {
+  const app = await openPrices();
+  await app.type("Powder price", "1,250");
+  await app.type("Air price", "abc");
+  await app.type("Energy price", "0,08");
+  await app.press("Save");
+  await app.see(/1250 or 1\.25/);
+  await app.see(/not a number/i);
+  await app.shot("settings-prices-refused");
+
+  await app.type("Powder price", " 8,50 ");
+  await app.type("Air price", "7,5");
+  await app.press("Save");
+  await app.see("Prices saved");
+  await app.reload();
+  expect(await storedPrices(app)).toMatchObject({
+    powderPerKg: 8.5,
+    airPerM3: 7.5,
+    energyPerKWh: 0.08,
+  });
+});
+
+it("takes imperial prices, and leaves an untouched one exactly as it was", async () => {
+  const app = await openPrices({
+    prices: { airPerM3: 0.025 },
+    preferences: { unitSystem: "imperial" },
+  });
+  await app.type("Powder price", "4.50");
+  await app.press("Save");
+  await app.see("Prices saved");
+  const prices = await storedPrices(app);
+  expect(prices.powderPerKg).toBeCloseTo(9.92079, 9);
+  expect(prices.airPerM3).toBe(0.025);
+});
+
+it("changes the currency only once the prices are confirmed", async () => {
+  const app = await openApp({ prices: { powderPerKg: 9 } });
+  await app.tab("Settings");
+  await app.press(/^Powders/);
+  await app.press("Add powder");
+  await app.type("Name", "RAL 9005");
+  await app.type("Price", "9,20");
+  await app.press("Save");
+  await app.see("€9.20/kg");
+  await app.press("Back");
+
+  const chooseDollar = () =>
+    app.page.getByRole("combobox", { name: "Currency" }).selectOption("USD");
+  await chooseDollar();
+  await app.press("Back");
+  expect((await storedPrices(app)).currency).toBe("EUR");
+  await chooseDollar();
+  await app.type("RAL 9005", "10.4");
+  await app.shot("settings-confirm-currency");
+  await app.press("Confirm prices");
+  await app.see(/Powder: \$9\.00\/kg/);
+  await app.press(/^Powders/);
+  await app.see("$10.40/kg");
+});
+
+it("refuses the demo switch and Delete all data during a session, and deletes afterwards", async () => {
+  const app = await openApp({ guns: 1, prices: { powderPerKg: 9 }, viewport: "tablet" });
+  const runId = await app.inPage(
+    (rig) => rig.workspace().recorder.start({ deviceIds: ["RIG-1"] }).runId,
+  );
+  await app.tab("Settings");
+  await app.page.getByRole("switch", { name: /Demo mode/ }).click();
+  await app.see(/A session is still open/);
+  await app.shot("settings-tablet");
+  await app.press("Delete all data");
+  await app.miss("Delete all data?");
+
+  await app.inPage((rig, id) => rig.workspace().recorder.stop(id), runId);
+  await app.press("Delete all data");
+  await app.press("Delete everything");
+  await app.see("All data deleted");
+  await app.see(/Powder: No price set/);
+  await app.tab("Devices");
+  await app.see(/No guns yet/);
+});
