@@ -5,7 +5,8 @@ import type { Translate } from "@/i18n/translator";
 
 /** Why an action did not happen: the rule that refused it, or the error that it met. */
 export function failureText(error: unknown, t: Translate): string {
-  return error instanceof Refusal
-    ? t(`common.refused.${error.reason}`, { max: FAVOURITES_MAX })
-    : t("common.saveFailed", { cause: causeOf(error) });
+  if (!(error instanceof Refusal)) return t("common.saveFailed", { cause: causeOf(error) });
+  return error.reason === "favouritesFull"
+    ? t("common.refused.favouritesFull", { max: FAVOURITES_MAX })
+    : t(`common.refused.${error.reason}`);
 }
