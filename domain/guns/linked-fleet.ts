@@ -72,8 +72,8 @@ export function createLinkedFleet({ port, access, devices, clock }: FleetParts):
     for (const slot of gone) void keeper.release(slot);
     const moved = slots.filter((slot) => slot.rank !== rankOf(slot.id));
     for (const slot of moved) slot.rank = rankOf(slot.id);
-    if (moved.length + gone.length > 0) slots.forEach(makeDue);
-    keeper.review();
+    if (moved.length + gone.length > 0) keeper.reprioritise();
+    else keeper.review();
     if (known.length > 0 && !radioChecked) {
       radioChecked = true;
       void access.check();

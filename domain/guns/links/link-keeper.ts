@@ -23,8 +23,10 @@ type Reach = (bleId: string) => Promise<GunChannel | null>;
 
 export type LinkKeeper = {
   atLimit: Signal<boolean>;
-  /** Looks again at who needs a link; call it when slots or ranks have changed. */
+  /** Looks again at who needs a link. */
   review(): void;
+  /** Like `review` after ranks have changed: nobody's backoff holds any longer. */
+  reprioritise(): void;
   /** Runs a job ahead of the queue; `reach` dials a gun that has no slot yet. */
   takeTurn<T>(job: (reach: Reach) => Promise<T>): Promise<T>;
   adopt(slot: LinkSlot, channel: GunChannel): void;
@@ -59,7 +61,11 @@ export function createLinkKeeper({ port, clock, slots, onLinkChange }: KeeperPar
   /** Only a first dial at a gun in range is worth waiting for, and only if it ranks as high. */
   function giveWayTo(rank: number): void {
     const slot = underway?.slot;
-    if (!underway || (slot?.lead === "seen" && slot.refusals === 0 && slot.rank <= rank)) return;
+    if (slot?.lead !== "seen" || slot.refusals > 0 || slot.rank > rank) abandonUnderway();
+  }
+
+  function abandonUnderway(): void {
+    if (!underway) return;
     underway.abandoned = true;
     underway.abandon();
   }
@@ -71,7 +77,7 @@ export function createLinkKeeper({ port, clock, slots, onLinkChange }: KeeperPar
   }
 
   async function release(slot: LinkSlot): Promise<void> {
-    if (underway?.slot === slot || slots().length === 0) underway?.abandon();
+    if (underway?.slot === slot || slots().length === 0) abandonUnderway();
     if (isLinked(slot)) onLinkChange(slot);
     slot.linkedAt = null;
     await slot.gun.release();
@@ -121,6 +127,7 @@ export function createLinkKeeper({ port, clock, slots, onLinkChange }: KeeperPar
     const { channel, abandoned } = await dial(slot.bleId, slot);
     const wanted = slots().includes(slot);
     if (abandoned) {
+      if (donor) makeDue(donor);
       if (!inRange) slot.lead = null;
       return;
     }
@@ -195,6 +202,12 @@ export function createLinkKeeper({ port, clock, slots, onLinkChange }: KeeperPar
   return {
     atLimit,
     review,
+    reprioritise() {
+      slots().forEach(makeDue);
+      // A dial past the limit would hang for seconds, while room can now be made for another.
+      if (budget.isFull() && underway?.slot) abandonUnderway();
+      review();
+    },
     adopt,
     release,
     takeTurn: (job) =>

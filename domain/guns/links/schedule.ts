@@ -63,7 +63,8 @@ export function planAfterSearch(
     if (bleId) Object.assign(slot, { bleId, lead: "seen" });
     else if (!seen) Object.assign(slot, { dueAt: now, lead: "blind" });
     else {
-      slot.refusals = 0;
+      // One search may have been held back by the phone, so it takes two to call a gun absent.
+      slot.refusals = slot.refusals > 1 ? 1 : 0;
       backOff(slot, now);
     }
   }

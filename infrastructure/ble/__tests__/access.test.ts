@@ -1,0 +1,93 @@
+import { describe, expect, it } from "vitest";
+import { createBleRadio as createWebRadio } from "@/infrastructure/ble/ble-radio.web";
+import { openPhone, openPhoneApp, PLATFORMS } from "@/test-support/ble/open-phone";
+
+async function scanOn(settings) {
+  const app = await openPhoneApp({ guns: ["A"], known: [], ...settings });
+  app.fleet.scan();
+  await app.clock.play(1000);
+  return app;
+}
+
+describe("the first scan", () => {
+  it.each(PLATFORMS)("is the first use of Bluetooth on %s", async (os) => {
+    const { clock, fleet, native, phone } = await openPhoneApp({ os, granted: false });
+    fleet.recheck();
+    await clock.play(60_000);
+    expect([native.log.clients, phone.asked]).toEqual([0, []]);
+  });
+
+  it.each([
+    [30, ["ACCESS_FINE_LOCATION"]],
+    [31, ["BLUETOOTH_SCAN", "BLUETOOTH_CONNECT"]],
+  ])("on Android API %i asks for %j", async (apiLevel, permissions) => {
+    const { phone, fleet } = await scanOn({ apiLevel, granted: false });
+    expect(phone.asked).toEqual([permissions]);
+    expect(fleet.scanState.get().nearby).toMatchObject([{ serial: "A" }]);
+  });
+
+  it.each([
+    ["denied", { granted: false, answer: "denied" }],
+    ["blocked", { granted: false, answer: "never_ask_again" }],
+    ["blocked", { os: "ios", state: "Unauthorized" }],
+    ["off", { state: "PoweredOff" }],
+    ["off", { os: "ios", state: "PoweredOff" }],
+    ["locationOff", { apiLevel: 30, locationOn: false }],
+    ["unsupported", { state: "Unsupported", granted: false, answer: "denied" }],
+    ["unsupported", { os: "ios", state: "Unsupported" }],
+  ])("ends as %s on %j", async (status, settings) => {
+    const { fleet } = await scanOn(settings);
+    expect(fleet.radioStatus.get()).toBe(status);
+    expect(fleet.scanState.get()).toEqual({ scanning: false, failed: false, nearby: [] });
+  });
+
+  it("waits on iOS until the user has answered the prompt", async () => {
+    const { clock, fleet, native } = await scanOn({ os: "ios", state: "Unknown" });
+    expect(native.log.scanStarts).toEqual([]);
+    native.setState("PoweredOn");
+    await clock.play(1000);
+    expect(fleet.scanState.get().nearby).toHaveLength(1);
+  });
+
+  it("ends when Bluetooth goes off", async () => {
+    const { clock, fleet, native } = await scanOn({});
+    native.setState("PoweredOff");
+    await clock.play(0);
+    expect([fleet.radioStatus.get(), fleet.scanState.get().scanning]).toEqual(["off", false]);
+  });
+
+  it("fails openly when Android refuses it for no reason that a banner names", async () => {
+    const { clock, fleet, native } = await openPhoneApp();
+    native.log.scanStarts.push(0, 0, 0, 0, 0);
+    fleet.scan();
+    await clock.play(0);
+    expect(fleet.scanState.get()).toEqual({ scanning: false, failed: true, nearby: [] });
+  });
+});
+
+describe("known guns", () => {
+  it("raise no dialog at launch, and connect once permission is given in Settings", async () => {
+    const { clock, fleet, phone, linkOf } = await openPhoneApp({ guns: ["A"], granted: false });
+    await clock.play(5000);
+    expect([fleet.radioStatus.get(), phone.asked, linkOf("A")]).toEqual(["denied", [], "offline"]);
+    phone.granted = true;
+    fleet.recheck();
+    await clock.play(2000);
+    expect([fleet.radioStatus.get(), linkOf("A")]).toEqual(["ready", "live"]);
+  });
+
+  it("connect with location off, which only a scan needs", async () => {
+    const settings = { guns: ["A", "B"], apiLevel: 30, locationOn: false };
+    const { clock, fleet, linkOf } = await openPhoneApp(settings);
+    await clock.play(3000);
+    expect([fleet.radioStatus.get(), linkOf("A"), linkOf("B")]).toEqual([
+      "locationOff",
+      "live",
+      "live",
+    ]);
+  });
+});
+
+it("a browser has no Bluetooth", async () => {
+  expect(await createWebRadio(openPhone().clock).access.request()).toBe("unsupported");
+});
