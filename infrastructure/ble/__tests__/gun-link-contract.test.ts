@@ -105,6 +105,16 @@ describe.each([
     expect(onLost).not.toHaveBeenCalled();
   });
 
+  it("delivers no frame that was still on its way at a disconnect", async () => {
+    const { clock, link, gun, kinds, connect } = setUp();
+    await connect();
+    gun.report();
+    void link.disconnect(gun.bleId);
+    const delivered = [...kinds];
+    await clock.play(1000);
+    expect(kinds).toEqual(delivered);
+  });
+
   it("replaces a connection that is made twice, and doubles no frame", async () => {
     const { clock, gun, kinds, connect } = setUp();
     await connect();
