@@ -1,8 +1,8 @@
 export const demo = {
   offer: "Try the demo",
-  noScan: {
+  scan: {
     title: "The demo has its own three guns",
-    body: "To pair a real gun, leave the demo. Its records are kept apart from yours.",
+    body: "Forget one to practise pairing. To pair a real gun, leave the demo.",
     leave: "Leave the demo",
   },
   practice: {

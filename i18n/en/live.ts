@@ -1,1 +1,51 @@
-export const live = {} as const;
+export const live = {
+  title: "Live Control",
+  gone: {
+    title: "This gun has been forgotten",
+    body: "Scan for it on the Devices tab to pair it again.",
+  },
+  recipe: {
+    label: "Recipe",
+    choose: "Choose a recipe",
+    apply: "Apply",
+    applied: "{{name}} applied",
+  },
+  setpoint: {
+    value: "{{name}} setpoint",
+    slider: "{{name}} slider",
+    lower: "Lower {{name}}",
+    raise: "Raise {{name}}",
+    now: "now {{reading}}",
+    last: "last {{reading}}",
+    unconfirmed: "Not confirmed yet",
+  },
+  measures: {
+    choose: "Live values",
+    kV: "Voltage",
+    mA: "Current",
+    powderGs: "Powder",
+    airM3h: "Air",
+    powerW: "Power",
+    trace: "{{name}} · last 60 s",
+    traceRange: "{{name}} over the last 60 s: {{lowest}} to {{highest}}",
+    traceEmpty: "{{name}}: no data in the last 60 s",
+  },
+  lost: {
+    retrying: "These are its last values. The app keeps trying to reach it.",
+    neverHeard: "The app keeps trying to reach it. Check that it is on and near.",
+  },
+  shared: {
+    note: "This gun is part of the run of {{name}}, which stops as a whole.",
+    open: "Go to the run",
+  },
+  miss: {
+    tooLate: "The app was paused before it could be sent",
+    sentence: "{{asked}}: {{reason}}.",
+    holds: "The gun holds {{held}}.",
+    lastHeld: "It last held {{held}}.",
+    elsewhere: "{{title}} on {{name}}. {{message}}",
+    landed: "Applied, but not in time",
+    landedBody: "The gun did not confirm at first, and now reports {{held}}.",
+    dismiss: "Dismiss",
+  },
+} as const;

@@ -1,7 +1,70 @@
-import type { ReactNode } from "react";
-import { Page } from "@/design-system";
-import type { ScreenProps } from "@/screens/routes";
+import { type ReactNode, useState } from "react";
+import { NearbyPanel } from "@/components/devices/nearby-panel";
+import { useWording } from "@/components/wording";
+import { useServices, useWorkspace } from "@/composition/react";
+import { useSignal } from "@/core/react/use-signal";
+import { ActionButton, Banner, EmptyState, Page } from "@/design-system";
+import type { NearbyGun } from "@/domain/guns/fleet";
+import { DeviceList } from "@/screens/devices/device-list";
+import { PairSheet } from "@/screens/devices/pair-sheet";
+import { RadioNotices } from "@/screens/devices/radio-notices";
+import { useScan } from "@/screens/devices/use-scan";
+import { useAttempt } from "@/screens/hooks/use-attempt";
 
-export function DevicesScreen({ route }: ScreenProps<"Devices">): ReactNode {
-  return <Page title={route.name} />;
+export function DevicesScreen(): ReactNode {
+  const { t } = useWording();
+  const { fleet, isDemo, devices: catalogue } = useWorkspace();
+  const { setDemoMode } = useServices();
+  const devices = useSignal(catalogue);
+  const radio = useSignal(fleet.radioStatus);
+  const scan = useScan();
+  const { busy, attempt } = useAttempt();
+  const [picked, setPicked] = useState<NearbyGun | null>(null);
+
+  // A radio in trouble explains itself in a banner, in place of an empty list of guns.
+  const scanShown = scan.shown && (radio === "ready" || radio === "unknown");
+  const bare = devices.length === 0 && !scanShown;
+  const scanAction = {
+    label: t("devices.scan.start"),
+    icon: "bluetooth-searching",
+    onPress: scan.start,
+  } as const;
+  const demoSwitch = {
+    label: t(isDemo ? "demo.scan.leave" : "demo.offer"),
+    busy,
+    onPress: () => attempt(() => setDemoMode(!isDemo)),
+  };
+
+  function onPaired(): void {
+    setPicked(null);
+    if (fleet.scanState.get().nearby.length === 0) scan.close();
+  }
+
+  return (
+    <Page title={t("devices.title")} actions={!bare && <ActionButton compact {...scanAction} />}>
+      <RadioNotices />
+      {scanShown && (
+        <NearbyPanel scan={fleet.scanState} onPick={setPicked} onClose={scan.close}>
+          {isDemo && (
+            <Banner
+              icon="school"
+              title={t("demo.scan.title")}
+              message={t("demo.scan.body")}
+              actions={[demoSwitch]}
+            />
+          )}
+        </NearbyPanel>
+      )}
+      {bare && (
+        <EmptyState
+          icon="bluetooth"
+          title={t("devices.empty.title")}
+          message={t("devices.empty.body")}
+          actions={radio === "unsupported" ? [scanAction] : [scanAction, demoSwitch]}
+        />
+      )}
+      <DeviceList devices={devices} />
+      {picked && <PairSheet nearby={picked} onPaired={onPaired} onClose={() => setPicked(null)} />}
+    </Page>
+  );
 }

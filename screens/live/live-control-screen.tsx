@@ -1,7 +1,87 @@
-import type { ReactNode } from "react";
-import { Page } from "@/design-system";
-import type { ScreenProps } from "@/screens/routes";
+import { useFocusEffect } from "@react-navigation/native";
+import { type ReactNode, useCallback } from "react";
+import { LastSeen, LostLinkBanner } from "@/components/live/link-status";
+import { LiveMeasures } from "@/components/live/live-measures";
+import { MissBanner } from "@/components/live/miss-banner";
+import { PracticePanel } from "@/components/live/practice-panel";
+import { RecipePicker } from "@/components/live/recipe-picker";
+import { SetpointControl } from "@/components/live/setpoint-control";
+import { TUNED_FIELDS } from "@/components/live/tuner";
+import { useWording } from "@/components/wording";
+import { useServices, useWorkspace } from "@/composition/react";
+import { useSignal, useSignalPart } from "@/core/react/use-signal";
+import { EmptyState, Page, TwoPane } from "@/design-system";
+import type { Recipe } from "@/domain/catalogue/entries";
+import { atGunResolution } from "@/domain/guns/setpoint-rules";
+import { RadioNotices } from "@/screens/devices/radio-notices";
+import { SessionButtons, SessionStatus } from "@/screens/live/session-controls";
+import { useTuner } from "@/screens/live/use-tuner";
+import { type ScreenProps, useAppNavigation } from "@/screens/routes";
 
 export function LiveControlScreen({ route }: ScreenProps<"LiveControl">): ReactNode {
-  return <Page title={route.name} />;
+  const { deviceId } = route.params;
+  // The route can be given another gun, which must inherit nothing typed or pending.
+  return <GunPage key={deviceId} deviceId={deviceId} />;
+}
+
+function GunPage({ deviceId }: { deviceId: string }): ReactNode {
+  const { t } = useWording();
+  const navigation = useAppNavigation();
+  const { devices, fleet, presets, practice } = useWorkspace();
+  const { clock } = useServices();
+  const name = useSignalPart(devices, () => devices.find(deviceId)?.name);
+  const book = useSignal(presets);
+  const gun = fleet.gun(deviceId);
+  const tuner = useTuner(gun);
+  const back = { label: t("common.back"), onPress: navigation.goBack };
+  useFocusEffect(useCallback(() => fleet.focus([deviceId]), [fleet, deviceId]));
+
+  function applyRecipe(recipe: Recipe): void {
+    presets.prefer([deviceId], recipe.id);
+    tuner.apply({ change: atGunResolution(recipe), recipeName: recipe.name });
+  }
+
+  if (name === undefined) {
+    return (
+      <Page title={t("live.title")} back={back}>
+        <EmptyState icon="link-off" title={t("live.gone.title")} message={t("live.gone.body")} />
+      </Page>
+    );
+  }
+  return (
+    <Page
+      title={name}
+      back={back}
+      actions={<LastSeen gun={gun} clock={clock} />}
+      footer={
+        <>
+          <MissBanner gun={gun} tuner={tuner} />
+          <SessionButtons deviceId={deviceId} />
+        </>
+      }
+    >
+      <RadioNotices />
+      <LostLinkBanner gun={gun} clock={clock} />
+      <SessionStatus deviceId={deviceId} />
+      <TwoPane
+        splitOnTablet
+        share={0.44}
+        first={
+          <>
+            <RecipePicker
+              gun={gun}
+              book={book}
+              onApply={applyRecipe}
+              onOpenRecipes={() => navigation.navigate("Recipes")}
+            />
+            {TUNED_FIELDS.map((field) => (
+              <SetpointControl key={field} field={field} gun={gun} tuner={tuner} />
+            ))}
+          </>
+        }
+        second={<LiveMeasures gun={gun} clock={clock} />}
+      />
+      {practice && <PracticePanel practice={practice} deviceId={deviceId} />}
+    </Page>
+  );
 }

@@ -1,0 +1,95 @@
+import type { ReactNode } from "react";
+import { deviceValuesView } from "@/components/devices/device-row-view";
+import { linkWarning } from "@/components/guns/link-view";
+import { recipeBadgeView } from "@/components/guns/recipe-badge-view";
+import { useGunState } from "@/components/guns/use-gun-state";
+import { useWording } from "@/components/wording";
+import type { TimeSource } from "@/core/clock";
+import { useSignalPart } from "@/core/react/use-signal";
+import {
+  AppText,
+  Icon,
+  IconButton,
+  ListRow,
+  Row,
+  StatusMark,
+  type SwipeAction,
+  SwipeRow,
+} from "@/design-system";
+import type { Device } from "@/domain/catalogue/entries";
+import type { PresetBook } from "@/domain/catalogue/presets";
+import type { Gun } from "@/domain/guns/gun";
+
+type Watched = { gun: Gun; clock: TimeSource; book: PresetBook };
+
+/** The only part of a row that redraws with a reading. */
+function LiveLines({ gun, clock, book }: Watched): ReactNode {
+  const wording = useWording();
+  const { state, link } = useGunState(gun, clock);
+  const { reading, setTo } = deviceValuesView(state, wording);
+  const badge = recipeBadgeView(book, gun.id, state.setpoints, wording);
+  return (
+    <>
+      <Row>
+        <StatusMark {...link.mark} />
+        {badge && (
+          <Row grow>
+            <StatusMark {...badge.mark} tone={link.stale ? "muted" : badge.mark.tone} />
+          </Row>
+        )}
+      </Row>
+      {reading && (
+        <AppText variant="readout" tone={link.stale ? "muted" : "ink"}>
+          {reading}
+        </AppText>
+      )}
+      <AppText variant="mono" tone="muted">
+        {linkWarning(link) || setTo}
+      </AppText>
+    </>
+  );
+}
+
+type Props = Watched & {
+  device: Device;
+  onOpen: () => void;
+  onMore: () => void;
+  onFavourite: () => void;
+  onRename: () => void;
+  onForget: () => void;
+};
+
+export function DeviceRow({ device, gun, clock, book, ...on }: Props): ReactNode {
+  const { t } = useWording();
+  const stale = useSignalPart(gun.state, (state) => state.link !== "live");
+  const swipes: SwipeAction[] = [
+    {
+      label: t(device.favourite ? "devices.actions.unfavourite" : "devices.actions.favourite"),
+      icon: device.favourite ? "star-outline" : "star",
+      tone: "powder",
+      onPress: on.onFavourite,
+    },
+    { label: t("devices.actions.rename"), icon: "edit", onPress: on.onRename },
+    { label: t("devices.actions.forget"), icon: "link-off", tone: "loss", onPress: on.onForget },
+  ];
+  return (
+    <SwipeRow actions={swipes}>
+      <ListRow
+        title={device.name}
+        hatched={stale}
+        onPress={on.onOpen}
+        trailing={device.favourite && <Icon name="star" tone="powder" size={18} />}
+        actions={
+          <IconButton
+            booth
+            icon="more-vert"
+            label={t("devices.row.more", { name: device.name })}
+            onPress={on.onMore}
+          />
+        }
+      >
+        <LiveLines gun={gun} clock={clock} book={book} />
+      </ListRow>
+    </SwipeRow>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactNode } from "react";
+import { linkWarning } from "@/components/guns/link-view";
+import { useGunState } from "@/components/guns/use-gun-state";
+import { useWording } from "@/components/wording";
+import type { TimeSource } from "@/core/clock";
+import { AppText, Banner, Column, StatusMark } from "@/design-system";
+import type { Gun } from "@/domain/guns/gun";
+
+type Props = { gun: Gun; clock: TimeSource };
+
+export function LastSeen({ gun, clock }: Props): ReactNode {
+  const { format } = useWording();
+  const { state, link, now } = useGunState(gun, clock);
+  return (
+    <Column gap="none" align="flex-end">
+      <StatusMark {...link.mark} />
+      <AppText variant="mono" tone="muted">
+        {format.seen(state.lastSeenAt, now)}
+      </AppText>
+    </Column>
+  );
+}
+
+export function LostLinkBanner({ gun, clock }: Props): ReactNode {
+  const { t } = useWording();
+  const { state, link } = useGunState(gun, clock);
+  if (!link.caution) return null;
+  return (
+    <Banner
+      tone="powder"
+      icon="warning"
+      title={linkWarning(link)}
+      message={t(state.reading ? "live.lost.retrying" : "live.lost.neverHeard")}
+    />
+  );
+}

@@ -1,0 +1,74 @@
+import { type ReactNode, useState } from "react";
+import { numberField } from "@/components/forms";
+import { setpointView, stepFrom, TUNING_STEPS } from "@/components/live/setpoint-view";
+import type { TunedField, Tuner } from "@/components/live/tuner";
+import { joinFigure, useWording } from "@/components/wording";
+import { useSignal, useSignalPart } from "@/core/react/use-signal";
+import { Panel, StatusMark, Stepper, ValueSlider } from "@/design-system";
+import type { Gun } from "@/domain/guns/gun";
+import { setpointRule } from "@/domain/input/field-rules";
+import type { Verdict } from "@/domain/input/parse-number";
+
+type Props = { field: TunedField; gun: Gun; tuner: Tuner };
+
+export function SetpointControl({ field, gun, tuner }: Props): ReactNode {
+  const wording = useWording();
+  const { t } = wording;
+  const state = useSignal(gun.state);
+  const waiting = useSignalPart(tuner.waiting, (all) => all[field]);
+  const view = setpointView(field, state, waiting, wording);
+  const { name } = view;
+  const rule = setpointRule(field, state.identity);
+  const input = numberField(rule, view.value);
+  // A refusal stands only as long as the value that it left in place.
+  const [refusal, setRefusal] = useState<{ text: string; over: number | null } | null>(null);
+  if (refusal && refusal.over !== view.value) setRefusal(null);
+
+  function take(verdict: Verdict<number, string>): boolean {
+    setRefusal(verdict.ok ? null : { text: verdict.refusal, over: tuner.target(field) });
+    if (verdict.ok) tuner.set(field, verdict.value);
+    return verdict.ok;
+  }
+
+  function step(direction: -1 | 1): void {
+    const from = tuner.target(field);
+    if (from !== null) take(input.check(stepFrom(field, from, direction), wording));
+  }
+
+  return (
+    <Panel
+      gap="s"
+      label={name}
+      hatched={view.stale}
+      accessibilityLabel={name}
+      trailing={
+        view.unconfirmed ? (
+          <StatusMark icon="sync" tone="powder" label={t("live.setpoint.unconfirmed")} />
+        ) : (
+          view.reading
+        )
+      }
+    >
+      <Stepper
+        {...view.figure}
+        label={t("live.setpoint.value", { name })}
+        decreaseLabel={t("live.setpoint.lower", { name })}
+        increaseLabel={t("live.setpoint.raise", { name })}
+        disabled={view.disabled}
+        error={refusal?.text}
+        onStep={step}
+        onCommit={(text) => take(input.read(text, wording))}
+      />
+      <ValueSlider
+        label={t("live.setpoint.slider", { name })}
+        min={rule.min}
+        max={rule.max}
+        step={TUNING_STEPS[field]}
+        value={view.value ?? rule.min}
+        valueText={joinFigure(view.figure)}
+        disabled={view.disabled}
+        onChange={(value) => take({ ok: true, value })}
+      />
+    </Panel>
+  );
+}

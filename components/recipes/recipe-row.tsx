@@ -1,0 +1,17 @@
+import type { ReactNode } from "react";
+import { recipeLines } from "@/components/recipes/recipe-view";
+import { useWording } from "@/components/wording";
+import { AppText, ListRow } from "@/design-system";
+import type { Recipe } from "@/domain/catalogue/entries";
+
+export function RecipeRow({ recipe, onPress }: { recipe: Recipe; onPress: () => void }): ReactNode {
+  const { charge, flows } = recipeLines(recipe, useWording());
+  return (
+    <ListRow title={recipe.name} onPress={onPress}>
+      <AppText variant="readout">{charge}</AppText>
+      <AppText variant="mono" tone="muted">
+        {flows}
+      </AppText>
+    </ListRow>
+  );
+}

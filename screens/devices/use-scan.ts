@@ -1,0 +1,20 @@
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, useState } from "react";
+import { useWorkspace } from "@/composition/react";
+import type { Cancel } from "@/core/signal";
+
+export type UserScan = { shown: boolean; start(): void; close(): void };
+
+/** The scan that the user asked for. It ends when its screen is left. */
+export function useScan(): UserScan {
+  const { fleet } = useWorkspace();
+  const navigation = useNavigation();
+  const [running, setRunning] = useState<{ cancel: Cancel } | null>(null);
+  useEffect(() => running?.cancel, [running]);
+  useEffect(() => navigation.addListener("blur", () => setRunning(null)), [navigation]);
+  return {
+    shown: running !== null,
+    start: () => setRunning({ cancel: fleet.scan() }),
+    close: () => setRunning(null),
+  };
+}
