@@ -2,7 +2,15 @@ import { createQueue } from "@/core/queue";
 import { createSignal } from "@/core/signal";
 import type { Stored } from "@/domain/ports/catalogue";
 import type { Realm } from "@/infrastructure/sqlite/database";
+import type { SqlDriver } from "@/infrastructure/sqlite/driver";
 import { upsert } from "@/infrastructure/sqlite/upsert";
+
+export const writeStored = (
+  sql: SqlDriver,
+  isDemo: number,
+  name: string,
+  value: object,
+): Promise<void> => upsert(sql, "setting", [{ isDemo, name, value: JSON.stringify(value) }]);
 
 export async function loadStored<Value extends object>(
   { database, isDemo }: Realm,
@@ -23,8 +31,7 @@ export async function loadStored<Value extends object>(
     update: (change) =>
       inTurn(async () => {
         const next = { ...current.get(), ...change };
-        const value = JSON.stringify(next);
-        await database.write((sql) => upsert(sql, "setting", [{ isDemo, name, value }]));
+        await database.write((sql) => writeStored(sql, isDemo, name, next));
         current.set(next);
       }),
   };

@@ -1,0 +1,136 @@
+import { beforeEach, describe, expect, it } from "vitest";
+import { planHistory } from "@/composition/demo/history-plan";
+import { efficiencyReport } from "@/domain/analysis/efficiency-report";
+import { gunReport } from "@/domain/analysis/gun-report";
+import { periodAt } from "@/domain/analysis/periods";
+import { readUsage } from "@/domain/analysis/usage";
+import { openVirtualShop } from "@/test-support/virtual-shop";
+
+const FILLED_MS = 5000;
+const RACKS = planHistory(0).length;
+
+async function openDemo(startsAt = "2027-01-20T14:00:00+01:00") {
+  const shop = await openVirtualShop({ startsAt: Date.parse(startsAt) });
+  await shop.services.setDemoMode(true);
+  return shop;
+}
+
+const storedRuns = (shop) =>
+  shop.sql.connection.prepare("SELECT isDemo, startedAt, endedAt FROM run ORDER BY id").all();
+
+async function expectEverythingThisMonth(shop) {
+  const period = periodAt("day", shop.clock.now());
+  const { analysis } = shop.workspace;
+  const report = efficiencyReport(period, await analysis.runs(period));
+  const { guns, crews } = gunReport(await analysis.runsWithGuns(period));
+  const { total } = await readUsage(analysis, period);
+
+  expect(report.jobs).toHaveLength(3);
+  expect(report.powders).toHaveLength(2);
+  expect(report.recipes.rows.map((row) => row.subject.name)).toEqual([
+    "Matte black, low flow",
+    "Matte black",
+    "Recoat",
+  ]);
+  expect(report.jobs.find((job) => job.saving.kind === "found").subject.name).toBe("Garden gates");
+  expect(report.whole.counts).toMatchObject({ estimate: 1, atMost: 1, doubtful: 0, unpriced: 0 });
+  expect(report.whole.reclaimedKg).toBeGreaterThan(0);
+  expect(report.needingWeight).toBe(2);
+  expect(guns.map((gun) => gun.alone.efficiencyPct > 40)).toEqual([true, true, true]);
+  expect(crews).toHaveLength(1);
+  expect(total.powderKg).toBeCloseTo(report.whole.powderKg, 9);
+}
+
+describe("the demo's history", () => {
+  beforeEach(() => {
+    process.env.TZ = "Europe/Berlin";
+  });
+
+  it.each([
+    "2027-01-20T14:00:00+01:00",
+    "2027-02-01T00:30:00+01:00",
+    "2027-01-01T00:04:00+01:00",
+    "2026-10-25T02:30:00+01:00",
+  ])("shows everything in the month of %s, in the past, one rack at a time", async (now) => {
+    const shop = await openDemo(now);
+    await shop.clock.play(FILLED_MS);
+    await expectEverythingThisMonth(shop);
+    const runs = storedRuns(shop);
+    expect(runs).toHaveLength(RACKS);
+    for (const [index, run] of runs.entries()) {
+      expect(run.isDemo).toBe(1);
+      expect(run.endedAt).toBeLessThanOrEqual(runs[index - 1]?.startedAt ?? Date.parse(now));
+    }
+  });
+
+  it("starts after the switch has returned, and tells the screens as it grows", async () => {
+    const shop = await openDemo();
+    expect(storedRuns(shop)).toEqual([]);
+    const told = [];
+    shop.workspace.onStored(() => told.push(storedRuns(shop).length));
+    await shop.clock.play(FILLED_MS);
+    expect(told).toEqual([1, 13, 25, 37, RACKS]);
+  });
+
+  it("leaves no run open or doubled when it is killed or switched off half way", async () => {
+    const shop = await openDemo();
+    const counts = new Set();
+    for (let round = 0; round < 8; round += 1) {
+      await shop.clock.play(130 + round * 7);
+      if (round % 2) await shop.restart();
+      else {
+        await shop.services.setDemoMode(false);
+        await shop.services.setDemoMode(true);
+      }
+      expect(shop.workspace.recorder.openRuns.get()).toEqual([]);
+      counts.add(storedRuns(shop).length);
+    }
+    expect(counts.size).toBeGreaterThan(3);
+    await shop.clock.play(FILLED_MS);
+    await shop.restart();
+    await shop.clock.play(FILLED_MS);
+    const starts = planHistory(Date.parse("2027-01-20T14:00:00+01:00")).map((one) => one.startsAt);
+    expect(storedRuns(shop).map((run) => run.startedAt)).toEqual(starts);
+  });
+
+  it.each(["deleteDemoData", "deleteAllData"])("writes nothing after %s", async (erase) => {
+    const shop = await openDemo();
+    await shop.clock.play(300);
+    expect(storedRuns(shop).length).toBeGreaterThan(0);
+    await shop.services[erase]();
+    await shop.clock.play(FILLED_MS);
+    const left =
+      "SELECT (SELECT count(*) FROM sample) + (SELECT count(*) FROM setting WHERE isDemo)";
+    expect(shop.sql.connection.prepare(left).pluck().get()).toBe(0);
+    expect(storedRuns(shop)).toEqual([]);
+  });
+
+  it("keeps out of the way of a run that the user starts meanwhile", async () => {
+    const shop = await openDemo();
+    await shop.clock.play(500);
+    const { recorder, runs } = shop.workspace;
+    const { runId } = recorder.start({ deviceIds: ["DEMO-1"], job: "Mine" });
+    const shown = new Set();
+    recorder.openRuns.watch((open) => shown.add(open.map((run) => run.record.id).join()));
+    expect(storedRuns(shop).length).toBeLessThan(RACKS);
+    await shop.clock.play(FILLED_MS);
+    await recorder.stop(runId);
+    expect([...shown].filter((ids) => ids !== "" && ids !== String(runId))).toEqual([]);
+    expect(storedRuns(shop)).toHaveLength(RACKS + 1);
+    expect(await runs.get(runId)).toMatchObject({ job: "Mine", sessions: [{ samples: 5 }] });
+  });
+
+  it("adds a stretch when the demo is opened in a later month", async () => {
+    const shop = await openDemo();
+    await shop.clock.play(FILLED_MS);
+    await shop.services.setDemoMode(false);
+    shop.clock.shiftWall(14 * 86_400_000);
+    await shop.services.setDemoMode(true);
+    await shop.clock.play(FILLED_MS);
+    await expectEverythingThisMonth(shop);
+    const added = storedRuns(shop).slice(RACKS);
+    expect(Math.min(...added.map((run) => run.startedAt))).toBeGreaterThan(
+      storedRuns(shop)[0].endedAt,
+    );
+  });
+});
