@@ -6,7 +6,7 @@ import { createSignal, type Signal } from "@/core/signal";
 import type { Stored } from "@/domain/ports/catalogue";
 import type { OutgoingFiles } from "@/domain/ports/device-features";
 import type { Radio } from "@/domain/ports/gun-link";
-import { type UserPreferences, FRESH_PREFERENCES } from "@/domain/preferences";
+import { FRESH_PREFERENCES, type UserPreferences } from "@/domain/preferences";
 import { Refusal } from "@/domain/refusal";
 import { openDatabase } from "@/infrastructure/sqlite/database";
 import type { SqlDriver } from "@/infrastructure/sqlite/driver";
@@ -43,7 +43,7 @@ export async function openServices({ clock, sql, radio, files }: Adapters): Prom
   let opened = 0;
 
   function openChosen(): Promise<Workspace> {
-    const parts = { key: `workspace-${++opened}`, clock, nextId };
+    const parts = { key: `workspace-${++opened}`, clock, nextId, files };
     return preferences.get().demoMode
       ? openDemoWorkspace({ ...parts, realm: { database, isDemo: 1 } })
       : openWorkspace({ ...parts, realm: { database, isDemo: 0 }, radio });

@@ -6,12 +6,15 @@ import { createGroupActions, type GroupActions } from "@/domain/batch/group-acti
 import { createDeviceActions, type DeviceActions } from "@/domain/catalogue/device-actions";
 import { createPresets, type Presets } from "@/domain/catalogue/presets";
 import { NO_PRICES, type Prices } from "@/domain/costs/prices";
+import { createExporter, type Exporter } from "@/domain/export/exporter";
 import type { Fleet } from "@/domain/guns/fleet";
 import type { Practice } from "@/domain/guns/practice";
 import type { AnalysisSource } from "@/domain/ports/analysis-source";
 import type { Catalogues, Stored } from "@/domain/ports/catalogue";
+import type { OutgoingFiles } from "@/domain/ports/device-features";
 import type { Radio } from "@/domain/ports/gun-link";
 import type { RunArchive } from "@/domain/ports/run-archive";
+import type { RunHistory } from "@/domain/ports/run-history";
 import type { StoredChange } from "@/domain/recording/batch-writer";
 import { openRecorder } from "@/domain/recording/open-recorder";
 import type { Recorder } from "@/domain/recording/recorder";
@@ -20,6 +23,8 @@ import { Refusal } from "@/domain/refusal";
 import { createAnalysisSource } from "@/infrastructure/sqlite/analysis-source";
 import { loadCatalogues } from "@/infrastructure/sqlite/catalogues";
 import type { Realm } from "@/infrastructure/sqlite/database";
+import { createExportSource } from "@/infrastructure/sqlite/export-source";
+import { createRunHistory } from "@/infrastructure/sqlite/history-pages";
 import { createRecordingStore, type IdSource } from "@/infrastructure/sqlite/recording-store";
 import { createRunArchive } from "@/infrastructure/sqlite/run-archive";
 import { loadStored } from "@/infrastructure/sqlite/stored-value";
@@ -40,6 +45,8 @@ export type Workspace = Catalogues &
     practice?: Practice;
     recorder: Recorder;
     runs: RunArchive;
+    history: RunHistory;
+    exports: Exporter;
     analysis: AnalysisSource;
     onStored(listener: (change: StoredChange) => void): Cancel;
     close(): void;
@@ -51,6 +58,7 @@ export type WorkspaceParts = {
   realm: Realm;
   nextId: IdSource;
   radio: Radio;
+  files: OutgoingFiles;
 };
 
 export async function openWorkspace(parts: WorkspaceParts): Promise<Workspace> {
@@ -100,6 +108,8 @@ export async function openWorkspace(parts: WorkspaceParts): Promise<Workspace> {
     recorder,
     runs: withOpenRuns(archive, recorder),
     analysis: createAnalysisSource(realm),
+    history: createRunHistory(realm),
+    exports: createExporter({ ...parts, recorder, source: createExportSource(realm) }),
     onStored: stored.on,
     close() {
       recorder.close();

@@ -43,6 +43,9 @@ export const MIGRATIONS: readonly string[] = [
   CREATE INDEX runByStart ON run (isDemo, startedAt);
   CREATE INDEX runByEnd ON run (isDemo, endedAt);
   CREATE INDEX runNeedingWeight ON run (isDemo, startedAt) WHERE needsWeight;
+  CREATE INDEX runUnweighedByEnd ON run (isDemo, endedAt) WHERE needsWeight;
+  CREATE INDEX runByGroup ON run (isDemo, groupId, endedAt) WHERE groupId NOT NULL;
+  CREATE INDEX runUnweighedByGroup ON run (isDemo, groupId, endedAt) WHERE needsWeight;
   CREATE INDEX runByJob ON run (isDemo, job);
 
   CREATE TABLE session (
@@ -61,6 +64,7 @@ export const MIGRATIONS: readonly string[] = [
     countedMs INTEGER NOT NULL DEFAULT 0, sprayingMs INTEGER NOT NULL DEFAULT 0
   );
   CREATE INDEX sessionByRun ON session (runId);
+  CREATE INDEX sessionByDevice ON session (deviceId, endedAt, runId);
 
   CREATE TABLE sample (
     sessionId INTEGER NOT NULL, offsetMs INTEGER NOT NULL,

@@ -1,7 +1,70 @@
-import type { ReactNode } from "react";
-import { Page } from "@/design-system";
-import type { ScreenProps } from "@/screens/routes";
+import type { ReactElement, ReactNode } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+import { FilterBar, FilterPanel } from "@/components/history/filter-controls";
+import { filterChoices } from "@/components/history/filter-view";
+import { useWording } from "@/components/wording";
+import { useStoredPages, useStoredQuery, useWorkspace } from "@/composition/react";
+import { useSignal } from "@/core/react/use-signal";
+import { Column, EmptyState, Page, Row, useWindowClass } from "@/design-system";
+import { admitsOpenRun, isFiltered, NO_FILTER } from "@/domain/history/history-filter";
+import type { HistoryKey } from "@/domain/ports/run-history";
+import { RunPages } from "@/screens/history/run-pages";
+import { useHistoryFilter } from "@/screens/history/use-history-filter";
+import { type ScreenProps, showTab, useAppNavigation } from "@/screens/routes";
 
 export function HistoryScreen({ route }: ScreenProps<"History">): ReactNode {
-  return <Page title={route.name} />;
+  const wording = useWording();
+  const { t } = wording;
+  const navigation = useAppNavigation();
+  const workspace = useWorkspace();
+  const wide = useWindowClass() === "wide";
+  const [filter, setFilter] = useHistoryFilter(route.params);
+  const known = { devices: useSignal(workspace.devices), groups: useSignal(workspace.groups) };
+  const recorded = useStoredQuery(["historyNames"], ({ history }) => history.names());
+  const choices = filterChoices(known, recorded.data, wording);
+  const openRuns = useSignal(workspace.recorder.openRuns)
+    .filter((run) => admitsOpenRun(filter, run.live.get().record))
+    .sort((a, b) => b.record.id - a.record.id);
+  const query = useStoredPages(
+    ["history", filter],
+    ({ history }, after: HistoryKey | null) => history.page(filter, after),
+    (page) => page.next,
+  );
+  const controls = { filter, choices, onChange: setFilter };
+
+  const empty: ReactElement = isFiltered(filter) ? (
+    <EmptyState
+      icon="filter-list"
+      title={t("history.empty.filtered")}
+      message={t("history.empty.filteredBody")}
+      actions={[{ label: t("history.empty.showAll"), onPress: () => setFilter(NO_FILTER) }]}
+    />
+  ) : (
+    <EmptyState
+      icon="history"
+      title={t("history.empty.title")}
+      message={t("history.empty.body")}
+      actions={[
+        { label: t("history.empty.action"), onPress: () => showTab(navigation, "Devices") },
+      ]}
+    />
+  );
+
+  return (
+    <Page scroll={false} title={t("history.title")}>
+      {!wide && <FilterBar {...controls} />}
+      <Row grow gap="l" align="stretch">
+        {wide && (
+          <ScrollView style={styles.side}>
+            <FilterPanel {...controls} />
+          </ScrollView>
+        )}
+        <Column grow>
+          <RunPages key={JSON.stringify(filter)} query={query} openRuns={openRuns} empty={empty} />
+        </Column>
+      </Row>
+    </Page>
+  );
 }
+
+const styles = StyleSheet.create({ side: { flexGrow: 0, flexShrink: 0, width: 260 } });

@@ -1,0 +1,72 @@
+import type { Wording } from "@/components/wording";
+import type { Choice } from "@/design-system";
+import { byName } from "@/domain/catalogue/name-order";
+import { lastDayOf } from "@/domain/history/date-range";
+import { ALL_DATES, type DateRange, type HistoryFilter } from "@/domain/history/history-filter";
+import type { RecordedNames } from "@/domain/ports/run-history";
+import type { NamedRef } from "@/domain/recording/run";
+
+export type FilterChoices = { devices: Choice<string>[]; groups: Choice<string>[] };
+
+type Known = { devices: readonly NamedRef[]; groups: readonly NamedRef[] };
+
+/** Today's names first, then what only the history remembers. */
+function merged(
+  known: readonly NamedRef[],
+  recorded: readonly NamedRef[],
+  gone: (name: string) => string,
+): NamedRef[] {
+  const former = recorded.filter(({ id }) => !known.some((entry) => entry.id === id));
+  return [...known, ...former.sort(byName).map(({ id, name }) => ({ id, name: gone(name) }))];
+}
+
+export function filterChoices(
+  known: Known,
+  recorded: RecordedNames | undefined,
+  { t }: Wording,
+): FilterChoices {
+  const devices = merged(known.devices, recorded?.devices ?? [], (name) =>
+    t("history.filter.forgotten", { name }),
+  );
+  const groups = merged(known.groups, recorded?.groups ?? [], (name) =>
+    t("history.filter.deleted", { name }),
+  );
+  return {
+    devices: devices.map(({ id, name }) => ({
+      value: id,
+      label: devices.some((other) => other.name === name && other.id !== id)
+        ? t("history.filter.withSerial", { name, serial: id })
+        : name,
+    })),
+    groups: groups.map(({ id, name }) => ({ value: id, label: name })),
+  };
+}
+
+function rangeText(range: DateRange, { t, format }: Wording): string | null {
+  const [from, to] = [range.fromMs, lastDayOf(range)].map((day) =>
+    day === null ? null : format.instant("date", day),
+  );
+  if (from && to) return from === to ? from : t("history.filter.between", { from, to });
+  if (from) return t("history.filter.since", { date: from });
+  return to ? t("history.filter.until", { date: to }) : null;
+}
+
+export type FilterTag = { key: string; label: string; without: HistoryFilter };
+
+/** The filters that are set in the sheet, each with the filter that is left without it. */
+export function filterTags(
+  filter: HistoryFilter,
+  choices: FilterChoices,
+  wording: Wording,
+): FilterTag[] {
+  const nameOf = (among: Choice<string>[], id: string | null): string | null =>
+    id && (among.find(({ value }) => value === id)?.label ?? wording.t("history.filter.unknown"));
+  const tags: [string, string | null, Partial<HistoryFilter>][] = [
+    ["device", nameOf(choices.devices, filter.deviceId), { deviceId: null }],
+    ["group", nameOf(choices.groups, filter.groupId), { groupId: null }],
+    ["dates", rangeText(filter, wording), ALL_DATES],
+  ];
+  return tags.flatMap(([key, label, cleared]) =>
+    label ? { key, label, without: { ...filter, ...cleared } } : [],
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { useWording } from "@/components/wording";
+import { ActionButton, DateField, Row } from "@/design-system";
+import { lastDayOf, withFirstDay, withLastDay } from "@/domain/history/date-range";
+import { ALL_DATES, type DateRange } from "@/domain/history/history-filter";
+
+type Props = { range: DateRange; onChange: (range: DateRange) => void };
+
+export function RangeFields({ range, onChange }: Props): ReactNode {
+  const { t, format } = useWording();
+  const field = (label: string, day: number | null, moved: typeof withFirstDay): ReactNode => (
+    <DateField
+      label={label}
+      value={day}
+      text={day === null ? t("history.filter.anyDate") : format.instant("date", day)}
+      confirmLabel={t("common.done")}
+      cancelLabel={t("common.cancel")}
+      onChange={(chosen) => onChange(moved(range, chosen))}
+      style={styles.field}
+    />
+  );
+  return (
+    <>
+      <Row wrap gap="s" align="flex-start">
+        {field(t("history.filter.from"), range.fromMs, withFirstDay)}
+        {field(t("history.filter.to"), lastDayOf(range), withLastDay)}
+      </Row>
+      {(range.fromMs !== null || range.toMs !== null) && (
+        <ActionButton
+          compact
+          variant="outline"
+          label={t("history.filter.allDates")}
+          onPress={() => onChange(ALL_DATES)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ field: { flexGrow: 1, flexBasis: 150 } });

@@ -1,0 +1,84 @@
+import { efficiencyHeadline } from "@/components/efficiency/headline-view";
+import { dotted, runSubtitle, runTitle } from "@/components/runs/run-title-view";
+import { openRunState, type StateMark } from "@/components/runs/totals-view";
+import type { Wording } from "@/components/wording";
+import type { Question } from "@/design-system";
+import { lacksWeight } from "@/domain/analysis/run-facts";
+import { runEfficiency } from "@/domain/efficiency/run-efficiency";
+import { runUsage } from "@/domain/recording/figures";
+import type { RunRecord } from "@/domain/recording/run";
+
+export type RunRowView = {
+  title: string;
+  detail: string;
+  powder: string;
+  cost: string;
+  /** The efficiency, or why there is none. Blank for a run that sprayed nothing. */
+  outcome: StateMark | null;
+  spoken: string;
+  /** Blank while the run is open. */
+  deleteLabel: string | null;
+};
+
+function outcomeOf(run: RunRecord, wording: Wording): StateMark | null {
+  if (run.endedAt === null) return openRunState(run, wording);
+  const { t } = wording;
+  const result = runEfficiency(run);
+  if (lacksWeight(result))
+    return { label: t("history.needsWeight"), icon: "scale", tone: "powder" };
+  if (result.efficiencyPct === null) return null;
+  const label = dotted(
+    efficiencyHeadline(run, wording).text,
+    result.estimate && t("efficiency.marker.estimate"),
+    result.over100 && t("efficiency.marker.over100"),
+  );
+  return result.plausible
+    ? { label, icon: "donut-large", tone: "efficiency" }
+    : { label, icon: "warning", tone: "loss" };
+}
+
+export function runRowView(run: RunRecord, wording: Wording): RunRowView {
+  const { t, format } = wording;
+  const { powderKg, costs, incomplete } = runUsage(run);
+  const title = runTitle(run, wording);
+  const detail = dotted(runSubtitle(run, wording), run.powder?.name);
+  const powder = format.amount("mass", powderKg);
+  const money = format.money(costs.total, costs.currency);
+  const cost = format.atLeast(money, incomplete || costs.unpriced);
+  const outcome = outcomeOf(run, wording);
+  const time = format.instant("dateTime", run.startedAt);
+  return {
+    title,
+    detail,
+    powder,
+    cost,
+    outcome,
+    spoken: dotted(title, detail, powder, cost, outcome?.label),
+    deleteLabel: run.endedAt === null ? null : t("history.remove.button", { title, time }),
+  };
+}
+
+/** The day on which a run ended, where the run above it is of another day. */
+export function headingAbove(
+  run: RunRecord,
+  above: RunRecord | undefined,
+  { t, format }: Wording,
+): string | null {
+  const dayOf = ({ endedAt }: RunRecord): string =>
+    endedAt === null ? t("history.stillOpen") : format.instant("weekdayDate", endedAt);
+  return above && dayOf(above) === dayOf(run) ? null : dayOf(run);
+}
+
+export function deleteQuestion(run: RunRecord, wording: Wording): Question {
+  const { t } = wording;
+  return {
+    title: t("history.remove.title", { title: runTitle(run, wording) }),
+    message: t("history.remove.body", {
+      count: run.sessions.length,
+      detail: runSubtitle(run, wording, { dated: true }),
+    }),
+    confirmLabel: t("common.delete"),
+    cancelLabel: t("common.cancel"),
+    destructive: true,
+  };
+}

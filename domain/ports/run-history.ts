@@ -1,0 +1,19 @@
+import type { HistoryFilter } from "@/domain/history/history-filter";
+import type { NamedRef, RunRecord } from "@/domain/recording/run";
+
+/** A place in the list, which stays valid while runs are added and deleted. */
+export type HistoryKey = { endedAt: number; runId: number };
+
+/** A page can be short, or empty, and still have a next one. */
+export type HistoryPage = { runs: RunRecord[]; next: HistoryKey | null };
+
+/** Every gun and group that has a run, under the name of its latest one. */
+export type RecordedNames = { devices: NamedRef[]; groups: NamedRef[] };
+
+/** Lists of completed runs, the last to end first. */
+export type RunHistory = {
+  page(filter: HistoryFilter, after: HistoryKey | null): Promise<HistoryPage>;
+  /** Those of these runs that still exist. */
+  byIds(runIds: readonly number[]): Promise<RunRecord[]>;
+  names(): Promise<RecordedNames>;
+};

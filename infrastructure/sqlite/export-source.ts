@@ -1,0 +1,74 @@
+import type { ExportCount, ExportScope } from "@/domain/export/export-request";
+import { boundsOf, fallsIn } from "@/domain/history/history-filter";
+import type { ExportSnapshot, ExportSource } from "@/domain/ports/export-source";
+import type { RunRecord } from "@/domain/recording/run";
+import type { Realm } from "@/infrastructure/sqlite/database";
+import type { SqlDriver } from "@/infrastructure/sqlite/driver";
+import { readRuns } from "@/infrastructure/sqlite/run-rows";
+import { readSamples } from "@/infrastructure/sqlite/samples";
+
+const PAGE_RUNS = 25;
+
+const IN_LIST = "IN (SELECT value FROM json_each(?))";
+
+async function readCount(
+  sql: SqlDriver,
+  isDemo: number,
+  scope: ExportScope,
+  openRuns: readonly RunRecord[],
+): Promise<ExportCount> {
+  const devices = scope.deviceIds && JSON.stringify(scope.deviceIds);
+  const [row] = await sql.rows<Record<"summaries" | "samples" | "open" | "unrecorded", number>>(
+    `SELECT count(*) AS summaries, total(max(samples, 1)) AS samples, total(isOpen) AS open,
+       total(state = 'notRecorded' AND NOT didNotSpray) AS unrecorded
+     FROM (
+       SELECT id AS taken, FALSE AS isOpen FROM run WHERE isDemo = ? AND endedAt >= ? AND endedAt < ?
+       UNION ALL SELECT value, TRUE FROM json_each(?)
+     ) CROSS JOIN session ON runId = taken
+     WHERE ? IS NULL OR deviceId ${IN_LIST}`,
+    [isDemo, ...boundsOf(scope), JSON.stringify(openRuns.map((run) => run.id)), devices, devices],
+  );
+  const { summaries = 0, samples = 0, open = 0, unrecorded = 0 } = row ?? {};
+  return { rows: { summaries, samples }, openSessions: open, unrecordedSessions: unrecorded };
+}
+
+export function createExportSource({ database, isDemo }: Realm): ExportSource {
+  async function takeSnapshot(sql: SqlDriver, scope: ExportScope): Promise<ExportSnapshot> {
+    const allOpen = await readRuns(sql, "WHERE isDemo = ? AND endedAt IS NULL", [isDemo]);
+    const openIds = JSON.stringify(allOpen.map((run) => run.id));
+    const openRuns = allOpen.filter((run) => fallsIn(run, scope));
+    const [newest] = await sql.rows<{ id: number | null }>("SELECT max(id) AS id FROM run", []);
+    const [fromMs, toMs] = boundsOf(scope);
+    let after = [fromMs, 0];
+
+    return {
+      count: await readCount(sql, isDemo, scope, openRuns),
+      async nextRuns() {
+        const runs = await database.read((later) =>
+          readRuns(
+            later,
+            `WHERE isDemo = ? AND (endedAt, id) > (?, ?) AND endedAt < ?
+             AND id <= ? AND id NOT ${IN_LIST} ORDER BY endedAt, id LIMIT ${PAGE_RUNS}`,
+            [isDemo, ...after, toMs, newest?.id ?? 0, openIds],
+          ),
+        );
+        const last = runs[runs.length - 1];
+        if (!last) return openRuns.splice(0);
+        after = [last.endedAt ?? toMs, last.id];
+        return runs;
+      },
+    };
+  }
+
+  return {
+    isDemo: isDemo === 1,
+    snapshot: (scope) => database.read((sql) => takeSnapshot(sql, scope)),
+    samples: (sessionId, afterOffsetMs, limit) =>
+      database.read(async (sql) => {
+        const page = await readSamples(sql, sessionId, afterOffsetMs, limit);
+        if (page.length > 0) return page;
+        const kept = await sql.rows("SELECT 1 FROM session WHERE id = ?", [sessionId]);
+        return kept.length > 0 ? page : null;
+      }),
+  };
+}

@@ -1,0 +1,34 @@
+import type { RecordedNames } from "@/domain/ports/run-history";
+import type { NamedRef } from "@/domain/recording/run";
+import type { SqlDriver } from "@/infrastructure/sqlite/driver";
+
+// Each hops along an index from one id to the next: DISTINCT would read the whole history.
+const DEVICES = `
+  WITH RECURSIVE gun (serial) AS (
+    SELECT min(deviceId) FROM session
+    UNION ALL
+    SELECT (SELECT min(deviceId) FROM session WHERE deviceId > serial) FROM gun WHERE serial NOT NULL
+  )
+  SELECT serial AS id, deviceName AS name FROM gun
+  CROSS JOIN session ON session.id = (
+    SELECT id FROM session WHERE deviceId = serial ORDER BY endedAt DESC LIMIT 1
+  )
+  CROSS JOIN run ON run.id = runId WHERE isDemo = ?`;
+
+const GROUPS = `
+  WITH RECURSIVE found (gunGroup) AS (
+    SELECT min(groupId) FROM run WHERE isDemo = ? AND groupId NOT NULL
+    UNION ALL
+    SELECT (SELECT min(groupId) FROM run WHERE isDemo = ? AND groupId > gunGroup)
+    FROM found WHERE gunGroup NOT NULL
+  )
+  SELECT gunGroup AS id, (
+    SELECT groupName FROM run WHERE isDemo = ? AND groupId = gunGroup ORDER BY endedAt DESC LIMIT 1
+  ) AS name FROM found WHERE gunGroup NOT NULL`;
+
+export async function readRecordedNames(sql: SqlDriver, isDemo: number): Promise<RecordedNames> {
+  return {
+    devices: await sql.rows<NamedRef>(DEVICES, [isDemo]),
+    groups: await sql.rows<NamedRef>(GROUPS, [isDemo, isDemo, isDemo]),
+  };
+}

@@ -1,0 +1,119 @@
+import type { InfiniteData, UseInfiniteQueryResult } from "@tanstack/react-query";
+import { type ReactElement, type ReactNode, useCallback, useEffect } from "react";
+import { FlatList, StyleSheet } from "react-native";
+import { OpenRunRow, RunRow } from "@/components/history/run-row";
+import { deleteQuestion, headingAbove } from "@/components/history/run-row-view";
+import { useWording } from "@/components/wording";
+import { failureText } from "@/components/wording/failure-text";
+import { useWorkspace } from "@/composition/react";
+import {
+  AppText,
+  Column,
+  EmptyState,
+  LoadingState,
+  SPACE,
+  useConfirm,
+  useToaster,
+} from "@/design-system";
+import type { OpenRun } from "@/domain/recording/recorder";
+import type { RunRecord } from "@/domain/recording/run";
+import { useAppNavigation } from "@/screens/routes";
+
+type Props = {
+  query: UseInfiniteQueryResult<InfiniteData<{ runs: RunRecord[] }>>;
+  /** Listed above the stored ones. */
+  openRuns?: readonly OpenRun[];
+  empty: ReactElement;
+};
+
+/** Runs under their days, read page by page as the list is scrolled. */
+export function RunPages({ query, openRuns = [], empty }: Props): ReactNode {
+  const wording = useWording();
+  const { t } = wording;
+  const navigation = useAppNavigation();
+  const archive = useWorkspace().runs;
+  const confirm = useConfirm();
+  const toast = useToaster();
+  const { data, hasNextPage, isFetching, isError, fetchNextPage } = query;
+  const pages = data?.pages ?? [];
+  const runs = [...openRuns.map((open) => open.record), ...pages.flatMap((page) => page.runs)];
+
+  const canReadOn = hasNextPage && !isFetching && !isError;
+  // A short page may not move the list's end, and then the list would never ask for the next.
+  const lastPageIsShort = (pages[pages.length - 1]?.runs.length ?? 0) < ROWS_AT_FIRST;
+  useEffect(() => {
+    if (data && canReadOn && lastPageIsShort) fetchNextPage();
+  }, [data, canReadOn, lastPageIsShort, fetchNextPage]);
+
+  const onOpen = useCallback(
+    (run: RunRecord) => navigation.navigate("Run", { runId: run.id }),
+    [navigation],
+  );
+  const onDelete = useCallback(
+    async (run: RunRecord) => {
+      if (!(await confirm(deleteQuestion(run, wording)))) return;
+      await archive.deleteRun(run.id).then(
+        () => toast(wording.t("history.remove.done")),
+        (error) => toast(failureText(error, wording.t), "failed"),
+      );
+    },
+    [archive, confirm, toast, wording],
+  );
+
+  function footer(): ReactElement | null {
+    if (query.isError) {
+      const retry = { label: t("common.tryAgain"), onPress: () => query.refetch() };
+      const { message } = query.error;
+      return (
+        <EmptyState
+          icon="error"
+          title={t("history.unreadable")}
+          message={message}
+          actions={[retry]}
+        />
+      );
+    }
+    if (query.isPending || hasNextPage) return <LoadingState label={t("history.loading")} />;
+    return runs.length === 0 ? empty : null;
+  }
+
+  return (
+    <FlatList
+      testID="run-list"
+      data={runs}
+      keyExtractor={(run) => `${run.id} ${run.endedAt === null}`}
+      initialNumToRender={ROWS_AT_FIRST}
+      windowSize={7}
+      onEndReached={() => hasNextPage && !isError && fetchNextPage({ cancelRefetch: false })}
+      contentContainerStyle={styles.grow}
+      ListFooterComponent={footer()}
+      ListFooterComponentStyle={styles.grow}
+      renderItem={({ item: run, index }) => {
+        const heading = headingAbove(run, runs[index - 1], wording);
+        const open = openRuns[index];
+        return (
+          <Column gap="s" style={styles.entry}>
+            {heading && (
+              <AppText role="heading" variant="label" tone="muted" style={styles.heading}>
+                {heading}
+              </AppText>
+            )}
+            {open ? (
+              <OpenRunRow live={open.live} onOpen={onOpen} onDelete={onDelete} />
+            ) : (
+              <RunRow run={run} onOpen={onOpen} onDelete={onDelete} />
+            )}
+          </Column>
+        );
+      }}
+    />
+  );
+}
+
+const ROWS_AT_FIRST = 10;
+
+const styles = StyleSheet.create({
+  grow: { flexGrow: 1 },
+  entry: { paddingBottom: SPACE.s },
+  heading: { paddingTop: SPACE.xs },
+});
