@@ -139,6 +139,7 @@ export function createExporter({ source, files, clock, recorder }: Needs): Expor
       }
       await add("", 0);
     }
+    if (signal?.aborted) throw new Halt("cancelled");
     file.append(unwritten + layout.closing);
     return rows;
   }

@@ -1,13 +1,14 @@
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { FilterBar, FilterPanel } from "@/components/history/filter-controls";
 import { filterChoices } from "@/components/history/filter-view";
 import { useWording } from "@/components/wording";
 import { useStoredPages, useStoredQuery, useWorkspace } from "@/composition/react";
 import { useSignal } from "@/core/react/use-signal";
-import { Column, EmptyState, Page, Row, useWindowClass } from "@/design-system";
+import { ActionButton, Column, EmptyState, Page, Row, useWindowClass } from "@/design-system";
 import { admitsOpenRun, isFiltered, NO_FILTER } from "@/domain/history/history-filter";
 import type { HistoryKey } from "@/domain/ports/run-history";
+import { ExportSheet } from "@/screens/history/export-sheet";
 import { RunPages } from "@/screens/history/run-pages";
 import { useHistoryFilter } from "@/screens/history/use-history-filter";
 import { type ScreenProps, showTab, useAppNavigation } from "@/screens/routes";
@@ -19,6 +20,7 @@ export function HistoryScreen({ route }: ScreenProps<"History">): ReactNode {
   const workspace = useWorkspace();
   const wide = useWindowClass() === "wide";
   const [filter, setFilter] = useHistoryFilter(route.params);
+  const [exporting, setExporting] = useState(false);
   const known = { devices: useSignal(workspace.devices), groups: useSignal(workspace.groups) };
   const recorded = useStoredQuery(["historyNames"], ({ history }) => history.names());
   const choices = filterChoices(known, recorded.data, wording);
@@ -51,7 +53,19 @@ export function HistoryScreen({ route }: ScreenProps<"History">): ReactNode {
   );
 
   return (
-    <Page scroll={false} title={t("history.title")}>
+    <Page
+      scroll={false}
+      title={t("history.title")}
+      actions={
+        <ActionButton
+          compact
+          variant="outline"
+          icon="ios-share"
+          label={t("exporting.title")}
+          onPress={() => setExporting(true)}
+        />
+      }
+    >
       {!wide && <FilterBar {...controls} />}
       <Row grow gap="l" align="stretch">
         {wide && (
@@ -63,6 +77,13 @@ export function HistoryScreen({ route }: ScreenProps<"History">): ReactNode {
           <RunPages key={JSON.stringify(filter)} query={query} openRuns={openRuns} empty={empty} />
         </Column>
       </Row>
+      {exporting && (
+        <ExportSheet
+          filter={filter}
+          devices={choices.devices}
+          onClose={() => setExporting(false)}
+        />
+      )}
     </Page>
   );
 }

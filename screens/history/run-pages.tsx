@@ -4,8 +4,8 @@ import { FlatList, StyleSheet } from "react-native";
 import { OpenRunRow, RunRow } from "@/components/history/run-row";
 import { deleteQuestion, headingAbove } from "@/components/history/run-row-view";
 import { useWording } from "@/components/wording";
-import { failureText } from "@/components/wording/failure-text";
 import { useWorkspace } from "@/composition/react";
+import { causeOf } from "@/core/errors";
 import {
   AppText,
   Column,
@@ -18,6 +18,8 @@ import {
 import type { OpenRun } from "@/domain/recording/recorder";
 import type { RunRecord } from "@/domain/recording/run";
 import { useAppNavigation } from "@/screens/routes";
+
+const ROWS_AT_FIRST = 10;
 
 type Props = {
   query: UseInfiniteQueryResult<InfiniteData<{ runs: RunRecord[] }>>;
@@ -54,7 +56,7 @@ export function RunPages({ query, openRuns = [], empty }: Props): ReactNode {
       if (!(await confirm(deleteQuestion(run, wording)))) return;
       await archive.deleteRun(run.id).then(
         () => toast(wording.t("history.remove.done")),
-        (error) => toast(failureText(error, wording.t), "failed"),
+        (error) => toast(wording.t("history.remove.failed", { cause: causeOf(error) }), "failed"),
       );
     },
     [archive, confirm, toast, wording],
@@ -109,8 +111,6 @@ export function RunPages({ query, openRuns = [], empty }: Props): ReactNode {
     />
   );
 }
-
-const ROWS_AT_FIRST = 10;
 
 const styles = StyleSheet.create({
   grow: { flexGrow: 1 },

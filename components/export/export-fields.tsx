@@ -1,0 +1,71 @@
+import type { ReactNode } from "react";
+import { withDeviceToggled } from "@/components/export/export-view";
+import { RangeFields } from "@/components/history/range-fields";
+import { useWording } from "@/components/wording";
+import { AppText, Chip, type Choice, Column, Row, Segments, SelectField } from "@/design-system";
+import type { ExportRequest } from "@/domain/export/export-request";
+
+type Props = {
+  request: ExportRequest;
+  devices: readonly Choice<string>[];
+  onChange: (change: Partial<ExportRequest>) => void;
+};
+
+export function ExportFields({ request, devices, onChange }: Props): ReactNode {
+  const { t } = useWording();
+  return (
+    <>
+      <Segments
+        label={t("exporting.content.label")}
+        options={(["summaries", "samples"] as const).map((value) => ({
+          value,
+          label: t(`exporting.content.${value}`),
+        }))}
+        value={request.content}
+        onChange={(content) => onChange({ content })}
+      />
+      <Segments
+        label={t("exporting.format.label")}
+        options={(["csv", "json"] as const).map((value) => ({
+          value,
+          label: t(`exporting.format.${value}`),
+        }))}
+        value={request.format}
+        onChange={(format) => onChange({ format })}
+      />
+      <RangeFields range={request} onChange={onChange} />
+      <Column gap="xs">
+        <AppText variant="monoLabel" tone="muted">
+          {t("exporting.devices")}
+        </AppText>
+        <Row wrap gap="s">
+          <Chip
+            label={t("exporting.allDevices")}
+            selected={request.deviceIds === null}
+            onPress={() => onChange({ deviceIds: null })}
+          />
+          {devices.map(({ value, label }) => (
+            <Chip
+              key={value}
+              label={label}
+              selected={request.deviceIds?.includes(value) ?? false}
+              onPress={() => onChange({ deviceIds: withDeviceToggled(request.deviceIds, value) })}
+            />
+          ))}
+        </Row>
+      </Column>
+      {request.format === "csv" && (
+        <SelectField
+          label={t("exporting.dialect.label")}
+          options={(["comma", "semicolon"] as const).map((value) => ({
+            value,
+            label: t(`exporting.dialect.${value}`),
+          }))}
+          value={request.dialect}
+          doneLabel={t("common.done")}
+          onChange={(dialect) => onChange({ dialect })}
+        />
+      )}
+    </>
+  );
+}
