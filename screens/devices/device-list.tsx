@@ -1,6 +1,6 @@
 import { Fragment, type ReactNode, useState } from "react";
-import { DeviceRow } from "@/components/devices/device-row";
-import { deviceSections } from "@/components/devices/device-row-view";
+import { KnownGunRow } from "@/components/devices/known-gun-row";
+import { deviceSections } from "@/components/devices/known-gun-view";
 import { CardGrid } from "@/components/guns/card-grid";
 import { useWording } from "@/components/wording";
 import { useServices, useWorkspace } from "@/composition/react";
@@ -30,7 +30,7 @@ export function DeviceList({ devices }: { devices: readonly Device[] }): ReactNo
           <SectionLabel>{t(`devices.${section.key}`)}</SectionLabel>
           <CardGrid>
             {section.devices.map((device) => (
-              <DeviceRow
+              <KnownGunRow
                 key={device.id}
                 device={device}
                 gun={fleet.gun(device.id)}

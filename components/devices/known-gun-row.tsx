@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { deviceValuesView } from "@/components/devices/device-row-view";
+import { deviceValuesView } from "@/components/devices/known-gun-view";
 import { linkWarning } from "@/components/guns/link-view";
 import { recipeBadgeView } from "@/components/guns/recipe-badge-view";
 import { useGunState } from "@/components/guns/use-gun-state";
@@ -59,7 +59,7 @@ type Props = Watched & {
   onForget: () => void;
 };
 
-export function DeviceRow({ device, gun, clock, book, ...on }: Props): ReactNode {
+export function KnownGunRow({ device, gun, clock, book, ...on }: Props): ReactNode {
   const { t } = useWording();
   const stale = useSignalPart(gun.state, (state) => state.link !== "live");
   const swipes: SwipeAction[] = [
