@@ -1,10 +1,10 @@
+import { seenSpraying } from "@/domain/batch/gun-states";
 import type { BoothSetup, Recipe } from "@/domain/catalogue/entries";
 import {
   type CommandRefusal,
   type Gun,
   type GunState,
   hasLink,
-  isSpraying,
   type Setpoints,
 } from "@/domain/guns/gun";
 import { atGunResolution, limitBrokenBy } from "@/domain/guns/setpoint-rules";
@@ -78,7 +78,7 @@ export function planBatch(action: BatchAction, guns: readonly Gun[]): BatchPlan 
       change,
       omission,
       presetId: presetOf(action)?.id ?? null,
-      spraying: gun.link === "live" && gun.reading !== null && isSpraying(gun.reading),
+      spraying: seenSpraying(gun),
       refusal: omission ? null : foreseenRefusal(change, gun),
     };
   });

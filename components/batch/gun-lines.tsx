@@ -1,0 +1,79 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import {
+  AppText,
+  Column,
+  Icon,
+  type IconId,
+  type InkTone,
+  Panel,
+  RADIUS,
+  Row,
+  SIZE,
+  SPACE,
+  useWindowClass,
+} from "@/design-system";
+
+/** One gun in a preview or among results. */
+export type GunLine = {
+  deviceId: string;
+  name: string;
+  icon: IconId;
+  tone: InkTone;
+  verdict: string;
+  details: readonly string[];
+};
+
+function Line({ name, icon, tone, verdict, details }: GunLine): ReactNode {
+  return (
+    <Panel accessibilityLabel={[name, verdict].filter(Boolean).join(": ")} style={styles.line}>
+      <Row gap="s">
+        <Icon name={icon} tone={tone} size={24} />
+        <Column grow gap="none">
+          <Row gap="s">
+            <AppText grow variant="strong" numberOfLines={2}>
+              {name}
+            </AppText>
+            <AppText variant="status" tone={tone}>
+              {verdict}
+            </AppText>
+          </Row>
+          {details.map((detail) => (
+            <AppText key={detail} variant="mono" tone="muted">
+              {detail}
+            </AppText>
+          ))}
+        </Column>
+      </Row>
+    </Panel>
+  );
+}
+
+const ONE_COLUMN_UP_TO = 5;
+
+export function GunLines({ lines }: { lines: readonly GunLine[] }): ReactNode {
+  const paired = useWindowClass() !== "phone" && lines.length > ONE_COLUMN_UP_TO;
+  return (
+    <View style={styles.lines}>
+      {lines.map((line) => (
+        <View key={line.deviceId} style={[styles.cell, paired && styles.half]}>
+          <Line {...line} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  lines: { flexDirection: "row", flexWrap: "wrap", margin: -SPACE.xs },
+  cell: { width: "100%", padding: SPACE.xs },
+  half: { width: "50%" },
+  line: {
+    flexGrow: 1,
+    justifyContent: "center",
+    minHeight: SIZE.booth,
+    paddingHorizontal: SPACE.m,
+    paddingVertical: SPACE.s,
+    borderRadius: RADIUS.control,
+  },
+});

@@ -1,0 +1,58 @@
+import { changeText, valuesText } from "@/components/batch/change-text";
+import type { GunLine } from "@/components/batch/gun-lines";
+import { commandRefusalText } from "@/components/guns/outcome-view";
+import { dotted } from "@/components/runs/run-title-view";
+import type { Wording } from "@/components/wording";
+import { type BatchPlan, isReady, type PlannedOrder } from "@/domain/batch/plan";
+
+export type NameOf = (deviceId: string) => string;
+
+export type PreviewView = {
+  /** In the board's order, so that no line moves while a value is being chosen. */
+  lines: GunLine[];
+  /** "8 spraying now · 1 will not apply" */
+  summary: string;
+  sendLabel: string;
+  canSend: boolean;
+};
+
+const asksNothing = (order: PlannedOrder): boolean => Object.keys(order.change).length === 0;
+
+function lineOf(order: PlannedOrder, wording: Wording): Omit<GunLine, "deviceId" | "name"> {
+  const { t } = wording;
+  const { before, change, omission, refusal, spraying } = order;
+  const blocked = { icon: "block", tone: "loss", verdict: t("batch.preview.blocked") } as const;
+  if (omission) return { ...blocked, details: [t(`batch.omission.${omission}`)] };
+  const held = before ? valuesText({ ...before, airFlowM3h: undefined }, wording) : null;
+  const values = asksNothing(order) ? held : changeText(before, change, wording);
+  const details = values ? [values] : [];
+  if (refusal) return { ...blocked, details: [commandRefusalText(refusal, wording), ...details] };
+  return spraying
+    ? { icon: "grain", tone: "powder", verdict: t("batch.preview.spraying"), details }
+    : { icon: "pause-circle-outline", tone: "muted", verdict: "", details };
+}
+
+export function previewView({ orders }: BatchPlan, nameOf: NameOf, wording: Wording): PreviewView {
+  const { t } = wording;
+  const ready = orders.filter(isReady);
+  const spraying = orders.filter((order) => order.spraying).length;
+  const blocked = orders.length - ready.length;
+  const canSend = ready.some((order) => !asksNothing(order));
+  return {
+    lines: orders.map((order) => ({
+      deviceId: order.deviceId,
+      name: nameOf(order.deviceId),
+      ...lineOf(order, wording),
+    })),
+    summary: dotted(
+      spraying > 0
+        ? t("batch.preview.sprayingCount", { count: spraying })
+        : t("batch.preview.noneSpraying"),
+      blocked > 0 && t("batch.preview.blockedCount", { count: blocked }),
+    ),
+    sendLabel: canSend
+      ? t("batch.preview.send", { count: ready.length })
+      : t("batch.preview.nothing"),
+    canSend,
+  };
+}

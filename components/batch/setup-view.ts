@@ -1,0 +1,22 @@
+import { BOARD_KINDS } from "@/components/batch/change-text";
+import { dotted } from "@/components/runs/run-title-view";
+import type { Wording } from "@/components/wording";
+import { NUDGE_FIELDS } from "@/domain/batch/plan";
+import type { BoothSetup } from "@/domain/catalogue/entries";
+
+/** "12 guns · 65–75 kV · 80 µA · 40–52%", of the guns that are still members. */
+export function setupText(
+  setup: BoothSetup,
+  memberIds: readonly string[],
+  { t, format }: Wording,
+): string {
+  const saved = memberIds.flatMap((id) => setup.setpoints[id] ?? []);
+  const ranges = NUDGE_FIELDS.map((field) => {
+    if (saved.length === 0) return null;
+    const values = saved.map((one) => one[field]);
+    const [least, most] = [Math.min(...values), Math.max(...values)];
+    const top = format.amount(BOARD_KINDS[field], most);
+    return least === most ? top : `${format.figure(BOARD_KINDS[field], least).value}–${top}`;
+  });
+  return dotted(t("runs.guns", { count: saved.length }), ...ranges);
+}

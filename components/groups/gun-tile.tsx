@@ -1,0 +1,133 @@
+import { memo, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import type { TileSize } from "@/components/groups/grid-layout";
+import { type TileFacts, type TileView, tileView } from "@/components/groups/tile-view";
+import { useGunState } from "@/components/guns/use-gun-state";
+import { useWording } from "@/components/wording";
+import type { TimeSource } from "@/core/clock";
+import { useSignalPart } from "@/core/react/use-signal";
+import { AppText, Figure, Icon, Level, SPACE, StatusMark } from "@/design-system";
+import type { BatchDesk } from "@/domain/batch/batch-desk";
+import type { PeerFlow } from "@/domain/batch/peer-flow";
+import type { Gun } from "@/domain/guns/gun";
+
+const ROOMY = { width: 200, height: 190 };
+/** The height of a tile's name and readings, and of each mark between them. */
+const FIXED_HEIGHT = 114;
+const MARK_HEIGHT = 18;
+
+type Props = Pick<TileFacts, "name" | "book" | "standing" | "fullScaleGs"> &
+  TileSize & {
+    gun: Gun;
+    clock: TimeSource;
+    desk: BatchDesk;
+    flags: PeerFlow["flags"];
+    /** Blank unless guns are being selected. */
+    selected: boolean | undefined;
+    onPress(deviceId: string): void;
+    onLongPress(deviceId: string): void;
+  };
+
+/** Most redraws change only the figures, so the words above them are spared. */
+const Mark = memo(StatusMark);
+
+type NameProps = { name: string; lines: number; recording: boolean; selected?: boolean };
+
+const NameLine = memo(function NameLine(props: NameProps): ReactNode {
+  const { name, lines, recording, selected } = props;
+  const { t } = useWording();
+  return (
+    <View style={styles.nameLine}>
+      {selected !== undefined && (
+        <Icon name={selected ? "check-box" : "check-box-outline-blank"} size={21} />
+      )}
+      <AppText grow variant="action" numberOfLines={lines} ellipsizeMode="middle">
+        {name}
+      </AppText>
+      {recording && (
+        <StatusMark label={t("groups.tile.rec")} icon="fiber-manual-record" tone="efficiency" />
+      )}
+    </View>
+  );
+});
+
+function Body({ body, roomy }: { body: TileView["body"]; roomy: boolean }): ReactNode {
+  if (body.kind === "stale") {
+    return (
+      <View>
+        <AppText variant={roomy ? "heading" : "strong"} tone={body.tone} numberOfLines={2}>
+          {body.headline}
+        </AppText>
+        <AppText variant="mono">{body.caution}</AppText>
+        <AppText variant="mono" tone="muted" numberOfLines={1}>
+          {body.last}
+        </AppText>
+      </View>
+    );
+  }
+  return (
+    <View>
+      <View style={styles.flowLine}>
+        <Figure size={roomy ? "large" : "medium"} {...body.flow} />
+        <AppText variant="mono" tone="muted" numberOfLines={1}>
+          {body.aside}
+        </AppText>
+      </View>
+      <AppText variant="readout" numberOfLines={1}>
+        {body.readings}
+      </AppText>
+      <AppText variant="mono" tone="muted" numberOfLines={1}>
+        {body.set}
+      </AppText>
+    </View>
+  );
+}
+
+/** It follows its own gun, so a reading redraws this tile and no other. */
+export const GunTile = memo(function GunTile(props: Props): ReactNode {
+  const { gun, clock, desk, flags, width, height, selected, onPress, onLongPress, ...facts } =
+    props;
+  const { id } = gun;
+  const { state, link } = useGunState(gun, clock);
+  const flag = useSignalPart(flags, (all) => all[id]);
+  const result = useSignalPart(desk, (batch) => batch?.results.find((one) => one.deviceId === id));
+  const view = tileView({ ...facts, id, state, link, flag, result }, useWording());
+  const roomy = width >= ROOMY.width && height >= ROOMY.height;
+  const spareLines = Math.floor((height - FIXED_HEIGHT) / MARK_HEIGHT) - (roomy ? 1 : 0);
+  const marks = view.marks.slice(0, Math.max(1, spareLines));
+  return (
+    <Level
+      testID={`tile-${facts.name}`}
+      axis="vertical"
+      tone="powder"
+      ratio={view.body.kind === "live" ? view.body.ratio : null}
+      hatched={view.body.kind === "stale"}
+      outline={selected ? "ink" : view.outline}
+      checked={selected}
+      accessibilityLabel={view.spoken}
+      onPress={() => onPress(id)}
+      onLongPress={() => onLongPress(id)}
+      style={[styles.tile, roomy && styles.roomy, { width, minHeight: height }]}
+    >
+      <View>
+        <NameLine
+          name={facts.name}
+          lines={spareLines > marks.length ? 2 : 1}
+          recording={view.recording}
+          selected={selected}
+        />
+        {marks.map((mark) => (
+          <Mark key={mark.icon} {...mark} />
+        ))}
+      </View>
+      <Body body={view.body} roomy={roomy} />
+    </Level>
+  );
+});
+
+const styles = StyleSheet.create({
+  tile: { justifyContent: "space-between", paddingHorizontal: SPACE.m, paddingVertical: 10 },
+  roomy: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.m },
+  nameLine: { flexDirection: "row", alignItems: "flex-start", gap: SPACE.xs },
+  flowLine: { flexDirection: "row", alignItems: "baseline", justifyContent: "space-between" },
+});

@@ -1,0 +1,44 @@
+import type { GunLine } from "@/components/batch/gun-lines";
+import type { NameOf } from "@/components/batch/preview-view";
+import { joinView } from "@/components/runs/join-view";
+import type { Wording } from "@/components/wording";
+import type { JoinResult, OpenRun } from "@/domain/recording/recorder";
+
+export type StartedView = { title: string; lines: GunLine[]; canJoin: boolean };
+
+type RunNow = Pick<OpenRun, "record" | "gunsBack">;
+
+function resultNow(deviceId: string, atStart: JoinResult, run: RunNow | null): JoinResult {
+  if (run?.gunsBack.includes(deviceId)) return { status: "awaitsResume" };
+  const state = run?.record.sessions.find((session) => session.device.id === deviceId)?.state;
+  if (state === "recording") return { status: "recording" };
+  return state === "interrupted" ? { status: "notConnected" } : atStart;
+}
+
+/** What became of each gun at Start or Next rack, kept up to date as guns come back and join. */
+export function startedView(
+  guns: Record<string, JoinResult>,
+  run: RunNow | null,
+  nameOf: NameOf,
+  wording: Wording,
+): StartedView {
+  const results = Object.entries(guns).map(([deviceId, atStart]) => ({
+    deviceId,
+    ...joinView(resultNow(deviceId, atStart, run), wording),
+  }));
+  const count = results.filter((result) => result.joined).length;
+  return {
+    title: wording.t("groups.started.title", { count, total: results.length }),
+    canJoin: (run?.gunsBack.length ?? 0) > 0,
+    lines: results
+      .sort((a, b) => Number(a.joined) - Number(b.joined))
+      .map(({ deviceId, joined, label, reason }) => ({
+        deviceId,
+        name: nameOf(deviceId),
+        icon: joined ? "check-circle" : "error",
+        tone: joined ? "efficiency" : "loss",
+        verdict: label,
+        details: reason ? [reason] : [],
+      })),
+  };
+}

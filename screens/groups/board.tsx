@@ -1,0 +1,169 @@
+import { type ReactNode, useState } from "react";
+import { useWindowDimensions } from "react-native";
+import { LiveTotals } from "@/components/runs/live-totals";
+import { useWording } from "@/components/wording";
+import { useDeviceFeatures, useWorkspace } from "@/composition/react";
+import { Chip, Column, IconButton, Page, useToaster, useWindowClass } from "@/design-system";
+import { standingOf } from "@/domain/batch/group-runs";
+import type { BatchPlan } from "@/domain/batch/plan";
+import type { GunGroup } from "@/domain/catalogue/entries";
+import type { RackPlan, StartReport } from "@/domain/recording/recorder";
+import { BatchSheets, type BatchStep } from "@/screens/groups/batch-sheets";
+import { BoardFooter } from "@/screens/groups/board-footer";
+import { BoardNotices } from "@/screens/groups/board-notices";
+import { NextRackSheet } from "@/screens/groups/next-rack-sheet";
+import { StartedSheet } from "@/screens/groups/started-sheet";
+import { StatusRow } from "@/screens/groups/status-row";
+import { TileGrid } from "@/screens/groups/tile-grid";
+import { useBoardWatch } from "@/screens/groups/use-board-watch";
+import { useGroupRuns, useGuns } from "@/screens/groups/use-members";
+import { useGunSelection } from "@/screens/groups/use-selection";
+import { useAppNavigation } from "@/screens/routes";
+import { RackPlanRow } from "@/screens/runs/rack-plan-row";
+import { useRackPlan } from "@/screens/runs/use-rack-plan";
+import { useRunControls } from "@/screens/runs/use-run-controls";
+
+/** Under this height, as on a phone on its side, the buttons scroll with the tiles. */
+const LOW_WINDOW = 520;
+const STATUS_SHARE = 0.58;
+
+export function Board({ group }: { group: GunGroup }): ReactNode {
+  const { t } = useWording();
+  const navigation = useAppNavigation();
+  const { batches, recorder } = useWorkspace();
+  const { haptics } = useDeviceFeatures();
+  const toast = useToaster();
+  const controls = useRunControls();
+  const rack = useRackPlan();
+  const windowClass = useWindowClass();
+  const window = useWindowDimensions();
+  const guns = useGuns(group.deviceIds);
+  const flags = useBoardWatch(guns);
+  const runs = useGroupRuns(group);
+  const selection = useGunSelection(group.deviceIds);
+  const [step, setStep] = useState<BatchStep | null>(null);
+  const [changingRack, setChangingRack] = useState(false);
+  const [started, setStarted] = useState<StartReport | null>(null);
+  const [lastRackId, setLastRackId] = useState<number | null>(null);
+  const desk = batches.of(group.id);
+  const run = runs.own;
+  const targets = selection.ids ?? group.deviceIds;
+
+  function send(plan: BatchPlan): void {
+    desk.send(plan);
+    // A selection that lingered would quietly leave guns out of the next change.
+    selection.set(null);
+    setStep({ name: "results" });
+  }
+
+  function tell(report: StartReport): void {
+    const results = Object.values(report.guns);
+    const total = results.length;
+    if (results.some(({ status }) => status !== "recording")) setStarted(report);
+    else toast(t("groups.started.title", { count: total, total }));
+  }
+
+  function start(): void {
+    tell(controls.start({ deviceIds: targets, group }, rack));
+    selection.set(null);
+    setLastRackId(null);
+  }
+
+  function nextRack(runId: number, plan: RackPlan, batch: BatchPlan | null): void {
+    setChangingRack(false);
+    setLastRackId(runId);
+    tell(recorder.nextRack(runId, plan));
+    if (batch) send(batch);
+    else haptics.confirm();
+  }
+
+  function weighLastRack(runId: number): void {
+    setLastRackId(null);
+    navigation.navigate("Run", { runId });
+  }
+
+  const wide = windowClass === "wide";
+  const low = window.height < LOW_WINDOW;
+  const scrolls = low || windowClass === "phone";
+  const status = (
+    <StatusRow
+      {...{ guns, desk, flags, selection }}
+      width={wide ? window.width * STATUS_SHARE : undefined}
+      onResults={() => setStep({ name: "results" })}
+    >
+      {lastRackId !== null && (
+        <Chip
+          icon="scale"
+          label={t("groups.board.lastRack")}
+          onPress={() => weighLastRack(lastRackId)}
+        />
+      )}
+    </StatusRow>
+  );
+  const totals = run ? (
+    <LiveTotals run={run} onPress={() => navigation.navigate("Run", { runId: run.record.id })} />
+  ) : (
+    <RackPlanRow rack={rack} />
+  );
+  const notices = <BoardNotices runs={runs} />;
+  const footer = (
+    <BoardFooter
+      run={run}
+      selection={selection}
+      onRecipe={() => setStep({ name: "presets" })}
+      onAdjust={() => setStep({ name: "adjust" })}
+      onStart={start}
+      onNextRack={() => setChangingRack(true)}
+      onStop={controls.stop}
+    />
+  );
+  const scrolledHead = (
+    <>
+      {notices}
+      {totals}
+      {low && footer}
+    </>
+  );
+
+  return (
+    <Page
+      scroll={false}
+      title={group.name}
+      back={{ label: t("common.back"), onPress: navigation.goBack }}
+      actions={
+        <>
+          {wide && status}
+          <IconButton
+            icon="edit"
+            label={t("groups.edit", { name: group.name })}
+            onPress={() => navigation.navigate("GroupForm", { groupId: group.id })}
+          />
+        </>
+      }
+      footer={!low && footer}
+    >
+      <Column grow gap="s">
+        {!wide && status}
+        {!scrolls && totals}
+        <TileGrid {...{ guns, runs, desk, flags, selection }} above={scrolls && scrolledHead} />
+        {!scrolls && notices}
+      </Column>
+      {step && (
+        <BatchSheets step={step} group={group} deviceIds={targets} onStep={setStep} onSend={send} />
+      )}
+      {changingRack && run && (
+        <NextRackSheet
+          run={run.record}
+          deviceIds={group.deviceIds.filter(
+            (id) => !["elsewhere", "leftOut"].includes(standingOf(id, runs).kind),
+          )}
+          onConfirm={(plan, batch) => nextRack(run.record.id, plan, batch)}
+          onClose={() => setChangingRack(false)}
+        />
+      )}
+      {started && !step && (
+        <StartedSheet report={started} run={run} onClose={() => setStarted(null)} />
+      )}
+    </Page>
+  );
+}

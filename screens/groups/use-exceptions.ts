@@ -1,0 +1,24 @@
+import { type Exception, exceptionsView } from "@/components/groups/exceptions-view";
+import { useGunStates } from "@/components/groups/use-gun-states";
+import { useWording } from "@/components/wording";
+import { useWorkspace } from "@/composition/react";
+import { useSignal } from "@/core/react/use-signal";
+import { sameLinkAndSetpoints } from "@/domain/batch/gun-states";
+import type { FlowFlag } from "@/domain/batch/peer-flow";
+import type { Gun } from "@/domain/guns/gun";
+import { useGunNames } from "@/screens/groups/use-members";
+
+export function useExceptions(
+  guns: readonly Gun[],
+  flags: Readonly<Record<string, FlowFlag>> = {},
+): Exception[] {
+  const nameOf = useGunNames();
+  useGunStates(guns, sameLinkAndSetpoints);
+  const members = guns.map(({ id, state }) => ({
+    ...state.get(),
+    id,
+    name: nameOf(id),
+    flag: flags[id],
+  }));
+  return exceptionsView(members, useSignal(useWorkspace().presets), useWording());
+}
