@@ -1,7 +1,87 @@
-import type { ReactNode } from "react";
-import { Page } from "@/design-system";
-import type { ScreenProps } from "@/screens/routes";
+import { type ReactNode, useMemo, useState } from "react";
+import { StyleSheet } from "react-native";
+import { periodText } from "@/components/analysis/period-view";
+import { useAfterFrame } from "@/components/analysis/use-after-frame";
+import { useWording } from "@/components/wording";
+import { Page, PeriodStepper, Row, Segments, useWindowClass } from "@/design-system";
+import { GRAINS } from "@/domain/analysis/periods";
+import { ComparePane, EfficiencyPane, UsagePane } from "@/screens/analysis/panes";
+import { usePeriod } from "@/screens/analysis/use-period";
 
-export function AnalysisScreen({ route }: ScreenProps<"Analysis">): ReactNode {
-  return <Page title={route.name} />;
+const VIEWS = ["usage", "efficiency", "compare"] as const;
+const PANES = { usage: UsagePane, efficiency: EfficiencyPane, compare: ComparePane };
+
+export function AnalysisScreen(): ReactNode {
+  const wording = useWording();
+  const { t } = wording;
+  const windowClass = useWindowClass();
+  const wide = windowClass === "wide";
+  const [view, setView] = useState<(typeof VIEWS)[number]>("usage");
+  const { period, at, isLatest, setGrain, goTo, step } = usePeriod();
+  const { grain, fromMs, toMs } = period;
+
+  // The controls answer a tap in one frame, and the figures follow in the next.
+  const pane = useAfterFrame(
+    useMemo(() => {
+      const Pane = PANES[view];
+      return <Pane period={{ grain, fromMs, toMs }} onGoTo={goTo} />;
+    }, [view, grain, fromMs, toMs, goTo]),
+  );
+
+  const switches = (
+    <>
+      <Segments
+        label={t("analysis.view")}
+        options={VIEWS.map((value) => ({ value, label: t(`analysis.views.${value}`) }))}
+        value={view}
+        onChange={setView}
+        style={!wide && styles.spread}
+      />
+      <Segments
+        label={t("analysis.grain")}
+        options={GRAINS.map((value) => ({ value, label: t(`analysis.grains.${value}`) }))}
+        value={grain}
+        onChange={setGrain}
+        style={!wide && styles.spread}
+      />
+    </>
+  );
+
+  return (
+    <Page
+      title={t("analysis.title")}
+      actions={
+        <>
+          {wide && switches}
+          <PeriodStepper
+            label={t("analysis.period")}
+            text={periodText(period, windowClass === "phone", wording)}
+            value={at}
+            onChange={goTo}
+            onStep={step}
+            previousLabel={t(`analysis.previous.${grain}`)}
+            nextLabel={t(`analysis.next.${grain}`)}
+            nextDisabled={isLatest}
+            confirmLabel={t("common.done")}
+            cancelLabel={t("common.cancel")}
+            style={windowClass === "phone" ? styles.shortStepper : styles.stepper}
+          />
+        </>
+      }
+    >
+      {!wide && (
+        <Row wrap gap="s">
+          {switches}
+        </Row>
+      )}
+      {pane}
+    </Page>
+  );
 }
+
+// The stepper keeps its width as its text changes, so that its arrows stay under the finger.
+const styles = StyleSheet.create({
+  spread: { flexGrow: 1, flexBasis: 260 },
+  stepper: { minWidth: 228 },
+  shortStepper: { minWidth: 192 },
+});

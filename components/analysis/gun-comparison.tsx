@@ -1,0 +1,43 @@
+import { type ReactNode, useMemo } from "react";
+import { gunRows } from "@/components/analysis/breakdown-view";
+import { CardGrid } from "@/components/analysis/card-grid";
+import { compareView } from "@/components/analysis/compare-view";
+import { LateChart } from "@/components/analysis/late-chart";
+import { NoPrices } from "@/components/analysis/no-prices";
+import { NothingWeighed } from "@/components/analysis/overview";
+import { type OpensRuns, RunRows } from "@/components/analysis/run-rows";
+import { Footnotes } from "@/components/efficiency/footnotes";
+import { useWording } from "@/components/wording";
+import { Panel } from "@/design-system";
+import type { GunReport } from "@/domain/analysis/gun-report";
+
+type Props = OpensRuns & { report: GunReport; onSetPrices(): void };
+
+export function GunComparison({ report, onOpenRuns, onSetPrices }: Props): ReactNode {
+  const wording = useWording();
+  const view = useMemo(() => compareView(report, wording), [report, wording]);
+  return (
+    <>
+      <CardGrid>
+        {view.efficiency ? (
+          <Panel grow gap="s" label={view.efficiency.title}>
+            <LateChart chart={view.efficiency} height={190} />
+            <Footnotes notes={view.efficiencyNotes} />
+          </Panel>
+        ) : (
+          <NothingWeighed />
+        )}
+        {view.costs.map((chart) => (
+          <Panel key={chart.title} grow gap="s" label={chart.title}>
+            <LateChart chart={chart} height={190} />
+            <Footnotes notes={view.costNotes} />
+          </Panel>
+        ))}
+        {view.costs.length === 0 && (
+          <NoPrices label={wording.t("analysis.guns.costPerHour")} onSetPrices={onSetPrices} />
+        )}
+      </CardGrid>
+      <RunRows rows={gunRows(report, wording)} onOpenRuns={onOpenRuns} />
+    </>
+  );
+}

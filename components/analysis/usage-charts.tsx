@@ -1,0 +1,32 @@
+import { type ReactNode, useMemo } from "react";
+import { CardGrid } from "@/components/analysis/card-grid";
+import { LateChart } from "@/components/analysis/late-chart";
+import { NoPrices } from "@/components/analysis/no-prices";
+import { usageView } from "@/components/analysis/usage-view";
+import { Footnotes } from "@/components/efficiency/footnotes";
+import { useWording } from "@/components/wording";
+import { Panel, Stat } from "@/design-system";
+import type { PeriodUsage } from "@/domain/analysis/usage";
+
+type Props = { usage: PeriodUsage; onSetPrices(): void };
+
+export function UsageCharts({ usage, onSetPrices }: Props): ReactNode {
+  const wording = useWording();
+  const view = useMemo(() => usageView(usage, wording), [usage, wording]);
+  return (
+    <>
+      <CardGrid>
+        {view.cards.map(({ key, total, detail, chart }) => (
+          <Panel key={key} grow gap="s">
+            <Stat label={chart.title} detail={detail} {...total} />
+            <LateChart chart={chart} height={140} />
+          </Panel>
+        ))}
+        {view.noPrice && (
+          <NoPrices label={wording.t("analysis.usage.cost")} onSetPrices={onSetPrices} />
+        )}
+      </CardGrid>
+      <Footnotes notes={view.notes} />
+    </>
+  );
+}

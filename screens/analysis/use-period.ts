@@ -1,0 +1,40 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useCallback, useState } from "react";
+import { useServices } from "@/composition/react";
+import { type Grain, isWithin, type Period, periodAt } from "@/domain/analysis/periods";
+
+export type PeriodChoice = {
+  period: Period;
+  /** The day that a finer range would show. */
+  at: number;
+  isLatest: boolean;
+  setGrain(grain: Grain): void;
+  goTo(instant: number): void;
+  step(direction: -1 | 1): void;
+};
+
+/** It follows today until the user leaves it, so a tablet left on overnight moves on. */
+export function usePeriod(): PeriodChoice {
+  // Coming back to the tab draws it again, which reads the clock again.
+  useIsFocused();
+  const { clock } = useServices();
+  const now = clock.now();
+  const [grain, setGrain] = useState<Grain>("day");
+  const [chosen, setChosen] = useState<number | null>(null);
+  const at = chosen ?? now;
+  const period = periodAt(grain, at);
+  return {
+    period,
+    at,
+    isLatest: period.toMs > now,
+    setGrain,
+    goTo: useCallback(
+      (instant) => setChosen(isWithin(periodAt("hour", clock.now()), instant) ? null : instant),
+      [clock],
+    ),
+    step(direction) {
+      const next = periodAt(grain, at, direction);
+      setChosen(isWithin(next, now) ? null : next.fromMs);
+    },
+  };
+}
