@@ -1,4 +1,3 @@
-import { useMutation } from "@tanstack/react-query";
 import { type ReactNode, useState } from "react";
 import { FirstPassHero, WeighInCautions } from "@/components/efficiency/headline";
 import { efficiencyHeadline } from "@/components/efficiency/headline-view";
@@ -24,6 +23,7 @@ import {
 } from "@/design-system";
 import type { RunRecord } from "@/domain/recording/run";
 import { WithRun } from "@/screens/efficiency/with-run";
+import { useAttempt } from "@/screens/hooks/use-attempt";
 import { useLeaveGuard } from "@/screens/hooks/use-leave-guard";
 import { type ScreenProps, useAppNavigation } from "@/screens/routes";
 
@@ -47,7 +47,7 @@ function WeighInPage({ stored }: { stored: RunRecord }): ReactNode {
   const memory = useStoredQuery(["jobDefaults", stored.job], () => runs.jobDefaults(stored.job));
   const draft = useWeighInDraft(stored);
   const leave = useLeaveGuard(draft.dirty);
-  const saving = useMutation({ mutationFn: () => runs.edit(stored.id, draft.edit) });
+  const { busy, attempt } = useAttempt();
   const [attempted, setAttempted] = useState(false);
   const headline = efficiencyHeadline(draft.run, wording);
   const { refused } = draft.form;
@@ -65,12 +65,9 @@ function WeighInPage({ stored }: { stored: RunRecord }): ReactNode {
     setAttempted(true);
     if (!draft.form.submit()) return;
     if (headline.problems.length > 0 && !(await keepsDoubts())) return;
-    saving.mutate(undefined, {
-      onSuccess() {
-        toast(t("efficiency.weighIn.saved"));
-        leave(goOn);
-      },
-    });
+    if (!(await attempt(() => runs.edit(stored.id, draft.edit)))) return;
+    toast(t("efficiency.weighIn.saved"));
+    leave(goOn);
   }
 
   const openQuote = (): void => navigation.navigate("Quote", { runId: stored.id }, { pop: true });
@@ -92,12 +89,9 @@ function WeighInPage({ stored }: { stored: RunRecord }): ReactNode {
           {attempted && refused.length > 0 && (
             <FieldError message={refusedFieldsText(refused, draft.run.weighIn.method, wording)} />
           )}
-          {saving.error && (
-            <FieldError message={t("common.saveFailed", { cause: saving.error.message })} />
-          )}
           <ActionButton
             label={t("common.save")}
-            busy={saving.isPending}
+            busy={busy}
             onPress={() => saveThen(navigation.goBack)}
           />
         </>
@@ -127,7 +121,7 @@ function WeighInPage({ stored }: { stored: RunRecord }): ReactNode {
                 variant="outline"
                 icon="request-quote"
                 label={t(draft.dirty ? "efficiency.weighIn.saveAndQuote" : "efficiency.quote.open")}
-                disabled={saving.isPending}
+                disabled={busy}
                 onPress={() => saveThen(openQuote)}
               />
             )}

@@ -1,7 +1,6 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef } from "react";
-import { useWording } from "@/components/wording";
-import { useConfirm } from "@/design-system";
+import { useDiscardQuestion } from "@/screens/hooks/use-discard-question";
 
 /** Leaves without the question: back, or by the navigation given. */
 export type Leave = (navigate?: () => void) => void;
@@ -9,21 +8,14 @@ export type Leave = (navigate?: () => void) => void;
 /** Asks before unsaved typing is dropped, however the screen is left. Call the result after Save. */
 export function useLeaveGuard(dirty: boolean): Leave {
   const navigation = useNavigation();
-  const confirm = useConfirm();
-  const { t } = useWording();
+  const askToDiscard = useDiscardQuestion();
   const excused = useRef(false);
   const asking = useRef(false);
 
   async function mayDiscard(): Promise<boolean> {
     if (asking.current) return false;
     asking.current = true;
-    const discard = await confirm({
-      title: t("format.leave.title"),
-      message: t("format.leave.body"),
-      confirmLabel: t("format.leave.discard"),
-      cancelLabel: t("format.leave.stay"),
-      destructive: true,
-    });
+    const discard = await askToDiscard();
     asking.current = false;
     return discard;
   }
