@@ -195,3 +195,25 @@ it("says so when the phone holds no more links", async () => {
   await app.rig.play(120_000);
   await app.see("This device holds no more links");
 });
+
+it("brings a scan into view from the foot of a long list", async () => {
+  const app = await openApp({ guns: 12 });
+  await row(app, "A12").scrollIntoViewIfNeeded();
+  await app.press("Scan");
+  const top = async () => (await app.page.getByText("Nearby guns").boundingBox()).y;
+  await expect.poll(top).toBeGreaterThan(60);
+});
+
+it("lets a trainee forget a demo gun and pair it again, with no safety notice", async () => {
+  const app = await openApp({ preferences: { demoMode: true } });
+  await swipe(app, "Gun 2");
+  await app.press("Forget");
+  await app.page.getByRole("dialog").getByRole("button", { name: "Forget" }).click();
+  await app.see("Gun 2 forgotten");
+  await app.press("Scan");
+  await app.press(/DEMO-2/);
+  await app.type("Name", "Spare");
+  await app.press("Pair");
+  await row(app, "Spare").getByText("Connected", { exact: true }).waitFor();
+  expect(await app.inPage((rig) => rig.services().preferences.get().safetyNoticeSeen)).toBe(false);
+});

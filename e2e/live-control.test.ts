@@ -147,7 +147,7 @@ it("leads to a group's run and does not offer to stop it", async () => {
 });
 
 it("lets a trainee switch a demo gun off and on again", async () => {
-  const app = await openApp({ viewport: "tabletUpright" });
+  const app = await openApp({ viewport: "tablet" });
   await app.press("Try the demo");
   await app.press(/^Gun 1\b/);
   await app.see("seen just now");
@@ -165,6 +165,7 @@ it("lets a trainee switch a demo gun off and on again", async () => {
 it.each([
   ["small", "light", 'A1 Düse "A", 1/2 — the far left of line'],
   ["phone", "light", "A1"],
+  ["tabletUpright", "light", "A1"],
   ["tablet", "dark", "A1"],
 ] as const)("fits the width, idle and recording (%s, %s)", async (viewport, colorScheme, name) => {
   const { name: _, ...setpoints } = MATTE;

@@ -43,7 +43,7 @@ function LiveLines({ gun, clock, book }: Watched): ReactNode {
           {reading}
         </AppText>
       )}
-      <AppText variant="mono" tone="muted">
+      <AppText variant={link.caution ? "status" : "mono"} tone={link.caution ? "powder" : "muted"}>
         {linkWarning(link) || setTo}
       </AppText>
     </>

@@ -26,7 +26,8 @@ const LOOKS = {
 } as const satisfies Record<string, { icon: IconId; tone: InkTone }>;
 
 function silenceText(since: number, now: number, { t, format }: Wording): string {
-  const ageMs = Math.max(0, now - since);
+  const ageMs = now - since;
+  if (ageMs < 1000) return t("devices.link.silent");
   if (ageMs >= DAY_MS) {
     return t("devices.link.noDataSince", { date: format.instant("date", since) });
   }

@@ -3,7 +3,7 @@ import { linkWarning } from "@/components/guns/link-view";
 import { useGunState } from "@/components/guns/use-gun-state";
 import { useWording } from "@/components/wording";
 import type { TimeSource } from "@/core/clock";
-import { AppText, Banner, Column, StatusMark } from "@/design-system";
+import { Banner, StatusMark } from "@/design-system";
 import type { Gun } from "@/domain/guns/gun";
 
 type Props = { gun: Gun; clock: TimeSource };
@@ -11,14 +11,7 @@ type Props = { gun: Gun; clock: TimeSource };
 export function LastSeen({ gun, clock }: Props): ReactNode {
   const { format } = useWording();
   const { state, link, now } = useGunState(gun, clock);
-  return (
-    <Column gap="none" align="flex-end">
-      <StatusMark {...link.mark} />
-      <AppText variant="mono" tone="muted">
-        {format.seen(state.lastSeenAt, now)}
-      </AppText>
-    </Column>
-  );
+  return <StatusMark {...link.mark} label={format.seen(state.lastSeenAt, now)} />;
 }
 
 export function LostLinkBanner({ gun, clock }: Props): ReactNode {
@@ -30,7 +23,9 @@ export function LostLinkBanner({ gun, clock }: Props): ReactNode {
       tone="powder"
       icon="warning"
       title={linkWarning(link)}
-      message={t(state.reading ? "live.lost.retrying" : "live.lost.neverHeard")}
+      message={t(state.reading ? "live.lost.retrying" : "live.lost.neverHeard", {
+        link: link.mark.label,
+      })}
     />
   );
 }

@@ -78,22 +78,6 @@ export function LiveMeasures({ gun, clock }: { gun: Gun; clock: TimeSource }): R
 
   return (
     <Column>
-      <Panel gap="s" hatched={link.stale}>
-        <Row align="flex-start">
-          <Column grow gap="none">
-            <AppText variant="label">{t("live.measures.trace", { name })}</AppText>
-            <AppText variant="mono" tone="muted" style={styles.setTo}>
-              {setTo}
-            </AppText>
-          </Column>
-          <Figure
-            {...figure}
-            size={roomy ? "large" : "small"}
-            tone={link.stale ? "muted" : "ink"}
-          />
-        </Row>
-        <Sparkline {...trace} height={roomy ? 160 : 52} />
-      </Panel>
       <Row
         wrap
         role="radiogroup"
@@ -111,6 +95,22 @@ export function LiveMeasures({ gun, clock }: { gun: Gun; clock: TimeSource }): R
           />
         ))}
       </Row>
+      <Panel gap="s" hatched={link.stale}>
+        <Row align="flex-start">
+          <Column grow gap="none">
+            <AppText variant="label">{t("live.measures.trace", { name })}</AppText>
+            <AppText variant="mono" tone="muted" style={styles.setTo}>
+              {setTo}
+            </AppText>
+          </Column>
+          <Figure
+            {...figure}
+            size={roomy ? "large" : "small"}
+            tone={link.stale ? "muted" : "ink"}
+          />
+        </Row>
+        <Sparkline {...trace} height={roomy ? 160 : 52} />
+      </Panel>
     </Column>
   );
 }
@@ -118,7 +118,7 @@ export function LiveMeasures({ gun, clock }: { gun: Gun; clock: TimeSource }): R
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, flexBasis: SIZE.booth },
   tileFace: { alignItems: "center", paddingHorizontal: 0, paddingVertical: SPACE.s },
-  card: { flexGrow: 1, flexBasis: 170 },
-  // Power has no setpoint, and the tiles below must not move when it is chosen.
+  card: { flexGrow: 1, flexBasis: 140 },
+  // Power has no setpoint, and the line must not jump when it is chosen.
   setTo: { minHeight: 17 },
 });

@@ -31,8 +31,8 @@ export const live = {
     traceEmpty: "{{name}}: no data in the last 60 s",
   },
   lost: {
-    retrying: "These are its last values. The app keeps trying to reach it.",
-    neverHeard: "The app keeps trying to reach it. Check that it is on and near.",
+    retrying: "{{link}}. These are its last values, and the app keeps trying.",
+    neverHeard: "{{link}}. The app keeps trying. Check that the gun is on and near.",
   },
   shared: {
     note: "This gun is part of the run of {{name}}, which stops as a whole.",

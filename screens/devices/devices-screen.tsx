@@ -1,9 +1,10 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useRef, useState } from "react";
+import { ScrollView, StyleSheet } from "react-native";
 import { NearbyPanel } from "@/components/devices/nearby-panel";
 import { useWording } from "@/components/wording";
 import { useServices, useWorkspace } from "@/composition/react";
 import { useSignal } from "@/core/react/use-signal";
-import { ActionButton, Banner, EmptyState, Page } from "@/design-system";
+import { ActionButton, Banner, EmptyState, Page, SPACE } from "@/design-system";
 import type { NearbyGun } from "@/domain/guns/fleet";
 import { DeviceList } from "@/screens/devices/device-list";
 import { PairSheet } from "@/screens/devices/pair-sheet";
@@ -19,6 +20,7 @@ export function DevicesScreen(): ReactNode {
   const radio = useSignal(fleet.radioStatus);
   const scan = useScan();
   const { busy, attempt } = useAttempt();
+  const list = useRef<ScrollView>(null);
   const [picked, setPicked] = useState<NearbyGun | null>(null);
 
   // A radio in trouble explains itself in a banner, in place of an empty list of guns.
@@ -27,7 +29,11 @@ export function DevicesScreen(): ReactNode {
   const scanAction = {
     label: t("devices.scan.start"),
     icon: "bluetooth-searching",
-    onPress: scan.start,
+    onPress(): void {
+      scan.start();
+      // What it finds is listed above the known guns.
+      list.current?.scrollTo({ y: 0 });
+    },
   } as const;
   const demoSwitch = {
     label: t(isDemo ? "demo.scan.leave" : "demo.offer"),
@@ -41,30 +47,46 @@ export function DevicesScreen(): ReactNode {
   }
 
   return (
-    <Page title={t("devices.title")} actions={!bare && <ActionButton compact {...scanAction} />}>
-      <RadioNotices />
-      {scanShown && (
-        <NearbyPanel scan={fleet.scanState} onPick={setPicked} onClose={scan.close}>
-          {isDemo && (
-            <Banner
-              icon="school"
-              title={t("demo.scan.title")}
-              message={t("demo.scan.body")}
-              actions={[demoSwitch]}
-            />
-          )}
-        </NearbyPanel>
-      )}
-      {bare && (
-        <EmptyState
-          icon="bluetooth"
-          title={t("devices.empty.title")}
-          message={t("devices.empty.body")}
-          actions={radio === "unsupported" ? [scanAction] : [scanAction, demoSwitch]}
-        />
-      )}
-      <DeviceList devices={devices} />
+    <Page
+      scroll={false}
+      title={t("devices.title")}
+      actions={!bare && <ActionButton compact {...scanAction} />}
+    >
+      <ScrollView
+        ref={list}
+        keyboardShouldPersistTaps="handled"
+        style={styles.list}
+        contentContainerStyle={styles.content}
+      >
+        <RadioNotices />
+        {scanShown && (
+          <NearbyPanel scan={fleet.scanState} onPick={setPicked} onClose={scan.close}>
+            {isDemo && (
+              <Banner
+                icon="school"
+                title={t("demo.scan.title")}
+                message={t("demo.scan.body")}
+                actions={[demoSwitch]}
+              />
+            )}
+          </NearbyPanel>
+        )}
+        {bare && (
+          <EmptyState
+            icon="bluetooth"
+            title={t("devices.empty.title")}
+            message={t("devices.empty.body")}
+            actions={radio === "unsupported" ? [scanAction] : [scanAction, demoSwitch]}
+          />
+        )}
+        <DeviceList devices={devices} />
+      </ScrollView>
       {picked && <PairSheet nearby={picked} onPaired={onPaired} onClose={() => setPicked(null)} />}
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { marginBottom: -SPACE.m },
+  content: { flexGrow: 1, gap: SPACE.m, paddingBottom: SPACE.m },
+});

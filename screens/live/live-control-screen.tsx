@@ -10,7 +10,7 @@ import { TUNED_FIELDS } from "@/components/live/tuner";
 import { useWording } from "@/components/wording";
 import { useServices, useWorkspace } from "@/composition/react";
 import { useSignal, useSignalPart } from "@/core/react/use-signal";
-import { EmptyState, Page, TwoPane } from "@/design-system";
+import { Column, EmptyState, Page, TwoPane, useWindowClass } from "@/design-system";
 import type { Recipe } from "@/domain/catalogue/entries";
 import { atGunResolution } from "@/domain/guns/setpoint-rules";
 import { RadioNotices } from "@/screens/devices/radio-notices";
@@ -33,6 +33,10 @@ function GunPage({ deviceId }: { deviceId: string }): ReactNode {
   const book = useSignal(presets);
   const gun = fleet.gun(deviceId);
   const tuner = useTuner(gun);
+  const windowClass = useWindowClass();
+  const upright = windowClass === "tablet";
+  const wide = windowClass === "wide";
+  const practicePanel = practice && <PracticePanel practice={practice} deviceId={deviceId} />;
   const back = { label: t("common.back"), onPress: navigation.goBack };
   useFocusEffect(useCallback(() => fleet.focus([deviceId]), [fleet, deviceId]));
 
@@ -64,8 +68,7 @@ function GunPage({ deviceId }: { deviceId: string }): ReactNode {
       <LostLinkBanner gun={gun} clock={clock} />
       <SessionStatus deviceId={deviceId} />
       <TwoPane
-        splitOnTablet
-        share={0.44}
+        share={0.42}
         first={
           <>
             <RecipePicker
@@ -74,14 +77,19 @@ function GunPage({ deviceId }: { deviceId: string }): ReactNode {
               onApply={applyRecipe}
               onOpenRecipes={() => navigation.navigate("Recipes")}
             />
-            {TUNED_FIELDS.map((field) => (
-              <SetpointControl key={field} field={field} gun={gun} tuner={tuner} />
-            ))}
+            <Column style={upright && { flexDirection: "row" }}>
+              {TUNED_FIELDS.map((field) => (
+                <Column key={field} grow={upright}>
+                  <SetpointControl field={field} gun={gun} tuner={tuner} />
+                </Column>
+              ))}
+            </Column>
+            {wide && practicePanel}
           </>
         }
         second={<LiveMeasures gun={gun} clock={clock} />}
       />
-      {practice && <PracticePanel practice={practice} deviceId={deviceId} />}
+      {!wide && practicePanel}
     </Page>
   );
 }

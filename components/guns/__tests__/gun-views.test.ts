@@ -12,7 +12,7 @@ it.each([
   ["silent", 500, "Waiting for data", ""],
   ["silent", 12_900, "No data", "No data for 12 s · may still be on"],
   ["connecting", 150_000, "Connecting", "No data for 2 min · may still be on"],
-  ["offline", -5000, "Not connected", "No data for 0 s · may still be on"],
+  ["offline", -5000, "Not connected", "No data · may still be on"],
   ["offline", 3 * 86_400_000, "Not connected", "No data since 8 Jan 2027 · may still be on"],
   ["offline", null, "Not connected", "may still be on"],
 ] as const)("words a %s link last heard %s ms ago", (link, agoMs, word, warning) => {
