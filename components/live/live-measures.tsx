@@ -118,7 +118,7 @@ export function LiveMeasures({ gun, clock }: { gun: Gun; clock: TimeSource }): R
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, flexBasis: SIZE.booth },
   tileFace: { alignItems: "center", paddingHorizontal: 0, paddingVertical: SPACE.s },
-  card: { flexGrow: 1, flexBasis: 140 },
+  card: { flexGrow: 1, flexBasis: "28%" },
   // Power has no setpoint, and the line must not jump when it is chosen.
   setTo: { minHeight: 17 },
 });

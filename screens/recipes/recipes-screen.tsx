@@ -21,7 +21,7 @@ export function RecipesScreen(): ReactNode {
     <Page
       title={t("recipes.title")}
       back={{ label: t("common.back"), onPress: navigation.goBack }}
-      actions={recipes.length > 0 && <ActionButton compact {...add} />}
+      footer={recipes.length > 0 && <ActionButton {...add} />}
     >
       {recipes.length === 0 ? (
         <EmptyState
