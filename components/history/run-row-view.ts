@@ -1,5 +1,5 @@
 import { efficiencyHeadline } from "@/components/efficiency/headline-view";
-import { dotted, runSubtitle, runTitle } from "@/components/runs/run-title-view";
+import { dotted, gunNames, runSubtitle, runTitle } from "@/components/runs/run-title-view";
 import { openRunState, type StateMark } from "@/components/runs/totals-view";
 import type { Wording } from "@/components/wording";
 import type { Question } from "@/design-system";
@@ -37,11 +37,25 @@ function outcomeOf(run: RunRecord, wording: Wording): StateMark | null {
     : { label, icon: "warning", tone: "loss" };
 }
 
+/** The time leads, since that is what the eye runs down. The title is not repeated. */
+function detailOf(run: RunRecord, wording: Wording): string {
+  const { t, format } = wording;
+  const { startedAt, endedAt, job, group } = run;
+  return dotted(
+    endedAt === null
+      ? t("runs.since", { time: format.instant("time", startedAt) })
+      : format.timeRange(startedAt, endedAt),
+    job && group?.name,
+    (job || group) && gunNames(run.sessions, wording),
+    run.powder?.name,
+  );
+}
+
 export function runRowView(run: RunRecord, wording: Wording): RunRowView {
   const { t, format } = wording;
   const { powderKg, costs, incomplete } = runUsage(run);
   const title = runTitle(run, wording);
-  const detail = dotted(runSubtitle(run, wording), run.powder?.name);
+  const detail = detailOf(run, wording);
   const powder = format.amount("mass", powderKg);
   const money = format.money(costs.total, costs.currency);
   const cost = format.atLeast(money, incomplete || costs.unpriced);

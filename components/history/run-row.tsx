@@ -3,72 +3,72 @@ import { StyleSheet, View } from "react-native";
 import { runRowView } from "@/components/history/run-row-view";
 import { useWording } from "@/components/wording";
 import { useSignal } from "@/core/react/use-signal";
-import {
-  AppText,
-  IconButton,
-  ListRow,
-  Row,
-  SIZE,
-  SPACE,
-  StatusMark,
-  useWindowClass,
-} from "@/design-system";
+import { AppText, IconButton, ListRow, Row, SIZE, SPACE, StatusMark } from "@/design-system";
 import type { OpenRun } from "@/domain/recording/recorder";
 import type { RunRecord } from "@/domain/recording/run";
 
-type Actions = { onOpen: (run: RunRecord) => void; onDelete: (run: RunRecord) => void };
+type Props = {
+  /** The figures stand beside the title, not under it. */
+  inColumns: boolean;
+  onOpen: (run: RunRecord) => void;
+  onDelete: (run: RunRecord) => void;
+};
 
-export const RunRow = memo(({ run, onOpen, onDelete }: Actions & { run: RunRecord }): ReactNode => {
-  const view = runRowView(run, useWording());
-  const inColumns = useWindowClass() !== "phone";
-  const figures = (
-    <Row wrap={!inColumns} style={styles.figures}>
-      <AppText variant="readout" style={inColumns && styles.powder}>
-        {view.powder}
-      </AppText>
-      <AppText variant="readout" style={inColumns && styles.cost}>
-        {view.cost}
-      </AppText>
-      <View style={inColumns ? styles.outcome : styles.shrink}>
-        {view.outcome && <StatusMark {...view.outcome} />}
-      </View>
-    </Row>
-  );
-  return (
-    <ListRow
-      title={view.title}
-      detail={view.detail}
-      accessibilityLabel={view.spoken}
-      onPress={() => onOpen(run)}
-      trailing={inColumns && figures}
-      actions={
-        view.deleteLabel === null ? (
-          <View style={styles.noButton} />
-        ) : (
-          <IconButton
-            icon="delete-outline"
-            tone="muted"
-            label={view.deleteLabel}
-            onPress={() => onDelete(run)}
-          />
-        )
-      }
-    >
-      {!inColumns && figures}
-    </ListRow>
-  );
-});
+/** The narrowest list in which the columns leave room for a title. */
+export const COLUMNS_FROM_WIDTH = 740;
+
+export const RunRow = memo(
+  ({ run, inColumns, onOpen, onDelete }: Props & { run: RunRecord }): ReactNode => {
+    const view = runRowView(run, useWording());
+    const figures = (
+      <Row gap="none" wrap={!inColumns} style={styles.figures}>
+        <AppText variant="readout" style={inColumns && styles.powder}>
+          {view.powder}
+        </AppText>
+        <AppText variant="readout" style={inColumns && styles.cost}>
+          {view.cost}
+        </AppText>
+        <View style={inColumns ? styles.outcome : styles.shrink}>
+          {view.outcome && <StatusMark {...view.outcome} />}
+        </View>
+      </Row>
+    );
+    return (
+      <ListRow
+        title={view.title}
+        detail={view.detail}
+        accessibilityLabel={view.spoken}
+        onPress={() => onOpen(run)}
+        trailing={inColumns && figures}
+        actions={
+          view.deleteLabel === null ? (
+            <View style={styles.noButton} />
+          ) : (
+            <IconButton
+              icon="delete-outline"
+              tone="muted"
+              label={view.deleteLabel}
+              onPress={() => onDelete(run)}
+            />
+          )
+        }
+      >
+        {!inColumns && figures}
+      </ListRow>
+    );
+  },
+);
 
 /** Follows the recorder, so that its totals move without the list being read again. */
-export function OpenRunRow({ live, ...actions }: Actions & Pick<OpenRun, "live">): ReactNode {
-  return <RunRow run={useSignal(live).record} {...actions} />;
+export function OpenRunRow({ live, ...row }: Props & Pick<OpenRun, "live">): ReactNode {
+  return <RunRow run={useSignal(live).record} {...row} />;
 }
 
 const styles = StyleSheet.create({
-  figures: { rowGap: SPACE.xs },
-  powder: { width: 88, textAlign: "right" },
+  figures: { rowGap: SPACE.xs, columnGap: SPACE.m },
+  powder: { width: 80, textAlign: "right" },
   cost: { width: 132, textAlign: "right" },
-  outcome: { width: 168, paddingLeft: SPACE.s },
+  outcome: { width: 196, paddingLeft: SPACE.s },
   shrink: { flexShrink: 1 },
   noButton: { width: SIZE.touch },
 });

@@ -14,6 +14,6 @@ export type RecordedNames = { devices: NamedRef[]; groups: NamedRef[] };
 export type RunHistory = {
   page(filter: HistoryFilter, after: HistoryKey | null): Promise<HistoryPage>;
   /** Those of these runs that still exist. */
-  byIds(runIds: readonly number[]): Promise<RunRecord[]>;
+  pageAmong(runIds: readonly number[], after: HistoryKey | null): Promise<HistoryPage>;
   names(): Promise<RecordedNames>;
 };

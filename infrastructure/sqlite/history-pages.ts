@@ -1,5 +1,6 @@
 import { boundsOf, type HistoryFilter } from "@/domain/history/history-filter";
 import type { HistoryKey, RunHistory } from "@/domain/ports/run-history";
+import { lastInstantOf } from "@/domain/recording/figures";
 import type { RunRecord } from "@/domain/recording/run";
 import type { Realm } from "@/infrastructure/sqlite/database";
 import type { SqlDriver, SqlValue } from "@/infrastructure/sqlite/driver";
@@ -24,7 +25,8 @@ function walkOfRuns(isDemo: number, { deviceId, groupId, needsWeight }: HistoryF
   const hasGun =
     "EXISTS (SELECT 1 FROM session INDEXED BY sessionByRun WHERE runId = run.id AND deviceId = ?)";
   return {
-    table: "run",
+    // Without statistics, SQLite takes the index of all groups where there is one for this group.
+    table: `run INDEXED BY ${needsWeight ? "runUnweighed" : "run"}By${groupId === null ? "End" : "Group"}`,
     joined: "",
     key: ["endedAt", "id"],
     along:
@@ -38,7 +40,7 @@ function walkOfRuns(isDemo: number, { deviceId, groupId, needsWeight }: HistoryF
 /** A session can end a moment before its run, so this walk cannot stop at a first day. */
 function walkOfGun(isDemo: number, deviceId: string, toMs: number): Walk {
   return {
-    table: "session",
+    table: "session INDEXED BY sessionByDevice",
     joined: "CROSS JOIN run ON run.id = runId",
     key: ["session.endedAt", "runId"],
     along: ["deviceId = ?", deviceId],
@@ -80,12 +82,22 @@ async function readKeys(
 }
 
 export function createRunHistory({ database, isDemo }: Realm): RunHistory {
-  // The unary plus keeps SQLite from walking an index of all runs for the sake of the order.
-  const readByIds = (sql: SqlDriver, runIds: readonly number[]): Promise<RunRecord[]> =>
+  // Each unary plus keeps SQLite from walking an index of all runs for the sake of the order.
+  const readAmong = (
+    sql: SqlDriver,
+    runIds: readonly number[],
+    before: HistoryKey | null,
+  ): Promise<RunRecord[]> =>
     readRuns(
       sql,
-      "WHERE id IN (SELECT value FROM json_each(?)) AND +isDemo = ? ORDER BY endedAt DESC, id DESC",
-      [JSON.stringify(runIds), isDemo],
+      `WHERE id IN (SELECT value FROM json_each(?)) AND +isDemo = ? AND (+endedAt, +id) < (?, ?)
+       ORDER BY endedAt DESC, id DESC LIMIT ${HISTORY_PAGE_RUNS}`,
+      [
+        JSON.stringify(runIds),
+        isDemo,
+        before?.endedAt ?? Number.MAX_SAFE_INTEGER,
+        before?.runId ?? 0,
+      ],
     );
 
   return {
@@ -93,9 +105,13 @@ export function createRunHistory({ database, isDemo }: Realm): RunHistory {
       database.read(async (sql) => {
         const { keys, next } = await readKeys(sql, isDemo, filter, after);
         const runIds = keys.map((key) => key.runId);
-        return { runs: await readByIds(sql, runIds), next };
+        return { runs: await readAmong(sql, runIds, null), next };
       }),
-    byIds: (runIds) => database.read((sql) => readByIds(sql, runIds)),
+    async pageAmong(runIds, after) {
+      const runs = await database.read((sql) => readAmong(sql, runIds, after));
+      const last = runs[HISTORY_PAGE_RUNS - 1];
+      return { runs, next: last ? { endedAt: lastInstantOf(last), runId: last.id } : null };
+    },
     names: () => database.read((sql) => readRecordedNames(sql, isDemo)),
   };
 }

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from "react";
 import { ExportFields } from "@/components/export/export-fields";
 import { countView, firstRequest } from "@/components/export/export-view";
 import { useWording } from "@/components/wording";
-import { useStoredQuery } from "@/composition/react";
+import { useServices, useStoredQuery } from "@/composition/react";
 import {
   ActionButton,
   AppText,
@@ -25,10 +25,13 @@ export function ExportSheet({ filter, devices, onClose }: Props): ReactNode {
   const [request, setRequest] = useState(() => firstRequest(filter, wording));
   const { progress, failure, start, cancel } = useExportJob();
   const scope = { fromMs: request.fromMs, toMs: request.toMs, deviceIds: request.deviceIds };
-  const count = useStoredQuery(["exportCount", scope], ({ exports }) => exports.count(scope), {
-    enabled: !progress,
-    followSamples: true,
-  });
+  // Samples come in without a notice, so each opening counts afresh.
+  const [openedAt] = useState(useServices().clock.elapsed);
+  const count = useStoredQuery(
+    ["exportCount", scope, openedAt],
+    ({ exports }) => exports.count(scope),
+    { enabled: !progress },
+  );
   const view = countView(request, count.data, wording);
 
   async function share(): Promise<void> {

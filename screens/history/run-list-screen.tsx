@@ -1,25 +1,19 @@
-import { type ReactNode, useMemo } from "react";
+import type { ReactNode } from "react";
 import { useWording } from "@/components/wording";
 import { useStoredPages } from "@/composition/react";
 import { EmptyState, Page } from "@/design-system";
+import type { HistoryKey } from "@/domain/ports/run-history";
 import { RunPages } from "@/screens/history/run-pages";
 import { type ScreenProps, useAppNavigation } from "@/screens/routes";
-
-const PAGE_RUNS = 30;
 
 /** The runs that a figure rests on. */
 export function RunListScreen({ route }: ScreenProps<"RunList">): ReactNode {
   const { title, runIds } = route.params;
   const { t } = useWording();
   const navigation = useAppNavigation();
-  const newestFirst = useMemo(() => [...new Set(runIds)].sort((a, b) => b - a), [runIds]);
   const query = useStoredPages(
-    ["runList", newestFirst],
-    async ({ history }, from: number | null) => {
-      const to = (from ?? 0) + PAGE_RUNS;
-      const runs = await history.byIds(newestFirst.slice(from ?? 0, to));
-      return { runs, next: to < newestFirst.length ? to : null };
-    },
+    ["runList", runIds],
+    ({ history }, after: HistoryKey | null) => history.pageAmong(runIds, after),
     (page) => page.next,
   );
   return (

@@ -1,7 +1,7 @@
 import type { InfiniteData, UseInfiniteQueryResult } from "@tanstack/react-query";
 import { type ReactElement, type ReactNode, useCallback, useEffect } from "react";
-import { FlatList, StyleSheet } from "react-native";
-import { OpenRunRow, RunRow } from "@/components/history/run-row";
+import { FlatList, StyleSheet, useWindowDimensions } from "react-native";
+import { COLUMNS_FROM_WIDTH, OpenRunRow, RunRow } from "@/components/history/run-row";
 import { deleteQuestion, headingAbove } from "@/components/history/run-row-view";
 import { useWording } from "@/components/wording";
 import { useWorkspace } from "@/composition/react";
@@ -13,16 +13,19 @@ import {
   LoadingState,
   SPACE,
   useConfirm,
+  useSize,
   useToaster,
 } from "@/design-system";
+import type { HistoryPage } from "@/domain/ports/run-history";
 import type { OpenRun } from "@/domain/recording/recorder";
 import type { RunRecord } from "@/domain/recording/run";
 import { useAppNavigation } from "@/screens/routes";
 
 const ROWS_AT_FIRST = 10;
+const LARGE_TEXT = 1.15;
 
 type Props = {
-  query: UseInfiniteQueryResult<InfiniteData<{ runs: RunRecord[] }>>;
+  query: UseInfiniteQueryResult<InfiniteData<HistoryPage>>;
   /** Listed above the stored ones. */
   openRuns?: readonly OpenRun[];
   empty: ReactElement;
@@ -36,6 +39,8 @@ export function RunPages({ query, openRuns = [], empty }: Props): ReactNode {
   const archive = useWorkspace().runs;
   const confirm = useConfirm();
   const toast = useToaster();
+  const [size, measure] = useSize();
+  const { fontScale } = useWindowDimensions();
   const { data, hasNextPage, isFetching, isError, fetchNextPage } = query;
   const pages = data?.pages ?? [];
   const runs = [...openRuns.map((open) => open.record), ...pages.flatMap((page) => page.runs)];
@@ -62,6 +67,12 @@ export function RunPages({ query, openRuns = [], empty }: Props): ReactNode {
     [archive, confirm, toast, wording],
   );
 
+  const row = {
+    onOpen,
+    onDelete,
+    inColumns: fontScale < LARGE_TEXT && size.width >= COLUMNS_FROM_WIDTH,
+  };
+
   function footer(): ReactElement | null {
     if (query.isError) {
       const retry = { label: t("common.tryAgain"), onPress: () => query.refetch() };
@@ -82,6 +93,7 @@ export function RunPages({ query, openRuns = [], empty }: Props): ReactNode {
   return (
     <FlatList
       testID="run-list"
+      onLayout={measure}
       data={runs}
       keyExtractor={(run) => `${run.id} ${run.endedAt === null}`}
       initialNumToRender={ROWS_AT_FIRST}
@@ -100,11 +112,7 @@ export function RunPages({ query, openRuns = [], empty }: Props): ReactNode {
                 {heading}
               </AppText>
             )}
-            {open ? (
-              <OpenRunRow live={open.live} onOpen={onOpen} onDelete={onDelete} />
-            ) : (
-              <RunRow run={run} onOpen={onOpen} onDelete={onDelete} />
-            )}
+            {open ? <OpenRunRow live={open.live} {...row} /> : <RunRow run={run} {...row} />}
           </Column>
         );
       }}

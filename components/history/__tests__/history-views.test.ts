@@ -1,0 +1,74 @@
+import { expect, it } from "vitest";
+import { filterChoices, filterTags } from "@/components/history/filter-view";
+import { headingAbove, runRowView } from "@/components/history/run-row-view";
+import { createWording } from "@/components/wording";
+import { NO_PRICES } from "@/domain/costs/prices";
+import { NO_FILTER } from "@/domain/history/history-filter";
+import { sprayingSession, weighedRun } from "@/test-support/weighed-run";
+
+process.env.TZ = "UTC";
+
+const wording = createWording({ locale: "en-GB", unitSystem: "metric" });
+const spoken = (run) => runRowView(run, wording).spoken;
+const DAY = 86_400_000;
+
+it("gives a run's time, guns, powder, cost and efficiency", () => {
+  const run = weighedRun([2, 2, 1], { depositedKg: 3 }, { group: { id: "g", name: "Booth 1" } });
+  expect(spoken(run)).toBe(
+    "Garden gates · 00:00–00:04 · Booth 1 · 3 guns · 5.00 kg · €50.00 · 60%",
+  );
+  expect(spoken({ ...run, job: "" })).toMatch(/^Booth 1 · 00:00–00:04 · 3 guns · 5/);
+});
+
+it("says what is missing in place of a figure", () => {
+  expect(spoken(weighedRun([0.5], {}, { job: "", prices: NO_PRICES }))).toBe(
+    "A1 · 00:00–00:04 · 0.50 kg · No price set · Needs a weight",
+  );
+  expect(runRowView(weighedRun([0]), wording).outcome).toBeNull();
+});
+
+it("bounds the figures of a run with an unrecorded gun or a missing price", () => {
+  const absent = sprayingSession(2, 0, { state: "notRecorded" });
+  expect(spoken(weighedRun([1, absent], { depositedKg: 0.5 }))).toMatch(
+    /at least €10.00 · at most 50%$/,
+  );
+  const prices = { ...NO_PRICES, powderPerKg: 10 };
+  expect(runRowView(weighedRun([1], {}, { prices }), wording).cost).toBe("at least €10.00");
+});
+
+it("does not show an impossible weight as a success", () => {
+  const { outcome } = runRowView(weighedRun([1], { depositedKg: 2 }), wording);
+  expect(outcome).toEqual({ label: "100% · Capped", icon: "warning", tone: "loss" });
+});
+
+it("heads each day once", () => {
+  const runs = [null, DAY + 5, DAY, DAY - 1].map((endedAt) => weighedRun([1], {}, { endedAt }));
+  expect(runs.map((run, at) => headingAbove(run, runs[at - 1], wording))).toEqual([
+    "Still open",
+    expect.stringContaining("2 Jan 1970"),
+    null,
+    expect.stringContaining("1 Jan 1970"),
+  ]);
+});
+
+it("offers today's names, then forgotten guns, and tells namesakes apart", () => {
+  const named = (...pairs) => pairs.map(([id, name]) => ({ id, name }));
+  const choices = filterChoices(
+    { devices: named(["1", "Left"]), groups: [] },
+    {
+      devices: named(["1", "Old name"], ["2", "Spare"], ["3", "Spare"]),
+      groups: named(["g", "Booth"]),
+    },
+    wording,
+  );
+  expect(choices.devices.map((choice) => choice.label)).toEqual([
+    "Left",
+    "Spare (forgotten) · 2",
+    "Spare (forgotten) · 3",
+  ]);
+  const filter = { ...NO_FILTER, groupId: "g", fromMs: 0, toMs: 2 * DAY };
+  expect(filterTags(filter, choices, wording)).toMatchObject([
+    { label: "Booth (deleted)", without: { groupId: null, fromMs: 0 } },
+    { label: "1 Jan 1970 – 2 Jan 1970", without: { groupId: "g", fromMs: null, toMs: null } },
+  ]);
+});
