@@ -19,7 +19,7 @@ export type RunsLink = { title: string; runIds: readonly number[] };
 export type RowView = {
   key: string;
   label: string;
-  detail: string;
+  facts: string[];
   figure: FigureProps;
   ratio: number | null;
   /** One weight for several guns. */
@@ -88,7 +88,7 @@ function rowOf(
   return {
     key,
     label,
-    detail: [...facts, ...markers].join(" · "),
+    facts: [...facts, ...markers],
     figure: pooledFigure(pool, pool.efficiencyPct, wording),
     ratio: pool.efficiencyPct === null ? null : pool.efficiencyPct / 100,
     shared: false,

@@ -16,7 +16,7 @@ export type OverviewView = {
 export function pooledFigure(pool: RunPool, pct: number | null, wording: Wording): FigureProps {
   const bounded = pct !== null && pool.counts.atMost > 0;
   return {
-    ...wording.format.figure("percent", pct),
+    ...wording.format.figure("percent", pct, 1),
     prefix: bounded ? wording.t("efficiency.atMost") : undefined,
   };
 }

@@ -16,7 +16,7 @@ export function Overview({ pool }: { pool: RunPool }): ReactNode {
       <Row wrap align="flex-start" justify="space-between">
         {stats.map(({ label, prefix, ...figure }) => (
           <Column key={label} style={phone && styles.half}>
-            <Stat label={prefix ? `${label}, ${prefix}` : label} {...figure} />
+            <Stat label={label} detail={prefix} {...figure} />
           </Column>
         ))}
       </Row>

@@ -1,9 +1,38 @@
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import type { RowView, RunsLink } from "@/components/analysis/breakdown-view";
 import { ShowMore } from "@/components/analysis/show-more";
-import { Column, LevelRow } from "@/design-system";
+import { AppText, Column, Figure, Level, Row, SIZE, SPACE } from "@/design-system";
 
 export type OpensRuns = { onOpenRuns(link: RunsLink): void };
+
+// The facts run under the figure, since beside it a phone leaves them a word a line.
+function RunRow({ row, onOpenRuns }: OpensRuns & { row: RowView }): ReactNode {
+  const { label, facts, figure, ratio, shared, link } = row;
+  return (
+    <Level
+      tone="efficiency"
+      ratio={ratio}
+      hatched={shared}
+      onPress={() => onOpenRuns(link)}
+      style={styles.row}
+    >
+      <Row gap="s">
+        <AppText grow variant="label">
+          {label}
+        </AppText>
+        <Figure size="small" {...figure} />
+      </Row>
+      <Row wrap gap="none" style={styles.facts}>
+        {facts.map((fact) => (
+          <AppText key={fact} variant="mono">
+            {fact}
+          </AppText>
+        ))}
+      </Row>
+    </Level>
+  );
+}
 
 /** Each row is filled to its first pass, and leads to its runs. */
 export function RunRows({ rows, onOpenRuns }: OpensRuns & { rows: RowView[] }): ReactNode {
@@ -12,19 +41,13 @@ export function RunRows({ rows, onOpenRuns }: OpensRuns & { rows: RowView[] }): 
       <ShowMore
         items={rows}
         first={10}
-        draw={({ key, label, detail, figure, ratio, shared, link }) => (
-          <LevelRow
-            key={key}
-            {...figure}
-            label={label}
-            detail={detail}
-            tone="efficiency"
-            ratio={ratio}
-            hatched={shared}
-            onPress={() => onOpenRuns(link)}
-          />
-        )}
+        draw={(row) => <RunRow key={row.key} row={row} onOpenRuns={onOpenRuns} />}
       />
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { minHeight: SIZE.booth, paddingHorizontal: SPACE.l, paddingVertical: SPACE.m },
+  facts: { columnGap: SPACE.l },
+});

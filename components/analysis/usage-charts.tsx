@@ -16,9 +16,9 @@ export function UsageCharts({ usage, onSetPrices }: Props): ReactNode {
   return (
     <>
       <CardGrid>
-        {view.cards.map(({ key, total, detail, chart }) => (
-          <Panel key={key} grow gap="s">
-            <Stat label={chart.title} detail={detail} {...total} />
+        {view.cards.map(({ label, total, detail, chart }) => (
+          <Panel key={label} grow gap="s">
+            <Stat label={label} detail={detail} {...total} />
             <LateChart chart={chart} height={140} />
           </Panel>
         ))}

@@ -12,7 +12,7 @@ const QUANTITIES = [
   { field: "energyKWh", kind: "energy", tone: "energy" },
 ] as const;
 
-export type UsageCard = { key: string; total: FigureProps; detail: string; chart: ChartView };
+export type UsageCard = { label: string; total: FigureProps; detail: string; chart: ChartView };
 
 export type UsageView = {
   cards: UsageCard[];
@@ -29,14 +29,14 @@ function cardOf({ period, buckets }: PeriodUsage, parts: CardParts, wording: Wor
   const title = t(`analysis.by.${period.grain}`, { what: series.name });
   const spoken = [total.prefix, joinFigure({ unit: "", ...total })].filter(Boolean).join(" ");
   return {
-    key: series.name,
+    label: series.name,
     total,
     detail,
     chart: {
       kind: "bar",
       title,
       summary: t("analysis.usage.summary", { title, total: spoken, detail }),
-      unit,
+      unit: t(`analysis.by.${period.grain}`, { what: unit }),
       categories: buckets.map(({ fromMs }) => bucketLabel(period.grain, fromMs, wording)),
       series: [series],
     },

@@ -19,9 +19,11 @@ function groupRuns(
   for (const run of runs) {
     const subject = subjectOf(run);
     if (!subject) continue;
-    const members = groups.get(subject.key)?.runs ?? [];
-    members.push(run);
-    groups.set(subject.key, { subject, runs: members });
+    const group = groups.get(subject.key);
+    if (group) {
+      group.subject = subject;
+      group.runs.push(run);
+    } else groups.set(subject.key, { subject, runs: [run] });
   }
   return [...groups.values()];
 }
@@ -38,8 +40,11 @@ export const byPowder = (runs: readonly RunFacts[]): RunGroup[] =>
   groupRuns(runs, ({ powder }) => (powder ? named(powder.id, powder.name) : NONE));
 
 /** A job's name is typed anew for each rack, so capitals and spacing do not tell jobs apart. */
-export const byJob = (runs: readonly RunFacts[]): RunGroup[] =>
-  groupRuns(runs, ({ job }) => {
+export function byJob(runs: readonly RunFacts[]): RunGroup[] {
+  const subjects = new Map<string, Subject>();
+  for (const job of new Set(runs.map((run) => run.job))) {
     const id = job.trim().replace(/\s+/g, " ").toLowerCase();
-    return id === "" ? NONE : named(id, job);
-  });
+    if (id !== "") subjects.set(job, named(id, job));
+  }
+  return groupRuns(runs, ({ job }) => subjects.get(job) ?? NONE);
+}

@@ -1,6 +1,6 @@
 import { sumOf } from "@/core/numbers";
 import type { RunFacts } from "@/domain/analysis/run-facts";
-import { addToPurse, type Purse, priced } from "@/domain/costs/costs";
+import { type Purse, priced } from "@/domain/costs/costs";
 import { CURRENCIES, type Currency } from "@/domain/costs/prices";
 import {
   cappedPct,
@@ -35,10 +35,12 @@ export function powderWorth(
   runs: readonly RunFacts[],
   kg: (run: RunFacts) => number | null,
 ): Purse {
-  return runs.reduce<Purse>(
-    (purse, run) => addToPurse(purse, run.currency, priced(kg(run), run.powderPerKg)),
-    {},
-  );
+  const worth: Purse = {};
+  for (const run of runs) {
+    const cost = priced(kg(run), run.powderPerKg);
+    if (cost !== null) worth[run.currency] = (worth[run.currency] ?? 0) + cost;
+  }
+  return worth;
 }
 
 /** Σ cost ÷ Σ amount, for each currency by itself. What has no cost is left out of both sums. */
@@ -63,7 +65,7 @@ export function poolRuns(runs: readonly RunFacts[]): RunPool {
   const powderKg = sumOf(runs, (run) => run.powderKg);
   const lostKg = sumOf(weighed, (run) => run.lostKg ?? 0);
   const noReclaim = count((run) => run.reclaimedKg === null);
-  // What is neither on the parts nor lost, so a reclaim that is too large counts up to the overspray.
+  // A reclaim that is too large counts only up to its run's overspray.
   const reclaimedKg =
     noReclaim === weighed.length
       ? null

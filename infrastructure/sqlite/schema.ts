@@ -42,7 +42,6 @@ export const MIGRATIONS: readonly string[] = [
   );
   CREATE INDEX runByStart ON run (isDemo, startedAt);
   CREATE INDEX runByEnd ON run (isDemo, endedAt);
-  CREATE INDEX runNeedingWeight ON run (isDemo, startedAt) WHERE needsWeight;
   CREATE INDEX runUnweighedByEnd ON run (isDemo, endedAt) WHERE needsWeight;
   CREATE INDEX runByGroup ON run (isDemo, groupId, endedAt) WHERE groupId NOT NULL;
   CREATE INDEX runUnweighedByGroup ON run (isDemo, groupId, endedAt) WHERE needsWeight;

@@ -9,7 +9,7 @@ import { UsageCharts } from "@/components/analysis/usage-charts";
 import { Footnotes } from "@/components/efficiency/footnotes";
 import { useWording } from "@/components/wording";
 import { useStoredQuery } from "@/composition/react";
-import { Banner, TwoPane } from "@/design-system";
+import { ListRow, TwoPane } from "@/design-system";
 import { efficiencyReport } from "@/domain/analysis/efficiency-report";
 import { type GunReport, gunReport } from "@/domain/analysis/gun-report";
 import type { Period } from "@/domain/analysis/periods";
@@ -68,11 +68,12 @@ function NeedsWeight({ period, count }: { period: Period; count: number }): Reac
   const review = (): void => showTab(navigation, "History", { needsWeight: true, fromMs, toMs });
   if (count === 0) return null;
   return (
-    <Banner
+    <ListRow
       hatched
       icon="scale"
       title={t("analysis.efficiency.needWeight", { count })}
-      actions={[{ label: t("analysis.efficiency.review"), onPress: review }]}
+      value={t("analysis.efficiency.review")}
+      onPress={review}
     />
   );
 }
