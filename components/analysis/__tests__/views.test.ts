@@ -84,7 +84,7 @@ describe("efficiency", () => {
 
   it("says when a pool holds an estimate or missing data", () => {
     const film = { method: "film", filmUm: 80, parts: 5, areaM2: 1, densityGcm3: 1.5 };
-    const report = analyse([weighedRun([sprayingSession(1, 1, { lastSampleAt: 100_000 })], film)]);
+    const report = analyse([weighedRun([sprayingSession(1, 1, { endedAt: 400_000 })], film)]);
     const view = overviewView(report.whole, metric);
     expect(view.stats.map(read).slice(0, 3)).toEqual(["at most 60.0 %", "—", "at least €4.00"]);
     expect(view.notes.join(" ")).toMatch(/1 deposit is an estimate.*1 run has missing data/);

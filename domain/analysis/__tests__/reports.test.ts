@@ -103,7 +103,7 @@ describe("where to save", () => {
       "missing data",
       runsOn("Low", 1, 6.4).map((run) => ({
         ...run,
-        sessions: [{ ...run.sessions[0], lastSampleAt: 100_000 }],
+        sessions: [{ ...run.sessions[0], endedAt: 400_000 }],
       })),
     ],
     ["a deposit above its powder", runsOn("Low", 1, 11)],
