@@ -32,7 +32,7 @@ export type VirtualShop = {
   restart(): Promise<void>;
 };
 
-const NO_FILES: OutgoingFiles = {
+export const NO_FILES: OutgoingFiles = {
   create() {
     throw new Error("This shop was opened without files");
   },
