@@ -7,6 +7,6 @@ import type { Translate } from "@/i18n/translator";
 export function failureText(error: unknown, t: Translate): string {
   if (!(error instanceof Refusal)) return t("common.saveFailed", { cause: causeOf(error) });
   return error.reason === "favouritesFull"
-    ? t("common.refused.favouritesFull", { max: FAVOURITES_MAX })
+    ? t("common.refused.favouritesFull", { max: String(FAVOURITES_MAX) })
     : t(`common.refused.${error.reason}`);
 }
