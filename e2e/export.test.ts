@@ -36,6 +36,7 @@ it("12. Export", async () => {
   await app.rig.recordRun({ seconds: 30, guns: [NOZZLE, "A2"], job: "Frames" });
   await openSheet(app);
   await app.see("3 rows, one for each session");
+  await app.page.getByRole("dialog").getByRole("heading").hover();
   await app.shot("export-phone");
 
   const { name, text } = await download(app);
@@ -58,6 +59,7 @@ it("gives a German shop semicolons, and a file that adds up to the figures on sc
   const [, kg, cost, pct] = /([\d,]+) kg.*€([\d,]+).*?([\d,]+)%/s.exec(entry);
   await app.press("Export");
   await app.see("3 rows");
+  await app.page.getByRole("dialog").getByRole("heading").hover();
   await app.shot("export-small-dark");
 
   const rows = rowsOf((await download(app)).text, ";");
@@ -81,6 +83,7 @@ it("counts raw samples first, and writes as many for the chosen gun and days", a
   await app.see("121 rows of samples");
   await app.page.getByRole("dialog").getByLabel("From", { exact: true }).fill("2027-01-12");
   await app.see("No sessions for these dates and devices.");
+  await app.page.getByRole("dialog").getByRole("heading").hover();
   await app.shot("export-tablet");
   await app.press("All dates");
   await app.see("121 rows of samples");

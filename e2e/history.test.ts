@@ -45,7 +45,9 @@ it("lists a group's run as one entry with its figures, and opens it", async () =
   await recordThreeRuns(app);
   await expectTitles(app, [LONG_JOB, "Brackets", "Gates"]);
   const gates = entries(app).last();
-  expect(await gates.innerText()).toMatch(/Booth 1 · 2 guns.*1\.00 kg.*€10\.00.*60(\.0)?%/s);
+  expect(await gates.innerText()).toMatch(
+    /09:00–09:04 · Booth 1 · A1, A2.*1\.00 kg.*€10\.00.*60(\.0)?%/s,
+  );
   expect(await entries(app).nth(1).innerText()).toContain("Needs a weight");
   await app.shot("history-phone");
   await gates.click();
@@ -79,6 +81,7 @@ it("keeps a phone's filters in sight, each with a way to remove it", async () =>
   await app.press("Filter");
   await app.page.getByRole("combobox", { name: "Device" }).selectOption({ label: LONG_GUN });
   await app.page.getByLabel("From", { exact: true }).fill("2027-01-12");
+  await app.page.getByRole("dialog").getByRole("heading").hover();
   await app.shot("history-filters-small-dark");
   await app.press("Done");
   await expectTitles(app, [LONG_JOB]);
@@ -143,4 +146,39 @@ it("reaches the oldest run of a long history without drawing all of it", async (
   };
   await expect.poll(scrolledToLast, { timeout: 30_000 }).toBe("Rack 1");
   await expect.poll(() => entries(app).count()).toBeLessThan(70);
+});
+
+it("shows as many runs as Analysis says need a weight, whatever was filtered before", async () => {
+  const app = await openApp({ ...SHOP, now: "2027-01-31T22:58:00Z" });
+  await app.rig.recordRun({ seconds: 30, guns: ["A1"], job: "January" });
+  await app.rig.recordRun({ seconds: 200, guns: ["A1"], job: "Over midnight" });
+  await app.rig.recordRun({ seconds: 30, guns: ["A1"], job: "Weighed", edit: weighing(0.03) });
+  await app.rig.recordRun({ seconds: 30, guns: ["A2"], job: "February" });
+
+  for (let visit = 0; visit < 2; visit += 1) {
+    await app.tab("Analysis");
+    await app.page.getByRole("radio", { name: "Efficiency" }).click();
+    await app.see("2 runs need a weight");
+    await app.press("Review");
+    await expectTitles(app, ["February", "Over midnight"]);
+
+    await app.press(/^Remove the filter/);
+    await app.page.getByRole("checkbox", { name: "Needs a weight" }).click();
+    await app.tab("Settings");
+    await app.tab("History");
+    await expectTitles(app, ["February", "Weighed", "Over midnight", "January"]);
+  }
+});
+
+it("lists the runs behind a row of Analysis", async () => {
+  const app = await openApp({ ...SHOP, viewport: "tablet", colorScheme: "dark" });
+  for (const job of ["Gates", "Frames", "Gates"]) {
+    await app.rig.recordRun({ seconds: 50, group: "Booth 1", job, edit: weighing(0.1) });
+  }
+  await app.tab("Analysis");
+  await app.page.getByRole("radio", { name: "Efficiency" }).click();
+  await app.page.getByRole("radio", { name: "Job" }).click();
+  await app.press(/^Gates/);
+  await expectTitles(app, ["Gates", "Gates"]);
+  await app.shot("run-list-tablet-dark");
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { runRowView } from "@/components/history/run-row-view";
 import { useWording } from "@/components/wording";
 import { useSignal } from "@/core/react/use-signal";
-import { AppText, IconButton, ListRow, Row, SIZE, SPACE, StatusMark } from "@/design-system";
+import { AppText, IconButton, ListRow, SIZE, SPACE, StatusMark } from "@/design-system";
 import type { OpenRun } from "@/domain/recording/recorder";
 import type { RunRecord } from "@/domain/recording/run";
 
@@ -21,7 +21,7 @@ export const RunRow = memo(
   ({ run, inColumns, onOpen, onDelete }: Props & { run: RunRecord }): ReactNode => {
     const view = runRowView(run, useWording());
     const figures = (
-      <Row gap="none" wrap={!inColumns} style={styles.figures}>
+      <View style={[styles.figures, !inColumns && styles.wrapped]}>
         <AppText variant="readout" style={inColumns && styles.powder}>
           {view.powder}
         </AppText>
@@ -31,7 +31,7 @@ export const RunRow = memo(
         <View style={inColumns ? styles.outcome : styles.shrink}>
           {view.outcome && <StatusMark {...view.outcome} />}
         </View>
-      </Row>
+      </View>
     );
     return (
       <ListRow
@@ -65,10 +65,11 @@ export function OpenRunRow({ live, ...row }: Props & Pick<OpenRun, "live">): Rea
 }
 
 const styles = StyleSheet.create({
-  figures: { rowGap: SPACE.xs, columnGap: SPACE.m },
+  figures: { flexDirection: "row", alignItems: "center", columnGap: SPACE.m },
+  wrapped: { flexWrap: "wrap", rowGap: SPACE.xs },
   powder: { width: 80, textAlign: "right" },
   cost: { width: 132, textAlign: "right" },
-  outcome: { width: 196, paddingLeft: SPACE.s },
+  outcome: { width: 184, paddingLeft: SPACE.s },
   shrink: { flexShrink: 1 },
   noButton: { width: SIZE.touch },
 });

@@ -17,7 +17,7 @@ import type { Sample } from "@/domain/recording/sample";
 
 const PAGE_SAMPLES = 1000;
 /** This much text is written at once, and then the screen and the recorder get their turn. */
-const CHUNK_CHARACTERS = 64_000;
+const CHUNK_CHARACTERS = { summaries: 12_000, samples: 64_000 };
 const MIME_TYPES = { csv: "text/csv", json: "application/json" };
 
 export type ExportProgress = { rows: number; of: number };
@@ -111,7 +111,7 @@ export function createExporter({ source, files, clock, recorder }: Needs): Expor
     async function add(text: string, newRows: number): Promise<void> {
       unwritten += text;
       rows += newRows;
-      if (unwritten.length >= CHUNK_CHARACTERS) {
+      if (unwritten.length >= CHUNK_CHARACTERS[request.content]) {
         file.append(unwritten);
         unwritten = "";
         onProgress?.({ rows, of: snapshot.count.rows[request.content] });

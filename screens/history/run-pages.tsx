@@ -1,5 +1,5 @@
 import type { InfiniteData, UseInfiniteQueryResult } from "@tanstack/react-query";
-import { type ReactElement, type ReactNode, useCallback, useEffect } from "react";
+import { type ReactElement, type ReactNode, useCallback, useEffect, useState } from "react";
 import { FlatList, StyleSheet, useWindowDimensions } from "react-native";
 import { COLUMNS_FROM_WIDTH, OpenRunRow, RunRow } from "@/components/history/run-row";
 import { deleteQuestion, headingAbove } from "@/components/history/run-row-view";
@@ -45,12 +45,13 @@ export function RunPages({ query, openRuns = [], empty }: Props): ReactNode {
   const pages = data?.pages ?? [];
   const runs = [...openRuns.map((open) => open.record), ...pages.flatMap((page) => page.runs)];
 
-  const canReadOn = hasNextPage && !isFetching && !isError;
-  // A short page may not move the list's end, and then the list would never ask for the next.
+  // Kept as state, since the list tells of its end only once, and a read may be under way just then.
+  const [pagesWanted, setPagesWanted] = useState(1);
   const lastPageIsShort = (pages[pages.length - 1]?.runs.length ?? 0) < ROWS_AT_FIRST;
+  const wantsMore = hasNextPage && (lastPageIsShort || pages.length < pagesWanted);
   useEffect(() => {
-    if (data && canReadOn && lastPageIsShort) fetchNextPage();
-  }, [data, canReadOn, lastPageIsShort, fetchNextPage]);
+    if (data && wantsMore && !isFetching && !isError) fetchNextPage();
+  }, [data, wantsMore, isFetching, isError, fetchNextPage]);
 
   const onOpen = useCallback(
     (run: RunRecord) => navigation.navigate("Run", { runId: run.id }),
@@ -98,7 +99,7 @@ export function RunPages({ query, openRuns = [], empty }: Props): ReactNode {
       keyExtractor={(run) => `${run.id} ${run.endedAt === null}`}
       initialNumToRender={ROWS_AT_FIRST}
       windowSize={7}
-      onEndReached={() => hasNextPage && !isError && fetchNextPage({ cancelRefetch: false })}
+      onEndReached={() => setPagesWanted(pages.length + 1)}
       contentContainerStyle={styles.grow}
       ListFooterComponent={footer()}
       ListFooterComponentStyle={styles.grow}
