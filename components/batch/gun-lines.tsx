@@ -26,7 +26,7 @@ export type GunLine = {
 
 function Line({ name, icon, tone, verdict, details }: GunLine): ReactNode {
   return (
-    <Panel accessibilityLabel={[name, verdict].filter(Boolean).join(": ")} style={styles.line}>
+    <Panel accessibilityLabel={`${name}: ${verdict}`} style={styles.line}>
       <Row gap="s">
         <Icon name={icon} tone={tone} size={24} />
         <Column grow gap="none">

@@ -27,9 +27,12 @@ function lineOf(order: PlannedOrder, wording: Wording): Omit<GunLine, "deviceId"
   const values = asksNothing(order) ? held : changeText(before, change, wording);
   const details = values ? [values] : [];
   if (refusal) return { ...blocked, details: [commandRefusalText(refusal, wording), ...details] };
+  if (spraying === null) {
+    return { icon: "sensors-off", tone: "powder", verdict: t("devices.link.silent"), details };
+  }
   return spraying
     ? { icon: "grain", tone: "powder", verdict: t("batch.preview.spraying"), details }
-    : { icon: "pause-circle-outline", tone: "muted", verdict: "", details };
+    : { icon: "pause-circle-outline", tone: "muted", verdict: t("groups.tile.idle"), details };
 }
 
 export function previewView({ orders }: BatchPlan, nameOf: NameOf, wording: Wording): PreviewView {

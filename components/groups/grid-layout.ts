@@ -1,6 +1,6 @@
 export const TILE_GAP = 8;
 
-const TILE = { leastWidth: 156, leastHeight: 140, mostHeight: 300, phoneHeight: 164 };
+const TILE = { leastWidth: 156, leastHeight: 134, mostHeight: 520, phoneHeight: 164 };
 /** Wider than this, a tile reads no better. */
 const USEFUL_WIDTH = 240;
 /** What the title, the totals, the buttons and the tabs take of a tablet's height, roughly. */
@@ -16,7 +16,7 @@ export function columnsFor(count: number, window: Room, phone: boolean): number 
     const rows = Math.ceil(count / columns);
     const width = Math.min(window.width / columns, USEFUL_WIDTH);
     const height = (window.height - CHROME_HEIGHT) / rows;
-    return Math.min(width, height * 1.3) - (rows * columns - count) * 2;
+    return Math.min(width, height) - (rows * columns - count) * 2;
   };
   const options = Array.from({ length: most - 1 }, (_, index) => index + 2);
   return options.reduce((best, columns) => (score(columns) > score(best) ? columns : best));

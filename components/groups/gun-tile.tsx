@@ -1,17 +1,19 @@
 import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { TileSize } from "@/components/groups/grid-layout";
+import { splitName } from "@/components/groups/short-names";
 import { type TileFacts, type TileView, tileView } from "@/components/groups/tile-view";
 import { useGunState } from "@/components/guns/use-gun-state";
 import { useWording } from "@/components/wording";
 import type { TimeSource } from "@/core/clock";
 import { useSignalPart } from "@/core/react/use-signal";
-import { AppText, Figure, Icon, Level, SPACE, StatusMark } from "@/design-system";
+import { AppText, Figure, type FigureSize, Icon, Level, SPACE, StatusMark } from "@/design-system";
 import type { BatchDesk } from "@/domain/batch/batch-desk";
 import type { PeerFlow } from "@/domain/batch/peer-flow";
 import type { Gun } from "@/domain/guns/gun";
 
-const ROOMY = { width: 200, height: 190 };
+const ROOMY = { width: 180, height: 190 };
+const HUGE = { width: 300, height: 280 };
 /** The height of a tile's name and readings, and of each mark between them. */
 const FIXED_HEIGHT = 114;
 const MARK_HEIGHT = 18;
@@ -31,31 +33,41 @@ type Props = Pick<TileFacts, "name" | "book" | "standing" | "fullScaleGs"> &
 /** Most redraws change only the figures, so the words above them are spared. */
 const Mark = memo(StatusMark);
 
-type NameProps = { name: string; lines: number; recording: boolean; selected?: boolean };
+type NameProps = { name: string; recording: boolean; selected?: boolean };
 
-const NameLine = memo(function NameLine(props: NameProps): ReactNode {
-  const { name, lines, recording, selected } = props;
+const NameLine = memo(function NameLine({ name, recording, selected }: NameProps): ReactNode {
   const { t } = useWording();
+  const { head, tail } = splitName(name);
+  const dot = { icon: "fiber-manual-record", tone: "efficiency" } as const;
   return (
     <View style={styles.nameLine}>
       {selected !== undefined && (
-        <Icon name={selected ? "check-box" : "check-box-outline-blank"} size={21} />
+        <Icon name={selected ? "check-box" : "check-box-outline-blank"} size={20} />
       )}
-      <AppText grow variant="action" numberOfLines={lines} ellipsizeMode="middle">
-        {name}
-      </AppText>
-      {recording && (
-        <StatusMark label={t("groups.tile.rec")} icon="fiber-manual-record" tone="efficiency" />
-      )}
+      <View style={styles.name}>
+        <AppText variant="action" numberOfLines={1}>
+          {head}
+        </AppText>
+        {tail ? (
+          <AppText variant="action" style={styles.tail}>
+            {tail}
+          </AppText>
+        ) : null}
+      </View>
+      {recording && <StatusMark {...dot} label={tail ? "" : t("groups.tile.rec")} />}
     </View>
   );
 });
 
-function Body({ body, roomy }: { body: TileView["body"]; roomy: boolean }): ReactNode {
+function Body({ body, size }: { body: TileView["body"]; size: FigureSize }): ReactNode {
   if (body.kind === "stale") {
     return (
       <View>
-        <AppText variant={roomy ? "heading" : "strong"} tone={body.tone} numberOfLines={2}>
+        <AppText
+          variant={size === "medium" ? "strong" : "heading"}
+          tone={body.tone}
+          numberOfLines={2}
+        >
           {body.headline}
         </AppText>
         <AppText variant="mono">{body.caution}</AppText>
@@ -68,7 +80,7 @@ function Body({ body, roomy }: { body: TileView["body"]; roomy: boolean }): Reac
   return (
     <View>
       <View style={styles.flowLine}>
-        <Figure size={roomy ? "large" : "medium"} {...body.flow} />
+        <Figure size={size} {...body.flow} />
         <AppText variant="mono" tone="muted" numberOfLines={1}>
           {body.aside}
         </AppText>
@@ -93,6 +105,7 @@ export const GunTile = memo(function GunTile(props: Props): ReactNode {
   const result = useSignalPart(desk, (batch) => batch?.results.find((one) => one.deviceId === id));
   const view = tileView({ ...facts, id, state, link, flag, result }, useWording());
   const roomy = width >= ROOMY.width && height >= ROOMY.height;
+  const huge = width >= HUGE.width && height >= HUGE.height;
   const spareLines = Math.floor((height - FIXED_HEIGHT) / MARK_HEIGHT) - (roomy ? 1 : 0);
   const marks = view.marks.slice(0, Math.max(1, spareLines));
   return (
@@ -107,27 +120,24 @@ export const GunTile = memo(function GunTile(props: Props): ReactNode {
       accessibilityLabel={view.spoken}
       onPress={() => onPress(id)}
       onLongPress={() => onLongPress(id)}
-      style={[styles.tile, roomy && styles.roomy, { width, minHeight: height }]}
+      style={[styles.tile, huge && styles.huge, { width, minHeight: height }]}
     >
       <View>
-        <NameLine
-          name={facts.name}
-          lines={spareLines > marks.length ? 2 : 1}
-          recording={view.recording}
-          selected={selected}
-        />
+        <NameLine name={facts.name} recording={view.recording} selected={selected} />
         {marks.map((mark) => (
           <Mark key={mark.icon} {...mark} />
         ))}
       </View>
-      <Body body={view.body} roomy={roomy} />
+      <Body body={view.body} size={huge ? "hero" : roomy ? "large" : "medium"} />
     </Level>
   );
 });
 
 const styles = StyleSheet.create({
   tile: { justifyContent: "space-between", paddingHorizontal: SPACE.m, paddingVertical: 10 },
-  roomy: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.m },
-  nameLine: { flexDirection: "row", alignItems: "flex-start", gap: SPACE.xs },
+  huge: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.m },
+  nameLine: { flexDirection: "row", alignItems: "center", gap: SPACE.xs },
+  name: { flex: 1, flexDirection: "row" },
+  tail: { flexShrink: 0 },
   flowLine: { flexDirection: "row", alignItems: "baseline", justifyContent: "space-between" },
 });

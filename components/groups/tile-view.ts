@@ -88,7 +88,7 @@ function bodyOf({ state, link, fullScaleGs }: TileFacts, wording: Wording): Tile
     kind: "live",
     ratio: reading.powderGs / fullScaleGs,
     flow: format.figure("powderFlow", reading.powderGs),
-    aside: isTriggered(reading) ? flowSet : dotted(t("groups.tile.idle"), flowSet),
+    aside: isTriggered(reading) ? flowSet : t("groups.tile.idle"),
     readings,
     set: values ? t("groups.tile.set", { values }) : "",
   };
@@ -107,7 +107,8 @@ export function tileView(facts: TileFacts, wording: Wording): TileView {
   const plain = link.stale ? linkMark : recipeBadgeView(book, id, state.setpoints, wording)?.mark;
   const marks = [...alerts, plain].flatMap((mark) => mark ?? []);
   const faulty = Boolean(link.caution) || marks.some((mark) => mark.tone === "loss");
-  const recording = standing.kind === "recording";
+  // A session without data is still open, but nothing is being recorded.
+  const recording = standing.kind === "recording" && !link.stale;
   const said =
     body.kind === "live"
       ? [joinFigure(body.flow), body.readings, body.set, body.aside]

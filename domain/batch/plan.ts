@@ -33,7 +33,11 @@ export type GunOrder = {
   presetId: string | null;
 };
 
-export type PlannedOrder = GunOrder & { spraying: boolean; refusal: CommandRefusal | null };
+export type PlannedOrder = GunOrder & {
+  /** Blank without data: the gun may still be on. */
+  spraying: boolean | null;
+  refusal: CommandRefusal | null;
+};
 
 /** What the preview shows, and exactly what is then sent. */
 export type BatchPlan = { action: BatchAction; orders: readonly PlannedOrder[] };
@@ -78,7 +82,7 @@ export function planBatch(action: BatchAction, guns: readonly Gun[]): BatchPlan 
       change,
       omission,
       presetId: presetOf(action)?.id ?? null,
-      spraying: seenSpraying(gun),
+      spraying: gun.link === "live" ? seenSpraying(gun) : null,
       refusal: omission ? null : foreseenRefusal(change, gun),
     };
   });

@@ -1,9 +1,18 @@
 import { type ReactNode, useState } from "react";
 import { useWindowDimensions } from "react-native";
+import { clipName } from "@/components/groups/short-names";
 import { LiveTotals } from "@/components/runs/live-totals";
 import { useWording } from "@/components/wording";
 import { useDeviceFeatures, useWorkspace } from "@/composition/react";
-import { Chip, Column, IconButton, Page, useToaster, useWindowClass } from "@/design-system";
+import {
+  ActionButton,
+  Chip,
+  Column,
+  IconButton,
+  Page,
+  useToaster,
+  useWindowClass,
+} from "@/design-system";
 import { standingOf } from "@/domain/batch/group-runs";
 import type { BatchPlan } from "@/domain/batch/plan";
 import type { GunGroup } from "@/domain/catalogue/entries";
@@ -25,7 +34,9 @@ import { useRunControls } from "@/screens/runs/use-run-controls";
 
 /** Under this height, as on a phone on its side, the buttons scroll with the tiles. */
 const LOW_WINDOW = 520;
-const STATUS_SHARE = 0.58;
+/** Of the title bar: about one letter, the margins with Back and Edit, and Booth setups. */
+const BAR = { letter: 16, buttons: 140, setups: 170 };
+const TITLE_SHARE = 0.3;
 
 export function Board({ group }: { group: GunGroup }): ReactNode {
   const { t } = useWording();
@@ -85,10 +96,13 @@ export function Board({ group }: { group: GunGroup }): ReactNode {
   const wide = windowClass === "wide";
   const low = window.height < LOW_WINDOW;
   const scrolls = low || windowClass === "phone";
+  const barRoom = window.width - BAR.buttons - (windowClass === "phone" ? 0 : BAR.setups);
+  const titleRoom = wide ? window.width * TITLE_SHARE : barRoom;
+  const title = clipName(group.name, Math.floor(titleRoom / BAR.letter));
   const status = (
     <StatusRow
       {...{ guns, desk, flags, selection }}
-      width={wide ? window.width * STATUS_SHARE : undefined}
+      width={wide ? barRoom - title.length * BAR.letter : undefined}
       onResults={() => setStep({ name: "results" })}
     >
       {lastRackId !== null && (
@@ -128,11 +142,20 @@ export function Board({ group }: { group: GunGroup }): ReactNode {
   return (
     <Page
       scroll={false}
-      title={group.name}
+      title={title}
       back={{ label: t("common.back"), onPress: navigation.goBack }}
       actions={
         <>
           {wide && status}
+          {windowClass !== "phone" && (
+            <ActionButton
+              compact
+              variant="quiet"
+              icon="view-module"
+              label={t("batch.setups.title")}
+              onPress={() => setStep({ name: "setups" })}
+            />
+          )}
           <IconButton
             icon="edit"
             label={t("groups.edit", { name: group.name })}

@@ -3,8 +3,8 @@ import { useServices, useWorkspace } from "@/composition/react";
 import { createPeerFlow, type PeerFlow } from "@/domain/batch/peer-flow";
 import type { Gun } from "@/domain/guns/gun";
 
-/** 300 g/min, which most guns stay under. */
-const SCALE_STEP_GS = 5;
+/** 240 g/min, which most guns stay under. */
+const SCALE_STEP_GS = 4;
 
 /** While a board is open, its guns come first for links, and their flows are compared. */
 export function useBoardWatch(guns: readonly Gun[]): PeerFlow["flags"] {

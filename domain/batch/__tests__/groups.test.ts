@@ -1,0 +1,57 @@
+import { expect, it } from "vitest";
+import { runsOfGroup, standingOf } from "@/domain/batch/group-runs";
+import { openVirtualShop } from "@/test-support/virtual-shop";
+
+async function openGroup() {
+  const deviceIds = ["A", "B", "C", "D"];
+  const shop = await openVirtualShop({ guns: deviceIds });
+  const group = await shop.workspace.groups.save({ name: "Booth 1", deviceIds });
+  return { ...shop, shop, group };
+}
+
+it("saves each connected gun's own values, and keeps an absent gun's when overwriting", async () => {
+  const { shop, workspace, booth, group } = await openGroup();
+  booth.gun("B").changeAtGun({ kV: 75 });
+  booth.gun("D").set({ powered: false });
+  const { id } = await workspace.saveSetup({ name: "Gates", groupId: group.id });
+  booth.gun("A").changeAtGun({ kV: 50 });
+  booth.gun("B").changeAtGun({ kV: 10 });
+  booth.gun("B").set({ powered: false });
+  await workspace.saveSetup({ id, name: "Gates", groupId: group.id });
+
+  await shop.restart();
+  const [setup, ...others] = shop.workspace.setups.get();
+  const voltages = Object.entries(setup.setpoints).map(([gun, { kV }]) => `${gun} ${kV}`);
+  expect([voltages, others]).toEqual([["A 50", "B 75", "C 60"], []]);
+});
+
+it("deletes a group with its own setups, but not while its run is open", async () => {
+  const { workspace, group, clock } = await openGroup();
+  const other = await workspace.groups.save({ name: "Booth 2", deviceIds: ["A"] });
+  await workspace.saveSetup({ name: "Gates", groupId: group.id });
+  await workspace.saveSetup({ name: "Rails", groupId: other.id });
+  const { runId } = workspace.recorder.start({ deviceIds: group.deviceIds, group });
+  await expect(workspace.deleteGroup(group.id)).rejects.toMatchObject({ reason: "openSession" });
+  expect(workspace.setups.get()).toHaveLength(2);
+
+  await clock.play(3000);
+  await workspace.recorder.stop(runId);
+  await workspace.deleteGroup(group.id);
+  expect(workspace.groups.get()).toEqual([other]);
+  expect(workspace.setups.get().map((setup) => setup.name)).toEqual(["Rails"]);
+  expect((await workspace.runs.get(runId)).group.name).toBe("Booth 1");
+});
+
+it("tells each member's standing when two runs touch one group", async () => {
+  const { workspace, group, booth } = await openGroup();
+  const { recorder } = workspace;
+  const standings = () =>
+    group.deviceIds.map((id) => standingOf(id, runsOfGroup(group, recorder.openRuns.get())).kind);
+  const alone = recorder.start({ deviceIds: ["B"] });
+  expect(standings()).toEqual(["noRun", "elsewhere", "noRun", "noRun"]);
+  booth.gun("C").set({ powered: false });
+  recorder.start({ deviceIds: ["A", "B", "C"], group });
+  expect(standings()).toEqual(["recording", "elsewhere", "notRecorded", "leftOut"]);
+  await recorder.stop(alone.runId);
+  expect(standings()).toEqual(["recording", "notRecorded", "notRecorded", "leftOut"]);
+});

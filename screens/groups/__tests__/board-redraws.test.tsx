@@ -1,0 +1,79 @@
+import { NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { act, render, screen } from "@testing-library/react";
+import { expect, it, vi } from "vitest";
+import { tileView } from "@/components/groups/tile-view";
+import { totalsView } from "@/components/runs/totals-view";
+import { WordingProvider } from "@/components/wording";
+import { useWording } from "@/components/wording/wording-provider";
+import { ServicesProvider } from "@/composition/react/services-context";
+import { createStoredCache } from "@/composition/react/stored-cache";
+import { OverlayProvider } from "@/design-system";
+import { BoardScreen } from "@/screens/groups/board-screen";
+import { openVirtualShop } from "@/test-support/virtual-shop";
+
+vi.mock("@/components/groups/tile-view", { spy: true });
+vi.mock("@/components/runs/totals-view", { spy: true });
+vi.mock("@/components/wording/wording-provider", { spy: true });
+
+const Stack = createNativeStackNavigator();
+const IDS = Array.from({ length: 16 }, (_, index) => `A${index + 1}`);
+const flowing = (powderGs) => ({ kV: 60, mA: 0.05, powderGs, airM3h: 4, powerW: 30 });
+
+async function showRecordingBoard() {
+  const shop = await openVirtualShop({ guns: IDS, autoReport: false });
+  const group = await shop.workspace.groups.save({ name: "Booth 1", deviceIds: IDS });
+  shop.workspace.recorder.start({ deviceIds: IDS, group });
+  const focus = vi.spyOn(shop.workspace.fleet, "focus");
+  const app = { services: shop.services, cache: createStoredCache(shop.services), features: {} };
+  render(
+    <ServicesProvider app={app}>
+      <WordingProvider locale="en-GB" unitSystem="metric">
+        <OverlayProvider>
+          <NavigationContainer>
+            <Stack.Navigator screenOptions={{ headerShown: false }}>
+              <Stack.Screen
+                name="Board"
+                component={BoardScreen}
+                initialParams={{ groupId: group.id }}
+              />
+            </Stack.Navigator>
+          </NavigationContainer>
+        </OverlayProvider>
+      </WordingProvider>
+    </ServicesProvider>,
+  );
+  await act(async () => {
+    for (const gun of shop.booth.guns()) gun.report(flowing(2));
+    await shop.clock.play(1100);
+  });
+  return { shop, focus };
+}
+
+it("redraws only a reading's own tile, and the totals", async () => {
+  const { shop } = await showRecordingBoard();
+  // Every part of the board asks for the wording when it draws, so its callers are the redraws.
+  const wording = useWording.mock.results[0].value;
+  const drawn = new Set();
+  useWording.mockImplementation(() => {
+    drawn.add(/at (\w+) .*\.tsx/.exec(new Error().stack.split("\n").slice(2).join("\n"))[1]);
+    return wording;
+  });
+  vi.clearAllMocks();
+
+  await act(async () => {
+    shop.booth.gun("A7").report(flowing(3));
+    await shop.clock.play(1000);
+  });
+
+  expect(screen.getByTestId("tile-A7").textContent).toContain("180");
+  expect(tileView.mock.calls.map(([facts]) => facts.id)).toEqual(["A7"]);
+  expect(totalsView).toHaveBeenCalledOnce();
+  expect([...drawn].sort()).toEqual(["GunTile", "LiveTotals"]);
+  useWording.mockReset();
+});
+
+it("puts its guns first for links while it is open", async () => {
+  const { focus } = await showRecordingBoard();
+  expect(focus.mock.calls).toEqual([[IDS]]);
+});
