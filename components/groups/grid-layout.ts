@@ -5,13 +5,17 @@ const TILE = { leastWidth: 156, leastHeight: 134, mostHeight: 520, phoneHeight: 
 const USEFUL_WIDTH = 240;
 /** What the title, the totals, the buttons and the tabs take of a tablet's height, roughly. */
 const CHROME_HEIGHT = 340;
+const SIDE_MARGINS = 36;
 
 type Room = { width: number; height: number };
 
 /** From the window and not the room left, so that a notice that comes or goes moves no tile to another row. */
 export function columnsFor(count: number, window: Room, phone: boolean): number {
   if (phone) return 2;
-  const most = Math.max(2, Math.floor(window.width / (TILE.leastWidth + 2 * TILE_GAP)));
+  const most = Math.max(
+    2,
+    Math.floor((window.width - SIDE_MARGINS) / (TILE.leastWidth + TILE_GAP)),
+  );
   const score = (columns: number): number => {
     const rows = Math.ceil(count / columns);
     const width = Math.min(window.width / columns, USEFUL_WIDTH);

@@ -5,7 +5,6 @@ import { expect, it, vi } from "vitest";
 import { tileView } from "@/components/groups/tile-view";
 import { totalsView } from "@/components/runs/totals-view";
 import { WordingProvider } from "@/components/wording";
-import { useWording } from "@/components/wording/wording-provider";
 import { ServicesProvider } from "@/composition/react/services-context";
 import { createStoredCache } from "@/composition/react/stored-cache";
 import { OverlayProvider } from "@/design-system";
@@ -14,7 +13,17 @@ import { openVirtualShop } from "@/test-support/virtual-shop";
 
 vi.mock("@/components/groups/tile-view", { spy: true });
 vi.mock("@/components/runs/totals-view", { spy: true });
-vi.mock("@/components/wording/wording-provider", { spy: true });
+
+// Every part of the board asks for the wording when it draws, so its callers are the redraws.
+const drawn = vi.hoisted(() => new Set());
+vi.mock("@/components/wording/wording-provider", async (original) => {
+  const real = await original();
+  function useWording() {
+    drawn.add(/at ([A-Z]\w+) /.exec(new Error().stack)?.[1]);
+    return real.useWording();
+  }
+  return { ...real, useWording };
+});
 
 const Stack = createNativeStackNavigator();
 const IDS = Array.from({ length: 16 }, (_, index) => `A${index + 1}`);
@@ -52,13 +61,7 @@ async function showRecordingBoard() {
 
 it("redraws only a reading's own tile, and the totals", async () => {
   const { shop } = await showRecordingBoard();
-  // Every part of the board asks for the wording when it draws, so its callers are the redraws.
-  const wording = useWording.mock.results[0].value;
-  const drawn = new Set();
-  useWording.mockImplementation(() => {
-    drawn.add(/at (\w+) .*\.tsx/.exec(new Error().stack.split("\n").slice(2).join("\n"))[1]);
-    return wording;
-  });
+  drawn.clear();
   vi.clearAllMocks();
 
   await act(async () => {
@@ -70,7 +73,6 @@ it("redraws only a reading's own tile, and the totals", async () => {
   expect(tileView.mock.calls.map(([facts]) => facts.id)).toEqual(["A7"]);
   expect(totalsView).toHaveBeenCalledOnce();
   expect([...drawn].sort()).toEqual(["GunTile", "LiveTotals"]);
-  useWording.mockReset();
 });
 
 it("puts its guns first for links while it is open", async () => {
