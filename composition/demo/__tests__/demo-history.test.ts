@@ -69,7 +69,7 @@ describe("the demo's history", () => {
     const told = [];
     shop.workspace.onStored(() => told.push(storedRuns(shop).length));
     await shop.clock.play(FILLED_MS);
-    expect(told).toEqual([1, 13, 25, 37, RACKS]);
+    expect(told).toEqual([1, 7, 13, 19, 25, 31, 37, RACKS]);
   });
 
   it("leaves no run open or doubled when it is killed or switched off half way", async () => {

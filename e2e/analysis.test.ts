@@ -1,0 +1,150 @@
+import { expect, it } from "vitest";
+import { BLANK_WEIGH_IN } from "@/domain/efficiency/weigh-in";
+import { type App, openApp } from "@/e2e/support/app";
+
+const steady = { kV: 70, mA: 0.06, powderGs: 2, airM3h: 3.6, powerW: 36 };
+const SHOP = {
+  now: "2027-01-11T08:00:00Z",
+  holdClock: true,
+  guns: ["A1", "A2", "A3"].map((name) => ({ name, steady })),
+  prices: { powderPerKg: 10, airPerM3: 0, energyPerKWh: 0 },
+};
+
+const weighing = (depositedKg) => ({ weighIn: { ...BLANK_WEIGH_IN, depositedKg } });
+const choose = (app: App, name) => app.page.getByRole("radio", { name, exact: true }).click();
+const seeFigure = (app: App, name) => app.page.getByRole("group", { name }).waitFor();
+const seeChart = (app: App, name) =>
+  app.page.getByRole("img", { name }).locator("svg path").first().waitFor({ state: "attached" });
+const listedRuns = (app: App) =>
+  app.page.getByTestId("run-list").getByRole("button", { name: / kg/ });
+const expectListed = (app: App, count) =>
+  expect.poll(() => listedRuns(app).count(), { timeout: 15_000 }).toBe(count);
+
+it("11. Demo mode", async () => {
+  const app = await openApp({ ...SHOP, holdClock: false, guns: [{ name: "Booth A", steady }] });
+  await app.rig.holdClock();
+  await app.rig.recordRun({ seconds: 250, job: "Real gates" });
+  await app.rig.holdClock(false);
+  const realRun = () => app.inPage((rig) => rig.workspace().runs.latest());
+  const before = await realRun();
+  async function flipSwitch() {
+    await app.tab("Settings");
+    await app.page.getByRole("switch", { name: /Demo mode/ }).click();
+  }
+
+  await flipSwitch();
+  await app.see(/simulated guns and records/);
+  await app.tab("Devices");
+  for (const name of ["Gun 1", "Gun 2", "Gun 3"]) await app.see(name);
+  await app.miss("Booth A");
+  await app.tab("Analysis");
+  for (const what of ["Powder", "Air", "Energy", "Cost"]) await seeChart(app, `${what} by day`);
+  await choose(app, "Efficiency");
+  await app.see(/kg less powder/);
+  await app.tab("History");
+  await app.see("Garden gates");
+  await app.miss("Real gates");
+
+  await flipSwitch();
+  await app.miss(/simulated guns and records/);
+  await app.tab("Devices");
+  await app.see("Booth A");
+  await app.miss("Gun 1");
+  await app.tab("History");
+  await app.see("Real gates");
+  await expectListed(app, 1);
+  await app.tab("Analysis");
+  await choose(app, "Usage");
+  await seeFigure(app, /^Powder 0\.50 kg/);
+  expect(await realRun()).toEqual(before);
+});
+
+it("is empty at first, follows each save, and steps through periods", async () => {
+  const app = await openApp({ ...SHOP, viewport: "small" });
+  await app.tab("Analysis");
+  await app.see("No sessions in this period");
+  await app.shot("analysis-empty");
+
+  await app.rig.recordRun({ seconds: 250, guns: ["A1"] });
+  await seeChart(app, "Powder by day: 0.50 kg in all. Most: 0.50 kg (11 Jan)");
+  await seeChart(app, "Air by day: 0.25 m³");
+  await seeChart(app, "Energy by day: 0.0025 kWh");
+  await seeChart(app, "Cost by day: €5.00");
+  await choose(app, "Hour");
+  await seeChart(app, "Most: 0.50 kg (09:00)");
+  await app.shot("analysis-hour");
+  expect(await app.page.getByRole("button", { name: "Next day" }).isDisabled()).toBe(true);
+  await app.press("Previous day");
+  await app.see("No sessions in this period");
+  await app.press("Show the latest session");
+  await app.see("11 Jan 2027");
+
+  await app.page.getByLabel("Period").fill("2026-09-30");
+  await choose(app, "Month");
+  await app.see("No sessions in this period");
+  await app.press("Next year");
+  await seeChart(app, "Powder by month: 0.50 kg");
+});
+
+it("shows no cost of zero without prices, and leads to them", async () => {
+  const app = await openApp({ ...SHOP, prices: {}, preferences: { unitSystem: "imperial" } });
+  await app.rig.recordRun({ seconds: 250, guns: ["A1"] });
+  await app.tab("Analysis");
+  await seeChart(app, "Powder by day: 1.10 lb");
+  await app.see("No price set");
+  await app.miss("€0.00");
+  await app.press("Set prices");
+  await app.page.getByRole("heading", { name: "Prices" }).waitFor();
+});
+
+it("says where to save once there are enough runs, and leads to them", async () => {
+  const [usual, low] = ["Anthracite fine structure, outdoor grade", "Anthracite, low flow"];
+  const job = "Balcony railings, Hafenstraße 112, lot 7";
+  const gun = "Reciprocator north wall, upper gun no. 3";
+  const app = await openApp({
+    ...SHOP,
+    colorScheme: "dark",
+    guns: [gun, "A2"].map((name) => ({ name, steady })),
+    recipes: [{ name: usual }, { name: low, powderFlowPct: 35 }],
+  });
+  async function coat(powderFlowPct, depositedKg, name = job) {
+    for (const one of [gun, "A2"]) {
+      await app.gun(one).changeAtGun({ kV: 70, mA: 0.08, airFlowM3h: 4, powderFlowPct });
+    }
+    await app.rig.recordRun({ seconds: 25, job: name, edit: weighing(depositedKg) });
+  }
+  for (const flow of [45, 45, 45, 35, 35]) await coat(flow, flow === 45 ? 0.048 : 0.064);
+  await coat(45, null, "Brackets");
+  await app.tab("Analysis");
+  await choose(app, "Efficiency");
+  await app.see("Too few runs to say.");
+
+  await coat(35, 0.064);
+  await app.see("0.075 kg less powder (€0.75 before reclaim).");
+  await seeFigure(app, "First pass 56.0 %");
+  await seeFigure(app, "Weighed 85 % of powder");
+  await seeChart(app, "First pass by day");
+  await app.shot("analysis-efficiency");
+  await app.press(`${usual}: 3 runs`);
+  await expectListed(app, 3);
+  await app.press("Back");
+  await app.shot("analysis-savings");
+
+  await app.press(new RegExp(`^${usual}.*4 runs, 3 weighed`, "i"));
+  await expectListed(app, 4);
+  await app.press("Back");
+  await app.page
+    .getByRole("combobox", { name: "Within the job" })
+    .selectOption({ label: "Brackets" });
+  await app.see("1 run, none weighed");
+  await app.see("Too few runs to say.");
+
+  await app.press(/1 run needs a weight/);
+  await app.page.getByRole("heading", { name: "History" }).waitFor();
+  await expectListed(app, 1);
+  await app.tab("Analysis");
+  await choose(app, "Compare");
+  await seeChart(app, `A2: 56% shared; ${gun}: 56% shared`);
+  await seeChart(app, "A2: €72.00/h");
+  await app.shot("analysis-compare");
+});
