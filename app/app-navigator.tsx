@@ -5,6 +5,7 @@ import { RootStack } from "@/app/navigators";
 import { useWorkspace } from "@/composition/react";
 import { useColours, useScheme } from "@/design-system";
 import { DemoBand } from "@/screens/frame/demo-band";
+import { GunReturnAlert } from "@/screens/runs/gun-return-alert";
 
 function useNavigationTheme(): Theme {
   const { ground, ink } = useColours();
@@ -38,6 +39,7 @@ export function AppNavigator(): ReactNode {
           }}
         >
           <RootStack />
+          <GunReturnAlert />
         </NavigationContainer>
       </SafeAreaProvider>
     </>

@@ -8,3 +8,6 @@ export function sumOf<T>(items: Iterable<T>, amount: (item: T) => number): numbe
 export function quotient(dividend: number | null, divisor: number | null): number | null {
   return dividend === null || divisor === null || divisor <= 0 ? null : dividend / divisor;
 }
+
+export const clamp = (value: number, min: number, max: number): number =>
+  Math.min(max, Math.max(min, value));

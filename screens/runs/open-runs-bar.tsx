@@ -1,6 +1,73 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
+import { StyleSheet, useWindowDimensions } from "react-native";
+import { runsInBar } from "@/components/runs/bar-view";
+import { useWording } from "@/components/wording";
+import { useWorkspace } from "@/composition/react";
+import { useSignal } from "@/core/react/use-signal";
+import { ActionButton, Column, Row, Sheet, SPACE, useWindowClass } from "@/design-system";
+import { OpenRunCard } from "@/screens/runs/open-run-card";
+import { StorageFaultNotice } from "@/screens/runs/run-notices";
+import { useOpenRunOfGroup } from "@/screens/runs/use-open-run";
+import { useVisibleBoard } from "@/screens/runs/use-visible-board";
 
-/** Sits above the tab bar on every tab. */
+/** A phone at least this tall has room for two runs, one above the other. */
+const TALL_PHONE = 760;
+
+/** Sits above the tab bar on every tab. Runs that do not fit are one tap away, in a sheet. */
 export function OpenRunsBar(): ReactNode {
-  return null;
+  const { t } = useWording();
+  const { recorder } = useWorkspace();
+  const windowClass = useWindowClass();
+  const { height } = useWindowDimensions();
+  const [listing, setListing] = useState(false);
+  const all = useSignal(recorder.openRuns);
+  const fault = useSignal(recorder.fault);
+  const onBoard = useOpenRunOfGroup(useVisibleBoard());
+  const runs = all.filter((run) => run !== onBoard);
+  const places = { phone: height >= TALL_PHONE && !onBoard ? 2 : 1, tablet: 2, wide: 3 };
+  const placed = runsInBar(runs, places[windowClass]);
+  const count = runs.length - placed.length;
+  const across = windowClass !== "phone";
+  const closeList = (): void => setListing(false);
+  if (runs.length === 0 && !fault) return null;
+
+  return (
+    <Column role="region" aria-label={t("runs.bar.label")} gap="xs" style={styles.bar}>
+      <StorageFaultNotice />
+      <Row gap="xs" align="stretch">
+        <Column grow gap="xs" style={across && styles.across}>
+          {placed.map((run) => (
+            <OpenRunCard key={run.record.id} run={run} style={across && styles.share} />
+          ))}
+        </Column>
+        {count > 0 && (
+          <ActionButton
+            compact
+            variant="outline"
+            label={t("runs.bar.more", { count })}
+            accessibilityLabel={t("runs.bar.showAll", { count: all.length })}
+            onPress={() => setListing(true)}
+            style={styles.more}
+          />
+        )}
+      </Row>
+      <Sheet
+        open={listing}
+        title={t("runs.bar.label")}
+        closeLabel={t("common.close")}
+        onClose={closeList}
+      >
+        {all.map((run) => (
+          <OpenRunCard key={run.record.id} run={run} onLeave={closeList} />
+        ))}
+      </Sheet>
+    </Column>
+  );
 }
+
+const styles = StyleSheet.create({
+  bar: { paddingHorizontal: SPACE.s, paddingTop: SPACE.xs, paddingBottom: SPACE.s },
+  across: { flexDirection: "row" },
+  share: { flex: 1 },
+  more: { minWidth: 56 },
+});

@@ -1,7 +1,20 @@
 import type { ReactNode } from "react";
-import { Page } from "@/design-system";
+import { useWording } from "@/components/wording";
+import { useStoredQuery } from "@/composition/react";
 import type { ScreenProps } from "@/screens/routes";
+import { NoRunPage } from "@/screens/runs/no-run-page";
+import { OpenRunPage } from "@/screens/runs/open-run-page";
+import { SummaryPage } from "@/screens/runs/summary-page";
+import { useOpenRun } from "@/screens/runs/use-open-run";
 
+/** A run: live while it is open, and its summary from the moment that its end is stored. */
 export function RunScreen({ route }: ScreenProps<"Run">): ReactNode {
-  return <Page title={route.name} />;
+  const { runId } = route.params;
+  const { t } = useWording();
+  const open = useOpenRun(({ record }) => record.id === runId);
+  const stored = useStoredQuery(["run", runId], ({ runs }) => runs.get(runId), { enabled: !open });
+  if (open) return <OpenRunPage key={runId} run={open} />;
+  if (stored.data && stored.data.endedAt !== null)
+    return <SummaryPage key={runId} stored={stored.data} />;
+  return <NoRunPage title={t("runs.summary.title")} query={stored} />;
 }

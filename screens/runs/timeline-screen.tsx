@@ -1,7 +1,181 @@
-import type { ReactNode } from "react";
-import { Page } from "@/design-system";
-import type { ScreenProps } from "@/screens/routes";
+import { type ReactNode, useState } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { Footnotes } from "@/components/efficiency/footnotes";
+import { dotted } from "@/components/runs/run-title-view";
+import { EventList } from "@/components/timeline/event-list";
+import { OverviewStrip } from "@/components/timeline/overview-strip";
+import { MEASURE_TONES, type Measure, readoutView } from "@/components/timeline/readout-view";
+import { CursorStepper, MeasureTabs, ZoomButtons } from "@/components/timeline/timeline-controls";
+import { TracePlot } from "@/components/timeline/trace-plot";
+import { useTimelinePosition } from "@/components/timeline/use-timeline-position";
+import { lengthOf } from "@/components/timeline/viewport";
+import { useWording } from "@/components/wording";
+import { useStoredQuery } from "@/composition/react";
+import {
+  AppText,
+  Banner,
+  Column,
+  Page,
+  Panel,
+  Row,
+  SelectField,
+  SPACE,
+  useSize,
+  useWindowClass,
+} from "@/design-system";
+import type { RunRecord, SessionRecord } from "@/domain/recording/run";
+import { MEASURE_KINDS } from "@/domain/units/quantities";
+import { type ScreenProps, useAppNavigation } from "@/screens/routes";
+import { NoRunPage } from "@/screens/runs/no-run-page";
+import { useBands, useSampleUnder, useSessionStory } from "@/screens/runs/use-session-trace";
 
 export function TimelineScreen({ route }: ScreenProps<"Timeline">): ReactNode {
-  return <Page title={route.name} />;
+  const { runId, sessionId } = route.params;
+  const { t } = useWording();
+  // The stored run and not the live one, so that seconds on their way to disk do not look like a gap.
+  const query = useStoredQuery(["runAsStored", runId], ({ runs }) => runs.get(runId), {
+    followSamples: true,
+  });
+  const session = query.data?.sessions.find(({ id }) => id === sessionId);
+  if (!query.data || !session) return <NoRunPage title={t("timeline.title")} query={query} />;
+  return <Timeline key={runId} run={query.data} session={session} />;
 }
+
+type Props = { run: RunRecord; session: SessionRecord };
+
+function GunChoice({ run, session }: Props): ReactNode {
+  const { t } = useWording();
+  const navigation = useAppNavigation();
+  return (
+    <SelectField
+      hideLabel
+      label={t("timeline.gun")}
+      doneLabel={t("common.done")}
+      options={run.sessions.map(({ id, device }) => ({ value: String(id), label: device.name }))}
+      value={String(session.id)}
+      onChange={(id) => navigation.setParams({ sessionId: Number(id) })}
+      style={useWindowClass() === "phone" ? styles.narrowChoice : styles.choice}
+    />
+  );
+}
+
+function Timeline({ run, session }: Props): ReactNode {
+  const wording = useWording();
+  const { t, format } = wording;
+  const navigation = useAppNavigation();
+  const wide = useWindowClass() === "wide";
+  const [room, measureRoom] = useSize();
+  const [measure, setMeasure] = useState<Measure>("powderGs");
+  const marks = useSessionStory(run, session);
+  const story = marks.value;
+  const position = useTimelinePosition(story);
+  const bands = useBands(session, measure, position.shown);
+  const overview = useBands(session, measure, story.whole);
+  const sample = useSampleUnder(session, position.cursor);
+  const readout = readoutView(story, position.cursor, sample.value, wording);
+  const failed = [marks, bands, overview, sample].filter((read) => read.error);
+  const several = run.sessions.length > 1;
+
+  const retry = { label: t("common.tryAgain"), onPress: () => failed.map((read) => read.retry()) };
+  const side = (
+    <>
+      <EventList story={story} position={position} />
+      <Footnotes notes={[t("timeline.hint")]} />
+    </>
+  );
+
+  return (
+    <Page
+      scroll={false}
+      title={t("timeline.title")}
+      subtitle={dotted(
+        run.job || run.group?.name,
+        !several && session.device.name,
+        format.instant("date", run.startedAt),
+      )}
+      back={{ label: t("common.back"), onPress: navigation.goBack }}
+      actions={several && <GunChoice run={run} session={session} />}
+    >
+      <View onLayout={measureRoom} style={styles.room}>
+        <ScrollView style={styles.main} contentContainerStyle={styles.scrolled}>
+          <Column
+            gap="s"
+            style={{ minHeight: wide ? room.height : Math.min(room.height, TALLEST_UPRIGHT) }}
+          >
+            {failed[0]?.error && (
+              <Banner
+                tone="loss"
+                icon="error"
+                title={t("timeline.unreadable")}
+                message={failed[0].error.message}
+                actions={[retry]}
+              />
+            )}
+            {!story.sampled && (
+              <Banner
+                hatched
+                icon="link-off"
+                title={t("timeline.empty")}
+                message={t(run.endedAt === null ? "timeline.emptyOpenBody" : "timeline.emptyBody")}
+              />
+            )}
+            <MeasureTabs readout={readout} chosen={measure} onChoose={setMeasure} />
+            <Panel grow gap="xs" style={styles.card}>
+              <AppText variant="mono" tone="muted">
+                {t("timeline.showing", {
+                  unit: format.unit(MEASURE_KINDS[measure]),
+                  span: format.duration(lengthOf(position.shown)),
+                })}
+              </AppText>
+              <TracePlot {...{ measure, story, position, readout }} bands={bands.value} />
+              <OverviewStrip
+                {...{ story, position }}
+                bands={overview.value}
+                tone={MEASURE_TONES[measure]}
+              />
+            </Panel>
+            <Row wrap gap="s" style={styles.controls}>
+              <View style={styles.control}>
+                <ZoomButtons position={position} />
+              </View>
+              <View style={styles.control}>
+                <CursorStepper position={position} readout={readout} />
+              </View>
+            </Row>
+            <AppText
+              variant="caption"
+              tone="muted"
+              align="center"
+              numberOfLines={2}
+              style={styles.caption}
+            >
+              {readout.caption}
+            </AppText>
+          </Column>
+          {!wide && side}
+        </ScrollView>
+        {wide && (
+          <ScrollView style={styles.side} contentContainerStyle={styles.scrolled}>
+            {side}
+          </ScrollView>
+        )}
+      </View>
+    </Page>
+  );
+}
+
+const TALLEST_UPRIGHT = 620;
+
+const styles = StyleSheet.create({
+  room: { flex: 1, flexDirection: "row", gap: SPACE.l },
+  main: { flex: 1 },
+  side: { flexGrow: 0, width: 330 },
+  scrolled: { gap: SPACE.s },
+  card: { padding: SPACE.m },
+  controls: { columnGap: SPACE.xl },
+  control: { flexGrow: 1, flexBasis: 312 },
+  // Two lines' room, so that the plot keeps its height while the cursor moves.
+  caption: { minHeight: 38 },
+  narrowChoice: { width: 160 },
+  choice: { width: 330 },
+});

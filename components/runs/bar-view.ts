@@ -1,0 +1,49 @@
+import { dotted } from "@/components/runs/run-title-view";
+import { totalsView } from "@/components/runs/totals-view";
+import { joinFigure, type Wording } from "@/components/wording";
+import type { OpenRun } from "@/domain/recording/recorder";
+import type { RunRecord } from "@/domain/recording/run";
+
+export type RunHome =
+  | { screen: "Board"; groupId: string }
+  | { screen: "LiveControl"; deviceId: string }
+  | { screen: "Run"; runId: number };
+
+type Known = { hasGroup(id: string): boolean; hasDevice(id: string): boolean };
+
+/** Where a run is worked from; its own screen once its group or gun is gone. */
+export function homeOf({ id, group, sessions }: RunRecord, known: Known): RunHome {
+  if (group && known.hasGroup(group.id)) return { screen: "Board", groupId: group.id };
+  const deviceId = !group && sessions.length === 1 ? sessions[0]?.device.id : undefined;
+  return deviceId && known.hasDevice(deviceId)
+    ? { screen: "LiveControl", deviceId }
+    : { screen: "Run", runId: id };
+}
+
+function urgency({ record, gunsBack }: OpenRun): number {
+  if (gunsBack.length > 0) return 2;
+  return record.sessions.some((session) => session.state === "interrupted") ? 1 : 0;
+}
+
+/** The runs that get a place in the bar. Those that need the operator win one; the order stays. */
+export function runsInBar(runs: readonly OpenRun[], places: number): OpenRun[] {
+  const placed = [...runs].sort((a, b) => urgency(b) - urgency(a)).slice(0, places);
+  return runs.filter((run) => placed.includes(run));
+}
+
+/** "12:41 · 14.86 kg · €136.92" */
+export function barFigures(run: RunRecord, elapsedMs: number, wording: Wording): string {
+  const { time, powder, cost } = totalsView(run, elapsedMs, wording).totals;
+  return dotted(
+    time.value,
+    joinFigure({ unit: "", ...powder }),
+    cost.value !== wording.t("format.blank") &&
+      wording.format.atLeast(cost.value, cost.prefix !== undefined),
+  );
+}
+
+/** The runs in which a gun has come back, where none was waiting before. */
+export function newlyBack(before: readonly OpenRun[], now: readonly OpenRun[]): OpenRun[] {
+  const waited = before.filter((run) => run.gunsBack.length > 0).map((run) => run.record.id);
+  return now.filter((run) => run.gunsBack.length > 0 && !waited.includes(run.record.id));
+}

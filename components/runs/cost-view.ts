@@ -1,0 +1,134 @@
+import { gunNames } from "@/components/runs/run-title-view";
+import { type CostFigure, costFigure } from "@/components/runs/totals-view";
+import type { Wording } from "@/components/wording";
+import { quotient, sumOf } from "@/core/numbers";
+import type { IconId, Tone } from "@/design-system";
+import type { Currency } from "@/domain/costs/prices";
+import { isUnaccountedFor, runUsage, sessionUsage } from "@/domain/recording/figures";
+import type { RunRecord } from "@/domain/recording/run";
+import { type PriceKind, type QuantityKind, scaleOf } from "@/domain/units/quantities";
+import { roundHalfUp } from "@/domain/units/rounding";
+
+const COST_ITEMS = [
+  {
+    name: "powder",
+    icon: "grain",
+    used: "powderKg",
+    price: "powderPerKg",
+    kind: "mass",
+    per: "powderPrice",
+  },
+  {
+    name: "air",
+    icon: "air",
+    used: "airM3",
+    price: "airPerM3",
+    kind: "airVolume",
+    per: "airPrice",
+  },
+  {
+    name: "energy",
+    icon: "bolt",
+    used: "energyKWh",
+    price: "energyPerKWh",
+    kind: "energy",
+    per: "energyPrice",
+  },
+] as const;
+
+/** More places for the quantity and for the price, the fewest first. */
+const MORE_PLACES = [0, 1, 2, 3, 4, 5]
+  .flatMap((quantity, _, all) => all.map((price) => ({ quantity, price })))
+  .sort((a, b) => a.quantity + a.price - (b.quantity + b.price));
+
+export type CostRow = {
+  label: string;
+  icon: IconId;
+  tone: Tone;
+  quantity: string;
+  /** Its part of the total. */
+  ratio: number | null;
+  /** Both blank without a price. */
+  arithmetic: string | null;
+  cost: CostFigure | null;
+};
+
+export type CostView = { total: CostFigure | null; rows: CostRow[]; notes: string[] };
+
+type Factors = { kind: QuantityKind; per: PriceKind; used: number; price: number };
+
+/** "4.961 kg × €9.20", with as many places as it takes for the product to be the shown cost. */
+export function costArithmetic(
+  { kind, per, used, price }: Factors,
+  currency: Currency,
+  { t, format }: Wording,
+): string {
+  const usual = format.figure(kind, used).value.split(format.decimalMark)[1]?.length ?? 0;
+  const { finest } = scaleOf(per, format.unitSystem);
+  const asRead = (of: QuantityKind, stored: number, places: number): number =>
+    format.toStored(of, roundHalfUp(format.toShown(of, stored), places));
+  const cost = format.money(used * price, currency);
+  const more = MORE_PLACES.find((extra) => {
+    const product =
+      asRead(kind, used, usual + extra.quantity) * asRead(per, price, finest + extra.price);
+    return format.money(product, currency) === cost;
+  });
+
+  const usualPrice = format.price(per, price, currency);
+  const perUnit = usualPrice.includes("/") ? `/${format.unit(per)}` : "";
+  const finerPrice = (places: number): string =>
+    format.currencySign(currency) + format.number(format.toShown(per, price), places) + perUnit;
+  return t(more ? "runs.summary.arithmetic" : "runs.summary.roughly", {
+    quantity: format.amount(kind, used, usual + (more?.quantity ?? 0)),
+    price: more?.price ? finerPrice(finest + more.price) : usualPrice,
+  });
+}
+
+function missingNotes(run: RunRecord, wording: Wording): string[] {
+  const { t, format } = wording;
+  const unrecorded = run.sessions.filter(isUnaccountedFor);
+  const gapped = run.sessions
+    .filter((session) => !isUnaccountedFor(session))
+    .map((session) => sessionUsage(run, session));
+  const time = format.duration(sumOf(gapped, (usage) => usage.missingMs));
+  return [
+    gapped.some((usage) => usage.incomplete) && t("runs.summary.missingTime", { time }),
+    unrecorded.length > 0 && t("runs.summary.missingGuns", { guns: gunNames(unrecorded, wording) }),
+  ].filter((note) => note !== false);
+}
+
+export function costView(run: RunRecord, wording: Wording): CostView {
+  const { t, format } = wording;
+  const usage = runUsage(run);
+  const { costs } = usage;
+  const prefix = usage.incomplete ? t("runs.atLeast") : undefined;
+
+  const rows = COST_ITEMS.map(({ name, icon, kind, per, ...keys }): CostRow => {
+    const [used, price] = [usage[keys.used], run.prices[keys.price]];
+    return {
+      label: t(`runs.totals.${name}`),
+      icon,
+      tone: name,
+      quantity: format.amount(kind, used),
+      ratio: quotient(costs[name], costs.total),
+      arithmetic:
+        price === null ? null : costArithmetic({ kind, per, used, price }, costs.currency, wording),
+      cost: price === null ? null : { value: format.money(costs[name], costs.currency), prefix },
+    };
+  });
+
+  // A row under a cent reads "<0.01", so it may stand for either 0 or 1 cent.
+  const cents = COST_ITEMS.map(({ name }) => (costs[name] ?? 0) * 100);
+  const least = sumOf(cents, (part) => (part < 1 ? 0 : roundHalfUp(part, 0)));
+  const most = sumOf(cents, (part) => (part < 1 ? Math.ceil(part) : roundHalfUp(part, 0)));
+  const totalCents = roundHalfUp((costs.total ?? 0) * 100, 0);
+  return {
+    total: costs.total === null ? null : costFigure(costs.total, usage, wording),
+    rows,
+    notes: [
+      ...missingNotes(run, wording),
+      ...(costs.unpriced && costs.total !== null ? [t("runs.summary.unpriced")] : []),
+      ...(totalCents < least || totalCents > most ? [t("runs.summary.roundedOnce")] : []),
+    ],
+  };
+}

@@ -1,0 +1,72 @@
+import { setpointsText } from "@/components/guns/setpoints-text";
+import { dotted } from "@/components/runs/run-title-view";
+import type { SessionStory } from "@/components/timeline/story";
+import type { Figure, Wording } from "@/components/wording";
+import type { Tone } from "@/design-system";
+import type { Measures } from "@/domain/guns/gun";
+import { MEASURE_KINDS } from "@/domain/units/quantities";
+
+export type Measure = keyof Measures;
+
+export const MEASURE_TONES: Record<Measure, Tone> = {
+  kV: "energy",
+  mA: "energy",
+  powderGs: "powder",
+  airM3h: "air",
+  powerW: "energy",
+};
+
+/** The cursor reads a sample that lies up to this far to either side of it. */
+export const CURSOR_REACH_MS = 500;
+
+export type TimedSample = Measures & { at: number };
+
+export type ReadoutView = {
+  /** The cursor, moved onto its sample where one is in reach. */
+  at: number;
+  /** Blank where there is no data. */
+  sample: Measures | null;
+  time: string;
+  elapsed: string;
+  /** The setpoints and recipe in force, or that there is no data. */
+  caption: string;
+  measures: (Figure & { measure: Measure; label: string })[];
+};
+
+function hasDataAt({ sampled, gaps }: SessionStory, at: number): boolean {
+  const [early, late] = [at - CURSOR_REACH_MS, at + CURSOR_REACH_MS];
+  if (!sampled || late < sampled.from || early > sampled.to) return false;
+  return !gaps.some(({ from, to }) => early > from && late < to);
+}
+
+/** `found` is the last sample at or before the cursor's reach. */
+export function readoutView(
+  story: SessionStory,
+  cursor: number,
+  found: TimedSample | null,
+  wording: Wording,
+): ReadoutView {
+  const { t, format } = wording;
+  const at = found && Math.abs(found.at - cursor) <= CURSOR_REACH_MS ? found.at : cursor;
+  const covered = hasDataAt(story, cursor);
+  const sample = covered ? found : null;
+  const setting = story.settings.filter((one) => one.at <= at).at(-1);
+  const held =
+    setting &&
+    t("timeline.set", {
+      setpoints: dotted(setting.recipe?.name, setpointsText(setting.setpoints, wording)),
+    });
+  return {
+    at,
+    sample,
+    time: format.instant("timeWithSeconds", at),
+    elapsed: t("timeline.intoRun", { time: format.stopwatch(at - story.whole.from) }),
+    caption: covered ? (held ?? "") : t("timeline.noData"),
+    measures: (Object.keys(MEASURE_KINDS) as Measure[]).map((measure) => ({
+      measure,
+      label: t(`timeline.measures.${measure}`),
+      value: format.figure(MEASURE_KINDS[measure], sample?.[measure] ?? null).value,
+      unit: format.unit(MEASURE_KINDS[measure]),
+    })),
+  };
+}

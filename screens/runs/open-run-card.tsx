@@ -1,0 +1,132 @@
+import type { ReactNode } from "react";
+import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+import { barFigures, homeOf } from "@/components/runs/bar-view";
+import { interruptionView } from "@/components/runs/notice-view";
+import { dotted, runTitle } from "@/components/runs/run-title-view";
+import { openRunState } from "@/components/runs/totals-view";
+import { useWording } from "@/components/wording";
+import { useServices, useWorkspace } from "@/composition/react";
+import { useSignal } from "@/core/react/use-signal";
+import {
+  ActionButton,
+  AppText,
+  Column,
+  Icon,
+  Panel,
+  RADIUS,
+  Row,
+  SIZE,
+  SPACE,
+  StatusMark,
+  Touch,
+} from "@/design-system";
+import type { OpenRun } from "@/domain/recording/recorder";
+import { showBoard, useAppNavigation } from "@/screens/routes";
+import { useRunControls } from "@/screens/runs/use-run-controls";
+
+type Props = {
+  run: OpenRun;
+  /** Called before the card leads to another screen. */
+  onLeave?: () => void;
+  style?: StyleProp<ViewStyle>;
+};
+
+/** One open run: its figures, the way back to it, and Resume or Finish when it waits for them. */
+export function OpenRunCard({ run, onLeave, style }: Props): ReactNode {
+  const wording = useWording();
+  const { t } = wording;
+  const { groups, devices, recorder } = useWorkspace();
+  const navigation = useAppNavigation();
+  const controls = useRunControls();
+  const { record, elapsedMs } = useSignal(run.live);
+  const fault = useSignal(recorder.fault);
+  const now = useServices().clock.now();
+  const notice = fault ? null : interruptionView(run, now, wording);
+  const state = openRunState(record, wording);
+  const title = runTitle(record, wording);
+  const figures = barFigures(record, elapsedMs, wording);
+
+  function goBackToIt(): void {
+    onLeave?.();
+    const home = homeOf(record, {
+      hasGroup: (id) => groups.find(id) !== undefined,
+      hasDevice: (id) => devices.find(id) !== undefined,
+    });
+    if (home.screen === "Board") showBoard(navigation, home.groupId);
+    else if (home.screen === "Run") navigation.navigate("Run", { runId: home.runId });
+    else navigation.navigate("LiveControl", { deviceId: home.deviceId });
+  }
+
+  function finish(): void {
+    onLeave?.();
+    controls.finish(record.id);
+  }
+
+  return (
+    <Panel testID="open-run" gap="none" outline={notice?.tone} style={[styles.card, style]}>
+      <Touch
+        aria-label={t("runs.bar.open", {
+          run: title,
+          status: dotted(notice?.title ?? state.label, figures),
+        })}
+        onPress={goBackToIt}
+        style={styles.main}
+      >
+        {notice ? (
+          <Column gap="none" role="status">
+            <Row gap="xs">
+              <Icon name={notice.icon} tone={notice.tone} size={18} />
+              <AppText variant="strong" numberOfLines={2}>
+                {notice.title}
+              </AppText>
+            </Row>
+            <AppText variant="mono" tone="muted" numberOfLines={1}>
+              {dotted(title, figures)}
+            </AppText>
+          </Column>
+        ) : (
+          <Column gap="none">
+            <Row gap="s">
+              <AppText grow variant="strong" numberOfLines={1}>
+                {title}
+              </AppText>
+              <StatusMark {...state} />
+            </Row>
+            <AppText variant="mono" numberOfLines={1}>
+              {figures}
+            </AppText>
+          </Column>
+        )}
+      </Touch>
+      {notice && (
+        <Row gap="s" style={styles.actions}>
+          {notice.canFinish && (
+            <ActionButton grow variant="outline" label={t("runs.finish")} onPress={finish} />
+          )}
+          <ActionButton grow label={t("runs.resume")} onPress={() => controls.resume(record.id)} />
+        </Row>
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    alignContent: "center",
+    padding: 0,
+    borderRadius: RADIUS.card,
+  },
+  main: {
+    flexGrow: 99,
+    flexShrink: 1,
+    flexBasis: 200,
+    justifyContent: "center",
+    minHeight: SIZE.booth,
+    paddingHorizontal: SPACE.l,
+    paddingVertical: SPACE.xs,
+  },
+  actions: { flexGrow: 1, padding: 6 },
+});

@@ -1,0 +1,54 @@
+import type { ReactNode } from "react";
+import { SessionRow } from "@/components/runs/session-row";
+import { sessionRows } from "@/components/runs/session-row-view";
+import { useWording } from "@/components/wording";
+import { useWorkspace } from "@/composition/react";
+import { Column, SectionLabel, useConfirm } from "@/design-system";
+import type { RunRecord, SessionRecord } from "@/domain/recording/run";
+import { useAttempt } from "@/screens/hooks/use-attempt";
+import { useAppNavigation } from "@/screens/routes";
+
+/** A row for each gun of the run. What is changed here is stored at once. */
+export function RunGuns({ run }: { run: RunRecord }): ReactNode {
+  const wording = useWording();
+  const { t } = wording;
+  const { runs } = useWorkspace();
+  const navigation = useAppNavigation();
+  const confirm = useConfirm();
+  const { attempt } = useAttempt();
+  // Deleting the only session is deleting the run, which has its own button.
+  const deletable = run.endedAt !== null && run.sessions.length > 1;
+
+  async function remove({ id, device }: SessionRecord): Promise<void> {
+    const sure = await confirm({
+      title: t("runs.remove.sessionTitle", { gun: device.name }),
+      message: t("runs.remove.sessionBody"),
+      confirmLabel: t("common.delete"),
+      cancelLabel: t("common.cancel"),
+      destructive: true,
+    });
+    if (sure) await attempt(() => runs.deleteSession(run.id, id));
+  }
+
+  return (
+    <Column gap="s">
+      <SectionLabel>
+        {t(run.sessions.length > 1 ? "runs.gun.heading" : "timeline.gun")}
+      </SectionLabel>
+      {sessionRows(run, wording).map((row) => {
+        const { id: sessionId, device } = row.session;
+        return (
+          <SessionRow
+            key={sessionId}
+            row={row}
+            onOpen={() => navigation.navigate("Timeline", { runId: run.id, sessionId })}
+            onDidNotSpray={(said) =>
+              attempt(() => runs.edit(run.id, { didNotSpray: { [device.id]: said } }))
+            }
+            onDelete={deletable ? () => remove(row.session) : undefined}
+          />
+        );
+      })}
+    </Column>
+  );
+}
