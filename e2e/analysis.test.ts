@@ -125,12 +125,12 @@ it("says where to save once there are enough runs, and leads to them", async () 
   await seeFigure(app, "Weighed 85 % of powder");
   await seeChart(app, "First pass by day");
   await app.shot("analysis-efficiency");
-  await app.press(`${usual}: 3 runs`);
+  await app.press(`3 runs on ${usual}`);
   await expectListed(app, 3);
   await app.press("Back");
   await app.shot("analysis-savings");
 
-  await app.press(new RegExp(`^${usual}.*4 runs, 3 weighed`, "i"));
+  await app.press(new RegExp(`^${usual}.*4\\sruns,\\s3\\sweighed`, "i"));
   await expectListed(app, 4);
   await app.press("Back");
   await app.page

@@ -15,6 +15,15 @@ export type CompareView = {
   costNotes: string[];
 };
 
+const NAME_END = 5;
+
+/** Guns' names tend to differ at the end, so a long one loses its middle. */
+function axisName(name: string): string {
+  const letters = [...name];
+  if (letters.length <= 2 * NAME_END + 2) return name;
+  return `${letters.slice(0, NAME_END).join("")}…${letters.slice(-NAME_END).join("")}`;
+}
+
 function gunChart(
   guns: readonly GunSummary[],
   chart: Pick<ChartView, "title" | "unit" | "series" | "range">,
@@ -31,7 +40,7 @@ function gunChart(
     ...chart,
     kind: "bar",
     everyLabel: true,
-    categories: guns.map((gun) => gun.name),
+    categories: guns.map((gun) => axisName(gun.name)),
     summary: t("analysis.guns.summary", { title: chart.title, entries: entries.join("; ") }),
   };
 }

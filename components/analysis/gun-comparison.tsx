@@ -11,6 +11,8 @@ import { useWording } from "@/components/wording";
 import { Panel } from "@/design-system";
 import type { GunReport } from "@/domain/analysis/gun-report";
 
+const CHART_HEIGHT = 210;
+
 type Props = OpensRuns & { report: GunReport; onSetPrices(): void };
 
 export function GunComparison({ report, onOpenRuns, onSetPrices }: Props): ReactNode {
@@ -21,7 +23,7 @@ export function GunComparison({ report, onOpenRuns, onSetPrices }: Props): React
       <CardGrid>
         {view.efficiency ? (
           <Panel grow gap="s" label={view.efficiency.title}>
-            <LateChart chart={view.efficiency} height={190} />
+            <LateChart chart={view.efficiency} height={CHART_HEIGHT} />
             <Footnotes notes={view.efficiencyNotes} />
           </Panel>
         ) : (
@@ -29,7 +31,7 @@ export function GunComparison({ report, onOpenRuns, onSetPrices }: Props): React
         )}
         {view.costs.map((chart) => (
           <Panel key={chart.title} grow gap="s" label={chart.title}>
-            <LateChart chart={chart} height={190} />
+            <LateChart chart={chart} height={CHART_HEIGHT} />
             <Footnotes notes={view.costNotes} />
           </Panel>
         ))}

@@ -13,7 +13,7 @@ export function Overview({ pool }: { pool: RunPool }): ReactNode {
   const { stats, shares, notes } = overviewView(pool, useWording());
   return (
     <Panel testID="efficiency-overview">
-      <Row wrap align="flex-start" justify="space-between">
+      <Row wrap align="flex-start" justify={phone ? "flex-start" : "space-between"}>
         {stats.map(({ label, prefix, ...figure }) => (
           <Column key={label} style={phone && styles.half}>
             <Stat label={label} detail={prefix} {...figure} />
@@ -52,4 +52,4 @@ export function Trend({ report }: { report: EfficiencyReport }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ half: { flexGrow: 1, flexBasis: "45%" } });
+const styles = StyleSheet.create({ half: { minWidth: "42%", maxWidth: "100%" } });

@@ -4,7 +4,12 @@ import type { RowView, RunsLink } from "@/components/analysis/breakdown-view";
 import { ShowMore } from "@/components/analysis/show-more";
 import { AppText, Column, Figure, Level, Row, SIZE, SPACE } from "@/design-system";
 
+/** Sixteen guns and the racks that they shared. */
+const FIRST_ROWS = 18;
+
 export type OpensRuns = { onOpenRuns(link: RunsLink): void };
+
+const unbroken = (fact: string): string => fact.replace(/ /g, "\u00a0");
 
 // The facts run under the figure, since beside it a phone leaves them a word a line.
 function RunRow({ row, onOpenRuns }: OpensRuns & { row: RowView }): ReactNode {
@@ -23,13 +28,7 @@ function RunRow({ row, onOpenRuns }: OpensRuns & { row: RowView }): ReactNode {
         </AppText>
         <Figure size="small" {...figure} />
       </Row>
-      <Row wrap gap="none" style={styles.facts}>
-        {facts.map((fact) => (
-          <AppText key={fact} variant="mono">
-            {fact}
-          </AppText>
-        ))}
-      </Row>
+      <AppText variant="mono">{facts.map(unbroken).join("\u00a0· ")}</AppText>
     </Level>
   );
 }
@@ -40,7 +39,7 @@ export function RunRows({ rows, onOpenRuns }: OpensRuns & { rows: RowView[] }): 
     <Column gap="s">
       <ShowMore
         items={rows}
-        first={10}
+        first={FIRST_ROWS}
         draw={(row) => <RunRow key={row.key} row={row} onOpenRuns={onOpenRuns} />}
       />
     </Column>
@@ -49,5 +48,4 @@ export function RunRows({ rows, onOpenRuns }: OpensRuns & { rows: RowView[] }): 
 
 const styles = StyleSheet.create({
   row: { minHeight: SIZE.booth, paddingHorizontal: SPACE.l, paddingVertical: SPACE.m },
-  facts: { columnGap: SPACE.l },
 });

@@ -48,10 +48,11 @@ function foundAdvice(
   const pct = (one: Contender): string => format.amount("percent", one.efficiencyPct);
   const count = [best, ...others].flatMap((one) => one.runIds).length;
   return {
-    lead: t("analysis.save.best", { job, recipe: best.recipe.name, best: pct(best) }),
+    lead: job,
     findings: others.map((other) => ({
       text: t("analysis.save.spared", {
         best: pct(best),
+        winner: best.recipe.name,
         recipe: other.recipe.name,
         own: pct(other),
       }),

@@ -72,8 +72,10 @@ function costParts(
 ): CardParts {
   const { t, format } = wording;
   const { cost, incomplete, unpriced } = usage.total;
-  const money = (kind: keyof typeof cost): string =>
-    format.money(cost[kind][currency] ?? null, currency);
+  const money = (kind: keyof typeof cost): string => {
+    const amount = cost[kind][currency];
+    return amount === undefined ? t("analysis.usage.withoutPrice") : format.money(amount, currency);
+  };
   return {
     total: {
       value: money("total"),

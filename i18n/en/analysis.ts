@@ -25,6 +25,7 @@ export const analysis = {
     costIn: "Cost in {{currency}}",
     peak: "Most: {{amount}} ({{when}})",
     items: "Powder {{powder}} · air {{air}} · energy {{energy}}",
+    withoutPrice: "unpriced",
     summary: "{{title}}: {{total}} in all. {{detail}}",
     setPrices: "Set prices",
     noPriceBody: "Prices set now apply to new runs. For a stopped run, use Correct prices.",
@@ -74,14 +75,13 @@ export const analysis = {
   },
   save: {
     title: "Where to save",
-    best: "{{job}}: {{recipe}} did best, at {{best}}.",
-    spared: "At {{best}}, the runs on {{recipe}} ({{own}}) would have needed",
+    spared: "At the {{best}} of “{{winner}}”, the runs on “{{recipe}}” ({{own}}) would have needed",
     less: "{{mass}} less powder.",
     lessAndCost: "{{mass}} less powder ({{cost}} before reclaim).",
     basis: "From {{count, number}} weighed runs of this job.",
     basisWithEstimates:
       "From {{count, number}} weighed runs of this job, {{estimates, number}} estimated from film.",
-    link: "{{recipe}}: {{runs}}",
+    link: "{{runs}} on {{recipe}}",
     level: "{{job}}: its recipes did equally well.",
     tooFew: "Too few runs to say.",
     needs:

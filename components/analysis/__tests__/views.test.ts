@@ -116,12 +116,17 @@ describe("where to save", () => {
   it("gives the mass and the money, and leads to the runs behind them", () => {
     expect(adviceOn(runsOn("Usual", 3, 4.8), runsOn("Low", 3, 6.4))).toMatchObject([
       {
-        lead: "Garden gates: Low did best, at 64%.",
-        findings: [{ stressed: "7.50 kg less powder (€75.00 before reclaim)." }],
+        lead: "Garden gates",
+        findings: [
+          {
+            text: "At the 64% of “Low”, the runs on “Usual” (48%) would have needed",
+            stressed: "7.50 kg less powder (€75.00 before reclaim).",
+          },
+        ],
         basis: "From 6 weighed runs of this job.",
         links: [
-          { label: "Low: 3 runs", runIds: [4, 5, 6] },
-          { label: "Usual: 3 runs", runIds: [1, 2, 3] },
+          { label: "3 runs on Low", runIds: [4, 5, 6] },
+          { label: "3 runs on Usual", runIds: [1, 2, 3] },
         ],
       },
     ]);
@@ -136,6 +141,14 @@ describe("where to save", () => {
 });
 
 describe("the comparison", () => {
+  it("keeps long names apart on the axis", () => {
+    const guns = [1, 12].map((id) =>
+      sprayingSession(id, 1, { device: { id, name: `Reciprocator north ${id}` } }),
+    );
+    const [cost] = compareView(analyse([weighedRun(guns)]), metric).costs;
+    expect(cost.categories).toEqual(["Recip…rth 1", "Recip…th 12"]);
+  });
+
   it("hatches shared weights, at one height for the guns that shared them", () => {
     const report = analyse([
       weighedRun([1, 1], { depositedKg: 1.5 }),
