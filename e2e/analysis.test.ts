@@ -148,3 +148,67 @@ it("says where to save once there are enough runs, and leads to them", async () 
   await seeChart(app, "A2: €72.00/h");
   await app.shot("analysis-compare");
 });
+
+it("agrees in every view as a three-gun run is stopped, weighed from History and corrected", async () => {
+  const guns = [8, 8, 4].map((powderGs, at) => ({
+    name: `A${at + 1}`,
+    steady: { ...steady, powderGs },
+  }));
+  const app = await openApp({ ...SHOP, guns, groups: [{ name: "Booth 1" }], viewport: "tablet" });
+  async function openSummary() {
+    await app.tab("History");
+    await listedRuns(app).first().click();
+    await app.page.getByRole("textbox", { name: "Deposited" }).waitFor();
+  }
+
+  async function expectEverywhere({ pct, lost, cost, compared }) {
+    await app.tab("History");
+    const listed = () => listedRuns(app).first().innerText();
+    await expect.poll(listed, { timeout: 15_000 }).toContain(pct ? `${pct}%` : "Needs a weight");
+    expect(await listed()).toMatch(new RegExp(`5\\.00 kg.*${cost}`, "s"));
+    await openSummary();
+    await app.see(cost);
+    if (pct) for (const text of [`Efficiency ${pct}%`, `(${lost})`]) await app.see(text);
+    await app.press("Close");
+
+    await app.tab("Analysis");
+    await choose(app, "Usage");
+    await seeFigure(app, /^Powder 5\.00 kg/);
+    await seeFigure(app, `Cost ${cost}`);
+    await choose(app, "Efficiency");
+    await seeFigure(app, pct ? `First pass ${pct}.0 %` : "First pass —");
+    await seeFigure(app, `Lost ${lost}`);
+    await (pct ? app.miss : app.see)("1 run needs a weight");
+    await choose(app, "Compare");
+    await (pct ? seeChart(app, compared) : app.see("No run in this period has a weight yet."));
+  }
+
+  await app.tab("Groups");
+  await app.press(/^Booth 1/);
+  await app.press("Start session");
+  await app.rig.fastForward(251_000);
+  await app.press("Stop session");
+  await app.see("€50.00");
+  await app.press("Close");
+  await expectEverywhere({ pct: null, lost: "—", cost: "€50.00" });
+
+  await openSummary();
+  await app.type("Deposited", "3");
+  await app.press("Save");
+  const shared = "A1: 60% shared; A2: 60% shared; A3: 60% shared";
+  await expectEverywhere({ pct: 60, lost: "€20.00", cost: "€50.00", compared: shared });
+
+  await openSummary();
+  await app.press("More about efficiency");
+  await app.page.getByRole("checkbox", { name: /^A3/ }).click();
+  await app.type("Deposited", "2,8");
+  await app.press("Save");
+  await app.see("Efficiency 70%");
+  await app.press("Correct prices");
+  await app.type("Powder price", "12");
+  await app.press("Save");
+  await app.see("Prices corrected");
+  await app.press("Close");
+  const corrected = "A1: 70% shared; A2: 70% shared; A3: —";
+  await expectEverywhere({ pct: 70, lost: "€14.40", cost: "€60.00", compared: corrected });
+});

@@ -50,6 +50,22 @@ describe("pooled runs", () => {
     );
   });
 
+  it("gives the manual's example", () => {
+    const runs = [
+      weighedRun([10], { depositedKg: 6, reclaimedKg: 3 }),
+      weighedRun([5], { depositedKg: 2 }),
+      weighedRun([5]),
+    ];
+    expect(analyse(runs).whole).toMatchObject({
+      efficiencyPct: near(800 / 15),
+      utilisationPct: near(800 / 12),
+      lostKg: 4,
+      lostCost: { EUR: 40 },
+      weighedPct: 75,
+      counts: { noReclaim: 1 },
+    });
+  });
+
   it("keeps currencies apart", () => {
     const { whole } = analyse([...runsOn("A", 1, 6), ...runsOn("A", 1, 7, { prices: DOLLARS })]);
     expect(whole.lostCost).toEqual({ EUR: 40, USD: 60 });
