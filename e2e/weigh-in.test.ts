@@ -1,0 +1,217 @@
+import { expect, it } from "vitest";
+import { type App, type AppOptions, openApp } from "@/e2e/support/app";
+
+const JOB = "Garden gates";
+const gun = (name, powderGs) => ({
+  name,
+  steady: { kV: 70, mA: 0.06, powderGs, airM3h: 4.5, powerW: 40 },
+});
+
+/** In 250 s these spray the 2, 2 and 1 kg of the manual's example. */
+const SHOP = {
+  holdClock: true,
+  guns: [gun("A1", 8), gun("A2", 8), gun("A3", 4)],
+  prices: { powderPerKg: 10, airPerM3: 0.04, energyPerKWh: 0.3 },
+};
+
+const RACK = {
+  Before: "148,2",
+  After: " 151.2 kg",
+  Parts: "25",
+  Rejects: "5",
+  "Area each": "1",
+  Reclaimed: "1,5",
+  "Target film": "70",
+  Density: "1.5",
+};
+
+const field = (app: App, name) => app.page.getByRole("textbox", { name, exact: true });
+const method = (app: App, name) => app.page.getByRole("radio", { name, exact: true }).click();
+const storedRun = (app: App) => app.inPage((rig) => rig.workspace().runs.latest());
+
+const expectText = (app: App, testId, pattern) =>
+  expect
+    .poll(() => app.page.getByTestId(testId).filter({ visible: true }).allInnerTexts(), {
+      timeout: 15_000,
+    })
+    .toContainEqual(expect.stringMatching(pattern));
+
+async function fill(app: App, texts) {
+  for (const [name, text] of Object.entries(texts)) await field(app, name).fill(text);
+}
+
+async function openWeighIn(app: App) {
+  await app.press("More about efficiency");
+  await app.page.getByRole("radio", { name: "Before / after" }).waitFor();
+}
+
+async function openSummary(app: App) {
+  await app.tab("History");
+  await app.page.getByTestId("run-list").getByRole("button", { name: JOB }).first().click();
+}
+
+async function weighInAfterRun(options: AppOptions = {}, run = {}) {
+  const app = await openApp({ ...SHOP, ...options });
+  await app.rig.recordRun({ seconds: 250, job: JOB, ...run });
+  await openSummary(app);
+  await openWeighIn(app);
+  return app;
+}
+
+async function save(app: App) {
+  await app.press("Save");
+  await app.page.getByRole("radio", { name: "Before / after" }).waitFor({ state: "hidden" });
+}
+
+it.each([
+  ["phone", "light"],
+  ["tablet", "dark"],
+])("gives the manual's figures and quote on a %s", async (viewport, colorScheme) => {
+  const powders = [{ name: "Black", pricePerKg: 10 }];
+  const app = await weighInAfterRun({ viewport, colorScheme, powders }, { powder: "Black" });
+  await expectText(app, "first-pass", /—.*no weight yet/s);
+  await method(app, "Before / after");
+  await fill(app, RACK);
+  await expectText(app, "first-pass", /shared.*60\s%/is);
+  await expectText(app, "powder-shares", /3\.00 kg.*1\.50 kg.*0\.50 kg \(€5\.00\)/s);
+  for (const figure of ["€2.50", "€2.00", "€35.00", "85.7", "0.38 kg (€3.75)"]) {
+    await app.see(figure);
+  }
+  await app.page.getByTestId("first-pass").last().scrollIntoViewIfNeeded();
+  await app.shot(`weigh-in-${viewport}`);
+
+  await app.inPage(async (rig) => {
+    const { powders: list } = rig.workspace();
+    await list.update(list.get()[0].id, { pricePerKg: 12 });
+  });
+  await app.press("Save and quote");
+  await app.type("Good parts to deliver", "500");
+  await expectText(app, "quote-card", /without reclaim.*125\.00\skg.*€1,501\.00/is);
+  await expectText(app, "quote-card", /with reclaim.*87\.50\skg.*€1,051\.00/is);
+  await app.shot(`quote-${viewport}`);
+});
+
+it("keeps a weigh-in over a restart, and leaves an unticked gun out", async () => {
+  const app = await weighInAfterRun();
+  await fill(app, { Deposited: "3" });
+  await app.page.getByRole("checkbox", { name: /^A3/ }).click();
+  await expectText(app, "first-pass", /75\s%.*3\.00 of\s4\.00 kg/s);
+  await save(app);
+  await app.see("Efficiency 75%");
+  await app.reload();
+  await openSummary(app);
+  await openWeighIn(app);
+  await expectText(app, "first-pass", /75\s%/);
+  expect(await app.page.getByRole("checkbox", { name: /^A3/ }).isChecked()).toBe(false);
+});
+
+it("names what cannot be true, and keeps it as typed", async () => {
+  const app = await weighInAfterRun({ viewport: "small" });
+  await method(app, "Before / after");
+  await fill(app, { Before: "151", After: "148", Parts: "2", Rejects: "3" });
+  await app.see(/after is below the weight before.*more rejects than parts/s);
+  await fill(app, { After: "157", Rejects: "" });
+  await expectText(app, "first-pass", /capped.*100\s%/is);
+  await app.press("Save");
+  await app.press("Keep editing");
+  expect((await storedRun(app)).weighIn.afterKg).toBeNull();
+  await app.press("Save");
+  await app.press("Save anyway");
+  await app.see("Weigh-in saved");
+  expect((await storedRun(app)).weighIn).toMatchObject({ beforeKg: 151, afterKg: 157 });
+});
+
+it("loses nothing typed to a refusal, a full disk or Back", async () => {
+  const app = await weighInAfterRun();
+  await fill(app, { Deposited: "1,250" });
+  await app.see("could mean 1250 or 1.250");
+  await method(app, "Film");
+  await app.press("Save");
+  await app.see("Check: Deposited (under Deposit)");
+  await method(app, "Deposit");
+  await fill(app, { Deposited: "1.250" });
+
+  await app.rig.failWrites(true);
+  await app.press("Save");
+  await app.see("disk is full");
+  await app.press("Back");
+  await app.press("Keep editing");
+  expect(await field(app, "Deposited").inputValue()).toBe("1.250");
+
+  await app.rig.failWrites(false);
+  await save(app);
+  await openWeighIn(app);
+  await fill(app, { Deposited: "2" });
+  await app.press("Back");
+  await app.press("Discard");
+  await app.miss("Before / after");
+  expect((await storedRun(app)).weighIn.depositedKg).toBe(1.25);
+});
+
+it("takes pounds, square feet and mils, and leaves an untouched field alone", async () => {
+  const app = await weighInAfterRun();
+  await fill(app, { Reclaimed: "1.5" });
+  await save(app);
+  await app.inPage((rig) => rig.services().preferences.update({ unitSystem: "imperial" }));
+  await openWeighIn(app);
+  expect(await field(app, "Reclaimed").inputValue()).toBe("3.307");
+  await method(app, "Film");
+  await fill(app, { "Film thickness": "3", Density: "1.5", Parts: "25", "Area each": "10.7639" });
+  await expectText(app, "first-pass", /estimate.*57\.2\s%.*6\.30 of\s11\.02 lb/is);
+  await save(app);
+  expect((await storedRun(app)).weighIn).toMatchObject({ reclaimedKg: 1.5, areaM2: 1 });
+});
+
+it("remembers a job's area and target film, also for a run that is named later", async () => {
+  const app = await weighInAfterRun();
+  await fill(app, { "Area each": "1.1", "Target film": "70" });
+  await save(app);
+  await app.rig.recordRun({ seconds: 50, job: JOB });
+  expect((await storedRun(app)).weighIn).toMatchObject({ areaM2: 1.1, targetFilmUm: 70 });
+
+  await app.rig.recordRun({ seconds: 50, job: "Unnamed", edit: { job: JOB } });
+  await app.reload();
+  await openSummary(app);
+  await openWeighIn(app);
+  await app.press("Use 1.1 m² · 70 µm, as before");
+  expect(await field(app, "Area each").inputValue()).toBe("1.1");
+  expect(await field(app, "Target film").inputValue()).toBe("70");
+});
+
+it("weighs a three-gun run from History, corrects it, and agrees everywhere each time", async () => {
+  const app = await weighInAfterRun();
+  for (const [deposit, efficiency] of [
+    ["3.15", "63"],
+    ["2,35", "47"],
+  ]) {
+    const figure = new RegExp(`\\b${efficiency}(\\.0)?\\s?%`);
+    await fill(app, { Deposited: deposit });
+    await expectText(app, "first-pass", figure);
+    await save(app);
+    await expectText(app, "quick-weigh-in", figure);
+    await app.press("Save");
+    await expectText(app, "run-list", figure);
+    await app.tab("Analysis");
+    await method(app, "Efficiency");
+    await app.see(figure);
+    await openSummary(app);
+    await openWeighIn(app);
+  }
+});
+
+it("follows a run that is still recording, and keeps the typing when it stops", async () => {
+  const app = await openApp(SHOP);
+  const { runId } = await app.inPage((rig) =>
+    rig.workspace().recorder.start({ deviceIds: ["RIG-1", "RIG-3"], job: "Open rack" }),
+  );
+  await app.rig.fastForward(126_000);
+  await app.press(/Open rack/);
+  await app.press(/^Weigh-in/);
+  await fill(app, { Deposited: "1.2" });
+  await expectText(app, "first-pass", /80\s%/);
+  await app.rig.fastForward(125_000);
+  await expectText(app, "first-pass", /40\s%/);
+  await app.inPage((rig, id) => rig.workspace().recorder.stop(id), runId);
+  await save(app);
+  await app.see("Efficiency 40%");
+});
