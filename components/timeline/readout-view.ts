@@ -21,7 +21,7 @@ export const CURSOR_REACH_MS = 500;
 
 export type TimedSample = Measures & { at: number };
 
-export type ReadoutView = {
+export type CursorReading = {
   /** The cursor, moved onto its sample where one is in reach. */
   at: number;
   /** Blank where there is no data. */
@@ -40,12 +40,12 @@ function hasDataAt({ sampled, gaps }: SessionStory, at: number): boolean {
 }
 
 /** `found` is the last sample at or before the cursor's reach. */
-export function readoutView(
+export function cursorReading(
   story: SessionStory,
   cursor: number,
   found: TimedSample | null,
   wording: Wording,
-): ReadoutView {
+): CursorReading {
   const { t, format } = wording;
   const at = found && Math.abs(found.at - cursor) <= CURSOR_REACH_MS ? found.at : cursor;
   const covered = hasDataAt(story, cursor);

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import type { Measure, ReadoutView } from "@/components/timeline/readout-view";
+import type { Measure, CursorReading } from "@/components/timeline/readout-view";
 import type { TimelinePosition } from "@/components/timeline/use-timeline-position";
 import { useWording } from "@/components/wording";
 import {
@@ -15,7 +15,7 @@ import {
   themedStyles,
 } from "@/design-system";
 
-type TabsProps = { readout: ReadoutView; chosen: Measure; onChoose(measure: Measure): void };
+type TabsProps = { readout: CursorReading; chosen: Measure; onChoose(measure: Measure): void };
 
 /** The five values under the cursor. Each is also the button that draws its measure. */
 export function MeasureTabs({ readout, chosen, onChoose }: TabsProps): ReactNode {
@@ -55,7 +55,7 @@ export function MeasureTabs({ readout, chosen, onChoose }: TabsProps): ReactNode
 
 type Props = { position: TimelinePosition };
 
-export function CursorStepper({ position, readout }: Props & { readout: ReadoutView }): ReactNode {
+export function CursorStepper({ position, readout }: Props & { readout: CursorReading }): ReactNode {
   const { t } = useWording();
   const step = (ms: number) => (): void => position.point(readout.at + ms);
   return (

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { timeTicks, valueTicks } from "@/components/timeline/axes-view";
 import { pointingGesture } from "@/components/timeline/plot-gestures";
-import { MEASURE_TONES, type Measure, type ReadoutView } from "@/components/timeline/readout-view";
+import { MEASURE_TONES, type Measure, type CursorReading } from "@/components/timeline/readout-view";
 import type { SessionStory } from "@/components/timeline/story";
 import { TraceDrawing } from "@/components/timeline/trace-drawing";
 import { type Band, bandsNear, xOf, yOf } from "@/components/timeline/trace-shapes";
@@ -17,7 +17,7 @@ type Props = {
   bands: readonly Band[];
   story: SessionStory;
   position: TimelinePosition;
-  readout: ReadoutView;
+  readout: CursorReading;
 };
 
 const VALUE_AXIS_WIDTH = 34;

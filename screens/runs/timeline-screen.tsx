@@ -4,7 +4,7 @@ import { Footnotes } from "@/components/efficiency/footnotes";
 import { dotted } from "@/components/runs/run-title-view";
 import { EventList } from "@/components/timeline/event-list";
 import { OverviewStrip } from "@/components/timeline/overview-strip";
-import { MEASURE_TONES, type Measure, readoutView } from "@/components/timeline/readout-view";
+import { MEASURE_TONES, type Measure, cursorReading } from "@/components/timeline/readout-view";
 import { CursorStepper, MeasureTabs, ZoomButtons } from "@/components/timeline/timeline-controls";
 import { TracePlot } from "@/components/timeline/trace-plot";
 import { useTimelinePosition } from "@/components/timeline/use-timeline-position";
@@ -72,7 +72,7 @@ function Timeline({ run, session }: Props): ReactNode {
   const bands = useBands(session, measure, position.shown);
   const overview = useBands(session, measure, story.whole);
   const sample = useSampleUnder(session, position.cursor);
-  const readout = readoutView(story, position.cursor, sample.value, wording);
+  const readout = cursorReading(story, position.cursor, sample.value, wording);
   const failed = [marks, bands, overview, sample].filter((read) => read.error);
   const several = run.sessions.length > 1;
 
