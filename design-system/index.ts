@@ -7,7 +7,7 @@ export { Level } from "./atoms/level";
 export { Chip, Pill, StatusMark } from "./atoms/pill";
 export { ProgressMeter } from "./atoms/progress-meter";
 export { Sparkline } from "./atoms/sparkline";
-export { Stripes } from "./atoms/stripes";
+export { StripePattern, Stripes } from "./atoms/stripes";
 export { CheckRow, SwitchRow } from "./atoms/toggle-rows";
 export { Touch } from "./atoms/touch";
 export { tracePath } from "./atoms/trace-path";

@@ -1,6 +1,7 @@
 import { dotted } from "@/components/runs/run-title-view";
-import { totalsView } from "@/components/runs/totals-view";
-import { joinFigure, type Wording } from "@/components/wording";
+import { figureText, totalsView } from "@/components/runs/totals-view";
+import type { Wording } from "@/components/wording";
+import type { WindowClass } from "@/design-system";
 import type { OpenRun } from "@/domain/recording/recorder";
 import type { RunRecord } from "@/domain/recording/run";
 
@@ -25,6 +26,15 @@ function urgency({ record, gunsBack }: OpenRun): number {
   return record.sessions.some((session) => session.state === "interrupted") ? 1 : 0;
 }
 
+/** Two runs fit on a tall phone, unless one needs room for its buttons. */
+export function placesInBar(
+  runs: readonly OpenRun[],
+  room: { windowClass: WindowClass; tall: boolean },
+): number {
+  if (room.windowClass !== "phone") return room.windowClass === "wide" ? 3 : 2;
+  return room.tall && runs.every((run) => urgency(run) === 0) ? 2 : 1;
+}
+
 /** The runs that get a place in the bar. Those that need the operator win one; the order stays. */
 export function runsInBar(runs: readonly OpenRun[], places: number): OpenRun[] {
   const placed = [...runs].sort((a, b) => urgency(b) - urgency(a)).slice(0, places);
@@ -34,12 +44,8 @@ export function runsInBar(runs: readonly OpenRun[], places: number): OpenRun[] {
 /** "12:41 · 14.86 kg · €136.92" */
 export function barFigures(run: RunRecord, elapsedMs: number, wording: Wording): string {
   const { time, powder, cost } = totalsView(run, elapsedMs, wording).totals;
-  return dotted(
-    time.value,
-    joinFigure({ unit: "", ...powder }),
-    cost.value !== wording.t("format.blank") &&
-      wording.format.atLeast(cost.value, cost.prefix !== undefined),
-  );
+  const priced = cost.value !== wording.t("format.blank");
+  return dotted(time.value, figureText(powder), priced && figureText(cost));
 }
 
 /** The runs in which a gun has come back, where none was waiting before. */

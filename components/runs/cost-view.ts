@@ -1,5 +1,5 @@
 import { gunNames } from "@/components/runs/run-title-view";
-import { type CostFigure, costFigure } from "@/components/runs/totals-view";
+import { boundedCost, type CostFigure, costFigure } from "@/components/runs/totals-view";
 import type { Wording } from "@/components/wording";
 import { quotient, sumOf } from "@/core/numbers";
 import type { IconId, Tone } from "@/design-system";
@@ -101,19 +101,18 @@ export function costView(run: RunRecord, wording: Wording): CostView {
   const { t, format } = wording;
   const usage = runUsage(run);
   const { costs } = usage;
-  const prefix = usage.incomplete ? t("runs.atLeast") : undefined;
 
   const rows = COST_ITEMS.map(({ name, icon, kind, per, ...keys }): CostRow => {
-    const [used, price] = [usage[keys.used], run.prices[keys.price]];
+    const [used, price, cost] = [usage[keys.used], run.prices[keys.price], costs[name]];
     return {
       label: t(`runs.totals.${name}`),
       icon,
       tone: name,
       quantity: format.amount(kind, used),
-      ratio: quotient(costs[name], costs.total),
+      ratio: quotient(cost, costs.total),
       arithmetic:
         price === null ? null : costArithmetic({ kind, per, used, price }, costs.currency, wording),
-      cost: price === null ? null : { value: format.money(costs[name], costs.currency), prefix },
+      cost: cost === null ? null : boundedCost(cost, costs.currency, usage.incomplete, wording),
     };
   });
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
-import { dotted } from "@/components/runs/run-title-view";
+import { StyleSheet, useWindowDimensions } from "react-native";
+
 import { spokenTotal, type TotalsView, totalsView } from "@/components/runs/totals-view";
 import { useWording } from "@/components/wording";
 import { useSignal } from "@/core/react/use-signal";
@@ -14,6 +14,8 @@ type Props = {
   /** The phone's form, for a narrow pane of a tablet. */
   compact?: boolean;
 };
+
+const LARGE_FIGURES_FROM = 1150;
 
 /** An open run's totals. It follows the run by itself, so its parent need not redraw. */
 export function LiveTotals({ run, onPress, compact }: Props): ReactNode {
@@ -52,7 +54,7 @@ function Heading({ view: { state, heading } }: { view: TotalsView }): ReactNode 
 
 function Stacked({ view }: { view: TotalsView }): ReactNode {
   const { time, powder, cost, air, energy, perHour } = view.totals;
-  const rest = [air, energy, perHour].map((total) => spokenTotal(total).replaceAll(" ", "\u00a0"));
+
   return (
     <>
       <Heading view={view} />
@@ -61,16 +63,21 @@ function Stacked({ view }: { view: TotalsView }): ReactNode {
           <Stat key={total.label} size="small" {...total} />
         ))}
       </Row>
-      <AppText variant="caption" tone="muted" style={styles.rest}>
-        {dotted(...rest)}
-      </AppText>
+      <Row wrap gap="none" justify="space-between">
+        {[air, energy, perHour].map((total) => (
+          <AppText key={total.label} variant="caption" tone="muted" style={styles.rest}>
+            {spokenTotal(total)}
+          </AppText>
+        ))}
+      </Row>
     </>
   );
 }
 
 function Spread({ view, wide }: { view: TotalsView; wide: boolean }): ReactNode {
+  const large = useWindowDimensions().width >= LARGE_FIGURES_FROM;
   return (
-    <Row wrap gap="s" justify="space-between">
+    <Row wrap gap={wide ? "l" : "s"} justify="space-between">
       <Column gap="xs" style={wide ? styles.beside : styles.above}>
         <Heading view={view} />
         <AppText variant="mono" tone="muted" numberOfLines={1}>
@@ -78,7 +85,7 @@ function Spread({ view, wide }: { view: TotalsView; wide: boolean }): ReactNode 
         </AppText>
       </Column>
       {Object.values(view.totals).map((total) => (
-        <Stat key={total.label} size={wide ? "medium" : "small"} {...total} />
+        <Stat key={total.label} size={large ? "medium" : "small"} {...total} />
       ))}
     </Row>
   );
@@ -87,7 +94,7 @@ function Spread({ view, wide }: { view: TotalsView; wide: boolean }): ReactNode 
 const styles = StyleSheet.create({
   strip: { paddingVertical: SPACE.m },
   heading: { flexShrink: 1 },
-  rest: { fontSize: 13, fontVariant: ["tabular-nums"] },
-  beside: { width: "22%" },
+  rest: { paddingRight: SPACE.xs, fontSize: 13, fontVariant: ["tabular-nums"] },
+  beside: { flexGrow: 1, flexBasis: 150, maxWidth: 300 },
   above: { width: "100%", flexDirection: "row", justifyContent: "space-between" },
 });

@@ -1,5 +1,5 @@
 import { dotted } from "@/components/runs/run-title-view";
-import type { StateMark } from "@/components/runs/totals-view";
+import { boundedCost, figureText, type StateMark } from "@/components/runs/totals-view";
 import type { Wording } from "@/components/wording";
 import { quotient } from "@/core/numbers";
 import { runUsage, sessionUsage } from "@/domain/recording/figures";
@@ -11,7 +11,7 @@ export type SessionRowView = {
   state: StateMark | null;
   /** "0.50 kg · €5.01" */
   figures: string;
-  /** "Matte black · 33.3% of the powder · €72.14 an hour" */
+  /** "Matte black · 33.3% share · €72.14/h" */
   detail: string;
   share: number | null;
 };
@@ -49,7 +49,7 @@ export function sessionRows(run: RunRecord, wording: Wording): SessionRowView[] 
     const { costs, costPerHour, powderKg, missingMs, incomplete } = sessionUsage(run, session);
     const share = run.sessions.length > 1 ? quotient(powderKg, allKg) : null;
     const money = (amount: number, bounded: boolean): string =>
-      format.atLeast(format.money(amount, costs.currency), bounded || costs.unpriced);
+      figureText(boundedCost(amount, costs.currency, bounded || costs.unpriced, wording));
     return {
       session,
       share,

@@ -1,12 +1,13 @@
 import { dotted } from "@/components/runs/run-title-view";
 import type { Wording } from "@/components/wording";
 import type { IconId, InkTone } from "@/design-system";
+import type { Currency } from "@/domain/costs/prices";
 import { runUsage, type UsageFigures } from "@/domain/recording/figures";
 import type { RunRecord } from "@/domain/recording/run";
 
 export type StateMark = { label: string; icon: IconId; tone: InkTone };
 
-export type CostFigure = { value: string; prefix?: string; detail?: string };
+export type CostFigure = { value: string; prefix?: string };
 
 export type TotalName = "time" | "powder" | "air" | "energy" | "cost" | "perHour";
 export type Total = CostFigure & { label: string; unit?: string };
@@ -31,18 +32,30 @@ export function openRunState(run: RunRecord, { t }: Wording): StateMark {
     : { label: t("runs.state.recording"), icon: "fiber-manual-record", tone: "efficiency" };
 }
 
+/** "at least" is left off a cost under a cent, which already reads "<0.01". */
+export function boundedCost(
+  amount: number,
+  currency: Currency,
+  lowerBound: boolean,
+  { t, format }: Wording,
+): CostFigure {
+  const value = format.money(amount, currency);
+  return { value, prefix: lowerBound && !value.startsWith("<") ? t("runs.atLeast") : undefined };
+}
+
 /** A sum of all three costs is a lower bound where data or a price is missing. */
 export function costFigure(
   amount: number | null,
   { costs, incomplete }: UsageFigures,
-  { t, format }: Wording,
+  wording: Wording,
 ): CostFigure {
-  if (amount === null) return { value: t("format.blank") };
-  return {
-    value: format.money(amount, costs.currency),
-    prefix: incomplete || costs.unpriced ? t("runs.atLeast") : undefined,
-  };
+  return amount === null
+    ? { value: wording.t("format.blank") }
+    : boundedCost(amount, costs.currency, incomplete || costs.unpriced, wording);
 }
+
+export const figureText = ({ prefix, value, unit }: Omit<Total, "label">): string =>
+  [prefix, value, unit].filter(Boolean).join(" ");
 
 export function totalsView(run: RunRecord, elapsedMs: number, wording: Wording): TotalsView {
   const { t, format } = wording;
@@ -67,5 +80,4 @@ export function totalsView(run: RunRecord, elapsedMs: number, wording: Wording):
   };
 }
 
-export const spokenTotal = ({ label, prefix, value, unit }: Total): string =>
-  [label, prefix, value, unit].filter(Boolean).join(" ");
+export const spokenTotal = (total: Total): string => `${total.label} ${figureText(total)}`;

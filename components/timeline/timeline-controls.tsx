@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import type { Measure, CursorReading } from "@/components/timeline/readout-view";
+import type { CursorReading, Measure } from "@/components/timeline/readout-view";
 import type { TimelinePosition } from "@/components/timeline/use-timeline-position";
 import { useWording } from "@/components/wording";
 import {
@@ -55,7 +55,10 @@ export function MeasureTabs({ readout, chosen, onChoose }: TabsProps): ReactNode
 
 type Props = { position: TimelinePosition };
 
-export function CursorStepper({ position, readout }: Props & { readout: CursorReading }): ReactNode {
+export function CursorStepper({
+  position,
+  readout,
+}: Props & { readout: CursorReading }): ReactNode {
   const { t } = useWording();
   const step = (ms: number) => (): void => position.point(readout.at + ms);
   return (

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from "react";
+import { memo, type ReactNode, useId } from "react";
 import Svg, { Path } from "react-native-svg";
 import type { Tick } from "@/components/timeline/axes-view";
 import type { SessionStory } from "@/components/timeline/story";
@@ -11,7 +11,7 @@ import {
   sampleDotsPath,
   yOf,
 } from "@/components/timeline/trace-shapes";
-import { type Tone, useColours } from "@/design-system";
+import { StripePattern, type Tone, useColours } from "@/design-system";
 
 type Props = {
   frame: PlotFrame;
@@ -32,7 +32,9 @@ export const TraceDrawing = memo(function TraceDrawing({
   grid = [],
 }: Props): ReactNode {
   const { fill, edge, rule, muted } = useColours();
+  const hatch = useId();
   const { width, height } = frame;
+  const gaps = gapsPath(story, frame);
   const changes = story.settings.slice(1).map((setting) => setting.at);
   const dense = bands.length > width * DENSE_FROM_BANDS_A_PIXEL;
   const round = { strokeLinecap: "round", strokeLinejoin: "round" } as const;
@@ -57,7 +59,9 @@ export const TraceDrawing = memo(function TraceDrawing({
         strokeWidth={7}
         {...round}
       />
-      <Path testID="trace-gaps" d={gapsPath(story, frame)} fill={edge.loss} fillOpacity={0.28} />
+      <StripePattern id={hatch} colour={edge.loss} pitch={10} />
+      <Path testID="trace-gaps" d={gaps} fill={edge.loss} fillOpacity={0.2} />
+      <Path d={gaps} fill={`url(#${hatch})`} fillOpacity={0.2} />
       <Path d={markersPath(changes, "flag", frame)} fill={muted} stroke={muted} />
       <Path
         d={markersPath(story.resumes, "play", frame)}

@@ -3,7 +3,11 @@ import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { timeTicks, valueTicks } from "@/components/timeline/axes-view";
 import { pointingGesture } from "@/components/timeline/plot-gestures";
-import { MEASURE_TONES, type Measure, type CursorReading } from "@/components/timeline/readout-view";
+import {
+  type CursorReading,
+  MEASURE_TONES,
+  type Measure,
+} from "@/components/timeline/readout-view";
 import type { SessionStory } from "@/components/timeline/story";
 import { TraceDrawing } from "@/components/timeline/trace-drawing";
 import { type Band, bandsNear, xOf, yOf } from "@/components/timeline/trace-shapes";

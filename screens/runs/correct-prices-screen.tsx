@@ -1,9 +1,11 @@
 import { type ReactNode, useState } from "react";
 import { Footnotes } from "@/components/efficiency/footnotes";
 import { runCaption } from "@/components/efficiency/weigh-in-view";
-import { numberField, useForm } from "@/components/forms";
+import { useForm } from "@/components/forms";
 import { CostHero, CostRows } from "@/components/runs/cost-breakdown";
 import { costView } from "@/components/runs/cost-view";
+import { MainAction } from "@/components/runs/main-action";
+import { PriceInputs, priceFields } from "@/components/settings/price-inputs";
 import { useWording } from "@/components/wording";
 import { useWorkspace } from "@/composition/react";
 import { useSignal } from "@/core/react/use-signal";
@@ -14,12 +16,10 @@ import {
   Page,
   Panel,
   Segments,
-  TextField,
   TwoPane,
   useToaster,
 } from "@/design-system";
 import { CURRENCIES, type Prices, pricesWithPowder } from "@/domain/costs/prices";
-import { PRICE_RULES } from "@/domain/input/field-rules";
 import type { RunRecord } from "@/domain/recording/run";
 import { WithRun } from "@/screens/efficiency/with-run";
 import { useAttempt } from "@/screens/hooks/use-attempt";
@@ -31,7 +31,7 @@ const PRICE_NAMES = ["powderPerKg", "airPerM3", "energyPerKWh"] as const;
 const samePrices = (a: Prices, b: Prices): boolean =>
   a.currency === b.currency && PRICE_NAMES.every((name) => a[name] === b[name]);
 
-/** For a completed run. An open one follows Settings, and leads there instead. */
+/** The only way to change the prices that a run froze at Stop. */
 export function CorrectPricesScreen({ route }: ScreenProps<"CorrectPrices">): ReactNode {
   return (
     <WithRun runId={route.params.runId} title={useWording().t("runs.prices.title")}>
@@ -52,11 +52,7 @@ function PricesOfRun({ run }: { run: RunRecord }): ReactNode {
   // Today's prices replace what the fields start from, and so arrive unrounded in imperial too.
   const [base, setBase] = useState(run.prices);
   const [currency, setCurrency] = useState(run.prices.currency);
-  const form = useForm({
-    powderPerKg: numberField(PRICE_RULES.powderPerKg, base.powderPerKg, currency),
-    airPerM3: numberField(PRICE_RULES.airPerM3, base.airPerM3, currency),
-    energyPerKWh: numberField(PRICE_RULES.energyPerKWh, base.energyPerKWh, currency),
-  });
+  const form = useForm(priceFields({ ...base, currency }));
   const typed = { ...form.values, currency };
   const changed = !samePrices(typed, run.prices);
   const leave = useLeaveGuard(changed || form.refused.length > 0);
@@ -84,21 +80,14 @@ function PricesOfRun({ run }: { run: RunRecord }): ReactNode {
       title={t("runs.prices.title")}
       subtitle={runCaption(run, wording)}
       back={{ label: t("common.back"), onPress: navigation.goBack }}
-      footer={<ActionButton label={t("common.save")} busy={busy} onPress={save} />}
+      footer={<MainAction label={t("common.save")} busy={busy} onPress={save} />}
     >
       <TwoPane
         splitOnTablet
         first={
           <>
             <Panel gap="s">
-              {PRICE_NAMES.map((name) => (
-                <TextField
-                  key={name}
-                  label={t(`runs.prices.${name}`)}
-                  hint={form.advice(name)}
-                  {...form.field(name)}
-                />
-              ))}
+              <PriceInputs field={form.field} />
               <Footnotes notes={[t("runs.prices.scope")]} />
             </Panel>
             {offersToday && (

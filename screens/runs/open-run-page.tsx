@@ -2,12 +2,13 @@ import type { ReactNode } from "react";
 import { CostRows } from "@/components/runs/cost-breakdown";
 import { costView } from "@/components/runs/cost-view";
 import { LiveTotals } from "@/components/runs/live-totals";
+import { MainAction } from "@/components/runs/main-action";
 import { runSubtitle, runTitle } from "@/components/runs/run-title-view";
 import { StopNote } from "@/components/runs/stop-note";
 import { TimePanel } from "@/components/runs/time-panel";
 import { useWording } from "@/components/wording";
 import { useSignal } from "@/core/react/use-signal";
-import { ActionButton, ListRow, Page, TwoPane } from "@/design-system";
+import { ListRow, Page, TwoPane } from "@/design-system";
 import type { OpenRun } from "@/domain/recording/recorder";
 import { useAppNavigation } from "@/screens/routes";
 import { RunGuns } from "@/screens/runs/run-guns";
@@ -28,10 +29,9 @@ export function OpenRunPage({ run }: { run: OpenRun }): ReactNode {
       subtitle={runSubtitle(record, wording)}
       back={{ label: t("common.back"), onPress: navigation.goBack }}
       footer={
-        <>
+        <MainAction label={t("runs.stop")} onPress={() => controls.stop(record.id)}>
           <StopNote guns={record.sessions.length} />
-          <ActionButton label={t("runs.stop")} onPress={() => controls.stop(record.id)} />
-        </>
+        </MainAction>
       }
     >
       <RunNotices run={run} />

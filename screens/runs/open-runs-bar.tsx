@@ -1,10 +1,19 @@
 import { type ReactNode, useState } from "react";
-import { StyleSheet, useWindowDimensions } from "react-native";
-import { runsInBar } from "@/components/runs/bar-view";
+import { useWindowDimensions } from "react-native";
+import { placesInBar, runsInBar } from "@/components/runs/bar-view";
 import { useWording } from "@/components/wording";
 import { useWorkspace } from "@/composition/react";
 import { useSignal } from "@/core/react/use-signal";
-import { ActionButton, Column, Row, Sheet, SPACE, useWindowClass } from "@/design-system";
+import {
+  ActionButton,
+  Column,
+  Row,
+  Sheet,
+  SIZE,
+  SPACE,
+  themedStyles,
+  useWindowClass,
+} from "@/design-system";
 import { OpenRunCard } from "@/screens/runs/open-run-card";
 import { StorageFaultNotice } from "@/screens/runs/run-notices";
 import { useOpenRunOfGroup } from "@/screens/runs/use-open-run";
@@ -15,6 +24,7 @@ const TALL_PHONE = 760;
 
 /** Sits above the tab bar on every tab. Runs that do not fit are one tap away, in a sheet. */
 export function OpenRunsBar(): ReactNode {
+  const styles = useBarStyles();
   const { t } = useWording();
   const { recorder } = useWorkspace();
   const windowClass = useWindowClass();
@@ -24,8 +34,8 @@ export function OpenRunsBar(): ReactNode {
   const fault = useSignal(recorder.fault);
   const onBoard = useOpenRunOfGroup(useVisibleBoard());
   const runs = all.filter((run) => run !== onBoard);
-  const places = { phone: height >= TALL_PHONE && !onBoard ? 2 : 1, tablet: 2, wide: 3 };
-  const placed = runsInBar(runs, places[windowClass]);
+  const tall = height >= TALL_PHONE && !onBoard;
+  const placed = runsInBar(runs, placesInBar(runs, { windowClass, tall }));
   const count = runs.length - placed.length;
   const across = windowClass !== "phone";
   const closeList = (): void => setListing(false);
@@ -65,9 +75,9 @@ export function OpenRunsBar(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  bar: { paddingHorizontal: SPACE.s, paddingTop: SPACE.xs, paddingBottom: SPACE.s },
+const useBarStyles = themedStyles((colours) => ({
+  bar: { padding: SPACE.s, paddingBottom: SPACE.xs, backgroundColor: colours.tabBar },
   across: { flexDirection: "row" },
   share: { flex: 1 },
-  more: { minWidth: 56 },
-});
+  more: { minWidth: SIZE.booth },
+}));

@@ -1,8 +1,9 @@
 import type { ComponentProps, ReactNode } from "react";
 import { useRackDraft } from "@/components/runs/use-rack-draft";
 import { useWording } from "@/components/wording";
-import { ActionButton, Sheet, useConfirm } from "@/design-system";
+import { ActionButton, Sheet } from "@/design-system";
 import type { RackPlan } from "@/domain/recording/recorder";
+import { useDiscardQuestion } from "@/screens/hooks/use-discard-question";
 import { RackFields } from "@/screens/runs/rack-fields";
 
 type Props = Omit<ComponentProps<typeof RackFields>, "draft"> & {
@@ -19,7 +20,7 @@ type Props = Omit<ComponentProps<typeof RackFields>, "draft"> & {
 export function RackSheet(props: Props): ReactNode {
   const { title, confirmLabel, plan, onConfirm, onClose, children, ...fields } = props;
   const { t } = useWording();
-  const confirm = useConfirm();
+  const mayDiscard = useDiscardQuestion();
   const draft = useRackDraft(plan);
 
   function submit(): void {
@@ -28,13 +29,7 @@ export function RackSheet(props: Props): ReactNode {
   }
 
   async function close(): Promise<void> {
-    const question = {
-      title: t("format.leave.title"),
-      confirmLabel: t("format.leave.discard"),
-      cancelLabel: t("format.leave.stay"),
-      destructive: true,
-    };
-    if (!draft.dirty || (await confirm(question))) onClose();
+    if (!draft.dirty || (await mayDiscard())) onClose();
   }
 
   return (

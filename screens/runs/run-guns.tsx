@@ -3,9 +3,10 @@ import { SessionRow } from "@/components/runs/session-row";
 import { sessionRows } from "@/components/runs/session-row-view";
 import { useWording } from "@/components/wording";
 import { useWorkspace } from "@/composition/react";
-import { Column, SectionLabel, useConfirm } from "@/design-system";
+import { Column, SectionLabel } from "@/design-system";
 import type { RunRecord, SessionRecord } from "@/domain/recording/run";
 import { useAttempt } from "@/screens/hooks/use-attempt";
+import { useDeletion } from "@/screens/hooks/use-deletion";
 import { useAppNavigation } from "@/screens/routes";
 
 /** A row for each gun of the run. What is changed here is stored at once. */
@@ -14,21 +15,19 @@ export function RunGuns({ run }: { run: RunRecord }): ReactNode {
   const { t } = wording;
   const { runs } = useWorkspace();
   const navigation = useAppNavigation();
-  const confirm = useConfirm();
+  const { askAndDelete } = useDeletion();
   const { attempt } = useAttempt();
   // Deleting the only session is deleting the run, which has its own button.
   const deletable = run.endedAt !== null && run.sessions.length > 1;
 
-  async function remove({ id, device }: SessionRecord): Promise<void> {
-    const sure = await confirm({
-      title: t("runs.remove.sessionTitle", { gun: device.name }),
-      message: t("runs.remove.sessionBody"),
-      confirmLabel: t("common.delete"),
-      cancelLabel: t("common.cancel"),
-      destructive: true,
-    });
-    if (sure) await attempt(() => runs.deleteSession(run.id, id));
-  }
+  const remove = ({ id, device }: SessionRecord): Promise<boolean> =>
+    askAndDelete(
+      {
+        title: t("runs.remove.sessionTitle", { gun: device.name }),
+        message: t("runs.remove.sessionBody"),
+      },
+      () => runs.deleteSession(run.id, id),
+    );
 
   return (
     <Column gap="s">

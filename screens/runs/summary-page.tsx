@@ -3,6 +3,7 @@ import { WeighInCautions } from "@/components/efficiency/headline";
 import { RunResult } from "@/components/efficiency/run-result";
 import { CostHero, CostRows } from "@/components/runs/cost-breakdown";
 import { costView } from "@/components/runs/cost-view";
+import { MainAction } from "@/components/runs/main-action";
 import { QuickWeighIn } from "@/components/runs/quick-weigh-in";
 import { runSubtitle, runTitle } from "@/components/runs/run-title-view";
 import { TimePanel } from "@/components/runs/time-panel";
@@ -15,12 +16,11 @@ import {
   ListRow,
   Page,
   TwoPane,
-  useConfirm,
   useToaster,
   useWindowClass,
 } from "@/design-system";
 import type { RunRecord } from "@/domain/recording/run";
-import { useAttempt } from "@/screens/hooks/use-attempt";
+import { useDeletion } from "@/screens/hooks/use-deletion";
 import { useLeaveGuard } from "@/screens/hooks/use-leave-guard";
 import { showTab, useAppNavigation } from "@/screens/routes";
 import { RunGuns } from "@/screens/runs/run-guns";
@@ -35,9 +35,8 @@ export function SummaryPage({ stored }: { stored: RunRecord }): ReactNode {
   const { t, format } = wording;
   const { runs } = useWorkspace();
   const navigation = useAppNavigation();
-  const confirm = useConfirm();
   const toast = useToaster();
-  const { attempt } = useAttempt();
+  const { askAndDelete } = useDeletion();
   const onPhone = useWindowClass() === "phone";
   const form = useSummaryForm(stored);
   const leave = useLeaveGuard(form.dirty);
@@ -60,14 +59,11 @@ export function SummaryPage({ stored }: { stored: RunRecord }): ReactNode {
   }
 
   async function remove(): Promise<void> {
-    const sure = await confirm({
+    const question = {
       title: t("runs.remove.runTitle", { run: title }),
       message: t("runs.remove.runBody"),
-      confirmLabel: t("common.delete"),
-      cancelLabel: t("common.cancel"),
-      destructive: true,
-    });
-    if (!sure || !(await attempt(() => runs.deleteRun(runId)))) return;
+    };
+    if (!(await askAndDelete(question, () => runs.deleteRun(runId)))) return;
     toast(t("runs.remove.done"));
     leave();
   }
@@ -85,10 +81,9 @@ export function SummaryPage({ stored }: { stored: RunRecord }): ReactNode {
       subtitle={runSubtitle(stored, wording, { dated })}
       back={{ label: t("common.close"), icon: "close", onPress: navigation.goBack }}
       footer={
-        <>
+        <MainAction label={t("common.save")} busy={form.busy} onPress={save}>
           {form.blocked && <FieldError message={t("runs.summary.fixFields")} />}
-          <ActionButton label={t("common.save")} busy={form.busy} onPress={save} />
-        </>
+        </MainAction>
       }
     >
       <StorageFaultNotice />

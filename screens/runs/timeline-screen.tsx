@@ -4,7 +4,7 @@ import { Footnotes } from "@/components/efficiency/footnotes";
 import { dotted } from "@/components/runs/run-title-view";
 import { EventList } from "@/components/timeline/event-list";
 import { OverviewStrip } from "@/components/timeline/overview-strip";
-import { MEASURE_TONES, type Measure, cursorReading } from "@/components/timeline/readout-view";
+import { cursorReading, MEASURE_TONES, type Measure } from "@/components/timeline/readout-view";
 import { CursorStepper, MeasureTabs, ZoomButtons } from "@/components/timeline/timeline-controls";
 import { TracePlot } from "@/components/timeline/trace-plot";
 import { useTimelinePosition } from "@/components/timeline/use-timeline-position";
@@ -17,7 +17,6 @@ import {
   Column,
   Page,
   Panel,
-  Row,
   SelectField,
   SPACE,
   useSize,
@@ -91,7 +90,7 @@ function Timeline({ run, session }: Props): ReactNode {
       subtitle={dotted(
         run.job || run.group?.name,
         !several && session.device.name,
-        format.instant("date", run.startedAt),
+        format.instant("day", run.startedAt),
       )}
       back={{ label: t("common.back"), onPress: navigation.goBack }}
       actions={several && <GunChoice run={run} session={session} />}
@@ -134,14 +133,14 @@ function Timeline({ run, session }: Props): ReactNode {
                 tone={MEASURE_TONES[measure]}
               />
             </Panel>
-            <Row wrap gap="s" style={styles.controls}>
+            <View style={styles.controls}>
               <View style={styles.control}>
                 <ZoomButtons position={position} />
               </View>
               <View style={styles.control}>
                 <CursorStepper position={position} readout={readout} />
               </View>
-            </Row>
+            </View>
             <AppText
               variant="caption"
               tone="muted"
@@ -172,7 +171,7 @@ const styles = StyleSheet.create({
   side: { flexGrow: 0, width: 330 },
   scrolled: { gap: SPACE.s },
   card: { padding: SPACE.m },
-  controls: { columnGap: SPACE.xl },
+  controls: { flexDirection: "row", flexWrap: "wrap", rowGap: SPACE.s, columnGap: SPACE.xxl },
   control: { flexGrow: 1, flexBasis: 312 },
   // Two lines' room, so that the plot keeps its height while the cursor moves.
   caption: { minHeight: 38 },
