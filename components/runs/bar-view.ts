@@ -44,8 +44,7 @@ export function runsInBar(runs: readonly OpenRun[], places: number): OpenRun[] {
 /** "12:41 · 14.86 kg · €136.92" */
 export function barFigures(run: RunRecord, elapsedMs: number, wording: Wording): string {
   const { time, powder, cost } = totalsView(run, elapsedMs, wording).totals;
-  const priced = cost.value !== wording.t("format.blank");
-  return dotted(time.value, figureText(powder), priced && figureText(cost));
+  return dotted(time.value, figureText(powder), cost.value && figureText(cost));
 }
 
 /** The runs in which a gun has come back, where none was waiting before. */

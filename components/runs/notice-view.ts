@@ -67,6 +67,6 @@ export function faultView(fault: StorageFault, { t }: Wording): NoticeView {
   const message =
     fault.kind === "backlog"
       ? t("runs.fault.backlogBody")
-      : t("runs.fault.writeFailedBody", { cause: fault.message.replace(/\.$/, "") });
+      : t("runs.fault.writeFailedBody", { cause: fault.message });
   return { title: t(`runs.fault.${fault.kind}`), message, icon: "error", tone: "loss" };
 }

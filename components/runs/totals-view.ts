@@ -62,6 +62,11 @@ export function totalsView(run: RunRecord, elapsedMs: number, wording: Wording):
   const usage = runUsage(run);
   const state = openRunState(run, wording);
   const { powderPerKg, currency } = run.prices;
+  // As a prefix the words are set small, and take no more room than a figure.
+  const cost =
+    usage.costs.total === null
+      ? { prefix: t("format.noPrice"), value: "" }
+      : costFigure(usage.costs.total, usage, wording);
   return {
     state,
     heading: dotted(state.label, run.job),
@@ -71,7 +76,7 @@ export function totalsView(run: RunRecord, elapsedMs: number, wording: Wording):
       powder: { label: t("runs.totals.powder"), ...format.figure("mass", usage.powderKg) },
       air: { label: t("runs.totals.air"), ...format.figure("airVolume", usage.airM3) },
       energy: { label: t("runs.totals.energy"), ...format.figure("energy", usage.energyKWh) },
-      cost: { label: t("runs.totals.cost"), ...costFigure(usage.costs.total, usage, wording) },
+      cost: { label: t("runs.totals.cost"), ...cost },
       perHour: {
         label: t("runs.totals.perHour"),
         ...costFigure(usage.costPerHour, usage, wording),

@@ -19,7 +19,7 @@ export function EventList({ story, position }: Props): ReactNode {
   return (
     <Column gap="s">
       <SectionLabel>{t("timeline.events")}</SectionLabel>
-      {rows.map(({ key, at, time, ...row }) => (
+      {rows.map(({ key, at, time, detail, ...row }) => (
         <ListRow
           key={key}
           {...row}
@@ -29,7 +29,13 @@ export function EventList({ story, position }: Props): ReactNode {
             </AppText>
           }
           onPress={() => position.point(at)}
-        />
+        >
+          {detail ? (
+            <AppText variant="mono" tone="muted">
+              {detail}
+            </AppText>
+          ) : null}
+        </ListRow>
       ))}
       {(rows.length === 0 || unlisted > 0) && (
         <AppText variant="caption" tone="muted">

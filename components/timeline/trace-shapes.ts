@@ -21,11 +21,17 @@ export const yOf = ({ height, top }: PlotFrame, value: number): number =>
 
 const px = (value: number): string => value.toFixed(1);
 
-/** The bands that can be seen, and those near enough for a line to run in from the side. */
-export const bandsNear = (bands: readonly Band[], shown: Stretch): Band[] =>
-  bands.filter(
-    ({ from, to }) => to >= shown.from - INTERVAL_CAP_MS && from <= shown.to + INTERVAL_CAP_MS,
-  );
+/** The bands that can be seen, and each neighbour from which a line runs in at the side. */
+export function bandsNear(bands: readonly Band[], shown: Stretch): Band[] {
+  const joined = (earlier?: Band, later?: Band): boolean =>
+    earlier !== undefined && later !== undefined && later.from - earlier.to <= INTERVAL_CAP_MS;
+  return bands.filter((band, index) => {
+    const [before, after] = [bands[index - 1], bands[index + 1]];
+    const from = before && joined(before, band) ? before.to : band.from;
+    const to = after && joined(band, after) ? after.from : band.to;
+    return to >= shown.from && from <= shown.to;
+  });
+}
 
 function unbrokenRuns(bands: readonly Band[]): Band[][] {
   const runs: Band[][] = [];

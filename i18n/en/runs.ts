@@ -63,7 +63,7 @@ export const runs = {
   },
   fault: {
     writeFailed: "Recording could not be stored",
-    writeFailedBody: "{{cause}}. Keep the app open: what was recorded waits for another try.",
+    writeFailedBody: "Keep the app open: what was recorded waits for another try. Cause: {{cause}}",
     backlog: "Storage is too slow",
     backlogBody: "Recording has stopped until storage catches up. Keep the app open.",
   },

@@ -35,7 +35,7 @@ const samePrices = (a: Prices, b: Prices): boolean =>
 export function CorrectPricesScreen({ route }: ScreenProps<"CorrectPrices">): ReactNode {
   return (
     <WithRun runId={route.params.runId} title={useWording().t("runs.prices.title")}>
-      {(run) => <PricesOfRun key={run.id} run={run} />}
+      {(run) => <PricesOfRun run={run} />}
     </WithRun>
   );
 }

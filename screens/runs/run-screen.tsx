@@ -13,8 +13,7 @@ export function RunScreen({ route }: ScreenProps<"Run">): ReactNode {
   const { t } = useWording();
   const open = useOpenRun(({ record }) => record.id === runId);
   const stored = useStoredQuery(["run", runId], ({ runs }) => runs.get(runId), { enabled: !open });
-  if (open) return <OpenRunPage key={runId} run={open} />;
-  if (stored.data && stored.data.endedAt !== null)
-    return <SummaryPage key={runId} stored={stored.data} />;
+  if (open) return <OpenRunPage run={open} />;
+  if (stored.data && stored.data.endedAt !== null) return <SummaryPage stored={stored.data} />;
   return <NoRunPage title={t("runs.summary.title")} query={stored} />;
 }

@@ -29,7 +29,9 @@ import { NoRunPage } from "@/screens/runs/no-run-page";
 import { useBands, useSampleUnder, useSessionStory } from "@/screens/runs/use-session-trace";
 
 export function TimelineScreen({ route }: ScreenProps<"Timeline">): ReactNode {
-  const { runId, sessionId } = route.params;
+  const { runId } = route.params;
+  // Not a change of the route, which would start the screen afresh and lose the zoom.
+  const [sessionId, setSessionId] = useState(route.params.sessionId);
   const { t } = useWording();
   // The stored run and not the live one, so that seconds on their way to disk do not look like a gap.
   const query = useStoredQuery(["runAsStored", runId], ({ runs }) => runs.get(runId), {
@@ -37,14 +39,13 @@ export function TimelineScreen({ route }: ScreenProps<"Timeline">): ReactNode {
   });
   const session = query.data?.sessions.find(({ id }) => id === sessionId);
   if (!query.data || !session) return <NoRunPage title={t("timeline.title")} query={query} />;
-  return <Timeline key={runId} run={query.data} session={session} />;
+  return <Timeline run={query.data} session={session} onSession={setSessionId} />;
 }
 
-type Props = { run: RunRecord; session: SessionRecord };
+type Props = { run: RunRecord; session: SessionRecord; onSession(sessionId: number): void };
 
-function GunChoice({ run, session }: Props): ReactNode {
+function GunChoice({ run, session, onSession }: Props): ReactNode {
   const { t } = useWording();
-  const navigation = useAppNavigation();
   return (
     <SelectField
       hideLabel
@@ -52,13 +53,13 @@ function GunChoice({ run, session }: Props): ReactNode {
       doneLabel={t("common.done")}
       options={run.sessions.map(({ id, device }) => ({ value: String(id), label: device.name }))}
       value={String(session.id)}
-      onChange={(id) => navigation.setParams({ sessionId: Number(id) })}
+      onChange={(id) => onSession(Number(id))}
       style={useWindowClass() === "phone" ? styles.narrowChoice : styles.choice}
     />
   );
 }
 
-function Timeline({ run, session }: Props): ReactNode {
+function Timeline({ run, session, onSession }: Props): ReactNode {
   const wording = useWording();
   const { t, format } = wording;
   const navigation = useAppNavigation();
@@ -93,7 +94,7 @@ function Timeline({ run, session }: Props): ReactNode {
         format.instant("day", run.startedAt),
       )}
       back={{ label: t("common.back"), onPress: navigation.goBack }}
-      actions={several && <GunChoice run={run} session={session} />}
+      actions={several && <GunChoice run={run} session={session} onSession={onSession} />}
     >
       <View onLayout={measureRoom} style={styles.room}>
         <ScrollView style={styles.main} contentContainerStyle={styles.scrolled}>
