@@ -26,7 +26,7 @@ export function WhereToSave({
             <AppText variant="strong">{lead}</AppText>
             {findings.map(({ text, stressed }) => (
               <AppText key={text}>
-                {`${text} `}
+                {text}
                 <AppText variant="strong">{stressed}</AppText>
               </AppText>
             ))}

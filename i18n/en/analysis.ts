@@ -75,7 +75,8 @@ export const analysis = {
   },
   save: {
     title: "Where to save",
-    spared: "At the {{best}} of “{{winner}}”, the runs on “{{recipe}}” ({{own}}) would have needed",
+    spared:
+      "At the {{best}} of “{{winner}}”, the runs on “{{recipe}}” ({{own}}) would have needed ",
     less: "{{mass}} less powder.",
     lessAndCost: "{{mass}} less powder ({{cost}} before reclaim).",
     basis: "From {{count, number}} weighed runs of this job.",

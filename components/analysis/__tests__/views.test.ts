@@ -119,7 +119,7 @@ describe("where to save", () => {
         lead: "Garden gates",
         findings: [
           {
-            text: "At the 64% of “Low”, the runs on “Usual” (48%) would have needed",
+            text: "At the 64% of “Low”, the runs on “Usual” (48%) would have needed ",
             stressed: "7.50 kg less powder (€75.00 before reclaim).",
           },
         ],
