@@ -12,7 +12,8 @@ const TIME_STEPS_MS = [
   ...[1, 2, 5, 10, 15, 30].map((seconds) => seconds * 1000),
   ...[1, 2, 5, 10, 15, 30, 60, 120, 180, 360, 720].map((minutes) => minutes * MINUTE_MS),
 ];
-const LABEL_WIDTH = 76;
+/** Room for "08:27:50 AM". */
+const LABEL_WIDTH = 88;
 const VALUE_STEPS_MAX = 4;
 
 /** Round times of the device's own day, as many as fit. */

@@ -99,7 +99,7 @@ describe("the drawing", () => {
 
   it("has round times of the local day", () => {
     const from = new Date(2027, 0, 11, 6, 10).getTime();
-    const ticks = timeTicks({ from, to: from + SHIFT.to }, 320, wording);
+    const ticks = timeTicks({ from, to: from + SHIFT.to }, 360, wording);
     expect(ticks.map((tick) => tick.label)).toEqual(["08:00", "10:00", "12:00", "14:00"]);
   });
 });
