@@ -105,7 +105,6 @@ it("saves, applies, overwrites and deletes a booth setup", async () => {
   await app.type("Name", "Gates");
   await app.press("Save as setup");
   await app.see("2 guns · 60–72 kV");
-  await app.shot("booth-setups");
   await app.press("Close");
   await app.see("2 on Gates");
 
@@ -160,7 +159,6 @@ it("records a group through a late gun, a dropout and a change of rack", async (
   await app.gun("A3").set({ powered: false });
   await app.press("Start session");
   await line(app, "A3: Not recorded").waitFor();
-  await app.shot("group-started");
   await app.press("Done");
 
   await app.gun("A2").set({ powered: false });
@@ -169,7 +167,6 @@ it("records a group through a late gun, a dropout and a change of rack", async (
   for (const name of ["A2", "A3"]) await app.gun(name).set({ powered: true });
   await app.rig.play(35_000);
   await app.see("A2, A3 are back");
-  await app.shot("group-guns-back");
   await app.press("Resume");
   for (const name of ["A2", "A3"]) await tileSays(app, name, "Rec");
 
@@ -177,14 +174,12 @@ it("records a group through a late gun, a dropout and a change of rack", async (
   await app.type("Job", "Railings");
   await app.page.getByRole("combobox", { name: "Recipe" }).selectOption({ label: "Recoat" });
   await app.see(/60\s→\s90\skV/);
-  await app.shot("group-next-rack");
   await app.press("Start next rack");
   await app.press("Done");
   await app.see("Recording · Railings");
   await app.rig.play(5000);
   await app.press("Stop session");
   await app.page.getByRole("heading", { name: "Railings" }).waitFor();
-  await app.shot("group-stopped");
 
   const [first, second] = await app.inPage(async (rig) => {
     const { runs } = rig.workspace();
@@ -205,12 +200,10 @@ it("says where a shared gun records, and leaves it out of the next rack's recipe
   await app.press("Start session");
   await app.press("Back");
   await enter(app, "Booth 2");
-  await app.see("A2 is in another run: Booth 1");
+  await tileSays(app, "A2", "In Booth 1");
   await app.press("Start session");
   await line(app, "A2: Not recorded").getByText("Booth 1").waitFor();
   await app.press("Done");
-  await tileSays(app, "A2", "In Booth 1");
-  await app.shot("group-two-runs");
 
   await app.press("Next rack");
   await app.page.getByRole("combobox", { name: "Recipe" }).selectOption({ label: "Recoat" });

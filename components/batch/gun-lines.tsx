@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import {
   AppText,
@@ -24,7 +24,10 @@ export type GunLine = {
   details: readonly string[];
 };
 
-function Line({ name, icon, tone, verdict, details }: GunLine): ReactNode {
+type LineProps = Omit<GunLine, "details"> & { detail: string };
+
+/** Sixteen results arrive one by one, and each redraws only its own line. */
+const Line = memo(function Line({ name, icon, tone, verdict, detail }: LineProps): ReactNode {
   return (
     <Panel accessibilityLabel={`${name}: ${verdict}`} style={styles.line}>
       <Row gap="s">
@@ -38,16 +41,16 @@ function Line({ name, icon, tone, verdict, details }: GunLine): ReactNode {
               {verdict}
             </AppText>
           </Row>
-          {details.map((detail) => (
-            <AppText key={detail} variant="mono" tone="muted">
+          {detail ? (
+            <AppText variant="mono" tone="muted">
               {detail}
             </AppText>
-          ))}
+          ) : null}
         </Column>
       </Row>
     </Panel>
   );
-}
+});
 
 const ONE_COLUMN_UP_TO = 5;
 
@@ -55,9 +58,9 @@ export function GunLines({ lines }: { lines: readonly GunLine[] }): ReactNode {
   const paired = useWindowClass() !== "phone" && lines.length > ONE_COLUMN_UP_TO;
   return (
     <View style={styles.lines}>
-      {lines.map((line) => (
+      {lines.map(({ details, ...line }) => (
         <View key={line.deviceId} style={[styles.cell, paired && styles.half]}>
-          <Line {...line} />
+          <Line {...line} detail={details.join("\n")} />
         </View>
       ))}
     </View>

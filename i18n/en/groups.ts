@@ -45,9 +45,6 @@ export const groups = {
     startSome_other: "Start {{count, number}} guns",
     nextRack: "Next rack",
     lastRack: "Weigh last rack",
-    elsewhere_one: "{{guns}} is in another run: {{run}}",
-    elsewhere_other: "{{guns}} are in another run: {{run}}",
-    openRun: "Open run",
   },
   exception: {
     on: "{{guns}} on {{preset}}",

@@ -17,9 +17,9 @@ import { standingOf } from "@/domain/batch/group-runs";
 import type { BatchPlan } from "@/domain/batch/plan";
 import type { GunGroup } from "@/domain/catalogue/entries";
 import type { RackPlan, StartReport } from "@/domain/recording/recorder";
+import { RadioNotices } from "@/screens/devices/radio-notices";
 import { BatchSheets, type BatchStep } from "@/screens/groups/batch-sheets";
 import { BoardFooter } from "@/screens/groups/board-footer";
-import { BoardNotices } from "@/screens/groups/board-notices";
 import { NextRackSheet } from "@/screens/groups/next-rack-sheet";
 import { StartedSheet } from "@/screens/groups/started-sheet";
 import { StatusRow } from "@/screens/groups/status-row";
@@ -29,6 +29,7 @@ import { useGroupRuns, useGuns } from "@/screens/groups/use-members";
 import { useGunSelection } from "@/screens/groups/use-selection";
 import { useAppNavigation } from "@/screens/routes";
 import { RackPlanRow } from "@/screens/runs/rack-plan-row";
+import { InterruptionNotice } from "@/screens/runs/run-notices";
 import { useRackPlan } from "@/screens/runs/use-rack-plan";
 import { useRunControls } from "@/screens/runs/use-run-controls";
 
@@ -119,7 +120,9 @@ export function Board({ group }: { group: GunGroup }): ReactNode {
   ) : (
     <RackPlanRow rack={rack} />
   );
-  const notices = <BoardNotices runs={runs} />;
+  const interruption = run && <InterruptionNotice run={run} />;
+  // A gun that is back records nothing until Resume, so that notice may not scroll out of sight.
+  const pinned = !scrolls || (!low && (run?.gunsBack.length ?? 0) > 0);
   const footer = (
     <BoardFooter
       run={run}
@@ -133,7 +136,8 @@ export function Board({ group }: { group: GunGroup }): ReactNode {
   );
   const scrolledHead = (
     <>
-      {notices}
+      <RadioNotices />
+      {!pinned && interruption}
       {totals}
       {low && footer}
     </>
@@ -169,7 +173,8 @@ export function Board({ group }: { group: GunGroup }): ReactNode {
         {!wide && status}
         {!scrolls && totals}
         <TileGrid {...{ guns, runs, desk, flags, selection }} above={scrolls && scrolledHead} />
-        {!scrolls && notices}
+        {!scrolls && <RadioNotices />}
+        {pinned && interruption}
       </Column>
       {step && (
         <BatchSheets step={step} group={group} deviceIds={targets} onStep={setStep} onSend={send} />
