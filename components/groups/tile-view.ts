@@ -50,7 +50,12 @@ function standingMark(standing: Standing, wording: Wording): TileMark | null {
     case "leftOut":
       return { label: t("groups.tile.leftOut"), icon: "remove-circle-outline", tone: "muted" };
     case "elsewhere": {
-      const label = t("groups.tile.elsewhere", { run: runTitle(standing.run, wording) });
+      const { run } = standing;
+      // A gun's own session is titled with the gun's name, which the tile has already.
+      const label =
+        run.job || run.group
+          ? t("groups.tile.elsewhere", { run: runTitle(run, wording) })
+          : t("groups.tile.ownSession");
       return { label, icon: "call-made", tone: "air" };
     }
     default:

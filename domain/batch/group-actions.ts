@@ -19,7 +19,7 @@ export type GroupActions = {
 
 type Needs = Pick<Catalogues, "groups" | "setups"> & {
   fleet: Pick<Fleet, "gun">;
-  recorder: Pick<Recorder, "openRuns">;
+  recorder: Pick<Recorder, "openRuns" | "runOf">;
   presets: Pick<Presets, "prefer">;
   batches: BatchDesks;
 };
@@ -54,10 +54,9 @@ export function createGroupActions(needs: Needs): GroupActions {
       const kept = id === undefined ? undefined : setups.find(id)?.setpoints;
       const setpoints = { ...kept, ...Object.fromEntries(held) };
       const saved = await setups.save({ id, name, groupId, setpoints });
-      needs.presets.prefer(
-        held.map(([deviceId]) => deviceId),
-        saved.id,
-      );
+      // Saving changes no gun, so it must not turn a recording gun's recipe into "Mixed".
+      const resting = held.map(([gunId]) => gunId).filter((gunId) => !needs.recorder.runOf(gunId));
+      needs.presets.prefer(resting, saved.id);
       return saved;
     },
   };

@@ -62,6 +62,7 @@ export const groups = {
     rec: "Rec",
     leftOut: "Not in this run",
     elsewhere: "In {{run}}",
+    ownSession: "In its own session",
     sending: "Sending",
   },
   started: {

@@ -55,3 +55,15 @@ it("tells each member's standing when two runs touch one group", async () => {
   await recorder.stop(alone.runId);
   expect(standings()).toEqual(["recording", "notRecorded", "notRecorded", "leftOut"]);
 });
+
+it("leaves a recording gun on its recipe when a setup is saved", async () => {
+  const { workspace, group, booth, clock } = await openGroup();
+  await workspace.recipes.save({ name: "Matte black", ...booth.gun("A").setpoints() });
+  booth.gun("A").set({ trigger: "on" });
+  const { runId } = workspace.recorder.start({ deviceIds: ["A"], group });
+  await clock.play(10_000);
+  await workspace.saveSetup({ name: "Gates", groupId: group.id });
+  await clock.play(10_000);
+  await workspace.recorder.stop(runId);
+  expect((await workspace.runs.get(runId)).sessions[0].recipe.name).toBe("Matte black");
+});
