@@ -11,7 +11,8 @@ import {
   GUN_GATT,
 } from "@/infrastructure/profile/codec";
 
-const PAGE = readFileSync("docs/gun-profile.md", "utf8");
+// The formatter pads table cells.
+const PAGE = readFileSync("docs/gun-profile.md", "utf8").replace(/ +/g, " ");
 const EXAMPLES = Object.fromEntries(
   [...PAGE.matchAll(/^\| (\w+) \| `((?:[0-9A-F]{2} ?)+)` \|/gm)].map(([, name, hex]) => [
     name,
