@@ -17,13 +17,13 @@ import {
   FieldError,
   Page,
   TwoPane,
-  useConfirm,
   useToaster,
   useWindowClass,
 } from "@/design-system";
 import type { RunRecord } from "@/domain/recording/run";
 import { WithRun } from "@/screens/efficiency/with-run";
 import { useAttempt } from "@/screens/hooks/use-attempt";
+import { useDoubtQuestion } from "@/screens/hooks/use-doubt-question";
 import { useLeaveGuard } from "@/screens/hooks/use-leave-guard";
 import { type ScreenProps, useAppNavigation } from "@/screens/routes";
 
@@ -41,7 +41,7 @@ function WeighInPage({ stored }: { stored: RunRecord }): ReactNode {
   const { t } = wording;
   const navigation = useAppNavigation();
   const { runs } = useWorkspace();
-  const confirm = useConfirm();
+  const keepsDoubts = useDoubtQuestion();
   const toast = useToaster();
   const onPhone = useWindowClass() === "phone";
   const memory = useStoredQuery(["jobDefaults", stored.job], () => runs.jobDefaults(stored.job));
@@ -52,19 +52,11 @@ function WeighInPage({ stored }: { stored: RunRecord }): ReactNode {
   const headline = efficiencyHeadline(draft.run, wording);
   const { refused } = draft.form;
 
-  const keepsDoubts = (): Promise<boolean> =>
-    confirm({
-      title: t("efficiency.weighIn.doubtTitle"),
-      message: headline.problems.join("\n\n"),
-      confirmLabel: t("efficiency.weighIn.saveAnyway"),
-      cancelLabel: t("format.leave.stay"),
-    });
-
   async function saveThen(goOn: () => void): Promise<void> {
     if (!draft.dirty) return goOn();
     setAttempted(true);
     if (!draft.form.submit()) return;
-    if (headline.problems.length > 0 && !(await keepsDoubts())) return;
+    if (!(await keepsDoubts(headline.problems))) return;
     if (!(await attempt(() => runs.edit(stored.id, draft.edit)))) return;
     toast(t("efficiency.weighIn.saved"));
     leave(goOn);

@@ -4,10 +4,10 @@ import { useWeighInDraft, type WeighInDraft } from "@/components/efficiency/use-
 import { type InputProps, textField, useForm } from "@/components/forms";
 import { useWording } from "@/components/wording";
 import { useWorkspace } from "@/composition/react";
-import { useConfirm } from "@/design-system";
 import { NOTE_RULE } from "@/domain/input/text-rule";
 import type { RunRecord } from "@/domain/recording/run";
 import { useAttempt } from "@/screens/hooks/use-attempt";
+import { useDoubtQuestion } from "@/screens/hooks/use-doubt-question";
 
 export type SummaryForm = {
   draft: WeighInDraft;
@@ -24,9 +24,8 @@ export type SummaryForm = {
 /** What is typed on the summary. */
 export function useSummaryForm(stored: RunRecord): SummaryForm {
   const wording = useWording();
-  const { t } = wording;
   const { runs } = useWorkspace();
-  const confirm = useConfirm();
+  const keepsDoubts = useDoubtQuestion();
   const { busy, attempt } = useAttempt();
   const [tried, setTried] = useState(false);
   const draft = useWeighInDraft(stored);
@@ -34,20 +33,12 @@ export function useSummaryForm(stored: RunRecord): SummaryForm {
   const headline = efficiencyHeadline(draft.run, wording);
   const dirty = draft.dirty || words.dirty;
 
-  const keepsDoubts = (): Promise<boolean> =>
-    confirm({
-      title: t("efficiency.weighIn.doubtTitle"),
-      message: headline.problems.join("\n\n"),
-      confirmLabel: t("efficiency.weighIn.saveAnyway"),
-      cancelLabel: t("format.leave.stay"),
-    });
-
   async function store(doubts: "question" | "accept"): Promise<boolean> {
     const [weights, note] = [draft.form.submit(), words.submit()];
     setTried(!weights || !note);
     if (!weights || !note) return false;
-    const doubtful = doubts === "question" && draft.dirty && headline.problems.length > 0;
-    if (doubtful && !(await keepsDoubts())) return false;
+    const asks = doubts === "question" && draft.dirty;
+    if (asks && !(await keepsDoubts(headline.problems))) return false;
     return attempt(() => runs.edit(stored.id, { ...draft.edit, ...note }));
   }
 
