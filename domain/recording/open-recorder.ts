@@ -115,19 +115,22 @@ export function openRecorder(needs: RecorderNeeds, left: StoredOpenRuns): Record
         return recording ? run.endNow() : run.endAtLastSample();
       }),
 
-    nextRack(runId, plan) {
+    nextRack(runId, changes = {}) {
       open.interruptLost();
       const previous = open.find(runId);
       if (!previous) return { runId: null, guns: {} };
       const last = previous.snapshot();
-      const deviceIds = previous.sessions.map((session) => session.gun.id);
+      const { job = last.job, powderId = last.powder?.id, beforeKg } = changes;
+      const { deviceIds = last.sessions.map((session) => session.device.id) } = changes;
       const carried = previous.sessions.filter((session) => session.state === "recording");
+      const recording = deviceIds.filter((id) => {
+        const session = previous.sessionOf(id);
+        return session ? carried.includes(session) : admission(id) === RECORDING;
+      });
       previous.endNow();
       open.remove(previous);
 
-      const { job = last.job, powderId = last.powder?.id, beforeKg } = plan ?? {};
       const request = { deviceIds, group: last.group ?? undefined, job, powderId, beforeKg };
-      const recording = carried.map((session) => session.gun.id);
       const run = begin(request, recording);
       for (const session of carried) {
         if (run.sessionOf(session.gun.id)?.takeOver(session)) open.writer.noteSample();

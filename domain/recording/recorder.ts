@@ -42,8 +42,8 @@ export type Recorder = {
   stop(runId: number): Promise<void>;
   /** Like `stop`, but ends a wholly interrupted run at its last sample. */
   finish(runId: number): Promise<void>;
-  /** Stops the run and starts the next without losing a second; job and powder carry over. */
-  nextRack(runId: number, plan?: Partial<RackPlan>): StartReport;
+  /** Stops the run and starts the next without losing a second. What is left out carries over. */
+  nextRack(runId: number, changes?: Partial<Omit<StartRequest, "group">>): StartReport;
   amend(runId: number, edit: RunEdit): void;
   /** Stores all that is waiting, and rejects if that failed. */
   flush(): Promise<void>;

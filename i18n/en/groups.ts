@@ -71,6 +71,7 @@ export const groups = {
   next: {
     confirm: "Start next rack",
     note: "This rack keeps recording until you start the next.",
+    join: "Record {{gun}} too",
     recipe: "Recipe or booth setup",
     keep: "Leave the guns as they are",
   },

@@ -13,10 +13,9 @@ import {
   useToaster,
   useWindowClass,
 } from "@/design-system";
-import { standingOf } from "@/domain/batch/group-runs";
 import type { BatchPlan } from "@/domain/batch/plan";
 import type { GunGroup } from "@/domain/catalogue/entries";
-import type { RackPlan, StartReport } from "@/domain/recording/recorder";
+import type { StartReport, StartRequest } from "@/domain/recording/recorder";
 import { RadioNotices } from "@/screens/devices/radio-notices";
 import { BatchSheets, type BatchStep } from "@/screens/groups/batch-sheets";
 import { BoardFooter } from "@/screens/groups/board-footer";
@@ -81,7 +80,7 @@ export function Board({ group }: { group: GunGroup }): ReactNode {
     setLastRackId(null);
   }
 
-  function nextRack(runId: number, plan: RackPlan, batch: BatchPlan | null): void {
+  function nextRack(runId: number, plan: StartRequest, batch: BatchPlan | null): void {
     setChangingRack(false);
     setLastRackId(runId);
     tell(recorder.nextRack(runId, plan));
@@ -182,9 +181,8 @@ export function Board({ group }: { group: GunGroup }): ReactNode {
       {changingRack && run && (
         <NextRackSheet
           run={run.record}
-          deviceIds={group.deviceIds.filter(
-            (id) => !["elsewhere", "leftOut"].includes(standingOf(id, runs).kind),
-          )}
+          memberIds={group.deviceIds}
+          heldIds={runs.others.flatMap((other) => other.deviceIds)}
           onConfirm={(plan, batch) => nextRack(run.record.id, plan, batch)}
           onClose={() => setChangingRack(false)}
         />

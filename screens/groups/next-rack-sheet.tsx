@@ -4,10 +4,11 @@ import { planAfter } from "@/components/runs/rack-plan-view";
 import { useWording } from "@/components/wording";
 import { useWorkspace } from "@/composition/react";
 import { useSignal } from "@/core/react/use-signal";
-import { AppText, SelectField } from "@/design-system";
+import { AppText, CheckRow, SelectField } from "@/design-system";
 import { type BatchAction, type BatchPlan, presetOf } from "@/domain/batch/plan";
-import type { RackPlan } from "@/domain/recording/recorder";
+import type { StartRequest } from "@/domain/recording/recorder";
 import type { RunRecord } from "@/domain/recording/run";
+import { useGunNames } from "@/screens/groups/use-members";
 import { NO_CHANGE, usePreview } from "@/screens/groups/use-preview";
 import { useSetupsOf } from "@/screens/groups/use-setups";
 import { RackSheet } from "@/screens/runs/rack-sheet";
@@ -16,33 +17,45 @@ const KEEP = "keep";
 
 type Props = {
   run: RunRecord;
-  /** The guns that a recipe would go to. */
-  deviceIds: readonly string[];
-  onConfirm(rack: RackPlan, batch: BatchPlan | null): void;
+  /** Those outside this run are offered to join. */
+  memberIds: readonly string[];
+  /** Members that another run holds, which get no recipe from here. */
+  heldIds: readonly string[];
+  onConfirm(rack: StartRequest, batch: BatchPlan | null): void;
   onClose(): void;
 };
 
-export function NextRackSheet({ run, deviceIds, onConfirm, onClose }: Props): ReactNode {
+export function NextRackSheet({ run, memberIds, heldIds, onConfirm, onClose }: Props): ReactNode {
   const { t } = useWording();
   const [chosen, choose] = useState(KEEP);
+  const nameOf = useGunNames();
+  const [ticks, setTicks] = useState<Record<string, boolean>>({});
+  const outsiders = memberIds.filter((id) => !run.sessions.some((one) => one.device.id === id));
+  const deviceIds = memberIds.filter((id) => ticks[id] ?? !outsiders.includes(id));
+  const isFree = (id: string): boolean => !heldIds.includes(id);
   const actions: BatchAction[] = [
     ...useSetupsOf(run.group?.id).map((setup) => ({ kind: "setup", setup }) as const),
     ...useSignal(useWorkspace().recipes).map((recipe) => ({ kind: "recipe", recipe }) as const),
   ];
   const action = actions.find((one) => presetOf(one)?.id === chosen);
-  const preview = usePreview(action ?? NO_CHANGE, deviceIds);
+  const preview = usePreview(action ?? NO_CHANGE, deviceIds.filter(isFree));
   const presets = actions.flatMap((one) => presetOf(one) ?? []);
   return (
     <RackSheet
       title={t("groups.board.nextRack")}
       confirmLabel={t("groups.next.confirm")}
       plan={planAfter(run)}
-      onConfirm={(rack) => onConfirm(rack, action ? preview.plan : null)}
+      onConfirm={(rack) => onConfirm({ ...rack, deviceIds }, action ? preview.plan : null)}
       onClose={onClose}
     >
-      <AppText variant="caption" tone="muted">
-        {t("groups.next.note")}
-      </AppText>
+      {outsiders.filter(isFree).map((id) => (
+        <CheckRow
+          key={id}
+          label={t("groups.next.join", { gun: nameOf(id) })}
+          checked={deviceIds.includes(id)}
+          onChange={(ticked) => setTicks({ ...ticks, [id]: ticked })}
+        />
+      ))}
       {presets.length > 0 && (
         <SelectField
           label={t("groups.next.recipe")}
@@ -57,6 +70,9 @@ export function NextRackSheet({ run, deviceIds, onConfirm, onClose }: Props): Re
         />
       )}
       {action && <GunLines lines={preview.lines} />}
+      <AppText variant="caption" tone="muted">
+        {t("groups.next.note")}
+      </AppText>
     </RackSheet>
   );
 }

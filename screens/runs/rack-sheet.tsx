@@ -12,7 +12,7 @@ type Props = Omit<ComponentProps<typeof RackFields>, "draft"> & {
   plan: RackPlan;
   onConfirm(plan: RackPlan): void;
   onClose(): void;
-  /** Above the fields. */
+  /** Below the fields, so that they stay put when it grows. */
   children?: ReactNode;
 };
 
@@ -40,8 +40,8 @@ export function RackSheet(props: Props): ReactNode {
       onClose={close}
       footer={<ActionButton label={confirmLabel} onPress={submit} />}
     >
-      {children}
       <RackFields draft={draft} {...fields} />
+      {children}
     </Sheet>
   );
 }

@@ -160,6 +160,26 @@ describe("a run's life", () => {
     expect(shop.states()).toEqual(["recording", "recording"]);
   });
 
+  it("starts a new gun with the next rack, and leaves one behind", async () => {
+    const shop = await openSteadyShop(["A", "B", "C", "D"]);
+    const first = shop.record({ deviceIds: ["A", "B"] });
+    shop.booth.gun("D").set({ powered: false });
+    await shop.seconds(20);
+    const next = shop.workspace.recorder.nextRack(first, { deviceIds: ["A", "C", "D"] });
+    expect(next.guns).toEqual({
+      A: { status: "recording" },
+      C: { status: "recording" },
+      D: { status: "notConnected" },
+    });
+    await shop.seconds(20);
+    const { sessions } = await stopped(shop, next.runId);
+    expect(sessions.map(({ device, tally }) => [device.id, tally.countedMs])).toEqual([
+      ["A", 20_000],
+      ["C", 19_000],
+      ["D", 0],
+    ]);
+  });
+
   it("follows Settings while open, with the powder's own price, and freezes at Stop", async () => {
     const shop = await openSteadyShop();
     const { powders, prices, runs } = shop.workspace;
