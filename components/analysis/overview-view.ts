@@ -21,14 +21,12 @@ export function pooledFigure(pool: RunPool, pct: number | null, wording: Wording
   };
 }
 
-function lostFigure({ counts, lostCost, lostKg }: RunPool, { t, format }: Wording): FigureProps {
+function lostFigure({ counts, lostCost, lostKg }: RunPool, { format }: Wording): FigureProps {
   if (counts.weighed === 0) return format.figure("mass", null);
   const priced = counts.unpriced < counts.weighed;
   const bounded = counts.atMost > 0 || (priced && counts.unpriced > 0);
-  return {
-    ...(priced ? { value: format.purse(lostCost) } : format.figure("mass", lostKg)),
-    prefix: bounded ? t("efficiency.atLeast") : undefined,
-  };
+  const figure = priced ? { value: format.purse(lostCost) } : format.figure("mass", lostKg);
+  return { ...figure, prefix: format.boundOf("atLeast", figure.value, bounded) };
 }
 
 export function overviewView(pool: RunPool, wording: Wording): OverviewView {

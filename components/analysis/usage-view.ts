@@ -79,7 +79,7 @@ function costParts(
   return {
     total: {
       value: money("total"),
-      prefix: incomplete || unpriced ? t("efficiency.atLeast") : undefined,
+      prefix: format.boundOf("atLeast", money("total"), incomplete || unpriced),
     },
     detail: t("analysis.usage.items", {
       powder: money("powder"),

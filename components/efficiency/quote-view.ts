@@ -39,17 +39,20 @@ function cardOf(label: string, line: QuoteLine, order: Order, wording: Wording):
   const { t, format } = wording;
   const { costs } = line;
   const money = (amount: number | null): string => format.money(amount, costs.currency);
-  const atLeast = (applies: boolean): string | undefined =>
-    applies ? t("efficiency.atLeast") : undefined;
+  const powder = format.figure("mass", line.powderKg);
   return {
     label,
-    powder: { ...format.figure("mass", line.powderKg), prefix: atLeast(order.incomplete) },
+    powder: { ...powder, prefix: format.boundOf("atLeast", powder.value, order.incomplete) },
     cost:
       costs.total === null
         ? { value: t("format.blank"), detail: t("format.noPrice") }
         : {
             value: money(costs.total),
-            prefix: atLeast(order.incomplete || costs.unpriced),
+            prefix: format.boundOf(
+              "atLeast",
+              money(costs.total),
+              order.incomplete || costs.unpriced,
+            ),
             detail: t("efficiency.quote.perPart", {
               cost: money(quotient(costs.total, order.parts)),
             }),

@@ -53,8 +53,8 @@ function tilesOf(run: RunRecord, result: RunEfficiency, { t, format }: Wording):
 
   function costTile(label: string, cost: number | null, lowerBound: boolean): ResultTile {
     if (cost === null) return { label, value: t("format.blank"), detail: t("format.noPrice") };
-    const prefix = lowerBound ? t("efficiency.atLeast") : undefined;
-    return { label, prefix, value: format.money(cost, costs.currency) };
+    const value = format.money(cost, costs.currency);
+    return { label, prefix: format.boundOf("atLeast", value, lowerBound), value };
   }
 
   const tiles: ResultTile[] = [];

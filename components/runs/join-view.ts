@@ -1,8 +1,16 @@
 import { runTitle } from "@/components/runs/run-title-view";
 import type { Wording } from "@/components/wording";
 import type { JoinResult } from "@/domain/recording/recorder";
+import type { RunRecord } from "@/domain/recording/run";
 
 export type JoinView = { joined: boolean; label: string; reason: string | undefined };
+
+/** A lone session without a job has the gun's own name as its title. */
+function heldBy(run: RunRecord, wording: Wording): string {
+  return run.job || run.group || run.sessions.length > 1
+    ? wording.t("runs.join.recordingElsewhere", { run: runTitle(run, wording) })
+    : wording.t("runs.join.inOwnSession");
+}
 
 /** What became of one gun at Start, Resume or Next rack. */
 export function joinView(result: JoinResult, wording: Wording): JoinView {
@@ -12,7 +20,7 @@ export function joinView(result: JoinResult, wording: Wording): JoinView {
   }
   const reason =
     result.status === "recordingElsewhere"
-      ? t("runs.join.recordingElsewhere", { run: runTitle(result.run, wording) })
+      ? heldBy(result.run, wording)
       : t(`runs.join.${result.status}`);
   return { joined: false, label: t("runs.join.notRecorded"), reason };
 }

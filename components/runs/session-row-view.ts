@@ -1,5 +1,5 @@
 import { dotted } from "@/components/runs/run-title-view";
-import { boundedCost, figureText, type StateMark } from "@/components/runs/totals-view";
+import type { StateMark } from "@/components/runs/totals-view";
 import type { Wording } from "@/components/wording";
 import { quotient } from "@/core/numbers";
 import { runUsage, sessionUsage } from "@/domain/recording/figures";
@@ -49,7 +49,7 @@ export function sessionRows(run: RunRecord, wording: Wording): SessionRowView[] 
     const { costs, costPerHour, powderKg, missingMs, incomplete } = sessionUsage(run, session);
     const share = run.sessions.length > 1 ? quotient(powderKg, allKg) : null;
     const money = (amount: number, bounded: boolean): string =>
-      figureText(boundedCost(amount, costs.currency, bounded || costs.unpriced, wording));
+      format.atLeast(format.money(amount, costs.currency), bounded || costs.unpriced);
     return {
       session,
       share,

@@ -32,15 +32,14 @@ export function openRunState(run: RunRecord, { t }: Wording): StateMark {
     : { label: t("runs.state.recording"), icon: "fiber-manual-record", tone: "efficiency" };
 }
 
-/** "at least" is left off a cost under a cent, which already reads "<0.01". */
 export function boundedCost(
   amount: number,
   currency: Currency,
   lowerBound: boolean,
-  { t, format }: Wording,
+  { format }: Wording,
 ): CostFigure {
   const value = format.money(amount, currency);
-  return { value, prefix: lowerBound && !value.startsWith("<") ? t("runs.atLeast") : undefined };
+  return { value, prefix: format.boundOf("atLeast", value, lowerBound) };
 }
 
 /** A sum of all three costs is a lower bound where data or a price is missing. */

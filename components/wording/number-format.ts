@@ -14,6 +14,8 @@ import type { Translate } from "@/i18n/translator";
 /** A big number and its smaller unit. A blank one has a dash and no unit. */
 export type Figure = { value: string; unit: string };
 
+type Bound = "atLeast" | "atMost";
+
 /** Every value goes in as stored: metric and unrounded. */
 export type NumberFormat = {
   unitSystem: UnitSystem;
@@ -41,6 +43,8 @@ export type NumberFormat = {
   /** Each leaves the text alone unless the bound applies and there is a figure to bound. */
   atLeast(figure: string, applies?: boolean): string;
   atMost(figure: string, applies?: boolean): string;
+  /** Their words alone, for a big figure that sets them small. */
+  boundOf(bound: Bound, figure: string, applies: boolean): string | undefined;
 };
 
 export function joinFigure({ value, unit }: Figure): string {
@@ -107,9 +111,18 @@ export function createNumberFormat(
     return stored === null ? noPrice : `${barePrice(kind, stored, currency)}/${unit(kind)}`;
   }
 
-  function bound(key: "format.atLeast" | "format.atMost"): NumberFormat["atLeast"] {
-    return (text, applies = true) =>
-      applies && text !== blank && text !== noPrice ? t(key, { figure: text }) : text;
+  function boundOf(bound: Bound, text: string, applies: boolean): string | undefined {
+    // "<€0.01" is a bound already, but "<€0.01 + $52.00" is not.
+    const vanishing = text.split(" + ").every((part) => part.startsWith("<"));
+    const boundable = text !== blank && text !== noPrice && !vanishing;
+    return applies && boundable ? t(`format.${bound}`) : undefined;
+  }
+
+  function bounded(kind: Bound): NumberFormat["atLeast"] {
+    return (text, applies = true) => {
+      const bound = boundOf(kind, text, applies);
+      return bound ? t("format.bounded", { bound, figure: text }) : text;
+    };
   }
 
   return {
@@ -133,7 +146,8 @@ export function createNumberFormat(
         : barePrice(kind, stored, currency),
     pricePerUnit,
     priceUnit: (kind, currency) => `${signs[currency]}/${unit(kind)}`,
-    atLeast: bound("format.atLeast"),
-    atMost: bound("format.atMost"),
+    atLeast: bounded("atLeast"),
+    atMost: bounded("atMost"),
+    boundOf,
   };
 }

@@ -2,7 +2,6 @@ export const efficiency = {
   title: "Efficiency",
   firstPass: "First pass",
   atMost: "at most",
-  atLeast: "at least",
   ofSprayed: "{{deposited}} of\n{{sprayed}}",
   unweighed: "{{sprayed}} sprayed,\nno weight yet",
   onParts: "On the parts",

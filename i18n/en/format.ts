@@ -1,8 +1,9 @@
 export const format = {
   blank: "—",
   noPrice: "No price set",
-  atLeast: "at least {{figure}}",
-  atMost: "at most {{figure}}",
+  atLeast: "at least",
+  atMost: "at most",
+  bounded: "{{bound}} {{figure}}",
   units: {
     none: "",
     kg: "kg",

@@ -8,7 +8,6 @@ export const runs = {
   guns_one: "{{count, number}} gun",
   guns_other: "{{count, number}} guns",
   since: "since {{time}}",
-  atLeast: "at least",
   state: {
     recording: "Recording",
     partly: "{{recording, number}} of {{all, number}} recording",
@@ -46,6 +45,7 @@ export const runs = {
     awaitsResume: "It was not recording. Tap Resume for it to join.",
     storageFault: "Nothing can be stored just now.",
     recordingElsewhere: "It is already in “{{run}}”. Stop that first.",
+    inOwnSession: "It has a session of its own open. Stop that first.",
     ofGun: "{{gun}}: {{reason}}",
   },
   notice: {

@@ -112,5 +112,9 @@ it("says why nothing started, and nothing when one gun did", () => {
   const busy = { status: "recordingElsewhere", run: weighedRun([1]) };
   expect(nobodyJoinedText({ a: away }, wording)).toBe("The gun is not connected.");
   expect(nobodyJoinedText({ a: away, b: busy }, wording)).toContain("Garden gates");
+  const alone = { ...busy, run: { ...busy.run, job: "", group: null } };
+  expect(nobodyJoinedText({ b: alone }, wording)).toBe(
+    "It has a session of its own open. Stop that first.",
+  );
   expect(nobodyJoinedText({ a: away, b: { status: "recording" } }, wording)).toBeNull();
 });

@@ -65,6 +65,9 @@ describe("money", () => {
     expect(metric.atLeast("€5.00")).toBe("at least €5.00");
     expect(metric.atLeast("€5.00", false)).toBe("€5.00");
     expect(metric.atLeast(metric.money(null, "EUR"))).toBe("No price set");
+    expect(metric.atLeast(metric.money(0.004, "EUR"))).toBe("<€0.01");
+    expect(metric.boundOf("atLeast", metric.amount("mass", 0.0001), true)).toBeUndefined();
+    expect(metric.atLeast(metric.purse({ EUR: 0.004, USD: 52 }))).toBe("at least <€0.01 + $52.00");
     expect(metric.atMost(metric.amount("percent", null))).toBe("—");
   });
 });
