@@ -38,6 +38,7 @@ export function takeDeviceDuties(services: Services, features: DeviceFeatures): 
     } else {
       // A failed write shows as the recorder's fault, and is kept for another try.
       recorder.flush().catch(() => {});
+      fleet.storeLastSeen();
     }
   });
 }

@@ -57,6 +57,17 @@ it("stores what is waiting when the app leaves the front", async () => {
   expect(stored()).toBe(2);
 });
 
+it("stores when each gun was last heard as the app leaves the front", async () => {
+  const { shop, setInFront } = await openOnDevice();
+  await shop.clock.play(600_000);
+
+  setInFront(false);
+  await shop.clock.play(0);
+
+  const stored = shop.sql.connection.prepare("SELECT lastSeenAt FROM device").pluck().get();
+  expect(stored).toBe(shop.clock.now());
+});
+
 it("fires overdue deadlines and checks the guns on return to the front", async () => {
   const { shop, setInFront } = await openOnDevice();
   const recheck = vi.spyOn(shop.workspace.fleet, "recheck");

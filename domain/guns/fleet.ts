@@ -35,5 +35,7 @@ export type Fleet = {
   atLinkLimit: Signal<boolean>;
   /** Call on return to the foreground. */
   recheck(): void;
+  /** Call on leaving the foreground, where the app may be ended with its links still up. */
+  storeLastSeen(): void;
   close(): void;
 };

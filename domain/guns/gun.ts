@@ -32,6 +32,7 @@ export type GunState = {
   /** Sent and not yet confirmed. */
   unconfirmed: Partial<Setpoints> | null;
   reading: Reading | null;
+  /** When its last reading came; until it has sent one, when it was first reached. */
   lastSeenAt: number | null;
 };
 

@@ -137,6 +137,7 @@ export function createLinkedFleet({ port, access, devices, clock }: FleetParts):
       slots.forEach(makeDue);
       keeper.review();
     },
+    storeLastSeen: () => slots.filter(isLinked).forEach(remember),
     close() {
       closed = true;
       for (const cancel of subscriptions) cancel();

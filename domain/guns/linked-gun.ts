@@ -129,7 +129,8 @@ export function createLinkedGun(id: string, clock: TimeSource): LinkedGun {
         },
         onLost: lose,
       });
-      if (channel) show({ link: "silent", identity: opened.identity, lastSeenAt: clock.now() });
+      const lastSeenAt = state.get().lastSeenAt ?? clock.now();
+      if (channel) show({ link: "silent", identity: opened.identity, lastSeenAt });
     },
     release,
     show,

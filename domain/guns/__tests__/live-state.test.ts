@@ -26,6 +26,28 @@ describe("a gun's live state", () => {
     expect(stateOf("A")).toMatchObject({ link: "offline", reading: STEADY_SPRAY, lastSeenAt });
   });
 
+  it("counts a silence from the last reading, however often the gun reconnects", async () => {
+    const { clock, real, stateOf } = await scripted();
+    await clock.play(5000);
+    real.report();
+    const lastSeenAt = clock.now();
+    for (let drops = 0; drops < 3; drops += 1) {
+      await clock.play(10_000);
+      real.dropLink();
+      await clock.play(0);
+      expect(stateOf("A")).toMatchObject({ link: "silent", lastSeenAt });
+    }
+  });
+
+  it("counts the silence of a gun that never reported from its first link", async () => {
+    const { clock, real, stateOf } = await scripted();
+    const lastSeenAt = clock.now();
+    await clock.play(10_000);
+    real.dropLink();
+    await clock.play(0);
+    expect(stateOf("A")).toMatchObject({ link: "silent", lastSeenAt });
+  });
+
   it("misses no reading after a silence of any length", async () => {
     const { clock, real, heard } = await scripted();
     for (let seconds = 1; seconds <= 40; seconds += 1) {
