@@ -10,7 +10,12 @@ const Stack = createNativeStackNavigator<RootRoutes>();
 const Tab = createBottomTabNavigator<TabRoutes>();
 const GroupStack = createNativeStackNavigator<GroupRoutes>();
 
-const OPTIONS = { headerShown: false, freezeOnBlur: NATIVE_FREEZE };
+// From iOS 26 a drag to the right anywhere goes back, and sliders and timelines need that drag.
+const OPTIONS = {
+  headerShown: false,
+  freezeOnBlur: NATIVE_FREEZE,
+  fullScreenGestureEnabled: false,
+};
 
 type Layout = (props: { route: { params?: object }; children: ReactElement }) => ReactElement;
 
