@@ -39,9 +39,10 @@ export function createBleAccess(manager: () => BleManager, permissions: BlePermi
   function watchState(): Promise<void> {
     firstState ??= new Promise((resolve) => {
       manager().onStateChange((state) => {
+        if (state === "Unknown") return;
         hardware = STATUS_OF[state];
         publish();
-        if (hardware !== "unknown") resolve();
+        resolve();
       }, true);
     });
     return firstState;

@@ -1,5 +1,5 @@
 import { fromByteArray, toByteArray } from "base64-js";
-import type { BleManager } from "react-native-ble-plx";
+import { type BleError, BleErrorCode, type BleManager } from "react-native-ble-plx";
 import type { TimeSource } from "@/core/clock";
 import type { Cancel } from "@/core/signal";
 import { CONNECT_TIMEOUT_MS, type GunLink } from "@/domain/ports/gun-link";
@@ -8,6 +8,7 @@ import { createFrameListeners } from "@/infrastructure/profile/frame-listeners";
 
 // The library's timeout covers neither the wait in Android's queue nor discovery.
 const SET_UP_TIMEOUT_MS = CONNECT_TIMEOUT_MS + 4000;
+const REDIAL_AFTER_MS = 100;
 
 type Connection = { cleanUps: Cancel[] };
 
@@ -53,12 +54,23 @@ export function createBleConnections(
       if (established) onLost();
     }
 
+    async function dial(): Promise<void> {
+      if (!isCurrent()) return;
+      try {
+        await manager().connectToDevice(bleId, { timeout: CONNECT_TIMEOUT_MS });
+        // On Android the library asks a question first, and a cancel in that gap is missed.
+        if (!connections.has(bleId)) hangUp(bleId);
+      } catch (error) {
+        // Android still calls a link that has just ended connected, and the library fails to end it.
+        if ((error as BleError).errorCode !== BleErrorCode.DeviceNotConnected) throw error;
+        await new Promise<void>((resolve) => clock.after(REDIAL_AFTER_MS, resolve));
+        await dial();
+      }
+    }
+
     async function setUp(): Promise<void> {
       await earlier;
-      if (!isCurrent()) return;
-      await manager().connectToDevice(bleId, { timeout: CONNECT_TIMEOUT_MS });
-      // On Android the library asks a question first, and a cancel in that gap is missed.
-      if (!connections.has(bleId)) hangUp(bleId);
+      await dial();
       if (!isCurrent()) return;
       // Only now: the event also fires for a failed connect, and for the link before this one.
       const disconnection = manager().onDeviceDisconnected(bleId, lose);

@@ -5,9 +5,11 @@ import { encodeAdvert, GUN_GATT } from "@/infrastructure/profile/codec";
 const CODE = { cancelled: 2, off: 102, refused: 101, disconnected: 201, connected: 203 };
 const NOT_CONNECTED = 205;
 const NOT_DISCOVERED = 303;
+const UNKNOWN_DEVICE = 204;
 const ADVERTISE_MS = 200;
 const CONNECT_MS = 100;
 const MONITOR_READY_MS = 30;
+const HANG_UP_MS = 40;
 
 const errorJson = (errorCode, more = {}) => JSON.stringify({ errorCode, ...more });
 const nativeError = (errorCode, more = {}) => new Error(errorJson(errorCode, more));
@@ -20,6 +22,7 @@ export function createNativeBle({ clock, booth, phone, emit }) {
   const android = phone.os === "android";
   const links = new Map();
   const monitors = new Map();
+  const hangingUp = new Set();
   const scans = [];
   const log = { scanStarts: [], dials: [], dialsWhileScanning: 0, clients: 0 };
   let dials = [];
@@ -35,8 +38,12 @@ export function createNativeBle({ clock, booth, phone, emit }) {
   }
 
   function endMonitor(transaction, code) {
-    monitors.get(transaction)?.reject(nativeError(code));
-    monitors.delete(transaction);
+    const monitor = monitors.get(transaction);
+    if (!monitors.delete(transaction)) return;
+    // iOS sends a monitor's error as an event, and then rejects it as cancelled as well.
+    if (!android && code !== CODE.cancelled)
+      emit("ReadEvent", [errorJson(code), null, transaction]);
+    monitor.reject(nativeError(android ? code : CODE.cancelled));
   }
 
   function endLink(id) {
@@ -46,11 +53,53 @@ export function createNativeBle({ clock, booth, phone, emit }) {
     emit("DisconnectionEvent", [null, { id }]);
   }
 
-  function failDial(dial, error) {
+  function dropDial(dial, error) {
     dials = dials.filter((other) => other !== dial);
     dial.stopTimeout();
     dial.reject(error);
+  }
+
+  function failDial(dial, error) {
+    dropDial(dial, error);
     emit("DisconnectionEvent", [null, { id: dial.id }]);
+  }
+
+  /** Android answers at once, and still calls the device connected until its queue gets to it. */
+  async function cancelOnAndroid(id, dial) {
+    if (dial) failDial(dial, nativeError(CODE.cancelled));
+    else if (links.has(id)) {
+      endLink(id);
+      hangingUp.add(id);
+      clock.after(HANG_UP_MS, () => hangingUp.delete(id));
+    } else throw nativeError(NOT_CONNECTED);
+    return { id };
+  }
+
+  /** iOS answers once the link is down. It rejects for a dial, which it drops without an event. */
+  async function cancelOnIos(id, dial) {
+    const link = links.get(id);
+    if (!link) {
+      if (dial) dropDial(dial, nativeError(CODE.cancelled));
+      throw nativeError(CODE.cancelled);
+    }
+    await new Promise((resolve) => clock.after(HANG_UP_MS, resolve));
+    if (links.get(id) === link) endLink(id);
+    return { id };
+  }
+
+  /** Android's scan and transaction calls give a promise, and those of iOS nothing. */
+  const done = () => (android ? Promise.resolve(null) : undefined);
+
+  function startScan(service, options) {
+    // A second scan replaces the first on iOS, and leaks it on Android.
+    if (!android) scans.pop()?.();
+    const refusal = scanRefusal();
+    if (refusal) return emit("ScanEvent", [errorJson(refusal), null]);
+    log.scanStarts.push(clock.elapsed());
+    const reported = new Set();
+    const repeats = android || options.allowDuplicates;
+    const tick = () => service === GUN_GATT.service && advertise(reported, repeats);
+    scans.push(repeatEvery(clock, ADVERTISE_MS, tick));
   }
 
   function tryDial(dial) {
@@ -106,24 +155,25 @@ export function createNativeBle({ clock, booth, phone, emit }) {
   const module = {
     createClient: () => void log.clients++,
     state: async () => phone.state,
-    async startDeviceScan([service], options) {
-      const refusal = scanRefusal();
-      if (refusal) return emit("ScanEvent", [errorJson(refusal), null]);
-      log.scanStarts.push(clock.elapsed());
-      const reported = new Set();
-      const repeats = android || options.allowDuplicates;
-      const tick = () => service === GUN_GATT.service && advertise(reported, repeats);
-      scans.push(repeatEvery(clock, ADVERTISE_MS, tick));
+    startDeviceScan([service], options) {
+      startScan(service, options);
+      return done();
     },
-    // Only the newest scan can be stopped: an older one leaks.
-    stopDeviceScan: async () => scans.pop()?.(),
-    isDeviceConnected: async (id) => links.has(id),
+    stopDeviceScan() {
+      scans.pop()?.();
+      return done();
+    },
+    isDeviceConnected: async (id) => links.has(id) || hangingUp.has(id),
     connectToDevice: (id, { timeout }) =>
       new Promise((resolve, reject) => {
         log.dials.push(id);
         if (scans.length > 0) log.dialsWhileScanning += 1;
         if (phone.state !== "PoweredOn") return reject(nativeError(CODE.off));
-        if (links.has(id)) return reject(nativeError(CODE.connected));
+        if (links.has(id)) return android ? reject(nativeError(CODE.connected)) : resolve({ id });
+        // iOS dials only ids that it has handed out itself.
+        if (!android && !booth.guns().some((gun) => gun.bleId === id)) {
+          return reject(nativeError(UNKNOWN_DEVICE));
+        }
         const giveUp = () => failDial(dial, nativeError(CODE.cancelled));
         const stopTimeout = timeout ? clock.after(timeout, giveUp) : () => {};
         const dial = { id, resolve, reject, stopTimeout };
@@ -131,12 +181,9 @@ export function createNativeBle({ clock, booth, phone, emit }) {
         if (!serving) clock.after(CONNECT_MS, serveDials);
         serving = true;
       }),
-    async cancelDeviceConnection(id) {
+    cancelDeviceConnection(id) {
       const dial = dials.find((one) => one.id === id);
-      if (dial) failDial(dial, nativeError(CODE.cancelled));
-      else if (links.has(id)) endLink(id);
-      else throw nativeError(NOT_CONNECTED);
-      return { id };
+      return android ? cancelOnAndroid(id, dial) : cancelOnIos(id, dial);
     },
     async discoverAllServicesAndCharacteristicsForDevice(id) {
       if (!links.has(id)) throw nativeError(NOT_CONNECTED);
@@ -154,7 +201,10 @@ export function createNativeBle({ clock, booth, phone, emit }) {
           monitor.ready = characteristic === GUN_GATT.reports;
         });
       }),
-    cancelTransaction: async (transaction) => endMonitor(transaction, CODE.cancelled),
+    cancelTransaction(transaction) {
+      endMonitor(transaction, CODE.cancelled);
+      return done();
+    },
     async writeCharacteristicForDevice(id, service, characteristic, value) {
       const { gun } = readyLink(id, service);
       const frame = toByteArray(value);
@@ -167,17 +217,21 @@ export function createNativeBle({ clock, booth, phone, emit }) {
     module,
     log,
     scans: () => scans.length,
+    dials: () => dials.length,
     links: () => links.size,
     transactionsOf: (id) => monitorsOf(id).map(([transaction]) => transaction),
     /** Sends any value, as base64 or null, to this gun's monitors. */
     deliver,
     setState(state) {
       phone.state = state;
-      if (state !== "PoweredOn") {
-        for (const dial of dials) failDial(dial, nativeError(CODE.off));
-        for (const id of [...links.keys()]) endLink(id);
-      }
       emit("StateChangeEvent", state);
+      if (state === "PoweredOn") return;
+      for (const dial of dials) failDial(dial, nativeError(CODE.off));
+      for (const id of [...links.keys()]) endLink(id);
+      for (const stop of scans.splice(0)) {
+        stop();
+        emit("ScanEvent", [errorJson(CODE.off), null]);
+      }
     },
   };
 }

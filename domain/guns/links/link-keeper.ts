@@ -16,7 +16,7 @@ import {
   planReturn,
   standAside,
 } from "@/domain/guns/links/schedule";
-import { searchFor } from "@/domain/guns/links/search";
+import { searchFor, waitForNextTry } from "@/domain/guns/links/search";
 import type { GunChannel, GunPort } from "@/domain/ports/gun-port";
 
 type Reach = (bleId: string) => Promise<GunChannel | null>;
@@ -118,6 +118,9 @@ export function createLinkKeeper({ port, clock, slots, onLinkChange }: KeeperPar
   }
 
   async function connect(slot: LinkSlot): Promise<void> {
+    // Its Bluetooth id may have passed to another gun, whose link a dial would end.
+    const taken = slots().some((other) => isLinked(other) && other.bleId === slot.bleId);
+    if (taken) return backOff(slot, clock.elapsed());
     const inRange = slot.lead === "seen";
     const deservesRoom = (inRange || slot.misses === 0) && !slot.wastedRoom;
     const donor = deservesRoom && budget.isFull() ? await makeRoom(slot.rank) : undefined;
@@ -176,8 +179,7 @@ export function createLinkKeeper({ port, clock, slots, onLinkChange }: KeeperPar
       atLimit.set(budget.atLimit());
     }
     working = false;
-    const dueAt = Math.min(...waiting().map((slot) => slot.dueAt));
-    if (Number.isFinite(dueAt)) stopWaiting = clock.after(dueAt - clock.elapsed(), review);
+    stopWaiting = waitForNextTry(waiting(), port, clock, review);
   }
 
   function review(): void {

@@ -1,5 +1,6 @@
 import type { TimeSource } from "@/core/clock";
 import type { Cancel } from "@/core/signal";
+import { isRecording, type LinkSlot } from "@/domain/guns/links/link-slot";
 import type { GunPort } from "@/domain/ports/gun-port";
 
 const SEARCH_MS = 3000;
@@ -42,4 +43,23 @@ export function searchFor(
     ),
   );
   return { done, abandon };
+}
+
+const ignore = (): void => {};
+
+/** Out of sight an iPhone sleeps until its radio hears something, so it listens for a recording gun. */
+export function waitForNextTry(
+  waiting: readonly LinkSlot[],
+  port: GunPort,
+  clock: TimeSource,
+  onDue: () => void,
+): Cancel {
+  const dueAt = Math.min(...waiting.map((slot) => slot.dueAt));
+  if (!Number.isFinite(dueAt)) return ignore;
+  const stopTimer = clock.after(dueAt - clock.elapsed(), onDue);
+  const stopListening = waiting.some(isRecording) ? port.scan(ignore, ignore) : ignore;
+  return () => {
+    stopTimer();
+    stopListening();
+  };
 }

@@ -49,8 +49,16 @@ describe("the first scan", () => {
     expect(fleet.scanState.get().nearby).toHaveLength(1);
   });
 
-  it("ends when Bluetooth goes off", async () => {
-    const { clock, fleet, native } = await scanOn({});
+  it("is not set back on iOS by a late answer from before the radio had started", async () => {
+    const { clock, radio, emit } = openPhone({ os: "ios" });
+    await radio.access.check();
+    emit("StateChangeEvent", "Unknown");
+    await clock.play(0);
+    expect(radio.access.status.get()).toBe("ready");
+  });
+
+  it.each(PLATFORMS)("ends on %s when Bluetooth goes off", async (os) => {
+    const { clock, fleet, native } = await scanOn({ os });
     native.setState("PoweredOff");
     await clock.play(0);
     expect([fleet.radioStatus.get(), fleet.scanState.get().scanning]).toEqual(["off", false]);

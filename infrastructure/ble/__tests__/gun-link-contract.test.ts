@@ -98,9 +98,9 @@ describe.each([
   it("reports no loss after a disconnect, and lets it be repeated", async () => {
     const { clock, link, gun, connect } = setUp();
     const { onLost } = await connect();
-    await link.disconnect(gun.bleId);
-    await link.disconnect(gun.bleId);
+    const twice = link.disconnect(gun.bleId).then(() => link.disconnect(gun.bleId));
     await clock.play(1000);
+    await twice;
     expect(gun.isConnected()).toBe(false);
     expect(onLost).not.toHaveBeenCalled();
   });

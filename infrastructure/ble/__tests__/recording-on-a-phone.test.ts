@@ -90,6 +90,25 @@ describe.each(PLATFORMS)("on %s", (os) => {
     expect(await samplesIn(10_000)).toEqual([10, 10]);
   });
 
+  it("a lost recording gun is always dialled or listened for, as only that wakes an iPhone", async () => {
+    const { clock, booth, native } = await recording({ guns: ["A"] });
+    booth.gun("A").set({ powered: false });
+    const deafAt = [];
+    for (let ms = 100; ms <= 30_000; ms += 100) {
+      await clock.play(100);
+      if (native.scans() + native.dials() === 0) deafAt.push(ms);
+    }
+    expect(deafAt).toEqual([]);
+  });
+
+  it("a gun whose Bluetooth id has passed to another never costs that one its link", async () => {
+    const app = await recording({ guns: ["A"] });
+    const { bleId } = app.booth.gun("A");
+    await app.devices.save({ ...app.devices.find("A"), id: "OLD", name: "Old", bleId });
+    app.fleet.setRecording(["A", "OLD"]);
+    expect(await app.samplesIn(60_000)).toEqual([60]);
+  });
+
   it("a discovery that hangs is given up and tried again", async () => {
     const { clock, booth, phone, samplesIn } = await recording({ guns: ["A"] });
     phone.discoveryHangs = true;
