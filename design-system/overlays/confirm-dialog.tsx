@@ -3,7 +3,7 @@ import { ScrollView, View } from "react-native";
 import { ActionButton } from "@/design-system/atoms/action-button";
 import { AppText } from "@/design-system/atoms/app-text";
 import { Row } from "@/design-system/atoms/layout";
-import { FullScreenModal } from "@/design-system/overlays/full-screen-modal";
+import { DialogLayer } from "@/design-system/overlays/dialog-layer";
 import { themedStyles } from "@/design-system/theme/appearance";
 import { RADIUS, SPACE } from "@/design-system/tokens";
 
@@ -28,7 +28,7 @@ export function ConfirmDialog({
 }: Props): ReactNode {
   const styles = useDialogStyles();
   return (
-    <FullScreenModal label={title} onBack={() => onAnswer(false)}>
+    <DialogLayer label={title} onBack={() => onAnswer(false)}>
       <View style={styles.scrim}>
         <View style={styles.dialog}>
           <ScrollView contentContainerStyle={styles.words}>
@@ -55,7 +55,7 @@ export function ConfirmDialog({
           </Row>
         </View>
       </View>
-    </FullScreenModal>
+    </DialogLayer>
   );
 }
 

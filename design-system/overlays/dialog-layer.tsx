@@ -1,0 +1,1 @@
+export { FullScreenModal as DialogLayer } from "@/design-system/overlays/full-screen-modal";
