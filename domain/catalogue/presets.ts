@@ -8,8 +8,11 @@ import type { NamedRef } from "@/domain/recording/run";
 export type PresetBook = {
   recipes: readonly Recipe[];
   setups: readonly BoothSetup[];
-  /** By device, the preset last applied. It only decides among presets with the same values. */
-  preferred: Readonly<Record<string, string>>;
+  /**
+   * By device, the presets sent to it, the latest first. It only decides among presets with the same
+   * values, and goes back beyond the latest because a gun may not have taken that one.
+   */
+  preferred: Readonly<Record<string, readonly string[]>>;
 };
 
 export type Presets = Signal<PresetBook> & {
@@ -31,13 +34,14 @@ export function presetHeld(book: PresetBook, deviceId: string, held: Setpoints):
       return own !== undefined && sameSetpoints(own, held);
     }),
   ];
-  const preset = matches.find((match) => match.id === book.preferred[deviceId]) ?? matches[0];
+  const sent = book.preferred[deviceId]?.find((id) => matches.some((match) => match.id === id));
+  const preset = matches.find((match) => match.id === sent) ?? matches[0];
   return preset ? { id: preset.id, name: preset.name } : null;
 }
 
 export function createPresets(
   { recipes, setups }: Pick<Catalogues, "recipes" | "setups">,
-  stored: Stored<Record<string, string>>,
+  stored: Stored<PresetBook["preferred"]>,
 ): Presets {
   const book = createSignal<PresetBook>({
     recipes: recipes.get(),
@@ -50,7 +54,11 @@ export function createPresets(
     get: book.get,
     watch: book.watch,
     prefer(deviceIds, presetId) {
-      const change = Object.fromEntries(deviceIds.map((id) => [id, presetId]));
+      const earlier = (deviceId: string): string[] =>
+        (book.get().preferred[deviceId] ?? []).filter(
+          (id) => id !== presetId && (recipes.find(id) ?? setups.find(id)),
+        );
+      const change = Object.fromEntries(deviceIds.map((id) => [id, [presetId, ...earlier(id)]]));
       book.set({ ...book.get(), preferred: { ...book.get().preferred, ...change } });
       // A tie-break that was not stored must not hold up a command, or fail it.
       stored.update(change).catch(() => undefined);

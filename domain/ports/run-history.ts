@@ -4,7 +4,6 @@ import type { NamedRef, RunRecord } from "@/domain/recording/run";
 /** A place in the list, which stays valid while runs are added and deleted. */
 export type HistoryKey = { endedAt: number; runId: number };
 
-/** A page can be short, or empty, and still have a next one. */
 export type HistoryPage = { runs: RunRecord[]; next: HistoryKey | null };
 
 /** Every gun and group that has a run, under the name of its latest one. */

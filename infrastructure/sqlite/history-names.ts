@@ -11,7 +11,7 @@ const DEVICES = `
   )
   SELECT serial AS id, deviceName AS name FROM gun
   CROSS JOIN session ON session.id = (
-    SELECT id FROM session WHERE deviceId = serial ORDER BY endedAt DESC LIMIT 1
+    SELECT id FROM session WHERE deviceId = serial ORDER BY runEndedAt DESC LIMIT 1
   )
   CROSS JOIN run ON run.id = runId WHERE isDemo = ?`;
 

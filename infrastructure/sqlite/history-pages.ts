@@ -7,78 +7,40 @@ import type { SqlDriver, SqlValue } from "@/infrastructure/sqlite/driver";
 import { readRecordedNames } from "@/infrastructure/sqlite/history-names";
 import { readRuns } from "@/infrastructure/sqlite/run-rows";
 
-export const HISTORY_PAGE_RUNS = 30;
-/** No index holds a gun together with its run's group or weight, so a page looks only this far. */
-export const HISTORY_PAGE_REACH = 1000;
+const HISTORY_PAGE_RUNS = 30;
 
-/** An index to walk from new to old, and what a run found there must also meet. */
-type Walk = {
-  table: string;
-  joined: string;
-  key: [endedAt: string, runId: string];
-  along: [string, ...SqlValue[]];
-  check: [string, ...SqlValue[]];
+/** Where each table keeps what a list is filtered and ordered by. */
+const COLUMNS = {
+  run: { end: "endedAt", id: "id", group: "groupId", unweighed: "needsWeight" },
+  session: { end: "runEndedAt", id: "runId", group: "runGroupId", unweighed: "runNeedsWeight" },
 };
 
-function walkOfRuns(isDemo: number, { deviceId, groupId, needsWeight }: HistoryFilter): Walk {
-  const weight = needsWeight ? " AND needsWeight" : "";
-  const hasGun =
-    "EXISTS (SELECT 1 FROM session INDEXED BY sessionByRun WHERE runId = run.id AND deviceId = ?)";
-  return {
-    // Without statistics, SQLite takes the index of all groups where there is one for this group.
-    table: `run INDEXED BY ${needsWeight ? "runUnweighed" : "run"}By${groupId === null ? "End" : "Group"}`,
-    joined: "",
-    key: ["endedAt", "id"],
-    along:
-      groupId === null
-        ? [`isDemo = ?${weight}`, isDemo]
-        : [`isDemo = ? AND groupId = ?${weight}`, isDemo, groupId],
-    check: deviceId === null ? ["TRUE"] : [hasGun, deviceId],
-  };
-}
-
-/** A session can end a moment before its run, so this walk cannot stop at a first day. */
-function walkOfGun(isDemo: number, deviceId: string, toMs: number): Walk {
-  return {
-    table: "session INDEXED BY sessionByDevice",
-    joined: "CROSS JOIN run ON run.id = runId",
-    key: ["session.endedAt", "runId"],
-    along: ["deviceId = ?", deviceId],
-    check: ["isDemo = ? AND run.endedAt < ?", isDemo, toMs],
-  };
-}
-
-async function readKeys(
+/** Every mix of filters has an index of its own, so a page reads no entry that it does not list. */
+function readKeys(
   sql: SqlDriver,
   isDemo: number,
   filter: HistoryFilter,
   after: HistoryKey | null,
-): Promise<{ keys: HistoryKey[]; next: HistoryKey | null }> {
+): Promise<HistoryKey[]> {
+  const { deviceId, groupId, needsWeight } = filter;
   const [fromMs, toMs] = boundsOf(filter);
-  const { deviceId } = filter;
-  const byGun =
-    deviceId !== null && filter.groupId === null && !filter.needsWeight && filter.fromMs === null;
-  const walk = byGun ? walkOfGun(isDemo, deviceId, toMs) : walkOfRuns(isDemo, filter);
-  const [endedAt, runId] = walk.key;
-  const [along, ...alongValues] = walk.along;
-  const [check, ...checkValues] = walk.check;
-  const select = `SELECT ${endedAt} AS endedAt, ${runId} AS runId FROM ${walk.table}`;
-  const between = `WHERE ${along} AND (${walk.key}) < (?, ?) AND (${walk.key}) >= (?, ?)`;
-  const order = `ORDER BY ${endedAt} DESC, ${runId} DESC`;
-  const start = [...alongValues, after?.endedAt ?? toMs, after?.runId ?? 0];
-
-  const [edge = null] =
-    deviceId === null
-      ? []
-      : await sql.rows<HistoryKey>(
-          `${select} ${between} ${order} LIMIT 1 OFFSET ${HISTORY_PAGE_REACH}`,
-          [...start, fromMs, 0],
-        );
-  const keys = await sql.rows<HistoryKey>(
-    `${select} ${walk.joined} ${between} AND ${check} ${order} LIMIT ${HISTORY_PAGE_RUNS}`,
-    [...start, edge?.endedAt ?? fromMs, edge?.runId ?? 0, ...checkValues],
+  const table = deviceId === null ? "run" : "session";
+  const { end, id, group, unweighed } = COLUMNS[table];
+  // Without statistics, SQLite takes the index of all groups where there is one for this group.
+  const index = `${table}${needsWeight ? "Unweighed" : ""}By${groupId === null ? "End" : "Group"}`;
+  const terms: [string, ...SqlValue[]][] = [
+    deviceId === null ? ["isDemo = ?", isDemo] : ["deviceId = ?", deviceId],
+    [`(${end}, ${id}) < (?, ?)`, after?.endedAt ?? toMs, after?.runId ?? 0],
+    [`${end} >= ?`, fromMs],
+  ];
+  if (groupId !== null) terms.push([`${group} = ?`, groupId]);
+  if (needsWeight) terms.push([unweighed]);
+  return sql.rows<HistoryKey>(
+    `SELECT ${end} AS endedAt, ${id} AS runId FROM ${table} INDEXED BY ${index}
+     WHERE ${terms.map(([term]) => term).join(" AND ")}
+     ORDER BY ${end} DESC, ${id} DESC LIMIT ${HISTORY_PAGE_RUNS}`,
+    terms.flatMap(([, ...values]) => values),
   );
-  return { keys, next: keys[HISTORY_PAGE_RUNS - 1] ?? edge };
 }
 
 export function createRunHistory({ database, isDemo }: Realm): RunHistory {
@@ -103,9 +65,12 @@ export function createRunHistory({ database, isDemo }: Realm): RunHistory {
   return {
     page: (filter, after) =>
       database.read(async (sql) => {
-        const { keys, next } = await readKeys(sql, isDemo, filter, after);
+        const keys = await readKeys(sql, isDemo, filter, after);
         const runIds = keys.map((key) => key.runId);
-        return { runs: await readAmong(sql, runIds, null), next };
+        return {
+          runs: await readAmong(sql, runIds, null),
+          next: keys[HISTORY_PAGE_RUNS - 1] ?? null,
+        };
       }),
     async pageAmong(runIds, after) {
       const runs = await database.read((sql) => readAmong(sql, runIds, after));

@@ -47,8 +47,7 @@ export function RunPages({ query, openRuns = [], empty }: Props): ReactNode {
 
   // Kept as state, since the list tells of its end only once, and a read may be under way just then.
   const [pagesWanted, setPagesWanted] = useState(1);
-  const lastPageIsShort = (pages[pages.length - 1]?.runs.length ?? 0) < ROWS_AT_FIRST;
-  const wantsMore = hasNextPage && (lastPageIsShort || pages.length < pagesWanted);
+  const wantsMore = hasNextPage && pages.length < pagesWanted;
   useEffect(() => {
     if (data && wantsMore && !isFetching && !isError) fetchNextPage();
   }, [data, wantsMore, isFetching, isError, fetchNextPage]);

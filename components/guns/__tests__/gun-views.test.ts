@@ -27,7 +27,7 @@ it.each([
 it("takes the badge from what the gun reports", () => {
   const held = { kV: 70, mA: 0.08, powderFlowPct: 45, airFlowM3h: 4 };
   const recipes = [{ ...held, id: "matte", name: "Matte black" }];
-  const book = { recipes, setups: [], preferred: { A: "matte" } };
+  const book = { recipes, setups: [], preferred: { A: ["matte"] } };
   const badges = [held, { ...held, mA: 0.081 }, null].map(
     (setpoints) => recipeBadgeView(book, "A", setpoints, wording)?.mark.label,
   );

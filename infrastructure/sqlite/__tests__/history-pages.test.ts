@@ -43,7 +43,7 @@ async function openHistory(size) {
       weighedRun([demoGun], {}, { id: 1e6, group: { id: "d", name: "D" } }),
     );
   });
-  return { sql, runs, statements, history: createRunHistory({ database, isDemo: 0 }) };
+  return { sql, database, runs, statements, history: createRunHistory({ database, isDemo: 0 }) };
 }
 
 async function idsOfAllPages(read) {
@@ -98,9 +98,13 @@ describe("a history of 2,500 runs", async () => {
     expect([page.runs.map((run) => run.id), page.next]).toEqual([[1100, 2200], null]);
   });
 
-  it("gives up a page before the end of the history when a gun is never in the group", async () => {
-    const page = await history.page({ ...NO_FILTER, deviceId: "C", groupId: "booth" }, null);
-    expect(page).toEqual({ runs: [], next: expect.anything() });
+  it("says on the first page that nothing matches", async () => {
+    for (const mix of [
+      { deviceId: "C", groupId: "booth" },
+      { deviceId: "rare", needsWeight: true },
+    ]) {
+      expect(await history.page({ ...NO_FILTER, ...mix }, null)).toEqual({ runs: [], next: null });
+    }
   });
 
   it("pages named runs by their ends, without those that are gone or belong to the demo", async () => {
@@ -135,12 +139,22 @@ describe("a history of 2,500 runs", async () => {
         expect(plan).not.toMatch(/SCAN (run|session)/);
         if (plan.includes("B-TREE")) expect(plan).toMatch(/^SEARCH .*\((rowid|runId)=\?\)/);
       }
-      expect(plans[0]).toMatch(/^SEARCH .*endedAt.*>.*endedAt.*</);
-      if (filter.groupId) expect(plans[0]).toContain("groupId=?");
+      expect(plans[0]).toMatch(/^SEARCH .*endedAt.*>.*endedAt.*</i);
+      if (filter.deviceId) expect(plans[0]).toContain("deviceId=?");
+      if (filter.groupId) expect(plans[0]).toMatch(/groupId=\?/i);
       if (filter.needsWeight) expect(plans[0]).toContain("Unweighed");
     }
     for (const plan of await plansOf(history.names)) {
       expect(plan).not.toMatch(/SCAN (run|session)|B-TREE|\(isDemo=\?\)/);
     }
   });
+});
+
+it("takes a run off a gun's list of missing weights once it is weighed", async () => {
+  const { database, runs, history } = await openHistory(14);
+  const filter = { ...NO_FILTER, deviceId: "A", needsWeight: true };
+  const listed = () => idsOfAllPages((after) => history.page(filter, after));
+  expect(await listed()).toEqual([7, 14]);
+  await database.write((sql) => writeRun(sql, 0, { ...runs[6], weighIn: runs[0].weighIn }));
+  expect(await listed()).toEqual([14]);
 });

@@ -4,6 +4,7 @@ import { join } from "node:path";
 import { expect, it, onTestFinished } from "vitest";
 import { periodAt } from "@/domain/analysis/periods";
 import { runEfficiency } from "@/domain/efficiency/run-efficiency";
+import { NO_FILTER } from "@/domain/history/history-filter";
 import { runUsage } from "@/domain/recording/figures";
 import { openNodeSqlite } from "@/test-support/node-sqlite";
 import { storedSums } from "@/test-support/stored-sums";
@@ -25,6 +26,8 @@ it("opens a database of format 1 whole", async () => {
   expect(runEfficiency(run).efficiencyPct).toBe(60);
   const facts = await workspace.analysis.runs(periodAt("day", run.endedAt));
   expect(facts).toMatchObject([{ job: "Gates", depositedKg: 0.6 }]);
+  const ofGun = await workspace.history.page({ ...NO_FILTER, deviceId: "B" }, null);
+  expect(ofGun.runs).toEqual([run]);
   expect(workspace.recorder.runOf("A").record.sessions[0].state).toBe("interrupted");
   const { kept, fresh } = storedSums(sql);
   expect(kept).toEqual(fresh);
