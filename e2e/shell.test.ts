@@ -91,3 +91,43 @@ it("carries a gun's tick and setpoints over a reload", async () => {
   expect(after.reading.boot).toBe(before.reading.boot);
   expect(after.reading.tickMs).toBeGreaterThan(before.reading.tickMs);
 });
+
+async function typeVoltage(text: string) {
+  const app = await openApp({ guns: 1 });
+  await app.press(/^A1\b/);
+  await app.type("Voltage setpoint", text);
+  return app;
+}
+
+it("neither sends nor drops a typed setpoint when the field or the screen is left", async () => {
+  const app = await typeVoltage("8");
+  await app.page.keyboard.press("Tab");
+  await app.see("Not sent yet. The setpoint is still 60 kV.");
+  await app.shot("shell-unsent");
+  await app.press("Back");
+  await app.press("Keep editing");
+  await app.press("Back");
+  await app.press("Discard");
+  await app.tab("History");
+  expect(await app.gun("A1").commands()).toEqual([]);
+});
+
+it("sends a typed setpoint with Send, and then leaves without a question", async () => {
+  const app = await typeVoltage("80");
+  await app.press("Send");
+  await expect.poll(async () => (await app.gun("A1").setpoints()).kV).toBe(80);
+  await app.press("Back");
+  await app.tab("History");
+});
+
+it("shows a toast between the title bar and the footer", async () => {
+  const app = await openApp({ guns: 1, recipes: [{ name: "Matte" }], viewport: "small" });
+  await app.press(/^A1\b/);
+  await app.page.getByRole("combobox", { name: "Recipe" }).selectOption({ label: "Matte" });
+  const box = (role, name) => app.page.getByRole(role, { name }).boundingBox();
+  const toast = await app.page.getByRole("status").filter({ hasText: "Matte" }).boundingBox();
+  const back = await box("button", "Back");
+  expect(toast.y).toBeGreaterThan(back.y + back.height);
+  expect(toast.y + toast.height).toBeLessThan((await box("button", /^Job and powder/)).y);
+  await app.shot("shell-toast");
+});

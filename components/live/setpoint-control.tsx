@@ -9,9 +9,15 @@ import type { Gun } from "@/domain/guns/gun";
 import { setpointRule } from "@/domain/input/field-rules";
 import type { Verdict } from "@/domain/input/parse-number";
 
-type Props = { field: TunedField; gun: Gun; tuner: Tuner };
+type Props = {
+  field: TunedField;
+  gun: Gun;
+  tuner: Tuner;
+  unsent: boolean;
+  onUnsent(unsent: boolean): void;
+};
 
-export function SetpointControl({ field, gun, tuner }: Props): ReactNode {
+export function SetpointControl({ field, gun, tuner, unsent, onUnsent }: Props): ReactNode {
   const wording = useWording();
   const { t } = wording;
   const state = useSignal(gun.state);
@@ -56,6 +62,12 @@ export function SetpointControl({ field, gun, tuner }: Props): ReactNode {
         increaseLabel={t("live.setpoint.raise", { name })}
         disabled={view.disabled}
         error={refusal?.text}
+        onUnsent={onUnsent}
+        unsentWords={{
+          note: t("live.setpoint.unsent", { held: joinFigure(view.figure) }),
+          send: t("live.setpoint.send"),
+          discard: t("live.setpoint.discard"),
+        }}
         onStep={step}
         onCommit={(text) => take(input.read(text, wording))}
       />
@@ -66,7 +78,7 @@ export function SetpointControl({ field, gun, tuner }: Props): ReactNode {
         step={TUNING_STEPS[field]}
         value={view.value ?? rule.min}
         valueText={joinFigure(view.figure)}
-        disabled={view.disabled}
+        disabled={view.disabled || unsent}
         onChange={(value) => take({ ok: true, value })}
       />
     </Panel>

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from "react";
-import { StyleSheet, Text, useWindowDimensions } from "react-native";
-import { IconButton } from "@/design-system/atoms/action-button";
+import { Keyboard, StyleSheet, Text, useWindowDimensions } from "react-native";
+import { ActionButton, IconButton } from "@/design-system/atoms/action-button";
+import { AppText } from "@/design-system/atoms/app-text";
 import { FIGURE_MAX_SCALE } from "@/design-system/atoms/figure";
 import { Column, Row } from "@/design-system/atoms/layout";
 import { Entry } from "@/design-system/molecules/entry";
@@ -21,8 +22,12 @@ type Props = {
   decreaseLabel: string;
   increaseLabel: string;
   onStep: (direction: -1 | 1) => void;
-  /** Called once typing ends. Return false to refuse the text, which then stays for correction. */
+  /** Called on Done or Send, never on leaving the field. False refuses the text, which stays for correction. */
   onCommit: (text: string) => boolean;
+  /** Told whether typed text is waiting to be sent. */
+  onUnsent: (unsent: boolean) => void;
+  /** Shown while it waits. */
+  unsentWords: { note: string; send: string; discard: string };
   error?: string | null;
   disabled?: boolean;
 };
@@ -38,6 +43,8 @@ export function Stepper({
   increaseLabel,
   onStep,
   onCommit,
+  onUnsent,
+  unsentWords,
   error,
   disabled,
 }: Props): ReactNode {
@@ -47,11 +54,15 @@ export function Stepper({
   const [draft, setDraft] = useState<Draft | null>(null);
   if (draft?.refusedOver !== undefined && draft.refusedOver !== value) setDraft(null);
   const text = draft?.text ?? value;
+  const unsent = draft !== null && draft.refusedOver === undefined;
 
+  const settle = (next: Draft | null): void => {
+    setDraft(next);
+    onUnsent(false);
+    Keyboard.dismiss();
+  };
   const commit = (): void => {
-    if (!draft || draft.refusedOver !== undefined) return;
-    const settled = disabled || onCommit(draft.text);
-    setDraft(settled ? null : { text: draft.text, refusedOver: value });
+    if (unsent && !disabled) settle(onCommit(text) ? null : { text, refusedOver: value });
   };
   const stepButton = (direction: -1 | 1): ReactNode => (
     <IconButton
@@ -59,7 +70,7 @@ export function Stepper({
       variant="outline"
       icon={direction < 0 ? "remove" : "add"}
       label={direction < 0 ? decreaseLabel : increaseLabel}
-      disabled={disabled}
+      disabled={disabled || unsent}
       onPress={() => {
         setDraft(null);
         onStep(direction);
@@ -77,8 +88,11 @@ export function Stepper({
             aria-invalid={Boolean(error)}
             accessibilityHint={error ?? unit}
             value={text}
-            onChangeText={(typed) => setDraft({ text: typed })}
-            onBlur={commit}
+            onChangeText={(typed) => {
+              setDraft({ text: typed });
+              onUnsent(true);
+            }}
+            onSubmitEditing={commit}
             readOnly={disabled}
             selectTextOnFocus
             inputMode="decimal"
@@ -101,6 +115,22 @@ export function Stepper({
         {stepButton(1)}
       </Row>
       {error ? <FieldError message={error} /> : null}
+      {unsent && (
+        <>
+          <AppText role="status" variant="caption" tone="powder" align="center">
+            {unsentWords.note}
+          </AppText>
+          <Row gap="s">
+            <ActionButton
+              grow
+              variant="outline"
+              label={unsentWords.discard}
+              onPress={() => settle(null)}
+            />
+            <ActionButton grow label={unsentWords.send} disabled={disabled} onPress={commit} />
+          </Row>
+        </>
+      )}
     </Column>
   );
 }

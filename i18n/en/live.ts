@@ -17,6 +17,9 @@ export const live = {
     raise: "Raise {{name}}",
     now: "now {{reading}}",
     last: "last {{reading}}",
+    unsent: "Not sent yet. The setpoint is still {{held}}.",
+    send: "Send",
+    discard: "Cancel",
     unconfirmed: "Not confirmed yet",
   },
   measures: {

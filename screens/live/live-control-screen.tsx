@@ -1,5 +1,5 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { type ReactNode, useCallback } from "react";
+import { type ReactNode, useCallback, useState } from "react";
 import { LastSeen, LostLinkBanner } from "@/components/live/link-status";
 import { LiveMeasures } from "@/components/live/live-measures";
 import { MissBanner } from "@/components/live/miss-banner";
@@ -14,6 +14,7 @@ import { Column, EmptyState, Page, TwoPane, useWindowClass } from "@/design-syst
 import type { Recipe } from "@/domain/catalogue/entries";
 import { atGunResolution } from "@/domain/guns/setpoint-rules";
 import { RadioNotices } from "@/screens/devices/radio-notices";
+import { useLeaveGuard } from "@/screens/hooks/use-leave-guard";
 import { SessionButtons, SessionStatus } from "@/screens/live/session-controls";
 import { useTuner } from "@/screens/live/use-tuner";
 import { type ScreenProps, useAppNavigation } from "@/screens/routes";
@@ -33,6 +34,8 @@ function GunPage({ deviceId }: { deviceId: string }): ReactNode {
   const book = useSignal(presets);
   const gun = fleet.gun(deviceId);
   const tuner = useTuner(gun);
+  const [unsent, setUnsent] = useState({ kV: false, mA: false });
+  useLeaveGuard(unsent.kV || unsent.mA);
   const windowClass = useWindowClass();
   const upright = windowClass === "tablet";
   const wide = windowClass === "wide";
@@ -80,7 +83,13 @@ function GunPage({ deviceId }: { deviceId: string }): ReactNode {
             <Column style={upright && { flexDirection: "row" }}>
               {TUNED_FIELDS.map((field) => (
                 <Column key={field} grow={upright}>
-                  <SetpointControl field={field} gun={gun} tuner={tuner} />
+                  <SetpointControl
+                    field={field}
+                    gun={gun}
+                    tuner={tuner}
+                    unsent={unsent[field]}
+                    onUnsent={(waits) => setUnsent((all) => ({ ...all, [field]: waits }))}
+                  />
                 </Column>
               ))}
             </Column>
