@@ -30,7 +30,7 @@ export { TextField, type TextFieldProps } from "./molecules/text-field";
 export { TwoPane } from "./molecules/two-pane";
 export { ValueSlider } from "./molecules/value-slider";
 export type { Question } from "./overlays/confirm-dialog";
-export { OverlayProvider, useConfirm, useToaster } from "./overlays/overlay-provider";
+export { OverlayProvider, ScreenToast, useConfirm, useToaster } from "./overlays/overlay-provider";
 export { Sheet } from "./overlays/sheet";
 export { AppearanceProvider, themedStyles, useColours, useScheme } from "./theme/appearance";
 export { FONT_FILES } from "./theme/fonts";

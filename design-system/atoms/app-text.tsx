@@ -1,10 +1,13 @@
 import type { ReactNode } from "react";
-import { StyleSheet, Text, type TextProps } from "react-native";
+import { Platform, StyleSheet, Text, type TextProps } from "react-native";
 import { useInk } from "@/design-system/theme/backing";
 import type { InkTone } from "@/design-system/theme/ink";
-import { type TextVariant, TYPE } from "@/design-system/tokens";
+import { FACE, type TextVariant, TYPE } from "@/design-system/tokens";
 
 const VARIANTS = StyleSheet.create(TYPE);
+
+/** In a browser, a span of another size that inherits the line height makes the line taller. */
+export const INLINE_SPAN = Platform.select({ web: { lineHeight: 0 } });
 
 type Props = TextProps & {
   variant?: TextVariant;
@@ -24,6 +27,7 @@ export function AppText({
   ...rest
 }: Props): ReactNode {
   const color = useInk(tone);
+  const units = "textTransform" in TYPE[variant] ? POWER_OR_CASED_UNIT : POWER;
   return (
     <Text
       maxFontSizeMultiplier={variant === "title" ? 1.4 : 2}
@@ -35,24 +39,24 @@ export function AppText({
         style,
       ]}
     >
-      {"textTransform" in TYPE[variant] && typeof children === "string"
-        ? keepUnits(children)
-        : children}
+      {typeof children === "string" ? keepUnits(children, units) : children}
     </Text>
   );
 }
 
-const CASED_UNIT = /\b(?:k|m)[AVW]h?\b|µ\w+/;
-
+/** Space Mono's own powers are specks, and m² must not pass for m³. */
+const POWER = /[²³]/;
 /** Capitals would turn milliamps and microamps alike into "MA". */
-function keepUnits(text: string): ReactNode {
-  const unit = CASED_UNIT.exec(text);
+const POWER_OR_CASED_UNIT = /[²³]|\b[km][AVW]h?\b|µ[a-zA-Z]+/;
+
+function keepUnits(text: string, pattern: RegExp): ReactNode {
+  const unit = pattern.exec(text);
   if (!unit) return text;
   return (
     <>
       {text.slice(0, unit.index)}
-      <Text style={styles.asTyped}>{unit[0]}</Text>
-      {keepUnits(text.slice(unit.index + unit[0].length))}
+      <Text style={POWER.test(unit[0]) ? styles.power : styles.asTyped}>{unit[0]}</Text>
+      {keepUnits(text.slice(unit.index + unit[0].length), pattern)}
     </>
   );
 }
@@ -60,5 +64,6 @@ function keepUnits(text: string): ReactNode {
 const styles = StyleSheet.create({
   grow: { flex: 1 },
   shrink: { flexShrink: 1 },
+  power: { ...INLINE_SPAN, fontFamily: FACE.bold, fontSize: 15 },
   asTyped: { textTransform: "none" },
 });

@@ -1,13 +1,11 @@
 import type { ReactNode } from "react";
-import { Platform, Text, type TextStyle } from "react-native";
+import { Text, type TextStyle } from "react-native";
+import { INLINE_SPAN } from "@/design-system/atoms/app-text";
 import { useInk } from "@/design-system/theme/backing";
 import type { InkTone } from "@/design-system/theme/ink";
 import { FACE, FIGURE, type FigureSize } from "@/design-system/tokens";
 
 export const FIGURE_MAX_SCALE = 1.25;
-
-// In a browser, a smaller span that inherits the line height makes the line taller.
-const SPAN = Platform.select({ web: { lineHeight: 0 } });
 
 function figureStyle(size: FigureSize): TextStyle {
   const fontSize = FIGURE[size].value;
@@ -39,7 +37,7 @@ export function Figure({
   testID,
 }: FigureProps): ReactNode {
   const color = useInk(tone);
-  const small = { ...SPAN, fontSize: FIGURE[size].unit, letterSpacing: 0 };
+  const small = { ...INLINE_SPAN, fontSize: FIGURE[size].unit, letterSpacing: 0 };
   return (
     <Text
       testID={testID}

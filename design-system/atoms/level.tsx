@@ -7,6 +7,11 @@ import { useColours } from "@/design-system/theme/appearance";
 import { BackingContext, useSurface } from "@/design-system/theme/backing";
 import { RADIUS, SIZE, type Tone } from "@/design-system/tokens";
 
+/** A level this low stays within the card's padding. */
+const MARGIN_SHARE = 0.015;
+/** The edge shows as a mark at each end, within the padding, so that it never strikes out a word. */
+const MARK = 9;
+
 export type LevelProps = PressProps & {
   /** From 0 to 1; null draws no fill. */
   ratio: number | null;
@@ -15,6 +20,8 @@ export type LevelProps = PressProps & {
   /** Stripes in place of the fill, for what has no data. */
   hatched?: boolean;
   outline?: Tone | "ink";
+  /** Nothing is written at the level, so its edge may cross the whole card. */
+  wholeEdge?: boolean;
 };
 
 /** A card that a quantity fills. It has no padding, and no animation, so that many can redraw at once. */
@@ -24,6 +31,7 @@ export function Level({
   axis = "horizontal",
   hatched,
   outline,
+  wholeEdge,
   style,
   children,
   ...press
@@ -38,10 +46,18 @@ export function Level({
         <View
           style={[
             styles[axis],
-            { backgroundColor: colours.fill[tone], borderColor: colours.edge[tone] },
+            { backgroundColor: colours.fill[tone] },
             { [axis === "vertical" ? "height" : "width"]: percentLength(ratio) },
           ]}
-        />
+        >
+          <View
+            style={[
+              edges[axis],
+              { borderColor: colours.edge[tone] },
+              (wholeEdge || ratio < MARGIN_SHARE) && { backgroundColor: colours.edge[tone] },
+            ]}
+          />
+        </View>
       )}
       <BackingContext value={filled ? "fill" : surface.backing}>{children}</BackingContext>
       {outline && (
@@ -62,7 +78,12 @@ const FROM_CORNER = { position: "absolute", left: 0, bottom: 0 } as const;
 const styles = StyleSheet.create({
   card: { borderRadius: RADIUS.card, overflow: "hidden" },
   // The least width keeps the edge of a tiny share clear of the rounded corner.
-  horizontal: { ...FROM_CORNER, top: 0, minWidth: 6, borderRightWidth: SIZE.edge },
-  vertical: { ...FROM_CORNER, right: 0, borderTopWidth: SIZE.edge },
+  horizontal: { ...FROM_CORNER, top: 0, minWidth: 6, alignItems: "flex-end" },
+  vertical: { ...FROM_CORNER, right: 0 },
   outline: { borderWidth: SIZE.edge, borderRadius: RADIUS.card, pointerEvents: "none" },
+});
+
+const edges = StyleSheet.create({
+  horizontal: { flex: 1, width: SIZE.edge, borderTopWidth: MARK, borderBottomWidth: MARK },
+  vertical: { height: SIZE.edge, borderLeftWidth: MARK, borderRightWidth: MARK },
 });

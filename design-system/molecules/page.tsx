@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Column } from "@/design-system/atoms/layout";
 import { useSize } from "@/design-system/atoms/use-size";
 import { PageTitleBar, type TitleBarProps } from "@/design-system/molecules/page-title-bar";
+import { ScreenToast } from "@/design-system/overlays/overlay-provider";
 import { themedStyles } from "@/design-system/theme/appearance";
 import { SIZE, SPACE } from "@/design-system/tokens";
 
@@ -73,6 +74,7 @@ export function Page({
           offset={{ opened: tabBarHeight ?? insets.bottom }}
           style={styles.footer}
         >
+          <ScreenToast />
           <Column
             gap="s"
             onLayout={measureFooter}
@@ -81,7 +83,11 @@ export function Page({
             {footer}
           </Column>
         </KeyboardStickyView>
-      ) : null}
+      ) : (
+        <View style={{ bottom: bottomInset + SPACE.s }}>
+          <ScreenToast />
+        </View>
+      )}
     </View>
   );
 }

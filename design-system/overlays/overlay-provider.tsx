@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import {
   createContext,
   type ReactNode,
@@ -67,29 +68,42 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactNod
     <ControlsContext value={controls}>
       <ShowingContext value={{ toast, asked: questions[0], topOutlet: outlets.at(-1) }}>
         {children}
-        <Overlays outlet={undefined} />
+        <Dialog />
       </ShowingContext>
     </ControlsContext>
   );
 }
 
-function Overlays({ outlet }: { outlet: string | undefined }): ReactNode {
-  const { toast, asked, topOutlet } = useContext(ShowingContext);
-  if (outlet !== topOutlet) return null;
-  return (
-    <>
-      {toast && <ToastBubble {...toast} />}
-      {asked && <ConfirmDialog {...asked.question} onAnswer={asked.answer} />}
-    </>
-  );
+/** Without an outlet, it is for the screen itself, under every modal. */
+type Place = { outlet?: string };
+
+function Dialog({ outlet }: Place): ReactNode {
+  const { asked, topOutlet } = useContext(ShowingContext);
+  if (!asked || outlet !== topOutlet) return null;
+  return <ConfirmDialog {...asked.question} onAnswer={asked.answer} />;
 }
 
-/** Draws toasts and dialogs inside a modal, which would hide the root's and, on iOS, block them. */
+function Toast({ outlet }: Place): ReactNode {
+  const { toast, topOutlet } = useContext(ShowingContext);
+  return toast && outlet === topOutlet ? <ToastBubble {...toast} /> : null;
+}
+
+/** Draws the toast above its parent, a screen's footer, while that screen is the one in view. */
+export function ScreenToast(): ReactNode {
+  return useIsFocused() ? <Toast /> : null;
+}
+
+/** Draws toasts and dialogs from a modal's footer: it would hide the screen's and, on iOS, block them. */
 export function OverlayOutlet(): ReactNode {
   const id = useId();
   const { addOutlet } = useControls();
   useEffect(() => addOutlet(id), [addOutlet, id]);
-  return <Overlays outlet={id} />;
+  return (
+    <>
+      <Toast outlet={id} />
+      <Dialog outlet={id} />
+    </>
+  );
 }
 
 function useControls(): Controls {

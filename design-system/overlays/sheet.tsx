@@ -35,7 +35,6 @@ export function Sheet({ open, ...sheet }: Props & { open: boolean }): ReactNode 
   return (
     <FullScreenModal label={sheet.title} onBack={sheet.onClose}>
       <RisingSheet {...sheet} />
-      <OverlayOutlet />
     </FullScreenModal>
   );
 }
@@ -113,16 +112,18 @@ function RisingSheet({
               {children}
             </Column>
           </ScrollView>
-          <Column
-            gap="s"
-            onLayout={measureFoot}
-            style={[
-              styles.body,
-              { paddingTop: SPACE.l, paddingBottom: insets.bottom + (footer ? SPACE.l : 0) },
-            ]}
-          >
-            {footer}
-          </Column>
+          <View onLayout={measureFoot}>
+            <OverlayOutlet />
+            <Column
+              gap="s"
+              style={[
+                styles.body,
+                { paddingTop: SPACE.l, paddingBottom: insets.bottom + (footer ? SPACE.l : 0) },
+              ]}
+            >
+              {footer}
+            </Column>
+          </View>
         </BottomSheet>
       </View>
     </GestureHandlerRootView>

@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "@/design-system/atoms/app-text";
 import { Icon } from "@/design-system/atoms/icon";
 import { themedStyles } from "@/design-system/theme/appearance";
@@ -9,11 +8,11 @@ import { RADIUS, SIZE, SPACE } from "@/design-system/tokens";
 export type ToastKind = "done" | "failed";
 export type ToastMessage = { text: string; kind: ToastKind };
 
-/** At the top, where no keyboard, footer or hand covers it. It lets presses through. */
+/** Floats just above its parent, and lets presses through. */
 export function ToastBubble({ text, kind }: ToastMessage): ReactNode {
   const styles = useToastStyles();
   return (
-    <View style={[styles.lane, { top: useSafeAreaInsets().top + SPACE.s }]}>
+    <View style={styles.lane}>
       <View role={kind === "failed" ? "alert" : "status"} style={[styles.bubble, styles[kind]]}>
         <Icon name={kind === "failed" ? "error" : "check-circle"} tone="onInk" />
         <AppText variant="strong" tone="onInk">
@@ -27,6 +26,8 @@ export function ToastBubble({ text, kind }: ToastMessage): ReactNode {
 const useToastStyles = themedStyles((colours) => ({
   lane: {
     position: "absolute",
+    bottom: "100%",
+    paddingBottom: SPACE.xs,
     left: SPACE.gutter,
     right: SPACE.gutter,
     flexDirection: "row",

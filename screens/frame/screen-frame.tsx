@@ -3,7 +3,7 @@ import { type ReactNode, Suspense, use, useEffect, useState } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { useWording } from "@/components/wording";
 import { ScreenShownContext } from "@/composition/react/use-stored-query";
-import { ActionButton } from "@/design-system";
+import { ActionButton, ScreenToast } from "@/design-system";
 import { ErrorFence } from "@/screens/frame/error-fence";
 import { TroublePage } from "@/screens/frame/trouble-page";
 import { useAppNavigation } from "@/screens/routes";
@@ -57,6 +57,7 @@ function ScreenError({ detail, onRetry }: { detail: string; onRetry: () => void 
       detail={detail}
     >
       <ActionButton label={t("common.tryAgain")} onPress={onRetry} />
+      <ScreenToast />
       {navigation.canGoBack() && (
         <ActionButton variant="outline" label={t("common.back")} onPress={navigation.goBack} />
       )}
