@@ -5,14 +5,21 @@ const config = getDefaultConfig(__dirname);
 // expo-sqlite runs as WebAssembly in a browser.
 config.resolver.assetExts.push("wasm");
 
+const RIG_TWINS = {
+  "@/composition/app-adapters": "./rig/rig-adapters.ts",
+  "react-native-web/dist/exports/Text": "./rig/web-twins/text.ts",
+  "react-native-web/dist/exports/TextInput": "./rig/web-twins/text-input.ts",
+  "react-native-web/dist/exports/useWindowDimensions": "./rig/web-twins/use-window-dimensions.ts",
+};
+
 // Metro caches transforms but not resolutions, so the rig cannot leak from one build into the next.
 if (process.env.GUN_RIG === "1") {
-  config.resolver.resolveRequest = (context, name, platform) =>
-    context.resolveRequest(
-      context,
-      name === "@/composition/app-adapters" ? require.resolve("./rig/rig-adapters.ts") : name,
-      platform,
-    );
+  config.resolver.resolveRequest = (context, name, platform) => {
+    const twin = RIG_TWINS[name] && require.resolve(RIG_TWINS[name]);
+    // A twin itself gets the original that it wraps.
+    const target = twin && twin !== context.originModulePath ? twin : name;
+    return context.resolveRequest(context, target, platform);
+  };
 }
 
 module.exports = config;

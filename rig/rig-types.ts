@@ -27,6 +27,8 @@ export type RigSetup = Pick<BoothOptions, "connectMs" | "echoMs" | "linkLimit"> 
   /** The app's date at the first load, as an ISO string. */
   now?: string;
   holdClock?: boolean;
+  /** The system's text size, as a multiple of the usual one. */
+  fontScale?: number;
   prices?: Partial<Prices>;
   preferences?: Partial<UserPreferences>;
   recipes?: readonly (Partial<Recipe> & { name: string })[];
