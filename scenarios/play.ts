@@ -85,6 +85,8 @@ export async function playStory(story: Story): Promise<Report> {
     }
   }
   await clock.play(endsAtMs - clock.elapsed());
+  // The report reads storage, and a gun that idles throughout has reported to the very end.
+  await shop.workspace.recorder.flush();
 
   const report = await reportOn(played);
   await shop.services.close();

@@ -8,10 +8,13 @@ export type Happening = { atMs: number } & ({ step: Step } | { gun: string; meas
 
 const toMs = (seconds: number): number => Math.round(seconds * 1000);
 
-/** Prices that open an instant go first, since an open run would refuse a new currency. */
-function precedesReadings(step: Step, index: number, steps: Step[]): boolean {
-  if (step.do !== "prices") return step.do === "start" || step.do === "resume";
-  return steps.slice(0, index).every((other) => other.at !== step.at || other.do === "prices");
+/** An open run refuses a new currency, so prices precede a Start of their instant but follow a Stop. */
+function leadsItsInstant(step: Step, index: number, steps: Step[]): boolean {
+  const endsARun = (other: Step): boolean => other.do === "stop" || other.do === "next";
+  return (
+    step.do === "prices" &&
+    !steps.slice(0, index).some((other) => other.at === step.at && endsARun(other))
+  );
 }
 
 /** Everything in a story, in the order in which it happens. */
@@ -34,7 +37,10 @@ export function scheduleOf({ guns, steps }: Story): { happenings: Happening[]; e
     }
   }
 
-  const early = steps.filter(precedesReadings);
+  const early = [
+    ...steps.filter(leadsItsInstant),
+    ...steps.filter((step) => step.do === "start" || step.do === "resume"),
+  ];
   const late = steps.filter((step) => !early.includes(step));
   const timed = (step: Step): Happening => ({ atMs: toMs(step.at), step });
   // The sort is stable, so this order holds within an instant.

@@ -41,10 +41,10 @@ const stepSchema = z.discriminatedUnion("do", [
   step("apply", {
     id: z.string(),
     guns,
-    kV: amount,
-    mA: amount,
-    powderFlowPct: amount,
-    airFlowM3h: amount,
+    kV: amount.optional(),
+    mA: amount.optional(),
+    powderFlowPct: amount.optional(),
+    airFlowM3h: amount.optional(),
   }),
 ]);
 
