@@ -3,7 +3,7 @@ import { createSignal, type Signal, type WritableSignal } from "@/core/signal";
 import type { PresetBook } from "@/domain/catalogue/presets";
 import type { Gun } from "@/domain/guns/gun";
 import type { RecordingBatch, StoredOpenRuns } from "@/domain/ports/recording-store";
-import { lastInstantOf } from "@/domain/recording/figures";
+import { lastInstantOf, runUsage } from "@/domain/recording/figures";
 import { LiveSession, type SessionHost } from "@/domain/recording/live-session";
 import { editRun, type RunEdit, type RunRecord } from "@/domain/recording/run";
 
@@ -22,6 +22,8 @@ export class LiveRun {
   changed = true;
   recovered: boolean;
   private record: RunRecord;
+  /** As of the last batch. The run's row holds it too, for the charts. */
+  private incomplete = false;
   private readonly host: SessionHost;
 
   constructor(around: RunSurroundings, record: RunRecord, tails?: StoredOpenRuns["tails"]) {
@@ -79,7 +81,10 @@ export class LiveRun {
     const sessions = this.sessions.flatMap((session) => session.takeProgress() ?? []);
     if (sessions.length === 0 && !this.changed) return null;
     const { quarters } = this.host;
-    const changedRun = this.changed ? this.snapshot() : null;
+    const record = this.snapshot();
+    const { incomplete } = runUsage(record);
+    const changedRun = this.changed || incomplete !== this.incomplete ? record : null;
+    this.incomplete = incomplete;
     this.host.quarters = new Map();
     this.changed = false;
     return { runId: this.id, changedRun, sessions, quarters };

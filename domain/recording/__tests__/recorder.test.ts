@@ -1,4 +1,6 @@
 import { describe, expect, it } from "vitest";
+import { periodAt } from "@/domain/analysis/periods";
+import { readUsage } from "@/domain/analysis/usage";
 import { runUsage, sessionUsage } from "@/domain/recording/figures";
 import { openSteadyShop, STEADY } from "@/test-support/steady-shop";
 
@@ -98,6 +100,22 @@ describe("a run's life", () => {
       { kind: "resume", offsetMs: 61_000 },
     ]);
     expect(runUsage(run).incomplete).toBe(true);
+  });
+
+  it("bounds the charts while a short dropout is over 2 % of an open run, and no longer", async () => {
+    const shop = await openSteadyShop();
+    const charted = async () =>
+      (await readUsage(shop.workspace.analysis, periodAt("hour", shop.clock.now()))).total;
+    shop.record();
+    await shop.seconds(10);
+    shop.booth.gun("A").set({ silent: true });
+    await shop.seconds(14);
+    shop.booth.gun("A").set({ silent: false });
+    await shop.seconds(10);
+    expect(shop.states()).toEqual(["recording"]);
+    expect((await charted()).incomplete).toBe(true);
+    await shop.seconds(480);
+    expect((await charted()).incomplete).toBe(false);
   });
 
   it("ends at the last sample on Finish, with nothing missing", async () => {
