@@ -82,6 +82,36 @@ it("gives each trouble of the radio its own words and its own way out", async ()
   await expect.poll(() => listed(app), { timeout: 30_000 }).toEqual(["Gun 1", "Gun 2", "Gun 3"]);
 });
 
+it.each([
+  ["Bluetooth is off", { radioStatus: "off" }],
+  ["Bluetooth permission is switched off", { permission: "blocked" }],
+] as const)("goes on with a scan once this is put right: %s", async (banner, trouble) => {
+  const app = await openApp({ ...trouble, guns: [{ name: "PG-1", paired: false }] });
+  await app.press("Scan");
+  await app.see(banner);
+  await app.rig.setRadioStatus("ready");
+  await app.rig.setPermission("granted");
+  await app.see(/^PG-1/);
+});
+
+it("stays on the gun that is being paired until it has answered", async () => {
+  const app = await openApp({
+    guns: [{ name: "PG-1", paired: false }],
+    preferences: { safetyNoticeSeen: true },
+    connectMs: 5000,
+  });
+  await app.press("Scan");
+  await app.press(/^PG-1/);
+  await app.type("Name", "Booth A");
+  await app.rig.holdClock();
+  await app.press("Pair");
+  await app.page.getByRole("button", { name: "Close", exact: true }).waitFor({ state: "detached" });
+  await app.page.keyboard.press("Escape");
+  await app.miss("Keep editing");
+  await app.rig.play(6000);
+  await app.see("Booth A is paired");
+});
+
 it("keeps the typed name when a gun does not answer, and asks before dropping it", async () => {
   const app = await openApp({
     guns: [{ name: "PG-1", paired: false }],

@@ -52,7 +52,9 @@ it("5. Out-of-range value", async () => {
 
 it("takes 0, 0., 0.0 and 0.08 key by key while readings arrive", async () => {
   const app = await openGun();
-  await entry(app, "Current").fill("");
+  await entry(app, "Current").click();
+  // The field selects its text a turn after it takes focus.
+  await app.page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
   for (const typed of ["0", "0.", "0.0", "0.08"]) {
     await app.page.keyboard.type(typed.slice(-1));
     await app.rig.play(2000);
@@ -67,7 +69,7 @@ it("holds typing, steps and recipes to a gun's own maximum", async () => {
   await app.press("Raise Voltage");
   await app.see("Enter 0 to 60 kV, this gun’s maximum.");
   await app.page.getByRole("combobox", { name: "Recipe" }).selectOption({ label: MATTE.name });
-  await app.see("Matte black: Its maximum is 60 kV.");
+  await app.see("Matte black: This gun’s maximum is 60 kV.");
   expect(await sent(app)).toEqual([]);
 });
 
@@ -131,6 +133,15 @@ it("keeps the last values while the link is down, and comes back by itself", asy
   await app.page.getByRole("radio", { name: /^Air/ }).click();
   const trace = app.page.getByRole("img", { name: /^Air over the last 60 s/ }).locator("path");
   expect((await trace.getAttribute("d"))?.match(/M/g)).toHaveLength(2);
+});
+
+it("keeps recording after a double tap on Start", async () => {
+  const app = await openGun();
+  await app.page.getByRole("button", { name: "Start session" }).dblclick();
+  await app.rig.play(3000);
+  expect(await app.inPage((rig) => rig.workspace().recorder.openRuns.get().length)).toBe(1);
+  await app.press("Stop session");
+  await app.see("application cost");
 });
 
 it("leads to a group's run and does not offer to stop it", async () => {

@@ -90,3 +90,25 @@ it("refuses the demo switch and Delete all data during a session, and deletes af
   await app.tab("Devices");
   await app.see(/No guns yet/);
 });
+
+it("keeps real records out of the demo's reach, and shows the space that its data frees", async () => {
+  const app = await openApp({ guns: 1, viewport: "tablet" });
+  await app.tab("Settings");
+  const demoSwitch = app.page.getByRole("switch", { name: /Demo mode/ });
+  await demoSwitch.click();
+  await app.see("switch the demo off first");
+  expect(await app.page.getByRole("button", { name: "Delete all data" }).isDisabled()).toBe(true);
+  await app.shot("settings-demo");
+  await expect
+    .poll(() => app.inPage((rig) => rig.services().storageBytes()), { timeout: 60_000 })
+    .toBeGreaterThan(400_000);
+
+  await demoSwitch.click();
+  await app.miss("switch the demo off first");
+  await app.see(/^0\.[4-9] MB$/);
+  await app.press("Delete demo data");
+  await app.press("Delete");
+  await app.see(/^0\.[12] MB$/);
+  await app.tab("Devices");
+  await app.see("A1");
+});

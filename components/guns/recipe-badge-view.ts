@@ -6,7 +6,7 @@ import type { Setpoints } from "@/domain/guns/gun";
 export type RecipeBadge = {
   /** Ready to spread on a `StatusMark` or a `Pill`. */
   mark: { label: string; icon: IconId; tone: InkTone };
-  /** Blank for "Modified". */
+  /** Blank for "Modified" and "No recipe". */
   presetId: string | null;
 };
 
@@ -19,7 +19,8 @@ export function recipeBadgeView(
 ): RecipeBadge | null {
   if (!held) return null;
   const preset = presetHeld(book, deviceId, held);
+  const none = book.recipes.length + book.setups.length === 0 ? "noRecipe" : "modified";
   return preset
     ? { mark: { label: preset.name, icon: "palette", tone: "ink" }, presetId: preset.id }
-    : { mark: { label: t("devices.modified"), icon: "tune", tone: "muted" }, presetId: null };
+    : { mark: { label: t(`devices.${none}`), icon: "tune", tone: "muted" }, presetId: null };
 }

@@ -83,7 +83,10 @@ export function headingAbove(
   return above && dayOf(above) === dayOf(run) ? null : dayOf(run);
 }
 
-export function deleteQuestion(run: RunRecord, wording: Wording): Question {
+export function deleteQuestion(
+  run: RunRecord,
+  wording: Wording,
+): Pick<Question, "title" | "message"> {
   const { t } = wording;
   return {
     title: t("history.remove.title", { title: runTitle(run, wording) }),
@@ -91,8 +94,5 @@ export function deleteQuestion(run: RunRecord, wording: Wording): Question {
       count: run.sessions.length,
       detail: runSubtitle(run, wording, { dated: true }),
     }),
-    confirmLabel: t("common.delete"),
-    cancelLabel: t("common.cancel"),
-    destructive: true,
   };
 }

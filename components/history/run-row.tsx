@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { runRowView } from "@/components/history/run-row-view";
 import { useWording } from "@/components/wording";
@@ -10,54 +10,57 @@ import type { RunRecord } from "@/domain/recording/run";
 type Props = {
   /** The figures stand beside the title, not under it. */
   inColumns: boolean;
-  onOpen: (run: RunRecord) => void;
-  onDelete: (run: RunRecord) => void;
+  onOpen: () => void;
+  onDelete: () => void;
 };
 
 /** The narrowest list in which the columns leave room for a title. */
 export const COLUMNS_FROM_WIDTH = 740;
 
-export const RunRow = memo(
-  ({ run, inColumns, onOpen, onDelete }: Props & { run: RunRecord }): ReactNode => {
-    const view = runRowView(run, useWording());
-    const figures = (
-      <View style={[styles.figures, !inColumns && styles.wrapped]}>
-        <AppText variant="readout" style={inColumns && styles.powder}>
-          {view.powder}
-        </AppText>
-        <AppText variant="readout" style={inColumns && styles.cost}>
-          {view.cost}
-        </AppText>
-        <View style={inColumns ? styles.outcome : styles.shrink}>
-          {view.outcome && <StatusMark {...view.outcome} />}
-        </View>
+export function RunRow({
+  run,
+  inColumns,
+  onOpen,
+  onDelete,
+}: Props & { run: RunRecord }): ReactNode {
+  const view = runRowView(run, useWording());
+  const figures = (
+    <View style={[styles.figures, !inColumns && styles.wrapped]}>
+      <AppText variant="readout" style={inColumns && styles.powder}>
+        {view.powder}
+      </AppText>
+      <AppText variant="readout" style={inColumns && styles.cost}>
+        {view.cost}
+      </AppText>
+      <View style={inColumns ? styles.outcome : styles.shrink}>
+        {view.outcome && <StatusMark {...view.outcome} />}
       </View>
-    );
-    return (
-      <ListRow
-        title={view.title}
-        detail={view.detail}
-        accessibilityLabel={view.spoken}
-        onPress={() => onOpen(run)}
-        trailing={inColumns && figures}
-        actions={
-          view.deleteLabel === null ? (
-            <View style={styles.noButton} />
-          ) : (
-            <IconButton
-              icon="delete-outline"
-              tone="muted"
-              label={view.deleteLabel}
-              onPress={() => onDelete(run)}
-            />
-          )
-        }
-      >
-        {!inColumns && figures}
-      </ListRow>
-    );
-  },
-);
+    </View>
+  );
+  return (
+    <ListRow
+      title={view.title}
+      detail={view.detail}
+      accessibilityLabel={view.spoken}
+      onPress={onOpen}
+      trailing={inColumns && figures}
+      actions={
+        view.deleteLabel === null ? (
+          <View style={styles.noButton} />
+        ) : (
+          <IconButton
+            icon="delete-outline"
+            tone="muted"
+            label={view.deleteLabel}
+            onPress={onDelete}
+          />
+        )
+      }
+    >
+      {!inColumns && figures}
+    </ListRow>
+  );
+}
 
 /** Follows the recorder, so that its totals move without the list being read again. */
 export function OpenRunRow({ live, ...row }: Props & Pick<OpenRun, "live">): ReactNode {

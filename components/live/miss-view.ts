@@ -16,6 +16,14 @@ function sameFieldsOf(held: Setpoints, change: Partial<Setpoints>): Partial<Setp
   return Object.fromEntries(fields.map((field) => [field, held[field]]));
 }
 
+function reasonText(cause: Miss["cause"], wording: Wording): string {
+  if (cause.reason === "tooLate") return wording.t("live.miss.tooLate");
+  if (cause.reason !== "aboveMaximum") return commandRefusalText(cause, wording);
+  // After a recipe's name, "its maximum" would read as the recipe's.
+  const maximum = setpointsText({ [cause.field]: cause.maximum }, wording);
+  return wording.t("live.miss.aboveMaximum", { maximum });
+}
+
 /** What was asked, why it failed, and what the gun holds now. */
 export function missView(
   { change, recipeName, cause }: Miss,
@@ -34,8 +42,7 @@ export function missView(
 
   const sentence = t("live.miss.sentence", {
     asked: recipeName ?? setpointsText(change, wording),
-    reason:
-      cause.reason === "tooLate" ? t("live.miss.tooLate") : commandRefusalText(cause, wording),
+    reason: reasonText(cause, wording),
   });
   const holding = held && t(linked ? "live.miss.holds" : "live.miss.lastHeld", { held });
   return {

@@ -8,6 +8,7 @@ export const common = {
   delete: "Delete",
   tryAgain: "Try again",
   saveFailed: "Not saved: {{cause}}",
+  deleteFailed: "Not deleted: {{cause}}",
   refused: {
     openSession: "A session is still open. Stop or finish it first.",
     favouritesFull: "You can have {{max}} favourites. Remove one first.",

@@ -17,6 +17,7 @@ export const devices = {
     mayBeOn: "may still be on",
   },
   modified: "Modified",
+  noRecipe: "No recipe",
   setpoint: { kV: "Voltage", mA: "Current", powderFlowPct: "Powder flow", airFlowM3h: "Air flow" },
   outcome: {
     applied: "Applied",

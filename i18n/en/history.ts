@@ -41,6 +41,5 @@ export const history = {
     body_other:
       "{{detail}}\n\nAll {{count, number}} sessions of this run go for good, with their samples and costs.",
     done: "Deleted",
-    failed: "Not deleted: {{cause}}",
   },
 } as const;

@@ -43,6 +43,7 @@ export const live = {
   },
   miss: {
     tooLate: "The app was paused before it could be sent",
+    aboveMaximum: "This gun’s maximum is {{maximum}}",
     sentence: "{{asked}}: {{reason}}.",
     holds: "The gun holds {{held}}.",
     lastHeld: "It last held {{held}}.",

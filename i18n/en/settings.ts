@@ -28,7 +28,7 @@ export const settings = {
       "Three simulated guns. Demo data is kept separate: your real guns and records are hidden while it is on, and stay as they are.",
     erase: "Delete demo data",
     eraseTitle: "Delete demo data?",
-    eraseBody: "The demo's records go, and the demo switches off. Real records stay.",
+    eraseBody: "The demo’s records go, and the demo switches off. Real records stay.",
     erased: "Demo data deleted",
   },
   data: {
@@ -39,6 +39,7 @@ export const settings = {
       "History lives only on this device: it is in no backup, and nothing is deleted by itself. Export is the way to keep a copy.",
     export: "Export from History",
     erase: "Delete all data",
+    notInDemo: "This also deletes your real records, so switch the demo off first.",
     eraseTitle: "Delete all data?",
     eraseBody:
       "Every gun, recipe, group, price, session and export file goes, real and demo. This cannot be undone.",
@@ -49,7 +50,7 @@ export const settings = {
     title: "Prices",
     confirmTitle: "Confirm your prices",
     confirmBody:
-      "Nothing is converted: check each price in {{currency}}. Stopped runs keep their own currency.",
+      "The currency becomes {{currency}}. Nothing is converted, so check each price. Stopped runs keep their own currency.",
     confirm: "Confirm prices",
     frozen: "A run keeps the prices of the moment it was stopped. Changes here reprice nothing.",
     saved: "Prices saved",
@@ -78,5 +79,6 @@ export const settings = {
     erase: "Delete powder",
     eraseTitle: "Delete {{name}}?",
     eraseBody: "Runs that used it keep its name and price.",
+    erased: "{{name}} deleted",
   },
 } as const;

@@ -23,7 +23,10 @@ export function PairSheet({ nearby, onPaired, onClose }: Props): ReactNode {
   const { busy, attempt } = useAttempt();
   const form = useNameForm(null, onClose);
   const [unreachable, setUnreachable] = useState(false);
-  const sheet = { open: true, onClose: form.close, closeLabel: t("common.close") };
+  // Pairing cannot be called off, so the sheet stays for its answer.
+  const sheet = busy
+    ? { open: true, persistent: true, onClose: () => undefined }
+    : { open: true, onClose: form.close, closeLabel: t("common.close") };
 
   async function pair(): Promise<void> {
     const name = form.submit();

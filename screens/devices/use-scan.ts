@@ -12,6 +12,14 @@ export function useScan(): UserScan {
   const [running, setRunning] = useState<{ cancel: Cancel } | null>(null);
   useEffect(() => running?.cancel, [running]);
   useEffect(() => navigation.addListener("blur", () => setRunning(null)), [navigation]);
+  // A scan that the radio held up has found nothing yet, and goes on once that is put right.
+  useEffect(() => {
+    if (!running) return;
+    return fleet.radioStatus.watch((status) => {
+      if (status === "ready" && !fleet.scanState.get().scanning)
+        setRunning({ cancel: fleet.scan() });
+    });
+  }, [fleet, running]);
   return {
     shown: running !== null,
     start: () => setRunning({ cancel: fleet.scan() }),

@@ -1,14 +1,13 @@
-import { type ReactNode, useEffect, useState } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import { StopNote } from "@/components/runs/stop-note";
 import { useWording } from "@/components/wording";
 import { ActionButton, Column, IconButton, Row, SIZE, useWindowClass } from "@/design-system";
 import type { OpenRun } from "@/domain/recording/recorder";
 import type { GunSelection } from "@/screens/groups/use-selection";
+import { useSecondTap } from "@/screens/hooks/use-second-tap";
 
 const ONE_ROW_FROM = 1100;
-/** Stop appears where Start was, and a glove often taps twice. */
-const SECOND_TAP_MS = 600;
 
 type ChangeProps = { selection: GunSelection; onRecipe(): void; onAdjust(): void };
 
@@ -60,12 +59,7 @@ function RunButtons(props: RunProps & { grow: boolean }): ReactNode {
   const { run, selection, grow, onStart, onNextRack, onStop } = props;
   const { t } = useWording();
   const phone = useWindowClass() === "phone";
-  const [justStarted, setJustStarted] = useState(false);
-  useEffect(() => {
-    if (!justStarted) return;
-    const timer = setTimeout(() => setJustStarted(false), SECOND_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [justStarted]);
+  const [justStarted, noteStart] = useSecondTap();
 
   if (!run) {
     const count = selection.ids?.length;
@@ -74,7 +68,7 @@ function RunButtons(props: RunProps & { grow: boolean }): ReactNode {
         label={count ? t("groups.board.startSome", { count }) : t("runs.start")}
         disabled={count === 0}
         onPress={() => {
-          setJustStarted(true);
+          noteStart();
           onStart();
         }}
       />

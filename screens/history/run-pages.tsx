@@ -1,25 +1,13 @@
 import type { InfiniteData, UseInfiniteQueryResult } from "@tanstack/react-query";
-import { type ReactElement, type ReactNode, useCallback, useEffect, useState } from "react";
+import { type ReactElement, type ReactNode, useEffect, useState } from "react";
 import { FlatList, StyleSheet, useWindowDimensions } from "react-native";
-import { COLUMNS_FROM_WIDTH, OpenRunRow, RunRow } from "@/components/history/run-row";
-import { deleteQuestion, headingAbove } from "@/components/history/run-row-view";
+import { COLUMNS_FROM_WIDTH } from "@/components/history/run-row";
+import { headingAbove } from "@/components/history/run-row-view";
 import { useWording } from "@/components/wording";
-import { useWorkspace } from "@/composition/react";
-import { causeOf } from "@/core/errors";
-import {
-  AppText,
-  Column,
-  EmptyState,
-  LoadingState,
-  SPACE,
-  useConfirm,
-  useSize,
-  useToaster,
-} from "@/design-system";
+import { AppText, Column, EmptyState, LoadingState, SPACE, useSize } from "@/design-system";
 import type { HistoryPage } from "@/domain/ports/run-history";
 import type { OpenRun } from "@/domain/recording/recorder";
-import type { RunRecord } from "@/domain/recording/run";
-import { useAppNavigation } from "@/screens/routes";
+import { RunEntry } from "@/screens/history/run-entry";
 
 const ROWS_AT_FIRST = 10;
 const LARGE_TEXT = 1.15;
@@ -35,10 +23,6 @@ type Props = {
 export function RunPages({ query, openRuns = [], empty }: Props): ReactNode {
   const wording = useWording();
   const { t } = wording;
-  const navigation = useAppNavigation();
-  const archive = useWorkspace().runs;
-  const confirm = useConfirm();
-  const toast = useToaster();
   const [size, measure] = useSize();
   const { fontScale } = useWindowDimensions();
   const { data, hasNextPage, isFetching, isError, fetchNextPage } = query;
@@ -52,26 +36,7 @@ export function RunPages({ query, openRuns = [], empty }: Props): ReactNode {
     if (data && wantsMore && !isFetching && !isError) fetchNextPage();
   }, [data, wantsMore, isFetching, isError, fetchNextPage]);
 
-  const onOpen = useCallback(
-    (run: RunRecord) => navigation.navigate("Run", { runId: run.id }),
-    [navigation],
-  );
-  const onDelete = useCallback(
-    async (run: RunRecord) => {
-      if (!(await confirm(deleteQuestion(run, wording)))) return;
-      await archive.deleteRun(run.id).then(
-        () => toast(wording.t("history.remove.done")),
-        (error) => toast(wording.t("history.remove.failed", { cause: causeOf(error) }), "failed"),
-      );
-    },
-    [archive, confirm, toast, wording],
-  );
-
-  const row = {
-    onOpen,
-    onDelete,
-    inColumns: fontScale < LARGE_TEXT && size.width >= COLUMNS_FROM_WIDTH,
-  };
+  const inColumns = fontScale < LARGE_TEXT && size.width >= COLUMNS_FROM_WIDTH;
 
   function footer(): ReactElement | null {
     if (query.isError) {
@@ -104,7 +69,6 @@ export function RunPages({ query, openRuns = [], empty }: Props): ReactNode {
       ListFooterComponentStyle={styles.grow}
       renderItem={({ item: run, index }) => {
         const heading = headingAbove(run, runs[index - 1], wording);
-        const open = openRuns[index];
         return (
           <Column gap="s" style={styles.entry}>
             {heading && (
@@ -112,7 +76,7 @@ export function RunPages({ query, openRuns = [], empty }: Props): ReactNode {
                 {heading}
               </AppText>
             )}
-            {open ? <OpenRunRow live={open.live} {...row} /> : <RunRow run={run} {...row} />}
+            <RunEntry run={run} live={openRuns[index]?.live} inColumns={inColumns} />
           </Column>
         );
       }}

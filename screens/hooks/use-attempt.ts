@@ -9,7 +9,7 @@ export type Attempt = {
   attempt(action: () => Promise<unknown>): Promise<boolean>;
 };
 
-export function useAttempt(): Attempt {
+export function useAttempt(of?: "delete"): Attempt {
   const { t } = useWording();
   const toast = useToaster();
   const [busy, setBusy] = useState(false);
@@ -23,7 +23,7 @@ export function useAttempt(): Attempt {
       await action();
       return true;
     } catch (error) {
-      toast(failureText(error, t), "failed");
+      toast(failureText(error, t, of), "failed");
       return false;
     } finally {
       running.current = false;

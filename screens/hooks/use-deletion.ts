@@ -14,7 +14,7 @@ type Deletion = {
 export function useDeletion(): Deletion {
   const { t } = useWording();
   const confirm = useConfirm();
-  const { busy, attempt } = useAttempt();
+  const { busy, attempt } = useAttempt("delete");
   const usual = { confirmLabel: t("common.delete"), cancelLabel: t("common.cancel") };
   return {
     busy,

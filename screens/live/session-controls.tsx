@@ -1,12 +1,13 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
 import { LiveTotals } from "@/components/runs/live-totals";
+import { MainAction } from "@/components/runs/main-action";
 import { runTitle } from "@/components/runs/run-title-view";
 import { StopNote } from "@/components/runs/stop-note";
 import { useWording } from "@/components/wording";
 import { useWorkspace } from "@/composition/react";
-import { ActionButton, AppText, Column, useWindowClass } from "@/design-system";
+import { AppText, Column, useWindowClass } from "@/design-system";
 import type { OpenRun } from "@/domain/recording/recorder";
+import { useSecondTap } from "@/screens/hooks/use-second-tap";
 import { showBoard, useAppNavigation } from "@/screens/routes";
 import { RackPlanRow } from "@/screens/runs/rack-plan-row";
 import { RunNotices } from "@/screens/runs/run-notices";
@@ -45,19 +46,22 @@ export function SessionButtons({ deviceId }: Props): ReactNode {
   const controls = useRunControls();
   const rack = useRackPlan();
   const run = useOpenRunOfGun(deviceId);
+  const [justTapped, noteTap] = useSecondTap();
   const across = useWindowClass() !== "phone";
   const align = across ? "right" : "center";
 
   const arrange = (aside: ReactNode, label: string, onPress: () => void): ReactNode => (
-    <Column gap={across ? "m" : "s"} style={across && styles.across}>
+    <MainAction
+      label={label}
+      variant={run && isShared(run) ? "outline" : "primary"}
+      disabled={justTapped}
+      onPress={() => {
+        noteTap();
+        onPress();
+      }}
+    >
       <Column grow={across}>{aside}</Column>
-      <ActionButton
-        label={label}
-        variant={run && isShared(run) ? "outline" : "primary"}
-        onPress={onPress}
-        style={across && styles.button}
-      />
-    </Column>
+    </MainAction>
   );
 
   if (!run) {
@@ -80,8 +84,3 @@ export function SessionButtons({ deviceId }: Props): ReactNode {
         : navigation.navigate("Run", { runId }),
   );
 }
-
-const styles = StyleSheet.create({
-  across: { flexDirection: "row", alignItems: "center" },
-  button: { width: "40%" },
-});

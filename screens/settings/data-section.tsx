@@ -1,21 +1,23 @@
 import type { ReactNode } from "react";
 import { storageSize } from "@/components/settings/settings-view";
 import { useWording } from "@/components/wording";
-import { useServices, useStoredQuery } from "@/composition/react";
+import { useServices, useWorkspace } from "@/composition/react";
 import { ActionButton, AppText, ListRow, Panel, useToaster } from "@/design-system";
 import { useDeletion } from "@/screens/hooks/use-deletion";
 import { showTab, useAppNavigation } from "@/screens/routes";
+import { useStorageUsed } from "@/screens/settings/use-storage-used";
 import { useWhileIdle } from "@/screens/settings/use-while-idle";
 
 export function DataSection(): ReactNode {
   const wording = useWording();
   const { t } = wording;
   const services = useServices();
+  const { isDemo } = useWorkspace();
   const navigation = useAppNavigation();
   const toast = useToaster();
   const whileIdle = useWhileIdle();
   const { busy, askAndDelete } = useDeletion();
-  const storage = useStoredQuery(["storage"], services.storageBytes, { followSamples: true });
+  const storage = useStorageUsed();
 
   async function erase(): Promise<void> {
     const question = {
@@ -43,8 +45,14 @@ export function DataSection(): ReactNode {
         variant="danger"
         label={t("settings.data.erase")}
         busy={busy}
+        disabled={isDemo}
         onPress={() => whileIdle(erase)}
       />
+      {isDemo && (
+        <AppText variant="caption" tone="muted">
+          {t("settings.data.notInDemo")}
+        </AppText>
+      )}
     </Panel>
   );
 }

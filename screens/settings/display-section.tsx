@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useWording } from "@/components/wording";
 import { useServices } from "@/composition/react";
 import { useSignal } from "@/core/react/use-signal";
-import { Panel, Segments, SelectField } from "@/design-system";
+import { AppText, Column, Panel, Segments, SelectField } from "@/design-system";
 import { useAttempt } from "@/screens/hooks/use-attempt";
 
 const UNIT_SYSTEMS = ["metric", "imperial"] as const;
@@ -25,12 +25,17 @@ export function DisplaySection(): ReactNode {
         onChange={(unitSystem) => attempt(() => preferences.update({ unitSystem }))}
         doneLabel={t("common.done")}
       />
-      <Segments
-        label={t("settings.display.theme")}
-        options={THEMES.map((value) => ({ value, label: t(`settings.display.themes.${value}`) }))}
-        value={chosen.theme}
-        onChange={(theme) => attempt(() => preferences.update({ theme }))}
-      />
+      <Column gap="xs">
+        <AppText aria-hidden variant="monoLabel" tone="muted">
+          {t("settings.display.theme")}
+        </AppText>
+        <Segments
+          label={t("settings.display.theme")}
+          options={THEMES.map((value) => ({ value, label: t(`settings.display.themes.${value}`) }))}
+          value={chosen.theme}
+          onChange={(theme) => attempt(() => preferences.update({ theme }))}
+        />
+      </Column>
     </Panel>
   );
 }

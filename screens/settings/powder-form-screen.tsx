@@ -45,7 +45,9 @@ export function PowderFormScreen({ route }: ScreenProps<"PowderForm">): ReactNod
       title: t("settings.powders.eraseTitle", { name }),
       message: t("settings.powders.eraseBody"),
     };
-    if (await askAndDelete(question, () => powders.remove(id))) leave();
+    if (!(await askAndDelete(question, () => powders.remove(id)))) return;
+    toast(t("settings.powders.erased", { name }));
+    leave();
   }
 
   return (
@@ -71,6 +73,7 @@ export function PowderFormScreen({ route }: ScreenProps<"PowderForm">): ReactNod
       {powder && (
         <ActionButton
           variant="danger"
+          icon="delete"
           label={t("settings.powders.erase")}
           onPress={() => erase(powder.id, powder.name)}
         />

@@ -32,6 +32,9 @@ it("takes the badge from what the gun reports", () => {
     (setpoints) => recipeBadgeView(book, "A", setpoints, wording)?.mark.label,
   );
   expect(badges).toEqual(["Matte black", "Modified", undefined]);
+  expect(recipeBadgeView({ ...book, recipes: [] }, "A", held, wording).mark.label).toBe(
+    "No recipe",
+  );
 });
 
 it.each([

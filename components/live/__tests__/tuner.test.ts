@@ -123,7 +123,7 @@ it("offers no retry of what a gun can never take, or cannot hear", async () => {
   tuner.set("kV", 80);
   real.set({ powered: false });
   await pass(300);
-  expect(other.told().banner.message).toMatch(/^Matte: Its maximum is 65 kV\./);
+  expect(other.told().banner.message).toMatch(/^Matte: This gun’s maximum is 65 kV\./);
   expect(told().banner.message).toBe("80 kV: The gun is not connected. It last held 60 kV.");
   expect([told().canRetry, other.told().canRetry]).toEqual([false, false]);
 });
