@@ -5,8 +5,7 @@ import type { BreakdownRow } from "@/domain/analysis/efficiency-report";
 import type { Subject } from "@/domain/analysis/grouping";
 import type { Crew, GunReport, GunSummary } from "@/domain/analysis/gun-report";
 import type { RunPool } from "@/domain/analysis/pool";
-import type { Purse } from "@/domain/costs/costs";
-import { CURRENCIES } from "@/domain/costs/prices";
+import type { Rate } from "@/domain/analysis/rates";
 
 export const DIMENSIONS = ["recipe", "job", "powder", "gun"] as const;
 export type Dimension = (typeof DIMENSIONS)[number];
@@ -40,38 +39,29 @@ export function subjectName(
   );
 }
 
-/** Rates in two currencies stand side by side: they are no sum. */
-function rates(
-  purse: Purse,
-  word: (cost: string) => string,
-  { format }: Wording,
-  scale = 1,
-): string[] {
-  return CURRENCIES.flatMap((currency) => {
-    const rate = purse[currency];
-    return rate === undefined ? [] : word(format.money(rate * scale, currency));
-  });
+export function costPerHourText({ cost, currency, atLeast }: Rate, wording: Wording): string {
+  const { t, format } = wording;
+  return format.atLeast(
+    t("analysis.guns.perHour", { cost: format.money(cost, currency) }),
+    atLeast,
+  );
 }
 
-export function costPerHourTexts(gun: GunSummary, wording: Wording): string[] {
-  const { t, format } = wording;
-  const word = (cost: string): string =>
-    format.atLeast(t("analysis.guns.perHour", { cost }), gun.costAtLeast);
-  return rates(gun.costPerHour, word, wording);
+function costPerAreaText({ cost, currency, atLeast }: Rate, { t, format }: Wording): string {
+  const money = format.money(format.toShown("areaPrice", cost), currency);
+  const text = t("analysis.efficiency.perArea", { cost: money, unit: format.unit("area") });
+  return format.atLeast(text, atLeast);
 }
 
 function poolFacts(pool: RunPool, wording: Wording): string[] {
   const { t, format } = wording;
   const runs = t("analysis.runs", { count: pool.runIds.length });
   const count = pool.counts.weighed;
-  const unit = format.unit("area");
-  const perArea = (cost: string): string =>
-    format.atLeast(t("analysis.efficiency.perArea", { cost, unit }), pool.costPerM2AtLeast);
   const partly = count === 0 ? "noneWeighed" : "someWeighed";
   return [
     count === pool.runIds.length ? runs : t(`analysis.efficiency.${partly}`, { runs, count }),
     format.amount("mass", pool.powderKg),
-    ...rates(pool.costPerM2, perArea, wording, format.toShown("areaPrice", 1)),
+    ...pool.costPerM2.map((rate) => costPerAreaText(rate, wording)),
   ];
 }
 
@@ -113,7 +103,7 @@ function gunRow(gun: GunSummary, wording: Wording): RowView {
   const facts = [
     t("analysis.runs", { count: gun.runIds.length }),
     format.amount("mass", gun.powderKg),
-    ...costPerHourTexts(gun, wording),
+    ...gun.costPerHour.map((rate) => costPerHourText(rate, wording)),
     count > 0 ? t("analysis.guns.aloneCount", { count }) : t("analysis.guns.neverAlone"),
   ];
   const row = rowOf(`gun ${gun.id}`, gun.name, gun.alone, facts, wording);

@@ -1,19 +1,26 @@
-import { costPerHourTexts } from "@/components/analysis/breakdown-view";
+import { costPerHourText } from "@/components/analysis/breakdown-view";
 import type { ChartView } from "@/components/analysis/chart-view";
 import type { Wording } from "@/components/wording";
 import type { ChartSeries } from "@/design-system/charts";
 import type { GunReport, GunSummary } from "@/domain/analysis/gun-report";
 import type { RunPool } from "@/domain/analysis/pool";
-import { CURRENCIES } from "@/domain/costs/prices";
+import type { Rate } from "@/domain/analysis/rates";
+import { CURRENCIES, type Currency } from "@/domain/costs/prices";
+
+export type Comparison = { chart: ChartView; notes: string[] };
 
 export type CompareView = {
   /** Blank until a run is weighed. */
-  efficiency: ChartView | null;
-  efficiencyNotes: string[];
+  efficiency: Comparison | null;
   /** One for each currency. */
-  costs: ChartView[];
-  costNotes: string[];
+  costs: Comparison[];
 };
+
+const NOTES = ["shared", "parts", "atLeast", "uncosted"] as const;
+type Note = (typeof NOTES)[number];
+
+const notesOf = (applies: Partial<Record<Note, boolean>>, { t }: Wording): string[] =>
+  NOTES.filter((note) => applies[note]).map((note) => t(`analysis.guns.${note}Note`));
 
 const NAME_END = 5;
 
@@ -45,7 +52,7 @@ function gunChart(
   };
 }
 
-function efficiencyChart({ guns, crews }: GunReport, wording: Wording): ChartView | null {
+function byEfficiency({ guns, crews }: GunReport, wording: Wording): Comparison | null {
   const { t, format } = wording;
   const sharedBy = (gun: GunSummary): RunPool | undefined =>
     crews.find((crew) => crew.guns.some(({ id }) => id === gun.id))?.pool;
@@ -68,7 +75,7 @@ function efficiencyChart({ guns, crews }: GunReport, wording: Wording): ChartVie
   ];
   const series = both.filter(({ values }) => values.some((value) => value !== null));
   if (series.length === 0) return null;
-  return gunChart(
+  const chart = gunChart(
     guns,
     { title: t("analysis.guns.efficiency"), unit: format.unit("percent"), series },
     (gun) => [
@@ -77,56 +84,46 @@ function efficiencyChart({ guns, crews }: GunReport, wording: Wording): ChartVie
     ],
     wording,
   );
+  const weighedAlone = guns.filter((gun) => gun.alone.counts.weighed > 0);
+  const applies = { shared: crews.length > 0, parts: weighedAlone.length > 1 };
+  return { chart, notes: notesOf(applies, wording) };
 }
 
-function costCharts({ guns }: GunReport, wording: Wording): ChartView[] {
+function byCost(
+  guns: readonly GunSummary[],
+  currency: Currency,
+  title: string,
+  wording: Wording,
+): Comparison {
   const { t, format } = wording;
-  const currencies = CURRENCIES.filter((one) => guns.some((gun) => one in gun.costPerHour));
-  return currencies.map((currency) => {
-    const title =
-      currencies.length > 1
-        ? t("analysis.guns.costPerHourIn", { currency })
-        : t("analysis.guns.costPerHour");
-    const values = guns.map((gun) => gun.costPerHour[currency] ?? null);
-    const hatched = guns.map((gun) => gun.costAtLeast);
-    return gunChart(
-      guns,
-      {
-        title,
-        unit: t("analysis.guns.perHour", { cost: format.currencySign(currency) }),
-        series: [{ name: title, tone: "powder", values, hatched }],
-      },
-      (gun) =>
-        costPerHourTexts(
-          { ...gun, costPerHour: { [currency]: gun.costPerHour[currency] } },
-          wording,
-        ),
-      wording,
-    );
-  });
+  const ratesOf = (gun: GunSummary): Rate[] =>
+    gun.costPerHour.filter((rate) => rate.currency === currency);
+  const values = guns.map((gun) => ratesOf(gun)[0]?.cost ?? null);
+  const hatched = guns.map((gun) => ratesOf(gun).some((rate) => rate.atLeast));
+  const chart = gunChart(
+    guns,
+    {
+      title,
+      unit: t("analysis.guns.perHour", { cost: format.currencySign(currency) }),
+      series: [{ name: title, tone: "powder", values, hatched }],
+    },
+    (gun) => ratesOf(gun).map((rate) => costPerHourText(rate, wording)),
+    wording,
+  );
+  const uncosted = guns.some((gun) => gun.uncosted > 0);
+  return { chart, notes: notesOf({ atLeast: hatched.includes(true), uncosted }, wording) };
 }
 
 export function compareView(report: GunReport, wording: Wording): CompareView {
   const { t } = wording;
-  const { guns, crews } = report;
-  const note = (key: "shared" | "parts" | "atLeast" | "uncosted", applies: boolean): string[] =>
-    applies ? [t(`analysis.guns.${key}Note`)] : [];
+  const rates = report.guns.flatMap((gun) => gun.costPerHour);
+  const currencies = CURRENCIES.filter((one) => rates.some((rate) => rate.currency === one));
+  const titleOf = (currency: Currency): string =>
+    currencies.length > 1
+      ? t("analysis.guns.costPerHourIn", { currency })
+      : t("analysis.guns.costPerHour");
   return {
-    efficiency: efficiencyChart(report, wording),
-    efficiencyNotes: [
-      ...note("shared", crews.length > 0),
-      ...note("parts", guns.filter((gun) => gun.alone.counts.weighed > 0).length > 1),
-    ],
-    costs: costCharts(report, wording),
-    costNotes: [
-      ...note(
-        "atLeast",
-        guns.some((gun) => gun.costAtLeast),
-      ),
-      ...note(
-        "uncosted",
-        guns.some((gun) => gun.uncosted > 0),
-      ),
-    ],
+    efficiency: byEfficiency(report, wording),
+    costs: currencies.map((currency) => byCost(report.guns, currency, titleOf(currency), wording)),
   };
 }

@@ -1,7 +1,7 @@
 import { type ReactNode, useMemo } from "react";
 import { gunRows } from "@/components/analysis/breakdown-view";
 import { CardGrid } from "@/components/analysis/card-grid";
-import { compareView } from "@/components/analysis/compare-view";
+import { type Comparison, compareView } from "@/components/analysis/compare-view";
 import { LateChart } from "@/components/analysis/late-chart";
 import { NoPrices } from "@/components/analysis/no-prices";
 import { NothingWeighed } from "@/components/analysis/overview";
@@ -15,25 +15,24 @@ const CHART_HEIGHT = 210;
 
 type Props = OpensRuns & { report: GunReport; onSetPrices(): void };
 
+function ComparisonCard({ chart, notes }: Comparison): ReactNode {
+  return (
+    <Panel grow gap="s" label={chart.title}>
+      <LateChart chart={chart} height={CHART_HEIGHT} />
+      <Footnotes notes={notes} />
+    </Panel>
+  );
+}
+
 export function GunComparison({ report, onOpenRuns, onSetPrices }: Props): ReactNode {
   const wording = useWording();
   const view = useMemo(() => compareView(report, wording), [report, wording]);
   return (
     <>
       <CardGrid>
-        {view.efficiency ? (
-          <Panel grow gap="s" label={view.efficiency.title}>
-            <LateChart chart={view.efficiency} height={CHART_HEIGHT} />
-            <Footnotes notes={view.efficiencyNotes} />
-          </Panel>
-        ) : (
-          <NothingWeighed />
-        )}
-        {view.costs.map((chart) => (
-          <Panel key={chart.title} grow gap="s" label={chart.title}>
-            <LateChart chart={chart} height={CHART_HEIGHT} />
-            <Footnotes notes={view.costNotes} />
-          </Panel>
+        {view.efficiency ? <ComparisonCard {...view.efficiency} /> : <NothingWeighed />}
+        {view.costs.map((cost) => (
+          <ComparisonCard key={cost.chart.title} {...cost} />
         ))}
         {view.costs.length === 0 && (
           <NoPrices label={wording.t("analysis.guns.costPerHour")} onSetPrices={onSetPrices} />

@@ -71,7 +71,7 @@ function costParts(
   wording: Wording,
 ): CardParts {
   const { t, format } = wording;
-  const { cost, incomplete, unpriced } = usage.total;
+  const { cost, atLeast } = usage.total;
   const money = (kind: keyof typeof cost): string => {
     const amount = cost[kind][currency];
     return amount === undefined ? t("analysis.usage.withoutPrice") : format.money(amount, currency);
@@ -79,7 +79,7 @@ function costParts(
   return {
     total: {
       value: money("total"),
-      prefix: format.boundOf("atLeast", money("total"), incomplete || unpriced),
+      prefix: format.boundOf("atLeast", money("total"), atLeast.includes(currency)),
     },
     detail: t("analysis.usage.items", {
       powder: money("powder"),
@@ -91,7 +91,7 @@ function costParts(
       name,
       tone: "neutral",
       values: usage.buckets.map((bucket) => bucket.cost.total[currency] ?? null),
-      hatched: usage.buckets.map((bucket) => bucket.incomplete || bucket.unpriced),
+      hatched: usage.buckets.map((bucket) => bucket.atLeast.includes(currency)),
     },
   };
 }

@@ -1,5 +1,5 @@
 import { byJob, byPowder, byRecipe, type RunGroup, type Subject } from "@/domain/analysis/grouping";
-import { bucketsOf, isWithin, type Period, type Span } from "@/domain/analysis/periods";
+import { bucketsOf, type Period, type Span } from "@/domain/analysis/periods";
 import { poolRuns, type RunPool } from "@/domain/analysis/pool";
 import { lacksWeight, type RunFacts } from "@/domain/analysis/run-facts";
 import { type Saving, savingWithin } from "@/domain/analysis/savings";
@@ -39,7 +39,16 @@ const recipesOf = (runs: readonly RunFacts[]): RecipeBreakdown => ({
   leftOut: runs.filter((run) => run.recipe === "differs").map((run) => run.id),
 });
 
-/** `runs` are those that ended in the period. */
+function trendOf(period: Period, runs: readonly RunFacts[]): EfficiencyReport["trend"] {
+  let next = 0;
+  return bucketsOf(period).map((span) => {
+    const first = next;
+    while ((runs[next]?.endedAt ?? span.toMs) < span.toMs) next += 1;
+    return { ...span, efficiencyPct: poolEfficiency(runs.slice(first, next)).efficiencyPct };
+  });
+}
+
+/** `runs` are those that ended in the period, oldest first. */
 export function efficiencyReport(period: Period, runs: readonly RunFacts[]): EfficiencyReport {
   const jobOf = (job: RunGroup): JobReport => ({
     ...rowOf(job),
@@ -49,11 +58,7 @@ export function efficiencyReport(period: Period, runs: readonly RunFacts[]): Eff
   return {
     period,
     whole: poolRuns(runs),
-    trend: bucketsOf(period).map((span) => ({
-      ...span,
-      efficiencyPct: poolEfficiency(runs.filter((run) => isWithin(span, run.endedAt)))
-        .efficiencyPct,
-    })),
+    trend: trendOf(period, runs),
     recipes: recipesOf(runs),
     jobs: byJob(runs).map(jobOf).sort(bestFirst),
     powders: byPowder(runs).map(rowOf).sort(bestFirst),

@@ -1,50 +1,56 @@
 import type { RunFacts } from "@/domain/analysis/run-facts";
+import { nameKey } from "@/domain/input/text-rule";
+import type { NamedRef } from "@/domain/recording/run";
 
 /** What a row of a breakdown stands for. `none` is no recipe, no job or no powder. */
 export type Subject = { kind: "named" | "none" | "mixed"; key: string; name: string };
 
 export type RunGroup = { subject: Subject; runs: RunFacts[] };
 
+type Label = NamedRef | "mixed" | null;
+
 const NONE: Subject = { kind: "none", key: "none", name: "" };
 const MIXED: Subject = { kind: "mixed", key: "mixed", name: "" };
 
-const named = (id: string, name: string): Subject => ({ kind: "named", key: `id ${id}`, name });
+function subjectOf(label: Label): Subject {
+  if (label === null) return NONE;
+  return label === "mixed" ? MIXED : { kind: "named", key: `id ${label.id}`, name: label.name };
+}
 
 /** Runs come oldest first, so a group goes by its latest name. */
 function groupRuns(
   runs: readonly RunFacts[],
-  subjectOf: (run: RunFacts) => Subject | null,
+  labelOf: (run: RunFacts) => Label | "differs",
 ): RunGroup[] {
-  const groups = new Map<string, RunGroup>();
+  const groups = new Map<string | Subject, { label: Label; runs: RunFacts[] }>();
   for (const run of runs) {
-    const subject = subjectOf(run);
-    if (!subject) continue;
-    const group = groups.get(subject.key);
+    const label = labelOf(run);
+    if (label === "differs") continue;
+    const key = label === null || label === "mixed" ? subjectOf(label) : label.id;
+    const group = groups.get(key);
     if (group) {
-      group.subject = subject;
+      group.label = label;
       group.runs.push(run);
-    } else groups.set(subject.key, { subject, runs: [run] });
+    } else groups.set(key, { label, runs: [run] });
   }
-  return [...groups.values()];
+  return [...groups.values()].map((group) => ({
+    subject: subjectOf(group.label),
+    runs: group.runs,
+  }));
 }
 
 /** A run whose guns held different recipes is in no group. */
 export const byRecipe = (runs: readonly RunFacts[]): RunGroup[] =>
-  groupRuns(runs, ({ recipe }) => {
-    if (recipe === "differs") return null;
-    if (recipe === "mixed") return MIXED;
-    return recipe ? named(recipe.id, recipe.name) : NONE;
-  });
+  groupRuns(runs, (run) => run.recipe);
 
 export const byPowder = (runs: readonly RunFacts[]): RunGroup[] =>
-  groupRuns(runs, ({ powder }) => (powder ? named(powder.id, powder.name) : NONE));
+  groupRuns(runs, (run) => run.powder);
 
 /** A job's name is typed anew for each rack, so capitals and spacing do not tell jobs apart. */
 export function byJob(runs: readonly RunFacts[]): RunGroup[] {
-  const subjects = new Map<string, Subject>();
-  for (const job of new Set(runs.map((run) => run.job))) {
-    const id = job.trim().replace(/\s+/g, " ").toLowerCase();
-    if (id !== "") subjects.set(job, named(id, job));
+  const jobs = new Map<string, NamedRef>();
+  for (const name of new Set(runs.map((run) => run.job))) {
+    if (name !== "") jobs.set(name, { id: nameKey(name), name });
   }
-  return groupRuns(runs, ({ job }) => subjects.get(job) ?? NONE);
+  return groupRuns(runs, ({ job }) => jobs.get(job) ?? null);
 }

@@ -1,7 +1,6 @@
-import { sumOf } from "@/core/numbers";
+import { type Rate, RateSum } from "@/domain/analysis/rates";
 import type { RunFacts } from "@/domain/analysis/run-facts";
-import { type Purse, priced } from "@/domain/costs/costs";
-import { CURRENCIES, type Currency } from "@/domain/costs/prices";
+import type { Purse } from "@/domain/costs/costs";
 import {
   cappedPct,
   type PooledEfficiency,
@@ -19,8 +18,7 @@ export type RunPool = PooledEfficiency & {
   utilisationPct: number | null;
   lostKg: number;
   lostCost: Purse;
-  costPerM2: Purse;
-  costPerM2AtLeast: boolean;
+  costPerM2: Rate[];
   /** How many runs are weighed, and how many of those are of each kind. */
   counts: Record<"weighed" | Caution, number>;
 };
@@ -31,66 +29,53 @@ export type Caution = (typeof CAUTIONS)[number];
 export const isWeighed = (run: RunFacts): boolean => run.depositedKg !== null && run.sprayedKg > 0;
 
 /** The worth of some of each run's powder, at that run's own price. */
-export function powderWorth(
-  runs: readonly RunFacts[],
-  kg: (run: RunFacts) => number | null,
-): Purse {
+export function powderWorth(runs: readonly RunFacts[], kg: (run: RunFacts) => number): Purse {
   const worth: Purse = {};
   for (const run of runs) {
-    const cost = priced(kg(run), run.powderPerKg);
-    if (cost !== null) worth[run.currency] = (worth[run.currency] ?? 0) + cost;
+    if (run.powderPerKg === null) continue;
+    worth[run.currency] = (worth[run.currency] ?? 0) + kg(run) * run.powderPerKg;
   }
   return worth;
 }
 
-/** Σ cost ÷ Σ amount, for each currency by itself. What has no cost is left out of both sums. */
-export function costPer<Item extends { currency: Currency; cost: number | null }>(
-  items: readonly Item[],
-  amount: (item: Item) => number,
-): Purse {
-  const rates: Purse = {};
-  for (const currency of CURRENCIES) {
-    const costed = items.filter((item) => item.currency === currency && item.cost !== null);
-    const whole = sumOf(costed, amount);
-    if (whole > 0) rates[currency] = sumOf(costed, (item) => item.cost ?? 0) / whole;
-  }
-  return rates;
-}
+/** A reclaim that is too large counts only up to its run's overspray. */
+const countedReclaimKg = ({ reclaimedKg, sprayedKg, depositedKg }: RunFacts): number =>
+  Math.min(reclaimedKg ?? 0, Math.max(0, sprayedKg - (depositedKg ?? 0)));
 
+// A year's report pools each of its thousands of runs five times, so this is one loop.
 export function poolRuns(runs: readonly RunFacts[]): RunPool {
-  const weighed = runs.filter(isWeighed);
-  const measured = runs.filter((run) => run.areaM2 !== null);
-  const count = (holds: (run: RunFacts) => boolean): number => weighed.filter(holds).length;
+  const weighed: RunFacts[] = [];
+  const perM2 = new RateSum();
+  const counts = { estimate: 0, atMost: 0, doubtful: 0, noReclaim: 0, unpriced: 0 };
+  let [powderKg, reclaimedKg, lostKg] = [0, 0, 0];
+  for (const run of runs) {
+    powderKg += run.powderKg;
+    if (run.cost !== null && run.areaM2 !== null) {
+      perM2.add(run.currency, run.cost, run.areaM2, run.incomplete || run.unpriced);
+    }
+    if (!isWeighed(run)) continue;
+    weighed.push(run);
+    reclaimedKg += countedReclaimKg(run);
+    lostKg += run.lostKg ?? 0;
+    if (run.estimate) counts.estimate += 1;
+    if (run.atMost) counts.atMost += 1;
+    if (!run.plausible) counts.doubtful += 1;
+    if (run.reclaimedKg === null) counts.noReclaim += 1;
+    if (run.powderPerKg === null) counts.unpriced += 1;
+  }
+
   const pooled = poolEfficiency(weighed);
-  const powderKg = sumOf(runs, (run) => run.powderKg);
-  const lostKg = sumOf(weighed, (run) => run.lostKg ?? 0);
-  const noReclaim = count((run) => run.reclaimedKg === null);
-  // A reclaim that is too large counts only up to its run's overspray.
-  const reclaimedKg =
-    noReclaim === weighed.length
-      ? null
-      : sumOf(weighed, ({ reclaimedKg, sprayedKg, depositedKg }) =>
-          Math.min(reclaimedKg ?? 0, Math.max(0, sprayedKg - (depositedKg ?? 0))),
-        );
+  const reclaims = counts.noReclaim < weighed.length;
   return {
     ...pooled,
     runIds: runs.map((run) => run.id),
     powderKg,
     weighedPct: cappedPct(pooled.weighedKg, powderKg),
-    reclaimedKg,
-    utilisationPct:
-      reclaimedKg === null ? null : cappedPct(pooled.onPartsKg, pooled.weighedKg - reclaimedKg),
+    reclaimedKg: reclaims ? reclaimedKg : null,
+    utilisationPct: reclaims ? cappedPct(pooled.onPartsKg, pooled.weighedKg - reclaimedKg) : null,
     lostKg,
-    lostCost: powderWorth(weighed, (run) => run.lostKg),
-    costPerM2: costPer(measured, (run) => run.areaM2 ?? 0),
-    costPerM2AtLeast: measured.some((run) => run.incomplete || run.unpriced),
-    counts: {
-      weighed: weighed.length,
-      estimate: count((run) => run.estimate),
-      atMost: count((run) => run.atMost),
-      doubtful: count((run) => !run.plausible),
-      noReclaim: reclaimedKg === null ? 0 : noReclaim,
-      unpriced: count((run) => run.powderPerKg === null),
-    },
+    lostCost: powderWorth(weighed, (run) => run.lostKg ?? 0),
+    costPerM2: perM2.rates(),
+    counts: { ...counts, weighed: weighed.length, noReclaim: reclaims ? counts.noReclaim : 0 },
   };
 }

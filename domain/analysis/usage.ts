@@ -1,5 +1,6 @@
 import { bucketsOf, type Period, type Span } from "@/domain/analysis/periods";
 import { addToPurse, costsOf, type Purse } from "@/domain/costs/costs";
+import { CURRENCIES, type Currency } from "@/domain/costs/prices";
 import type { AnalysisSource, PricedUsage } from "@/domain/ports/analysis-source";
 import type { Quantities } from "@/domain/recording/tally";
 
@@ -7,7 +8,9 @@ export type UsageSum = Quantities & {
   /** Something was recorded, even if it was all zeros. */
   recorded: boolean;
   cost: Record<"powder" | "air" | "energy" | "total", Purse>;
-  /** Something was used that has no price, so the cost is a lower bound. */
+  /** The currencies whose cost is a lower bound, for missing data or a missing price. */
+  atLeast: readonly Currency[];
+  /** Something was used that has no price. */
   unpriced: boolean;
   /** It holds a run with missing data, so every figure is a lower bound. */
   incomplete: boolean;
@@ -22,6 +25,7 @@ const NOTHING_USED: UsageSum = {
   airM3: 0,
   energyKWh: 0,
   cost: { powder: {}, air: {}, energy: {}, total: {} },
+  atLeast: [],
   unpriced: false,
   incomplete: false,
   open: false,
@@ -31,6 +35,9 @@ function addUsage(sum: UsageSum, { used, prices, incomplete, open }: PricedUsage
   const costs = costsOf(used, prices);
   const plus = (kind: keyof UsageSum["cost"]): Purse =>
     addToPurse(sum.cost[kind], costs.currency, costs[kind]);
+  // A run without any price belongs to no currency, so each one's total lacks it.
+  const understates = (currency: Currency): boolean =>
+    (incomplete || costs.unpriced) && (currency === costs.currency || costs.total === null);
   return {
     recorded: true,
     powderKg: sum.powderKg + used.powderKg,
@@ -42,6 +49,7 @@ function addUsage(sum: UsageSum, { used, prices, incomplete, open }: PricedUsage
       energy: plus("energy"),
       total: plus("total"),
     },
+    atLeast: CURRENCIES.filter((one) => sum.atLeast.includes(one) || understates(one)),
     unpriced: sum.unpriced || costs.unpriced,
     incomplete: sum.incomplete || incomplete,
     open: sum.open || open,

@@ -1,4 +1,4 @@
-import { quotient, sumOf } from "@/core/numbers";
+import { quotient } from "@/core/numbers";
 
 /** A run or a session, with its deposit if it has one. */
 export type Weighed = { depositedKg: number | null; sprayedKg: number };
@@ -18,8 +18,11 @@ export function cappedPct(partKg: number | null, wholeKg: number | null): number
 
 /** Weighted by mass, never a mean of percentages. */
 export function poolEfficiency(items: readonly Weighed[]): PooledEfficiency {
-  const weighed = items.filter((item) => item.depositedKg !== null);
-  const weighedKg = sumOf(weighed, (item) => item.sprayedKg);
-  const onPartsKg = sumOf(weighed, (item) => Math.min(item.depositedKg ?? 0, item.sprayedKg));
+  let [weighedKg, onPartsKg] = [0, 0];
+  for (const { depositedKg, sprayedKg } of items) {
+    if (depositedKg === null) continue;
+    weighedKg += sprayedKg;
+    onPartsKg += Math.min(depositedKg, sprayedKg);
+  }
   return { efficiencyPct: cappedPct(onPartsKg, weighedKg), weighedKg, onPartsKg };
 }

@@ -20,7 +20,7 @@ describe("pooled runs", () => {
       utilisationPct,
       lostKg,
       lostCost: { EUR: lostCost },
-      costPerM2: { EUR: costPerM2 },
+      costPerM2: [{ currency: "EUR", cost: costPerM2, atLeast: false }],
     });
   });
 
@@ -64,6 +64,16 @@ describe("pooled runs", () => {
       weighedPct: 75,
       counts: { noReclaim: 1 },
     });
+  });
+
+  it("puts each run in the trend's bucket in which it ended", () => {
+    const at = (month, day) => ({ endedAt: new Date(2027, month, day).getTime() });
+    const { trend } = analyse([
+      weighedRun([1], { depositedKg: 0.5 }, at(0, 1)),
+      weighedRun([3], { depositedKg: 2.5 }, at(0, 31)),
+      weighedRun([1], { depositedKg: 0.25 }, at(2, 1)),
+    ]);
+    expect(trend.slice(0, 4).map((bucket) => bucket.efficiencyPct)).toEqual([75, null, 25, null]);
   });
 
   it("keeps currencies apart", () => {
@@ -175,6 +185,12 @@ describe("guns", () => {
       weighedRun([0.5], {}, { prices: DOLLARS }),
       weighedRun([0.5], {}, { prices: NO_PRICES }),
     ]);
-    expect(guns[0]).toMatchObject({ costPerHour: { EUR: near(72), USD: near(144) }, uncosted: 1 });
+    expect(guns[0]).toMatchObject({
+      costPerHour: [
+        { currency: "EUR", cost: near(72) },
+        { currency: "USD", cost: near(144) },
+      ],
+      uncosted: 1,
+    });
   });
 });
