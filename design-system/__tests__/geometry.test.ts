@@ -41,20 +41,16 @@ describe("a chart", () => {
     ],
   };
 
-  it("stacks bars and draws none for a gap", () => {
-    expect(placeBars({ ...data, stacked: true })).toEqual([
-      { x: 0, y0: 0, y: 60, tone: "powder", hatched: true },
-      { x: 0, y0: 60, y: 115, tone: "air", hatched: false },
-      { x: 1, y0: 0, y: 65, tone: "air", hatched: false },
+  it("draws no bar for a gap, and keeps its neighbour in its place", () => {
+    expect(placeBars(data)).toEqual([
+      { x: -0.18, y: 60, tone: "powder", hatched: true },
+      { x: 0.18, y: 55, tone: "air", hatched: false },
+      { x: 1.18, y: 65, tone: "air", hatched: false },
     ]);
   });
 
-  it("keeps a grouped bar in its place when its neighbour is missing", () => {
-    expect(placeBars(data).map((bar) => bar.x)).toEqual([-0.18, 0.18, 1.18]);
-  });
-
   it("starts bars at 0 and fits a line to its values", () => {
-    expect(valueTicks("bar", { ...data, stacked: true })).toEqual([0, 50, 100, 150]);
+    expect(valueTicks("bar", data)).toEqual([0, 20, 40, 60, 80]);
     expect(valueTicks("line", data)).toEqual([55, 60, 65]);
   });
 

@@ -15,37 +15,26 @@ export type ChartData = {
   series: readonly ChartSeries[];
   /** Words a value on the axis. */
   formatTick: (value: number) => string;
-  /** Bars only: on top of each other, not side by side. */
-  stacked?: boolean;
   /** Slants the labels in place of skipping any, for names. */
   everyLabel?: boolean;
-  /** Fixes the value axis. By default it fits the values, from 0 for bars and areas. */
+  /** Fixes the value axis. By default it fits the values, from 0 for bars. */
   range?: readonly [number, number];
 };
 
-export type ChartKind = "bar" | "line" | "area";
+export type ChartKind = "bar" | "line";
 
-export type PlacedBar = { x: number; y0: number; y: number; tone: Tone; hatched: boolean };
+export type PlacedBar = { x: number; y: number; tone: Tone; hatched: boolean };
 
 /** The part of a category's width that its bars take. */
 export const BAR_SHARE = 0.72;
 
 /** Category `n` is centred on x = n. */
-export function placeBars({
-  categories,
-  series,
-  stacked,
-}: Pick<ChartData, "categories" | "series" | "stacked">): PlacedBar[] {
-  return categories.flatMap((_, index) => {
-    let floor = 0;
-    return series.flatMap(({ values, tone, hatched }, place) => {
-      const value = values[index] ?? 0;
-      if (value <= 0) return [];
-      const shift = stacked ? 0 : ((place + 0.5) / series.length - 0.5) * BAR_SHARE;
-      const y0 = floor;
-      if (stacked) floor += value;
-      return [{ x: index + shift, y0, y: y0 + value, tone, hatched: hatched?.[index] ?? false }];
-    });
+export function placeBars({ series }: Pick<ChartData, "series">): PlacedBar[] {
+  return series.flatMap(({ values, tone, hatched }, place) => {
+    const shift = ((place + 0.5) / series.length - 0.5) * BAR_SHARE;
+    return values.flatMap((y, index) =>
+      y !== null && y > 0 ? { x: index + shift, y, tone, hatched: hatched?.[index] ?? false } : [],
+    );
   });
 }
 
@@ -63,11 +52,8 @@ export function roundTicks(low: number, high: number): number[] {
 
 export function valueTicks(kind: ChartKind, data: ChartData): number[] {
   if (data.range) return roundTicks(...data.range);
-  const values =
-    kind === "bar"
-      ? placeBars(data).map((bar) => bar.y)
-      : data.series.flatMap((series) => series.values.filter((value) => value !== null));
-  if (kind !== "line" || values.length === 0) values.push(0);
+  const values = data.series.flatMap((series) => series.values.filter((value) => value !== null));
+  if (kind === "bar" || values.length === 0) values.push(0);
   return roundTicks(Math.min(...values), Math.max(...values));
 }
 

@@ -61,8 +61,4 @@ export function LineChart(props: Props): ReactNode {
   return <Chart {...props} kind="line" />;
 }
 
-export function AreaChart(props: Props): ReactNode {
-  return <Chart {...props} kind="area" />;
-}
-
 const styles = StyleSheet.create({ grow: { flexGrow: 1 }, drawing: { pointerEvents: "none" } });

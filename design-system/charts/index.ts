@@ -1,2 +1,2 @@
-export { AreaChart, BarChart, LineChart } from "./chart";
+export { BarChart, LineChart } from "./chart";
 export type { ChartSeries } from "./chart-layout";
