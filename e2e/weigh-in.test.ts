@@ -91,6 +91,32 @@ it.each([
   await app.shot(`quote-${viewport}`);
 });
 
+it("quotes from the summary, in today's currency and units", async () => {
+  const app = await openApp(SHOP);
+  await app.rig.recordRun({ seconds: 250, job: JOB });
+  await openSummary(app);
+  await app.press("Quote from this run");
+  await app.see("A quote needs a part count");
+  await app.press("Back");
+  await fill(app, { Parts: "24" });
+  await app.press("Quote from this run");
+  await app.see("This run took 5.00 kg for 24 good parts.");
+  await app.type("Good parts to deliver", "100");
+  await expectText(app, "quote-card", /20\.83\skg.*€208\.50.*20\.833 kg × €10\.00\s+€208\.33/s);
+
+  await app.inPage(async (rig) => {
+    await rig
+      .workspace()
+      .prices.update({ currency: "USD", powderPerKg: 4.5 * 2.20462, airPerM3: null });
+    await rig.services().preferences.update({ unitSystem: "imperial" });
+  });
+  await expectText(app, "quote-card", /45\.93\slb.*at least \$206\.69.*No price set/s);
+  await app.shot("quote-imperial");
+  await app.press("Back");
+  await app.see("€50.04");
+  expect(await field(app, "Parts").inputValue()).toBe("24");
+});
+
 it("keeps a weigh-in over a restart, and leaves an unticked gun out", async () => {
   const app = await weighInAfterRun();
   await fill(app, { Deposited: "3" });
@@ -207,11 +233,13 @@ it("follows a run that is still recording, and keeps the typing when it stops", 
   await app.rig.fastForward(126_000);
   await app.press(/Open rack/);
   await app.press(/^Weigh-in/);
-  await fill(app, { Deposited: "1.2" });
+  await fill(app, { Deposited: "1.2", Parts: "10" });
   await expectText(app, "first-pass", /80\s%/);
+  await app.miss("Save and quote");
   await app.rig.fastForward(125_000);
   await expectText(app, "first-pass", /40\s%/);
   await app.inPage((rig, id) => rig.workspace().recorder.stop(id), runId);
+  await app.see("Save and quote");
   await save(app);
   await app.see("Efficiency 40%");
 });

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { Footnotes } from "@/components/efficiency/footnotes";
 import type { QuoteCardView } from "@/components/efficiency/quote-view";
 import { useWording } from "@/components/wording";
 import { AppText, Column, Panel, Row, Stat } from "@/design-system";
@@ -22,6 +23,7 @@ export function QuoteCard({ card }: { card: QuoteCardView }): ReactNode {
           </Row>
         ))}
       </Column>
+      <Footnotes notes={card.note ? [card.note] : []} />
     </Panel>
   );
 }

@@ -1,31 +1,32 @@
+import { COST_ITEMS, costArithmetic, rowsMissTotal } from "@/components/runs/cost-view";
 import type { Figure, Wording } from "@/components/wording";
 import { quotient } from "@/core/numbers";
 import type { Powder } from "@/domain/catalogue/entries";
+import type { Costs } from "@/domain/costs/costs";
 import { type Prices, pricesWithPowder } from "@/domain/costs/prices";
 import { type Quote, type QuoteLine, quoteFromRun } from "@/domain/efficiency/quote";
 import { runEfficiency } from "@/domain/efficiency/run-efficiency";
 import { runUsage } from "@/domain/recording/figures";
 import type { RunRecord } from "@/domain/recording/run";
 
-const ITEMS = [
-  { name: "powder", used: "powderKg", kind: "mass", price: "powderPerKg", per: "powderPrice" },
-  { name: "air", used: "airM3", kind: "airVolume", price: "airPerM3", per: "airPrice" },
-  { name: "energy", used: "energyKWh", kind: "energy", price: "energyPerKWh", per: "energyPrice" },
-] as const;
+/** Below this, the nearest cent misprices a large order of small parts. */
+const SMALL_PART_COST = 1;
+const LOT_PARTS = 1000;
 
 export type QuoteCardView = {
   label: string;
   powder: Figure & { prefix?: string };
   cost: { value: string; prefix?: string; detail?: string };
   items: { label: string; arithmetic: string; cost: string }[];
+  note: string | null;
 };
 
 export type QuoteView = {
   /** What the run took, which the quote scales. */
   basis: string;
   cards: QuoteCardView[];
-
-  incomplete: boolean;
+  /** Why the real job may take more, a sentence each. */
+  cautions: string[];
   unpriced: boolean;
   notes: string[];
 };
@@ -35,39 +36,42 @@ export type PriceList = { prices: Prices; powder: Powder | undefined };
 
 type Order = { parts: number; prices: Prices; incomplete: boolean };
 
+function costOf(costs: Costs, order: Order, { t, format }: Wording): QuoteCardView["cost"] {
+  if (costs.total === null) return { value: t("format.blank"), detail: t("format.noPrice") };
+  const value = format.money(costs.total, costs.currency);
+  const each = costs.total / order.parts;
+  const rates = {
+    cost: format.money(each, costs.currency),
+    lotCost: format.money(each * LOT_PARTS, costs.currency),
+    lot: format.amount("count", LOT_PARTS),
+  };
+  return {
+    value,
+    prefix: format.boundOf("atLeast", value, order.incomplete || costs.unpriced),
+    detail: t(`efficiency.quote.${each < SMALL_PART_COST ? "perLot" : "perPart"}`, rates),
+  };
+}
+
 function cardOf(label: string, line: QuoteLine, order: Order, wording: Wording): QuoteCardView {
   const { t, format } = wording;
   const { costs } = line;
-  const money = (amount: number | null): string => format.money(amount, costs.currency);
   const powder = format.figure("mass", line.powderKg);
   return {
     label,
     powder: { ...powder, prefix: format.boundOf("atLeast", powder.value, order.incomplete) },
-    cost:
-      costs.total === null
-        ? { value: t("format.blank"), detail: t("format.noPrice") }
-        : {
-            value: money(costs.total),
-            prefix: format.boundOf(
-              "atLeast",
-              money(costs.total),
-              order.incomplete || costs.unpriced,
-            ),
-            detail: t("efficiency.quote.perPart", {
-              cost: money(quotient(costs.total, order.parts)),
-            }),
-          },
-    items: ITEMS.map((item) => {
-      const quantity = format.amount(item.kind, line[item.used]);
-      const unitPrice = order.prices[item.price];
-      const price = format.price(item.per, unitPrice, costs.currency);
+    cost: costOf(costs, order, wording),
+    items: COST_ITEMS.map(({ name, kind, per, ...keys }) => {
+      const [used, price] = [line[keys.used], order.prices[keys.price]];
       return {
-        label: t(`efficiency.quote.items.${item.name}`),
+        label: t(`runs.totals.${name}`),
         arithmetic:
-          unitPrice === null ? quantity : t("efficiency.quote.arithmetic", { quantity, price }),
-        cost: money(costs[item.name]),
+          price === null
+            ? format.amount(kind, used)
+            : costArithmetic({ kind, per, used, price }, costs.currency, wording),
+        cost: format.money(costs[name], costs.currency),
       };
     }),
+    note: rowsMissTotal(costs) ? t("runs.summary.roundedOnce") : null,
   };
 }
 
@@ -94,7 +98,7 @@ export function quoteView(
   wording: Wording,
 ): QuoteView | null {
   const { t, format } = wording;
-  const { goodParts } = runEfficiency(run);
+  const { goodParts, over100 } = runEfficiency(run);
   const { incomplete, powderKg } = runUsage(run);
   const order = {
     parts: parts ?? 1,
@@ -117,7 +121,10 @@ export function quoteView(
       powder: format.atLeast(format.amount("mass", powderKg), incomplete),
     }),
     cards: parts === null ? [] : cards,
-    incomplete,
+    cautions: [
+      ...(incomplete ? [t("efficiency.quote.incomplete")] : []),
+      ...(over100 ? [t("efficiency.quote.overweight")] : []),
+    ],
     unpriced: quote.withoutReclaim.costs.unpriced,
     notes: notesOf(run, quote, list, wording),
   };

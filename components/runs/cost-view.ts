@@ -3,13 +3,14 @@ import { boundedCost, type CostFigure, costFigure } from "@/components/runs/tota
 import type { Wording } from "@/components/wording";
 import { quotient, sumOf } from "@/core/numbers";
 import type { IconId, Tone } from "@/design-system";
+import type { Costs } from "@/domain/costs/costs";
 import type { Currency } from "@/domain/costs/prices";
 import { isUnaccountedFor, runUsage, sessionUsage } from "@/domain/recording/figures";
 import type { RunRecord } from "@/domain/recording/run";
 import { type PriceKind, type QuantityKind, scaleOf } from "@/domain/units/quantities";
 import { roundHalfUp } from "@/domain/units/rounding";
 
-const COST_ITEMS = [
+export const COST_ITEMS = [
   {
     name: "powder",
     icon: "grain",
@@ -84,6 +85,16 @@ export function costArithmetic(
   });
 }
 
+/** The rounded rows do not add up to the total, which is rounded once. */
+export function rowsMissTotal(costs: Costs): boolean {
+  // A row under a cent reads "<0.01", so it may stand for either 0 or 1 cent.
+  const cents = COST_ITEMS.map(({ name }) => (costs[name] ?? 0) * 100);
+  const least = sumOf(cents, (part) => (part < 1 ? 0 : roundHalfUp(part, 0)));
+  const most = sumOf(cents, (part) => (part < 1 ? Math.ceil(part) : roundHalfUp(part, 0)));
+  const totalCents = roundHalfUp((costs.total ?? 0) * 100, 0);
+  return totalCents < least || totalCents > most;
+}
+
 function missingNotes(run: RunRecord, wording: Wording): string[] {
   const { t, format } = wording;
   const unrecorded = run.sessions.filter(isUnaccountedFor);
@@ -116,18 +127,13 @@ export function costView(run: RunRecord, wording: Wording): CostView {
     };
   });
 
-  // A row under a cent reads "<0.01", so it may stand for either 0 or 1 cent.
-  const cents = COST_ITEMS.map(({ name }) => (costs[name] ?? 0) * 100);
-  const least = sumOf(cents, (part) => (part < 1 ? 0 : roundHalfUp(part, 0)));
-  const most = sumOf(cents, (part) => (part < 1 ? Math.ceil(part) : roundHalfUp(part, 0)));
-  const totalCents = roundHalfUp((costs.total ?? 0) * 100, 0);
   return {
     total: costs.total === null ? null : costFigure(costs.total, usage, wording),
     rows,
     notes: [
       ...missingNotes(run, wording),
       ...(costs.unpriced && costs.total !== null ? [t("runs.summary.unpriced")] : []),
-      ...(totalCents < least || totalCents > most ? [t("runs.summary.roundedOnce")] : []),
+      ...(rowsMissTotal(costs) ? [t("runs.summary.roundedOnce")] : []),
     ],
   };
 }

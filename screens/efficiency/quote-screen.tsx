@@ -94,9 +94,9 @@ function QuoteCautions({ view }: { view: QuoteView }): ReactNode {
   };
   return (
     <>
-      {view.incomplete && (
-        <Banner tone="powder" icon="warning-amber" title={t("efficiency.quote.incomplete")} />
-      )}
+      {view.cautions.map((caution) => (
+        <Banner key={caution} tone="powder" icon="warning-amber" title={caution} />
+      ))}
       {view.unpriced && (
         <Banner hatched icon="sell" title={t("efficiency.quote.unpriced")} actions={[setPrices]} />
       )}

@@ -63,6 +63,8 @@ function WeighInPage({ stored }: { stored: RunRecord }): ReactNode {
   }
 
   const openQuote = (): void => navigation.navigate("Quote", { runId: stored.id }, { pop: true });
+  // An open run has sprayed only part of what its parts will take.
+  const quotable = stored.endedAt !== null && draft.run.weighIn.parts !== null;
   const hero = <FirstPassHero headline={headline} />;
   const balance = (
     <>
@@ -108,7 +110,7 @@ function WeighInPage({ stored }: { stored: RunRecord }): ReactNode {
               <Banner icon="scale" title={t("efficiency.weighIn.awaiting")} />
             )}
             <ResultFigures run={draft.run} />
-            {draft.run.weighIn.parts !== null && (
+            {quotable && (
               <ActionButton
                 variant="outline"
                 icon="request-quote"

@@ -112,11 +112,41 @@ describe("a quote", () => {
     expect(notes).toContain("“Black” is no longer in your powders, so the default price is used.");
   });
 
+  it("shows factors that multiply out to each cost", () => {
+    const odd = weighedRun([4.9614], { parts: 24 });
+    const [powder] = quoteView(odd, 24, { prices, powder: undefined }, metric).cards[0].items;
+    expect(powder).toMatchObject({ arithmetic: "4.961 kg × €8.00", cost: "€39.69" });
+  });
+
+  it("says so when the rounded costs miss their total by a cent", () => {
+    const dear = { ...prices, airPerM3: 0.0464, energyPerKWh: 0 };
+    const noteFor = (kg) =>
+      quoteView(weighedRun([kg], { parts: 1 }), 1, { prices: dear }, metric).cards[0].note;
+    expect(noteFor(1.0005)).toMatch(/rounded/);
+    expect(noteFor(1)).toBeNull();
+  });
+
+  it("prices small parts by the thousand too", () => {
+    const free = { ...prices, airPerM3: 0, energyPerKWh: 0 };
+    const { cards } = quoteView(weighedRun([2], { parts: 450 }), 9000, { prices: free }, metric);
+    expect(cards[0].cost).toMatchObject({
+      value: "€320.00",
+      detail: "€0.04 a part\n€35.56 per 1,000",
+    });
+  });
+
+  it("warns when the parts took more powder than the run recorded", () => {
+    const heavy = weighedRun([1], { depositedKg: 1.4, parts: 10 });
+    expect(quoteView(heavy, 100, { prices }, metric).cautions).toEqual([
+      expect.stringMatching(/deposit is more than it sprayed/),
+    ]);
+  });
+
   it("is a lower bound when the run is incomplete", () => {
     const view = quoteView(withGap({ parts: 1 }), 10, { prices, powder: undefined }, metric);
     expect(view).toMatchObject({
       basis: "This run took at least 0.50 kg for 1 good part.",
-      incomplete: true,
+      cautions: [expect.stringMatching(/unrecorded/)],
       cards: [{ powder: { prefix: "at least" }, cost: { prefix: "at least" } }],
     });
   });
