@@ -63,6 +63,45 @@ describe("the demo's history", () => {
     }
   });
 
+  it.each([0, 20, 100, 194])(
+    "fills a month that is %i s old as its time passes, and never ahead of the clock",
+    async (ageS) => {
+      const monthStartsAt = Date.parse("2027-02-01T00:00:00+01:00");
+      const shop = await openDemo(new Date(monthStartsAt + ageS * 1000).toISOString());
+      let told = 0;
+      shop.workspace.onStored(() => {
+        told = storedRuns(shop).length;
+        expect(storedRuns(shop).filter((run) => run.endedAt > shop.clock.now())).toEqual([]);
+      });
+      await shop.clock.play(FILLED_MS);
+      expect(told).toBe(storedRuns(shop).length);
+      await shop.clock.play(200_000);
+      expect(told).toBe(RACKS);
+      await expectEverythingThisMonth(shop);
+    },
+  );
+
+  it("is furnished whole or not at all", async () => {
+    const shop = await openVirtualShop();
+    const { connection } = shop.sql;
+    connection.exec(`CREATE TRIGGER full BEFORE INSERT ON gunGroup
+      BEGIN SELECT RAISE(ABORT, 'disk is full'); END`);
+    await expect(shop.services.setDemoMode(true)).rejects.toThrow("disk is full");
+    expect(connection.prepare("SELECT count(*) FROM recipe").pluck().get()).toBe(0);
+    connection.exec("DROP TRIGGER full");
+    await shop.restart();
+    expect(shop.workspace.recipes.get()).toHaveLength(3);
+    expect(shop.workspace.prices.get().powderPerKg).toBe(9);
+  });
+
+  it("stores every sample that its totals count", async () => {
+    const shop = await openDemo();
+    await shop.clock.play(FILLED_MS);
+    const count = (query) => shop.sql.connection.prepare(query).pluck().get();
+    expect(count("SELECT count(*) FROM sample")).toBe(count("SELECT sum(samples) FROM session"));
+    expect(count("SELECT count(*) FROM mark WHERE detail ->> 'kind' = 'dropout'")).toBe(1);
+  });
+
   it("starts after the switch has returned, and tells the screens as it grows", async () => {
     const shop = await openDemo();
     expect(storedRuns(shop)).toEqual([]);
