@@ -1,8 +1,8 @@
 import { type ReactNode, useMemo } from "react";
+import { AnalysisChart } from "@/components/analysis/analysis-chart";
 import { gunRows } from "@/components/analysis/breakdown-view";
 import { CardGrid } from "@/components/analysis/card-grid";
 import { type Comparison, compareView } from "@/components/analysis/compare-view";
-import { LateChart } from "@/components/analysis/late-chart";
 import { NoPrices } from "@/components/analysis/no-prices";
 import { NothingWeighed } from "@/components/analysis/overview";
 import { type OpensRuns, RunRows } from "@/components/analysis/run-rows";
@@ -18,7 +18,7 @@ type Props = OpensRuns & { report: GunReport; onSetPrices(): void };
 function ComparisonCard({ chart, notes }: Comparison): ReactNode {
   return (
     <Panel grow gap="s" label={chart.title}>
-      <LateChart chart={chart} height={CHART_HEIGHT} />
+      <AnalysisChart chart={chart} height={CHART_HEIGHT} />
       <Footnotes notes={notes} />
     </Panel>
   );

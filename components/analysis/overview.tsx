@@ -1,6 +1,6 @@
 import { type ReactNode, useMemo } from "react";
 import { StyleSheet } from "react-native";
-import { LateChart } from "@/components/analysis/late-chart";
+import { AnalysisChart } from "@/components/analysis/analysis-chart";
 import { overviewView, trendView } from "@/components/analysis/overview-view";
 import { Footnotes } from "@/components/efficiency/footnotes";
 import { useWording } from "@/components/wording";
@@ -47,7 +47,7 @@ export function Trend({ report }: { report: EfficiencyReport }): ReactNode {
   if (!chart) return <NothingWeighed />;
   return (
     <Panel grow gap="s" label={chart.title}>
-      <LateChart chart={chart} height={180} />
+      <AnalysisChart chart={chart} height={180} />
     </Panel>
   );
 }

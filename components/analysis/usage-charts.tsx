@@ -1,6 +1,6 @@
 import { type ReactNode, useMemo } from "react";
+import { AnalysisChart } from "@/components/analysis/analysis-chart";
 import { CardGrid } from "@/components/analysis/card-grid";
-import { LateChart } from "@/components/analysis/late-chart";
 import { NoPrices } from "@/components/analysis/no-prices";
 import { usageView } from "@/components/analysis/usage-view";
 import { Footnotes } from "@/components/efficiency/footnotes";
@@ -19,7 +19,7 @@ export function UsageCharts({ usage, onSetPrices }: Props): ReactNode {
         {view.cards.map(({ label, total, detail, chart }) => (
           <Panel key={label} grow gap="s">
             <Stat label={label} detail={detail} {...total} />
-            <LateChart chart={chart} height={140} />
+            <AnalysisChart chart={chart} height={140} />
           </Panel>
         ))}
         {view.noPrice && (

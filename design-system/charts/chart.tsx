@@ -1,4 +1,4 @@
-import { lazy, type ReactNode, Suspense } from "react";
+import { lazy, type ReactNode, Suspense, useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/design-system/atoms/app-text";
 import { Column, Row } from "@/design-system/atoms/layout";
@@ -21,6 +21,10 @@ type Props = ChartData & {
 function Chart({ summary, unit, height = 200, ...plot }: Props & { kind: ChartKind }): ReactNode {
   const [size, measure] = useSize();
   const legend = plot.series.length > 1 ? plot.series : [];
+  // Deferred, so that the figures around it show first and a tap can interrupt the drawing.
+  const drawing = useDeferredValue(
+    size.width > 0 && plot.categories.length > 0 && <Plot {...plot} {...size} />,
+  );
   return (
     <Column gap="xs" style={styles.grow}>
       {unit ? (
@@ -36,9 +40,7 @@ function Chart({ summary, unit, height = 200, ...plot }: Props & { kind: ChartKi
         style={[styles.grow, { minHeight: height }]}
       >
         <View aria-hidden style={[StyleSheet.absoluteFill, styles.drawing]}>
-          <Suspense>
-            {size.width > 0 && plot.categories.length > 0 && <Plot {...plot} {...size} />}
-          </Suspense>
+          <Suspense>{drawing}</Suspense>
         </View>
       </View>
       <Row wrap>

@@ -1,7 +1,6 @@
-import { type ReactNode, useMemo, useState } from "react";
+import { type ReactNode, useDeferredValue, useState } from "react";
 import { StyleSheet } from "react-native";
 import { periodText } from "@/components/analysis/period-view";
-import { useAfterFrame } from "@/components/analysis/use-after-frame";
 import { useWording } from "@/components/wording";
 import { Page, PeriodStepper, Row, Segments, useWindowClass } from "@/design-system";
 import { GRAINS } from "@/domain/analysis/periods";
@@ -18,15 +17,10 @@ export function AnalysisScreen(): ReactNode {
   const wide = windowClass === "wide";
   const [view, setView] = useState<(typeof VIEWS)[number]>("usage");
   const { period, at, isLatest, setGrain, goTo, step } = usePeriod();
-  const { grain, fromMs, toMs } = period;
-
-  // The controls answer a tap in one frame, and the figures follow in the next.
-  const pane = useAfterFrame(
-    useMemo(() => {
-      const Pane = PANES[view];
-      return <Pane period={{ grain, fromMs, toMs }} onGoTo={goTo} />;
-    }, [view, grain, fromMs, toMs, goTo]),
-  );
+  const { grain } = period;
+  const Pane = PANES[view];
+  // The controls answer a tap at once, and the figures follow.
+  const pane = useDeferredValue<ReactNode>(<Pane period={period} onGoTo={goTo} />, null);
 
   const switches = (
     <>

@@ -1,5 +1,5 @@
 import type { UseQueryResult } from "@tanstack/react-query";
-import type { ReactNode } from "react";
+import { type ReactNode, useDeferredValue } from "react";
 import { useWording } from "@/components/wording";
 import { useStoredQuery } from "@/composition/react";
 import { causeOf } from "@/core/errors";
@@ -14,6 +14,14 @@ type Props<Result> = { query: UseQueryResult<Result>; children(result: Result): 
 /** A query's result, or why there is none yet. */
 export function Reading<Result>({ query, children }: Props<Result>): ReactNode {
   const { t } = useWording();
+  // A result arrives as an urgent update, which React would otherwise draw in one piece.
+  const content = useDeferredValue(
+    query.data === undefined ? (
+      <LoadingState label={t("analysis.loading")} />
+    ) : (
+      children(query.data)
+    ),
+  );
   if (query.isError) {
     return (
       <EmptyState
@@ -24,11 +32,7 @@ export function Reading<Result>({ query, children }: Props<Result>): ReactNode {
       />
     );
   }
-  return query.data === undefined ? (
-    <LoadingState label={t("analysis.loading")} />
-  ) : (
-    children(query.data)
-  );
+  return content;
 }
 
 export function NoSessions({

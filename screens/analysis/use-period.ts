@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useCallback, useState } from "react";
+import { useState } from "react";
 import { useServices } from "@/composition/react";
 import { type Grain, isWithin, type Period, periodAt } from "@/domain/analysis/periods";
 
@@ -28,10 +28,7 @@ export function usePeriod(): PeriodChoice {
     at,
     isLatest: period.toMs > now,
     setGrain,
-    goTo: useCallback(
-      (instant) => setChosen(isWithin(periodAt("hour", clock.now()), instant) ? null : instant),
-      [clock],
-    ),
+    goTo: (instant) => setChosen(isWithin(periodAt("hour", clock.now()), instant) ? null : instant),
     step(direction) {
       const next = periodAt(grain, at, direction);
       setChosen(isWithin(next, now) ? null : next.fromMs);
