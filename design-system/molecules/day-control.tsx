@@ -35,6 +35,7 @@ export function DayControl({
         maximumDate={dateOf(max)}
         isDarkModeEnabled={scheme === "dark"}
         themeVariant={scheme}
+        modalPropsIOS={{ supportedOrientations: ["portrait", "portrait-upside-down", "landscape"] }}
         confirmTextIOS={confirmLabel}
         cancelTextIOS={cancelLabel}
         onCancel={() => setOpen(false)}
