@@ -16,12 +16,12 @@ const field = (app, name) => app.page.getByRole("textbox", { name });
 it("8. Cost calculation", async () => {
   const app = await openApp(BOOTH_A);
   await app.tab("Settings");
-  await app.page.getByRole("button", { name: /^Prices/ }).click();
+  await app.page.getByRole("combobox", { name: "Currency" }).selectOption("USD");
   await app.type(/^Powder/, "10");
-  await app.press("Save");
+  await app.press("Confirm prices");
   await app.tab("Devices");
   await recordAtGun(app, 250);
-  expect(await textOf(app, "cost-powder")()).toMatch(/€5\.00\s+0\.50 kg × €10\.00/);
+  expect(await textOf(app, "cost-powder")()).toMatch(/\$5\.00\s+0\.50 kg × \$10\.00/);
 });
 
 it("9. Efficiency", async () => {
