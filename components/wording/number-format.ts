@@ -65,7 +65,8 @@ export function createNumberFormat(
 ): NumberFormat {
   // Intl formatters and dictionary look-ups cost far more than formatting, and tiles redraw each second.
   const formatters = new Map<number, Intl.NumberFormat>();
-  const units = t("format.units", { returnObjects: true });
+  // Beside a decimal comma, "1,000 ft³" would read as one cubic foot.
+  const units = t("format.units", { returnObjects: true, thousand: digits(1000, 0, 0) });
   const signs = t("format.currencies", { returnObjects: true });
   const blank = t("format.blank");
   const noPrice = t("format.noPrice");

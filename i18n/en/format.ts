@@ -10,7 +10,7 @@ export const format = {
     lb: "lb",
     m3: "m³",
     ft3: "ft³",
-    thousandFt3: "1,000 ft³",
+    thousandFt3: "{{thousand}} ft³",
     kWh: "kWh",
     gPerMin: "g/min",
     lbPerH: "lb/h",

@@ -59,6 +59,8 @@ describe("money", () => {
     expect(metric.price("airPrice", 0.025, "EUR")).toBe("€0.025");
     expect(imperial.pricePerUnit("powderPrice", 9.92079, "USD")).toBe("$4.50/lb");
     expect(imperial.price("airPrice", 0.0353147, "USD")).toBe("$1.00/1,000 ft³");
+    const { format } = createWording({ locale: "de-DE", unitSystem: "imperial" });
+    expect(format.price("airPrice", 0.0353147, "USD")).toBe("$1,00/1.000 ft³");
   });
 
   it("is bounded only where there is a figure", () => {
