@@ -5,6 +5,7 @@ import {
   openFromHistory,
   recordAtGun,
   STEADY,
+  startAtGun,
   storedRun,
   textOf,
 } from "@/e2e/support/runs";
@@ -73,6 +74,23 @@ it("carries the typing into the weigh-in, and shows what was changed there", asy
   expect(await field(app, "Note").inputValue()).toBe("Second coat");
 });
 
+it("stays open when a glove taps Stop twice", async () => {
+  const app = await openApp({ ...BOOTH_A, prices: PRICES });
+  await startAtGun(app);
+  await app.rig.fastForward(10_000);
+  await app.page.evaluate(() => {
+    const secondTap = new MutationObserver(() => {
+      const save = document.querySelector<HTMLElement>("[aria-label=Save]");
+      if (save) secondTap.disconnect();
+      save?.click();
+    });
+    secondTap.observe(document.body, { childList: true, subtree: true });
+  });
+  await app.press("Stop session");
+  await app.type("Deposited", "0.009");
+  await app.see("Efficiency 50%");
+});
+
 it("keeps the typing when a save fails", async () => {
   const app = await openApp({ ...BOOTH_A, prices: PRICES });
   await recordAtGun(app, 250);
@@ -114,7 +132,7 @@ it("keeps a completed run's price when its powder changes, until the price is co
   await app.press(/^Job and powder/);
   await app.page.getByRole("combobox", { name: "Powder" }).selectOption({ label: "RAL 9005" });
   await app.press("Done");
-  await app.see("This run keeps its powder price: €10.00/kg. Today it would be €12.00/kg.");
+  await app.see("The powder is still priced at €10.00/kg. Today it would be €12.00/kg.");
   expect(await storedRun(app)).toMatchObject({ powder: { name: "RAL 9005" }, prices: PRICES });
 
   await app.page.getByRole("dialog").getByRole("button", { name: "Correct prices" }).click();

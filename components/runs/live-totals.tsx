@@ -24,12 +24,13 @@ export function LiveTotals({ run, onPress, compact }: Props): ReactNode {
   const view = totalsView(record, elapsedMs, wording);
   const windowClass = useWindowClass();
   const spoken = [view.heading, ...Object.values(view.totals).map(spokenTotal)].join(", ");
+  const open = wording.t("runs.totals.open", { count: record.sessions.length });
   return (
     <Panel
       testID="live-totals"
       gap="xs"
       onPress={onPress}
-      accessibilityLabel={onPress && `${wording.t("runs.totals.open")}: ${spoken}`}
+      accessibilityLabel={onPress && `${open}: ${spoken}`}
       style={styles.strip}
     >
       {compact || windowClass === "phone" ? (

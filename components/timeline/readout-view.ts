@@ -60,7 +60,7 @@ export function cursorReading(
     at,
     sample,
     time: format.instant("timeWithSeconds", at),
-    elapsed: t("timeline.intoRun", { time: format.stopwatch(at - story.whole.from) }),
+    elapsed: t("timeline.sinceStart", { time: format.stopwatch(at - story.whole.from) }),
     caption: covered ? (held ?? "") : t("timeline.noData"),
     measures: (Object.keys(MEASURE_KINDS) as Measure[]).map((measure) => ({
       measure,

@@ -19,7 +19,7 @@ export type SessionStory = {
   resumes: number[];
 };
 
-export function wholeOf(run: RunRecord): Stretch {
+function wholeOf(run: RunRecord): Stretch {
   const from = Math.min(run.startedAt, ...run.sessions.map((one) => one.startedAt));
   const to = Math.max(lastInstantOf(run), ...run.sessions.map((one) => one.lastSampleAt ?? 0));
   return { from, to: Math.max(to, from + 1000) };

@@ -11,7 +11,7 @@ function optional(kind: QuantityKind, min: number, max: number): NumberRule<fals
   return { kind, min, max, required: false };
 }
 
-export const asRequired = (rule: NumberRule): NumberRule<true> => ({ ...rule, required: true });
+const asRequired = (rule: NumberRule): NumberRule<true> => ({ ...rule, required: true });
 export const asOptional = (rule: NumberRule): NumberRule<false> => ({ ...rule, required: false });
 
 /** Pass the gun to hold the field to its own maximum, where that is lower. */

@@ -14,7 +14,7 @@ export type ParseRefusal =
 
 export type Verdict<Value, Refusal> = { ok: true; value: Value } | { ok: false; refusal: Refusal };
 
-export const NUMBER_MAX_LENGTH = 40;
+const NUMBER_MAX_LENGTH = 40;
 
 /** Arabic, Persian, Devanagari, Bengali and Thai. */
 const DIGIT_ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50];

@@ -2,7 +2,7 @@ import type { TimeSource } from "@/core/clock";
 import type { Reading } from "@/domain/guns/gun";
 
 /** A gun lost for longer than this interrupts its session. */
-export const LOST_AFTER_MS = 30_000;
+const LOST_AFTER_MS = 30_000;
 /** A tick this far back is no late frame: the gun restarted and drew the same boot number. */
 const LONGEST_DELAY_MS = 120_000;
 

@@ -21,7 +21,8 @@ export const runs = {
     energy: "Energy",
     cost: "Cost",
     perHour: "Per hour",
-    open: "Open this run",
+    open_one: "Open this session",
+    open_other: "Open this run",
   },
   plan: {
     title: "Job and powder",
@@ -95,7 +96,7 @@ export const runs = {
     note: "Note",
     addNote: "Add a note",
     fixFields: "Not saved. Check the marked fields.",
-    storing: "Storing the run",
+    storing: "Storing the recording",
     weighIn: "Weigh-in",
   },
   gun: {
@@ -123,14 +124,15 @@ export const runs = {
   prices: {
     title: "Correct prices",
     currency: "Currency",
-    scope: "These prices apply to this run alone.",
+    scope_one: "These prices apply to this session alone.",
+    scope_other: "These prices apply to this run alone.",
     notConverted: "The numbers are not converted. Check that each is in {{currency}}.",
     useToday: "Use today’s prices",
-    forNewRuns: "Prices for new runs",
+    forNewRuns: "Prices for new sessions",
     was: "was {{cost}}",
     saved: "Prices corrected",
     keptTitle: "The price has not changed",
-    keptBody: "This run keeps its powder price: {{kept}}. Today it would be {{today}}.",
+    keptBody: "The powder is still priced at {{kept}}. Today it would be {{today}}.",
     keep: "Keep the price",
   },
 } as const;

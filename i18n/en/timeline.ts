@@ -13,7 +13,7 @@ export const timeline = {
   whole: "Show the whole session",
   secondBack: "One second back",
   secondOn: "One second on",
-  intoRun: "{{time}} into the run",
+  sinceStart: "{{time}} from the start",
   noData: "No data at this second",
   set: "Set to {{setpoints}}",
   hint: "Drag across the trace to read any second. Pinch to zoom, and drag the strip under it to move.",
@@ -36,7 +36,7 @@ export const timeline = {
   gaps_one: "{{count, number}} gap",
   gaps_other: "{{count, number}} gaps",
   empty: "No samples",
-  emptyBody: "Nothing was recorded for this gun in this run.",
+  emptyBody: "Nothing was recorded for this gun.",
   emptyOpenBody: "The trace appears a few seconds after the gun starts recording.",
   unreadable: "The samples could not be read",
 } as const;

@@ -88,7 +88,7 @@ function PricesOfRun({ run }: { run: RunRecord }): ReactNode {
           <>
             <Panel gap="s">
               <PriceInputs field={form.field} />
-              <Footnotes notes={[t("runs.prices.scope")]} />
+              <Footnotes notes={[t("runs.prices.scope", { count: run.sessions.length })]} />
             </Panel>
             {offersToday && (
               <ActionButton

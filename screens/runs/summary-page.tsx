@@ -22,6 +22,7 @@ import {
 import type { RunRecord } from "@/domain/recording/run";
 import { useDeletion } from "@/screens/hooks/use-deletion";
 import { useLeaveGuard } from "@/screens/hooks/use-leave-guard";
+import { useSecondTap } from "@/screens/hooks/use-second-tap";
 import { showTab, useAppNavigation } from "@/screens/routes";
 import { RunGuns } from "@/screens/runs/run-guns";
 import { RunLabelRow } from "@/screens/runs/run-label-row";
@@ -40,6 +41,8 @@ export function SummaryPage({ stored }: { stored: RunRecord }): ReactNode {
   const onPhone = useWindowClass() === "phone";
   const form = useSummaryForm(stored);
   const leave = useLeaveGuard(form.dirty);
+  // Save appears where Stop was.
+  const [justOpened] = useSecondTap(true);
   const costs = costView(stored, wording);
   const title = runTitle(stored, wording);
   const runId = stored.id;
@@ -81,7 +84,12 @@ export function SummaryPage({ stored }: { stored: RunRecord }): ReactNode {
       subtitle={runSubtitle(stored, wording, { dated })}
       back={{ label: t("common.close"), icon: "close", onPress: navigation.goBack }}
       footer={
-        <MainAction label={t("common.save")} busy={form.busy} onPress={save}>
+        <MainAction
+          label={t("common.save")}
+          busy={form.busy}
+          disabled={justOpened && !form.dirty}
+          onPress={save}
+        >
           {form.blocked && <FieldError message={t("runs.summary.fixFields")} />}
         </MainAction>
       }
