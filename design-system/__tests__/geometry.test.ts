@@ -2,6 +2,7 @@ import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { percentLength } from "@/design-system/atoms/ratio";
 import { tracePath } from "@/design-system/atoms/trace-path";
+import { frameOf } from "@/design-system/charts/chart-frame";
 import {
   labelledIndexes,
   placeBars,
@@ -52,6 +53,25 @@ describe("a chart", () => {
   it("starts bars at 0 and fits a line to its values", () => {
     expect(valueTicks("bar", data)).toEqual([0, 20, 40, 60, 80]);
     expect(valueTicks("line", data)).toEqual([55, 60, 65]);
+  });
+
+  it("spreads its axes over the drawing, and slants names that would collide", () => {
+    const size = { width: 300, height: 200 };
+    const { padding, ticks, labels, slot } = frameOf("bar", data, size);
+    expect([ticks[0], ticks[4]]).toEqual([
+      { text: "0", at: 200 - padding.bottom },
+      { text: "80", at: padding.top },
+    ]);
+    expect(labels[1].at).toBeCloseTo(300 - padding.right - slot / 2, 9);
+    const categories = Array.from({ length: 16 }, (_, at) => `Gun ${at}`);
+    const crowded = frameOf("bar", { ...data, categories, everyLabel: true }, size);
+    expect([crowded.slanted, crowded.labels.length]).toEqual([true, 16]);
+  });
+
+  it("leaves out a last label that the edge would cut", () => {
+    const categories = Array(25).fill("23:00");
+    const { labels } = frameOf("bar", { ...data, categories }, { width: 296, height: 140 });
+    expect(labels).toHaveLength(6);
   });
 
   it("has an axis with nothing to show", () => {

@@ -49,7 +49,10 @@ export function frameOf(kind: ChartKind, data: ChartData, { width, height }: Siz
     })),
     labels: categories
       .map((text, index) => ({ at: left + (index + 0.5) * slot, text }))
-      .filter((_, index) => slanted || fitting.includes(index)),
+      .filter(
+        ({ at, text }, index) =>
+          slanted || (fitting.includes(index) && at + textWidth([text]) / 2 <= width),
+      ),
     slanted,
   };
 }
