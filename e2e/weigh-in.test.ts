@@ -192,8 +192,10 @@ it("remembers a job's area and target film, also for a run that is named later",
   const app = await weighInAfterRun();
   await fill(app, { "Area each": "1.1", "Target film": "70" });
   await save(app);
-  await app.rig.recordRun({ seconds: 50, job: JOB });
-  expect((await storedRun(app)).weighIn).toMatchObject({ areaM2: 1.1, targetFilmUm: 70 });
+  for (const job of [JOB, JOB.toUpperCase()]) {
+    await app.rig.recordRun({ seconds: 50, job });
+    expect((await storedRun(app)).weighIn).toMatchObject({ areaM2: 1.1, targetFilmUm: 70 });
+  }
 
   await app.rig.recordRun({ seconds: 50, job: "Unnamed", edit: { job: JOB } });
   await app.reload();
