@@ -94,7 +94,7 @@ it("deletes a run only after a confirmation, and says so when that fails", async
   const app = await openApp(SHOP);
   await recordThreeRuns(app);
   await app.press(/^Delete Gates/);
-  await app.see("All 2 sessions of this run");
+  await app.see("The 2 sessions of this run");
   await app.press("Cancel");
   await app.rig.failWrites(true);
   await app.press(/^Delete Gates/);

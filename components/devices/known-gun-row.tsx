@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
 import { deviceValuesView } from "@/components/devices/known-gun-view";
 import { linkWarning } from "@/components/guns/link-view";
 import { recipeBadgeView } from "@/components/guns/recipe-badge-view";
@@ -12,6 +13,7 @@ import {
   IconButton,
   ListRow,
   Row,
+  SPACE,
   StatusMark,
   type SwipeAction,
   SwipeRow,
@@ -20,20 +22,24 @@ import type { Device } from "@/domain/catalogue/entries";
 import type { PresetBook } from "@/domain/catalogue/presets";
 import type { Gun } from "@/domain/guns/gun";
 
+/** With less room than this beside the link's state, the recipe takes a line of its own. */
+const BADGE_WIDTH = 90;
+
 type Watched = { gun: Gun; clock: TimeSource; book: PresetBook };
 
 /** The only part of a row that redraws with a reading. */
 function LiveLines({ gun, clock, book }: Watched): ReactNode {
   const wording = useWording();
+  const { fontScale } = useWindowDimensions();
   const { state, link } = useGunState(gun, clock);
   const { reading, setTo } = deviceValuesView(state, wording);
   const badge = recipeBadgeView(book, gun.id, state.setpoints, wording);
   return (
     <>
-      <Row>
+      <Row wrap style={{ rowGap: SPACE.xs }}>
         <StatusMark {...link.mark} />
         {badge && (
-          <Row grow>
+          <Row style={{ flexGrow: 1, flexBasis: BADGE_WIDTH * fontScale }}>
             <StatusMark {...badge.mark} tone={link.stale ? "muted" : badge.mark.tone} />
           </Row>
         )}

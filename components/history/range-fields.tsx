@@ -1,14 +1,17 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { useWindowDimensions } from "react-native";
 import { useWording } from "@/components/wording";
 import { ActionButton, DateField, Row } from "@/design-system";
 import { lastDayOf, withFirstDay, withLastDay } from "@/domain/history/date-range";
 import { ALL_DATES, type DateRange } from "@/domain/history/history-filter";
 
+const FIELD_WIDTH = 150;
+
 type Props = { range: DateRange; onChange: (range: DateRange) => void };
 
 export function RangeFields({ range, onChange }: Props): ReactNode {
   const { t, format } = useWording();
+  const { fontScale } = useWindowDimensions();
   const field = (label: string, day: number | null, moved: typeof withFirstDay): ReactNode => (
     <DateField
       label={label}
@@ -17,7 +20,7 @@ export function RangeFields({ range, onChange }: Props): ReactNode {
       confirmLabel={t("common.done")}
       cancelLabel={t("common.cancel")}
       onChange={(chosen) => onChange(moved(range, chosen))}
-      style={styles.field}
+      style={{ flexGrow: 1, flexBasis: FIELD_WIDTH * fontScale }}
     />
   );
   return (
@@ -37,5 +40,3 @@ export function RangeFields({ range, onChange }: Props): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({ field: { flexGrow: 1, flexBasis: 150 } });

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { useGunState } from "@/components/guns/use-gun-state";
 import {
   LIVE_MEASURES,
@@ -24,10 +24,14 @@ import {
 } from "@/design-system";
 import type { Gun } from "@/domain/guns/gun";
 
+/** With larger text, a phone lays the five out three and two, as a tablet does. */
+const FIVE_ABREAST_UP_TO = 1.1;
+
 type TileProps = { view: MeasureView; stale: boolean; chosen: boolean; onPress: () => void };
 
 function MeasureTile({ view, stale, chosen, onPress }: TileProps): ReactNode {
   const roomy = useWindowClass() !== "phone";
+  const { fontScale } = useWindowDimensions();
   const { name, figure } = view;
   const tone = stale ? "muted" : "ink";
   return (
@@ -36,7 +40,7 @@ function MeasureTile({ view, stale, chosen, onPress }: TileProps): ReactNode {
       aria-checked={chosen}
       aria-label={`${name} ${joinFigure(figure)}`}
       onPress={onPress}
-      style={roomy ? styles.card : styles.tile}
+      style={roomy || fontScale > FIVE_ABREAST_UP_TO ? styles.card : styles.tile}
     >
       <Panel
         grow

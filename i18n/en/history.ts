@@ -39,7 +39,7 @@ export const history = {
     title: "Delete “{{title}}”?",
     body_one: "{{detail}}\n\nThe session goes for good, with its samples and costs.",
     body_other:
-      "{{detail}}\n\nAll {{count, number}} sessions of this run go for good, with their samples and costs.",
+      "{{detail}}\n\nThe {{count, number}} sessions of this run go for good, with their samples and costs.",
     done: "Deleted",
   },
 } as const;

@@ -19,7 +19,7 @@ export const settings = {
     units: "Units",
     unitSystems: { metric: "Metric (kg, m³)", imperial: "Imperial (lb, ft³)" },
     theme: "Theme",
-    themes: { auto: "Automatic", light: "Light", dark: "Dark" },
+    themes: { auto: "Auto", light: "Light", dark: "Dark" },
   },
   demo: {
     label: "Demo",

@@ -8,17 +8,8 @@ export type Leave = (navigate?: () => void) => void;
 /** Asks before unsaved typing is dropped, however the screen is left. Call the result after Save. */
 export function useLeaveGuard(dirty: boolean): Leave {
   const navigation = useNavigation();
-  const askToDiscard = useDiscardQuestion();
+  const mayDiscard = useDiscardQuestion();
   const excused = useRef(false);
-  const asking = useRef(false);
-
-  async function mayDiscard(): Promise<boolean> {
-    if (asking.current) return false;
-    asking.current = true;
-    const discard = await askToDiscard();
-    asking.current = false;
-    return discard;
-  }
 
   usePreventRemove(dirty, async ({ data }) => {
     if (excused.current || (await mayDiscard())) navigation.dispatch(data.action);
