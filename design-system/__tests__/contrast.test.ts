@@ -1,19 +1,7 @@
 import { describe, expect, it } from "vitest";
 import { inkColour } from "@/design-system/theme/ink";
 import { COLOURS } from "@/design-system/tokens";
-
-function luminance(hex) {
-  const [red, green, blue] = [1, 3, 5].map((at) => {
-    const channel = Number.parseInt(hex.slice(at, at + 2), 16) / 255;
-    return channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4;
-  });
-  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
-}
-
-function contrast(one, other) {
-  const [dark, light] = [luminance(one), luminance(other)].sort((a, b) => a - b);
-  return (light + 0.05) / (dark + 0.05);
-}
+import { contrast } from "@/test-support/contrast";
 
 function pairsUnder(least, inks, backgrounds) {
   return inks.flatMap((ink) =>
