@@ -35,5 +35,7 @@ export { Sheet } from "./overlays/sheet";
 export { AppearanceProvider, themedStyles, useColours, useScheme } from "./theme/appearance";
 export { FONT_FILES } from "./theme/fonts";
 export type { InkTone } from "./theme/ink";
+export { Pinned } from "./theme/pinned";
+export { useFontScale } from "./theme/use-font-scale";
 export { useWindowClass, type WindowClass } from "./theme/use-window-class";
 export * from "./tokens";

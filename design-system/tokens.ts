@@ -134,6 +134,9 @@ export const FIGURE = {
 
 export type FigureSize = keyof typeof FIGURE;
 
+/** How far the system's text size may grow each kind of text. What is already large grows least. */
+export const MAX_SCALE = { text: 2, title: 1.4, pinned: 1.2, figure: 1.25, crowded: 1.15 } as const;
+
 export const SPACE = { none: 0, xs: 4, s: 8, m: 12, l: 16, gutter: 18, xl: 24, xxl: 32 } as const;
 
 export type Gap = keyof typeof SPACE;

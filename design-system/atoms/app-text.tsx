@@ -1,8 +1,9 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useContext } from "react";
 import { Platform, StyleSheet, Text, type TextProps } from "react-native";
 import { useInk } from "@/design-system/theme/backing";
 import type { InkTone } from "@/design-system/theme/ink";
-import { FACE, type TextVariant, TYPE } from "@/design-system/tokens";
+import { ScaleLimitContext } from "@/design-system/theme/pinned";
+import { FACE, MAX_SCALE, type TextVariant, TYPE } from "@/design-system/tokens";
 
 const VARIANTS = StyleSheet.create(TYPE);
 
@@ -27,10 +28,11 @@ export function AppText({
   ...rest
 }: Props): ReactNode {
   const color = useInk(tone);
+  const limit = useContext(ScaleLimitContext);
   const units = "textTransform" in TYPE[variant] ? POWER_OR_CASED_UNIT : POWER;
   return (
     <Text
-      maxFontSizeMultiplier={variant === "title" ? 1.4 : 2}
+      maxFontSizeMultiplier={variant === "title" ? MAX_SCALE.title : limit}
       {...rest}
       style={[
         VARIANTS[variant],

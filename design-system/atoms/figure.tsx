@@ -3,9 +3,10 @@ import { Text, type TextStyle } from "react-native";
 import { INLINE_SPAN } from "@/design-system/atoms/app-text";
 import { useInk } from "@/design-system/theme/backing";
 import type { InkTone } from "@/design-system/theme/ink";
-import { FACE, FIGURE, type FigureSize } from "@/design-system/tokens";
+import { FACE, FIGURE, type FigureSize, MAX_SCALE } from "@/design-system/tokens";
 
-export const FIGURE_MAX_SCALE = 1.25;
+/** More characters than this do not fit across a small phone at the hero's size. */
+const HERO_LENGTH = 9;
 
 function figureStyle(size: FigureSize): TextStyle {
   const fontSize = FIGURE[size].value;
@@ -32,16 +33,17 @@ export function Figure({
   value,
   unit,
   prefix,
-  size = "medium",
+  size: wanted = "medium",
   tone = "ink",
   testID,
 }: FigureProps): ReactNode {
   const color = useInk(tone);
+  const size = wanted === "hero" && value.length > HERO_LENGTH ? "large" : wanted;
   const small = { ...INLINE_SPAN, fontSize: FIGURE[size].unit, letterSpacing: 0 };
   return (
     <Text
       testID={testID}
-      maxFontSizeMultiplier={FIGURE_MAX_SCALE}
+      maxFontSizeMultiplier={size === "hero" ? 1 : MAX_SCALE.figure}
       style={[figureStyle(size), { color, flexShrink: 1 }]}
     >
       {prefix ? <Text style={small}>{`${prefix} `}</Text> : null}

@@ -6,16 +6,21 @@ import { Touch } from "@/design-system/atoms/touch";
 import { useColours } from "@/design-system/theme/appearance";
 import { BackingContext, useSurface } from "@/design-system/theme/backing";
 import type { InkTone } from "@/design-system/theme/ink";
-import { RADIUS, SIZE, SPACE } from "@/design-system/tokens";
+import { SIZE, SPACE } from "@/design-system/tokens";
 
 type StatusProps = { label: string; icon?: IconId; tone?: InkTone };
 
-/** A state as an icon and a word. */
-export function StatusMark({ label, icon, tone }: StatusProps): ReactNode {
+/** A state as an icon and a word, on one line unless it may `wrap`. */
+export function StatusMark({
+  label,
+  icon,
+  tone,
+  wrap,
+}: StatusProps & { wrap?: boolean }): ReactNode {
   return (
     <View style={styles.mark}>
       {icon && <Icon name={icon} tone={tone} size={16} />}
-      <AppText variant="status" tone={tone} numberOfLines={1}>
+      <AppText variant="status" tone={tone} numberOfLines={wrap ? undefined : 1}>
         {label}
       </AppText>
     </View>
@@ -28,7 +33,7 @@ export function Pill(status: StatusProps): ReactNode {
   return (
     <View style={[styles.pill, { backgroundColor: surface.colour }]}>
       <BackingContext value={surface.backing}>
-        <StatusMark {...status} />
+        <StatusMark wrap {...status} />
       </BackingContext>
     </View>
   );
@@ -61,6 +66,7 @@ export function Chip({
       style={[styles.pill, styles.chip, { backgroundColor: selected ? ink : surface.colour }]}
     >
       <StatusMark
+        wrap
         label={label}
         icon={icon ?? (selected ? "check" : undefined)}
         tone={selected ? "onInk" : tone}
@@ -79,7 +85,8 @@ const styles = StyleSheet.create({
     maxWidth: "100%",
     minHeight: 30,
     paddingHorizontal: SPACE.m,
-    borderRadius: RADIUS.round,
+    paddingVertical: SPACE.xs,
+    borderRadius: SIZE.touch / 2,
   },
   chip: { minHeight: SIZE.touch, minWidth: SIZE.touch, paddingHorizontal: SPACE.l },
 });

@@ -4,7 +4,7 @@ import { AppText } from "@/design-system/atoms/app-text";
 import { Icon } from "@/design-system/atoms/icon";
 import { Column, Row } from "@/design-system/atoms/layout";
 import { useSurface } from "@/design-system/theme/backing";
-import { RADIUS, SIZE, SPACE } from "@/design-system/tokens";
+import { MAX_SCALE, RADIUS, SIZE, SPACE } from "@/design-system/tokens";
 
 export type FieldProps = {
   label: string;
@@ -29,7 +29,12 @@ export function FieldFrame({
   return (
     <Column gap="xs" grow={grow} style={style}>
       {!hideLabel && (
-        <AppText aria-hidden variant="monoLabel" tone="muted">
+        <AppText
+          aria-hidden
+          variant="monoLabel"
+          tone="muted"
+          maxFontSizeMultiplier={MAX_SCALE.figure}
+        >
           {label}
         </AppText>
       )}

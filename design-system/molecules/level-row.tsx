@@ -5,7 +5,10 @@ import { Figure } from "@/design-system/atoms/figure";
 import { Icon, type IconId } from "@/design-system/atoms/icon";
 import { Column, Row } from "@/design-system/atoms/layout";
 import { Level, type LevelProps } from "@/design-system/atoms/level";
-import { SPACE } from "@/design-system/tokens";
+import { useFontScale } from "@/design-system/theme/use-font-scale";
+import { MAX_SCALE, SPACE } from "@/design-system/tokens";
+
+const ASIDE_WIDTH = 96;
 
 type Props = Omit<LevelProps, "axis"> & {
   label: string;
@@ -52,13 +55,14 @@ export function LevelHero({
   style,
   ...level
 }: Props): ReactNode {
+  const flexBasis = ASIDE_WIDTH * useFontScale(MAX_SCALE.text);
   return (
     <Level {...level} style={[styles.hero, style]}>
       <AppText variant="label">{label}</AppText>
       <Row wrap gap="xs" align="flex-end" justify="space-between">
         <Figure size="hero" value={value} unit={unit} prefix={prefix} />
         {detail ? (
-          <AppText variant="mono" align="right" style={styles.aside}>
+          <AppText variant="mono" align="right" style={[styles.aside, { flexBasis }]}>
             {detail}
           </AppText>
         ) : null}
@@ -81,5 +85,5 @@ const styles = StyleSheet.create({
     padding: SPACE.l,
     paddingBottom: SPACE.m,
   },
-  aside: { flexGrow: 1, flexBasis: 84, paddingLeft: SPACE.xl, paddingBottom: SPACE.xs },
+  aside: { flexGrow: 1, paddingLeft: SPACE.xl, paddingBottom: SPACE.xs },
 });

@@ -3,14 +3,18 @@ import { type ReactNode, useContext } from "react";
 import { View, type ViewStyle } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { AppText } from "@/design-system/atoms/app-text";
 import { Column } from "@/design-system/atoms/layout";
 import { useSize } from "@/design-system/atoms/use-size";
 import { PageTitleBar, type TitleBarProps } from "@/design-system/molecules/page-title-bar";
 import { ScreenToast } from "@/design-system/overlays/overlay-provider";
 import { themedStyles } from "@/design-system/theme/appearance";
-import { SIZE, SPACE } from "@/design-system/tokens";
+import { Pinned } from "@/design-system/theme/pinned";
+import { MAX_SCALE, SIZE, SPACE } from "@/design-system/tokens";
 
 type Props = TitleBarProps & {
+  /** Heads the content, and scrolls away with it. */
+  subtitle?: string;
   /** False when the content fills the page or scrolls by itself, as a list does. */
   scroll?: boolean;
   /** Pinned to the bottom, and above the keyboard. */
@@ -22,6 +26,7 @@ type Props = TitleBarProps & {
 };
 
 export function Page({
+  subtitle,
   scroll = true,
   footer,
   narrow,
@@ -36,6 +41,21 @@ export function Page({
   // A tab bar already keeps clear of the home bar.
   const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;
   const column: ViewStyle[] = narrow ? [styles.column, styles.narrow] : [styles.column];
+  const content = (
+    <>
+      {subtitle ? (
+        <AppText
+          variant="mono"
+          tone="muted"
+          maxFontSizeMultiplier={MAX_SCALE.pinned}
+          style={styles.subtitle}
+        >
+          {subtitle}
+        </AppText>
+      ) : null}
+      {children}
+    </>
+  );
 
   return (
     <View
@@ -46,7 +66,9 @@ export function Page({
       ]}
     >
       <View style={column}>
-        <PageTitleBar {...titleBar} />
+        <Pinned>
+          <PageTitleBar {...titleBar} />
+        </Pinned>
       </View>
       {scroll ? (
         <KeyboardAwareScrollView
@@ -61,12 +83,12 @@ export function Page({
               { paddingBottom: SPACE.m + (footer ? 0 : bottomInset) },
             ]}
           >
-            {children}
+            {content}
           </Column>
         </KeyboardAwareScrollView>
       ) : (
         <Column grow style={[column, { paddingBottom: footer ? SPACE.xs : SPACE.m + bottomInset }]}>
-          {children}
+          {content}
         </Column>
       )}
       {footer ? (
@@ -80,7 +102,7 @@ export function Page({
             onLayout={measureFooter}
             style={[column, { paddingBottom: SPACE.l + bottomInset }]}
           >
-            {footer}
+            <Pinned>{footer}</Pinned>
           </Column>
         </KeyboardStickyView>
       ) : (
@@ -96,6 +118,7 @@ const usePageStyles = themedStyles((colours) => ({
   page: { flex: 1, backgroundColor: colours.ground },
   column: { width: "100%", alignSelf: "center", paddingHorizontal: SPACE.gutter },
   narrow: { maxWidth: SIZE.column },
+  subtitle: { flexShrink: 0, marginBottom: -SPACE.xs },
   scrolled: { flexGrow: 1 },
   footer: { paddingTop: SPACE.s, backgroundColor: colours.ground },
 }));

@@ -3,7 +3,8 @@ import { type StyleProp, View, type ViewStyle } from "react-native";
 import { AppText } from "@/design-system/atoms/app-text";
 import { Touch } from "@/design-system/atoms/touch";
 import { themedStyles } from "@/design-system/theme/appearance";
-import { RADIUS, SIZE, SPACE } from "@/design-system/tokens";
+import { useFontScale } from "@/design-system/theme/use-font-scale";
+import { MAX_SCALE, RADIUS, SIZE, SPACE } from "@/design-system/tokens";
 
 export type Choice<T extends string> = { value: T; label: string };
 
@@ -26,6 +27,7 @@ export function Segments<T extends string>({
   style,
 }: Props<T>): ReactNode {
   const styles = useSegmentStyles();
+  const tight = useFontScale(MAX_SCALE.figure) > 1;
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
       {options.map((option) => {
@@ -37,12 +39,13 @@ export function Segments<T extends string>({
             aria-checked={chosen}
             disabled={disabled}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, chosen && styles.chosen]}
+            style={[styles.segment, tight && styles.tight, chosen && styles.chosen]}
           >
             <AppText
               variant="status"
               tone={chosen ? "onInk" : "muted"}
               align="center"
+              maxFontSizeMultiplier={MAX_SCALE.figure}
               style={styles.word}
             >
               {option.label}
@@ -71,6 +74,7 @@ const useSegmentStyles = themedStyles((colours) => ({
     paddingHorizontal: SPACE.m,
     borderRadius: RADIUS.inner,
   },
+  tight: { paddingHorizontal: SPACE.s },
   chosen: { backgroundColor: colours.ink },
   word: { fontSize: 14 },
 }));

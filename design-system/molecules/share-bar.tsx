@@ -37,9 +37,9 @@ export function ShareBar({ parts, inline }: Props): ReactNode {
       </View>
       <Column gap="s" style={inline && styles.inline}>
         {parts.map(({ label, tone, value }) => (
-          <Row key={label} gap="s" style={inline && styles.spaced}>
+          <Row key={label} wrap gap="s" style={[styles.entry, inline && styles.spaced]}>
             <Swatch tone={tone} />
-            <AppText grow={!inline}>{label}</AppText>
+            <AppText style={!inline && styles.name}>{label}</AppText>
             <AppText variant="readout">{value}</AppText>
           </Row>
         ))}
@@ -56,6 +56,8 @@ export function Swatch({ tone }: { tone: Tone }): ReactNode {
 const styles = StyleSheet.create({
   bar: { flexDirection: "row", gap: SIZE.edge, borderRadius: RADIUS.inner, overflow: "hidden" },
   inline: { flexDirection: "row", flexWrap: "wrap" },
+  entry: { rowGap: 0, justifyContent: "flex-end" },
+  name: { flexGrow: 1 },
   spaced: { marginRight: SPACE.m },
   swatch: { width: 13, height: 13, borderWidth: 1, borderRadius: RADIUS.swatch },
 });

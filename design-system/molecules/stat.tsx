@@ -4,7 +4,11 @@ import { AppText } from "@/design-system/atoms/app-text";
 import { Figure, type FigureProps } from "@/design-system/atoms/figure";
 import { Column } from "@/design-system/atoms/layout";
 import { Panel } from "@/design-system/molecules/panel";
-import { SPACE } from "@/design-system/tokens";
+import { useFontScale } from "@/design-system/theme/use-font-scale";
+import { MAX_SCALE, SPACE } from "@/design-system/tokens";
+
+const TILE_WIDTH = 96;
+const CHARACTER_WIDTH = 12;
 
 type Props = FigureProps & { label: string; detail?: string };
 
@@ -38,12 +42,14 @@ export function FigureTile({
   hatched,
   ...figure
 }: Props & { hatched?: boolean }): ReactNode {
+  const written = `${figure.value}${figure.unit ?? ""}`.length * CHARACTER_WIDTH + 2 * SPACE.s;
+  const flexBasis = Math.max(TILE_WIDTH, written) * useFontScale(MAX_SCALE.text);
   return (
     <Panel
       gap="xs"
       hatched={hatched}
       accessibilityLabel={spoken({ label, detail, ...figure })}
-      style={styles.tile}
+      style={[styles.tile, { flexBasis }]}
     >
       <AppText variant="monoLabel" tone="muted" align="center">
         {label}
@@ -67,7 +73,6 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 96,
     alignSelf: "stretch",
     alignItems: "center",
     paddingHorizontal: SPACE.s,

@@ -1,15 +1,15 @@
 import { type ReactNode, useState } from "react";
-import { Keyboard, StyleSheet, Text, useWindowDimensions } from "react-native";
+import { Keyboard, StyleSheet, Text } from "react-native";
 import { ActionButton, IconButton } from "@/design-system/atoms/action-button";
 import { AppText } from "@/design-system/atoms/app-text";
-import { FIGURE_MAX_SCALE } from "@/design-system/atoms/figure";
 import { Column, Row } from "@/design-system/atoms/layout";
 import { Entry } from "@/design-system/molecules/entry";
 import { FieldError } from "@/design-system/molecules/field-frame";
 import { useScheme } from "@/design-system/theme/appearance";
 import { useInk } from "@/design-system/theme/backing";
-import { FACE, FIGURE, SIZE } from "@/design-system/tokens";
+import { FACE, FIGURE, MAX_SCALE, SIZE } from "@/design-system/tokens";
 
+/** As large as fits between the buttons on a small phone, so the system's text size leaves it alone. */
 const FONT_SIZE = 38;
 const DIGIT_WIDTH = FONT_SIZE * 0.62;
 const LONGEST_ENTRY = 12;
@@ -50,7 +50,6 @@ export function Stepper({
 }: Props): ReactNode {
   const color = useInk(disabled ? "muted" : "ink");
   const scheme = useScheme();
-  const scale = Math.min(useWindowDimensions().fontScale, FIGURE_MAX_SCALE);
   const [draft, setDraft] = useState<Draft | null>(null);
   if (draft?.refusedOver !== undefined && draft.refusedOver !== value) setDraft(null);
   const text = draft?.text ?? value;
@@ -99,15 +98,15 @@ export function Stepper({
             enterKeyHint="done"
             keyboardAppearance={scheme}
             maxLength={LONGEST_ENTRY}
-            maxFontSizeMultiplier={FIGURE_MAX_SCALE}
+            allowFontScaling={false}
             style={[
               styles.value,
               draft && styles.unsent,
-              { color, width: Math.max(text.length, 2.1) * DIGIT_WIDTH * scale },
+              { color, width: Math.max(text.length, 2.1) * DIGIT_WIDTH },
             ]}
           />
           {unit ? (
-            <Text maxFontSizeMultiplier={FIGURE_MAX_SCALE} style={[styles.unit, { color }]}>
+            <Text maxFontSizeMultiplier={MAX_SCALE.crowded} style={[styles.unit, { color }]}>
               {unit}
             </Text>
           ) : null}

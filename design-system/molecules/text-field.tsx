@@ -4,7 +4,7 @@ import { AppText } from "@/design-system/atoms/app-text";
 import { Entry } from "@/design-system/molecules/entry";
 import { FieldFrame, type FieldProps, useWellStyle } from "@/design-system/molecules/field-frame";
 import { useColours, useScheme } from "@/design-system/theme/appearance";
-import { DIM, SIZE, SPACE, TYPE } from "@/design-system/tokens";
+import { DIM, MAX_SCALE, SIZE, SPACE, TYPE } from "@/design-system/tokens";
 
 export type TextFieldProps = FieldProps &
   Pick<TextInputProps, "placeholder" | "multiline" | "maxLength" | "autoFocus" | "testID"> & {
@@ -61,7 +61,7 @@ export function TextField({
           readOnly={disabled}
           keyboardAppearance={scheme}
           placeholderTextColor={colours.muted}
-          maxFontSizeMultiplier={1.6}
+          maxFontSizeMultiplier={MAX_SCALE.title}
           onSubmitEditing={onSubmit}
           onFocus={() => setFocused(true)}
           onBlur={() => {
@@ -70,7 +70,7 @@ export function TextField({
           }}
           style={[
             styles.input,
-            words ? styles.words : styles.digits,
+            words || input.value === "" ? styles.words : styles.digits,
             input.multiline && styles.multiline,
             { color: colours.ink },
           ]}

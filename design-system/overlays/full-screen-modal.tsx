@@ -1,6 +1,8 @@
 import { type ReactNode, useEffect, useState } from "react";
 import { Modal, Platform } from "react-native";
 import { BackingContext } from "@/design-system/theme/backing";
+import { ScaleLimitContext } from "@/design-system/theme/pinned";
+import { MAX_SCALE } from "@/design-system/tokens";
 
 // iOS may refuse a modal while the one before it is leaving, as when one sheet leads to the next.
 const IOS_TURN_MS = 60;
@@ -25,7 +27,9 @@ export function FullScreenModal({ label, onBack, children }: Props): ReactNode {
       aria-label={label}
       onRequestClose={onBack}
     >
-      <BackingContext value="card">{children}</BackingContext>
+      <BackingContext value="card">
+        <ScaleLimitContext value={MAX_SCALE.text}>{children}</ScaleLimitContext>
+      </BackingContext>
     </Modal>
   );
 }

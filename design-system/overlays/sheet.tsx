@@ -1,16 +1,18 @@
 import BottomSheet from "@gorhom/bottom-sheet";
 import { type ReactNode, useRef } from "react";
-import { Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "@/design-system/atoms/action-button";
 import { AppText } from "@/design-system/atoms/app-text";
 import { Column, Row } from "@/design-system/atoms/layout";
+import { Title } from "@/design-system/atoms/title";
 import { useSize } from "@/design-system/atoms/use-size";
 import { FullScreenModal } from "@/design-system/overlays/full-screen-modal";
 import { OverlayOutlet } from "@/design-system/overlays/overlay-provider";
 import { themedStyles } from "@/design-system/theme/appearance";
-import { RADIUS, SIZE, SPACE } from "@/design-system/tokens";
+import { Pinned } from "@/design-system/theme/pinned";
+import { MAX_SCALE, RADIUS, SIZE, SPACE } from "@/design-system/tokens";
 
 const GRIP_HEIGHT = 20;
 const SLIDE = { duration: 200 };
@@ -55,6 +57,8 @@ function RisingSheet({
   const [head, measureHead] = useSize();
   const [body, measureBody] = useSize();
   const [foot, measureFoot] = useSize();
+  const titleRoom =
+    Math.min(useWindowDimensions().width, SIZE.column) - 2 * SPACE.gutter - SIZE.touch;
   const topInset = insets.top + SPACE.xl;
   const wanted = GRIP_HEIGHT + head.height + body.height + foot.height;
   const height = Math.max(SIZE.booth, Math.min(Math.ceil(wanted), room.height - topInset));
@@ -95,13 +99,11 @@ function RisingSheet({
           <Row onLayout={measureHead} style={styles.head}>
             <Column grow gap="none">
               {eyebrow ? (
-                <AppText variant="label" tone="muted">
+                <AppText variant="label" tone="muted" maxFontSizeMultiplier={MAX_SCALE.crowded}>
                   {eyebrow}
                 </AppText>
               ) : null}
-              <AppText role="heading" variant="title" numberOfLines={2}>
-                {title}
-              </AppText>
+              <Title room={titleRoom}>{title}</Title>
             </Column>
             {closeLabel ? (
               <IconButton icon="close" label={closeLabel} onPress={onClose} style={styles.close} />
@@ -121,7 +123,7 @@ function RisingSheet({
                 { paddingTop: SPACE.l, paddingBottom: insets.bottom + (footer ? SPACE.l : 0) },
               ]}
             >
-              {footer}
+              <Pinned>{footer}</Pinned>
             </Column>
           </View>
         </BottomSheet>

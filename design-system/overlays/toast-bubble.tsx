@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { AppText } from "@/design-system/atoms/app-text";
 import { Icon } from "@/design-system/atoms/icon";
 import { themedStyles } from "@/design-system/theme/appearance";
-import { RADIUS, SIZE, SPACE } from "@/design-system/tokens";
+import { MAX_SCALE, RADIUS, SIZE, SPACE } from "@/design-system/tokens";
 
 export type ToastKind = "done" | "failed";
 export type ToastMessage = { text: string; kind: ToastKind };
@@ -15,7 +15,7 @@ export function ToastBubble({ text, kind }: ToastMessage): ReactNode {
     <View style={styles.lane}>
       <View role={kind === "failed" ? "alert" : "status"} style={[styles.bubble, styles[kind]]}>
         <Icon name={kind === "failed" ? "error" : "check-circle"} tone="onInk" />
-        <AppText variant="strong" tone="onInk">
+        <AppText variant="strong" tone="onInk" maxFontSizeMultiplier={MAX_SCALE.pinned}>
           {text}
         </AppText>
       </View>

@@ -10,6 +10,8 @@ import {
   AppText,
   Icon,
   type IconId,
+  MAX_SCALE,
+  Pinned,
   SIZE,
   SPACE,
   Touch,
@@ -48,7 +50,7 @@ function TabButton({ name, selected, onPress }: TabProps): ReactNode {
         variant="status"
         tone={tone}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.15}
+        maxFontSizeMultiplier={MAX_SCALE.crowded}
         style={styles.label}
       >
         {label}
@@ -78,7 +80,9 @@ export function BottomBar({ state, navigation, insets }: BottomTabBarProps): Rea
           )}
         >
           <RestWhileHidden>
-            <OpenRunsBar />
+            <Pinned>
+              <OpenRunsBar />
+            </Pinned>
           </RestWhileHidden>
         </ErrorFence>
       </View>
