@@ -33,10 +33,8 @@ const Line = memo(function Line({ name, icon, tone, verdict, detail }: LineProps
       <Row gap="s">
         <Icon name={icon} tone={tone} size={24} />
         <Column grow gap="none">
-          <Row gap="s">
-            <AppText grow variant="strong" numberOfLines={2}>
-              {name}
-            </AppText>
+          <Row wrap gap="s" justify="space-between" style={styles.heading}>
+            <AppText variant="strong">{name}</AppText>
             <AppText variant="status" tone={tone}>
               {verdict}
             </AppText>
@@ -69,6 +67,7 @@ export function GunLines({ lines }: { lines: readonly GunLine[] }): ReactNode {
 
 const styles = StyleSheet.create({
   lines: { flexDirection: "row", flexWrap: "wrap", margin: -SPACE.xs },
+  heading: { rowGap: 0 },
   cell: { width: "100%", padding: SPACE.xs },
   half: { width: "50%" },
   line: {

@@ -14,13 +14,15 @@ export function QuoteCard({ card }: { card: QuoteCardView }): ReactNode {
       </Row>
       <Column gap="s">
         {card.items.map(({ label, arithmetic, cost }) => (
-          <Row key={label} gap="s">
-            <AppText variant="caption">{label}</AppText>
-            <AppText grow variant="mono" tone="muted">
+          <Column key={label} gap="none">
+            <Row wrap gap="s" justify="space-between">
+              <AppText variant="caption">{label}</AppText>
+              <AppText variant="readout">{cost}</AppText>
+            </Row>
+            <AppText variant="mono" tone="muted">
               {arithmetic}
             </AppText>
-            <AppText variant="readout">{cost}</AppText>
-          </Row>
+          </Column>
         ))}
       </Column>
       <Footnotes notes={card.note ? [card.note] : []} />

@@ -6,15 +6,22 @@ const USEFUL_WIDTH = 240;
 /** What the title, the totals, the buttons and the tabs take of a tablet's height, roughly. */
 const CHROME_HEIGHT = 340;
 const SIDE_MARGINS = 36;
+/** With text this large, half a phone is too narrow for a tile's readings. */
+const ONE_COLUMN_FROM_SCALE = 1.25;
 
 type Room = { width: number; height: number };
 
 /** From the window and not the room left, so that a notice that comes or goes moves no tile to another row. */
-export function columnsFor(count: number, window: Room, phone: boolean): number {
-  if (phone) return 2;
+export function columnsFor(
+  count: number,
+  window: Room & { fontScale?: number },
+  phone: boolean,
+): number {
+  const scale = Math.max(1, window.fontScale ?? 1);
+  if (phone) return scale < ONE_COLUMN_FROM_SCALE ? 2 : 1;
   const most = Math.max(
     2,
-    Math.floor((window.width - SIDE_MARGINS) / (TILE.leastWidth + TILE_GAP)),
+    Math.floor((window.width - SIDE_MARGINS) / (TILE.leastWidth * scale + TILE_GAP)),
   );
   const score = (columns: number): number => {
     const rows = Math.ceil(count / columns);
@@ -40,7 +47,7 @@ export function tileSizeFor(
   const scale = Math.max(1, fontScale);
   const fitted =
     room.height === null
-      ? TILE.phoneHeight * scale
+      ? (columns > 1 ? TILE.phoneHeight : TILE.leastHeight) * scale
       : Math.min(TILE.mostHeight, share(room.height, Math.ceil(count / columns)));
   return { width: share(room.width, columns), height: Math.max(TILE.leastHeight * scale, fitted) };
 }

@@ -7,7 +7,18 @@ import { useGunState } from "@/components/guns/use-gun-state";
 import { useWording } from "@/components/wording";
 import type { TimeSource } from "@/core/clock";
 import { useSignalPart } from "@/core/react/use-signal";
-import { AppText, Figure, type FigureSize, Icon, Level, SPACE, StatusMark } from "@/design-system";
+import {
+  AppText,
+  FIGURE,
+  Figure,
+  type FigureSize,
+  Icon,
+  Level,
+  MAX_SCALE,
+  SPACE,
+  StatusMark,
+  useFontScale,
+} from "@/design-system";
 import type { BatchDesk } from "@/domain/batch/batch-desk";
 import type { PeerFlow } from "@/domain/batch/peer-flow";
 import type { Gun } from "@/domain/guns/gun";
@@ -17,6 +28,9 @@ const HUGE = { width: 300, height: 280 };
 /** The height of a tile's name and readings, and of each mark between them. */
 const FIXED_HEIGHT = 114;
 const MARK_HEIGHT = 18;
+/** With the padding: what lies under the figure, and above the marks. */
+const READINGS_HEIGHT = 50;
+const NAME_HEIGHT = 32;
 
 type Props = Pick<TileFacts, "name" | "book" | "standing" | "fullScaleGs"> &
   TileSize & {
@@ -71,7 +85,7 @@ function Body({ body, size }: { body: TileView["body"]; size: FigureSize }): Rea
           {body.headline}
         </AppText>
         <AppText variant="mono">{body.caution}</AppText>
-        <AppText variant="mono" tone="muted" numberOfLines={1}>
+        <AppText variant="mono" tone="muted">
           {body.last}
         </AppText>
       </View>
@@ -85,10 +99,8 @@ function Body({ body, size }: { body: TileView["body"]; size: FigureSize }): Rea
           {body.aside}
         </AppText>
       </View>
-      <AppText variant="readout" numberOfLines={1}>
-        {body.readings}
-      </AppText>
-      <AppText variant="mono" tone="muted" numberOfLines={1}>
+      <AppText variant="readout">{body.readings}</AppText>
+      <AppText variant="mono" tone="muted">
         {body.set}
       </AppText>
     </View>
@@ -104,16 +116,23 @@ export const GunTile = memo(function GunTile(props: Props): ReactNode {
   const flag = useSignalPart(flags, (all) => all[id]);
   const result = useSignalPart(desk, (batch) => batch?.results.find((one) => one.deviceId === id));
   const view = tileView({ ...facts, id, state, link, flag, result }, useWording());
+  const scale = useFontScale(MAX_SCALE.text);
   const roomy = width >= ROOMY.width && height >= ROOMY.height;
   const huge = width >= HUGE.width && height >= HUGE.height;
-  const spareLines = Math.floor((height - FIXED_HEIGHT) / MARK_HEIGHT) - (roomy ? 1 : 0);
+  const spareLines = Math.floor((height / scale - FIXED_HEIGHT) / MARK_HEIGHT) - (roomy ? 1 : 0);
   const marks = view.marks.slice(0, Math.max(1, spareLines));
+  const size = huge ? "hero" : roomy ? "large" : "medium";
+  const ratio = view.body.kind === "live" ? view.body.ratio : null;
+  const level = (ratio ?? 0) * height;
+  const aboveFigure = level > (READINGS_HEIGHT + FIGURE[size].value) * scale;
+  const underMarks = height - level > (NAME_HEIGHT + marks.length * MARK_HEIGHT) * scale;
   return (
     <Level
       testID={`tile-${facts.name}`}
       axis="vertical"
       tone="powder"
-      ratio={view.body.kind === "live" ? view.body.ratio : null}
+      ratio={ratio}
+      wholeEdge={aboveFigure && underMarks}
       hatched={view.body.kind === "stale"}
       outline={selected ? "ink" : view.outline}
       checked={selected}
@@ -128,7 +147,7 @@ export const GunTile = memo(function GunTile(props: Props): ReactNode {
           <Mark key={mark.icon} {...mark} />
         ))}
       </View>
-      <Body body={view.body} size={huge ? "hero" : roomy ? "large" : "medium"} />
+      <Body body={view.body} size={size} />
     </Level>
   );
 });
@@ -139,5 +158,10 @@ const styles = StyleSheet.create({
   nameLine: { flexDirection: "row", alignItems: "center", gap: SPACE.xs },
   name: { flex: 1, flexDirection: "row" },
   tail: { flexShrink: 0 },
-  flowLine: { flexDirection: "row", alignItems: "baseline", justifyContent: "space-between" },
+  flowLine: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    justifyContent: "space-between",
+  },
 });

@@ -9,14 +9,3 @@ export function splitName(name: string): { head: string; tail: string } {
   const tail = end.slice(Math.max(0, end.lastIndexOf(" ")));
   return { head: name.slice(0, -tail.length), tail: tail.replace(" ", "\u00a0") };
 }
-
-/** For a title that must stay on one line, since a second would take a row of tiles. */
-export function clipName(name: string, maxLength: number): string {
-  const letters = [...name];
-  return letters.length <= maxLength
-    ? name
-    : `${letters
-        .slice(0, maxLength - 1)
-        .join("")
-        .trim()}…`;
-}

@@ -81,9 +81,16 @@ function Spread({ view, wide }: { view: TotalsView; wide: boolean }): ReactNode 
     <Row wrap gap={wide ? "l" : "s"} justify="space-between">
       <Column gap="xs" style={wide ? styles.beside : styles.above}>
         <Heading view={view} />
-        <AppText variant="mono" tone="muted" numberOfLines={1}>
-          {view.powder}
-        </AppText>
+        <Row gap="s" style={styles.heading}>
+          {view.powder ? (
+            <AppText variant="mono" tone="muted" numberOfLines={1}>
+              {view.powder}
+            </AppText>
+          ) : null}
+          <AppText variant="mono" tone="muted" style={styles.whole}>
+            {view.powderPrice}
+          </AppText>
+        </Row>
       </Column>
       {Object.values(view.totals).map((total) => (
         <Stat key={total.label} size={large ? "medium" : "small"} {...total} />
@@ -95,6 +102,7 @@ function Spread({ view, wide }: { view: TotalsView; wide: boolean }): ReactNode 
 const styles = StyleSheet.create({
   strip: { paddingVertical: SPACE.m },
   heading: { flexShrink: 1 },
+  whole: { flexShrink: 0 },
   rest: { paddingRight: SPACE.xs, fontSize: 13, fontVariant: ["tabular-nums"] },
   beside: { flexGrow: 1, flexBasis: 150, maxWidth: 300 },
   above: { width: "100%", flexDirection: "row", justifyContent: "space-between" },

@@ -16,8 +16,9 @@ export type TotalsView = {
   state: StateMark;
   /** "Recording · Garden gates" */
   heading: string;
-  /** "RAL 9005 matte · €9.20/kg" */
-  powder: string;
+  powder: string | undefined;
+  /** "€9.20/kg" */
+  powderPrice: string;
   totals: Record<TotalName, Total>;
 };
 
@@ -69,7 +70,8 @@ export function totalsView(run: RunRecord, elapsedMs: number, wording: Wording):
   return {
     state,
     heading: dotted(state.label, run.job),
-    powder: dotted(run.powder?.name, format.pricePerUnit("powderPrice", powderPerKg, currency)),
+    powder: run.powder?.name,
+    powderPrice: format.pricePerUnit("powderPrice", powderPerKg, currency),
     totals: {
       time: { label: t("runs.totals.time"), value: format.stopwatch(elapsedMs) },
       powder: { label: t("runs.totals.powder"), ...format.figure("mass", usage.powderKg) },

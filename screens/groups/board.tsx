@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from "react";
 import { useWindowDimensions } from "react-native";
-import { clipName } from "@/components/groups/short-names";
 import { LiveTotals } from "@/components/runs/live-totals";
 import { useWording } from "@/components/wording";
 import { useDeviceFeatures, useWorkspace } from "@/composition/react";
@@ -96,13 +95,13 @@ export function Board({ group }: { group: GunGroup }): ReactNode {
   const wide = windowClass === "wide";
   const low = window.height < LOW_WINDOW;
   const scrolls = low || windowClass === "phone";
-  const barRoom = window.width - BAR.buttons - (windowClass === "phone" ? 0 : BAR.setups);
-  const titleRoom = wide ? window.width * TITLE_SHARE : barRoom;
-  const title = clipName(group.name, Math.floor(titleRoom / BAR.letter));
+  const scale = Math.max(1, window.fontScale);
+  const barRoom = window.width - BAR.buttons - BAR.setups * scale;
+  const titleRoom = Math.min(group.name.length * BAR.letter * scale, window.width * TITLE_SHARE);
   const status = (
     <StatusRow
       {...{ guns, desk, flags, selection }}
-      width={wide ? barRoom - title.length * BAR.letter : undefined}
+      width={wide ? barRoom - titleRoom : undefined}
       onResults={() => setStep({ name: "results" })}
     >
       {lastRackId !== null && (
@@ -145,7 +144,7 @@ export function Board({ group }: { group: GunGroup }): ReactNode {
   return (
     <Page
       scroll={false}
-      title={title}
+      title={group.name}
       back={{ label: t("common.back"), onPress: navigation.goBack }}
       actions={
         <>

@@ -76,12 +76,13 @@ export function OpenRunCard({ run, onLeave, style }: Props): ReactNode {
           <Column gap="none" role="status">
             <Row gap="xs">
               <Icon name={notice.icon} tone={notice.tone} size={18} />
-              <AppText variant="strong" numberOfLines={2}>
-                {notice.title}
-              </AppText>
+              <AppText variant="strong">{notice.title}</AppText>
             </Row>
             <AppText variant="mono" tone="muted" numberOfLines={1}>
-              {dotted(title, figures)}
+              {title}
+            </AppText>
+            <AppText variant="mono" tone="muted">
+              {figures}
             </AppText>
           </Column>
         ) : (
@@ -92,9 +93,7 @@ export function OpenRunCard({ run, onLeave, style }: Props): ReactNode {
               </AppText>
               <StatusMark {...state} />
             </Row>
-            <AppText variant="mono" numberOfLines={1}>
-              {figures}
-            </AppText>
+            <AppText variant="mono">{figures}</AppText>
           </Column>
         )}
       </Touch>

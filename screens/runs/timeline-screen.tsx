@@ -46,6 +46,7 @@ type Props = { run: RunRecord; session: SessionRecord; onSession(sessionId: numb
 
 function GunChoice({ run, session, onSession }: Props): ReactNode {
   const { t } = useWording();
+  const short = run.sessions.every(({ device }) => device.name.length <= SHORT_NAME);
   return (
     <SelectField
       hideLabel
@@ -54,7 +55,7 @@ function GunChoice({ run, session, onSession }: Props): ReactNode {
       options={run.sessions.map(({ id, device }) => ({ value: String(id), label: device.name }))}
       value={String(session.id)}
       onChange={(id) => onSession(Number(id))}
-      style={useWindowClass() === "phone" ? styles.narrowChoice : styles.choice}
+      style={short ? styles.narrowChoice : styles.choice}
     />
   );
 }
@@ -164,6 +165,7 @@ function Timeline({ run, session, onSession }: Props): ReactNode {
   );
 }
 
+const SHORT_NAME = 10;
 const TALLEST_UPRIGHT = 620;
 
 const styles = StyleSheet.create({
@@ -177,5 +179,5 @@ const styles = StyleSheet.create({
   // Two lines' room, so that the plot keeps its height while the cursor moves.
   caption: { minHeight: 38 },
   narrowChoice: { width: 160 },
-  choice: { width: 330 },
+  choice: { width: 420, maxWidth: "100%" },
 });

@@ -31,7 +31,7 @@ function SessionPreview({ run, session }: { run: RunRecord; session: SessionReco
       onPress={() => navigation.navigate("Timeline", { runId: run.id, sessionId: session.id })}
     >
       <Row gap="xs">
-        <AppText grow variant="label" numberOfLines={1}>
+        <AppText grow variant="label">
           {dotted(t("timeline.preview"), run.sessions.length > 1 && session.device.name)}
         </AppText>
         <Icon name="chevron-right" tone="muted" size={20} />
