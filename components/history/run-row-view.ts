@@ -1,5 +1,11 @@
 import { efficiencyHeadline } from "@/components/efficiency/headline-view";
-import { dotted, gunNames, runSubtitle, runTitle } from "@/components/runs/run-title-view";
+import {
+  dotted,
+  gunNames,
+  openSince,
+  runSubtitle,
+  runTitle,
+} from "@/components/runs/run-title-view";
 import { openRunState, type StateMark } from "@/components/runs/totals-view";
 import type { Wording } from "@/components/wording";
 import type { Question } from "@/design-system";
@@ -39,12 +45,10 @@ function outcomeOf(run: RunRecord, wording: Wording): StateMark | null {
 
 /** The time leads, since that is what the eye runs down. The title is not repeated. */
 function detailOf(run: RunRecord, wording: Wording): string {
-  const { t, format } = wording;
+  const { format } = wording;
   const { startedAt, endedAt, job, group } = run;
   return dotted(
-    endedAt === null
-      ? t("runs.since", { time: format.instant("time", startedAt) })
-      : format.timeRange(startedAt, endedAt),
+    endedAt === null ? openSince(run, wording) : format.timeRange(startedAt, endedAt),
     job && group?.name,
     (job || group) && gunNames(run.sessions, wording),
     run.powder?.name,

@@ -23,6 +23,13 @@ const placeOf = (run: RunRecord, wording: Wording): string =>
 export const runTitle = (run: RunRecord, wording: Wording): string =>
   run.job || placeOf(run, wording);
 
+/** With its day, since an interrupted run stays open until someone finishes it. */
+export const openSince = ({ startedAt }: RunRecord, { t, format }: Wording): string =>
+  t("runs.since", {
+    day: format.instant("day", startedAt),
+    time: format.instant("time", startedAt),
+  });
+
 /** "Booth 1 · 10 guns · 11:02–11:07 · 5 min 12 s". It does not repeat the title. */
 export function runSubtitle(
   run: RunRecord,
@@ -36,7 +43,7 @@ export function runSubtitle(
     run.group && t("runs.guns", { count: run.sessions.length }),
     dated && format.instant("date", startedAt),
     endedAt === null
-      ? t("runs.since", { time: format.instant("time", startedAt) })
+      ? openSince(run, wording)
       : dotted(format.timeRange(startedAt, endedAt), format.duration(endedAt - startedAt)),
   );
 }

@@ -7,7 +7,7 @@ export const runs = {
   stopNoteOneGun: "Stop ends the recording.\nThe gun stays as it is.",
   guns_one: "{{count, number}} gun",
   guns_other: "{{count, number}} guns",
-  since: "since {{time}}",
+  since: "since {{day}}, {{time}}",
   state: {
     recording: "Recording",
     partly: "{{recording, number}} of {{all, number}} recording",

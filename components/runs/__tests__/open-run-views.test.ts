@@ -85,6 +85,8 @@ describe("naming a run", () => {
     const run = weighedRun([1, 1, 1], {}, { group });
     expect(runSubtitle(run, wording)).toMatch(/^Booth 1 · 3 guns · .* · 4 min 10 s$/);
     expect(runTitle({ ...run, job: "" }, wording)).toBe("Booth 1");
+    const open = { ...run, startedAt: new Date(2027, 0, 11, 22, 5).getTime(), endedAt: null };
+    expect(runSubtitle(open, wording)).toBe("Booth 1 · 3 guns · since 11 Jan, 22:05");
     expect(runSubtitle({ ...run, job: "" }, wording)).toMatch(/^3 guns · /);
   });
 
