@@ -161,3 +161,22 @@ it("keeps the bar to one row on a small phone, and leaves out the run on the boa
   await app.press(/^Open M2/);
   await app.page.getByRole("heading", { name: "M2" }).waitFor();
 });
+
+it("offers a gun that was added to the group a place on the next rack", async () => {
+  const groups = [{ name: "Booth 1", guns: ["A1", "A2"] }];
+  const app = await openApp({ guns: 3, groups, holdClock: true });
+  await app.tab("Groups");
+  await app.press(/^Booth 1/);
+  await app.press("Start session");
+  await app.inPage(async (rig) => {
+    const { groups } = rig.workspace();
+    await groups.update(groups.get()[0].id, { deviceIds: ["RIG-1", "RIG-3"] });
+  });
+  await app.press("Next rack");
+  await app.page.getByRole("checkbox", { name: "Record A3 too" }).click();
+  await app.press("Start next rack");
+  const recording = (name) => ({ device: { name }, state: "recording" });
+  await expect
+    .poll(async () => (await storedRun(app, 2))?.sessions)
+    .toMatchObject([recording("A1"), recording("A3")]);
+});
