@@ -13,6 +13,7 @@ import type { SqlDriver } from "@/infrastructure/sqlite/driver";
 import {
   eraseDemoRecords,
   eraseEverything,
+  holdsRealRecords,
   storageBytes,
 } from "@/infrastructure/sqlite/housekeeping";
 import { loadIdSource } from "@/infrastructure/sqlite/recording-store";
@@ -29,6 +30,7 @@ export type Services = {
   setDemoMode(on: boolean): Promise<void>;
   /** Also switches the demo off. */
   deleteDemoData(): Promise<void>;
+  /** Refused in the demo while it hides real records. */
   deleteAllData(): Promise<void>;
   storageBytes(): Promise<number>;
   close(): Promise<void>;
@@ -79,13 +81,16 @@ export async function openServices({ clock, sql, radio, files }: Adapters): Prom
         await eraseDemoRecords(database);
       }),
     deleteAllData: () =>
-      inTurn(() =>
-        replaceWorkspace(async () => {
+      inTurn(async () => {
+        if (workspace.get().isDemo && (await holdsRealRecords(database))) {
+          throw new Refusal("hiddenRecords");
+        }
+        await replaceWorkspace(async () => {
           files.removeAll();
           await eraseEverything(database);
           await preferences.update(FRESH_PREFERENCES);
-        }),
-      ),
+        });
+      }),
     storageBytes: () => storageBytes(database),
     close: () =>
       inTurn(async () => {

@@ -5,12 +5,11 @@ import { type BatchDesks, createBatchDesks } from "@/domain/batch/batch-desk";
 import { createGroupActions, type GroupActions } from "@/domain/batch/group-actions";
 import { createDeviceActions, type DeviceActions } from "@/domain/catalogue/device-actions";
 import { createPresets, type Presets } from "@/domain/catalogue/presets";
-import { NO_PRICES, type Prices } from "@/domain/costs/prices";
 import { createExporter, type Exporter } from "@/domain/export/exporter";
 import type { Fleet } from "@/domain/guns/fleet";
 import type { Practice } from "@/domain/guns/practice";
 import type { AnalysisSource } from "@/domain/ports/analysis-source";
-import type { Catalogues, Stored } from "@/domain/ports/catalogue";
+import type { Catalogues, PriceList } from "@/domain/ports/catalogue";
 import type { OutgoingFiles } from "@/domain/ports/device-features";
 import type { Radio } from "@/domain/ports/gun-link";
 import type { RunArchive } from "@/domain/ports/run-archive";
@@ -25,6 +24,7 @@ import { loadCatalogues } from "@/infrastructure/sqlite/catalogues";
 import type { Realm } from "@/infrastructure/sqlite/database";
 import { createExportSource } from "@/infrastructure/sqlite/export-source";
 import { createRunHistory } from "@/infrastructure/sqlite/history-pages";
+import { loadPriceList } from "@/infrastructure/sqlite/price-list";
 import { createRecordingStore, type IdSource } from "@/infrastructure/sqlite/recording-store";
 import { createRunArchive } from "@/infrastructure/sqlite/run-archive";
 import { loadStored } from "@/infrastructure/sqlite/stored-value";
@@ -37,7 +37,7 @@ export type Workspace = Catalogues &
     key: string;
     isDemo: boolean;
     /** A change of currency is refused while a run is open. */
-    prices: Stored<Prices>;
+    prices: PriceList;
     presets: Presets;
     fleet: Fleet;
     batches: BatchDesks;
@@ -65,7 +65,7 @@ export async function openWorkspace(parts: WorkspaceParts): Promise<Workspace> {
   const { clock, realm, radio } = parts;
   const stored = createEmitter<StoredChange>();
   const catalogues = await loadCatalogues(realm);
-  const prices = await loadStored(realm, "prices", NO_PRICES);
+  const prices = await loadPriceList(realm, catalogues.powders);
   const presets = createPresets(catalogues, await loadStored(realm, "presets", {}));
   const archive = createRunArchive(realm, () => stored.emit("runs"));
   const store = createRecordingStore(realm, parts.nextId);
@@ -97,10 +97,10 @@ export async function openWorkspace(parts: WorkspaceParts): Promise<Workspace> {
     isDemo: realm.isDemo === 1,
     prices: {
       ...prices,
-      async update(change) {
+      async update(change, powderPrices) {
         const newCurrency = change.currency && change.currency !== prices.get().currency;
         if (newCurrency && recorder.openRuns.get().length > 0) throw new Refusal("openSession");
-        await prices.update(change);
+        await prices.update(change, powderPrices);
       },
     },
     presets,

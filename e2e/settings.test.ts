@@ -96,15 +96,17 @@ it("keeps real records out of the demo's reach, and shows the space that its dat
   await app.tab("Settings");
   const demoSwitch = app.page.getByRole("switch", { name: /Demo mode/ });
   await demoSwitch.click();
-  await app.see("switch the demo off first");
-  expect(await app.page.getByRole("button", { name: "Delete all data" }).isDisabled()).toBe(true);
+  await app.see(/simulated guns and records/);
+  await app.press("Delete all data");
+  await app.press("Delete everything");
+  await app.see("Switch the demo off first");
   await app.shot("settings-demo");
   await expect
     .poll(() => app.inPage((rig) => rig.services().storageBytes()), { timeout: 60_000 })
     .toBeGreaterThan(400_000);
 
   await demoSwitch.click();
-  await app.miss("switch the demo off first");
+  await app.miss(/simulated guns and records/);
   await app.see(/^0\.[4-9] MB$/);
   await app.press("Delete demo data");
   await app.press("Delete");

@@ -81,3 +81,35 @@ it("clears every table, the space and old exports on Delete all data", async () 
   expect(await shop.services.storageBytes()).toBeLessThan(bytesBefore - 2400 * 20);
   expect(files.removeAll).toHaveBeenCalledOnce();
 });
+
+it("deletes everything from inside the demo only while it hides no real record", async () => {
+  const shop = await openSteadyShop(["A"]);
+  await shop.services.setDemoMode(true);
+  await expect(shop.services.deleteAllData()).rejects.toMatchObject({ reason: "hiddenRecords" });
+  await shop.services.setDemoMode(false);
+  await shop.workspace.forgetGun("A");
+  await shop.services.setDemoMode(true);
+  await shop.services.deleteAllData();
+  expect(rowCounts(shop)).toEqual([["setting", 1]]);
+});
+
+it("changes the currency and the powders' prices together, or neither", async () => {
+  const shop = await openSteadyShop([]);
+  const { id } = await shop.workspace.powders.save({
+    name: "Black",
+    pricePerKg: 9,
+    densityGcm3: null,
+  });
+  const toDollars = () => shop.workspace.prices.update({ currency: "USD" }, { [id]: 11 });
+  const shown = ({ prices, powders }) => [prices.get().currency, powders.find(id).pricePerKg];
+  shop.sql.connection.exec(
+    "CREATE TRIGGER full BEFORE UPDATE ON powder BEGIN SELECT RAISE(ABORT, 'disk full'); END",
+  );
+  await expect(toDollars()).rejects.toThrow("disk full");
+  await shop.restart();
+  expect(shown(shop.workspace)).toEqual(["EUR", 9]);
+
+  shop.sql.connection.exec("DROP TRIGGER full");
+  await toDollars();
+  expect(shown(shop.workspace)).toEqual(["USD", 11]);
+});

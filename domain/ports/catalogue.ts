@@ -1,5 +1,6 @@
 import type { Signal } from "@/core/signal";
 import type { BoothSetup, Device, GunGroup, Powder, Recipe } from "@/domain/catalogue/entries";
+import type { Prices } from "@/domain/costs/prices";
 
 /** A short list kept in memory, sorted by name. It changes only after a write has succeeded. */
 export type Catalogue<Entry extends { id: string }> = Signal<readonly Entry[]> & {
@@ -13,6 +14,11 @@ export type Catalogue<Entry extends { id: string }> = Signal<readonly Entry[]> &
 
 /** One stored value, kept in memory. It changes only after a write has succeeded. */
 export type Stored<Value> = Signal<Value> & { update(change: Partial<Value>): Promise<void> };
+
+export type PriceList = Signal<Prices> & {
+  /** Powders' prices, by id, change with it or not at all: none is left in another currency. */
+  update(change: Partial<Prices>, powderPrices?: Record<string, number | null>): Promise<void>;
+};
 
 export type Catalogues = {
   devices: Catalogue<Device>;

@@ -13,5 +13,6 @@ export const common = {
     openSession: "A session is still open. Stop or finish it first.",
     favouritesFull: "You can have {{max}} favourites. Remove one first.",
     runDeleted: "This run has been deleted.",
+    hiddenRecords: "This would also delete your real records. Switch the demo off first.",
   },
 } as const;

@@ -39,7 +39,6 @@ export const settings = {
       "History lives only on this device: it is in no backup, and nothing is deleted by itself. Export is the way to keep a copy.",
     export: "Export from History",
     erase: "Delete all data",
-    notInDemo: "This also deletes your real records, so switch the demo off first.",
     eraseTitle: "Delete all data?",
     eraseBody:
       "Every gun, recipe, group, price, session and export file goes, real and demo. This cannot be undone.",

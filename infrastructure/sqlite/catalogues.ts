@@ -3,7 +3,7 @@ import { createSignal } from "@/core/signal";
 import type { BoothSetup, Device, GunGroup, Powder, Recipe } from "@/domain/catalogue/entries";
 import { byName } from "@/domain/catalogue/name-order";
 import type { Catalogue, Catalogues } from "@/domain/ports/catalogue";
-import type { Realm } from "@/infrastructure/sqlite/database";
+import type { Realm, Rereadable } from "@/infrastructure/sqlite/database";
 import type { SqlValue } from "@/infrastructure/sqlite/driver";
 import { type SqlRow, upsert } from "@/infrastructure/sqlite/upsert";
 
@@ -22,17 +22,20 @@ async function loadCatalogue<Entry extends { id: string; name: string }>(
   { database, isDemo }: Realm,
   table: string,
   ownColumns: Record<Exclude<keyof Entry, "id" | "name">, Column>,
-): Promise<Catalogue<Entry>> {
+): Promise<Catalogue<Entry> & Rereadable> {
   const columns = Object.entries<Column>({ id: plain, name: plain, ...ownColumns });
   const fromRow = (row: SqlRow): Entry =>
     Object.fromEntries(columns.map(([key, as]) => [key, as.fromSql(row[key] ?? null)])) as Entry;
   const toRow = (entry: Record<string, unknown>): SqlRow =>
     Object.fromEntries(columns.map(([key, as]) => [key, as.toSql(entry[key])]));
 
-  const rows = await database.read((sql) =>
-    sql.rows<SqlRow>(`SELECT * FROM ${table} WHERE isDemo = ?`, [isDemo]),
-  );
-  const entries = createSignal<readonly Entry[]>(rows.map(fromRow).sort(byName));
+  async function read(): Promise<readonly Entry[]> {
+    const rows = await database.read((sql) =>
+      sql.rows<SqlRow>(`SELECT * FROM ${table} WHERE isDemo = ?`, [isDemo]),
+    );
+    return rows.map(fromRow).sort(byName);
+  }
+  const entries = createSignal(await read());
   const inTurn = createQueue();
   const find = (id: string): Entry | undefined => entries.get().find((entry) => entry.id === id);
   const allBut = (id: string): Entry[] => entries.get().filter((entry) => entry.id !== id);
@@ -47,6 +50,7 @@ async function loadCatalogue<Entry extends { id: string; name: string }>(
     get: entries.get,
     watch: entries.watch,
     find,
+    reread: () => inTurn(async () => entries.set(await read())),
     save: (entry) => inTurn(() => store({ ...entry, id: entry.id ?? newId() } as Entry)),
     update: (id, change) =>
       inTurn(async () => {
@@ -63,7 +67,7 @@ async function loadCatalogue<Entry extends { id: string; name: string }>(
   };
 }
 
-export async function loadCatalogues(realm: Realm): Promise<Catalogues> {
+export async function loadCatalogues(realm: Realm): Promise<Catalogues & { powders: Rereadable }> {
   return {
     devices: await loadCatalogue<Device>(realm, "device", {
       bleId: plain,

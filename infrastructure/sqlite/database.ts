@@ -16,6 +16,9 @@ export type Database = {
 /** One side of the database: the real records (0) or the demo ones (1). */
 export type Realm = { database: Database; isDemo: 0 | 1 };
 
+/** A value kept in memory, which can catch up with a write made behind it. */
+export type Rereadable = { reread(): Promise<void> };
+
 // auto_vacuum takes effect only before the first table. A flat battery is a power cut, hence FULL.
 const AT_CREATION = "PRAGMA auto_vacuum = INCREMENTAL;";
 const AT_EACH_OPEN = `

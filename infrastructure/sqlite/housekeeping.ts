@@ -12,6 +12,14 @@ export function eraseDemoRecords(database: Database): Promise<void> {
   });
 }
 
+/** Settings are left out: the demo switch itself is one. */
+export async function holdsRealRecords(database: Database): Promise<boolean> {
+  const anyReal = FLAGGED_TABLES.filter((table) => table !== "setting")
+    .map((table) => `SELECT 1 FROM ${table} WHERE isDemo = 0`)
+    .join(" UNION ALL ");
+  return (await database.read((sql) => sql.rows(`${anyReal} LIMIT 1`, []))).length > 0;
+}
+
 export async function eraseEverything(database: Database): Promise<void> {
   // Samples go first and at once, before the sessions' trigger would take them one by one.
   const tables = ["sample", ...FLAGGED_TABLES];

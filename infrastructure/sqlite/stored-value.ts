@@ -1,7 +1,7 @@
 import { createQueue } from "@/core/queue";
 import { createSignal } from "@/core/signal";
 import type { Stored } from "@/domain/ports/catalogue";
-import type { Realm } from "@/infrastructure/sqlite/database";
+import type { Realm, Rereadable } from "@/infrastructure/sqlite/database";
 import type { SqlDriver } from "@/infrastructure/sqlite/driver";
 import { upsert } from "@/infrastructure/sqlite/upsert";
 
@@ -16,18 +16,22 @@ export async function loadStored<Value extends object>(
   { database, isDemo }: Realm,
   name: string,
   fresh: Value,
-): Promise<Stored<Value>> {
-  const [row] = await database.read((sql) =>
-    sql.rows<{ value: string }>("SELECT value FROM setting WHERE isDemo = ? AND name = ?", [
-      isDemo,
-      name,
-    ]),
-  );
-  const current = createSignal<Value>({ ...fresh, ...JSON.parse(row?.value ?? "{}") });
+): Promise<Stored<Value> & Rereadable> {
+  async function read(): Promise<Value> {
+    const [row] = await database.read((sql) =>
+      sql.rows<{ value: string }>("SELECT value FROM setting WHERE isDemo = ? AND name = ?", [
+        isDemo,
+        name,
+      ]),
+    );
+    return { ...fresh, ...JSON.parse(row?.value ?? "{}") };
+  }
+  const current = createSignal(await read());
   const inTurn = createQueue();
   return {
     get: current.get,
     watch: current.watch,
+    reread: () => inTurn(async () => current.set(await read())),
     update: (change) =>
       inTurn(async () => {
         const next = { ...current.get(), ...change };

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { storageSize } from "@/components/settings/settings-view";
 import { useWording } from "@/components/wording";
-import { useServices, useWorkspace } from "@/composition/react";
+import { useServices } from "@/composition/react";
 import { ActionButton, AppText, ListRow, Panel, useToaster } from "@/design-system";
 import { useDeletion } from "@/screens/hooks/use-deletion";
 import { showTab, useAppNavigation } from "@/screens/routes";
@@ -12,7 +12,6 @@ export function DataSection(): ReactNode {
   const wording = useWording();
   const { t } = wording;
   const services = useServices();
-  const { isDemo } = useWorkspace();
   const navigation = useAppNavigation();
   const toast = useToaster();
   const whileIdle = useWhileIdle();
@@ -45,14 +44,8 @@ export function DataSection(): ReactNode {
         variant="danger"
         label={t("settings.data.erase")}
         busy={busy}
-        disabled={isDemo}
         onPress={() => whileIdle(erase)}
       />
-      {isDemo && (
-        <AppText variant="caption" tone="muted">
-          {t("settings.data.notInDemo")}
-        </AppText>
-      )}
     </Panel>
   );
 }

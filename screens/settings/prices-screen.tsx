@@ -38,12 +38,9 @@ export function PricesScreen({ route }: ScreenProps<"Prices">): ReactNode {
   async function save(): Promise<void> {
     const [prices, powderPrices] = [form.submit(), powderForm.submit()];
     if (!prices || !powderPrices) return;
-    const saved = await attempt(async () => {
-      await workspace.prices.update({ ...prices, currency });
-      for (const [id, pricePerKg] of Object.entries(powderPrices)) {
-        await workspace.powders.update(id, { pricePerKg });
-      }
-    });
+    const saved = await attempt(() =>
+      workspace.prices.update({ ...prices, currency }, powderPrices),
+    );
     if (!saved) return;
     toast(t("settings.prices.saved"));
     leave();
