@@ -35,8 +35,13 @@ export class Cadence {
     this.heardElapsed = this.clock.elapsed();
   }
 
+  /** How much more silence makes the gun lost. */
+  graceLeftMs(): number {
+    return this.heardElapsed + LOST_AFTER_MS + 1 - this.clock.elapsed();
+  }
+
   isLost(): boolean {
-    return this.clock.elapsed() - this.heardElapsed > LOST_AFTER_MS;
+    return this.graceLeftMs() <= 0;
   }
 
   sinceLastSampleMs(): number {

@@ -85,8 +85,8 @@ export class LiveSession {
     return true;
   }
 
-  isLost(): boolean {
-    return this.record.state === "recording" && this.cadence.isLost();
+  graceLeftMs(): number {
+    return this.record.state === "recording" ? this.cadence.graceLeftMs() : Infinity;
   }
 
   interrupt(): void {

@@ -1,4 +1,4 @@
-import { repeatEvery, type TimeSource } from "@/core/clock";
+import type { TimeSource } from "@/core/clock";
 import { type Cancel, createSignal } from "@/core/signal";
 import type { Fleet } from "@/domain/guns/fleet";
 import type { RecordingStore } from "@/domain/ports/recording-store";
@@ -66,7 +66,7 @@ export class OpenRuns {
         if (fate === "lost") this.interrupt((other) => other === session);
       });
     this.listening.set(run, run.sessions.map(listen));
-    this.stopBeat ??= this.startBeat();
+    if (!this.stopBeat) this.awaitBeat();
   }
 
   /** Call once the run has ended. */
@@ -77,7 +77,7 @@ export class OpenRuns {
   }
 
   interruptLost(): void {
-    this.interrupt((session) => session.isLost());
+    this.interrupt((session) => session.graceLeftMs() <= 0);
   }
 
   /** Shows and stores a change of state. */
@@ -128,12 +128,14 @@ export class OpenRuns {
     );
   }
 
-  private startBeat(): Cancel {
+  /** Comes once a second, and at the moment that a gun's grace runs out. */
+  private awaitBeat(): void {
     const { clock } = this.needs;
-    let lastBeat = clock.elapsed();
-    return repeatEvery(clock, BEAT_MS, () => {
-      if (clock.elapsed() - lastBeat < STALL_MS) this.interruptLost();
-      lastBeat = clock.elapsed();
+    const since = clock.elapsed();
+    const graces = this.all().flatMap((run) => run.sessions.map((one) => one.graceLeftMs()));
+    this.stopBeat = clock.after(Math.min(BEAT_MS, ...graces.filter((ms) => ms > 0)), () => {
+      this.awaitBeat();
+      if (clock.elapsed() - since < STALL_MS) this.interruptLost();
       const backShown = this.shown.get().map((run) => run.gunsBack.join());
       const runs = this.all();
       if (runs.some((run, index) => this.gunsBack(run).join() !== backShown[index])) this.show();

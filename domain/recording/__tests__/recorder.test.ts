@@ -243,3 +243,14 @@ describe("a run's life", () => {
     expect((await stopped(shop, runId)).sessions[0]).toMatchObject({ recipe });
   });
 });
+
+it("interrupts a silent gun as its 30 s pass, whenever in a second it was last heard", async () => {
+  const shop = await openSteadyShop(["A"], { autoReport: false });
+  shop.record();
+  await shop.clock.play(400);
+  shop.booth.gun("A").report(STEADY);
+  await shop.seconds(30);
+  expect(shop.states()).toEqual(["recording"]);
+  await shop.clock.play(1);
+  expect(shop.states()).toEqual(["interrupted"]);
+});
