@@ -1,6 +1,6 @@
 import { openFleet } from "@/composition/open-fleet";
 import type { TimeSource } from "@/core/clock";
-import { type Cancel, createEmitter } from "@/core/signal";
+import { type Cancel, createEmitter, createSignal, type WritableSignal } from "@/core/signal";
 import { type BatchDesks, createBatchDesks } from "@/domain/batch/batch-desk";
 import { createGroupActions, type GroupActions } from "@/domain/batch/group-actions";
 import { createDeviceActions, type DeviceActions } from "@/domain/catalogue/device-actions";
@@ -16,7 +16,7 @@ import type { RunArchive } from "@/domain/ports/run-archive";
 import type { RunHistory } from "@/domain/ports/run-history";
 import type { StoredChange } from "@/domain/recording/batch-writer";
 import { openRecorder } from "@/domain/recording/open-recorder";
-import type { Recorder } from "@/domain/recording/recorder";
+import type { RackPlan, Recorder } from "@/domain/recording/recorder";
 import { withOpenRuns } from "@/domain/recording/with-open-runs";
 import { Refusal } from "@/domain/refusal";
 import { createAnalysisSource } from "@/infrastructure/sqlite/analysis-source";
@@ -44,6 +44,8 @@ export type Workspace = Catalogues &
     /** Only the demo has it. */
     practice?: Practice;
     recorder: Recorder;
+    /** Entered for the next Start, by gun or group. It outlives the screen that it was typed on. */
+    plannedRacks: WritableSignal<Record<string, RackPlan | null>>;
     runs: RunArchive;
     history: RunHistory;
     exports: Exporter;
@@ -106,6 +108,7 @@ export async function openWorkspace(parts: WorkspaceParts): Promise<Workspace> {
     presets,
     fleet,
     recorder,
+    plannedRacks: createSignal({}),
     runs: withOpenRuns(archive, recorder),
     analysis: createAnalysisSource(realm),
     history: createRunHistory(realm),

@@ -122,7 +122,8 @@ it("starts with one tap on the last run's job and powder, but not its weight", a
   await app.page.getByRole("combobox", { name: "Powder" }).selectOption({ label: "RAL 9005" });
   await app.type("Weight before", "148,2");
   await app.press("Done");
-  await app.press("Start session");
+  await app.press("Back");
+  await startAtGun(app);
   await app.rig.fastForward(251_000);
   await app.press("Stop session");
   await app.type("After", "148.5");

@@ -44,7 +44,7 @@ export function Board({ group }: { group: GunGroup }): ReactNode {
   const { haptics } = useDeviceFeatures();
   const toast = useToaster();
   const controls = useRunControls();
-  const rack = useRackPlan();
+  const rack = useRackPlan(group.id);
   const windowClass = useWindowClass();
   const window = useWindowDimensions();
   const guns = useGuns(group.deviceIds);

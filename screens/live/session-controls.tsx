@@ -44,7 +44,7 @@ export function SessionButtons({ deviceId }: Props): ReactNode {
   const navigation = useAppNavigation();
   const { groups } = useWorkspace();
   const controls = useRunControls();
-  const rack = useRackPlan();
+  const rack = useRackPlan(deviceId);
   const run = useOpenRunOfGun(deviceId);
   const [justTapped, noteTap] = useSecondTap();
   const across = useWindowClass() !== "phone";

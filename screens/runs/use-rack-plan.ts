@@ -1,6 +1,6 @@
-import { useState } from "react";
 import { planAfter } from "@/components/runs/rack-plan-view";
-import { useStoredQuery } from "@/composition/react";
+import { useStoredQuery, useWorkspace } from "@/composition/react";
+import { useSignal } from "@/core/react/use-signal";
 import type { RackPlan } from "@/domain/recording/recorder";
 
 export type NextRack = {
@@ -9,9 +9,13 @@ export type NextRack = {
   change(plan: RackPlan | null): void;
 };
 
-/** What the next Start will record: the last run's job and powder until the operator changes them. */
-export function useRackPlan(): NextRack {
+/** What the next Start at a gun or group will record: the last run's job and powder, until changed. */
+export function useRackPlan(subjectId: string): NextRack {
+  const { plannedRacks } = useWorkspace();
   const latest = useStoredQuery(["latestRun"], ({ runs }) => runs.latest());
-  const [chosen, change] = useState<RackPlan | null>(null);
-  return { plan: chosen ?? planAfter(latest.data), change };
+  const chosen = useSignal(plannedRacks)[subjectId];
+  return {
+    plan: chosen ?? planAfter(latest.data),
+    change: (plan) => plannedRacks.set({ ...plannedRacks.get(), [subjectId]: plan }),
+  };
 }
