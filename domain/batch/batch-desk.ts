@@ -6,6 +6,7 @@ import {
   countResults,
   type GunResult,
   restoringOrder,
+  turnedAtGun,
 } from "@/domain/batch/batch";
 import {
   type BatchAction,
@@ -96,9 +97,14 @@ function createDesk({ fleet, presets }: Needs, settled: (allApplied: boolean) =>
     for (const one of results) void deliver(one);
   }
 
-  function watchForNewerValue({ deviceId, change }: GunOrder): Cancel {
-    const cancel = fleet.gun(deviceId).state.watch(({ unconfirmed }) => {
-      if (!unconfirmed || !contradicts(unconfirmed, change)) return;
+  function watchForNewerValue(order: GunOrder, relative: boolean): Cancel {
+    const { deviceId, change } = order;
+    const cancel = fleet.gun(deviceId).state.watch(({ unconfirmed, setpoints }) => {
+      // Once a gun is turned by hand, the value worked out for its nudge is no step from its own.
+      const outOfDate = unconfirmed
+        ? contradicts(unconfirmed, change)
+        : relative && turnedAtGun(order, setpoints);
+      if (!outOfDate) return;
       cancel();
       amend(deviceId, { overtaken: true });
     });
@@ -112,7 +118,7 @@ function createDesk({ fleet, presets }: Needs, settled: (allApplied: boolean) =>
     const toSend = results.filter((one) => !one.omission);
     shown.set({ action, restoring, results });
     dispatch(toSend);
-    watches = toSend.map(watchForNewerValue);
+    watches = toSend.map((one) => watchForNewerValue(one, action.kind === "nudge" && !restoring));
     if (toSend.length === 0) settled(false);
   }
 

@@ -7,7 +7,7 @@ export type GunResult = GunOrder & {
   outcome: CommandOutcome | null;
   /** It went out and was not turned down, so the gun may hold it even without an echo. */
   mayHaveLanded: boolean;
-  /** The gun has since been sent another value for one of these fields. */
+  /** The gun has since been sent another value for one of these fields, or a nudge has lost its base. */
   overtaken: boolean;
   presetBefore: string | null;
 };
@@ -37,6 +37,17 @@ export function canRetry({ outcome, overtaken }: GunResult): boolean {
   return outcome.reason !== "aboveMaximum" && outcome.reason !== "belowZero";
 }
 
+/** The batch failed on this gun, which has neither taken the values after all nor been sent others. */
+export function missedChange(
+  batch: Batch | null,
+  deviceId: string,
+  held: Setpoints | null,
+): boolean {
+  const result = batch?.results.find((one) => one.deviceId === deviceId);
+  if (!result || isApplied(result) || isWaiting(result) || result.overtaken) return false;
+  return result.omission !== null || held === null || !holdsAllOf(held, result.change);
+}
+
 /** What `held` has for the fields of `change`. */
 export function sameFieldsOf(held: Setpoints, change: Partial<Setpoints>): Partial<Setpoints> {
   const fields = SETPOINT_FIELDS.filter((field) => change[field] !== undefined);
@@ -47,14 +58,19 @@ export function contradicts(a: Partial<Setpoints>, b: Partial<Setpoints>): boole
   return SETPOINT_FIELDS.some((field) => (a[field] ?? b[field]) !== (b[field] ?? a[field]));
 }
 
+/** It holds neither what the order asks for nor what it held before. */
+export function turnedAtGun({ before, change }: GunOrder, held: Setpoints | null): boolean {
+  if (!before || !held) return false;
+  return !holdsAllOf(held, change) && !holdsAllOf(held, sameFieldsOf(before, change));
+}
+
 /** Puts back the fields that the batch changed; null for a gun that it cannot have changed. */
 export function restoringOrder(result: GunResult, held: Setpoints | null): GunOrder | null {
   const { deviceId, before, change } = result;
   if (!before || !result.mayHaveLanded || holdsAllOf(before, change)) return null;
   const previous = sameFieldsOf(before, change);
-  const turnedAtGun = held !== null && !holdsAllOf(held, change) && !holdsAllOf(held, previous);
   const order = { deviceId, before: held, presetId: result.presetBefore };
-  return result.overtaken || turnedAtGun
+  return result.overtaken || turnedAtGun(result, held)
     ? { ...order, change: {}, omission: "changedSince" }
     : { ...order, change: previous, omission: null };
 }

@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { countResults } from "@/domain/batch/batch";
+import { countResults, missedChange } from "@/domain/batch/batch";
 import { planBatch } from "@/domain/batch/plan";
 import { presetHeld } from "@/domain/catalogue/presets";
 import { openVirtualShop } from "@/test-support/virtual-shop";
@@ -235,5 +235,36 @@ describe("Restore previous", () => {
       [60, 72],
       ["applied", "applied"],
     ]);
+  });
+});
+
+describe("a gun that missed a change", () => {
+  async function missOnB(action) {
+    const shop = await openBooth();
+    shop.booth.gun("B").set({ echo: "never" });
+    await shop.send(action);
+    shop.booth.gun("B").set({ echo: "always" });
+    return shop;
+  }
+
+  it.each([
+    ["is not nudged from a value that it no longer holds", nudgeKV(5), [65, 40]],
+    ["still takes a set value", setTo({ kV: 65 }), [65, 65]],
+  ])("and was then turned by hand %s", async (_, action, expected) => {
+    const { booth, clock, desk, held } = await missOnB(action);
+    booth.gun("B").changeAtGun({ kV: 40 });
+    await clock.play(1000);
+    desk.retryFailed();
+    await clock.play(1000);
+    expect(held()).toEqual(expected);
+  });
+
+  it("counts as missed only until it holds the values", async () => {
+    const { booth, desk } = await missOnB(setTo({ kV: 65 }));
+    const missed = () =>
+      ["A", "B"].map((id) => missedChange(desk.get(), id, booth.gun(id).setpoints()));
+    expect(missed()).toEqual([false, true]);
+    booth.gun("B").changeAtGun({ kV: 65 });
+    expect(missed()).toEqual([false, false]);
   });
 });
