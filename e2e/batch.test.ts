@@ -230,6 +230,57 @@ it.each(["tablet", "tabletUpright"])("fits sixteen recording guns on a %s", asyn
   await expect.poll(() => grid.evaluate((box) => box.scrollHeight - box.clientHeight)).toBe(0);
 });
 
+it.each([
+  [360, 640],
+  [844, 390],
+])("shows a whole row of tiles, Resume and Stop at %i × %i", async (width, height) => {
+  const groups = [{ name: "Booth 1", guns: ["A1", "A2", "A3", "A4"] }];
+  const app = await openBoard({ guns: 5, groups });
+  await app.page.setViewportSize({ width, height });
+  await app.inPage((rig) => rig.workspace().recorder.start({ deviceIds: ["RIG-5"] }));
+  await app.gun("A4").set({ powered: false });
+  await app.press("Start session");
+  await app.press("Done");
+  await app.gun("A4").set({ powered: true });
+  await app.rig.play(10_000);
+  await app.see("A4 is back");
+
+  const shareInView = (element: Element) =>
+    new Promise((resolve) =>
+      new IntersectionObserver(([seen]) => resolve(seen.intersectionRatio)).observe(element),
+    );
+  const buttons = ["Resume", "Stop session"].map((name) => app.page.getByRole("button", { name }));
+  const note = app.page.getByText("Stop ends the recording");
+  for (const part of [tile(app, "A1"), tile(app, "A2"), note, ...buttons]) {
+    expect(await part.evaluate(shareInView)).toBeGreaterThan(0.97);
+  }
+});
+
+it("takes a glove's second tap on Apply for nothing", async () => {
+  const app = await openBoard({ guns: 2 });
+  await app.press("Apply recipe");
+  await enter(app, "Recoat");
+  // Its left end is where Restore previous appears.
+  await app.page
+    .getByRole("button", { name: /^Apply to/ })
+    .dblclick({ position: { x: 20, y: 28 }, delay: 100 });
+  await app.see("2 of 2 applied");
+  await app.press("Done");
+  expect(await voltages(app, "A1", "A2")).toEqual([90, 90]);
+});
+
+it("brings the failures into view after a preview was scrolled to its end", async () => {
+  const app = await openBoard({ guns: 16, viewport: "small" });
+  await app.gun("A16").set({ powered: false });
+  await app.press("Apply recipe");
+  await enter(app, "Recoat");
+  await line(app, "A16: Will not apply").hover();
+  await app.press(/^Apply to/);
+  await app.see("15 of 16 applied");
+  const top = async () => (await line(app, "A16: Not applied").boundingBox()).y;
+  await expect.poll(top).toBeGreaterThan(60);
+});
+
 it("says when the device may be at its Bluetooth limit", async () => {
   const guns = Array.from({ length: 8 }, (_, index) => ({
     name: `A${index + 1}`,

@@ -2,13 +2,11 @@ import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import {
   AppText,
-  Column,
   Icon,
   type IconId,
   type InkTone,
   Panel,
   RADIUS,
-  Row,
   SIZE,
   SPACE,
   useWindowClass,
@@ -24,28 +22,28 @@ export type GunLine = {
   details: readonly string[];
 };
 
-type LineProps = Omit<GunLine, "details"> & { detail: string };
+type LineProps = Omit<GunLine, "details"> & { detail: string; half: boolean };
 
 /** Sixteen results arrive one by one, and each redraws only its own line. */
-const Line = memo(function Line({ name, icon, tone, verdict, detail }: LineProps): ReactNode {
+const Line = memo(function Line({ name, icon, tone, verdict, detail, half }: LineProps): ReactNode {
   return (
-    <Panel accessibilityLabel={`${name}: ${verdict}`} style={styles.line}>
-      <Row gap="s">
-        <Icon name={icon} tone={tone} size={24} />
-        <Column grow gap="none">
-          <Row wrap gap="s" justify="space-between" style={styles.heading}>
-            <AppText variant="strong">{name}</AppText>
-            <AppText variant="status" tone={tone}>
-              {verdict}
-            </AppText>
-          </Row>
-          {detail ? (
-            <AppText variant="mono" tone="muted">
-              {detail}
-            </AppText>
-          ) : null}
-        </Column>
-      </Row>
+    <Panel
+      gap="s"
+      accessibilityLabel={`${name}: ${verdict}`}
+      style={[styles.line, half && styles.half]}
+    >
+      <Icon name={icon} tone={tone} size={24} />
+      <View style={styles.words}>
+        <AppText variant="strong">{name}</AppText>
+        <AppText variant="status" tone={tone}>
+          {verdict}
+        </AppText>
+        {detail ? (
+          <AppText variant="mono" tone="muted" style={styles.detail}>
+            {detail}
+          </AppText>
+        ) : null}
+      </View>
     </Panel>
   );
 });
@@ -53,29 +51,36 @@ const Line = memo(function Line({ name, icon, tone, verdict, detail }: LineProps
 const ONE_COLUMN_UP_TO = 5;
 
 export function GunLines({ lines }: { lines: readonly GunLine[] }): ReactNode {
-  const paired = useWindowClass() !== "phone" && lines.length > ONE_COLUMN_UP_TO;
+  const half = useWindowClass() !== "phone" && lines.length > ONE_COLUMN_UP_TO;
   return (
     <View style={styles.lines}>
       {lines.map(({ details, ...line }) => (
-        <View key={line.deviceId} style={[styles.cell, paired && styles.half]}>
-          <Line {...line} detail={details.join("\n")} />
-        </View>
+        <Line key={line.deviceId} {...line} detail={details.join("\n")} half={half} />
       ))}
     </View>
   );
 }
 
+const WRAPPING = { flexDirection: "row", flexWrap: "wrap" } as const;
+
 const styles = StyleSheet.create({
-  lines: { flexDirection: "row", flexWrap: "wrap", margin: -SPACE.xs },
-  heading: { rowGap: 0 },
-  cell: { width: "100%", padding: SPACE.xs },
-  half: { width: "50%" },
+  lines: { ...WRAPPING, justifyContent: "space-between", rowGap: SPACE.s },
   line: {
-    flexGrow: 1,
-    justifyContent: "center",
+    flexDirection: "row",
+    alignItems: "center",
+    width: "100%",
     minHeight: SIZE.booth,
     paddingHorizontal: SPACE.m,
     paddingVertical: SPACE.s,
     borderRadius: RADIUS.control,
   },
+  half: { width: "49.3%" },
+  words: {
+    ...WRAPPING,
+    flex: 1,
+    justifyContent: "space-between",
+    alignItems: "center",
+    columnGap: SPACE.s,
+  },
+  detail: { width: "100%" },
 });

@@ -43,7 +43,7 @@ function lineOf(
     return { icon: "error", tone: "loss", verdict, details: [t(`batch.omission.${omission}`)] };
   }
   const asked = changeText(before, change, wording);
-  if (!outcome) return { ...WAITING, verdict: t("groups.tile.sending"), details: [asked] };
+  if (!outcome) return { ...WAITING, verdict: t("batch.results.sending"), details: [asked] };
   const { label: verdict, reason, icon, tone } = commandOutcomeView(outcome, wording);
   if (outcome.status === "applied") return { icon, tone, verdict, details: [asked] };
   if (held && holdsAllOf(held, change)) {

@@ -1,3 +1,4 @@
+import { shortName } from "@/components/groups/short-names";
 import type { Wording } from "@/components/wording";
 import type { IconId, InkTone } from "@/design-system";
 import type { FlowFlag } from "@/domain/batch/peer-flow";
@@ -6,6 +7,7 @@ import type { GunState } from "@/domain/guns/gun";
 
 const NAMED_UP_TO = 2;
 const NAMES_MAX_LENGTH = 18;
+const ONE_NAME_MAX_LENGTH = 14;
 
 export type MemberGlance = Pick<GunState, "link" | "setpoints"> & {
   id: string;
@@ -21,9 +23,10 @@ export type Exception = {
 
 export const FLOW_ICONS = { low: "trending-down", high: "trending-up" } as const;
 
-/** "A3, A5", or "4 guns" where the names would not fit. */
+/** "A3, A5", or "4 guns" where the names would not fit. One gun is always named. */
 function namesOf(members: readonly MemberGlance[], { t }: Wording): string {
   const names = members.map((member) => member.name).join(", ");
+  if (members.length === 1) return shortName(names, ONE_NAME_MAX_LENGTH);
   const fits = members.length <= NAMED_UP_TO && names.length <= NAMES_MAX_LENGTH;
   return fits ? names : t("runs.guns", { count: members.length });
 }
@@ -37,13 +40,14 @@ export function exceptionsView(
   const { t } = wording;
   const live = members.filter((member) => member.link === "live");
   const byPreset = new Map<string, { name: string; holders: MemberGlance[] }>();
+  const anyPreset = book.recipes.length + book.setups.length > 0;
   const modified: MemberGlance[] = [];
   for (const member of live) {
     const preset = member.setpoints && presetHeld(book, member.id, member.setpoints);
     if (preset) {
       const holders = [...(byPreset.get(preset.id)?.holders ?? []), member];
       byPreset.set(preset.id, { name: preset.name, holders });
-    } else if (member.setpoints) modified.push(member);
+    } else if (member.setpoints && anyPreset) modified.push(member);
   }
 
   const entry = (key: string, who: MemberGlance[], mark: Exception["mark"]): Exception[] =>

@@ -1,3 +1,5 @@
+import type { BoardForm } from "@/components/groups/board-layout";
+
 export const TILE_GAP = 8;
 
 const TILE = { leastWidth: 156, leastHeight: 134, mostHeight: 520, phoneHeight: 164 };
@@ -12,13 +14,7 @@ const ONE_COLUMN_FROM_SCALE = 1.25;
 type Room = { width: number; height: number };
 
 /** From the window and not the room left, so that a notice that comes or goes moves no tile to another row. */
-export function columnsFor(
-  count: number,
-  window: Room & { fontScale?: number },
-  phone: boolean,
-): number {
-  const scale = Math.max(1, window.fontScale ?? 1);
-  if (phone) return scale < ONE_COLUMN_FROM_SCALE ? 2 : 1;
+function tabletColumns(count: number, window: Room, scale: number): number {
   const most = Math.max(
     2,
     Math.floor((window.width - SIDE_MARGINS) / (TILE.leastWidth * scale + TILE_GAP)),
@@ -35,19 +31,32 @@ export function columnsFor(
 
 export type TileSize = { width: number; height: number };
 
-/** Tiles share the room's height; where they cannot stay legible in it, the board scrolls. */
+/** A tablet's tiles share the room's height; where they cannot stay legible in it, the board scrolls. */
 export function tileSizeFor(
   count: number,
-  columns: number,
-  room: { width: number; height: number | null },
-  fontScale: number,
+  form: BoardForm,
+  room: Room,
+  window: Room & { fontScale: number },
 ): TileSize {
   const share = (length: number, parts: number): number =>
     Math.floor((length - (parts - 1) * TILE_GAP) / parts);
-  const scale = Math.max(1, fontScale);
-  const fitted =
-    room.height === null
-      ? (columns > 1 ? TILE.phoneHeight : TILE.leastHeight) * scale
-      : Math.min(TILE.mostHeight, share(room.height, Math.ceil(count / columns)));
-  return { width: share(room.width, columns), height: Math.max(TILE.leastHeight * scale, fitted) };
+  const scale = Math.max(1, window.fontScale);
+  const least = TILE.leastHeight * scale;
+  switch (form) {
+    case "phone":
+    case "shortPhone": {
+      if (scale >= ONE_COLUMN_FROM_SCALE) return { width: room.width, height: least };
+      const height = form === "phone" ? TILE.phoneHeight * scale : least;
+      return { width: share(room.width, 2), height };
+    }
+    case "phoneOnItsSide": {
+      const columns = Math.floor((room.width + TILE_GAP) / (TILE.leastWidth * scale + TILE_GAP));
+      return { width: share(room.width, Math.max(1, columns)), height: least };
+    }
+    case "tablet": {
+      const columns = tabletColumns(count, window, scale);
+      const fitted = Math.min(TILE.mostHeight, share(room.height, Math.ceil(count / columns)));
+      return { width: share(room.width, columns), height: Math.max(least, fitted) };
+    }
+  }
 }

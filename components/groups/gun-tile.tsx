@@ -2,26 +2,20 @@ import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { TileSize } from "@/components/groups/grid-layout";
 import { splitName } from "@/components/groups/short-names";
-import { type TileFacts, type TileView, tileView } from "@/components/groups/tile-view";
-import { useGunState } from "@/components/guns/use-gun-state";
+import { FlowLevel, LiveFigures } from "@/components/groups/tile-figures";
+import type { NoData } from "@/components/groups/tile-view";
+import { type TileSources, useTileView } from "@/components/groups/use-tile-view";
 import { useWording } from "@/components/wording";
-import type { TimeSource } from "@/core/clock";
-import { useSignalPart } from "@/core/react/use-signal";
 import {
   AppText,
   FIGURE,
-  Figure,
-  type FigureSize,
   Icon,
-  Level,
   MAX_SCALE,
   SPACE,
   StatusMark,
+  Touch,
   useFontScale,
 } from "@/design-system";
-import type { BatchDesk } from "@/domain/batch/batch-desk";
-import type { PeerFlow } from "@/domain/batch/peer-flow";
-import type { Gun } from "@/domain/guns/gun";
 
 const ROOMY = { width: 180, height: 190 };
 const HUGE = { width: 300, height: 280 };
@@ -32,136 +26,138 @@ const MARK_HEIGHT = 18;
 const READINGS_HEIGHT = 50;
 const NAME_HEIGHT = 32;
 
-type Props = Pick<TileFacts, "name" | "book" | "standing" | "fullScaleGs"> &
+type FaceProps = TileSources &
   TileSize & {
-    gun: Gun;
-    clock: TimeSource;
-    desk: BatchDesk;
-    flags: PeerFlow["flags"];
+    name: string;
+    fullScaleGs: number;
     /** Blank unless guns are being selected. */
     selected: boolean | undefined;
-    onPress(deviceId: string): void;
-    onLongPress(deviceId: string): void;
   };
 
-/** Most redraws change only the figures, so the words above them are spared. */
 const Mark = memo(StatusMark);
 
-type NameProps = { name: string; recording: boolean; selected?: boolean };
-
-const NameLine = memo(function NameLine({ name, recording, selected }: NameProps): ReactNode {
+const Name = memo(function Name(props: { name: string; recording: boolean }): ReactNode {
   const { t } = useWording();
-  const { head, tail } = splitName(name);
-  const dot = { icon: "fiber-manual-record", tone: "efficiency" } as const;
+  const { head, tail } = splitName(props.name);
   return (
-    <View style={styles.nameLine}>
-      {selected !== undefined && (
-        <Icon name={selected ? "check-box" : "check-box-outline-blank"} size={20} />
-      )}
-      <View style={styles.name}>
-        <AppText variant="action" numberOfLines={1}>
-          {head}
+    <>
+      <AppText variant="action" numberOfLines={1}>
+        {head}
+      </AppText>
+      {tail ? (
+        <AppText variant="action" style={styles.tail}>
+          {tail}
         </AppText>
-        {tail ? (
-          <AppText variant="action" style={styles.tail}>
-            {tail}
-          </AppText>
-        ) : null}
-      </View>
-      {recording && <StatusMark {...dot} label={tail ? "" : t("groups.tile.rec")} />}
-    </View>
+      ) : null}
+      {props.recording && (
+        <View role="img" aria-label={t("runs.state.recording")} style={styles.rec}>
+          <Icon name="fiber-manual-record" tone="efficiency" size={16} />
+          {!tail && (
+            <AppText variant="status" tone="efficiency">
+              {t("groups.tile.rec")}
+            </AppText>
+          )}
+        </View>
+      )}
+    </>
   );
 });
 
-function Body({ body, size }: { body: TileView["body"]; size: FigureSize }): ReactNode {
-  if (body.kind === "stale") {
-    return (
-      <View>
-        <AppText
-          variant={size === "medium" ? "strong" : "heading"}
-          tone={body.tone}
-          numberOfLines={2}
-        >
-          {body.headline}
-        </AppText>
-        <AppText variant="mono">{body.caution}</AppText>
-        <AppText variant="mono" tone="muted">
-          {body.last}
-        </AppText>
-      </View>
-    );
-  }
+function LastKnown({
+  headline,
+  tone,
+  caution,
+  last,
+  roomy,
+}: NoData & { roomy: boolean }): ReactNode {
   return (
     <View>
-      <View style={styles.flowLine}>
-        <Figure size={size} {...body.flow} />
-        <AppText variant="mono" tone="muted" numberOfLines={1}>
-          {body.aside}
-        </AppText>
-      </View>
-      <AppText variant="readout">{body.readings}</AppText>
+      <AppText variant={roomy ? "heading" : "strong"} tone={tone} numberOfLines={2}>
+        {headline}
+      </AppText>
+      <AppText variant="mono">{caution}</AppText>
       <AppText variant="mono" tone="muted">
-        {body.set}
+        {last}
       </AppText>
     </View>
   );
 }
 
-/** It follows its own gun, so a reading redraws this tile and no other. */
-export const GunTile = memo(function GunTile(props: Props): ReactNode {
-  const { gun, clock, desk, flags, width, height, selected, onPress, onLongPress, ...facts } =
-    props;
-  const { id } = gun;
-  const { state, link } = useGunState(gun, clock);
-  const flag = useSignalPart(flags, (all) => all[id]);
-  const result = useSignalPart(desk, (batch) => batch?.results.find((one) => one.deviceId === id));
-  const view = tileView({ ...facts, id, state, link, flag, result }, useWording());
+function TileFace({
+  name,
+  width,
+  height,
+  selected,
+  fullScaleGs,
+  ...sources
+}: FaceProps): ReactNode {
+  const { marks, recording, outline, noData } = useTileView(sources);
   const scale = useFontScale(MAX_SCALE.text);
   const roomy = width >= ROOMY.width && height >= ROOMY.height;
   const huge = width >= HUGE.width && height >= HUGE.height;
   const spareLines = Math.floor((height / scale - FIXED_HEIGHT) / MARK_HEIGHT) - (roomy ? 1 : 0);
-  const marks = view.marks.slice(0, Math.max(1, spareLines));
+  const shown = marks.slice(0, Math.max(1, spareLines));
   const size = huge ? "hero" : roomy ? "large" : "medium";
-  const ratio = view.body.kind === "live" ? view.body.ratio : null;
-  const level = (ratio ?? 0) * height;
-  const aboveFigure = level > (READINGS_HEIGHT + FIGURE[size].value) * scale;
-  const underMarks = height - level > (NAME_HEIGHT + marks.length * MARK_HEIGHT) * scale;
+  const blank = {
+    from: ((READINGS_HEIGHT + FIGURE[size].value) * scale) / height,
+    to: 1 - ((NAME_HEIGHT + shown.length * MARK_HEIGHT) * scale) / height,
+  };
   return (
-    <Level
-      testID={`tile-${facts.name}`}
-      axis="vertical"
-      tone="powder"
-      ratio={ratio}
-      wholeEdge={aboveFigure && underMarks}
-      hatched={view.body.kind === "stale"}
-      outline={selected ? "ink" : view.outline}
-      checked={selected}
-      accessibilityLabel={view.spoken}
-      onPress={() => onPress(id)}
-      onLongPress={() => onLongPress(id)}
-      style={[styles.tile, huge && styles.huge, { width, minHeight: height }]}
+    <FlowLevel
+      gun={sources.gun}
+      fullScaleGs={fullScaleGs}
+      blank={blank}
+      hatched={noData !== null}
+      outline={selected ? "ink" : outline}
+      style={huge ? styles.huge : styles.face}
     >
       <View>
-        <NameLine name={facts.name} recording={view.recording} selected={selected} />
-        {marks.map((mark) => (
+        <View style={styles.nameLine}>
+          {selected !== undefined && (
+            <Icon name={selected ? "check-box" : "check-box-outline-blank"} size={20} />
+          )}
+          <Name name={name} recording={recording} />
+        </View>
+        {shown.map((mark) => (
           <Mark key={mark.icon} {...mark} />
         ))}
       </View>
-      <Body body={view.body} size={size} />
-    </Level>
+      {noData ? (
+        <LastKnown {...noData} roomy={roomy} />
+      ) : (
+        <LiveFigures gun={sources.gun} size={size} />
+      )}
+    </FlowLevel>
+  );
+}
+
+type Props = FaceProps & { onPress(deviceId: string): void; onLongPress(deviceId: string): void };
+
+/** Three layers, each redrawn more often than the last: the button, its face, and the figures. */
+export const GunTile = memo(function GunTile({ onPress, onLongPress, ...face }: Props): ReactNode {
+  const { gun, name, selected, width, height } = face;
+  return (
+    <Touch
+      testID={`tile-${name}`}
+      // A browser reads the first and a phone the second. A change of role would rebuild the tile.
+      aria-pressed={selected}
+      accessibilityState={{ checked: selected }}
+      onPress={() => onPress(gun.id)}
+      onLongPress={() => onLongPress(gun.id)}
+      style={{ width, minHeight: height }}
+    >
+      <TileFace {...face} />
+    </Touch>
   );
 });
 
+const FILLING = { flexGrow: 1, justifyContent: "space-between" } as const;
+const LINE = { flexDirection: "row", alignItems: "center" } as const;
+
 const styles = StyleSheet.create({
-  tile: { justifyContent: "space-between", paddingHorizontal: SPACE.m, paddingVertical: 10 },
-  huge: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.m },
-  nameLine: { flexDirection: "row", alignItems: "center", gap: SPACE.xs },
-  name: { flex: 1, flexDirection: "row" },
+  face: { ...FILLING, paddingHorizontal: SPACE.m, paddingVertical: 10 },
+  huge: { ...FILLING, paddingHorizontal: SPACE.l, paddingVertical: SPACE.m },
+  nameLine: LINE,
   tail: { flexShrink: 0 },
-  flowLine: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "baseline",
-    justifyContent: "space-between",
-  },
+  rec: { ...LINE, gap: SPACE.xs, marginLeft: "auto", paddingLeft: SPACE.xs },
 });

@@ -9,3 +9,11 @@ export function splitName(name: string): { head: string; tail: string } {
   const tail = end.slice(Math.max(0, end.lastIndexOf(" ")));
   return { head: name.slice(0, -tail.length), tail: tail.replace(" ", "\u00a0") };
 }
+
+/** "Reciproc… 12" */
+export function shortName(name: string, maxLength: number): string {
+  if ([...name].length <= maxLength) return name;
+  const { head, tail } = splitName(name);
+  const kept = [...head].slice(0, maxLength - [...tail].length - 1);
+  return `${kept.join("").trim()}…${tail}`;
+}

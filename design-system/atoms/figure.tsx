@@ -36,9 +36,12 @@ export function Figure({
   size: wanted = "medium",
   tone = "ink",
   testID,
-}: FigureProps): ReactNode {
+}: Omit<FigureProps, "value"> & { value: ReactNode }): ReactNode {
   const color = useInk(tone);
-  const size = wanted === "hero" && value.length > HERO_LENGTH ? "large" : wanted;
+  const size =
+    wanted === "hero" && (typeof value === "string" ? value.length : 0) > HERO_LENGTH
+      ? "large"
+      : wanted;
   const small = { ...INLINE_SPAN, fontSize: FIGURE[size].unit, letterSpacing: 0 };
   return (
     <Text

@@ -1,5 +1,5 @@
 import BottomSheet from "@gorhom/bottom-sheet";
-import { type ReactNode, useRef } from "react";
+import { type ReactNode, type Ref, useRef } from "react";
 import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -27,6 +27,7 @@ type Props = {
   closeLabel?: string;
   /** Neither a drag nor a press beside the sheet closes it. */
   persistent?: boolean;
+  scrollRef?: Ref<ScrollView>;
   footer?: ReactNode;
   children?: ReactNode;
 };
@@ -47,6 +48,7 @@ function RisingSheet({
   eyebrow,
   closeLabel,
   persistent,
+  scrollRef,
   footer,
   children,
 }: Props): ReactNode {
@@ -109,7 +111,7 @@ function RisingSheet({
               <IconButton icon="close" label={closeLabel} onPress={onClose} style={styles.close} />
             ) : null}
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" style={styles.scroller}>
+          <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" style={styles.scroller}>
             <Column onLayout={measureBody} style={styles.body}>
               {children}
             </Column>

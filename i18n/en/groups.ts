@@ -63,7 +63,6 @@ export const groups = {
     leftOut: "Not in this run",
     elsewhere: "In {{run}}",
     ownSession: "In its own session",
-    sending: "Sending",
   },
   started: {
     title: "{{count, number}} of {{total, number}} recording",

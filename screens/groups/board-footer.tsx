@@ -1,116 +1,96 @@
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
+import { ButtonRow } from "@/components/batch/button-row";
 import { StopNote } from "@/components/runs/stop-note";
 import { useWording } from "@/components/wording";
-import { ActionButton, Column, IconButton, Row, SIZE, useWindowClass } from "@/design-system";
+import { ActionButton, type ActionButtonProps, Column, IconButton, Row } from "@/design-system";
 import type { OpenRun } from "@/domain/recording/recorder";
 import type { GunSelection } from "@/screens/groups/use-selection";
 import { useSecondTap } from "@/screens/hooks/use-second-tap";
 
 const ONE_ROW_FROM = 1100;
 
-type ChangeProps = { selection: GunSelection; onRecipe(): void; onAdjust(): void };
-
-type RunProps = {
+type Props = {
   run: OpenRun | null;
   selection: GunSelection;
+  /** One narrow row, without Select. */
+  tight: boolean;
+  onRecipe(): void;
+  onAdjust(): void;
   onStart(): void;
-  onNextRack(): void;
+  onNextRack(runId: number): void;
   onStop(runId: number): void;
 };
 
-function ChangeButtons(props: ChangeProps & { grow: boolean }): ReactNode {
-  const { selection, grow, onRecipe, onAdjust } = props;
+type SelectProps = { selection: GunSelection; iconOnly?: boolean; grow?: boolean };
+
+export function SelectButton({ selection, iconOnly, grow }: SelectProps): ReactNode {
   const { t } = useWording();
-  const phone = useWindowClass() === "phone";
-  const look = { grow, compact: phone, variant: "outline", style: styles.booth } as const;
-  const disabled = selection.ids?.length === 0;
-  const toggle = {
+  const button = {
+    variant: "outline",
     icon: selection.ids ? "close" : "checklist",
     label: t(selection.ids ? "groups.board.endSelection" : "groups.board.select"),
     onPress: () => selection.set(selection.ids ? null : []),
   } as const;
-  return (
-    <Row gap="s">
-      <ActionButton
-        {...look}
-        icon={phone ? undefined : "palette"}
-        label={t("groups.board.recipe")}
-        disabled={disabled}
-        onPress={onRecipe}
-      />
-      <ActionButton
-        {...look}
-        icon={phone ? undefined : "bolt"}
-        label={t("groups.board.adjust")}
-        disabled={disabled}
-        onPress={onAdjust}
-      />
-      {phone ? (
-        <IconButton booth variant="outline" {...toggle} />
-      ) : (
-        <ActionButton {...look} {...toggle} />
-      )}
-    </Row>
-  );
+  return iconOnly ? <IconButton booth {...button} /> : <ActionButton grow={grow} {...button} />;
 }
 
-function RunButtons(props: RunProps & { grow: boolean }): ReactNode {
-  const { run, selection, grow, onStart, onNextRack, onStop } = props;
+export function BoardFooter({ run, selection, tight, ...on }: Props): ReactNode {
   const { t } = useWording();
-  const phone = useWindowClass() === "phone";
+  const stacked = useWindowDimensions().width < ONE_ROW_FROM;
   const [justStarted, noteStart] = useSecondTap();
+  const count = selection.ids?.length;
+  const change = { variant: "outline", disabled: count === 0 } as const;
+  const changing: ActionButtonProps[] = [
+    { ...change, icon: "palette", label: t("groups.board.recipe"), onPress: on.onRecipe },
+    { ...change, icon: "bolt", label: t("groups.board.adjust"), onPress: on.onAdjust },
+  ];
+  const start: ActionButtonProps = {
+    label: count ? t("groups.board.startSome", { count }) : t("runs.start"),
+    disabled: count === 0,
+    onPress() {
+      noteStart();
+      on.onStart();
+    },
+  };
+  const recording: ActionButtonProps[] = run
+    ? [
+        {
+          variant: "outline",
+          icon: "skip-next",
+          label: t("groups.board.nextRack"),
+          disabled: justStarted,
+          onPress: () => on.onNextRack(run.record.id),
+        },
+        { label: t("runs.stop"), disabled: justStarted, onPress: () => on.onStop(run.record.id) },
+      ]
+    : [start];
+  const note = run && <StopNote guns={run.record.sessions.length} align="right" />;
 
-  if (!run) {
-    const count = selection.ids?.length;
+  if (tight) {
     return (
-      <ActionButton
-        label={count ? t("groups.board.startSome", { count }) : t("runs.start")}
-        disabled={count === 0}
-        onPress={() => {
-          noteStart();
-          onStart();
-        }}
-      />
+      <Column gap="xs">
+        <ButtonRow buttons={[...changing, ...recording]} />
+        {note}
+      </Column>
     );
   }
-  const guns = run.record.sessions.length;
-  return (
-    <>
-      <Row gap="s" style={styles.shrink}>
-        {!phone && <StopNote guns={guns} align="right" />}
-        <ActionButton
-          grow={grow}
-          variant="outline"
-          icon="skip-next"
-          label={t("groups.board.nextRack")}
-          disabled={justStarted}
-          onPress={onNextRack}
-        />
-        <ActionButton
-          grow={grow}
-          label={t("runs.stop")}
-          disabled={justStarted}
-          onPress={() => onStop(run.record.id)}
-        />
-      </Row>
-      {phone && <StopNote guns={guns} />}
-    </>
-  );
-}
-
-export function BoardFooter(props: ChangeProps & RunProps): ReactNode {
-  const stacked = useWindowDimensions().width < ONE_ROW_FROM;
   const Frame = stacked ? Column : Row;
+  const draw = (button: ActionButtonProps): ReactNode => (
+    <ActionButton key={button.label} grow={stacked} {...button} />
+  );
   return (
     <Frame gap="s" justify="space-between">
-      <ChangeButtons {...props} grow={stacked} />
-      <RunButtons {...props} grow={stacked} />
+      <Row gap="s">
+        {changing.map(draw)}
+        <SelectButton selection={selection} grow={stacked} />
+      </Row>
+      <Row gap="s" style={styles.shrink}>
+        {note}
+        {recording.map(draw)}
+      </Row>
     </Frame>
   );
 }
 
-const styles = StyleSheet.create({
-  booth: { minHeight: SIZE.booth },
-  shrink: { flexShrink: 1 },
-});
+const styles = StyleSheet.create({ shrink: { flexShrink: 1 } });

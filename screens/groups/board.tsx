@@ -1,145 +1,148 @@
 import { type ReactNode, useState } from "react";
-import { useWindowDimensions } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { boardLayout, SIDE_WIDTH } from "@/components/groups/board-layout";
 import { LiveTotals } from "@/components/runs/live-totals";
+import { interruptionView } from "@/components/runs/notice-view";
 import { useWording } from "@/components/wording";
-import { useDeviceFeatures, useWorkspace } from "@/composition/react";
+import { useServices, useWorkspace } from "@/composition/react";
+import { createSignal } from "@/core/signal";
 import {
   ActionButton,
   Chip,
   Column,
   IconButton,
   Page,
-  useToaster,
+  Pinned,
+  Row,
+  SPACE,
   useWindowClass,
 } from "@/design-system";
-import type { BatchPlan } from "@/domain/batch/plan";
 import type { GunGroup } from "@/domain/catalogue/entries";
-import type { StartReport, StartRequest } from "@/domain/recording/recorder";
 import { RadioNotices } from "@/screens/devices/radio-notices";
-import { BatchSheets, type BatchStep } from "@/screens/groups/batch-sheets";
-import { BoardFooter } from "@/screens/groups/board-footer";
-import { NextRackSheet } from "@/screens/groups/next-rack-sheet";
-import { StartedSheet } from "@/screens/groups/started-sheet";
+import { BoardFooter, SelectButton } from "@/screens/groups/board-footer";
+import { type BoardSheet, BoardSheets, useStartReport } from "@/screens/groups/board-sheets";
 import { StatusRow } from "@/screens/groups/status-row";
 import { TileGrid } from "@/screens/groups/tile-grid";
 import { useBoardWatch } from "@/screens/groups/use-board-watch";
 import { useGroupRuns, useGuns } from "@/screens/groups/use-members";
 import { useGunSelection } from "@/screens/groups/use-selection";
 import { useAppNavigation } from "@/screens/routes";
+import { OpenRunCard } from "@/screens/runs/open-run-card";
 import { RackPlanRow } from "@/screens/runs/rack-plan-row";
 import { InterruptionNotice } from "@/screens/runs/run-notices";
 import { useRackPlan } from "@/screens/runs/use-rack-plan";
 import { useRunControls } from "@/screens/runs/use-run-controls";
 
-/** Under this height, as on a phone on its side, the buttons scroll with the tiles. */
-const LOW_WINDOW = 520;
-/** Of the title bar: about one letter, the margins with Back and Edit, and Booth setups. */
-const BAR = { letter: 16, buttons: 140, setups: 170 };
-const TITLE_SHARE = 0.3;
-
 export function Board({ group }: { group: GunGroup }): ReactNode {
-  const { t } = useWording();
+  const wording = useWording();
+  const { t } = wording;
+  const { clock } = useServices();
   const navigation = useAppNavigation();
-  const { batches, recorder } = useWorkspace();
-  const { haptics } = useDeviceFeatures();
-  const toast = useToaster();
+  const desk = useWorkspace().batches.of(group.id);
   const controls = useRunControls();
   const rack = useRackPlan(group.id);
-  const windowClass = useWindowClass();
-  const window = useWindowDimensions();
   const guns = useGuns(group.deviceIds);
   const flags = useBoardWatch(guns);
   const runs = useGroupRuns(group);
   const selection = useGunSelection(group.deviceIds);
-  const [step, setStep] = useState<BatchStep | null>(null);
-  const [changingRack, setChangingRack] = useState(false);
-  const [started, setStarted] = useState<StartReport | null>(null);
+  const [sheet] = useState(() => createSignal<BoardSheet | null>(null));
+  const tell = useStartReport(sheet);
   const [lastRackId, setLastRackId] = useState<number | null>(null);
-  const desk = batches.of(group.id);
+  const window = useWindowDimensions();
+  const { left, right } = useSafeAreaInsets();
+  const width = window.width - left - right;
+  const { form, statusWidth } = boardLayout({ ...window, width }, useWindowClass(), group.name);
   const run = runs.own;
-  const targets = selection.ids ?? group.deviceIds;
-
-  function send(plan: BatchPlan): void {
-    desk.send(plan);
-    // A selection that lingered would quietly leave guns out of the next change.
-    selection.set(null);
-    setStep({ name: "results" });
-  }
-
-  function tell(report: StartReport): void {
-    const results = Object.values(report.guns);
-    const total = results.length;
-    if (results.some(({ status }) => status !== "recording")) setStarted(report);
-    else toast(t("groups.started.title", { count: total, total }));
-  }
+  const openRun = (runId: number): void => navigation.navigate("Run", { runId });
 
   function start(): void {
-    tell(controls.start({ deviceIds: targets, group }, rack));
+    tell(controls.start({ deviceIds: selection.ids ?? group.deviceIds, group }, rack));
     selection.set(null);
     setLastRackId(null);
-  }
-
-  function nextRack(runId: number, plan: StartRequest, batch: BatchPlan | null): void {
-    setChangingRack(false);
-    setLastRackId(runId);
-    tell(recorder.nextRack(runId, plan));
-    if (batch) send(batch);
-    else haptics.confirm();
   }
 
   function weighLastRack(runId: number): void {
     setLastRackId(null);
-    navigation.navigate("Run", { runId });
+    openRun(runId);
   }
 
-  const wide = windowClass === "wide";
-  const low = window.height < LOW_WINDOW;
-  const scrolls = low || windowClass === "phone";
-  const scale = Math.max(1, window.fontScale);
-  const barRoom = window.width - BAR.buttons - BAR.setups * scale;
-  const titleRoom = Math.min(group.name.length * BAR.letter * scale, window.width * TITLE_SHARE);
   const status = (
-    <StatusRow
-      {...{ guns, desk, flags, selection }}
-      width={wide ? barRoom - titleRoom : undefined}
-      onResults={() => setStep({ name: "results" })}
-    >
-      {lastRackId !== null && (
-        <Chip
-          icon="scale"
-          label={t("groups.board.lastRack")}
-          onPress={() => weighLastRack(lastRackId)}
-        />
-      )}
-    </StatusRow>
+    <Row gap="s" style={{ width: statusWidth }}>
+      <StatusRow
+        {...{ guns, desk, flags, selection }}
+        toTheRight={statusWidth !== undefined}
+        onResults={() => sheet.set({ name: "results" })}
+      >
+        {lastRackId !== null && (
+          <Chip
+            icon="scale"
+            label={t("groups.board.lastRack")}
+            onPress={() => weighLastRack(lastRackId)}
+          />
+        )}
+      </StatusRow>
+      {form !== "tablet" && <SelectButton iconOnly selection={selection} />}
+    </Row>
   );
-  const totals = run ? (
-    <LiveTotals run={run} onPress={() => navigation.navigate("Run", { runId: run.record.id })} />
-  ) : (
-    <RackPlanRow rack={rack} />
-  );
-  const interruption = run && <InterruptionNotice run={run} />;
-  // A gun that is back records nothing until Resume, so that notice may not scroll out of sight.
-  const pinned = !scrolls || (!low && (run?.gunsBack.length ?? 0) > 0);
-  const footer = (
+  const buttons = (
     <BoardFooter
       run={run}
       selection={selection}
-      onRecipe={() => setStep({ name: "presets" })}
-      onAdjust={() => setStep({ name: "adjust" })}
+      tight={form !== "tablet"}
+      onRecipe={() => sheet.set({ name: "presets" })}
+      onAdjust={() => sheet.set({ name: "adjust" })}
       onStart={start}
-      onNextRack={() => setChangingRack(true)}
+      onNextRack={() => sheet.set({ name: "nextRack" })}
       onStop={controls.stop}
     />
   );
-  const scrolledHead = (
-    <>
-      <RadioNotices />
-      {!pinned && interruption}
-      {totals}
-      {low && footer}
-    </>
+  const plan = <RackPlanRow rack={rack} />;
+  const totals = run ? <LiveTotals run={run} onPress={() => openRun(run.record.id)} /> : plan;
+  // A halted gun records nothing until Resume, so that button may not scroll out of sight.
+  const halted = run && interruptionView(run, clock.now(), wording);
+  // Where height is short, one line stands for the totals and the interruption notice.
+  const card = (
+    <Pinned>{run ? <OpenRunCard run={run} onPress={() => openRun(run.record.id)} /> : plan}</Pinned>
   );
+  const tiles = (above?: ReactNode): ReactNode => (
+    <TileGrid {...{ guns, runs, desk, flags, selection, form }}>
+      <RadioNotices />
+      {above}
+    </TileGrid>
+  );
+
+  function body(): ReactNode {
+    switch (form) {
+      case "tablet":
+        return (
+          <>
+            {totals}
+            <TileGrid {...{ guns, runs, desk, flags, selection, form }} />
+            <RadioNotices />
+            {run && <InterruptionNotice run={run} />}
+          </>
+        );
+      case "phone":
+      case "shortPhone":
+        return (
+          <>
+            {halted && card}
+            {tiles(!halted && (form === "phone" ? totals : card))}
+          </>
+        );
+      case "phoneOnItsSide":
+        return (
+          <Row grow gap="s" align="stretch">
+            {tiles()}
+            <ScrollView style={styles.side} contentContainerStyle={styles.sideContent}>
+              {card}
+              <Pinned>{buttons}</Pinned>
+            </ScrollView>
+          </Row>
+        );
+    }
+  }
 
   return (
     <Page
@@ -148,14 +151,14 @@ export function Board({ group }: { group: GunGroup }): ReactNode {
       back={{ label: t("common.back"), onPress: navigation.goBack }}
       actions={
         <>
-          {wide && status}
-          {windowClass !== "phone" && (
+          {statusWidth !== undefined && status}
+          {form === "tablet" && (
             <ActionButton
               compact
               variant="quiet"
               icon="view-module"
               label={t("batch.setups.title")}
-              onPress={() => setStep({ name: "setups" })}
+              onPress={() => sheet.set({ name: "setups" })}
             />
           )}
           <IconButton
@@ -165,30 +168,18 @@ export function Board({ group }: { group: GunGroup }): ReactNode {
           />
         </>
       }
-      footer={!low && footer}
+      footer={form !== "phoneOnItsSide" && buttons}
     >
       <Column grow gap="s">
-        {!wide && status}
-        {!scrolls && totals}
-        <TileGrid {...{ guns, runs, desk, flags, selection }} above={scrolls && scrolledHead} />
-        {!scrolls && <RadioNotices />}
-        {pinned && interruption}
+        {statusWidth === undefined && status}
+        {body()}
       </Column>
-      {step && (
-        <BatchSheets step={step} group={group} deviceIds={targets} onStep={setStep} onSend={send} />
-      )}
-      {changingRack && run && (
-        <NextRackSheet
-          run={run.record}
-          memberIds={group.deviceIds}
-          heldIds={runs.others.flatMap((other) => other.deviceIds)}
-          onConfirm={(plan, batch) => nextRack(run.record.id, plan, batch)}
-          onClose={() => setChangingRack(false)}
-        />
-      )}
-      {started && !step && (
-        <StartedSheet report={started} run={run} onClose={() => setStarted(null)} />
-      )}
+      <BoardSheets {...{ sheet, group, runs, selection }} onRackEnded={setLastRackId} />
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  side: { flexGrow: 0, flexShrink: 0, width: SIDE_WIDTH },
+  sideContent: { gap: SPACE.s },
+});

@@ -15,28 +15,43 @@ type Props = {
   desk: BatchDesk;
   flags: PeerFlow["flags"];
   selection: GunSelection;
-  /** Given beside the title, where the chips keep to the right. */
-  width?: number;
+  toTheRight: boolean;
   onResults(): void;
   /** After the exceptions. */
   children?: ReactNode;
 };
 
+function ResultsChip({ desk, onResults }: Pick<Props, "desk" | "onResults">): ReactNode {
+  const wording = useWording();
+  const batch = useSignal(desk);
+  if (!batch) return null;
+  const mark = resultsMark(batch, wording);
+  const spoken = wording.t("batch.results.show", { title: mark.label });
+  return <Chip {...mark} accessibilityLabel={spoken} onPress={onResults} />;
+}
+
+function ExceptionChips(props: Pick<Props, "guns" | "flags" | "selection">): ReactNode {
+  const { t } = useWording();
+  return useExceptions(props.guns, useSignal(props.flags)).map(({ key, mark, deviceIds }) => (
+    <Chip
+      key={key}
+      {...mark}
+      accessibilityLabel={t("groups.board.selectThese", { exception: mark.label })}
+      onPress={() => props.selection.set(deviceIds)}
+    />
+  ));
+}
+
 /** One line of a fixed height, so that no tile moves as exceptions come and go. */
 export function StatusRow(props: Props): ReactNode {
-  const { guns, desk, flags, selection, width, onResults, children } = props;
-  const wording = useWording();
-  const { t } = wording;
-  const exceptions = useExceptions(guns, useSignal(flags));
-  const batch = useSignal(desk);
-  const results = batch && resultsMark(batch, wording);
+  const { guns, desk, flags, selection, toTheRight, onResults, children } = props;
+  const { t } = useWording();
   return (
     <ScrollView
       horizontal
       testID="board-status"
       showsHorizontalScrollIndicator={false}
-      style={[styles.row, { width }]}
-      contentContainerStyle={[styles.chips, width !== undefined && styles.toTheRight]}
+      contentContainerStyle={[styles.chips, toTheRight && styles.toTheRight]}
     >
       {selection.ids ? (
         <>
@@ -51,21 +66,8 @@ export function StatusRow(props: Props): ReactNode {
         </>
       ) : (
         <>
-          {results && (
-            <Chip
-              {...results}
-              accessibilityLabel={t("batch.results.show", { title: results.label })}
-              onPress={onResults}
-            />
-          )}
-          {exceptions.map(({ key, mark, deviceIds }) => (
-            <Chip
-              key={key}
-              {...mark}
-              accessibilityLabel={t("groups.board.selectThese", { exception: mark.label })}
-              onPress={() => selection.set(deviceIds)}
-            />
-          ))}
+          <ResultsChip desk={desk} onResults={onResults} />
+          <ExceptionChips guns={guns} flags={flags} selection={selection} />
           {children}
         </>
       )}
@@ -74,7 +76,6 @@ export function StatusRow(props: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 0, flexShrink: 0 },
   chips: { flexGrow: 1, alignItems: "center", gap: SPACE.s },
   toTheRight: { justifyContent: "flex-end" },
 });

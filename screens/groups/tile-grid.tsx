@@ -1,10 +1,10 @@
 import { type ReactNode, useCallback, useMemo } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
-import { columnsFor, TILE_GAP, tileSizeFor } from "@/components/groups/grid-layout";
+import type { BoardForm } from "@/components/groups/board-layout";
+import { TILE_GAP, tileSizeFor } from "@/components/groups/grid-layout";
 import { GunTile } from "@/components/groups/gun-tile";
 import { useServices, useWorkspace } from "@/composition/react";
-import { useSignal } from "@/core/react/use-signal";
-import { SPACE, useSize, useWindowClass } from "@/design-system";
+import { useSize } from "@/design-system";
 import type { BatchDesk } from "@/domain/batch/batch-desk";
 import { type GroupRuns, standingOf } from "@/domain/batch/group-runs";
 import type { PeerFlow } from "@/domain/batch/peer-flow";
@@ -20,14 +20,16 @@ type Props = {
   desk: BatchDesk;
   flags: PeerFlow["flags"];
   selection: GunSelection;
-  /** Scrolls with the tiles, which then keep one height in place of sharing the room. */
-  above?: ReactNode;
+  form: BoardForm;
+  /** Above the tiles, and scrolling with them. */
+  children?: ReactNode;
 };
 
-export function TileGrid({ guns, runs, desk, flags, selection, above }: Props): ReactNode {
+export function TileGrid(props: Props): ReactNode {
+  const { guns, runs, desk, flags, selection, form, children } = props;
   const navigation = useAppNavigation();
   const { clock } = useServices();
-  const book = useSignal(useWorkspace().presets);
+  const { presets } = useWorkspace();
   const nameOf = useGunNames();
   const fullScaleGs = useFullScale(guns);
   const window = useWindowDimensions();
@@ -40,31 +42,30 @@ export function TileGrid({ guns, runs, desk, flags, selection, above }: Props): 
     (deviceId: string) => navigation.navigate("LiveControl", { deviceId }),
     [navigation],
   );
-  const columns = columnsFor(guns.length, window, useWindowClass() === "phone");
-  const width = room.width || window.width - 2 * SPACE.gutter;
-  const height = above ? null : room.height;
-  const size = tileSizeFor(guns.length, columns, { width, height }, window.fontScale);
+  const size = tileSizeFor(guns.length, form, room, window);
 
   return (
     <ScrollView
       testID="tile-grid"
-      onLayout={measure}
+      // A browser lays a covered board out at no size, which must not cost the tiles their places.
+      onLayout={(event) => event.nativeEvent.layout.width > 0 && measure(event)}
       showsVerticalScrollIndicator={false}
       contentContainerStyle={styles.content}
     >
-      {above}
+      {children}
       <View style={styles.grid}>
-        {members.map(({ gun, standing }) => (
-          <GunTile
-            key={gun.id}
-            {...size}
-            {...{ gun, standing, clock, book, desk, flags, fullScaleGs }}
-            name={nameOf(gun.id)}
-            selected={selection.ids?.includes(gun.id)}
-            onPress={selection.ids ? selection.toggle : openLive}
-            onLongPress={selection.toggle}
-          />
-        ))}
+        {room.width > 0 &&
+          members.map(({ gun, standing }) => (
+            <GunTile
+              key={gun.id}
+              {...size}
+              {...{ gun, standing, clock, presets, desk, flags, fullScaleGs }}
+              name={nameOf(gun.id)}
+              selected={selection.ids?.includes(gun.id)}
+              onPress={selection.ids ? selection.toggle : openLive}
+              onLongPress={selection.toggle}
+            />
+          ))}
       </View>
     </ScrollView>
   );

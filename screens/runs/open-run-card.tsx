@@ -28,11 +28,13 @@ type Props = {
   run: OpenRun;
   /** Called before the card leads to another screen. */
   onLeave?: () => void;
+  /** In place of the way back, on the screen that the run is worked from. */
+  onPress?: () => void;
   style?: StyleProp<ViewStyle>;
 };
 
 /** One open run: its figures, the way back to it, and Resume or Finish when it waits for them. */
-export function OpenRunCard({ run, onLeave, style }: Props): ReactNode {
+export function OpenRunCard({ run, onLeave, onPress, style }: Props): ReactNode {
   const wording = useWording();
   const { t } = wording;
   const { groups, devices, recorder } = useWorkspace();
@@ -69,7 +71,7 @@ export function OpenRunCard({ run, onLeave, style }: Props): ReactNode {
           run: title,
           status: dotted(notice?.title ?? state.label, figures),
         })}
-        onPress={goBackToIt}
+        onPress={onPress ?? goBackToIt}
         style={styles.main}
       >
         {notice ? (
@@ -121,7 +123,7 @@ const styles = StyleSheet.create({
   main: {
     flexGrow: 99,
     flexShrink: 1,
-    flexBasis: 200,
+    flexBasis: 180,
     justifyContent: "center",
     minHeight: SIZE.booth,
     paddingHorizontal: SPACE.l,

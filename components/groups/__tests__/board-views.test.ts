@@ -1,7 +1,9 @@
 import { describe, expect, it } from "vitest";
+import { boardLayout } from "@/components/groups/board-layout";
 import { exceptionsView } from "@/components/groups/exceptions-view";
-import { columnsFor, TILE_GAP, tileSizeFor } from "@/components/groups/grid-layout";
-import { splitName } from "@/components/groups/short-names";
+import { TILE_GAP, tileSizeFor } from "@/components/groups/grid-layout";
+import { shortName, splitName } from "@/components/groups/short-names";
+import { LIVE_TEXTS, levelOf } from "@/components/groups/tile-figures-view";
 import { tileView } from "@/components/groups/tile-view";
 import { linkView } from "@/components/guns/link-view";
 import { createWording } from "@/components/wording/wording";
@@ -39,6 +41,15 @@ describe("the exceptions", () => {
     ]);
   });
 
+  it("name a single gun however long its name", () => {
+    const silent = member("Reciprocator left upper 12", { link: "silent" });
+    expect(labels([silent])).toEqual(["Reciprocat…\u00a012 no data"]);
+  });
+
+  it("call no gun modified before there is a recipe", () => {
+    expect(exceptionsView([member("A1")], { ...book, recipes: [] }, wording)).toEqual([]);
+  });
+
   it("count the guns whose names would not fit", () => {
     const silent = ["A1", "A2", "A3"].map((name) => member(name, { link: "silent" }));
     expect(labels(silent)).toEqual(["3 guns no data"]);
@@ -46,49 +57,66 @@ describe("the exceptions", () => {
 });
 
 describe("a tile", () => {
-  function tile(change = {}, rest = {}) {
-    const reading = { kV: 68.2, mA: 0.061, powderGs: 2.5, airM3h: 4, powerW: 30 };
-    const state = { link: "live", setpoints: MATTE, reading, lastSeenAt: 0, ...change };
-    const link = linkView(state, 12_000, wording);
-    const facts = { id: "A", name: "A", book, standing: { kind: "recording" }, fullScaleGs: 5 };
-    return tileView({ ...facts, state, link, ...rest }, wording);
+  const reading = { kV: 68.2, mA: 0.061, powderGs: 2.5, airM3h: 4, powerW: 30 };
+  const badge = { label: "Matte black", icon: "palette", tone: "ink" };
+  function tile(gun = {}, rest = {}) {
+    const link = linkView({ link: "live", lastSeenAt: 0, ...gun }, 12_000, wording);
+    return tileView({ link, reading, badge, standing: { kind: "recording" }, ...rest }, wording);
   }
+  const texts = (state, words = wording) =>
+    Object.values(LIVE_TEXTS).map((text) => text({ setpoints: MATTE, ...state }, words));
 
   it("fills with the flow, over the readings and the setpoints", () => {
-    expect(tile()).toMatchObject({
-      recording: true,
-      outline: undefined,
-      marks: [{ label: "Matte black" }],
-      body: {
-        ratio: 0.5,
-        flow: { value: "150", unit: "g/min" },
-        readings: "68 kV · 61 µA",
-        set: "set 70 kV · 80 µA",
-      },
-    });
+    expect(tile()).toEqual({ recording: true, outline: undefined, marks: [badge], noData: null });
+    expect(texts({ reading })).toEqual(["150", "45%", "68 kV · 61 µA", "set 70 kV · 80 µA"]);
+    expect(levelOf(reading, 5)).toBe(0.5);
+  });
+
+  it("rewrites the same reading when the units change", () => {
+    const imperial = createWording({ locale: "de-DE", unitSystem: "imperial" });
+    expect([texts({ reading })[0], texts({ reading }, imperial)[0]]).toEqual(["150", "19,8"]);
+  });
+
+  it("shows the least flow as a level, and none as idle", () => {
+    const idle = { ...reading, kV: 0, powderGs: 0 };
+    expect(levelOf({ ...reading, powderGs: 0.01 }, 5)).toBeGreaterThan(0);
+    expect([levelOf(idle, 5), texts({ reading: idle })[1]]).toEqual([0, "Idle"]);
   });
 
   it("keeps the last values without data, and never reads 0", () => {
     expect(tile({ link: "offline" })).toMatchObject({
       recording: false,
       outline: "loss",
-      body: {
+      noData: {
         headline: "No data for 12 s",
         caution: "may still be on",
         last: "last 68 kV · 61 µA",
       },
     });
-    expect(tile({ link: "offline", reading: null, lastSeenAt: null }).spoken).not.toMatch(/\d/);
+    const neverSeen = tile({ link: "offline", lastSeenAt: null }, { reading: null });
+    expect(neverSeen.noData).toMatchObject({ headline: "Not connected", last: "" });
   });
 
-  it("says Not applied only until the gun holds the change", () => {
-    const result = { change: { kV: 50 }, outcome: { status: "notApplied", reason: "noEcho" } };
-    expect(tile({}, { result }).marks[0].label).toBe("Not applied");
-    expect(tile({ setpoints: RECOAT }, { result }).marks).toMatchObject([{ label: "Recoat" }]);
+  it("puts a missed change before its recipe", () => {
+    expect(tile({}, { missed: true })).toMatchObject({
+      outline: "loss",
+      marks: [{ label: "Not applied" }, badge],
+    });
   });
 });
 
-describe("the grid", () => {
+describe("the layout", () => {
+  it.each([
+    [360, 640, 1, "phone", "shortPhone"],
+    [390, 844, 1, "phone", "phone"],
+    [390, 844, 1.5, "phone", "shortPhone"],
+    [844, 390, 1, "tablet", "phoneOnItsSide"],
+    [932, 430, 1, "wide", "phoneOnItsSide"],
+    [1024, 600, 1, "wide", "tablet"],
+  ])("of %i × %i with text at %d", (width, height, fontScale, windowClass, form) => {
+    expect(boardLayout({ width, height, fontScale }, windowClass, "Booth").form).toBe(form);
+  });
+
   it.each([
     [1180, 820],
     [820, 1180],
@@ -99,8 +127,8 @@ describe("the grid", () => {
   ])("fits up to twelve guns in %i × %i", (width, height) => {
     const room = { width: width - 36, height: height - 400 };
     for (let count = 1; count <= 12; count++) {
-      const columns = columnsFor(count, { width, height }, false);
-      const tile = tileSizeFor(count, columns, room, 1);
+      const tile = tileSizeFor(count, "tablet", room, { width, height, fontScale: 1 });
+      const columns = Math.floor((room.width + TILE_GAP) / (tile.width + TILE_GAP));
       const rows = Math.ceil(count / columns);
       expect(rows * (tile.height + TILE_GAP) - TILE_GAP).toBeLessThanOrEqual(room.height);
       expect(tile.width).toBeGreaterThanOrEqual(156);
@@ -108,10 +136,11 @@ describe("the grid", () => {
   });
 });
 
-it("keeps the end of a gun's long name", () => {
+it("keeps the end of a gun's long name, and whole letters of a clipped one", () => {
   expect(splitName("A12")).toEqual({ head: "A12", tail: "" });
   expect(splitName("Reciprocator left 12")).toEqual({
     head: "Reciprocator left",
     tail: "\u00a012",
   });
+  expect(shortName(`${"🎨".repeat(9)} 7`, 5)).toBe("🎨🎨…\u00a07");
 });

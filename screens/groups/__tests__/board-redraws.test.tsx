@@ -8,11 +8,20 @@ import { WordingProvider } from "@/components/wording";
 import { ServicesProvider } from "@/composition/react/services-context";
 import { createStoredCache } from "@/composition/react/stored-cache";
 import { OverlayProvider } from "@/design-system";
+import { planBatch } from "@/domain/batch/plan";
 import { BoardScreen } from "@/screens/groups/board-screen";
 import { openVirtualShop } from "@/test-support/virtual-shop";
 
 vi.mock("@/components/groups/tile-view", { spy: true });
 vi.mock("@/components/runs/totals-view", { spy: true });
+
+// Its animation needs a real browser.
+vi.mock("react-native-keyboard-controller", () => ({
+  KeyboardStickyView: ({ children }) => children,
+}));
+vi.hoisted(() =>
+  vi.stubGlobal("visualViewport", { width: 1180, height: 820, scale: 1, addEventListener() {} }),
+);
 
 // Every part of the board asks for the wording when it draws, so its callers are the redraws.
 const drawn = vi.hoisted(() => new Set());
@@ -52,11 +61,14 @@ async function showRecordingBoard() {
       </WordingProvider>
     </ServicesProvider>,
   );
+  // jsdom lays nothing out, and react-native-web keeps a view's `onLayout` on its node.
+  const layout = { width: 1000, height: 600 };
+  act(() => screen.getByTestId("tile-grid").__reactLayoutHandler({ nativeEvent: { layout } }));
   await act(async () => {
     for (const gun of shop.booth.guns()) gun.report(flowing(2));
     await shop.clock.play(1100);
   });
-  return { shop, focus };
+  return { shop, focus, group };
 }
 
 it("redraws only a reading's own tile, and the totals", async () => {
@@ -70,9 +82,23 @@ it("redraws only a reading's own tile, and the totals", async () => {
   });
 
   expect(screen.getByTestId("tile-A7").textContent).toContain("180");
-  expect(tileView.mock.calls.map(([facts]) => facts.id)).toEqual(["A7"]);
+  expect(screen.getByTestId("tile-A8").textContent).toContain("120");
+  expect(tileView).not.toHaveBeenCalled();
   expect(totalsView).toHaveBeenCalledOnce();
-  expect([...drawn].sort()).toEqual(["GunTile", "LiveTotals"]);
+  expect([...drawn].sort()).toEqual(["LiveText", "LiveTotals"]);
+});
+
+it("redraws only the results' chip when a batch goes out", async () => {
+  const { shop, group } = await showRecordingBoard();
+  const { batches, fleet } = shop.workspace;
+  drawn.clear();
+
+  act(() =>
+    batches.of(group.id).send(planBatch({ kind: "set", values: { kV: 50 } }, IDS.map(fleet.gun))),
+  );
+
+  expect(screen.getByText("0 of 16 applied")).toBeTruthy();
+  expect([...drawn]).toEqual(["ResultsChip"]);
 });
 
 it("puts its guns first for links while it is open", async () => {

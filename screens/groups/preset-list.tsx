@@ -4,52 +4,22 @@ import { setupText } from "@/components/batch/setup-view";
 import { useWording } from "@/components/wording";
 import { useWorkspace } from "@/composition/react";
 import { useSignal } from "@/core/react/use-signal";
-import { ActionButton, AppText, ListRow, Row, SectionLabel, Sheet } from "@/design-system";
+import { ActionButton, AppText, ListRow, Row, SectionLabel } from "@/design-system";
 import type { BatchAction } from "@/domain/batch/plan";
 import type { GunGroup } from "@/domain/catalogue/entries";
 import { useSetupsOf } from "@/screens/groups/use-setups";
 import { useAppNavigation } from "@/screens/routes";
 
-type Props = {
-  group: GunGroup;
-  gunCount: number;
-  onPick(action: BatchAction): void;
-  onSetups(): void;
-  onClose(): void;
-};
+type Props = { group: GunGroup; onPick(action: BatchAction): void };
 
 /** The recipes, and this group's booth setups. Picking one leads to its preview. */
-export function PresetSheet({ group, gunCount, onPick, onSetups, onClose }: Props): ReactNode {
+export function PresetList({ group, onPick }: Props): ReactNode {
   const wording = useWording();
   const { t } = wording;
-  const navigation = useAppNavigation();
   const recipes = useSignal(useWorkspace().recipes);
   const setups = useSetupsOf(group.id);
-
-  function editRecipes(): void {
-    onClose();
-    navigation.navigate("Recipes");
-  }
-
   return (
-    <Sheet
-      open
-      eyebrow={t("runs.guns", { count: gunCount })}
-      title={t("groups.board.recipe")}
-      closeLabel={t("common.close")}
-      onClose={onClose}
-      footer={
-        <Row gap="s">
-          <ActionButton
-            grow
-            variant="outline"
-            label={t("batch.pick.manage")}
-            onPress={editRecipes}
-          />
-          <ActionButton grow variant="outline" label={t("batch.setups.title")} onPress={onSetups} />
-        </Row>
-      }
-    >
+    <>
       {recipes.length + setups.length === 0 && (
         <AppText tone="muted">{t("batch.pick.none")}</AppText>
       )}
@@ -75,6 +45,25 @@ export function PresetSheet({ group, gunCount, onPick, onSetups, onClose }: Prop
           onPress={() => onPick({ kind: "recipe", recipe })}
         />
       ))}
-    </Sheet>
+    </>
+  );
+}
+
+type FooterProps = { onSetups(): void; onLeave(): void };
+
+export function PresetFooter({ onSetups, onLeave }: FooterProps): ReactNode {
+  const { t } = useWording();
+  const navigation = useAppNavigation();
+
+  function editRecipes(): void {
+    onLeave();
+    navigation.navigate("Recipes");
+  }
+
+  return (
+    <Row gap="s">
+      <ActionButton grow variant="outline" label={t("batch.pick.manage")} onPress={editRecipes} />
+      <ActionButton grow variant="outline" label={t("batch.setups.title")} onPress={onSetups} />
+    </Row>
   );
 }
