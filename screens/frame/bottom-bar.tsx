@@ -2,7 +2,7 @@ import {
   BottomTabBarHeightCallbackContext,
   type BottomTabBarProps,
 } from "@react-navigation/bottom-tabs";
-import { type ReactNode, useContext } from "react";
+import { memo, type ReactNode, useContext } from "react";
 import { View } from "react-native";
 import { useWording } from "@/components/wording";
 import {
@@ -19,6 +19,7 @@ import {
 } from "@/design-system";
 import { ErrorFence } from "@/screens/frame/error-fence";
 import { RestWhileHidden } from "@/screens/frame/screen-frame";
+import { useTabPreloading } from "@/screens/frame/use-tab-preloading";
 import type { TabRoutes } from "@/screens/routes";
 import { OpenRunsBar } from "@/screens/runs/open-runs-bar";
 
@@ -30,12 +31,21 @@ const ICONS: Record<keyof TabRoutes, IconId> = {
   Settings: "tune",
 };
 
-type TabProps = { name: keyof TabRoutes; selected: boolean; onPress: () => void };
+type TabProps = Pick<BottomTabBarProps, "navigation"> & {
+  route: BottomTabBarProps["state"]["routes"][number];
+  selected: boolean;
+};
 
-function TabButton({ name, selected, onPress }: TabProps): ReactNode {
+const TabButton = memo(function TabButton({ route, selected, navigation }: TabProps): ReactNode {
+  const name = route.name as keyof TabRoutes;
   const styles = useStyles();
   const label = useWording().t(`shell.tabs.${name}`);
   const tone = selected ? "ink" : "muted";
+  function onPress(): void {
+    // A stack inside the open tab hears this, and returns to its first screen.
+    navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true });
+    if (!selected) navigation.navigate(name, route.params);
+  }
   return (
     <Touch
       role="tab"
@@ -57,13 +67,14 @@ function TabButton({ name, selected, onPress }: TabProps): ReactNode {
       </AppText>
     </Touch>
   );
-}
+});
 
 /** The open runs, and the five tabs under them. */
 export function BottomBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   const { t } = useWording();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  useTabPreloading(navigation);
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };
   return (
     <View onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}>
@@ -87,16 +98,12 @@ export function BottomBar({ state, navigation, insets }: BottomTabBarProps): Rea
         </ErrorFence>
       </View>
       <View role="tablist" style={[styles.bar, sides, { paddingBottom: insets.bottom }]}>
-        {state.routes.map(({ key, name, params }, index) => (
+        {state.routes.map((route, index) => (
           <TabButton
-            key={key}
-            name={name as keyof TabRoutes}
+            key={route.key}
+            route={route}
             selected={index === state.index}
-            onPress={() => {
-              // A stack inside the open tab hears this, and returns to its first screen.
-              navigation.emit({ type: "tabPress", target: key, canPreventDefault: true });
-              if (index !== state.index) navigation.navigate(name, params);
-            }}
+            navigation={navigation}
           />
         ))}
       </View>

@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { type ReactNode, Suspense, use, useEffect, useState } from "react";
+import { type ReactNode, Suspense, use, useDeferredValue, useEffect, useState } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { useWording } from "@/components/wording";
 import { ScreenShownContext } from "@/composition/react/use-stored-query";
@@ -26,6 +26,8 @@ function Freezer({ frozen, children }: Children & { frozen: boolean }): ReactNod
 /** Stops the renders and stored reads of what cannot be seen; it catches up when it shows again. */
 export function RestWhileHidden({ children }: Children): ReactNode {
   const shown = useIsFocused();
+  // Starting or stopping its reads renders a screen, which can wait until the tap is answered.
+  const reading = useDeferredValue(shown);
   const [longHidden, setLongHidden] = useState(false);
 
   useEffect(() => {
@@ -38,7 +40,7 @@ export function RestWhileHidden({ children }: Children): ReactNode {
   }, [shown]);
 
   return (
-    <ScreenShownContext value={shown}>
+    <ScreenShownContext value={reading}>
       <Suspense>
         <Freezer frozen={longHidden && !shown}>{children}</Freezer>
       </Suspense>
