@@ -145,7 +145,7 @@ it("reaches the oldest run of a long history without drawing all of it", async (
     return (await titles(app)).at(-1);
   };
   await expect.poll(scrolledToLast, { timeout: 60_000 }).toBe("Rack 1");
-  await expect.poll(() => entries(app).count()).toBeLessThan(70);
+  await expect.poll(() => entries(app).count()).toBeLessThan(35);
 });
 
 it("shows as many runs as Analysis says need a weight, whatever was filtered before", async () => {

@@ -1,9 +1,18 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { runRowView } from "@/components/history/run-row-view";
 import { useWording } from "@/components/wording";
 import { useSignal } from "@/core/react/use-signal";
-import { AppText, IconButton, ListRow, SIZE, SPACE, StatusMark } from "@/design-system";
+import {
+  AppText,
+  IconButton,
+  RADIUS,
+  SIZE,
+  SPACE,
+  StatusMark,
+  Touch,
+  themedStyles,
+} from "@/design-system";
 import type { OpenRun } from "@/domain/recording/recorder";
 import type { RunRecord } from "@/domain/recording/run";
 
@@ -17,15 +26,23 @@ type Props = {
 /** The narrowest list in which the columns leave room for a title. */
 export const COLUMNS_FROM_WIDTH = 740;
 
+/** Plain views and not a `ListRow`, since a screenful of these is drawn on a tap of the tab. */
 export function RunRow({
   run,
   inColumns,
   onOpen,
   onDelete,
 }: Props & { run: RunRecord }): ReactNode {
+  const styles = useRowStyles();
   const view = runRowView(run, useWording());
+  const title = (
+    <AppText variant="strong" grow={inColumns}>
+      {view.title}
+    </AppText>
+  );
   const figures = (
-    <View style={[styles.figures, !inColumns && styles.wrapped]}>
+    <View style={[styles.line, !inColumns && styles.wrapped]}>
+      {inColumns && title}
       <AppText variant="readout" style={inColumns && styles.powder}>
         {view.powder}
       </AppText>
@@ -33,32 +50,30 @@ export function RunRow({
         {view.cost}
       </AppText>
       <View style={inColumns ? styles.outcome : styles.shrink}>
-        {view.outcome && <StatusMark {...view.outcome} />}
+        {view.outcome && <StatusMark wrap {...view.outcome} />}
       </View>
     </View>
   );
   return (
-    <ListRow
-      title={view.title}
-      detail={view.detail}
-      accessibilityLabel={view.spoken}
-      onPress={onOpen}
-      trailing={inColumns && figures}
-      actions={
-        view.deleteLabel === null ? (
-          <View style={styles.noButton} />
-        ) : (
-          <IconButton
-            icon="delete-outline"
-            tone="muted"
-            label={view.deleteLabel}
-            onPress={onDelete}
-          />
-        )
-      }
-    >
-      {!inColumns && figures}
-    </ListRow>
+    <View style={styles.card}>
+      <Touch aria-label={view.spoken} onPress={onOpen} style={styles.main}>
+        {inColumns ? figures : title}
+        <AppText variant="mono" tone="muted">
+          {view.detail}
+        </AppText>
+        {!inColumns && figures}
+      </Touch>
+      {view.deleteLabel === null ? (
+        <View style={styles.noButton} />
+      ) : (
+        <IconButton
+          icon="delete-outline"
+          tone="muted"
+          label={view.deleteLabel}
+          onPress={onDelete}
+        />
+      )}
+    </View>
   );
 }
 
@@ -67,12 +82,21 @@ export function OpenRunRow({ live, ...row }: Props & Pick<OpenRun, "live">): Rea
   return <RunRow run={useSignal(live).record} {...row} />;
 }
 
-const styles = StyleSheet.create({
-  figures: { flexDirection: "row", alignItems: "center", columnGap: SPACE.m },
+const useRowStyles = themedStyles((colours) => ({
+  card: {
+    flexDirection: "row",
+    alignItems: "center",
+    marginBottom: SPACE.s,
+    paddingRight: SPACE.xs,
+    borderRadius: RADIUS.control,
+    backgroundColor: colours.card,
+  },
+  main: { flex: 1, gap: 2, paddingLeft: SPACE.l, paddingVertical: 10 },
+  line: { flexDirection: "row", alignItems: "center", columnGap: SPACE.m },
   wrapped: { flexWrap: "wrap", rowGap: SPACE.xs },
-  powder: { width: 80, textAlign: "right" },
-  cost: { width: 132, textAlign: "right" },
+  powder: { minWidth: 80, textAlign: "right" },
+  cost: { minWidth: 132, textAlign: "right" },
   outcome: { width: 184, paddingLeft: SPACE.s },
   shrink: { flexShrink: 1 },
   noButton: { width: SIZE.touch },
-});
+}));

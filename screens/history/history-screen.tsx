@@ -5,13 +5,23 @@ import { filterChoices } from "@/components/history/filter-view";
 import { useWording } from "@/components/wording";
 import { useStoredPages, useStoredQuery, useWorkspace } from "@/composition/react";
 import { useSignal } from "@/core/react/use-signal";
-import { ActionButton, Column, EmptyState, Page, Row, useWindowClass } from "@/design-system";
+import {
+  ActionButton,
+  Column,
+  EmptyState,
+  Page,
+  Row,
+  SPACE,
+  useWindowClass,
+} from "@/design-system";
 import { admitsOpenRun, isFiltered, NO_FILTER } from "@/domain/history/history-filter";
 import type { HistoryKey } from "@/domain/ports/run-history";
 import { ExportSheet } from "@/screens/history/export-sheet";
 import { RunPages } from "@/screens/history/run-pages";
 import { useHistoryFilter } from "@/screens/history/use-history-filter";
 import { type ScreenProps, showTab, useAppNavigation } from "@/screens/routes";
+
+const PANEL_WIDTH = 260;
 
 export function HistoryScreen({ route }: ScreenProps<"History">): ReactNode {
   const wording = useWording();
@@ -74,7 +84,13 @@ export function HistoryScreen({ route }: ScreenProps<"History">): ReactNode {
           </ScrollView>
         )}
         <Column grow>
-          <RunPages key={JSON.stringify(filter)} query={query} openRuns={openRuns} empty={empty} />
+          <RunPages
+            key={JSON.stringify(filter)}
+            query={query}
+            openRuns={openRuns}
+            empty={empty}
+            besideWidth={wide ? PANEL_WIDTH + SPACE.l : 0}
+          />
         </Column>
       </Row>
       {exporting && (
@@ -88,4 +104,4 @@ export function HistoryScreen({ route }: ScreenProps<"History">): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ side: { flexGrow: 0, flexShrink: 0, width: 260 } });
+const styles = StyleSheet.create({ side: { flexGrow: 0, flexShrink: 0, width: PANEL_WIDTH } });

@@ -1,15 +1,17 @@
 import type { InfiniteData, UseInfiniteQueryResult } from "@tanstack/react-query";
-import { type ReactElement, type ReactNode, useEffect, useState } from "react";
+import { type ReactElement, type ReactNode, useDeferredValue, useEffect, useState } from "react";
 import { FlatList, StyleSheet, useWindowDimensions } from "react-native";
 import { COLUMNS_FROM_WIDTH } from "@/components/history/run-row";
 import { headingAbove } from "@/components/history/run-row-view";
 import { useWording } from "@/components/wording";
-import { AppText, Column, EmptyState, LoadingState, SPACE, useSize } from "@/design-system";
+import { EmptyState, LoadingState, SPACE } from "@/design-system";
 import type { HistoryPage } from "@/domain/ports/run-history";
 import type { OpenRun } from "@/domain/recording/recorder";
 import { RunEntry } from "@/screens/history/run-entry";
 
-const ROWS_AT_FIRST = 10;
+const ROW_HEIGHT = { inColumns: 72, stacked: 112 };
+/** The title bar and the tabs. */
+const FRAME_HEIGHT = 140;
 const LARGE_TEXT = 1.15;
 
 type Props = {
@@ -17,26 +19,31 @@ type Props = {
   /** Listed above the stored ones. */
   openRuns?: readonly OpenRun[];
   empty: ReactElement;
+  /** The width of what stands beside the list. Measuring would draw each row twice. */
+  besideWidth?: number;
 };
 
 /** Runs under their days, read page by page as the list is scrolled. */
-export function RunPages({ query, openRuns = [], empty }: Props): ReactNode {
+export function RunPages({ query, openRuns = [], empty, besideWidth = 0 }: Props): ReactNode {
   const wording = useWording();
   const { t } = wording;
-  const [size, measure] = useSize();
-  const { fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const { data, hasNextPage, isFetching, isError, fetchNextPage } = query;
-  const pages = data?.pages ?? [];
+  // A page arrives as an urgent update, which React would otherwise draw in one piece.
+  const drawn = useDeferredValue(data);
+  const pages = drawn?.pages ?? [];
   const runs = [...openRuns.map((open) => open.record), ...pages.flatMap((page) => page.runs)];
 
   // Kept as state, since the list tells of its end only once, and a read may be under way just then.
   const [pagesWanted, setPagesWanted] = useState(1);
-  const wantsMore = hasNextPage && pages.length < pagesWanted;
+  const wantsMore = hasNextPage && (data?.pages.length ?? 0) < pagesWanted;
   useEffect(() => {
     if (data && wantsMore && !isFetching && !isError) fetchNextPage();
   }, [data, wantsMore, isFetching, isError, fetchNextPage]);
 
-  const inColumns = fontScale < LARGE_TEXT && size.width >= COLUMNS_FROM_WIDTH;
+  const listWidth = width - besideWidth - 2 * SPACE.l;
+  const inColumns = fontScale < LARGE_TEXT && listWidth >= COLUMNS_FROM_WIDTH;
+  const rowHeight = inColumns ? ROW_HEIGHT.inColumns : ROW_HEIGHT.stacked;
 
   function footer(): ReactElement | null {
     if (query.isError) {
@@ -51,41 +58,32 @@ export function RunPages({ query, openRuns = [], empty }: Props): ReactNode {
         />
       );
     }
-    if (query.isPending || hasNextPage) return <LoadingState label={t("history.loading")} />;
+    if (!drawn || hasNextPage) return <LoadingState label={t("history.loading")} />;
     return runs.length === 0 ? empty : null;
   }
 
   return (
     <FlatList
       testID="run-list"
-      onLayout={measure}
       data={runs}
       keyExtractor={(run) => `${run.id} ${run.endedAt === null}`}
-      initialNumToRender={ROWS_AT_FIRST}
-      windowSize={7}
+      initialNumToRender={Math.ceil((height - FRAME_HEIGHT) / rowHeight)}
+      maxToRenderPerBatch={4}
+      windowSize={3}
       onEndReached={() => setPagesWanted(pages.length + 1)}
       contentContainerStyle={styles.grow}
       ListFooterComponent={footer()}
       ListFooterComponentStyle={styles.grow}
-      renderItem={({ item: run, index }) => {
-        const heading = headingAbove(run, runs[index - 1], wording);
-        return (
-          <Column gap="s" style={styles.entry}>
-            {heading && (
-              <AppText role="heading" variant="label" tone="muted" style={styles.heading}>
-                {heading}
-              </AppText>
-            )}
-            <RunEntry run={run} live={openRuns[index]?.live} inColumns={inColumns} />
-          </Column>
-        );
-      }}
+      renderItem={({ item: run, index }) => (
+        <RunEntry
+          run={run}
+          live={openRuns[index]?.live}
+          heading={headingAbove(run, runs[index - 1], wording)}
+          inColumns={inColumns}
+        />
+      )}
     />
   );
 }
 
-const styles = StyleSheet.create({
-  grow: { flexGrow: 1 },
-  entry: { paddingBottom: SPACE.s },
-  heading: { paddingTop: SPACE.xs },
-});
+const styles = StyleSheet.create({ grow: { flexGrow: 1 } });
