@@ -9,7 +9,7 @@ import { CURRENCIES, type Currency } from "@/domain/costs/prices";
 
 export type Comparison = { chart: ChartView; notes: string[] };
 
-export type CompareView = {
+type CompareView = {
   /** Blank until a run is weighed. */
   efficiency: Comparison | null;
   /** One for each currency. */

@@ -5,7 +5,7 @@ import type { FigureProps, SharePart } from "@/design-system";
 import type { EfficiencyReport } from "@/domain/analysis/efficiency-report";
 import { CAUTIONS, type RunPool } from "@/domain/analysis/pool";
 
-export type OverviewView = {
+type OverviewView = {
   stats: (FigureProps & { label: string })[];
   /** Empty until a run is weighed. */
   shares: SharePart[];
@@ -17,7 +17,7 @@ export function pooledFigure(pool: RunPool, pct: number | null, wording: Wording
   const bounded = pct !== null && pool.counts.atMost > 0;
   return {
     ...wording.format.figure("percent", pct, 1),
-    prefix: bounded ? wording.t("efficiency.atMost") : undefined,
+    prefix: bounded ? wording.t("format.atMost") : undefined,
   };
 }
 

@@ -8,7 +8,7 @@ import {
   type Spared,
 } from "@/domain/analysis/savings";
 
-export type Advice = {
+type Advice = {
   key: string;
   lead: string;
   /** A sentence each, whose end is stressed. */

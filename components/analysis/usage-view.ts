@@ -12,9 +12,9 @@ const QUANTITIES = [
   { field: "energyKWh", kind: "energy", tone: "energy" },
 ] as const;
 
-export type UsageCard = { label: string; total: FigureProps; detail: string; chart: ChartView };
+type UsageCard = { label: string; total: FigureProps; detail: string; chart: ChartView };
 
-export type UsageView = {
+type UsageView = {
   cards: UsageCard[];
   /** Nothing has a price, so there is no chart of cost. */
   noPrice: boolean;

@@ -55,7 +55,7 @@ export function efficiencyHeadline(run: RunRecord, wording: Wording): HeadlineVi
   const aside = detailOf(result, wording);
   return {
     figure: format.figure("percent", pct),
-    bound: markers.includes("atMost") ? t("efficiency.atMost") : undefined,
+    bound: markers.includes("atMost") ? t("format.atMost") : undefined,
     text: format.atMost(format.amount("percent", pct), result.atMost),
     level: pct === null ? null : pct / 100,
     detail: aside.replace("\n", " "),

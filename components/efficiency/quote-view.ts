@@ -32,7 +32,7 @@ export type QuoteView = {
 };
 
 /** Today's default prices, and the run's powder as it is listed today. */
-export type PriceList = { prices: Prices; powder: Powder | undefined };
+type PriceList = { prices: Prices; powder: Powder | undefined };
 
 type Order = { parts: number; prices: Prices; incomplete: boolean };
 
@@ -75,11 +75,27 @@ function cardOf(label: string, line: QuoteLine, order: Order, wording: Wording):
   };
 }
 
-function notesOf(run: RunRecord, quote: Quote, list: PriceList, { t, format }: Wording): string[] {
+/** Why the quote's powder costs other than the summary's. */
+function repricedNote(run: RunRecord, list: PriceList, wording: Wording): string | null {
+  const text = ({ powderPerKg, currency }: Prices): string =>
+    wording.format.pricePerUnit("powderPrice", powderPerKg, currency);
+  const today = pricesWithPowder(list.prices, list.powder);
+  if (
+    run.prices.powderPerKg === null ||
+    today.powderPerKg === null ||
+    text(run.prices) === text(today)
+  )
+    return null;
+  return wording.t("efficiency.quote.repriced", { today: text(today), frozen: text(run.prices) });
+}
+
+function notesOf(run: RunRecord, quote: Quote, list: PriceList, wording: Wording): string[] {
+  const { t, format } = wording;
   const { parts, rejects, reclaimedKg } = run.weighIn;
   const rejectShare = quotient(rejects, parts);
   const withoutReclaim = reclaimedKg === null ? "noReclaim" : "doubtfulReclaim";
   const notes = [
+    repricedNote(run, list, wording),
     !quote.withReclaim && t(`efficiency.quote.${withoutReclaim}`),
     rejectShare &&
       t("efficiency.quote.rejects", { rate: format.amount("percent", rejectShare * 100) }),
@@ -128,4 +144,13 @@ export function quoteView(
     unpriced: quote.withoutReclaim.costs.unpriced,
     notes: notesOf(run, quote, list, wording),
   };
+}
+
+/** Why `quoteView` is blank. */
+export function whyUnquotable({
+  deleted,
+  weighIn,
+}: RunRecord): "deleted" | "allRejected" | "needsParts" {
+  if (deleted.sessions > 0) return "deleted";
+  return weighIn.parts ? "allRejected" : "needsParts";
 }

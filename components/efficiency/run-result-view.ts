@@ -4,7 +4,7 @@ import { type RunEfficiency, runEfficiency } from "@/domain/efficiency/run-effic
 import { runUsage } from "@/domain/recording/figures";
 import type { RunRecord } from "@/domain/recording/run";
 
-export type ResultTile = {
+type ResultTile = {
   label: string;
   value: string;
   unit?: string;
@@ -13,7 +13,7 @@ export type ResultTile = {
   detail?: string;
 };
 
-export type RunResultView = {
+type RunResultView = {
   /** Empty until there is an efficiency. */
   shares: SharePart[];
   /** Only the figures that the weigh-in has enough for. */
@@ -40,7 +40,10 @@ function sharesOf(run: RunRecord, result: RunEfficiency, wording: Wording): Shar
     amount: kg ?? 0,
     value: format.amount("mass", kg),
   });
-  const lost = format.atLeast(massAndCost(run, lostKg, result.lostCost, wording), result.atMost);
+  // Weights that cannot all be true leave the loss unknown, which is not the same as none.
+  const lost = result.plausible
+    ? format.atLeast(massAndCost(run, lostKg, result.lostCost, wording), result.atMost)
+    : t("format.blank");
   return [
     { label: t("efficiency.onParts"), tone: "efficiency", ...weighed(depositedKg) },
     { label: t("efficiency.reclaimed"), tone: "air", ...weighed(reclaimedKg) },
@@ -72,7 +75,7 @@ function tilesOf(run: RunRecord, result: RunEfficiency, { t, format }: Wording):
   if (result.utilisationPct !== null) {
     tiles.push({
       label: t("efficiency.withReclaim"),
-      prefix: result.atMost ? t("efficiency.atMost") : undefined,
+      prefix: result.atMost ? t("format.atMost") : undefined,
       ...format.figure("percent", result.utilisationPct),
     });
   }
@@ -87,6 +90,8 @@ function filmOf(run: RunRecord, result: RunEfficiency, wording: Wording): RunRes
   const { filmUm, excessKg, excessCost } = result;
   const { targetFilmUm } = run.weighIn;
   if (filmUm === null || excessKg === null || targetFilmUm === null) return null;
+  // A deposit above the powder sprayed would put a price on powder that was never used.
+  if (result.over100) return null;
   const target = format.amount("film", targetFilmUm);
   if (format.amount("film", filmUm) === target) {
     return { text: t("efficiency.target.on", { target }), onTarget: true };

@@ -1,7 +1,6 @@
 import { useState } from "react";
 import type { WeighInField } from "@/components/efficiency/weigh-in-view";
-import { type Form, numberField, useForm } from "@/components/forms";
-import type { FormField } from "@/components/forms/fields";
+import { type Form, type FormField, numberField, useForm } from "@/components/forms";
 import type { DepositMethod } from "@/domain/efficiency/weigh-in";
 import { WEIGH_IN_RULES } from "@/domain/input/field-rules";
 import { editRun, type RunEdit, type RunRecord } from "@/domain/recording/run";

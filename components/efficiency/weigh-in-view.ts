@@ -1,3 +1,4 @@
+import { dotted, runTitle } from "@/components/runs/run-title-view";
 import type { Wording } from "@/components/wording";
 import type { DepositMethod, WeighIn } from "@/domain/efficiency/weigh-in";
 import type { RunRecord } from "@/domain/recording/run";
@@ -47,7 +48,7 @@ export function refusedFieldsText(
   return t("efficiency.weighIn.fixFields", { fields: names.join(", ") });
 }
 
-export type CoatingGun = { deviceId: string; label: string; coated: boolean };
+type CoatingGun = { deviceId: string; label: string; coated: boolean };
 
 /** Empty when there is nothing to choose. */
 export function coatingGuns(run: RunRecord, { format }: Wording): CoatingGun[] {
@@ -61,7 +62,7 @@ export function coatingGuns(run: RunRecord, { format }: Wording): CoatingGun[] {
   return guns.length > 1 || guns.some((gun) => !gun.coated) ? guns : [];
 }
 
-export type Recall = { label: string; values: [keyof JobMemory, number][] };
+type Recall = { label: string; values: [keyof JobMemory, number][] };
 
 /** What the job remembers for fields that are still blank, as when it was named after Start. */
 export function recallOffer(
@@ -81,7 +82,5 @@ export function recallOffer(
 }
 
 /** "Garden gates · 11 Jan 2027, 11:02" */
-export function runCaption(run: RunRecord, { format }: Wording): string {
-  const name = run.job || run.group?.name || run.sessions[0]?.device.name;
-  return [name, format.instant("dateTime", run.startedAt)].filter(Boolean).join(" · ");
-}
+export const runCaption = (run: RunRecord, wording: Wording): string =>
+  dotted(runTitle(run, wording), wording.format.instant("dateTime", run.startedAt));

@@ -24,7 +24,7 @@ export function withDeviceToggled(chosen: readonly string[] | null, id: string):
   return next.length === 0 ? null : next;
 }
 
-export type CountView = { rows: number; headline: string; notes: string[] };
+type CountView = { rows: number; headline: string; notes: string[] };
 
 /** What the file will hold, said before it is written. */
 export function countView(
@@ -47,3 +47,7 @@ export function countView(
     ].filter((note) => note !== false),
   };
 }
+
+/** An export has no choice of group or weight, so its file can hold more than History lists. */
+export const outgrowsList = ({ groupId, needsWeight }: HistoryFilter): boolean =>
+  groupId !== null || needsWeight;

@@ -1,5 +1,7 @@
+import { periodText } from "@/components/analysis/period-view";
 import type { Wording } from "@/components/wording";
 import type { Choice } from "@/design-system";
+import { type Period, periodAt } from "@/domain/analysis/periods";
 import { byName } from "@/domain/catalogue/name-order";
 import { lastDayOf } from "@/domain/history/date-range";
 import { ALL_DATES, type DateRange, type HistoryFilter } from "@/domain/history/history-filter";
@@ -42,16 +44,27 @@ export function filterChoices(
   };
 }
 
-function rangeText(range: DateRange, { t, format }: Wording): string | null {
+/** A whole month or year, as Analysis hands over, goes by its name. */
+function wholePeriod({ fromMs, toMs }: DateRange): Period | undefined {
+  if (fromMs === null) return undefined;
+  return [periodAt("day", fromMs), periodAt("month", fromMs)].find(
+    (period) => period.fromMs === fromMs && period.toMs === toMs,
+  );
+}
+
+function rangeText(range: DateRange, wording: Wording): string | null {
+  const { t, format } = wording;
+  const period = wholePeriod(range);
+  if (period) return periodText(period, true, wording);
   const [from, to] = [range.fromMs, lastDayOf(range)].map((day) =>
     day === null ? null : format.instant("date", day),
   );
-  if (from && to) return from === to ? from : t("history.filter.between", { from, to });
+  if (from && to) return from === to ? from : t("history.between", { from, to });
   if (from) return t("history.filter.since", { date: from });
   return to ? t("history.filter.until", { date: to }) : null;
 }
 
-export type FilterTag = { key: string; label: string; without: HistoryFilter };
+type FilterTag = { key: string; label: string; without: HistoryFilter };
 
 /** The filters that are set in the sheet, each with the filter that is left without it. */
 export function filterTags(

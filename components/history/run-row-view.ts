@@ -1,3 +1,4 @@
+import { isSameDay } from "date-fns/isSameDay";
 import { efficiencyHeadline } from "@/components/efficiency/headline-view";
 import {
   dotted,
@@ -14,7 +15,7 @@ import { runEfficiency } from "@/domain/efficiency/run-efficiency";
 import { runUsage } from "@/domain/recording/figures";
 import type { RunRecord } from "@/domain/recording/run";
 
-export type RunRowView = {
+type RunRowView = {
   title: string;
   detail: string;
   powder: string;
@@ -43,12 +44,23 @@ function outcomeOf(run: RunRecord, wording: Wording): StateMark | null {
     : { label, icon: "warning", tone: "loss" };
 }
 
+/** A run is listed under the day on which it ended, so a start on another day is named. */
+function spanOf(run: RunRecord, wording: Wording): string {
+  const { t, format } = wording;
+  const { startedAt, endedAt } = run;
+  if (endedAt === null) return openSince(run, wording);
+  if (isSameDay(startedAt, endedAt)) return format.timeRange(startedAt, endedAt);
+  return t("history.between", {
+    from: format.instant("dayTime", startedAt),
+    to: format.instant("dayTime", endedAt),
+  });
+}
+
 /** The time leads, since that is what the eye runs down. The title is not repeated. */
 function detailOf(run: RunRecord, wording: Wording): string {
-  const { format } = wording;
-  const { startedAt, endedAt, job, group } = run;
+  const { job, group } = run;
   return dotted(
-    endedAt === null ? openSince(run, wording) : format.timeRange(startedAt, endedAt),
+    spanOf(run, wording),
     job && group?.name,
     (job || group) && gunNames(run.sessions, wording),
     run.powder?.name,

@@ -5,7 +5,7 @@ import { TextField } from "@/design-system";
 import type { Prices } from "@/domain/costs/prices";
 import { PRICE_RULES } from "@/domain/input/field-rules";
 
-export type PriceFields = Record<keyof typeof PRICE_RULES, FormField<number | null>>;
+type PriceFields = Record<keyof typeof PRICE_RULES, FormField<number | null>>;
 
 export function priceFields(prices: Prices): PriceFields {
   const field = (name: keyof PriceFields): FormField<number | null> =>

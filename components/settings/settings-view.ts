@@ -1,21 +1,14 @@
+import { COST_ITEMS } from "@/components/runs/cost-view";
 import type { Wording } from "@/components/wording";
 import type { Powder } from "@/domain/catalogue/entries";
 import type { Currency, Prices } from "@/domain/costs/prices";
-import type { PRICE_RULES } from "@/domain/input/field-rules";
-
-const PRICE_NAMES = ["powderPerKg", "airPerM3", "energyPerKWh"] as const;
-const PRICE_KINDS = {
-  powderPerKg: "powderPrice",
-  airPerM3: "airPrice",
-  energyPerKWh: "energyPrice",
-} as const satisfies Record<keyof typeof PRICE_RULES, string>;
 
 /** One line for each of the three prices. */
 export function pricesSummary(prices: Prices, { t, format }: Wording): string {
-  return PRICE_NAMES.map((name) =>
+  return COST_ITEMS.map(({ per, price }) =>
     t("settings.prices.summary", {
-      name: t(`settings.prices.named.${name}`),
-      price: format.pricePerUnit(PRICE_KINDS[name], prices[name], prices.currency),
+      name: t(`settings.prices.named.${price}`),
+      price: format.pricePerUnit(per, prices[price], prices.currency),
     }),
   ).join("\n");
 }

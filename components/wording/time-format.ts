@@ -17,6 +17,8 @@ const STYLES = {
   weekdayDate: { ...DAY_AND_MONTH, weekday: "short", year: "numeric" },
   /** 11 Jan 2027, 11:02 */
   dateTime: { ...DAY_AND_MONTH, year: "numeric", ...TIME_OF_DAY },
+  /** 11 Jan, 11:02 */
+  dayTime: { ...DAY_AND_MONTH, ...TIME_OF_DAY },
   /** Jan */
   month: { month: "short" },
   /** January 2027 */
@@ -25,7 +27,7 @@ const STYLES = {
   year: { year: "numeric" },
 } as const satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-export type InstantStyle = keyof typeof STYLES;
+type InstantStyle = keyof typeof STYLES;
 
 /** Instants are milliseconds since 1970, and read in the device's time zone. */
 export type TimeFormat = {
@@ -63,10 +65,17 @@ function stopwatch(ms: number): string {
 export function createTimeFormat(t: Translate, locale: string): TimeFormat {
   const formatters = new Map<string, Intl.DateTimeFormat>();
 
+  // A 12-hour clock is written without a leading zero: "4:43 AM".
+  function formatterOf(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
+    const padded = new Intl.DateTimeFormat(locale, options);
+    if (!padded.resolvedOptions().hour12) return padded;
+    return new Intl.DateTimeFormat(locale, { ...options, hour: "numeric" });
+  }
+
   function instant(style: InstantStyle, at: number): string {
     // A formatter keeps the zone that it was made in, and the device's zone can change.
     const key = `${style} ${new Date(at).getTimezoneOffset()}`;
-    const formatter = formatters.get(key) ?? new Intl.DateTimeFormat(locale, STYLES[style]);
+    const formatter = formatters.get(key) ?? formatterOf(STYLES[style]);
     formatters.set(key, formatter);
     return formatter.format(at);
   }

@@ -4,7 +4,7 @@ import type { UnitSystem } from "@/domain/preferences";
 import { type Translate, translator } from "@/i18n/translator";
 
 /** The one place where stored values become text. */
-export type Format = NumberFormat & TimeFormat;
+type Format = NumberFormat & TimeFormat;
 
 /** What a view function needs to put state into words. */
 export type Wording = { t: Translate; format: Format };

@@ -23,7 +23,7 @@ export type ChartData = {
 
 export type ChartKind = "bar" | "line";
 
-export type PlacedBar = { x: number; y: number; tone: Tone; hatched: boolean };
+type PlacedBar = { x: number; y: number; tone: Tone; hatched: boolean };
 
 /** The part of a category's width that its bars take. */
 export const BAR_SHARE = 0.72;

@@ -4,7 +4,6 @@ export const common = {
   close: "Close",
   back: "Back",
   done: "Done",
-  edit: "Edit",
   delete: "Delete",
   tryAgain: "Try again",
   saveFailed: "Not saved: {{cause}}",
@@ -12,7 +11,7 @@ export const common = {
   refused: {
     openSession: "A session is still open. Stop or finish it first.",
     favouritesFull: "You can have {{max}} favourites. Remove one first.",
-    runDeleted: "This run has been deleted.",
+    runDeleted: "This recording has been deleted.",
     hiddenRecords: "This would also delete your real records. Switch the demo off first.",
   },
 } as const;

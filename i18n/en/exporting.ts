@@ -18,6 +18,7 @@ export const exporting = {
   open_other: "{{count, number}} sessions are still open, and are marked incomplete.",
   unrecorded_one: "{{count, number}} gun was not recorded, and has a row without figures.",
   unrecorded_other: "{{count, number}} guns were not recorded, and have rows without figures.",
+  unfiltered: "Only dates and devices narrow the file, not History’s other filters.",
   tooLong: "A spreadsheet opens only the first {{max, number}} rows. Fewer days would fit.",
   share: "Export and share",
   progress: "{{rows, number}} of {{of, number}} rows",

@@ -3,6 +3,7 @@ export const history = {
   loading: "Reading the history…",
   unreadable: "The history could not be read",
   stillOpen: "Still open",
+  between: "{{from}} – {{to}}",
   needsWeight: "Needs a weight",
   empty: {
     title: "No sessions yet",
@@ -30,7 +31,6 @@ export const history = {
     allDates: "All dates",
     since: "From {{date}}",
     until: "Until {{date}}",
-    between: "{{from}} – {{to}}",
     remove: "Remove the filter {{name}}",
     clear: "Clear filters",
   },

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useServices } from "@/composition/react";
 import { type Grain, isWithin, type Period, periodAt } from "@/domain/analysis/periods";
 
-export type PeriodChoice = {
+type PeriodChoice = {
   period: Period;
   /** The day that a finer range would show. */
   at: number;

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { Footnotes } from "@/components/efficiency/footnotes";
 import { QuoteCard } from "@/components/efficiency/quote-card";
-import { type QuoteView, quoteView } from "@/components/efficiency/quote-view";
+import { type QuoteView, quoteView, whyUnquotable } from "@/components/efficiency/quote-view";
 import { runCaption } from "@/components/efficiency/weigh-in-view";
 import { numberField, useForm } from "@/components/forms";
 import { useWording } from "@/components/wording";
@@ -107,7 +107,7 @@ function QuoteCautions({ view }: { view: QuoteView }): ReactNode {
 function NothingToScale({ run }: { run: RunRecord }): ReactNode {
   const { t } = useWording();
   const navigation = useAppNavigation();
-  const reason = run.deleted.sessions > 0 ? "deleted" : "needsParts";
+  const reason = whyUnquotable(run);
   const enterParts = {
     label: t("efficiency.quote.enterParts"),
     onPress: () => navigation.navigate("WeighIn", { runId: run.id }, { pop: true }),
@@ -117,7 +117,7 @@ function NothingToScale({ run }: { run: RunRecord }): ReactNode {
       icon="request-quote"
       title={t(`efficiency.quote.${reason}`)}
       message={t(`efficiency.quote.${reason}Body`)}
-      actions={reason === "needsParts" ? [enterParts] : []}
+      actions={reason === "deleted" ? [] : [enterParts]}
     />
   );
 }

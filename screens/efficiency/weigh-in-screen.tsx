@@ -20,6 +20,7 @@ import {
   useToaster,
   useWindowClass,
 } from "@/design-system";
+import { runEfficiency } from "@/domain/efficiency/run-efficiency";
 import type { RunRecord } from "@/domain/recording/run";
 import { WithRun } from "@/screens/efficiency/with-run";
 import { useAttempt } from "@/screens/hooks/use-attempt";
@@ -64,7 +65,7 @@ function WeighInPage({ stored }: { stored: RunRecord }): ReactNode {
 
   const openQuote = (): void => navigation.navigate("Quote", { runId: stored.id }, { pop: true });
   // An open run has sprayed only part of what its parts will take.
-  const quotable = stored.endedAt !== null && draft.run.weighIn.parts !== null;
+  const quotable = stored.endedAt !== null && runEfficiency(draft.run).goodParts !== null;
   const hero = <FirstPassHero headline={headline} />;
   const balance = (
     <>

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from "react";
+import { Footnotes } from "@/components/efficiency/footnotes";
 import { ExportFields } from "@/components/export/export-fields";
-import { countView, firstRequest } from "@/components/export/export-view";
+import { countView, firstRequest, outgrowsList } from "@/components/export/export-view";
 import { useWording } from "@/components/wording";
 import { useServices, useStoredQuery } from "@/composition/react";
 import {
@@ -88,6 +89,7 @@ export function ExportSheet({ filter, devices, onClose }: Props): ReactNode {
       closeLabel={t("common.close")}
       footer={footer}
     >
+      {outgrowsList(filter) && <Footnotes notes={[t("exporting.unfiltered")]} />}
       <ExportFields
         request={request}
         devices={devices}

@@ -5,7 +5,7 @@ import { causeOf } from "@/core/errors";
 import type { ExportRequest } from "@/domain/export/export-request";
 import type { ExportOutcome, ExportProgress } from "@/domain/export/exporter";
 
-export type ExportJob = {
+type ExportJob = {
   /** Blank unless a file is being written. */
   progress: ExportProgress | null;
   failure: string | null;

@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { efficiencyHeadline } from "@/components/efficiency/headline-view";
-import { quoteView } from "@/components/efficiency/quote-view";
+import { quoteView, whyUnquotable } from "@/components/efficiency/quote-view";
 import { runResultView } from "@/components/efficiency/run-result-view";
 import { recallOffer, refusedFieldsText } from "@/components/efficiency/weigh-in-view";
 import { createWording } from "@/components/wording";
@@ -58,6 +58,15 @@ describe("a run's result", () => {
     expect(film.text).toBe("The film is over its 70 µm target. The excess took 0.38 kg (€3.75).");
   });
 
+  it("puts no figure on the loss or the excess of weights that cannot be true", () => {
+    const rack = manualRack();
+    const heavy = { ...rack, weighIn: { ...rack.weighIn, method: "deposit", depositedKg: 30 } };
+    expect(runResultView(heavy, metric).film).toBeNull();
+    expect(runResultView(heavy, metric).shares[2].value).toBe("—");
+    const overReclaimed = weighedRun([1], { depositedKg: 0.6, reclaimedKg: 0.6 });
+    expect(runResultView(overReclaimed, metric).shares[2].value).toBe("—");
+  });
+
   it("prices a square foot in imperial", () => {
     expect(tilesOf(manualRack(), imperial)).toContain("Per ft² €0.19");
   });
@@ -106,6 +115,20 @@ describe("a quote", () => {
     ]);
   });
 
+  it("names both powder prices where today's is not the recorded one", () => {
+    const notesAt = (pricePerKg) =>
+      quoteView(run, 1, { prices, powder: { pricePerKg } }, metric).notes;
+    expect(notesAt(12)[0]).toBe(
+      "Today’s powder price is €12.00/kg. The recording was costed at €10.00/kg.",
+    );
+    expect(notesAt(10).join()).not.toContain("Today’s");
+  });
+
+  it("does not ask for a part count where every part was rejected", () => {
+    expect(whyUnquotable(weighedRun([1], { parts: 4, rejects: 4 }))).toBe("allRejected");
+    expect(whyUnquotable(weighedRun([1]))).toBe("needsParts");
+  });
+
   it("says so when that powder has gone, and takes the default price", () => {
     const { cards, notes } = quoteView(run, 500, { prices, powder: undefined }, metric);
     expect(cards[0].items[0].arithmetic).toBe("125.00 kg × €8.00");
@@ -138,14 +161,14 @@ describe("a quote", () => {
   it("warns when the parts took more powder than the run recorded", () => {
     const heavy = weighedRun([1], { depositedKg: 1.4, parts: 10 });
     expect(quoteView(heavy, 100, { prices }, metric).cautions).toEqual([
-      expect.stringMatching(/deposit is more than it sprayed/),
+      expect.stringMatching(/deposit is more than was sprayed/),
     ]);
   });
 
   it("is a lower bound when the run is incomplete", () => {
     const view = quoteView(withGap({ parts: 1 }), 10, { prices, powder: undefined }, metric);
     expect(view).toMatchObject({
-      basis: "This run took at least 0.50 kg for 1 good part.",
+      basis: "Scaled from at least 0.50 kg for 1 good part, at today’s prices.",
       cautions: [expect.stringMatching(/unrecorded/)],
       cards: [{ powder: { prefix: "at least" }, cost: { prefix: "at least" } }],
     });

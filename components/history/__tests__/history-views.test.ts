@@ -41,6 +41,21 @@ it("does not show an impossible weight as a success", () => {
   expect(outcome).toEqual({ label: "100% · Capped", icon: "warning", tone: "loss" });
 });
 
+it("names both days of a run that did not end on the day it began", () => {
+  const run = weighedRun([1], {}, { startedAt: 9 * 3_600_000, endedAt: 3 * DAY + 11 * 3_600_000 });
+  expect(runRowView(run, wording).detail).toMatch(/^1 Jan, 09:00 – 4 Jan, 11:00/);
+});
+
+it("calls a filter of a whole month or year by its name", () => {
+  const label = (days) =>
+    filterTags(
+      { ...NO_FILTER, fromMs: 0, toMs: days * DAY },
+      { devices: [], groups: [] },
+      wording,
+    )[0].label;
+  expect([31, 365, 30].map(label)).toEqual(["Jan 1970", "1970", "1 Jan 1970 – 30 Jan 1970"]);
+});
+
 it("heads each day once", () => {
   const runs = [null, DAY + 5, DAY, DAY - 1].map((endedAt) => weighedRun([1], {}, { endedAt }));
   expect(runs.map((run, at) => headingAbove(run, runs[at - 1], wording))).toEqual([

@@ -86,6 +86,14 @@ describe("time", () => {
     expect([metric.duration(ms), metric.stopwatch(ms)]).toEqual([duration, stopwatch]);
   });
 
+  it("pads the hour only on a 24-hour clock", () => {
+    const early = new Date(2027, 0, 6, 4, 43).getTime();
+    const timeIn = (locale) =>
+      createWording({ locale, unitSystem: "metric" }).format.instant("time", early);
+    expect(timeIn("en-US")).toMatch(/^4:43\sAM$/);
+    expect(timeIn("de-DE")).toBe("04:43");
+  });
+
   it("reads instants in local time", () => {
     expect(metric.timeRange(at, at + 300_000)).toBe("13:20–13:25");
     expect(metric.instant("date", at)).toBe("11 Jan 2027");
