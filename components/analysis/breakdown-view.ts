@@ -15,7 +15,7 @@ const NAMED_IN_CREW = 4;
 /** Where a row or a link leads. */
 export type RunsLink = { title: string; runIds: readonly number[] };
 
-export type RowView = {
+export type PoolRowView = {
   key: string;
   label: string;
   facts: string[];
@@ -71,7 +71,7 @@ function rowOf(
   pool: RunPool,
   facts: string[],
   wording: Wording,
-): RowView {
+): PoolRowView {
   const markers = (["estimate", "doubtful"] as const)
     .filter((marker) => pool.counts[marker] > 0)
     .map((marker) => wording.t(`analysis.marker.${marker}`));
@@ -90,14 +90,14 @@ export function breakdownRows(
   rows: readonly BreakdownRow[],
   dimension: Exclude<Dimension, "gun">,
   wording: Wording,
-): RowView[] {
+): PoolRowView[] {
   return rows.map(({ subject, pool }) => {
     const label = subjectName(subject, dimension, wording);
     return rowOf(subject.key, label, pool, poolFacts(pool, wording), wording);
   });
 }
 
-function gunRow(gun: GunSummary, wording: Wording): RowView {
+function gunRow(gun: GunSummary, wording: Wording): PoolRowView {
   const { t, format } = wording;
   const count = gun.alone.counts.weighed;
   const facts = [
@@ -110,7 +110,7 @@ function gunRow(gun: GunSummary, wording: Wording): RowView {
   return { ...row, link: { title: gun.name, runIds: gun.runIds } };
 }
 
-function crewRow({ guns, pool }: Crew, wording: Wording): RowView {
+function crewRow({ guns, pool }: Crew, wording: Wording): PoolRowView {
   const { t } = wording;
   const names = guns.map((gun) => gun.name);
   const label =
@@ -122,7 +122,7 @@ function crewRow({ guns, pool }: Crew, wording: Wording): RowView {
 }
 
 /** A gun's own figure comes from the racks that it coated alone. Shared racks have rows of their own. */
-export function gunRows({ guns, crews }: GunReport, wording: Wording): RowView[] {
+export function gunRows({ guns, crews }: GunReport, wording: Wording): PoolRowView[] {
   return [
     ...crews.map((crew) => crewRow(crew, wording)),
     ...guns.map((gun) => gunRow(gun, wording)),

@@ -6,7 +6,7 @@ import {
   type RunsLink,
   subjectName,
 } from "@/components/analysis/breakdown-view";
-import { type OpensRuns, RunRows } from "@/components/analysis/run-rows";
+import { type OpensRuns, PoolRows } from "@/components/analysis/pool-rows";
 import { WhereToSave } from "@/components/analysis/where-to-save";
 import { useWording } from "@/components/wording";
 import { ListRow, Panel, Segments, SelectField } from "@/design-system";
@@ -27,7 +27,7 @@ function ByRecipe({ recipes, onOpenRuns }: OpensRuns & { recipes: RecipeBreakdow
   const runIds = recipes.leftOut;
   return (
     <>
-      <RunRows rows={breakdownRows(recipes.rows, "recipe", wording)} onOpenRuns={onOpenRuns} />
+      <PoolRows rows={breakdownRows(recipes.rows, "recipe", wording)} onOpenRuns={onOpenRuns} />
       {runIds.length > 0 && (
         <ListRow
           icon="call-split"
@@ -84,7 +84,7 @@ export function Breakdown({ report, byGun, onOpenRuns }: Props): ReactNode {
         <ByRecipe recipes={(job ?? report).recipes} onOpenRuns={openWithinJob} />
       )}
       {(dimension === "job" || dimension === "powder") && (
-        <RunRows
+        <PoolRows
           key={dimension}
           rows={breakdownRows(report[`${dimension}s`], dimension, wording)}
           onOpenRuns={onOpenRuns}

@@ -2,10 +2,9 @@ import { type ReactNode, useMemo } from "react";
 import { AnalysisChart } from "@/components/analysis/analysis-chart";
 import { gunRows } from "@/components/analysis/breakdown-view";
 import { CardGrid } from "@/components/analysis/card-grid";
+import { NoPrices, NothingWeighed } from "@/components/analysis/chart-stand-ins";
 import { type Comparison, compareView } from "@/components/analysis/compare-view";
-import { NoPrices } from "@/components/analysis/no-prices";
-import { NothingWeighed } from "@/components/analysis/overview";
-import { type OpensRuns, RunRows } from "@/components/analysis/run-rows";
+import { type OpensRuns, PoolRows } from "@/components/analysis/pool-rows";
 import { Footnotes } from "@/components/efficiency/footnotes";
 import { useWording } from "@/components/wording";
 import { Panel } from "@/design-system";
@@ -38,7 +37,7 @@ export function GunComparison({ report, onOpenRuns, onSetPrices }: Props): React
           <NoPrices label={wording.t("analysis.guns.costPerHour")} onSetPrices={onSetPrices} />
         )}
       </CardGrid>
-      <RunRows rows={gunRows(report, wording)} onOpenRuns={onOpenRuns} />
+      <PoolRows rows={gunRows(report, wording)} onOpenRuns={onOpenRuns} />
     </>
   );
 }

@@ -1,11 +1,9 @@
-import { type ReactNode, useMemo } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { AnalysisChart } from "@/components/analysis/analysis-chart";
-import { overviewView, trendView } from "@/components/analysis/overview-view";
+import { overviewView } from "@/components/analysis/overview-view";
 import { Footnotes } from "@/components/efficiency/footnotes";
 import { useWording } from "@/components/wording";
-import { AppText, Column, Panel, Row, ShareBar, Stat, useWindowClass } from "@/design-system";
-import type { EfficiencyReport } from "@/domain/analysis/efficiency-report";
+import { Column, Panel, Row, ShareBar, Stat, useWindowClass } from "@/design-system";
 import type { RunPool } from "@/domain/analysis/pool";
 
 export function Overview({ pool }: { pool: RunPool }): ReactNode {
@@ -26,28 +24,6 @@ export function Overview({ pool }: { pool: RunPool }): ReactNode {
           <Footnotes notes={notes} />
         </Column>
       )}
-    </Panel>
-  );
-}
-
-/** Stands where a chart of efficiency would be. */
-export function NothingWeighed(): ReactNode {
-  const { t } = useWording();
-  return (
-    <Panel grow hatched label={t("efficiency.firstPass")}>
-      <AppText variant="heading">{t("analysis.efficiency.noTrend")}</AppText>
-      <AppText>{t("analysis.efficiency.noTrendBody")}</AppText>
-    </Panel>
-  );
-}
-
-export function Trend({ report }: { report: EfficiencyReport }): ReactNode {
-  const wording = useWording();
-  const chart = useMemo(() => trendView(report, wording), [report, wording]);
-  if (!chart) return <NothingWeighed />;
-  return (
-    <Panel grow gap="s" label={chart.title}>
-      <AnalysisChart chart={chart} height={180} />
     </Panel>
   );
 }

@@ -1,7 +1,7 @@
 import { type ReactNode, useMemo } from "react";
 import { AnalysisChart } from "@/components/analysis/analysis-chart";
 import { CardGrid } from "@/components/analysis/card-grid";
-import { NoPrices } from "@/components/analysis/no-prices";
+import { NoPrices } from "@/components/analysis/chart-stand-ins";
 import { usageView } from "@/components/analysis/usage-view";
 import { Footnotes } from "@/components/efficiency/footnotes";
 import { useWording } from "@/components/wording";

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import type { OpensRuns } from "@/components/analysis/run-rows";
+import type { OpensRuns } from "@/components/analysis/pool-rows";
 import { savingsView } from "@/components/analysis/savings-view";
 import { ShowMore } from "@/components/analysis/show-more";
 import { useWording } from "@/components/wording";

@@ -9,7 +9,7 @@ export function FirstPassHero({ headline }: { headline: HeadlineView }): ReactNo
     <LevelHero
       testID="first-pass"
       label={[t("efficiency.firstPass"), ...headline.markers].join(" · ")}
-      tone="efficiency"
+      tone={headline.tone}
       ratio={headline.level}
       hatched={headline.level === null}
       prefix={headline.bound}

@@ -40,14 +40,17 @@ function costOf(costs: Costs, order: Order, { t, format }: Wording): QuoteCardVi
   if (costs.total === null) return { value: t("format.blank"), detail: t("format.noPrice") };
   const value = format.money(costs.total, costs.currency);
   const each = costs.total / order.parts;
+  const understated = order.incomplete || costs.unpriced;
+  const rate = (cost: number): string =>
+    format.atLeast(format.money(cost, costs.currency), understated);
   const rates = {
-    cost: format.money(each, costs.currency),
-    lotCost: format.money(each * LOT_PARTS, costs.currency),
+    cost: rate(each),
+    lotCost: rate(each * LOT_PARTS),
     lot: format.amount("count", LOT_PARTS),
   };
   return {
     value,
-    prefix: format.boundOf("atLeast", value, order.incomplete || costs.unpriced),
+    prefix: format.boundOf("atLeast", value, understated),
     detail: t(`efficiency.quote.${each < SMALL_PART_COST ? "perLot" : "perPart"}`, rates),
   };
 }

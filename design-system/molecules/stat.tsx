@@ -42,7 +42,8 @@ export function FigureTile({
   hatched,
   ...figure
 }: Props & { hatched?: boolean }): ReactNode {
-  const written = `${figure.value}${figure.unit ?? ""}`.length * CHARACTER_WIDTH + 2 * SPACE.s;
+  const text = `${figure.prefix ?? ""}${figure.value}${figure.unit ?? ""}`;
+  const written = text.length * CHARACTER_WIDTH + 2 * SPACE.s;
   const flexBasis = Math.max(TILE_WIDTH, written) * useFontScale(MAX_SCALE.text);
   return (
     <Panel

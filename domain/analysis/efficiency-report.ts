@@ -60,7 +60,10 @@ export function efficiencyReport(period: Period, runs: readonly RunFacts[]): Eff
     whole: poolRuns(runs),
     trend: trendOf(period, runs),
     recipes: recipesOf(runs),
-    jobs: byJob(runs).map(jobOf).sort(bestFirst),
+    // Jobs differ in their parts, so they are no ranking, and of hundreds the largest matter most.
+    jobs: byJob(runs)
+      .map(jobOf)
+      .sort((a, b) => b.pool.powderKg - a.pool.powderKg),
     powders: byPowder(runs).map(rowOf).sort(bestFirst),
     needingWeight: runs.filter(lacksWeight).length,
   };

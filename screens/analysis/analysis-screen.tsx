@@ -4,7 +4,9 @@ import { periodText } from "@/components/analysis/period-view";
 import { useWording } from "@/components/wording";
 import { Page, PeriodStepper, Row, Segments, useWindowClass } from "@/design-system";
 import { GRAINS } from "@/domain/analysis/periods";
-import { ComparePane, EfficiencyPane, UsagePane } from "@/screens/analysis/panes";
+import { ComparePane } from "@/screens/analysis/compare-pane";
+import { EfficiencyPane } from "@/screens/analysis/efficiency-pane";
+import { UsagePane } from "@/screens/analysis/usage-pane";
 import { usePeriod } from "@/screens/analysis/use-period";
 
 const VIEWS = ["usage", "efficiency", "compare"] as const;

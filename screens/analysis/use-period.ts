@@ -3,6 +3,8 @@ import { useState } from "react";
 import { useServices } from "@/composition/react";
 import { type Grain, isWithin, type Period, periodAt } from "@/domain/analysis/periods";
 
+export type PeriodProps = { period: Period; onGoTo(instant: number): void };
+
 type PeriodChoice = {
   period: Period;
   /** The day that a finer range would show. */

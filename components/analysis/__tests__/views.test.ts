@@ -104,6 +104,16 @@ describe("efficiency", () => {
     ]);
   });
 
+  it("lists the jobs that took most powder first, however well they did", () => {
+    const job = (name, kg, depositedKg) => weighedRun([kg], { depositedKg }, { job: name });
+    const { jobs } = analyse([job("Sample", 1, 0.9), job("Gates", 50, 20), job("Frames", 9, null)]);
+    expect(breakdownRows(jobs, "job", metric).map((row) => row.label)).toEqual([
+      "Gates",
+      "Frames",
+      "Sample",
+    ]);
+  });
+
   it("prices a row by the square foot in imperial", () => {
     const rows = breakdownRows(
       analyse([manualRack(), weighedRun([1])]).powders,

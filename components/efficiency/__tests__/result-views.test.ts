@@ -32,6 +32,7 @@ describe("the headline", () => {
   it("reads at most where data is missing", () => {
     expect(efficiencyHeadline(withGap({ depositedKg: 0.3 }), metric)).toMatchObject({
       text: "at most 60%",
+      tone: "efficiency",
       detail: "0.30 of 0.50 kg",
       markers: ["Data missing"],
     });
@@ -39,7 +40,7 @@ describe("the headline", () => {
 
   it("explains a capped figure in the displayed unit", () => {
     const headline = efficiencyHeadline(weighedRun([0.5], { depositedKg: 0.6 }), imperial);
-    expect(headline).toMatchObject({ text: "100%", markers: ["Capped"] });
+    expect(headline).toMatchObject({ text: "100%", tone: "loss", markers: ["Capped"] });
     expect(headline.problems).toEqual([expect.stringMatching(/^1.32 lb .* 1.10 lb sprayed.*tare/)]);
   });
 });
@@ -170,7 +171,12 @@ describe("a quote", () => {
     expect(view).toMatchObject({
       basis: "Scaled from at least 0.50 kg for 1 good part, at today’s prices.",
       cautions: [expect.stringMatching(/unrecorded/)],
-      cards: [{ powder: { prefix: "at least" }, cost: { prefix: "at least" } }],
+      cards: [
+        {
+          powder: { prefix: "at least" },
+          cost: { prefix: "at least", detail: "at least €4.01 a part" },
+        },
+      ],
     });
   });
 });

@@ -1,63 +1,32 @@
-import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { Breakdown } from "@/components/analysis/breakdown";
 import { gunRows, type RunsLink } from "@/components/analysis/breakdown-view";
-import { GunComparison } from "@/components/analysis/gun-comparison";
-import { Overview, Trend } from "@/components/analysis/overview";
-import { type OpensRuns, RunRows } from "@/components/analysis/run-rows";
-import { UsageCharts } from "@/components/analysis/usage-charts";
+import { Overview } from "@/components/analysis/overview";
+import { type OpensRuns, PoolRows } from "@/components/analysis/pool-rows";
+import { Trend } from "@/components/analysis/trend";
 import { Footnotes } from "@/components/efficiency/footnotes";
 import { useWording } from "@/components/wording";
 import { useStoredQuery } from "@/composition/react";
 import { ListRow, TwoPane } from "@/design-system";
 import { efficiencyReport } from "@/domain/analysis/efficiency-report";
-import { type GunReport, gunReport } from "@/domain/analysis/gun-report";
 import type { Period } from "@/domain/analysis/periods";
-import { readUsage } from "@/domain/analysis/usage";
-import { NoSessions, type PeriodProps, Reading } from "@/screens/analysis/reading";
+import { NoSessions } from "@/screens/analysis/no-sessions";
+import { OnceRead } from "@/screens/analysis/once-read";
+import { useGunReport } from "@/screens/analysis/use-gun-report";
+import type { PeriodProps } from "@/screens/analysis/use-period";
 import { showTab, useAppNavigation } from "@/screens/routes";
-
-const KEEP = { keepPrevious: true };
-
-const useGunReport = (period: Period): UseQueryResult<GunReport> =>
-  useStoredQuery(
-    ["analysis", "guns", period],
-    async ({ analysis }) => gunReport(await analysis.runsWithGuns(period)),
-    KEEP,
-  );
-
-export function UsagePane(props: PeriodProps): ReactNode {
-  const { t } = useWording();
-  const navigation = useAppNavigation();
-  const query = useStoredQuery(
-    ["analysis", "usage", props.period],
-    ({ analysis }) => readUsage(analysis, props.period),
-    { ...KEEP, followSamples: true },
-  );
-  return (
-    <Reading query={query}>
-      {(usage) =>
-        usage.total.recorded ? (
-          <UsageCharts usage={usage} onSetPrices={() => navigation.navigate("Prices")} />
-        ) : (
-          <NoSessions {...props} message={t("analysis.emptyBody")} />
-        )
-      }
-    </Reading>
-  );
-}
 
 function ByGun({ period, onOpenRuns }: OpensRuns & { period: Period }): ReactNode {
   const wording = useWording();
   return (
-    <Reading query={useGunReport(period)}>
+    <OnceRead query={useGunReport(period)}>
       {(report) => (
         <>
-          <RunRows rows={gunRows(report, wording)} onOpenRuns={onOpenRuns} />
+          <PoolRows rows={gunRows(report, wording)} onOpenRuns={onOpenRuns} />
           <Footnotes notes={report.crews.length > 0 ? [wording.t("efficiency.note.shared")] : []} />
         </>
       )}
-    </Reading>
+    </OnceRead>
   );
 }
 
@@ -86,10 +55,10 @@ export function EfficiencyPane(props: PeriodProps): ReactNode {
   const query = useStoredQuery(
     ["analysis", "efficiency", period],
     async ({ analysis }) => efficiencyReport(period, await analysis.runs(period)),
-    KEEP,
+    { keepPrevious: true },
   );
   return (
-    <Reading query={query}>
+    <OnceRead query={query}>
       {(report) =>
         report.whole.runIds.length === 0 ? (
           <NoSessions {...props} message={t("analysis.emptyEnded")} />
@@ -114,26 +83,6 @@ export function EfficiencyPane(props: PeriodProps): ReactNode {
           />
         )
       }
-    </Reading>
-  );
-}
-
-export function ComparePane(props: PeriodProps): ReactNode {
-  const { t } = useWording();
-  const navigation = useAppNavigation();
-  return (
-    <Reading query={useGunReport(props.period)}>
-      {(report) =>
-        report.guns.length === 0 ? (
-          <NoSessions {...props} message={t("analysis.emptyEnded")} />
-        ) : (
-          <GunComparison
-            report={report}
-            onOpenRuns={(link) => navigation.navigate("RunList", link)}
-            onSetPrices={() => navigation.navigate("Prices")}
-          />
-        )
-      }
-    </Reading>
+    </OnceRead>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import type { RowView, RunsLink } from "@/components/analysis/breakdown-view";
+import type { PoolRowView, RunsLink } from "@/components/analysis/breakdown-view";
 import { ShowMore } from "@/components/analysis/show-more";
 import { AppText, Column, Figure, Level, Row, SIZE, SPACE } from "@/design-system";
 
@@ -12,7 +12,7 @@ export type OpensRuns = { onOpenRuns(link: RunsLink): void };
 const unbroken = (fact: string): string => fact.replace(/ /g, "\u00a0");
 
 // The facts run under the figure, since beside it a phone leaves them a word a line.
-function RunRow({ row, onOpenRuns }: OpensRuns & { row: RowView }): ReactNode {
+function PoolRow({ row, onOpenRuns }: OpensRuns & { row: PoolRowView }): ReactNode {
   const { label, facts, figure, ratio, shared, link } = row;
   return (
     <Level
@@ -34,13 +34,13 @@ function RunRow({ row, onOpenRuns }: OpensRuns & { row: RowView }): ReactNode {
 }
 
 /** Each row is filled to its first pass, and leads to its runs. */
-export function RunRows({ rows, onOpenRuns }: OpensRuns & { rows: RowView[] }): ReactNode {
+export function PoolRows({ rows, onOpenRuns }: OpensRuns & { rows: PoolRowView[] }): ReactNode {
   return (
     <Column gap="s">
       <ShowMore
         items={rows}
         first={FIRST_ROWS}
-        draw={(row) => <RunRow key={row.key} row={row} onOpenRuns={onOpenRuns} />}
+        draw={(row) => <PoolRow key={row.key} row={row} onOpenRuns={onOpenRuns} />}
       />
     </Column>
   );

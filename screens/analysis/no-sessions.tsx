@@ -1,0 +1,26 @@
+import type { ReactNode } from "react";
+import { useWording } from "@/components/wording";
+import { useStoredQuery } from "@/composition/react";
+import { EmptyState } from "@/design-system";
+import { isWithin } from "@/domain/analysis/periods";
+import { lastInstantOf } from "@/domain/recording/figures";
+import type { PeriodProps } from "@/screens/analysis/use-period";
+
+export function NoSessions({
+  period,
+  onGoTo,
+  message,
+}: PeriodProps & { message: string }): ReactNode {
+  const { t } = useWording();
+  const latest = useStoredQuery(["analysis", "latest"], ({ runs }) => runs.latest()).data;
+  const at = latest && lastInstantOf(latest);
+  const elsewhere = typeof at === "number" && !isWithin(period, at);
+  return (
+    <EmptyState
+      icon="insights"
+      title={t("analysis.empty")}
+      message={message}
+      actions={elsewhere ? [{ label: t("analysis.showLatest"), onPress: () => onGoTo(at) }] : []}
+    />
+  );
+}

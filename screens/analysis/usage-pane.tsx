@@ -1,0 +1,30 @@
+import type { ReactNode } from "react";
+import { UsageCharts } from "@/components/analysis/usage-charts";
+import { useWording } from "@/components/wording";
+import { useStoredQuery } from "@/composition/react";
+import { readUsage } from "@/domain/analysis/usage";
+import { NoSessions } from "@/screens/analysis/no-sessions";
+import { OnceRead } from "@/screens/analysis/once-read";
+import type { PeriodProps } from "@/screens/analysis/use-period";
+import { useAppNavigation } from "@/screens/routes";
+
+export function UsagePane(props: PeriodProps): ReactNode {
+  const { t } = useWording();
+  const navigation = useAppNavigation();
+  const query = useStoredQuery(
+    ["analysis", "usage", props.period],
+    ({ analysis }) => readUsage(analysis, props.period),
+    { keepPrevious: true, followSamples: true },
+  );
+  return (
+    <OnceRead query={query}>
+      {(usage) =>
+        usage.total.recorded ? (
+          <UsageCharts usage={usage} onSetPrices={() => navigation.navigate("Prices")} />
+        ) : (
+          <NoSessions {...props} message={t("analysis.emptyBody")} />
+        )
+      }
+    </OnceRead>
+  );
+}

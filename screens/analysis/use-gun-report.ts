@@ -1,0 +1,11 @@
+import type { UseQueryResult } from "@tanstack/react-query";
+import { useStoredQuery } from "@/composition/react";
+import { type GunReport, gunReport } from "@/domain/analysis/gun-report";
+import type { Period } from "@/domain/analysis/periods";
+
+export const useGunReport = (period: Period): UseQueryResult<GunReport> =>
+  useStoredQuery(
+    ["analysis", "guns", period],
+    async ({ analysis }) => gunReport(await analysis.runsWithGuns(period)),
+    { keepPrevious: true },
+  );
