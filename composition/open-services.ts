@@ -44,30 +44,39 @@ export async function openServices({ clock, sql, radio, files }: Adapters): Prom
   const inTurn = createQueue();
   let opened = 0;
 
-  function openChosen(): Promise<Workspace> {
+  function open(demo = preferences.get().demoMode): Promise<Workspace> {
     const parts = { key: `workspace-${++opened}`, clock, nextId, files };
-    return preferences.get().demoMode
+    return demo
       ? openDemoWorkspace({ ...parts, realm: { database, isDemo: 1 } })
       : openWorkspace({ ...parts, realm: { database, isDemo: 0 }, radio });
   }
 
-  const workspace = createSignal(await openChosen());
+  const workspace = createSignal(await open());
 
-  /** A workspace is opened again whether or not `meanwhile` succeeds. */
-  async function replaceWorkspace(meanwhile: () => Promise<void>): Promise<void> {
+  /** If the next one does not open, the one that the stored preference names is opened again. */
+  async function replaceWorkspace(openNext: () => Promise<Workspace>): Promise<void> {
     if (workspace.get().recorder.openRuns.get().length > 0) throw new Refusal("openSession");
     workspace.get().close();
     try {
-      await meanwhile();
-    } finally {
-      workspace.set(await openChosen());
+      workspace.set(await openNext());
+    } catch (error) {
+      workspace.set(await open());
+      throw error;
     }
   }
 
   async function switchDemo(demoMode: boolean): Promise<void> {
     if (demoMode === workspace.get().isDemo) return;
     await workspace.get().recorder.flush();
-    await replaceWorkspace(() => preferences.update({ demoMode }));
+    await replaceWorkspace(async () => {
+      // The choice is stored last: a demo that cannot open must not be what the next launch tries.
+      const next = await open(demoMode);
+      await preferences.update({ demoMode }).catch((error: unknown) => {
+        next.close();
+        throw error;
+      });
+      return next;
+    });
   }
 
   return {
@@ -87,8 +96,8 @@ export async function openServices({ clock, sql, radio, files }: Adapters): Prom
         }
         await replaceWorkspace(async () => {
           files.removeAll();
-          await eraseEverything(database);
-          await preferences.update(FRESH_PREFERENCES);
+          await eraseEverything(database).finally(preferences.reread);
+          return open();
         });
       }),
     storageBytes: () => storageBytes(database),

@@ -21,7 +21,7 @@ import { withOpenRuns } from "@/domain/recording/with-open-runs";
 import { Refusal } from "@/domain/refusal";
 import { createAnalysisSource } from "@/infrastructure/sqlite/analysis-source";
 import { loadCatalogues } from "@/infrastructure/sqlite/catalogues";
-import type { Realm } from "@/infrastructure/sqlite/database";
+import { borrow, type Realm } from "@/infrastructure/sqlite/database";
 import { createExportSource } from "@/infrastructure/sqlite/export-source";
 import { createRunHistory } from "@/infrastructure/sqlite/history-pages";
 import { loadPriceList } from "@/infrastructure/sqlite/price-list";
@@ -64,7 +64,10 @@ export type WorkspaceParts = {
 };
 
 export async function openWorkspace(parts: WorkspaceParts): Promise<Workspace> {
-  const { clock, realm, radio } = parts;
+  const { clock, radio } = parts;
+  // Writes still queued in a closed workspace's lists would bring records back after Delete all data.
+  const { database, giveBack } = borrow(parts.realm.database);
+  const realm = { ...parts.realm, database };
   const stored = createEmitter<StoredChange>();
   const catalogues = await loadCatalogues(realm);
   const prices = await loadPriceList(realm, catalogues.powders);
@@ -117,6 +120,7 @@ export async function openWorkspace(parts: WorkspaceParts): Promise<Workspace> {
     close() {
       recorder.close();
       fleet.close();
+      giveBack();
     },
   };
 }

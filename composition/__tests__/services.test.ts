@@ -1,5 +1,8 @@
 import { expect, it, vi } from "vitest";
+import { periodAt } from "@/domain/analysis/periods";
 import { NO_PRICES } from "@/domain/costs/prices";
+import { runEfficiency } from "@/domain/efficiency/run-efficiency";
+import { BLANK_WEIGH_IN } from "@/domain/efficiency/weigh-in";
 import { openSteadyShop } from "@/test-support/steady-shop";
 
 const rowCounts = ({ sql: { connection } }) =>
@@ -76,7 +79,7 @@ it("clears every table, the space and old exports on Delete all data", async () 
   const bytesBefore = await shop.services.storageBytes();
   files.removeAll.mockClear();
   await shop.services.deleteAllData();
-  expect(rowCounts(shop)).toEqual([["setting", 1]]);
+  expect(rowCounts(shop)).toEqual([]);
   expect(shop.workspace.prices.get()).toEqual(NO_PRICES);
   expect(await shop.services.storageBytes()).toBeLessThan(bytesBefore - 2400 * 20);
   expect(files.removeAll).toHaveBeenCalledOnce();
@@ -90,7 +93,7 @@ it("deletes everything from inside the demo only while it hides no real record",
   await shop.workspace.forgetGun("A");
   await shop.services.setDemoMode(true);
   await shop.services.deleteAllData();
-  expect(rowCounts(shop)).toEqual([["setting", 1]]);
+  expect(rowCounts(shop)).toEqual([]);
 });
 
 it("changes the currency and the powders' prices together, or neither", async () => {
@@ -112,4 +115,62 @@ it("changes the currency and the powders' prices together, or neither", async ()
   shop.sql.connection.exec("DROP TRIGGER full");
   await toDollars();
   expect(shown(shop.workspace)).toEqual(["USD", 11]);
+});
+
+it("lets no write of the old records land after Delete all data", async () => {
+  const shop = await openSteadyShop(["A", "B", "C", "D", "E", "F"]);
+  const before = shop.workspace;
+  before.fleet.storeLastSeen();
+  const erasing = shop.services.deleteAllData();
+  await shop.clock.play(0);
+  await expect(before.setFavourite("A", true)).rejects.toThrow("closed");
+  await erasing;
+  expect(rowCounts(shop)).toEqual([]);
+});
+
+it("gives no run an id that was in use before Delete all data", async () => {
+  const { shop, run } = await withOneRun(["A"]);
+  const gun = shop.workspace.devices.find("A");
+  const schema = () =>
+    shop.sql.connection.prepare("SELECT sql FROM sqlite_master ORDER BY name").all();
+  const whole = schema();
+  await shop.services.deleteAllData();
+  await shop.restart();
+  await shop.workspace.devices.save(gun);
+  await shop.seconds(5);
+  expect(shop.record()).toBe(run.id + 1);
+  expect(schema()).toEqual(whole);
+});
+
+it.each(["recipe", "setting"])(
+  "stays on the real records, also at the next launch, when the demo cannot write its %s",
+  async (table) => {
+    const shop = await openSteadyShop(["A"]);
+    shop.sql.connection.exec(
+      `CREATE TRIGGER full BEFORE INSERT ON ${table} WHEN new.isDemo = ${Number(table === "recipe")}
+       BEGIN SELECT RAISE(ABORT, 'disk full'); END`,
+    );
+    await expect(shop.services.setDemoMode(true)).rejects.toThrow("disk full");
+    await shop.seconds(5);
+    expect(shop.workspace.fleet.gun("A").state.get().link).toBe("live");
+    await shop.restart();
+    expect(shop.workspace.isDemo).toBe(false);
+  },
+);
+
+it("still says at most after the session with the missing data is deleted", async () => {
+  const shop = await openSteadyShop(["A", "B"]);
+  const { runs, recorder, analysis } = shop.workspace;
+  const runId = shop.record();
+  await shop.seconds(50);
+  shop.booth.gun("B").set({ silent: true });
+  await shop.seconds(50);
+  await recorder.stop(runId);
+  await runs.edit(runId, { weighIn: { ...BLANK_WEIGH_IN, depositedKg: 0.2 } });
+  const whole = await runs.get(runId);
+  await runs.deleteSession(runId, whole.sessions[1].id);
+  const left = runEfficiency(await runs.get(runId));
+  expect(left.efficiencyPct).toBeCloseTo(runEfficiency(whole).efficiencyPct, 9);
+  expect(left.atMost).toBe(true);
+  expect(await analysis.runs(periodAt("day", whole.endedAt))).toMatchObject([{ atMost: true }]);
 });

@@ -28,7 +28,9 @@ const AT_EACH_OPEN = `
 
 function rethrowNamingDamage(error: unknown): never {
   const cause = causeOf(error);
-  const damaged = /not a database|malformed|corrupt|no such table/i.test(cause);
+  // SQLite does not check the text in a row, so damage there shows as JSON that does not parse.
+  const damaged =
+    error instanceof SyntaxError || /not a database|malformed|corrupt|no such table/i.test(cause);
   throw damaged ? new UnusableDatabase("damaged", cause) : error;
 }
 
@@ -75,7 +77,20 @@ export async function openDatabase(sql: SqlDriver): Promise<Database> {
   return {
     read: (work) => queue(() => work(sql)).catch(rethrowNamingDamage),
     write: (work) => queue(() => inTransaction(sql, work)).catch(rethrowNamingDamage),
-    maintain: (script) => queue(() => sql.script(script)),
+    maintain: (script) => queue(() => sql.script(script)).catch(rethrowNamingDamage),
     close: () => queue(() => sql.close()),
+  };
+}
+
+/** A hold on the database that takes no new write once it has been given back. */
+export function borrow(database: Database): { database: Database; giveBack(): void } {
+  let held = true;
+  const write: Database["write"] = (work) =>
+    held ? database.write(work) : Promise.reject(new Error("These records have been closed."));
+  return {
+    database: { ...database, write },
+    giveBack() {
+      held = false;
+    },
   };
 }

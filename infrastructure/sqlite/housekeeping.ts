@@ -1,6 +1,7 @@
 import type { Database } from "@/infrastructure/sqlite/database";
 import type { SqlDriver } from "@/infrastructure/sqlite/driver";
-import { FLAGGED_TABLES } from "@/infrastructure/sqlite/schema";
+import { FLAGGED_TABLES, MIGRATIONS } from "@/infrastructure/sqlite/schema";
+import { type SqlRow, upsert } from "@/infrastructure/sqlite/upsert";
 
 export const releaseFreePages = (sql: SqlDriver): Promise<void> =>
   sql.script("PRAGMA incremental_vacuum");
@@ -21,9 +22,14 @@ export async function holdsRealRecords(database: Database): Promise<boolean> {
 }
 
 export async function eraseEverything(database: Database): Promise<void> {
-  // Samples go first and at once, before the sessions' trigger would take them one by one.
-  const tables = ["sample", ...FLAGGED_TABLES];
-  await database.write((sql) => sql.script(tables.map((name) => `DELETE FROM ${name};`).join("")));
+  // Deleting would go row by row, for the triggers and foreign keys. So would dropping a parent first.
+  const tables = ["sample", "mark", "quarterUsage", "session", ...FLAGGED_TABLES];
+  await database.write(async (sql) => {
+    // Ids go on counting, so that no later export repeats one from an earlier export.
+    const counters = await sql.rows<SqlRow>("SELECT name, seq FROM sqlite_sequence", []);
+    await sql.script(tables.map((name) => `DROP TABLE ${name};`).join("") + MIGRATIONS.join(""));
+    await upsert(sql, "sqlite_sequence", counters);
+  });
   // Rewriting the file also wipes what deleted rows leave behind in half-used pages and in the log.
   await database.maintain("VACUUM; PRAGMA wal_checkpoint(TRUNCATE);");
 }

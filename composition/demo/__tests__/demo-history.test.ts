@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, it } from "vitest";
 import { planHistory } from "@/composition/demo/history-plan";
 import { efficiencyReport } from "@/domain/analysis/efficiency-report";
-import { gunReport } from "@/domain/analysis/gun-report";
+import { readGunReport } from "@/domain/analysis/gun-report";
 import { periodAt } from "@/domain/analysis/periods";
 import { readUsage } from "@/domain/analysis/usage";
 import { openVirtualShop } from "@/test-support/virtual-shop";
@@ -22,7 +22,7 @@ async function expectEverythingThisMonth(shop) {
   const period = periodAt("day", shop.clock.now());
   const { analysis } = shop.workspace;
   const report = efficiencyReport(period, await analysis.runs(period));
-  const { guns, crews } = gunReport(await analysis.runsWithGuns(period));
+  const { guns, crews } = await readGunReport(analysis, period);
   const { total } = await readUsage(analysis, period);
 
   expect(report.jobs).toHaveLength(3);
@@ -89,7 +89,7 @@ describe("the demo's history", () => {
     await expect(shop.services.setDemoMode(true)).rejects.toThrow("disk is full");
     expect(connection.prepare("SELECT count(*) FROM recipe").pluck().get()).toBe(0);
     connection.exec("DROP TRIGGER full");
-    await shop.restart();
+    await shop.services.setDemoMode(true);
     expect(shop.workspace.recipes.get()).toHaveLength(3);
     expect(shop.workspace.prices.get().powderPerKg).toBe(9);
   });

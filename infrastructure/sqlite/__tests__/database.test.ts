@@ -67,3 +67,27 @@ it("keeps overlapping transactions apart, and rolls back only the one that faile
   const rows = await database.read((sql) => sql.rows("SELECT name FROM setting", []));
   expect(rows).toEqual([{ name: "a" }, { name: "c" }]);
 });
+
+describe("damage that only a later read or write meets", () => {
+  function overwriteSamples() {
+    const { connection } = openNodeSqlite(path);
+    const page = connection.prepare("SELECT rootpage FROM sqlite_master WHERE name = 'sample'");
+    const size = connection.pragma("page_size", { simple: true });
+    const from = (page.pluck().get() - 1) * size;
+    connection.close();
+    writeFileSync(path, readFileSync(path).fill(0xff, from, from + size));
+  }
+
+  it.each([
+    ["an old page", overwriteSamples],
+    ["a row's text", () => alter("UPDATE run SET weighIn = '{\"meth'")],
+  ])("in %s is named, and the deletion that met it changes nothing", async (_, harm) => {
+    alter("UPDATE run SET endedAt = startedAt + 20000");
+    harm();
+    const before = readFileSync(path);
+    const { workspace, services } = await openVirtualShop({ sql: openNodeSqlite(path) });
+    await expect(workspace.runs.deleteRun(1)).rejects.toThrow("database on this device is damaged");
+    await services.close();
+    expect(readFileSync(path).equals(before)).toBe(true);
+  });
+});
