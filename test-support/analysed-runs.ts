@@ -1,5 +1,5 @@
 import { efficiencyReport } from "@/domain/analysis/efficiency-report";
-import { gunReport } from "@/domain/analysis/gun-report";
+import { GunComparison } from "@/domain/analysis/gun-report";
 import { periodAt } from "@/domain/analysis/periods";
 import { factsOf } from "@/domain/analysis/run-facts";
 import { sprayingSession, weighedRun } from "@/test-support/weighed-run";
@@ -16,11 +16,13 @@ export const runsOn = (recipe, count, depositedKg, changes = {}) =>
 export function analyse(runs) {
   const facts = runs.map((run, index) => factsOf({ ...run, id: index + 1 }));
   const period = periodAt("month", runs[0].endedAt);
+  const comparison = new GunComparison();
+  for (const run of facts) comparison.add(run);
   return {
     ...efficiencyReport(
       period,
       facts.map((one) => one.run),
     ),
-    ...gunReport(facts),
+    ...comparison.report(),
   };
 }

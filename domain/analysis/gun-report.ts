@@ -1,7 +1,9 @@
+import type { Span } from "@/domain/analysis/periods";
 import { isWeighed, poolRuns, type RunPool } from "@/domain/analysis/pool";
 import { type Rate, RateSum } from "@/domain/analysis/rates";
 import type { GunFacts, RunFacts, RunWithGuns } from "@/domain/analysis/run-facts";
 import { byName } from "@/domain/catalogue/name-order";
+import type { AnalysisSource } from "@/domain/ports/analysis-source";
 import type { NamedRef } from "@/domain/recording/run";
 
 const HOUR_MS = 3_600_000;
@@ -64,30 +66,40 @@ function crewsOf(sums: readonly GunSum[]): Crew[] {
   }));
 }
 
-export function gunReport(runs: readonly RunWithGuns[]): GunReport {
-  const byId = new Map<string, GunSum>();
-  for (const { run, guns } of runs) {
+/** Adds up runs, oldest first, and keeps none of their guns' facts. */
+export class GunComparison {
+  private readonly byId = new Map<string, GunSum>();
+
+  add({ run, guns }: RunWithGuns): void {
     const coaters: GunSum[] = [];
     for (const gun of guns) {
-      let sum = byId.get(gun.device.id);
+      let sum = this.byId.get(gun.device.id);
       if (!sum) {
         sum = emptySum(gun.device);
-        byId.set(gun.device.id, sum);
+        this.byId.set(gun.device.id, sum);
       }
       addSession(sum, run, gun);
       if (gun.coated) coaters.push(sum);
     }
-    if (run.shared) addSharedRack(run, coaters, byId);
+    if (run.shared) addSharedRack(run, coaters, this.byId);
   }
 
-  const sums = [...byId.values()].sort((a, b) => byName(a.device, b.device));
-  return {
-    guns: sums.map(({ device, alone, perHour, crew, ...totals }) => ({
-      ...device,
-      ...totals,
-      alone: poolRuns(alone),
-      costPerHour: perHour.rates(),
-    })),
-    crews: crewsOf(sums),
-  };
+  report(): GunReport {
+    const sums = [...this.byId.values()].sort((a, b) => byName(a.device, b.device));
+    return {
+      guns: sums.map(({ device, alone, perHour, crew, ...totals }) => ({
+        ...device,
+        ...totals,
+        alone: poolRuns(alone),
+        costPerHour: perHour.rates(),
+      })),
+      crews: crewsOf(sums),
+    };
+  }
+}
+
+export async function readGunReport(source: AnalysisSource, span: Span): Promise<GunReport> {
+  const comparison = new GunComparison();
+  await source.eachRunWithGuns(span, (run) => comparison.add(run));
+  return comparison.report();
 }

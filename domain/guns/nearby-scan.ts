@@ -4,7 +4,7 @@ import type { NearbyGun, ScanState } from "@/domain/guns/fleet";
 import type { RadioAccess } from "@/domain/ports/gun-link";
 import type { GunPort } from "@/domain/ports/gun-port";
 
-export const SCAN_MS = 30_000;
+const SCAN_MS = 30_000;
 // Signal strength jitters with every advertisement, several times a second.
 const RSSI_STEP = 4;
 

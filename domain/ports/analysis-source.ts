@@ -20,5 +20,6 @@ export type AnalysisSource = {
   usage(buckets: readonly Span[]): Promise<PricedUsage[]>;
   /** The runs that ended in the span, oldest first. */
   runs(span: Span): Promise<RunFacts[]>;
-  runsWithGuns(span: Span): Promise<RunWithGuns[]>;
+  /** The same runs, handed over one by one: a year of their guns is too much to hold at once. */
+  eachRunWithGuns(span: Span, take: (run: RunWithGuns) => void): Promise<void>;
 };

@@ -1,4 +1,5 @@
 import type { Span } from "@/domain/analysis/periods";
+import type { RunFacts } from "@/domain/analysis/run-facts";
 import type { Prices } from "@/domain/costs/prices";
 import type { AnalysisSource } from "@/domain/ports/analysis-source";
 import { QUARTER_MS, quantitiesOf, type Tally } from "@/domain/recording/tally";
@@ -6,7 +7,7 @@ import { type Packed, unpackGun, unpackRun } from "@/infrastructure/sqlite/analy
 import type { Realm } from "@/infrastructure/sqlite/database";
 
 /** A year is read in pieces, so that it holds up neither the recorder's writes nor the screen. */
-const PIECE_MS = 32 * 86_400_000;
+const PIECE_MS = 4 * 86_400_000;
 
 type UsageRow = Prices &
   Pick<Tally, "powder" | "air" | "energy"> & { bucket: number; incomplete: number; open: number };
@@ -24,24 +25,23 @@ const USAGE = `
 
 export function createAnalysisSource({ database, isDemo }: Realm): AnalysisSource {
   /** `json` is an SQL expression. The rows come as one text: each row would be a native object. */
-  async function readEnded<Stored, Item>(
+  async function eachEnded<Stored>(
     span: Span,
     json: string,
-    itemOf: (stored: Stored) => Item,
-  ): Promise<Item[]> {
-    const items: Item[] = [];
+    take: (stored: Stored) => void,
+  ): Promise<void> {
     for (let fromMs = span.fromMs; fromMs < span.toMs; fromMs += PIECE_MS) {
-      const [row] = await database.read((sql) =>
-        sql.rows<{ list: string | null }>(
+      const piece = await database.read(async (sql): Promise<Stored[]> => {
+        const [row] = await sql.rows<{ list: string | null }>(
           `SELECT group_concat(item) AS list FROM (
              SELECT ${json} AS item FROM run
              WHERE isDemo = ? AND endedAt >= ? AND endedAt < ? ORDER BY endedAt)`,
           [isDemo, fromMs, Math.min(span.toMs, fromMs + PIECE_MS)],
-        ),
-      );
-      for (const stored of JSON.parse(`[${row?.list ?? ""}]`)) items.push(itemOf(stored));
+        );
+        return JSON.parse(`[${row?.list ?? ""}]`);
+      });
+      for (const stored of piece) take(stored);
     }
-    return items;
   }
 
   return {
@@ -59,16 +59,14 @@ export function createAnalysisSource({ database, isDemo }: Realm): AnalysisSourc
       }));
     },
 
-    runs: (span) => readEnded(span, "facts", unpackRun),
-
-    runsWithGuns: (span) =>
-      readEnded(
-        span,
-        "'[' || facts || ',' || gunFacts || ']'",
-        ([run, guns]: [Packed, Packed[]]) => ({
-          run: unpackRun(run),
-          guns: guns.map(unpackGun),
-        }),
+    async runs(span) {
+      const runs: RunFacts[] = [];
+      await eachEnded(span, "facts", (packed: Packed) => runs.push(unpackRun(packed)));
+      return runs;
+    },
+    eachRunWithGuns: (span, take) =>
+      eachEnded(span, "'[' || facts || ',' || gunFacts || ']'", ([run, guns]: [Packed, Packed[]]) =>
+        take({ run: unpackRun(run), guns: guns.map(unpackGun) }),
       ),
   };
 }

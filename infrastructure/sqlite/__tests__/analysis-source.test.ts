@@ -31,6 +31,12 @@ const usageOf = (shop, grain, steps = 0) =>
 const filled = ({ buckets }) =>
   buckets.flatMap((bucket, index) => (bucket.recorded ? [[index, bucket.powderKg]] : []));
 
+async function runsWithGuns(analysis, period) {
+  const runs = [];
+  await analysis.eachRunWithGuns(period, (run) => runs.push(run));
+  return runs;
+}
+
 describe("stored analysis", () => {
   it.each([
     ["Asia/Kathmandu", "2026-12-31T23:59:00+05:45"],
@@ -89,7 +95,7 @@ describe("stored analysis", () => {
     const runId = await record(shop, 250, ["A", "B"]);
     const period = periodAt("day", shop.clock.now());
     async function expectStored(needsWeight) {
-      expect(await analysis.runsWithGuns(period)).toEqual([factsOf(await runs.get(runId))]);
+      expect(await runsWithGuns(analysis, period)).toEqual([factsOf(await runs.get(runId))]);
       expect(shop.sql.connection.prepare("SELECT needsWeight FROM run").get()).toEqual({
         needsWeight,
       });
@@ -125,7 +131,7 @@ describe("stored analysis", () => {
       }
       return rows(text, params);
     };
-    const runs = await shop.workspace.analysis.runsWithGuns(periodAt("month", shop.clock.now()));
+    const runs = await runsWithGuns(shop.workspace.analysis, periodAt("month", shop.clock.now()));
     await usageOf(shop, "month");
     const ends = runs.map(({ run }) => run.endedAt);
     expect(ends).toHaveLength(38 * 22);
