@@ -39,7 +39,7 @@ export function weighedRun(guns, weighIn = {}, changes = {}) {
     prices: { currency: "EUR", powderPerKg: 10, airPerM3: 0, energyPerKWh: 0 },
     weighIn: { ...BLANK_WEIGH_IN, ...weighIn },
     note: "",
-    deleted: { sessions: 0, coatedKg: 0 },
+    deleted: { sessions: 0, coatedKg: 0, hidPowder: false },
     sessions: guns.map((gun, at) => (typeof gun === "number" ? sprayingSession(at + 1, gun) : gun)),
     ...changes,
   };

@@ -19,7 +19,7 @@ export type Saving =
   | { kind: "level"; runIds: number[] }
   | { kind: "found"; best: Contender; others: Spared[]; kg: number; estimates: number };
 
-const isSound = (run: RunFacts): boolean => run.plausible && !run.incomplete;
+const isSound = (run: RunFacts): boolean => run.plausible && !run.incomplete && !run.atMost;
 
 /** The best recipe against the others, among the runs of one job. */
 export function savingWithin(jobRuns: readonly RunFacts[]): Saving {

@@ -127,11 +127,25 @@ export function runEfficiency(run: RunRecord): RunEfficiency {
     ...perPartFigures(run, usage.costs.total),
     estimate: weighIn.method === "film" && depositedKg !== null,
     shared,
-    atMost: run.sessions.some((session) => hidesPowder(run, session)),
+    atMost: deleted.hidPowder || run.sessions.some((session) => hidesPowder(run, session)),
     over100: problems.some(({ kind }) => kind === "depositAboveSprayed"),
     plausible:
       efficiencyPct !== null && problems.every(({ kind }) => kind === "moreRejectsThanParts"),
     problems,
     sessions: Object.fromEntries(run.sessions.map((one) => [one.id, sessionEfficiency(one)])),
+  };
+}
+
+/** What the session meant to the rack stays on record, so that the other guns' figures do not move. */
+export function withoutSession(run: RunRecord, session: SessionRecord): RunRecord {
+  const { sessions, coatedKg, hidPowder } = run.deleted;
+  return {
+    ...run,
+    deleted: {
+      sessions: sessions + 1,
+      coatedKg: coatedKg + aimedKg(session),
+      hidPowder: hidPowder || hidesPowder(run, session),
+    },
+    sessions: run.sessions.filter((other) => other.id !== session.id),
   };
 }

@@ -35,7 +35,7 @@ export function newRun(
       densityGcm3: powder?.densityGcm3 ?? null,
     },
     note: "",
-    deleted: { sessions: 0, coatedKg: 0 },
+    deleted: { sessions: 0, coatedKg: 0, hidPowder: false },
     sessions: [...new Set(request.deviceIds)].map((id) => ({
       id: store.nextId("session"),
       device: { id, name: devices.find(id)?.name ?? id },

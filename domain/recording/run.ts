@@ -1,7 +1,7 @@
 import type { Prices } from "@/domain/costs/prices";
 import type { WeighIn } from "@/domain/efficiency/weigh-in";
 import type { Setpoints } from "@/domain/guns/gun";
-import { quantitiesOf, type Tally } from "@/domain/recording/tally";
+import type { Tally } from "@/domain/recording/tally";
 
 export const NOTE_MAX_LENGTH = 2000;
 
@@ -44,8 +44,8 @@ export type RunRecord = {
   prices: Prices;
   weighIn: WeighIn;
   note: string;
-  /** Sessions deleted from the run, and their powder that had coated the rack. */
-  deleted: { sessions: number; coatedKg: number };
+  /** Deleted sessions, their powder that had coated the rack, and whether some went unrecorded. */
+  deleted: { sessions: number; coatedKg: number; hidPowder: boolean };
   sessions: readonly SessionRecord[];
 };
 
@@ -77,15 +77,5 @@ export function editRun(run: RunRecord, edit: RunEdit): RunRecord {
       coated: coatedBy?.includes(session.device.id) ?? session.coated,
       didNotSpray: didNotSpray?.[session.device.id] ?? session.didNotSpray,
     })),
-  };
-}
-
-/** The session's powder stays on record, so that the other guns keep their shares of the weight. */
-export function withoutSession(run: RunRecord, session: SessionRecord): RunRecord {
-  const coatedKg = session.coated ? quantitiesOf(session.tally).powderKg : 0;
-  return {
-    ...run,
-    deleted: { sessions: run.deleted.sessions + 1, coatedKg: run.deleted.coatedKg + coatedKg },
-    sessions: run.sessions.filter((other) => other.id !== session.id),
   };
 }

@@ -1,6 +1,7 @@
+import { withoutSession } from "@/domain/efficiency/run-efficiency";
 import { nameKey } from "@/domain/input/text-rule";
 import type { RunArchive } from "@/domain/ports/run-archive";
-import { editRun, type RunRecord, withoutSession } from "@/domain/recording/run";
+import { editRun, type RunRecord } from "@/domain/recording/run";
 import { measuresOf } from "@/domain/recording/sample";
 import { Refusal } from "@/domain/refusal";
 import type { Realm } from "@/infrastructure/sqlite/database";

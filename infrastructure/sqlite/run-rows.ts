@@ -13,11 +13,13 @@ type RunRow = Prices &
     powderName: string | null;
     deletedSessions: number;
     deletedCoatedKg: number;
+    deletedHidPowder: number;
     weighIn: string;
   };
 
 const RUN_COLUMNS = `id, startedAt, endedAt, groupId, groupName, job, powderId, powderName, currency,
-  powderPerKg, airPerM3, energyPerKWh, deletedSessions, deletedCoatedKg, weighIn, note`;
+  powderPerKg, airPerM3, energyPerKWh, deletedSessions, deletedCoatedKg, deletedHidPowder,
+  weighIn, note`;
 
 /** A session apart from its totals, which only the recorder's batches move. */
 type SessionOutline = Pick<SessionRecord, "id" | "state" | "startedAt" | "endedAt"> & {
@@ -68,7 +70,11 @@ function runFromRow(row: RunRow, sessions: SessionRecord[]): RunRecord {
     prices: { currency, powderPerKg, airPerM3, energyPerKWh },
     weighIn: JSON.parse(row.weighIn),
     note: row.note,
-    deleted: { sessions: row.deletedSessions, coatedKg: row.deletedCoatedKg },
+    deleted: {
+      sessions: row.deletedSessions,
+      coatedKg: row.deletedCoatedKg,
+      hidPowder: row.deletedHidPowder === 1,
+    },
     sessions,
   };
 }
@@ -86,6 +92,7 @@ function runToRow(run: RunRecord): RunRow {
     ...run.prices,
     deletedSessions: run.deleted.sessions,
     deletedCoatedKg: run.deleted.coatedKg,
+    deletedHidPowder: Number(run.deleted.hidPowder),
     weighIn: JSON.stringify(run.weighIn),
     note: run.note,
   };

@@ -118,6 +118,7 @@ export const MIGRATIONS: readonly string[] = [
     SELECT json_group_object(gun.key, json_array(gun.value)) FROM json_each(setting.value) AS gun
   ) WHERE name = 'presets';
   `,
+  "ALTER TABLE run ADD deletedHidPowder INTEGER NOT NULL DEFAULT 0;",
 ];
 
 /** The tables whose rows are real or demo. The others follow `run`. */

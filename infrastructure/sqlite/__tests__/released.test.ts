@@ -3,20 +3,26 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { expect, it, onTestFinished } from "vitest";
 import { periodAt } from "@/domain/analysis/periods";
+import { factsOf } from "@/domain/analysis/run-facts";
 import { runEfficiency } from "@/domain/efficiency/run-efficiency";
 import { NO_FILTER } from "@/domain/history/history-filter";
 import { runUsage } from "@/domain/recording/figures";
+import { openDatabase } from "@/infrastructure/sqlite/database";
+import { MIGRATIONS } from "@/infrastructure/sqlite/schema";
 import { openNodeSqlite } from "@/test-support/node-sqlite";
 import { storedSums } from "@/test-support/stored-sums";
 import { openVirtualShop } from "@/test-support/virtual-shop";
 
-it("opens a database of format 1 whole", async () => {
+function copyOf(format) {
   const folder = mkdtempSync(join(tmpdir(), "released-"));
   onTestFinished(() => rmSync(folder, { recursive: true }));
   const path = join(folder, "shop.db");
-  copyFileSync(new URL("released/format-1.db", import.meta.url), path);
-  const { workspace, services, sql } = await openVirtualShop({ sql: openNodeSqlite(path) });
+  copyFileSync(new URL(`released/format-${format}.db`, import.meta.url), path);
+  return openNodeSqlite(path);
+}
 
+async function expectWhole(sql) {
+  const { workspace, services } = await openVirtualShop({ sql });
   const lists = ["devices", "recipes", "powders", "groups", "setups"];
   const names = lists.flatMap((list) => workspace[list].get().map((entry) => entry.name));
   expect(names).toEqual(["A", "B", "Matte black", "RAL 9005", "Booth 1", "Long hoses"]);
@@ -25,11 +31,43 @@ it("opens a database of format 1 whole", async () => {
   expect(runUsage(run)).toMatchObject({ powderKg: 1, costs: { powder: 10 } });
   expect(runEfficiency(run).efficiencyPct).toBe(60);
   const facts = await workspace.analysis.runs(periodAt("day", run.endedAt));
-  expect(facts).toMatchObject([{ job: "Gates", depositedKg: 0.6 }]);
+  expect(facts[0]).toMatchObject({ job: "Gates", depositedKg: 0.6 });
+  // A formula that changes without a migration leaves the stored facts behind.
+  const completed = (await workspace.history.page(NO_FILTER, null)).runs.reverse();
+  expect(facts).toEqual(completed.map((one) => factsOf(one).run));
   const ofGun = await workspace.history.page({ ...NO_FILTER, deviceId: "B" }, null);
   expect(ofGun.runs).toEqual([run]);
   expect(workspace.recorder.runOf("A").record.sessions[0].state).toBe("interrupted");
   const { kept, fresh } = storedSums(sql);
   expect(kept).toEqual(fresh);
   await services.close();
+  return workspace;
+}
+
+it.each([1, 3])("opens a database of format %i whole", async (format) => {
+  await expectWhole(copyOf(format));
+});
+
+it("makes a list of each gun's preferred preset from format 1", async () => {
+  const sql = copyOf(1);
+  await sql.run("INSERT INTO setting VALUES (0, 'presets', ?)", ['{"A":"matte","B":"123"}']);
+  const { presets } = await expectWhole(sql);
+  expect(presets.get().preferred).toEqual({ A: ["matte"], B: ["123"] });
+});
+
+it("starts a migration again that was cut off after any of its statements", async () => {
+  const statements = MIGRATIONS[1].split(/(?<=;)\n(?! {2}END)/).slice(0, -1);
+  expect(statements.length).toBeGreaterThan(10);
+  const sql = copyOf(1);
+  const before = sql.connection.serialize();
+  for (let done = 1; done <= statements.length; done += 1) {
+    const script = async (text) => {
+      if (!text.includes(MIGRATIONS[1])) return sql.script(text);
+      await sql.script(statements.slice(0, done).join("\n"));
+      throw new Error("disk I/O error");
+    };
+    await expect(openDatabase({ ...sql, script })).rejects.toThrow("disk I/O error");
+    expect(sql.connection.serialize().equals(before)).toBe(true);
+  }
+  await expectWhole(sql);
 });
