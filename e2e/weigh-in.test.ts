@@ -102,7 +102,7 @@ it("quotes from the summary, in today's currency and units", async () => {
   await app.press("Quote from this run");
   await app.see("Scaled from 5.00 kg for 24 good parts, at today’s prices.");
   await app.type("Good parts to deliver", "100");
-  await expectText(app, "quote-card", /20\.83\skg.*€208\.50.*20\.833 kg × €10\.00\s+€208\.33/s);
+  await expectText(app, "quote-card", /20\.83\skg.*€208\.50.*€208\.33\s+20\.833 kg × €10\.00/s);
 
   await app.inPage(async (rig) => {
     await rig
