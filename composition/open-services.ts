@@ -19,7 +19,7 @@ import {
 import { loadIdSource } from "@/infrastructure/sqlite/recording-store";
 import { loadStored } from "@/infrastructure/sqlite/stored-value";
 
-export type Adapters = { clock: TimeSource; sql: SqlDriver; radio: Radio; files: OutgoingFiles };
+type Adapters = { clock: TimeSource; sql: SqlDriver; radio: Radio; files: OutgoingFiles };
 
 /** The three calls that replace the workspace reject with a `Refusal` while it has an open run. */
 export type Services = {

@@ -1,4 +1,4 @@
-export type RefusalReason = "openSession" | "favouritesFull" | "runDeleted" | "hiddenRecords";
+type RefusalReason = "openSession" | "favouritesFull" | "runDeleted" | "hiddenRecords";
 
 /** An action that the rules forbid for now, as opposed to one that failed. */
 export class Refusal extends Error {

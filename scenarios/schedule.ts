@@ -4,7 +4,7 @@ import type { Step, Story } from "@/scenarios/story";
 const EPILOGUE_S = 10;
 const IDLE: Measures = { kV: 0, mA: 0, powderGs: 0, airM3h: 0, powerW: 10 };
 
-export type Happening = { atMs: number } & ({ step: Step } | { gun: string; measures: Measures });
+type Happening = { atMs: number } & ({ step: Step } | { gun: string; measures: Measures });
 
 const toMs = (seconds: number): number => Math.round(seconds * 1000);
 

@@ -11,7 +11,7 @@ import type { SimulatedGunOptions } from "@/infrastructure/simulator/simulated-g
 import type { SqlDriver } from "@/infrastructure/sqlite/driver";
 import { type NodeSqlite, openNodeSqlite } from "@/test-support/node-sqlite";
 
-export type ShopOptions = Partial<Omit<BoothOptions, "clock">> & {
+type ShopOptions = Partial<Omit<BoothOptions, "clock">> & {
   /** Paired and connected at the start. A string is both serial and name. */
   guns?: readonly (string | SimulatedGunOptions)[];
   /** False leaves every reading to `booth.gun(serial).report`. */

@@ -14,7 +14,7 @@ import type { Workspace } from "@/composition/workspace";
 /** False under a hidden tab or a covered screen, whose reads wait until it shows again. */
 export const ScreenShownContext = createContext(true);
 
-export type StoredQueryOptions = {
+type StoredQueryOptions = {
   enabled?: boolean;
   /** Also reads again every few seconds while samples are being stored. */
   followSamples?: boolean;

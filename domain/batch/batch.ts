@@ -19,7 +19,7 @@ export type Batch = {
   results: readonly GunResult[];
 };
 
-export type BatchCount = { total: number; applied: number; waiting: number; failed: number };
+type BatchCount = { total: number; applied: number; waiting: number; failed: number };
 
 export const isWaiting = (result: GunResult): boolean => !result.outcome && !result.omission;
 

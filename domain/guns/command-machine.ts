@@ -4,7 +4,7 @@ import type { Command, Echo } from "@/domain/ports/gun-port";
 
 export const ECHO_WAIT_MS = 2000;
 
-export type CommandState = { phase: "idle" } | { phase: "firstTry" | "retry"; command: Command };
+type CommandState = { phase: "idle" } | { phase: "firstTry" | "retry"; command: Command };
 
 export type CommandInput =
   | { type: "send"; sequence: number; change: Partial<Setpoints> }
@@ -13,7 +13,7 @@ export type CommandInput =
   | { type: "linkLost" };
 
 /** `outcome` ends the command that was in flight; a next state that is not idle is written out. */
-export type CommandStep = { next: CommandState; outcome?: CommandOutcome };
+type CommandStep = { next: CommandState; outcome?: CommandOutcome };
 
 export const NO_COMMAND: CommandState = { phase: "idle" };
 

@@ -9,7 +9,7 @@ import {
 import type { CommandOutcome, Setpoints } from "@/domain/guns/gun";
 import { type Command, type Echo, SEQUENCE_SPAN } from "@/domain/ports/gun-port";
 
-export type Commander = {
+type Commander = {
   send(change: Partial<Setpoints>): Promise<CommandOutcome>;
   /** False for an echo that a newer one has overtaken: its setpoints are out of date. */
   isLatest(echo: Echo): boolean;

@@ -8,7 +8,7 @@ const SCAN_MS = 30_000;
 // Signal strength jitters with every advertisement, several times a second.
 const RSSI_STEP = 4;
 
-export type NearbyScan = {
+type NearbyScan = {
   state: Signal<ScanState>;
   start(): Cancel;
   stop(): void;

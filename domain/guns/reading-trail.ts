@@ -3,7 +3,7 @@ import type { Reading } from "@/domain/guns/gun";
 
 const TRAIL_MS = 60_000;
 
-export type ReadingTrail = {
+type ReadingTrail = {
   /** Keeps the reading unless it is doubled or stale. `starved`: none has been kept for a while. */
   admit(reading: Reading, elapsed: number, starved: boolean): boolean;
   lastMinute(): { at: number; reading: Reading }[];

@@ -7,7 +7,7 @@ import { lastInstantOf, runUsage } from "@/domain/recording/figures";
 import { LiveSession, type SessionHost } from "@/domain/recording/live-session";
 import { editRun, type RunEdit, type RunRecord } from "@/domain/recording/run";
 
-export type RunSurroundings = {
+type RunSurroundings = {
   clock: TimeSource;
   presets: Signal<PresetBook>;
   gun(id: string): Gun;

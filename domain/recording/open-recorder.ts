@@ -9,7 +9,7 @@ import { OpenRuns, type OpenRunsNeeds } from "@/domain/recording/open-runs";
 import type { JoinResult, Recorder, StartRequest } from "@/domain/recording/recorder";
 import type { RunEdit } from "@/domain/recording/run";
 
-export type RecorderNeeds = OpenRunsNeeds &
+type RecorderNeeds = OpenRunsNeeds &
   RunSources & { presets: Signal<PresetBook>; jobDefaults: RunArchive["jobDefaults"] };
 
 const RECORDING: JoinResult = { status: "recording" };

@@ -72,7 +72,7 @@ const SCALES = {
 
 export type QuantityKind = keyof typeof SCALES;
 export type PriceKind = Extract<QuantityKind, `${string}Price`>;
-export type UnitName = (typeof SCALES)[QuantityKind][UnitSystem]["unit"];
+type UnitName = (typeof SCALES)[QuantityKind][UnitSystem]["unit"];
 
 export const isPriceKind = (kind: QuantityKind): kind is PriceKind => kind.endsWith("Price");
 

@@ -17,7 +17,7 @@ const STATUS_OF: Record<`${State}`, RadioStatus> = {
   PoweredOn: "ready",
 };
 
-export type BleAccess = RadioAccess & {
+type BleAccess = RadioAccess & {
   /** Takes what a failed scan says about the phone into the status. */
   explain(error: BleError): void;
 };

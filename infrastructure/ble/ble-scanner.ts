@@ -16,7 +16,7 @@ const WEAKEST_RSSI = -100;
 
 type Watcher = { onFound(gun: NearbyGun): void; onFailure(): void };
 
-export type BleScanner = {
+type BleScanner = {
   scan: GunLink["scan"];
   /** Keeps the radio from scanning until cancelled, since Android connects badly meanwhile. */
   pause(): Cancel;

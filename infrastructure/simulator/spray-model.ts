@@ -8,7 +8,7 @@ const IDLE_W = 10;
 export type SprayConditions = { trigger: "auto" | "on" | "off"; clogged: boolean };
 
 /** Gives the measures of the next second. */
-export type SprayModel = (setpoints: Setpoints, conditions: SprayConditions) => Measures;
+type SprayModel = (setpoints: Setpoints, conditions: SprayConditions) => Measures;
 
 export function createSprayModel(random: Random): SprayModel {
   const pumpWear = random.between(0.97, 1.03);

@@ -57,7 +57,7 @@ export const unpackRun = (packed: Packed): RunFacts =>
 export const unpackGun = (packed: Packed): GunFacts =>
   unpack<GunFacts, (typeof GUN_ORDER)[number]>(packed, GUN_ORDER);
 
-export type FactColumns = {
+type FactColumns = {
   incomplete: number;
   needsWeight: number;
   facts: string | null;

@@ -21,7 +21,7 @@ import type { GunChannel, GunPort } from "@/domain/ports/gun-port";
 
 type Reach = (bleId: string) => Promise<GunChannel | null>;
 
-export type LinkKeeper = {
+type LinkKeeper = {
   atLimit: Signal<boolean>;
   /** Looks again at who needs a link. */
   review(): void;

@@ -9,7 +9,7 @@ const OVERDUE_MS = 8000;
 const FLAP_MS = 2000;
 const FLAPS_BEFORE_BACKOFF = 3;
 
-export type LinkErrand = { dial: LinkSlot } | { search: LinkSlot[] };
+type LinkErrand = { dial: LinkSlot } | { search: LinkSlot[] };
 
 function wait(slot: LinkSlot, dueAt: number): void {
   slot.dueAt = dueAt;

@@ -10,7 +10,7 @@ const GATHER_MS = 500;
 /** Bluetooth ids by serial; null when the radio cannot scan. */
 export type Sightings = ReadonlyMap<string, string> | null;
 
-export type Search = { done: Promise<Sightings>; abandon(): void };
+type Search = { done: Promise<Sightings>; abandon(): void };
 
 /** Listens for known guns, so that no time goes into dialling one that is not there. */
 export function searchFor(
