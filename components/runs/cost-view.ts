@@ -103,7 +103,11 @@ function missingNotes(run: RunRecord, wording: Wording): string[] {
     .map((session) => sessionUsage(run, session));
   const time = format.duration(sumOf(gapped, (usage) => usage.missingMs));
   return [
-    gapped.some((usage) => usage.incomplete) && t("runs.summary.missingTime", { time }),
+    gapped.some((usage) => usage.incomplete) &&
+      t("runs.summary.missingTime", {
+        time,
+        count: gapped.filter((usage) => usage.missingMs > 0).length,
+      }),
     unrecorded.length > 0 && t("runs.summary.missingGuns", { guns: gunNames(unrecorded, wording) }),
   ].filter((note) => note !== false);
 }

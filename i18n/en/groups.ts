@@ -13,7 +13,7 @@ export const groups = {
   form: {
     editTitle: "Edit group",
     name: "Name",
-    namePlaceholder: "Booth 1",
+    namePlaceholder: "For example, Booth 1",
     members: "Guns",
     all: "Add all",
     noMembers: "Choose at least one gun.",

@@ -85,7 +85,9 @@ export const runs = {
     idle: "Idle",
     missing: "Missing",
     summedOver: "Spraying, idle and missing time are summed over the {{count, number}} guns.",
-    missingTime: "{{time}} of the recording is missing, so the real cost may be higher.",
+    missingTime_one: "{{time}} of the recording is missing, so the real cost may be higher.",
+    missingTime_other:
+      "{{time}} is missing, summed over {{count, number}} guns, so the real cost may be higher.",
     missingGuns: "{{guns}} did not record, so the real cost may be higher.",
     unpriced: "What has no price is left out of the total.",
     roundedOnce: "The total is rounded once, so it can differ from its rows by a cent.",

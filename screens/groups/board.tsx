@@ -9,7 +9,6 @@ import { useServices, useWorkspace } from "@/composition/react";
 import { createSignal } from "@/core/signal";
 import {
   ActionButton,
-  Chip,
   Column,
   IconButton,
   Page,
@@ -22,6 +21,7 @@ import type { GunGroup } from "@/domain/catalogue/entries";
 import { RadioNotices } from "@/screens/devices/radio-notices";
 import { BoardFooter, SelectButton } from "@/screens/groups/board-footer";
 import { type BoardSheet, BoardSheets, useStartReport } from "@/screens/groups/board-sheets";
+import { LastRackButton } from "@/screens/groups/last-rack-button";
 import { StatusRow } from "@/screens/groups/status-row";
 import { TileGrid } from "@/screens/groups/tile-grid";
 import { useBoardWatch } from "@/screens/groups/use-board-watch";
@@ -73,15 +73,10 @@ export function Board({ group }: { group: GunGroup }): ReactNode {
         {...{ guns, desk, flags, selection }}
         toTheRight={statusWidth !== undefined}
         onResults={() => sheet.set({ name: "results" })}
-      >
-        {lastRackId !== null && (
-          <Chip
-            icon="scale"
-            label={t("groups.board.lastRack")}
-            onPress={() => weighLastRack(lastRackId)}
-          />
-        )}
-      </StatusRow>
+      />
+      {lastRackId !== null && (
+        <LastRackButton iconOnly={form !== "tablet"} onPress={() => weighLastRack(lastRackId)} />
+      )}
       {form !== "tablet" && <SelectButton iconOnly selection={selection} />}
     </Row>
   );

@@ -17,8 +17,6 @@ type Props = {
   selection: GunSelection;
   toTheRight: boolean;
   onResults(): void;
-  /** After the exceptions. */
-  children?: ReactNode;
 };
 
 function ResultsChip({ desk, onResults }: Pick<Props, "desk" | "onResults">): ReactNode {
@@ -44,7 +42,7 @@ function ExceptionChips(props: Pick<Props, "guns" | "flags" | "selection">): Rea
 
 /** One line of a fixed height, so that no tile moves as exceptions come and go. */
 export function StatusRow(props: Props): ReactNode {
-  const { guns, desk, flags, selection, toTheRight, onResults, children } = props;
+  const { guns, desk, flags, selection, toTheRight, onResults } = props;
   const { t } = useWording();
   return (
     <ScrollView
@@ -68,7 +66,6 @@ export function StatusRow(props: Props): ReactNode {
         <>
           <ResultsChip desk={desk} onResults={onResults} />
           <ExceptionChips guns={guns} flags={flags} selection={selection} />
-          {children}
         </>
       )}
     </ScrollView>
