@@ -3,7 +3,7 @@ import type { Wording } from "@/components/wording";
 import type { Device } from "@/domain/catalogue/entries";
 import type { GunState } from "@/domain/guns/gun";
 
-export type DeviceValues = { reading: string | null; setTo: string | null };
+type DeviceValues = { reading: string | null; setTo: string | null };
 
 /** What has never been reported is left out, so that it cannot read as 0. */
 export function deviceValuesView(
@@ -21,7 +21,7 @@ export function deviceValuesView(
   };
 }
 
-export type DeviceSection = { key: "favourites" | "known"; devices: Device[] };
+type DeviceSection = { key: "favourites" | "known"; devices: Device[] };
 
 export function deviceSections(devices: readonly Device[]): DeviceSection[] {
   const sections: DeviceSection[] = [

@@ -11,7 +11,7 @@ const BARS = {
   weak: "signal-cellular-alt-1-bar",
 } as const;
 
-export type NearbyGunView = { title: string; detail: string; icon: IconId };
+type NearbyGunView = { title: string; detail: string; icon: IconId };
 
 export function nearbyGunView({ name, serial, rssi }: NearbyGun, { t }: Wording): NearbyGunView {
   const strength = rssi >= STRONG_FROM_DBM ? "strong" : rssi >= FAIR_FROM_DBM ? "fair" : "weak";

@@ -11,7 +11,7 @@ export const SIDE_WIDTH = 308;
 
 export type BoardForm = "tablet" | "phone" | "shortPhone" | "phoneOnItsSide";
 
-export type BoardLayout = {
+type BoardLayout = {
   form: BoardForm;
   /** The room of the exceptions beside the title; blank where they have a row of their own. */
   statusWidth: number | undefined;

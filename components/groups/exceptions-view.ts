@@ -9,7 +9,7 @@ const NAMED_UP_TO = 2;
 const NAMES_MAX_LENGTH = 18;
 const ONE_NAME_MAX_LENGTH = 14;
 
-export type MemberGlance = Pick<GunState, "link" | "setpoints"> & {
+type MemberGlance = Pick<GunState, "link" | "setpoints"> & {
   id: string;
   name: string;
   flag?: FlowFlag;

@@ -4,7 +4,7 @@ import { joinView } from "@/components/runs/join-view";
 import type { Wording } from "@/components/wording";
 import type { JoinResult, OpenRun } from "@/domain/recording/recorder";
 
-export type StartedView = { title: string; lines: GunLine[]; canJoin: boolean };
+type StartedView = { title: string; lines: GunLine[]; canJoin: boolean };
 
 type RunNow = Pick<OpenRun, "record" | "gunsBack">;
 

@@ -3,7 +3,7 @@ import type { Wording } from "@/components/wording";
 import type { IconId, Tone } from "@/design-system";
 import type { CommandOutcome, CommandRefusal } from "@/domain/guns/gun";
 
-export type CommandOutcomeView = {
+type CommandOutcomeView = {
   /** "Applied", "Not applied" or "Replaced". */
   label: string;
   /** Why, without a full stop: "No echo after one retry". */

@@ -3,7 +3,7 @@ import type { IconId, Tone } from "@/design-system";
 import type { RadioStatus } from "@/domain/guns/fleet";
 import type { SettingsPage } from "@/domain/ports/device-features";
 
-export type RadioTrouble = {
+type RadioTrouble = {
   title: string;
   message: string;
   icon: IconId;

@@ -3,7 +3,7 @@ import type { IconId, InkTone } from "@/design-system";
 import { type PresetBook, presetHeld } from "@/domain/catalogue/presets";
 import type { Setpoints } from "@/domain/guns/gun";
 
-export type RecipeBadge = {
+type RecipeBadge = {
   /** Ready to spread on a `StatusMark` or a `Pill`. */
   mark: { label: string; icon: IconId; tone: InkTone };
   /** Blank for "Modified" and "No recipe". */

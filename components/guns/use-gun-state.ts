@@ -12,7 +12,7 @@ export function useNow(clock: TimeSource, ticking: boolean): number {
   return clock.now();
 }
 
-export type WatchedGun = { state: GunState; link: LinkView; now: number };
+type WatchedGun = { state: GunState; link: LinkView; now: number };
 
 /** Redraws with each reading, and by the clock only while none comes. */
 export function useGunState(gun: Gun, clock: TimeSource): WatchedGun {

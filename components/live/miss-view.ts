@@ -6,7 +6,7 @@ import type { IconId, Tone } from "@/design-system";
 import { type GunState, hasLink, SETPOINT_FIELDS, type Setpoints } from "@/domain/guns/gun";
 import { holdsAllOf } from "@/domain/guns/setpoint-rules";
 
-export type MissView = {
+type MissView = {
   banner: { title: string; message: string; icon: IconId; tone: Tone };
   canRetry: boolean;
 };

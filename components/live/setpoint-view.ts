@@ -13,7 +13,7 @@ export function stepFrom(field: TunedField, value: number, direction: -1 | 1): n
   return denoised(next * TUNING_STEPS[field]);
 }
 
-export type SetpointView = {
+type SetpointView = {
   name: string;
   /** What the gun holds, or is about to be told. */
   value: number | null;

@@ -4,7 +4,7 @@ import { createEmitter, createSignal, type Emitter, type Signal } from "@/core/s
 import type { CommandRefusal, Gun, Setpoints } from "@/domain/guns/gun";
 import { limitBrokenBy } from "@/domain/guns/setpoint-rules";
 
-export const DEBOUNCE_MS = 300;
+const DEBOUNCE_MS = 300;
 /** A change older than this has outlived a pause of the app, and would surprise the operator. */
 const STALE_MS = 1500;
 

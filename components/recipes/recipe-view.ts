@@ -10,7 +10,7 @@ import { nameRule } from "@/domain/input/text-rule";
 /** A middling powder flow and the usual total air, so that kV and mA alone make a recipe that sprays. */
 const USUAL_FLOWS = { powderFlowPct: 45, airFlowM3h: 4 };
 
-export type RecipeFields = { name: FormField<string> } & Record<
+type RecipeFields = { name: FormField<string> } & Record<
   keyof Setpoints,
   FormField<number | null, number>
 >;

@@ -5,7 +5,7 @@ import type { WindowClass } from "@/design-system";
 import type { OpenRun } from "@/domain/recording/recorder";
 import type { RunRecord } from "@/domain/recording/run";
 
-export type RunHome =
+type RunHome =
   | { screen: "Board"; groupId: string }
   | { screen: "LiveControl"; deviceId: string }
   | { screen: "Run"; runId: number };

@@ -3,7 +3,7 @@ import type { Wording } from "@/components/wording";
 import type { JoinResult } from "@/domain/recording/recorder";
 import type { RunRecord } from "@/domain/recording/run";
 
-export type JoinView = { joined: boolean; label: string; reason: string | undefined };
+type JoinView = { joined: boolean; label: string; reason: string | undefined };
 
 /** A lone session without a job has the gun's own name as its title. */
 function heldBy(run: RunRecord, wording: Wording): string {

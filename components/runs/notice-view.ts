@@ -4,9 +4,9 @@ import type { IconId, Tone } from "@/design-system";
 import type { OpenRun, StorageFault } from "@/domain/recording/recorder";
 import type { SessionRecord } from "@/domain/recording/run";
 
-export type NoticeView = { title: string; message: string; icon: IconId; tone: Tone };
+type NoticeView = { title: string; message: string; icon: IconId; tone: Tone };
 
-export type InterruptionView = NoticeView & {
+type InterruptionView = NoticeView & {
   /** No gun records, so the run can end at its last sample. */
   canFinish: boolean;
 };

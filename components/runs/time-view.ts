@@ -4,7 +4,7 @@ import type { SharePart } from "@/design-system";
 import { runUsage } from "@/domain/recording/figures";
 import type { RunRecord } from "@/domain/recording/run";
 
-export type TimeView = { stats: Total[]; parts: SharePart[]; notes: string[] };
+type TimeView = { stats: Total[]; parts: SharePart[]; notes: string[] };
 
 /** How long a run took, what that time was spent on, and what an hour of it costs. */
 export function timeView(run: RunRecord, wording: Wording): TimeView {

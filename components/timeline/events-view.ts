@@ -9,7 +9,7 @@ import { SETPOINT_KINDS } from "@/domain/units/quantities";
 
 const LISTED_MAX = 30;
 
-export type EventRow = {
+type EventRow = {
   key: string;
   at: number;
   title: string;

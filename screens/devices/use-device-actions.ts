@@ -5,7 +5,7 @@ import type { Device } from "@/domain/catalogue/entries";
 import { useAttempt } from "@/screens/hooks/use-attempt";
 import { useDeletion } from "@/screens/hooks/use-deletion";
 
-export type DeviceMoves = {
+type DeviceMoves = {
   toggleFavourite(device: Device): void;
   forget(device: Device): Promise<void>;
 };

@@ -6,7 +6,7 @@ import type { Device } from "@/domain/catalogue/entries";
 import { nameRule } from "@/domain/input/text-rule";
 import { useDiscardQuestion } from "@/screens/hooks/use-discard-question";
 
-export type NameForm = {
+type NameForm = {
   input: InputProps & { label: string };
   dirty: boolean;
   /** The name to save; or null, and the field says why. */

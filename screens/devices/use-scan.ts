@@ -3,7 +3,7 @@ import { useEffect, useState } from "react";
 import { useWorkspace } from "@/composition/react";
 import type { Cancel } from "@/core/signal";
 
-export type UserScan = { shown: boolean; start(): void; close(): void };
+type UserScan = { shown: boolean; start(): void; close(): void };
 
 /** The scan that the user asked for. It ends when its screen is left. */
 export function useScan(): UserScan {

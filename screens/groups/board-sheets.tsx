@@ -21,7 +21,7 @@ export type BoardSheet =
   | { name: "started"; report: StartReport; next?: ChangeStep };
 
 /** A signal and not the board's state, so that a sheet opens and closes without redrawing the board. */
-export type OpenSheet = WritableSignal<BoardSheet | null>;
+type OpenSheet = WritableSignal<BoardSheet | null>;
 
 /** A toast when every gun records, and otherwise a sheet of those that do not, before `next`. */
 export function useStartReport(sheet: OpenSheet): (report: StartReport, next?: ChangeStep) => void {

@@ -3,7 +3,7 @@ import { useWording } from "@/components/wording";
 import { failureText } from "@/components/wording/failure-text";
 import { useToaster } from "@/design-system";
 
-export type Attempt = {
+type Attempt = {
   busy: boolean;
   /** Resolves to whether it worked, and shows why if not. A second tap while it runs is ignored. */
   attempt(action: () => Promise<unknown>): Promise<boolean>;

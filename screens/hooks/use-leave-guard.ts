@@ -3,7 +3,7 @@ import { useRef } from "react";
 import { useDiscardQuestion } from "@/screens/hooks/use-discard-question";
 
 /** Leaves without the question: back, or by the navigation given. */
-export type Leave = (navigate?: () => void) => void;
+type Leave = (navigate?: () => void) => void;
 
 /** Asks before unsaved typing is dropped, however the screen is left. Call the result after Save. */
 export function useLeaveGuard(dirty: boolean): Leave {

@@ -8,7 +8,7 @@ import { useAppNavigation } from "@/screens/routes";
 import type { NextRack } from "@/screens/runs/use-rack-plan";
 
 /** Each says why when no gun could join. Where only some could not, the caller has the results. */
-export type RunControls = {
+type RunControls = {
   start(request: StartRequest, rack?: NextRack): StartReport;
   resume(runId: number, deviceIds?: readonly string[]): Record<string, JoinResult>;
   /** Both open the summary at once, which waits for storage by itself. */

@@ -11,7 +11,7 @@ import { useStoredQuery } from "@/composition/react";
 import type { RunRecord, SessionRecord } from "@/domain/recording/run";
 
 /** A read that may have failed, with what can be drawn meanwhile. */
-export type Read<Value> = { value: Value; error: Error | null; retry(): void };
+type Read<Value> = { value: Value; error: Error | null; retry(): void };
 
 const NO_BANDS: readonly Band[] = [];
 

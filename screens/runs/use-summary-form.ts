@@ -9,7 +9,7 @@ import type { RunRecord } from "@/domain/recording/run";
 import { useAttempt } from "@/screens/hooks/use-attempt";
 import { useDoubtQuestion } from "@/screens/hooks/use-doubt-question";
 
-export type SummaryForm = {
+type SummaryForm = {
   draft: WeighInDraft;
   headline: HeadlineView;
   note: InputProps;
