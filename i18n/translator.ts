@@ -1,4 +1,4 @@
-import { createInstance, type ParseKeys, type TFunction } from "i18next";
+import { createInstance, type TFunction } from "i18next";
 import { english } from "@/i18n/en";
 
 declare module "i18next" {
@@ -8,7 +8,6 @@ declare module "i18next" {
 }
 
 export type Translate = TFunction;
-export type CopyKey = ParseKeys;
 
 export const translator = createInstance({
   lng: "en",

@@ -21,7 +21,7 @@ type World = RadioSwitches & {
   guns: readonly RigGun[];
 };
 
-export type RigBooth = {
+type RigBooth = {
   clock: RigClock;
   booth: SimulatedBooth;
   isFirstLoad: boolean;

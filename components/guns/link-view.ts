@@ -7,7 +7,7 @@ const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;
 
 export type LinkView = {
-  /** Ready to spread on a `StatusMark` or a `Pill`. */
+  /** Ready to spread on a `StatusMark`. */
   mark: { label: string; icon: IconId; tone: InkTone };
   /** Its values are the last known ones, to be greyed. */
   stale: boolean;

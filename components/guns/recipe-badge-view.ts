@@ -4,7 +4,7 @@ import { type PresetBook, presetHeld } from "@/domain/catalogue/presets";
 import type { Setpoints } from "@/domain/guns/gun";
 
 type RecipeBadge = {
-  /** Ready to spread on a `StatusMark` or a `Pill`. */
+  /** Ready to spread on a `StatusMark`. */
   mark: { label: string; icon: IconId; tone: InkTone };
   /** Blank for "Modified" and "No recipe". */
   presetId: string | null;

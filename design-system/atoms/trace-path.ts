@@ -1,4 +1,4 @@
-export type TraceBox = { width: number; height: number; min: number; max: number };
+type TraceBox = { width: number; height: number; min: number; max: number };
 
 /** An SVG path through evenly spaced values. A null lifts the pen, and a lone value is a dot. */
 export function tracePath(

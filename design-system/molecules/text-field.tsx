@@ -6,7 +6,7 @@ import { FieldFrame, type FieldProps, useWellStyle } from "@/design-system/molec
 import { useColours, useScheme } from "@/design-system/theme/appearance";
 import { DIM, MAX_SCALE, SIZE, SPACE, TYPE } from "@/design-system/tokens";
 
-export type TextFieldProps = FieldProps &
+type TextFieldProps = FieldProps &
   Pick<TextInputProps, "placeholder" | "multiline" | "maxLength" | "autoFocus" | "testID"> & {
     value: string;
     onChangeText: (text: string) => void;

@@ -3,7 +3,7 @@ import type { App } from "@/e2e/support/app";
 import { NAMES, recordRacks } from "@/e2e/support/tour/shop";
 
 /** Looks at what is on the screen now, under this name. */
-export type Look = (name: string) => Promise<void>;
+type Look = (name: string) => Promise<void>;
 /** Starts and ends on the tabs. */
 type Leg = (app: App, look: Look) => Promise<void>;
 

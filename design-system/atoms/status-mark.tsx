@@ -4,7 +4,7 @@ import { AppText } from "@/design-system/atoms/app-text";
 import { Icon, type IconId } from "@/design-system/atoms/icon";
 import { Touch } from "@/design-system/atoms/touch";
 import { useColours } from "@/design-system/theme/appearance";
-import { BackingContext, useSurface } from "@/design-system/theme/backing";
+import { useSurface } from "@/design-system/theme/backing";
 import type { InkTone } from "@/design-system/theme/ink";
 import { SIZE, SPACE } from "@/design-system/tokens";
 
@@ -23,18 +23,6 @@ export function StatusMark({
       <AppText variant="status" tone={tone} numberOfLines={wrap ? undefined : 1}>
         {label}
       </AppText>
-    </View>
-  );
-}
-
-/** A status mark on a rounded surface. */
-export function Pill(status: StatusProps): ReactNode {
-  const surface = useSurface();
-  return (
-    <View style={[styles.pill, { backgroundColor: surface.colour }]}>
-      <BackingContext value={surface.backing}>
-        <StatusMark wrap {...status} />
-      </BackingContext>
     </View>
   );
 }
@@ -63,7 +51,7 @@ export function Chip({
       role={selected === undefined ? "button" : "checkbox"}
       aria-checked={selected}
       aria-label={accessibilityLabel ?? label}
-      style={[styles.pill, styles.chip, { backgroundColor: selected ? ink : surface.colour }]}
+      style={[styles.chip, { backgroundColor: selected ? ink : surface.colour }]}
     >
       <StatusMark
         wrap
@@ -77,16 +65,16 @@ export function Chip({
 
 const styles = StyleSheet.create({
   mark: { flexDirection: "row", alignItems: "center", gap: SPACE.xs, flexShrink: 1 },
-  pill: {
+  chip: {
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
     flexShrink: 1,
     maxWidth: "100%",
-    minHeight: 30,
-    paddingHorizontal: SPACE.m,
+    minHeight: SIZE.touch,
+    minWidth: SIZE.touch,
+    paddingHorizontal: SPACE.l,
     paddingVertical: SPACE.xs,
     borderRadius: SIZE.touch / 2,
   },
-  chip: { minHeight: SIZE.touch, minWidth: SIZE.touch, paddingHorizontal: SPACE.l },
 });

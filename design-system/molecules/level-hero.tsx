@@ -2,8 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { AppText } from "@/design-system/atoms/app-text";
 import { Figure } from "@/design-system/atoms/figure";
-import { Icon, type IconId } from "@/design-system/atoms/icon";
-import { Column, Row } from "@/design-system/atoms/layout";
+import { Row } from "@/design-system/atoms/layout";
 import { Level, type LevelProps } from "@/design-system/atoms/level";
 import { useFontScale } from "@/design-system/theme/use-font-scale";
 import { MAX_SCALE, SPACE } from "@/design-system/tokens";
@@ -18,32 +17,6 @@ type Props = Omit<LevelProps, "axis"> & {
   prefix?: string;
   detail?: string;
 };
-
-export function LevelRow({
-  icon,
-  label,
-  detail,
-  value,
-  unit,
-  prefix,
-  style,
-  ...level
-}: Props & { icon?: IconId }): ReactNode {
-  return (
-    <Level {...level} style={[styles.row, style]}>
-      <Row>
-        {icon && <Icon name={icon} size={24} />}
-        <Column grow gap="none">
-          <AppText variant="label">{label}</AppText>
-          {detail ? <AppText variant="mono">{detail}</AppText> : null}
-        </Column>
-        <Row style={styles.value}>
-          <Figure size="small" value={value} unit={unit} prefix={prefix} />
-        </Row>
-      </Row>
-    </Level>
-  );
-}
 
 /** The headline figure of a screen. */
 export function LevelHero({
@@ -72,13 +45,6 @@ export function LevelHero({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    justifyContent: "center",
-    minHeight: 64,
-    paddingHorizontal: SPACE.l,
-    paddingVertical: SPACE.m,
-  },
-  value: { maxWidth: "55%" },
   hero: {
     justifyContent: "space-between",
     minHeight: 124,
