@@ -13,8 +13,8 @@ export type HeadlineView = {
   text: string;
   /** From 0 to 1, and blank without an efficiency. */
   level: number | null;
-  /** An impossible weight is not drawn as a success. */
-  tone: "efficiency" | "loss";
+  /** An impossible weight is drawn as a caution, not as a success. */
+  tone: "efficiency" | "powder";
   /** "3.15 of 4.96 kg" */
   detail: string;
   /** The same on two lines, to stand beside the figure. */
@@ -60,7 +60,7 @@ export function efficiencyHeadline(run: RunRecord, wording: Wording): HeadlineVi
     bound: markers.includes("atMost") ? t("format.atMost") : undefined,
     text: format.atMost(format.amount("percent", pct), result.atMost),
     level: pct === null ? null : pct / 100,
-    tone: pct === null || result.plausible ? "efficiency" : "loss",
+    tone: pct === null || result.plausible ? "efficiency" : "powder",
     detail: aside.replace("\n", " "),
     aside,
     markers: markers.map((marker) => t(`efficiency.marker.${marker}`)),

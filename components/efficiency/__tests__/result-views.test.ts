@@ -40,7 +40,7 @@ describe("the headline", () => {
 
   it("explains a capped figure in the displayed unit", () => {
     const headline = efficiencyHeadline(weighedRun([0.5], { depositedKg: 0.6 }), imperial);
-    expect(headline).toMatchObject({ text: "100%", tone: "loss", markers: ["Capped"] });
+    expect(headline).toMatchObject({ text: "100%", tone: "powder", markers: ["Capped"] });
     expect(headline.problems).toEqual([expect.stringMatching(/^1.32 lb .* 1.10 lb sprayed.*tare/)]);
   });
 });
