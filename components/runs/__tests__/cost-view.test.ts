@@ -87,6 +87,19 @@ describe("a run's costs", () => {
     expect(cleared).toMatchObject({ total: { value: "€5.00", prefix: undefined }, notes: [] });
   });
 
+  it("says that missing time is a sum when several guns have gaps", () => {
+    const gapped = (id) =>
+      sprayingSession(id, 0.5, {
+        tally: { ...sprayingSession(id, 0.5).tally, countedMs: 230_000 },
+      });
+    expect(costView(weighedRun([0.5, gapped(2)]), metric).notes).toEqual([
+      "20 s of the recording is missing, so the real cost may be higher.",
+    ]);
+    expect(costView(weighedRun([gapped(1), gapped(2)]), metric).notes).toEqual([
+      "40 s is missing, summed over 2 guns, so the real cost may be higher.",
+    ]);
+  });
+
   it("says so when the rounded rows do not add up to the total", () => {
     const prices = { currency: "EUR", powderPerKg: 10, airPerM3: 0.0448, energyPerKWh: 0 };
     const view = costView(weighedRun([0.5004], {}, { prices }), metric);
