@@ -139,7 +139,7 @@ const batch: Leg = async (app, look) => {
   await look("results");
   await dismiss(app);
   await tap(app, /^Select/);
-  await control(app, "checkbox", starting(NAMES.gun)).click();
+  await app.page.getByTestId(`tile-${NAMES.gun}`).click();
   await look("board-selecting");
   await tap(app, /select/i);
 };
