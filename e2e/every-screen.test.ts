@@ -2,8 +2,8 @@ import { describe, expect, it } from "vitest";
 import { type AppOptions, openApp, VIEWPORTS } from "@/e2e/support/app";
 import { faultsOn } from "@/e2e/support/tour/faults";
 import { looker } from "@/e2e/support/tour/looker";
-import { NAMES, SHOP } from "@/e2e/support/tour/shop";
-import { firstLaunch, SHOP_LEGS } from "@/e2e/support/tour/stops";
+import { FULL_BOOTH, NAMES, SHOP } from "@/e2e/support/tour/shop";
+import { firstLaunch, fullBooth, SHOP_LEGS } from "@/e2e/support/tour/stops";
 
 const FULL_TOUR = process.env.FULL_TOUR === "1";
 const LARGE = 1.5;
@@ -34,6 +34,7 @@ for (const setting of FULL_TOUR ? EVERY_SETTING : EXTREMES) {
 
   describe(`${title}:`, { timeout: TOUR_MS }, () => {
     it("draws every screen of a shop with long names", () => tour(SHOP, SHOP_LEGS));
+    it("draws a board of sixteen guns", () => tour(FULL_BOOTH, [fullBooth]));
     it("draws a fresh install", () => tour({ permission: "blocked" }, [firstLaunch]));
   });
 }

@@ -6,6 +6,7 @@ import { NAMES } from "@/e2e/support/tour/shop";
 const STILL_FRAMES = 4;
 /** A loading state, and a chart that is not drawn yet. */
 const LOADING = "[role=status] > [role=progressbar], [role=img]:not(svg, :has(svg))";
+const MOST_TRIES = 4;
 const MOST_PAGES = 5;
 
 /** Until nothing is loading, and nothing has moved or been redrawn for a few frames. */
@@ -42,8 +43,13 @@ const turnTo = (page: Page, number: number) =>
 export function looker(app: App, folder: string | null) {
   const faults: string[] = [];
   async function look(name: string) {
-    await untilStill(app.page);
-    const found = await faultsOn(app.page, Object.values(NAMES));
+    let found: string[] = [];
+    // A stored change can start a sheet moving after the page has seemed still.
+    for (let tries = 0; tries < MOST_TRIES; tries += 1) {
+      await untilStill(app.page);
+      found = await faultsOn(app.page, Object.values(NAMES));
+      if (found.length === 0) break;
+    }
     faults.push(...found.map((fault) => `${name}: ${fault}`));
     if (folder === null) return;
     for (let number = 0; number < MOST_PAGES && (await turnTo(app.page, number)); number += 1) {

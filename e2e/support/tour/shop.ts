@@ -32,6 +32,8 @@ export const SHOP: AppOptions = {
   prices: { powderPerKg: 9.2, airPerM3: 0.025, energyPerKWh: 0.19 },
 };
 
+export const FULL_BOOTH: AppOptions = { ...SHOP, guns: 16, groups: [{ name: NAMES.group }] };
+
 /** Two weighed racks and one that is not, with costs in the thousands. */
 export async function recordRacks(app: App) {
   const rack = { seconds: 300, group: NAMES.group, job: NAMES.job, powder: NAMES.powder };

@@ -122,6 +122,7 @@ const batch: Leg = async (app, look) => {
     .click();
   await app.type("Name", NAMES.setup);
   await tap(app, /^Save/);
+  await control(app, "button", `Delete ${NAMES.setup}`).waitFor();
   await look("setups");
   await dismiss(app);
   await tap(app, /^Set kV/);
@@ -175,7 +176,21 @@ const recording: Leg = async (app, look) => {
 
 export const SHOP_LEGS = [devices, summary, analysis, settings, batch, recording];
 
-/** A fresh install with no permission yet, and the screen of a start that fails. */
+/** The smallest tiles and the longest lists. */
+export const fullBooth: Leg = async (app, look) => {
+  await app.tab("Groups");
+  await tap(app, starting(NAMES.group));
+  await tap(app, /^Start/);
+  await app.gun("A7").set({ powered: false });
+  await app.rig.play(8000);
+  await look("sixteen-board");
+  await tap(app, /^Apply recipe/);
+  await app.page.getByRole("dialog").getByText(NAMES.recipe).first().click();
+  await look("sixteen-preview");
+  await dismiss(app);
+};
+
+/** A fresh install with no permission yet, the demo, and the screen of a start that fails. */
 export const firstLaunch: Leg = async (app, look) => {
   for (const tab of ["Groups", "Analysis", "History", "Devices"] as const) {
     await app.tab(tab);
@@ -183,6 +198,9 @@ export const firstLaunch: Leg = async (app, look) => {
   }
   await tap(app, /^Scan/);
   await look("no-permission");
+  await tap(app, /demo/i);
+  await app.see(/^Demo ·/);
+  await look("demo");
   await app.rig.sql("PRAGMA user_version = 999");
   await app.reload();
   await look("boot-failure");
