@@ -51,7 +51,7 @@ function CostLevel({ row, onSetPrice }: { row: CostRow; onSetPrice?: () => void 
       <Row>
         <Icon name={row.icon} size={24} />
         <Column grow gap="none">
-          <Row wrap gap="none" justify="space-between">
+          <Row wrap gap="s" justify="space-between" style={{ rowGap: 0 }}>
             <Row gap="s">
               <AppText variant="label">{label}</AppText>
               <AppText variant="strong">{quantity}</AppText>

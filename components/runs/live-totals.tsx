@@ -15,6 +15,7 @@ type Props = {
   compact?: boolean;
 };
 
+const HEADING_WIDTH = 150;
 const LARGE_FIGURES_FROM = 1150;
 
 /** An open run's totals. It follows the run by itself, so its parent need not redraw. */
@@ -76,10 +77,14 @@ function Stacked({ view }: { view: TotalsView }): ReactNode {
 }
 
 function Spread({ view, wide }: { view: TotalsView; wide: boolean }): ReactNode {
-  const large = useWindowDimensions().width >= LARGE_FIGURES_FROM;
+  const { width, fontScale } = useWindowDimensions();
+  const large = width / fontScale >= LARGE_FIGURES_FROM;
   return (
     <Row wrap gap={wide ? "l" : "s"} justify="space-between">
-      <Column gap="xs" style={wide ? styles.beside : styles.above}>
+      <Column
+        gap="xs"
+        style={wide ? [styles.beside, { flexBasis: HEADING_WIDTH * fontScale }] : styles.above}
+      >
         <Heading view={view} />
         <Row gap="s" style={styles.heading}>
           {view.powder ? (
@@ -104,6 +109,6 @@ const styles = StyleSheet.create({
   heading: { flexShrink: 1 },
   whole: { flexShrink: 0 },
   rest: { paddingRight: SPACE.xs, fontSize: 13, fontVariant: ["tabular-nums"] },
-  beside: { flexGrow: 1, flexBasis: 150, maxWidth: 300 },
+  beside: { flexGrow: 1, maxWidth: 300 },
   above: { width: "100%", flexDirection: "row", justifyContent: "space-between" },
 });

@@ -88,9 +88,9 @@ function Dialog({ outlet }: Place): ReactNode {
   return <ConfirmDialog {...asked.question} onAnswer={asked.answer} />;
 }
 
-function Toast({ outlet }: Place): ReactNode {
+function Toast({ outlet, lift }: Place & { lift?: number }): ReactNode {
   const { toast, topOutlet } = useContext(ShowingContext);
-  return toast && outlet === topOutlet ? <ToastBubble {...toast} /> : null;
+  return toast && outlet === topOutlet ? <ToastBubble {...toast} lift={lift} /> : null;
 }
 
 /** Draws the toast above its parent, a screen's footer, while that screen is the one in view. */
@@ -99,13 +99,13 @@ export function ScreenToast(): ReactNode {
 }
 
 /** Draws toasts and dialogs from a modal's footer: it would hide the screen's and, on iOS, block them. */
-export function OverlayOutlet(): ReactNode {
+export function OverlayOutlet({ lift }: { lift: number }): ReactNode {
   const id = useId();
   const { addOutlet } = useControls();
   useEffect(() => addOutlet(id), [addOutlet, id]);
   return (
     <>
-      <Toast outlet={id} />
+      <Toast outlet={id} lift={lift} />
       <Dialog outlet={id} />
     </>
   );

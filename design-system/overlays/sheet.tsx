@@ -15,6 +15,8 @@ import { Pinned } from "@/design-system/theme/pinned";
 import { MAX_SCALE, RADIUS, SIZE, SPACE } from "@/design-system/tokens";
 
 const GRIP_HEIGHT = 20;
+/** With this much free above the sheet, a toast goes there: under the title bar, and off the sheet. */
+const TOAST_ROOM = 180;
 const SLIDE = { duration: 200 };
 
 type Props = {
@@ -117,7 +119,7 @@ function RisingSheet({
             </Column>
           </ScrollView>
           <View onLayout={measureFoot}>
-            <OverlayOutlet />
+            <OverlayOutlet lift={room.height - height >= TOAST_ROOM ? height - foot.height : 0} />
             <Column
               gap="s"
               style={[

@@ -8,11 +8,11 @@ import { MAX_SCALE, RADIUS, SIZE, SPACE } from "@/design-system/tokens";
 export type ToastKind = "done" | "failed";
 export type ToastMessage = { text: string; kind: ToastKind };
 
-/** Floats just above its parent, and lets presses through. */
-export function ToastBubble({ text, kind }: ToastMessage): ReactNode {
+/** Floats `lift` above its parent, and lets presses through. A failure stays low, where it is sure to be seen. */
+export function ToastBubble({ text, kind, lift }: ToastMessage & { lift?: number }): ReactNode {
   const styles = useToastStyles();
   return (
-    <View style={styles.lane}>
+    <View style={[styles.lane, kind === "done" && { marginBottom: lift }]}>
       <View role={kind === "failed" ? "alert" : "status"} style={[styles.bubble, styles[kind]]}>
         <Icon name={kind === "failed" ? "error" : "check-circle"} tone="onInk" />
         <AppText variant="strong" tone="onInk" maxFontSizeMultiplier={MAX_SCALE.pinned}>
