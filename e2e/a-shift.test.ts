@@ -49,7 +49,7 @@ it("takes a new group through three racks and a dropout to a quote and an export
 
   await nextRack(app, "Railings");
   await app.rig.play(2000);
-  await expectText(app, "live-totals", /0\.008\s*kg.*Per hour [–—]/s);
+  await expectText(app, "live-totals", /0\.008\s*kg.*Per hour €144\.\d\d/s);
   await app.rig.fastForward(98_000);
 
   // Twenty lost readings leave a gap of 21 s, of which 5 count: 484 gun-seconds.

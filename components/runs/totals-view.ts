@@ -22,9 +22,6 @@ export type TotalsView = {
   totals: Record<TotalName, Total>;
 };
 
-/** Next rack carries a sample over, which would multiply the rate of a run's first seconds. */
-const RATE_FROM_MS = 60_000;
-
 export function openRunState(run: RunRecord, { t }: Wording): StateMark {
   const all = run.sessions.filter((session) => !session.didNotSpray).length;
   const recording = run.sessions.filter((session) => session.state === "recording").length;
@@ -83,7 +80,7 @@ export function totalsView(run: RunRecord, elapsedMs: number, wording: Wording):
       cost: { label: t("runs.totals.cost"), ...cost },
       perHour: {
         label: t("runs.totals.perHour"),
-        ...costFigure(usage.spanMs < RATE_FROM_MS ? null : usage.costPerHour, usage, wording),
+        ...costFigure(usage.costPerHour, usage, wording),
       },
     },
   };

@@ -82,5 +82,11 @@ export function runUsage(run: RunRecord): UsageFigures {
     missingMs: sumOf(sessions, (session) => session.missingMs),
     incomplete: sessions.some((session) => session.incomplete),
   };
-  return figuresOf(run, sumTallies(run.sessions.map((session) => session.tally)), time, spanMs);
+  // Next rack carries a sample over, whose powder was sprayed just before the run began.
+  const costedFrom = Math.min(
+    run.startedAt,
+    ...run.sessions.map((one) => one.firstSampleAt ?? Infinity),
+  );
+  const tally = sumTallies(run.sessions.map((session) => session.tally));
+  return figuresOf(run, tally, time, lastInstantOf(run) - costedFrom);
 }

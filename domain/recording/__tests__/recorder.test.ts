@@ -254,3 +254,17 @@ it("interrupts a silent gun as its 30 s pass, whenever in a second it was last h
   await shop.clock.play(1);
   expect(shop.states()).toEqual(["interrupted"]);
 });
+
+it("gives the true cost per hour from the first reading after Next rack", async () => {
+  const shop = await openSteadyShop(["A"], { autoReport: false });
+  const { prices, recorder } = shop.workspace;
+  await prices.update({ powderPerKg: 10 });
+  const first = shop.record();
+  shop.booth.gun("A").report(STEADY);
+  await shop.clock.play(900);
+  const { runId } = recorder.nextRack(first);
+  await shop.clock.play(100);
+  shop.booth.gun("A").report(STEADY);
+  await recorder.stop(runId);
+  expect(runUsage(await shop.workspace.runs.get(runId)).costPerHour).toBeCloseTo(72);
+});
