@@ -43,7 +43,7 @@ type AllRoutes = RootRoutes & TabRoutes & GroupRoutes;
 
 export type ScreenProps<Name extends keyof AllRoutes> = { route: RouteProp<AllRoutes, Name> };
 
-export type AppNavigation = NativeStackNavigationProp<RootRoutes>;
+type AppNavigation = NativeStackNavigationProp<RootRoutes>;
 
 /** Opens anything over the tabs. `showTab` and `showBoard` lead back into them. */
 export function useAppNavigation(): AppNavigation {
