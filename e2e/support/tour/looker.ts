@@ -5,7 +5,7 @@ import { NAMES } from "@/e2e/support/tour/shop";
 
 const STILL_FRAMES = 4;
 /** A loading state, and a chart that is not drawn yet. */
-const LOADING = "[role=status] > [role=progressbar], [role=img]:not(svg, :has(svg))";
+const LOADING = "[role=status] > [role=progressbar], [role=img] > [aria-hidden]:empty";
 const MOST_TRIES = 4;
 const MOST_PAGES = 5;
 

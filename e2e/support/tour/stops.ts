@@ -42,10 +42,9 @@ async function visit(app: App, look: Look, button: RegExp, name: string, more?: 
 const devices: Leg = async (app, look) => {
   await app.tab("Devices");
   await tap(app, /^Scan/);
-  await app.rig.play(3000);
+  await app.rig.play(30_000);
   await look("devices");
   await peek(app, look, starting(NAMES.stranger), "pair");
-  await app.rig.play(30_000);
   await peek(app, look, `More for ${NAMES.gun}`, "device-sheet");
   await visit(app, look, starting(NAMES.manual), "live", async () => {
     await peek(app, look, /^Job and powder/, "rack-sheet");
