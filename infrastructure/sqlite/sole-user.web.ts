@@ -2,6 +2,7 @@ import { DatabaseInUse } from "@/infrastructure/sqlite/database-in-use";
 
 /** A page that is being reloaded lets go well within this. */
 const HANDOVER_MS = 2000;
+const TOUCH_EVERY_MS = 60_000;
 
 let holdsLock = false;
 let claimed = false;
@@ -28,10 +29,18 @@ function untilFilesAreFree(): Promise<void> {
   }).finally(() => probe.terminate());
 }
 
+/** In a private window, Chromium discards files that nobody has looked up for ten minutes. */
+async function touchFiles(): Promise<void> {
+  const root = await navigator.storage.getDirectory();
+  await root.getDirectoryHandle("expo-sqlite", { create: true });
+}
+
 /** Resolves once this tab alone may open the database. It may be called again after a failure. */
 export async function claimDatabase(): Promise<void> {
   if (!holdsLock) await takeLock();
   holdsLock = true;
-  if (!claimed) await untilFilesAreFree();
+  if (claimed) return;
+  await untilFilesAreFree();
   claimed = true;
+  setInterval(touchFiles, TOUCH_EVERY_MS);
 }
