@@ -7,22 +7,24 @@ import type { StartRequest } from "@/domain/recording/recorder";
 import type { RunRecord } from "@/domain/recording/run";
 import { emptyTally } from "@/domain/recording/tally";
 
-export type RunSources = Pick<Catalogues, "devices" | "powders"> & {
+export type RunSources = Pick<Catalogues, "devices" | "groups" | "powders"> & {
   prices: Signal<Prices>;
   store: Pick<RecordingStore, "nextId">;
 };
 
 /** A run as it stands at Start: the guns named in `recording` record, the others are only listed. */
 export function newRun(
-  { devices, powders, prices, store }: RunSources,
+  { devices, groups, powders, prices, store }: RunSources,
   request: StartRequest,
   recording: readonly string[],
   startedAt: number,
 ): RunRecord {
   const powder = request.powderId ? powders.find(request.powderId) : undefined;
+  // Next rack hands on the last run's group, which may have been renamed since.
+  const group = request.group && (groups.find(request.group.id) ?? request.group);
   return {
     id: store.nextId("run"),
-    group: request.group ? { id: request.group.id, name: request.group.name } : null,
+    group: group ? { id: group.id, name: group.name } : null,
     job: request.job?.trim() ?? "",
     powder: powder ? { id: powder.id, name: powder.name } : null,
     startedAt,

@@ -67,3 +67,13 @@ it("leaves a recording gun on its recipe when a setup is saved", async () => {
   await workspace.recorder.stop(runId);
   expect((await workspace.runs.get(runId)).sessions[0].recipe.name).toBe("Matte black");
 });
+
+it("records the next rack under the name that its group has by then", async () => {
+  const { workspace, group } = await openGroup();
+  const first = workspace.recorder.start({ deviceIds: group.deviceIds, group });
+  await workspace.groups.update(group.id, { name: "North booth" });
+  const next = workspace.recorder.nextRack(first.runId);
+  await workspace.recorder.stop(next.runId);
+  expect((await workspace.runs.get(first.runId)).group.name).toBe("Booth 1");
+  expect((await workspace.runs.get(next.runId)).group.name).toBe("North booth");
+});
