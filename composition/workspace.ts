@@ -91,7 +91,7 @@ export async function openWorkspace(parts: WorkspaceParts): Promise<Workspace> {
     },
     leftOpen,
   );
-  const batches = createBatchDesks({ fleet, presets });
+  const batches = createBatchDesks({ groups: catalogues.groups, fleet, presets });
 
   return {
     ...catalogues,

@@ -5,6 +5,7 @@ import {
   contradicts,
   countResults,
   type GunResult,
+  isWaiting,
   restoringOrder,
   turnedAtGun,
 } from "@/domain/batch/batch";
@@ -18,6 +19,7 @@ import { type Presets, presetHeld } from "@/domain/catalogue/presets";
 import type { Fleet } from "@/domain/guns/fleet";
 import type { GunState } from "@/domain/guns/gun";
 import { holdsAllOf } from "@/domain/guns/setpoint-rules";
+import type { Catalogues } from "@/domain/ports/catalogue";
 
 /** One group's latest batch, which stays until it is dismissed or the next one is sent. */
 export type BatchDesk = Signal<Batch | null> & {
@@ -27,6 +29,8 @@ export type BatchDesk = Signal<Batch | null> & {
   canRestore(): boolean;
   restorePrevious(): void;
   dismiss(): void;
+  /** Drops the other guns from the batch, so that no retry or restore reaches them. */
+  keepOnly(deviceIds: readonly string[]): void;
 };
 
 export type BatchDesks = {
@@ -36,7 +40,7 @@ export type BatchDesks = {
   onSettled(listener: (allApplied: boolean) => void): Cancel;
 };
 
-type Needs = { fleet: Pick<Fleet, "gun">; presets: Presets };
+type Needs = Pick<Catalogues, "groups"> & { fleet: Pick<Fleet, "gun">; presets: Presets };
 
 function createDesk({ fleet, presets }: Needs, settled: (allApplied: boolean) => void): BatchDesk {
   const shown = createSignal<Batch | null>(null);
@@ -58,6 +62,18 @@ function createDesk({ fleet, presets }: Needs, settled: (allApplied: boolean) =>
     generation += 1;
     for (const cancel of watches) cancel();
     watches = [];
+  }
+
+  function dismiss(): void {
+    clear();
+    shown.set(null);
+  }
+
+  function settleIfAnswered(): void {
+    const batch = shown.get();
+    if (!batch) return;
+    const { waiting, failed } = countResults(batch);
+    if (waiting === 0) settled(failed === 0);
   }
 
   function preferPresets(results: readonly GunResult[]): void {
@@ -83,12 +99,11 @@ function createDesk({ fleet, presets }: Needs, settled: (allApplied: boolean) =>
     const goesOut = !foreseenRefusal(change, stateOf(deviceId));
     amend(deviceId, { mayHaveLanded: mayHaveLanded || goesOut });
     const outcome = await fleet.gun(deviceId).send(change);
-    const batch = shown.get();
-    if (own !== generation || !batch) return;
+    const listed = shown.get()?.results.some((one) => one.deviceId === deviceId);
+    if (own !== generation || !listed) return;
     const turnedDown = outcome.status === "notApplied" && outcome.reason === "refusedByGun";
     amend(deviceId, turnedDown ? { outcome, mayHaveLanded } : { outcome });
-    const { waiting, failed } = countResults(shown.get() ?? batch);
-    if (waiting === 0) settled(failed === 0);
+    settleIfAnswered();
   }
 
   function dispatch(results: readonly GunResult[]): void {
@@ -130,6 +145,16 @@ function createDesk({ fleet, presets }: Needs, settled: (allApplied: boolean) =>
     );
   }
 
+  function keepOnly(deviceIds: readonly string[]): void {
+    const batch = shown.get();
+    if (!batch) return;
+    const results = batch.results.filter((one) => deviceIds.includes(one.deviceId));
+    if (results.length === batch.results.length) return;
+    if (results.length === 0) dismiss();
+    else shown.set({ ...batch, results });
+    if (batch.results.some(isWaiting)) settleIfAnswered();
+  }
+
   const canRestore = (): boolean => restoringOrders().some((order) => !order.omission);
 
   return {
@@ -142,16 +167,18 @@ function createDesk({ fleet, presets }: Needs, settled: (allApplied: boolean) =>
       const batch = shown.get();
       if (batch && canRestore()) begin(batch.action, true, restoringOrders());
     },
-    dismiss() {
-      clear();
-      shown.set(null);
-    },
+    dismiss,
+    keepOnly,
   };
 }
 
 export function createBatchDesks(needs: Needs): BatchDesks {
   const desks = new Map<string, BatchDesk>();
   const settled = createEmitter<boolean>();
+  // A gun that has left a group may be at work in another booth by now.
+  needs.groups.watch((groups) => {
+    for (const { id, deviceIds } of groups) desks.get(id)?.keepOnly(deviceIds);
+  });
   return {
     of(groupId) {
       const desk = desks.get(groupId) ?? createDesk(needs, settled.emit);

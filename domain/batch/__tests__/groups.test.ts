@@ -1,5 +1,6 @@
 import { expect, it } from "vitest";
 import { runsOfGroup, standingOf } from "@/domain/batch/group-runs";
+import { planBatch } from "@/domain/batch/plan";
 import { openVirtualShop } from "@/test-support/virtual-shop";
 
 async function openGroup() {
@@ -76,4 +77,54 @@ it("records the next rack under the name that its group has by then", async () =
   await workspace.recorder.stop(next.runId);
   expect((await workspace.runs.get(first.runId)).group.name).toBe("Booth 1");
   expect((await workspace.runs.get(next.runId)).group.name).toBe("North booth");
+});
+
+async function openGroupAfterBatch(prepare = (_booth) => {}) {
+  const opened = await openGroup();
+  const { workspace, group, booth, clock } = opened;
+  const desk = workspace.batches.of(group.id);
+  prepare(booth);
+  const guns = group.deviceIds.map(workspace.fleet.gun);
+  desk.send(planBatch({ kind: "set", values: { kV: 80 } }, guns));
+  await clock.play(1000);
+  return {
+    ...opened,
+    desk,
+    keepOnly: (deviceIds) => workspace.groups.update(group.id, { deviceIds }),
+    voltages: () => booth.guns().map((gun) => gun.setpoints().kV),
+  };
+}
+
+it("restores no gun that has left the group", async () => {
+  const { desk, clock, keepOnly, voltages } = await openGroupAfterBatch();
+  await keepOnly(["A", "B", "C"]);
+  desk.restorePrevious();
+  await clock.play(1000);
+  expect(voltages()).toEqual([60, 60, 60, 80]);
+});
+
+it("retries no gun that has left the group", async () => {
+  const { desk, booth, clock, keepOnly, voltages } = await openGroupAfterBatch((booth) => {
+    for (const serial of ["C", "D"]) booth.gun(serial).set({ powered: false });
+  });
+  await keepOnly(["A", "B", "C"]);
+  for (const gun of booth.guns()) gun.set({ powered: true });
+  await clock.play(15_000);
+  desk.retryFailed();
+  await clock.play(1000);
+  expect(voltages()).toEqual([80, 80, 80, 60]);
+});
+
+it("settles once when the last gun awaited leaves, and drops a batch that has no gun left", async () => {
+  const { workspace, desk, clock, keepOnly } = await openGroupAfterBatch((booth) =>
+    booth.gun("D").set({ echo: "never" }),
+  );
+  const settled = [];
+  workspace.batches.onSettled((allApplied) => settled.push(allApplied));
+  await workspace.forgetGun("D");
+  await clock.play(5000);
+  expect(desk.get().results.map((one) => one.deviceId)).toEqual(["A", "B", "C"]);
+  expect(settled).toEqual([true]);
+  await keepOnly([]);
+  expect(desk.get()).toBeNull();
 });
