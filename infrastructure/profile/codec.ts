@@ -1,5 +1,6 @@
 import {
   type GunIdentity,
+  type Measures,
   type Reading,
   SETPOINT_FIELDS,
   SETPOINT_MAXIMA,
@@ -26,14 +27,39 @@ export type AppFrame = { kind: "request" } | { kind: "command"; command: Command
 export const BOOT_SPAN = 2 ** 16;
 export const TICK_SPAN = 2 ** 32;
 
-const IDENTITY = 0x01;
-const READING = 0x02;
-const SETPOINTS = 0x03;
-const ECHO = 0x04;
-const REQUEST = 0x10;
-const COMMAND = 0x11;
+// Each frame's type, which is its first byte, its length, and the offset of each field.
+const IDENTITY = { type: 0x01, firmware: 1, maxKV: 4, maxMA: 6, serial: 8 };
+const READING = {
+  type: 0x02,
+  length: 17,
+  boot: 1,
+  tickLow: 3,
+  tickHigh: 5,
+  kV: 7,
+  mA: 9,
+  powderGs: 11,
+  airM3h: 13,
+  powerW: 15,
+};
+const SETPOINTS = { type: 0x03, length: 9, block: 1 };
+const ECHO = { type: 0x04, length: 12, sequence: 1, verdict: 3, block: 4 };
+const REQUEST = { type: 0x10, length: 1 };
+const COMMAND = { type: 0x11, length: 12, sequence: 1, mask: 3, block: 4 };
+
+/** Offsets within the setpoint block. */
+const BLOCK = { kV: 0, mA: 2, powderFlowPct: 4, airFlowM3h: 6 };
+/** How many counts on the wire make one unit. */
+const PER = { kV: 10, mA: 1000, powderGs: 100, airM3h: 100, powerW: 10 };
+const HIGHEST_READING: Measures = { kV: 120, mA: 0.5, powderGs: 100, airM3h: 200, powerW: 5000 };
+const TAKEN = 0x00;
+const REFUSED = 0x01;
 const COMPANY_ID = 0xffff;
 const SERIAL = /^[!-~]{1,12}$/;
+
+type Layout = { type: number; length: number };
+
+const isFrame = (bytes: Uint8Array, { type, length }: Layout): boolean =>
+  bytes[0] === type && bytes.length === length;
 
 const wordAt = (bytes: Uint8Array, at: number): number =>
   (bytes[at] ?? 0) | ((bytes[at + 1] ?? 0) << 8);
@@ -45,12 +71,13 @@ function putWord(bytes: Uint8Array, at: number, value: number): void {
   bytes[at + 1] = word >> 8;
 }
 
-function blankFrame(type: number, length: number): Uint8Array {
+function blankFrame({ type, length }: Layout): Uint8Array {
   const bytes = new Uint8Array(length);
   bytes[0] = type;
   return bytes;
 }
 
+/** Reads one byte more than the longest serial, so that a longer one is refused and not cut. */
 function serialAt(bytes: Uint8Array, at: number): string | null {
   const serial = String.fromCharCode(...bytes.subarray(at, at + 13));
   return SERIAL.test(serial) ? serial : null;
@@ -63,112 +90,124 @@ function withSerial(head: Uint8Array, serial: string): Uint8Array {
 
 function setpointsAt(bytes: Uint8Array, at: number): Setpoints | null {
   const setpoints = {
-    kV: wordAt(bytes, at) / 10,
-    mA: wordAt(bytes, at + 2) / 1000,
-    powderFlowPct: wordAt(bytes, at + 4),
-    airFlowM3h: wordAt(bytes, at + 6) / 100,
+    kV: wordAt(bytes, at + BLOCK.kV) / PER.kV,
+    mA: wordAt(bytes, at + BLOCK.mA) / PER.mA,
+    powderFlowPct: wordAt(bytes, at + BLOCK.powderFlowPct),
+    airFlowM3h: wordAt(bytes, at + BLOCK.airFlowM3h) / PER.airM3h,
   };
   const inRange = SETPOINT_FIELDS.every((field) => setpoints[field] <= SETPOINT_MAXIMA[field]);
   return inRange ? setpoints : null;
 }
 
 function withSetpoints(bytes: Uint8Array, at: number, setpoints: Partial<Setpoints>): Uint8Array {
-  putWord(bytes, at, (setpoints.kV ?? 0) * 10);
-  putWord(bytes, at + 2, (setpoints.mA ?? 0) * 1000);
-  putWord(bytes, at + 4, setpoints.powderFlowPct ?? 0);
-  putWord(bytes, at + 6, (setpoints.airFlowM3h ?? 0) * 100);
+  const { kV = 0, mA = 0, powderFlowPct = 0, airFlowM3h = 0 } = setpoints;
+  putWord(bytes, at + BLOCK.kV, kV * PER.kV);
+  putWord(bytes, at + BLOCK.mA, mA * PER.mA);
+  putWord(bytes, at + BLOCK.powderFlowPct, powderFlowPct);
+  putWord(bytes, at + BLOCK.airFlowM3h, airFlowM3h * PER.airM3h);
   return bytes;
 }
 
+const isCredible = ({ kV, mA, powderGs, airM3h, powerW }: Measures): boolean =>
+  kV <= HIGHEST_READING.kV &&
+  mA <= HIGHEST_READING.mA &&
+  powderGs <= HIGHEST_READING.powderGs &&
+  airM3h <= HIGHEST_READING.airM3h &&
+  powerW <= HIGHEST_READING.powerW;
+
 function decodeReading(bytes: Uint8Array): GunFrame | null {
-  const kV = wordAt(bytes, 7) / 10;
-  const mA = wordAt(bytes, 9) / 1000;
-  const powderGs = wordAt(bytes, 11) / 100;
-  const airM3h = wordAt(bytes, 13) / 100;
-  const powerW = wordAt(bytes, 15) / 10;
-  if (kV > 120 || mA > 0.5 || powderGs > 100 || airM3h > 200 || powerW > 5000) return null;
-  const boot = wordAt(bytes, 1);
-  const tickMs = wordAt(bytes, 3) + wordAt(bytes, 5) * 0x10000;
-  return { kind: "reading", reading: { boot, tickMs, kV, mA, powderGs, airM3h, powerW } };
+  const reading = {
+    boot: wordAt(bytes, READING.boot),
+    tickMs: wordAt(bytes, READING.tickLow) + wordAt(bytes, READING.tickHigh) * 0x10000,
+    kV: wordAt(bytes, READING.kV) / PER.kV,
+    mA: wordAt(bytes, READING.mA) / PER.mA,
+    powderGs: wordAt(bytes, READING.powderGs) / PER.powderGs,
+    airM3h: wordAt(bytes, READING.airM3h) / PER.airM3h,
+    powerW: wordAt(bytes, READING.powerW) / PER.powerW,
+  };
+  return isCredible(reading) ? { kind: "reading", reading } : null;
 }
 
 function encodeReading(reading: Reading): Uint8Array {
-  const bytes = blankFrame(READING, 17);
-  putWord(bytes, 1, reading.boot);
-  putWord(bytes, 3, reading.tickMs & 0xffff);
-  putWord(bytes, 5, reading.tickMs >>> 16);
-  putWord(bytes, 7, reading.kV * 10);
-  putWord(bytes, 9, reading.mA * 1000);
-  putWord(bytes, 11, reading.powderGs * 100);
-  putWord(bytes, 13, reading.airM3h * 100);
-  putWord(bytes, 15, reading.powerW * 10);
+  const bytes = blankFrame(READING);
+  putWord(bytes, READING.boot, reading.boot);
+  putWord(bytes, READING.tickLow, reading.tickMs & 0xffff);
+  putWord(bytes, READING.tickHigh, reading.tickMs >>> 16);
+  putWord(bytes, READING.kV, reading.kV * PER.kV);
+  putWord(bytes, READING.mA, reading.mA * PER.mA);
+  putWord(bytes, READING.powderGs, reading.powderGs * PER.powderGs);
+  putWord(bytes, READING.airM3h, reading.airM3h * PER.airM3h);
+  putWord(bytes, READING.powerW, reading.powerW * PER.powerW);
   return bytes;
 }
 
 function decodeIdentity(bytes: Uint8Array): GunFrame | null {
-  const serial = serialAt(bytes, 8);
+  const serial = serialAt(bytes, IDENTITY.serial);
   if (serial === null) return null;
-  const firmware = bytes.subarray(1, 4).join(".");
-  const maxKV = wordAt(bytes, 4) / 10;
-  const maxMA = wordAt(bytes, 6) / 1000;
+  const firmware = bytes.subarray(IDENTITY.firmware, IDENTITY.maxKV).join(".");
+  const maxKV = wordAt(bytes, IDENTITY.maxKV) / PER.kV;
+  const maxMA = wordAt(bytes, IDENTITY.maxMA) / PER.mA;
   return { kind: "identity", identity: { serial, firmware, maxKV, maxMA } };
 }
 
 function encodeIdentity(identity: GunIdentity): Uint8Array {
-  const head = blankFrame(IDENTITY, 8);
-  head.set(identity.firmware.split(".").map(Number), 1);
-  putWord(head, 4, identity.maxKV * 10);
-  putWord(head, 6, identity.maxMA * 1000);
+  const head = blankFrame({ type: IDENTITY.type, length: IDENTITY.serial });
+  head.set(identity.firmware.split(".").map(Number), IDENTITY.firmware);
+  putWord(head, IDENTITY.maxKV, identity.maxKV * PER.kV);
+  putWord(head, IDENTITY.maxMA, identity.maxMA * PER.mA);
   return withSerial(head, identity.serial);
+}
+
+function decodeEcho(bytes: Uint8Array): GunFrame | null {
+  const verdict = bytes[ECHO.verdict];
+  const setpoints = setpointsAt(bytes, ECHO.block);
+  if (!setpoints || (verdict !== TAKEN && verdict !== REFUSED)) return null;
+  const sequence = wordAt(bytes, ECHO.sequence);
+  return { kind: "echo", echo: { sequence, accepted: verdict === TAKEN, setpoints } };
+}
+
+function encodeEcho({ sequence, accepted, setpoints }: Echo): Uint8Array {
+  const bytes = blankFrame(ECHO);
+  putWord(bytes, ECHO.sequence, sequence);
+  bytes[ECHO.verdict] = accepted ? TAKEN : REFUSED;
+  return withSetpoints(bytes, ECHO.block, setpoints);
 }
 
 /** Null for a frame of the wrong length, of an unknown type or with a value out of range. */
 export function decodeGunFrame(bytes: Uint8Array): GunFrame | null {
-  const type = bytes[0];
-  if (type === READING && bytes.length === 17) return decodeReading(bytes);
-  if (type === IDENTITY) return decodeIdentity(bytes);
-  if (type === SETPOINTS && bytes.length === 9) {
-    const setpoints = setpointsAt(bytes, 1);
-    return setpoints && { kind: "setpoints", setpoints };
-  }
-  if (type === ECHO && bytes.length === 12 && (bytes[3] === 0 || bytes[3] === 1)) {
-    const setpoints = setpointsAt(bytes, 4);
-    const accepted = bytes[3] === 0;
-    return setpoints && { kind: "echo", echo: { sequence: wordAt(bytes, 1), accepted, setpoints } };
-  }
-  return null;
+  if (isFrame(bytes, READING)) return decodeReading(bytes);
+  if (isFrame(bytes, ECHO)) return decodeEcho(bytes);
+  if (bytes[0] === IDENTITY.type) return decodeIdentity(bytes);
+  const setpoints = isFrame(bytes, SETPOINTS) ? setpointsAt(bytes, SETPOINTS.block) : null;
+  return setpoints && { kind: "setpoints", setpoints };
 }
 
 export function encodeGunFrame(frame: GunFrame): Uint8Array {
   if (frame.kind === "reading") return encodeReading(frame.reading);
   if (frame.kind === "identity") return encodeIdentity(frame.identity);
-  if (frame.kind === "setpoints")
-    return withSetpoints(blankFrame(SETPOINTS, 9), 1, frame.setpoints);
-  const bytes = blankFrame(ECHO, 12);
-  putWord(bytes, 1, frame.echo.sequence);
-  bytes[3] = frame.echo.accepted ? 0 : 1;
-  return withSetpoints(bytes, 4, frame.echo.setpoints);
+  if (frame.kind === "echo") return encodeEcho(frame.echo);
+  return withSetpoints(blankFrame(SETPOINTS), SETPOINTS.block, frame.setpoints);
 }
 
 export function decodeAppFrame(bytes: Uint8Array): AppFrame | null {
-  if (bytes[0] === REQUEST && bytes.length === 1) return { kind: "request" };
-  const values = bytes[0] === COMMAND && bytes.length === 12 ? setpointsAt(bytes, 4) : null;
+  if (isFrame(bytes, REQUEST)) return { kind: "request" };
+  const values = isFrame(bytes, COMMAND) ? setpointsAt(bytes, COMMAND.block) : null;
   if (!values) return null;
-  const fields = SETPOINT_FIELDS.filter((_, bit) => (bytes[3] ?? 0) & (1 << bit));
+  const fields = SETPOINT_FIELDS.filter((_, bit) => (bytes[COMMAND.mask] ?? 0) & (1 << bit));
   const change = Object.fromEntries(fields.map((field) => [field, values[field]]));
-  return { kind: "command", command: { sequence: wordAt(bytes, 1), change } };
+  return { kind: "command", command: { sequence: wordAt(bytes, COMMAND.sequence), change } };
 }
 
 export function encodeAppFrame(frame: AppFrame): Uint8Array {
-  if (frame.kind === "request") return blankFrame(REQUEST, 1);
+  if (frame.kind === "request") return blankFrame(REQUEST);
   const { sequence, change } = frame.command;
-  const bytes = blankFrame(COMMAND, 12);
-  putWord(bytes, 1, sequence);
-  bytes[3] = SETPOINT_FIELDS.reduce(
+  const bytes = blankFrame(COMMAND);
+  putWord(bytes, COMMAND.sequence, sequence);
+  bytes[COMMAND.mask] = SETPOINT_FIELDS.reduce(
     (mask, field, bit) => (change[field] === undefined ? mask : mask | (1 << bit)),
     0,
   );
-  return withSetpoints(bytes, 4, change);
+  return withSetpoints(bytes, COMMAND.block, change);
 }
 
 /** The serial in an advertisement's manufacturer data. */
