@@ -33,6 +33,7 @@ export function createCommander(parts: CommanderParts): Commander {
   let answer: ((outcome: CommandOutcome) => void) | undefined;
   let stopWaiting: Cancel = () => {};
 
+  /** Which of the commands sent an echo answers, although sequence numbers wrap round. */
   const ordinalOf = (echo: Echo): number =>
     sent - ((sent - echo.sequence + SEQUENCE_SPAN) % SEQUENCE_SPAN);
 

@@ -58,8 +58,12 @@ export function createLinkedGun(id: string, clock: TimeSource): LinkedGun {
   // One timer that looks back costs less than a new timer for each reading.
   function checkFreshness(): void {
     const leftMs = lastReadingAt + SILENT_AFTER_MS - clock.elapsed();
-    watch(leftMs > 0 ? leftMs : PROBE_EVERY_MS, leftMs > 0 ? checkFreshness : probe);
-    if (leftMs <= 0) show({ link: "silent" });
+    if (leftMs > 0) {
+      watch(leftMs, checkFreshness);
+      return;
+    }
+    watch(PROBE_EVERY_MS, probe);
+    show({ link: "silent" });
   }
 
   // A silent gun that still answers keeps its link; only a dead link is worth making again.

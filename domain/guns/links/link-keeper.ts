@@ -61,7 +61,8 @@ export function createLinkKeeper({ port, clock, slots, onLinkChange }: KeeperPar
   /** Only a first dial at a gun in range is worth waiting for, and only if it ranks as high. */
   function giveWayTo(rank: number): void {
     const slot = underway?.slot;
-    if (slot?.lead !== "seen" || slot.refusals > 0 || slot.rank > rank) abandonUnderway();
+    const worthWaitingFor = slot?.lead === "seen" && slot.refusals === 0 && slot.rank <= rank;
+    if (!worthWaitingFor) abandonUnderway();
   }
 
   function abandonUnderway(): void {
@@ -83,16 +84,25 @@ export function createLinkKeeper({ port, clock, slots, onLinkChange }: KeeperPar
     await slot.gun.release();
   }
 
+  /** A link has come free, so the guns that found no room need not sit out their backoff. */
+  function offerFreedLink(): void {
+    for (const slot of waiting()) if (slot.refusals > 0) makeDue(slot);
+  }
+
+  /** It may take a link back from a lower gun: one that has a link, or the one being dialled. */
+  function hasClaimToLink(slot: LinkSlot): boolean {
+    const dialledRank = underway?.slot?.rank ?? LINK_RANK.recording;
+    return isRecording(slot) || budget.donorFor(slot.rank) !== undefined || dialledRank > slot.rank;
+  }
+
   function onLost(slot: LinkSlot): void {
     const now = clock.elapsed();
     const squeezedOut = budget.blameDialFor(slot, now);
     const heldMs = now - (slot.linkedAt ?? now);
     slot.linkedAt = null;
     onLinkChange(slot);
-    if (!squeezedOut) for (const other of waiting()) if (other.refusals > 0) makeDue(other);
-    const newcomerRank = underway?.slot?.rank ?? 0;
-    const outranksOne = budget.donorFor(slot.rank) || newcomerRank > slot.rank;
-    if (squeezedOut && !isRecording(slot) && !outranksOne) standAside(slot, now);
+    if (!squeezedOut) offerFreedLink();
+    if (squeezedOut && !hasClaimToLink(slot)) standAside(slot, now);
     else if (planReturn(slot, waiting(), heldMs, now)) giveWayTo(slot.rank);
     review();
   }
@@ -117,6 +127,15 @@ export function createLinkKeeper({ port, clock, slots, onLinkChange }: KeeperPar
     return { channel, abandoned: mine.abandoned === true && !channel };
   }
 
+  /** A gun in range would not connect. It is dialled again at once the first time, or to make room. */
+  function planAfterRefusal(slot: LinkSlot, hadDonor: boolean): void {
+    slot.refusals += 1;
+    slot.wastedRoom ||= hadDonor;
+    budget.refused();
+    const roomToMake = !slot.wastedRoom && budget.isFull() && budget.donorFor(slot.rank);
+    if (slot.refusals > 1 && !roomToMake) backOff(slot, clock.elapsed());
+  }
+
   async function connect(slot: LinkSlot): Promise<void> {
     // Its Bluetooth id may have passed to another gun, whose link a dial would end.
     const taken = slots().some((other) => isLinked(other) && other.bleId === slot.bleId);
@@ -126,6 +145,7 @@ export function createLinkKeeper({ port, clock, slots, onLinkChange }: KeeperPar
     const donor = deservesRoom && budget.isFull() ? await makeRoom(slot.rank) : undefined;
     if (!slots().includes(slot)) return;
     if (budget.isRisky(slot.rank)) return backOff(slot, clock.elapsed());
+
     if (inRange && slot.refusals === 0) slot.gun.show({ link: "connecting" });
     const { channel, abandoned } = await dial(slot.bleId, slot);
     const wanted = slots().includes(slot);
@@ -139,14 +159,8 @@ export function createLinkKeeper({ port, clock, slots, onLinkChange }: KeeperPar
     await channel?.close();
     if (donor) makeDue(donor);
     if (!wanted) return;
-    if (inRange && !channel) {
-      slot.refusals += 1;
-      slot.wastedRoom ||= donor !== undefined;
-      budget.refused();
-      const roomToMake = !slot.wastedRoom && budget.isFull() && budget.donorFor(slot.rank);
-      if (slot.refusals === 1 || roomToMake) return;
-    }
-    backOff(slot, clock.elapsed());
+    if (inRange && !channel) planAfterRefusal(slot, donor !== undefined);
+    else backOff(slot, clock.elapsed());
   }
 
   async function search(sought: LinkSlot[]): Promise<void> {

@@ -11,6 +11,11 @@ const FLAPS_BEFORE_BACKOFF = 3;
 
 type LinkErrand = { dial: LinkSlot } | { search: LinkSlot[] };
 
+const isJustLost = (slot: LinkSlot): boolean => slot.lead === null && slot.misses === 0;
+
+const isLikelyThere = (slot: LinkSlot): boolean =>
+  slot.lead === "seen" || (slot.lead === "blind" && slot.misses === 0);
+
 function wait(slot: LinkSlot, dueAt: number): void {
   slot.dueAt = dueAt;
   slot.misses += 1;
@@ -74,24 +79,26 @@ export function planAfterSearch(
   if (chosen) chosen.lead = "blind";
 }
 
+/** Whether a search for the `unseen` guns is more urgent than a dial at the `likely` one. */
+function searchComesFirst(likely: LinkSlot, unseen: readonly LinkSlot[], now: number): boolean {
+  const justLost = unseen.find(isJustLost);
+  if (justLost && (justLost.rank < likely.rank || likely.refusals > 0)) return true;
+  const isStarved = (slot: LinkSlot): boolean =>
+    slot.misses > 0 && slot.rank <= likely.rank && slot.dueAt < now - OVERDUE_MS;
+  return likely.lead === "seen" && unseen.some(isStarved);
+}
+
+/** In order: a dial that is likely to work, a search for a gun just lost, a long shot, a due search. */
 export function nextErrand(waiting: readonly LinkSlot[], now: number): LinkErrand | null {
   const queue = [...waiting].sort((a, b) => a.rank - b.rank || a.refusals - b.refusals);
   const unseen = queue.filter((slot) => slot.lead !== "seen");
-  const justLost = unseen.find((slot) => !slot.lead && slot.misses === 0);
-  const likely = queue.find((slot) => slot.lead === "seen" || (slot.lead && slot.misses === 0));
   // Scans are rationed, so guns share a search: absent ones any, refused ones each other's.
   const refusedDue = unseen.some((slot) => slot.refusals > 0 && slot.dueAt <= now);
   const search = unseen.filter((slot) => refusedDue || slot.refusals === 0);
 
-  if (likely) {
-    const starved = (slot: LinkSlot): boolean =>
-      slot.misses > 0 && slot.rank <= likely.rank && slot.dueAt < now - OVERDUE_MS;
-    const lookFirst =
-      (justLost && (justLost.rank < likely.rank || likely.refusals > 0)) ||
-      (likely.lead === "seen" && unseen.some(starved));
-    return lookFirst ? { search } : { dial: likely };
-  }
-  const longShot = unseen.find((slot) => slot.lead);
-  if (longShot && !justLost) return { dial: longShot };
+  const likely = queue.find(isLikelyThere);
+  if (likely) return searchComesFirst(likely, unseen, now) ? { search } : { dial: likely };
+  const longShot = unseen.find((slot) => slot.lead === "blind");
+  if (longShot && !unseen.some(isJustLost)) return { dial: longShot };
   return unseen.some((slot) => slot.dueAt <= now) ? { search } : null;
 }
