@@ -13,6 +13,10 @@ export type Emitter<T> = {
   emit(event: T): void;
 };
 
+export function cancelAll(cancels: Iterable<Cancel>): void {
+  for (const cancel of cancels) cancel();
+}
+
 export function createEmitter<T = void>(): Emitter<T> {
   // Replaced rather than mutated, so a listener may unsubscribe during an emit.
   let listeners: readonly ((event: T) => void)[] = [];

@@ -1,4 +1,4 @@
-import { type Cancel, createEmitter, createSignal, type Signal } from "@/core/signal";
+import { type Cancel, cancelAll, createEmitter, createSignal, type Signal } from "@/core/signal";
 import {
   type Batch,
   canRetry,
@@ -60,7 +60,7 @@ function createDesk({ fleet, presets }: Needs, settled: (allApplied: boolean) =>
 
   function clear(): void {
     generation += 1;
-    for (const cancel of watches) cancel();
+    cancelAll(watches);
     watches = [];
   }
 

@@ -1,4 +1,4 @@
-import type { Signal } from "@/core/signal";
+import { cancelAll, type Signal } from "@/core/signal";
 import { type Gun, type GunState, isSpraying } from "@/domain/guns/gun";
 
 export type SameState = (a: GunState, b: GunState) => boolean;
@@ -37,9 +37,7 @@ export function statesOf(guns: readonly Gun[], same: SameState): Signal<readonly
           listener(told);
         }),
       );
-      return () => {
-        for (const cancel of watches) cancel();
-      };
+      return () => cancelAll(watches);
     },
   };
 }

@@ -1,5 +1,5 @@
 import type { TimeSource } from "@/core/clock";
-import { type Cancel, createSignal, type Signal } from "@/core/signal";
+import { type Cancel, cancelAll, createSignal, type Signal } from "@/core/signal";
 import { type Gun, isSpraying, type Measures } from "@/domain/guns/gun";
 
 const AWAY_SHARE = 0.15;
@@ -90,9 +90,7 @@ export function createPeerFlow(guns: readonly Gun[], clock: TimeSource): PeerFlo
     flags,
     start() {
       const watches = guns.map((gun) => gun.onReading((reading) => onReading(gun, reading)));
-      return () => {
-        for (const cancel of watches) cancel();
-      };
+      return () => cancelAll(watches);
     },
   };
 }

@@ -1,4 +1,5 @@
 import type { TimeSource } from "@/core/clock";
+import { cancelAll } from "@/core/signal";
 import type { Device } from "@/domain/catalogue/entries";
 import type { Fleet, PairOutcome } from "@/domain/guns/fleet";
 import { createLinkedGun, type LinkedGun } from "@/domain/guns/linked-gun";
@@ -140,7 +141,7 @@ export function createLinkedFleet({ port, access, devices, clock }: FleetParts):
     storeLastSeen: () => slots.filter(isLinked).forEach(remember),
     close() {
       closed = true;
-      for (const cancel of subscriptions) cancel();
+      cancelAll(subscriptions);
       nearby.stop();
       reconcile();
     },

@@ -1,5 +1,5 @@
 import type { TimeSource } from "@/core/clock";
-import { type Cancel, createSignal, type Signal } from "@/core/signal";
+import { type Cancel, cancelAll, createSignal, type Signal } from "@/core/signal";
 import type { NearbyGun, ScanState } from "@/domain/guns/fleet";
 import type { RadioAccess } from "@/domain/ports/gun-link";
 import type { GunPort } from "@/domain/ports/gun-port";
@@ -42,7 +42,7 @@ export function createNearbyScan({ port, access, clock, isKnown }: ScanParts): N
 
   function stop(failed = false): void {
     if (!running) return;
-    for (const cancel of running) cancel();
+    cancelAll(running);
     running = null;
     state.set({ ...state.get(), scanning: false, failed });
   }

@@ -8,7 +8,7 @@ import {
 } from "@/domain/guns/gun";
 
 /** The app's own limits, or the gun's where those are lower. */
-function maximaOf(identity: GunIdentity | null): Setpoints {
+export function maximaOf(identity: Pick<GunIdentity, "maxKV" | "maxMA"> | null): Setpoints {
   if (!identity) return SETPOINT_MAXIMA;
   return {
     ...SETPOINT_MAXIMA,

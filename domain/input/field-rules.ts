@@ -4,6 +4,7 @@ import {
   SETPOINT_MAXIMA,
   type Setpoints,
 } from "@/domain/guns/gun";
+import { maximaOf } from "@/domain/guns/setpoint-rules";
 import type { NumberRule } from "@/domain/input/number-rule";
 import { type QuantityKind, SETPOINT_KINDS } from "@/domain/units/quantities";
 
@@ -17,18 +18,16 @@ export const asOptional = (rule: NumberRule): NumberRule<false> => ({ ...rule, r
 /** Pass the gun to hold the field to its own maximum, where that is lower. */
 export function setpointRule(
   field: keyof Setpoints,
-  gun?: Pick<GunIdentity, "maxKV" | "maxMA"> | null,
+  gun: Pick<GunIdentity, "maxKV" | "maxMA"> | null = null,
 ): NumberRule<true> {
-  const usual = SETPOINT_MAXIMA[field];
-  const own: Partial<Setpoints> = { kV: gun?.maxKV, mA: gun?.maxMA };
-  const max = Math.min(usual, own[field] ?? usual);
+  const max = maximaOf(gun)[field];
   return {
     kind: SETPOINT_KINDS[field],
     min: 0,
     max,
     required: true,
     decimals: SETPOINT_DECIMALS[field],
-    limitedByGun: max < usual,
+    limitedByGun: max < SETPOINT_MAXIMA[field],
   };
 }
 

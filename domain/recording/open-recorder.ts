@@ -1,4 +1,4 @@
-import type { Signal } from "@/core/signal";
+import { cancelAll, type Signal } from "@/core/signal";
 import type { PresetBook } from "@/domain/catalogue/presets";
 import { hasLink } from "@/domain/guns/gun";
 import type { StoredOpenRuns } from "@/domain/ports/recording-store";
@@ -156,7 +156,7 @@ export function openRecorder(needs: RecorderNeeds, left: StoredOpenRuns): Record
       open.shown.get().find((run) => run.record.id === open.holding(deviceId)?.id),
 
     close() {
-      for (const stop of stopFollowing) stop();
+      cancelAll(stopFollowing);
       open.close();
     },
   };

@@ -1,5 +1,5 @@
 import type { TimeSource } from "@/core/clock";
-import { type Cancel, createSignal } from "@/core/signal";
+import { type Cancel, cancelAll, createSignal } from "@/core/signal";
 import type { Fleet } from "@/domain/guns/fleet";
 import type { RecordingStore } from "@/domain/ports/recording-store";
 import {
@@ -94,7 +94,7 @@ export class OpenRuns {
   }
 
   private stopListening(run: LiveRun): void {
-    for (const cancel of this.listening.get(run) ?? []) cancel();
+    cancelAll(this.listening.get(run) ?? []);
     this.listening.delete(run);
     if (this.listening.size > 0) return;
     this.stopBeat?.();

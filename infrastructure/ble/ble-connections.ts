@@ -1,7 +1,7 @@
 import { fromByteArray, toByteArray } from "base64-js";
 import { type BleError, BleErrorCode, type BleManager } from "react-native-ble-plx";
 import type { TimeSource } from "@/core/clock";
-import type { Cancel } from "@/core/signal";
+import { type Cancel, cancelAll } from "@/core/signal";
 import { CONNECT_TIMEOUT_MS, type GunLink } from "@/domain/ports/gun-link";
 import { GUN_GATT } from "@/infrastructure/profile/codec";
 import { createFrameListeners } from "@/infrastructure/profile/frame-listeners";
@@ -35,7 +35,7 @@ export function createBleConnections(
     const connection = connections.get(bleId);
     if (connection) {
       connections.delete(bleId);
-      for (const cleanUp of connection.cleanUps) cleanUp();
+      cancelAll(connection.cleanUps);
       hangUp(bleId);
     }
     await closing.get(bleId);

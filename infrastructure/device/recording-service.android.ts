@@ -1,5 +1,6 @@
 import { AppState, PermissionsAndroid, Platform } from "react-native";
 import service from "react-native-background-actions";
+import { createQueue } from "@/core/queue";
 import type { Foreground, RecordingNotice, Wakefulness } from "@/domain/ports/device-features";
 import { bestEffort } from "@/infrastructure/device/best-effort";
 
@@ -46,7 +47,7 @@ export function createRecordingService(foreground: Foreground): Wakefulness["kee
   let running = false;
   let posted: RecordingNotice | null = null;
   let askedToNotify = false;
-  let queue = Promise.resolve();
+  const inTurn = createQueue();
 
   /** The service runs whatever the answer; a refusal only hides its notice. */
   async function askToNotify(): Promise<void> {
@@ -74,7 +75,7 @@ export function createRecordingService(foreground: Foreground): Wakefulness["kee
   }
 
   function catchUp(): void {
-    queue = bestEffort(queue.then(step));
+    bestEffort(inTurn(step));
   }
 
   // A start that was not allowed is tried again on each return to the app.

@@ -1,4 +1,5 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
+import { createQueue } from "@/core/queue";
 import type { Foreground, Wakefulness } from "@/domain/ports/device-features";
 import { bestEffort } from "@/infrastructure/device/best-effort";
 
@@ -7,10 +8,10 @@ const TAG = "recording";
 export function createScreenLock(foreground: Foreground): Wakefulness["keepScreenOn"] {
   let wanted = false;
   let everWanted = false;
-  let queue = Promise.resolve();
+  const inTurn = createQueue();
 
   function apply(): void {
-    queue = queue.then(async () => {
+    void inTurn(async () => {
       // Android sets the window's flag only for the first holder, so a new activity needs both calls.
       await bestEffort(deactivateKeepAwake(TAG));
       if (wanted) await bestEffort(activateKeepAwakeAsync(TAG));

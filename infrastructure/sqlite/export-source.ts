@@ -4,7 +4,7 @@ import type { ExportSnapshot, ExportSource } from "@/domain/ports/export-source"
 import type { RunRecord } from "@/domain/recording/run";
 import type { Realm } from "@/infrastructure/sqlite/database";
 import type { SqlDriver } from "@/infrastructure/sqlite/driver";
-import { readRuns } from "@/infrastructure/sqlite/run-rows";
+import { readOpenRuns, readRuns } from "@/infrastructure/sqlite/run-rows";
 import { readSamples } from "@/infrastructure/sqlite/samples";
 
 const PAGE_RUNS = 25;
@@ -34,7 +34,7 @@ async function readCount(
 
 export function createExportSource({ database, isDemo }: Realm): ExportSource {
   async function takeSnapshot(sql: SqlDriver, scope: ExportScope): Promise<ExportSnapshot> {
-    const allOpen = await readRuns(sql, "WHERE isDemo = ? AND endedAt IS NULL", [isDemo]);
+    const allOpen = await readOpenRuns(sql, isDemo);
     const openIds = JSON.stringify(allOpen.map((run) => run.id));
     const openRuns = allOpen.filter((run) => fallsIn(run, scope));
     const [newest] = await sql.rows<{ id: number | null }>("SELECT max(id) AS id FROM run", []);

@@ -2,7 +2,7 @@ import type { RecordingBatch, RecordingStore, SessionTail } from "@/domain/ports
 import type { Database, Realm } from "@/infrastructure/sqlite/database";
 import type { SqlDriver } from "@/infrastructure/sqlite/driver";
 import { addQuarterUsage } from "@/infrastructure/sqlite/quarter-usage";
-import { readMarks, readRuns, writeRun } from "@/infrastructure/sqlite/run-rows";
+import { readMarks, readOpenRuns, writeRun } from "@/infrastructure/sqlite/run-rows";
 import { readSampleAt } from "@/infrastructure/sqlite/samples";
 
 export type IdSource = RecordingStore["nextId"];
@@ -83,7 +83,7 @@ export function createRecordingStore(
       }),
     loadOpenRuns: () =>
       database.read(async (sql) => {
-        const runs = await readRuns(sql, "WHERE isDemo = ? AND endedAt IS NULL", [isDemo]);
+        const runs = await readOpenRuns(sql, isDemo);
         const tails = new Map<number, SessionTail | null>();
         for (const { id } of runs.flatMap((run) => run.sessions)) {
           tails.set(id, await readTail(sql, id));

@@ -133,6 +133,9 @@ export async function readRuns(
   return runs.map((run) => runFromRow(run, sessions.get(run.id) ?? []));
 }
 
+export const readOpenRuns = (sql: SqlDriver, isDemo: number): Promise<RunRecord[]> =>
+  readRuns(sql, "WHERE isDemo = ? AND endedAt IS NULL", [isDemo]);
+
 /** Every change to a run, from the recorder or from the user, is written here. */
 export async function writeRun(sql: SqlDriver, isDemo: number, run: RunRecord): Promise<void> {
   await upsert(sql, "run", [{ isDemo, ...runToRow(run), ...factColumns(run) }]);

@@ -1,5 +1,5 @@
 import type { TimeSource } from "@/core/clock";
-import type { Cancel } from "@/core/signal";
+import { type Cancel, cancelAll } from "@/core/signal";
 import { isRecording, type LinkSlot } from "@/domain/guns/links/link-slot";
 import type { GunPort } from "@/domain/ports/gun-port";
 
@@ -23,7 +23,7 @@ export function searchFor(
   let finish: (sightings: Sightings) => void;
   const done = new Promise<Sightings>((resolve) => {
     finish = (sightings) => {
-      for (const cancel of cancels.splice(0)) cancel();
+      cancelAll(cancels.splice(0));
       resolve(sightings);
     };
   });
