@@ -9,22 +9,26 @@ export type Span = { fromMs: number; toMs: number };
 /** The local day, month or year that is shown by the hour, day or month. */
 export type Period = Span & { grain: Grain };
 
+type CalendarUnit = "day" | "month" | "year";
+
+const PERIOD_UNITS: Record<Grain, CalendarUnit> = { hour: "day", day: "month", month: "year" };
+
 // Each start is built from the calendar: adding to a day that began at 01:00 would keep that hour.
-function startNear(grain: Grain, instant: number, steps: number): number {
+function startOf(unit: CalendarUnit, instant: number, steps: number): number {
   const at = new Date(instant);
   const [year, month, day] = [at.getFullYear(), at.getMonth(), at.getDate()];
-  if (grain === "hour") return new Date(year, month, day + steps).getTime();
-  if (grain === "day") return new Date(year, month + steps, 1).getTime();
+  if (unit === "day") return new Date(year, month, day + steps).getTime();
+  if (unit === "month") return new Date(year, month + steps, 1).getTime();
   return new Date(year + steps, 0, 1).getTime();
 }
 
-/** The period that holds this instant, or the one so many steps from it. */
+/** The local day, month or year that holds this instant, or the one so many steps from it. */
+export function spanOf(unit: CalendarUnit, instant: number, steps = 0): Span {
+  return { fromMs: startOf(unit, instant, steps), toMs: startOf(unit, instant, steps + 1) };
+}
+
 export function periodAt(grain: Grain, instant: number, steps = 0): Period {
-  return {
-    grain,
-    fromMs: startNear(grain, instant, steps),
-    toMs: startNear(grain, instant, steps + 1),
-  };
+  return { grain, ...spanOf(PERIOD_UNITS[grain], instant, steps) };
 }
 
 function hourIdentity(instant: number): string {
@@ -41,8 +45,8 @@ function nextHour(fromMs: number): number {
 
 const NEXT_BUCKET: Record<Grain, (fromMs: number) => number> = {
   hour: nextHour,
-  day: (fromMs) => startNear("hour", fromMs, 1),
-  month: (fromMs) => startNear("day", fromMs, 1),
+  day: (fromMs) => startOf("day", fromMs, 1),
+  month: (fromMs) => startOf("month", fromMs, 1),
 };
 
 /** The period's hours, days or months, which cover it without a gap. */
