@@ -94,15 +94,16 @@ function createDesk({ fleet, presets }: Needs, settled: (allApplied: boolean) =>
     return { before: held, presetBefore };
   }
 
-  async function deliver({ deviceId, change, mayHaveLanded }: GunResult): Promise<void> {
+  async function deliver(result: GunResult): Promise<void> {
+    const { deviceId, change, mayHaveLanded: earlierTryMayHaveLanded } = result;
     const own = generation;
     const goesOut = !foreseenRefusal(change, stateOf(deviceId));
-    amend(deviceId, { mayHaveLanded: mayHaveLanded || goesOut });
+    amend(deviceId, { mayHaveLanded: earlierTryMayHaveLanded || goesOut });
     const outcome = await fleet.gun(deviceId).send(change);
     const listed = shown.get()?.results.some((one) => one.deviceId === deviceId);
     if (own !== generation || !listed) return;
     const turnedDown = outcome.status === "notApplied" && outcome.reason === "refusedByGun";
-    amend(deviceId, turnedDown ? { outcome, mayHaveLanded } : { outcome });
+    amend(deviceId, turnedDown ? { outcome, mayHaveLanded: earlierTryMayHaveLanded } : { outcome });
     settleIfAnswered();
   }
 

@@ -54,8 +54,11 @@ export function sameFieldsOf(held: Setpoints, change: Partial<Setpoints>): Parti
   return Object.fromEntries(fields.map((field) => [field, held[field]]));
 }
 
+/** Both name a field, with different values. */
 export function contradicts(a: Partial<Setpoints>, b: Partial<Setpoints>): boolean {
-  return SETPOINT_FIELDS.some((field) => (a[field] ?? b[field]) !== (b[field] ?? a[field]));
+  return SETPOINT_FIELDS.some(
+    (field) => a[field] !== undefined && b[field] !== undefined && a[field] !== b[field],
+  );
 }
 
 /** It holds neither what the order asks for nor what it held before. */

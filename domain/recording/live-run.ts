@@ -41,8 +41,15 @@ export class LiveRun {
     this.sessions = record.sessions.map(
       (one) => new LiveSession(this.host, around.gun(one.device.id), one, tails?.get(one.id)),
     );
-    const openedAt = this.sessionsInstant() ?? Math.max(record.startedAt, tails ? clock.now() : 0);
+    // A recovered run's timeline goes on from its samples, and from the wall clock if it has none.
+    const openedAt = this.recovered
+      ? (this.sessionsInstant() ?? Math.max(record.startedAt, clock.now()))
+      : record.startedAt;
     this.live = createSignal({ record, elapsedMs: openedAt - record.startedAt });
+  }
+
+  get isRecording(): boolean {
+    return this.sessions.some((session) => session.isRecording);
   }
 
   snapshot(): RunRecord {
@@ -51,8 +58,7 @@ export class LiveRun {
 
   publish(): void {
     const record = this.snapshot();
-    const running = this.sessions.some((session) => session.state === "recording");
-    const until = running ? this.host.instant() : lastInstantOf(record);
+    const until = this.isRecording ? this.host.instant() : lastInstantOf(record);
     this.live.set({ record, elapsedMs: until - record.startedAt });
   }
 

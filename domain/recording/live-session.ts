@@ -49,9 +49,13 @@ export class LiveSession {
     return this.record.state;
   }
 
+  get isRecording(): boolean {
+    return this.record.state === "recording";
+  }
+
   /** It records nothing, and the user has not ruled it out. */
   get waitsForResume(): boolean {
-    return this.record.state !== "recording" && !this.record.didNotSpray;
+    return !this.isRecording && !this.record.didNotSpray;
   }
 
   snapshot(): SessionRecord {
@@ -65,7 +69,7 @@ export class LiveSession {
   }
 
   offer(reading: Reading): "kept" | "skip" | "lost" {
-    if (this.record.state !== "recording") return "skip";
+    if (!this.isRecording) return "skip";
     const gapMs = this.cadence.admit(reading);
     if (typeof gapMs === "string") return gapMs;
     const offsetMs = this.last
@@ -86,11 +90,11 @@ export class LiveSession {
   }
 
   graceLeftMs(): number {
-    return this.record.state === "recording" ? this.cadence.graceLeftMs() : Infinity;
+    return this.isRecording ? this.cadence.graceLeftMs() : Infinity;
   }
 
   interrupt(): void {
-    if (this.record.state === "recording") this.record.state = "interrupted";
+    if (this.isRecording) this.record.state = "interrupted";
   }
 
   resume(): void {

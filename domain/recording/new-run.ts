@@ -3,7 +3,7 @@ import { type Prices, pricesWithPowder } from "@/domain/costs/prices";
 import { BLANK_WEIGH_IN } from "@/domain/efficiency/weigh-in";
 import type { Catalogues } from "@/domain/ports/catalogue";
 import type { RecordingStore } from "@/domain/ports/recording-store";
-import type { StartRequest } from "@/domain/recording/recorder";
+import type { RackChanges, StartRequest } from "@/domain/recording/recorder";
 import type { RunRecord } from "@/domain/recording/run";
 import { emptyTally } from "@/domain/recording/tally";
 
@@ -53,6 +53,17 @@ export function newRun(
       didNotSpray: false,
     })),
   };
+}
+
+/** The weight before coating is the one thing that does not carry over. */
+export function requestAfter(last: RunRecord, changes: RackChanges): StartRequest {
+  const {
+    deviceIds = last.sessions.map((session) => session.device.id),
+    job = last.job,
+    powderId = last.powder?.id,
+    beforeKg,
+  } = changes;
+  return { deviceIds, group: last.group ?? undefined, job, powderId, beforeKg };
 }
 
 /** An open run follows Settings. If its powder was deleted meanwhile, it keeps that one's price. */

@@ -4,9 +4,15 @@ import { hasLink } from "@/domain/guns/gun";
 import type { StoredOpenRuns } from "@/domain/ports/recording-store";
 import type { RunArchive } from "@/domain/ports/run-archive";
 import { LiveRun } from "@/domain/recording/live-run";
-import { currentPrices, newRun, type RunSources } from "@/domain/recording/new-run";
+import { currentPrices, newRun, type RunSources, requestAfter } from "@/domain/recording/new-run";
 import { OpenRuns, type OpenRunsNeeds } from "@/domain/recording/open-runs";
-import type { JoinResult, Recorder, StartRequest } from "@/domain/recording/recorder";
+import type {
+  JoinResult,
+  RackChanges,
+  Recorder,
+  StartReport,
+  StartRequest,
+} from "@/domain/recording/recorder";
 import type { RunEdit } from "@/domain/recording/run";
 
 type RecorderNeeds = OpenRunsNeeds &
@@ -68,6 +74,34 @@ export function openRecorder(needs: RecorderNeeds, left: StoredOpenRuns): Record
     return open.writer.flush();
   }
 
+  function handOver(previous: LiveRun, changes: RackChanges): StartReport {
+    const request = requestAfter(previous.snapshot(), changes);
+    const carried = previous.sessions.filter((session) => session.isRecording);
+    // A gun of the last rack goes on only if it was recording; a new one starts if it can.
+    const recording = request.deviceIds.filter(
+      (id) => previous.sessionOf(id)?.isRecording ?? admission(id) === RECORDING,
+    );
+    previous.endNow();
+    open.remove(previous);
+
+    const run = begin(request, recording);
+    for (const session of carried) {
+      if (run.sessionOf(session.gun.id)?.takeOver(session)) open.writer.noteSample();
+    }
+    open.announce();
+
+    const guns = request.deviceIds.map((id) => [
+      id,
+      recording.includes(id) ? RECORDING : whyLeftOut(id),
+    ]);
+    return { runId: run.id, guns: Object.fromEntries(guns) };
+  }
+
+  function whyLeftOut(deviceId: string): JoinResult {
+    const result = admission(deviceId);
+    return result === RECORDING ? { status: "awaitsResume" } : result;
+  }
+
   for (const record of left.runs) {
     const run = new LiveRun(around, record, left.tails);
     for (const session of run.sessions) session.interrupt();
@@ -98,7 +132,7 @@ export function openRecorder(needs: RecorderNeeds, left: StoredOpenRuns): Record
         const { id } = session.gun;
         if (!(deviceIds?.includes(id) ?? session.waitsForResume)) continue;
         guns[id] = admission(id, run);
-        if (guns[id] !== RECORDING || session.state === "recording") continue;
+        if (guns[id] !== RECORDING || session.isRecording) continue;
         session.resume();
         run.changed = true;
         run.recovered = false;
@@ -110,38 +144,12 @@ export function openRecorder(needs: RecorderNeeds, left: StoredOpenRuns): Record
     stop: (runId) => end(runId, (run) => run.endNow()),
 
     finish: (runId) =>
-      end(runId, (run) => {
-        const recording = run.sessions.some((session) => session.state === "recording");
-        return recording ? run.endNow() : run.endAtLastSample();
-      }),
+      end(runId, (run) => (run.isRecording ? run.endNow() : run.endAtLastSample())),
 
     nextRack(runId, changes = {}) {
       open.interruptLost();
       const previous = open.find(runId);
-      if (!previous) return { runId: null, guns: {} };
-      const last = previous.snapshot();
-      const { job = last.job, powderId = last.powder?.id, beforeKg } = changes;
-      const { deviceIds = last.sessions.map((session) => session.device.id) } = changes;
-      const carried = previous.sessions.filter((session) => session.state === "recording");
-      const recording = deviceIds.filter((id) => {
-        const session = previous.sessionOf(id);
-        return session ? carried.includes(session) : admission(id) === RECORDING;
-      });
-      previous.endNow();
-      open.remove(previous);
-
-      const request = { deviceIds, group: last.group ?? undefined, job, powderId, beforeKg };
-      const run = begin(request, recording);
-      for (const session of carried) {
-        if (run.sessionOf(session.gun.id)?.takeOver(session)) open.writer.noteSample();
-      }
-      open.announce();
-      const resultOf = (id: string): JoinResult => {
-        if (recording.includes(id)) return RECORDING;
-        const result = admission(id);
-        return result === RECORDING ? { status: "awaitsResume" } : result;
-      };
-      return { runId: run.id, guns: Object.fromEntries(deviceIds.map((id) => [id, resultOf(id)])) };
+      return previous ? handOver(previous, changes) : { runId: null, guns: {} };
     },
 
     amend(runId, change) {

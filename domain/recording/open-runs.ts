@@ -38,7 +38,7 @@ export class OpenRuns {
       takeBatches: () => this.all().flatMap((run) => run.takeBatch() ?? []),
     });
     this.writer.fault.watch((fault) => {
-      if (fault) this.interrupt((session) => session.state === "recording");
+      if (fault) this.interrupt((session) => session.isRecording);
     });
   }
 

@@ -6,6 +6,9 @@ export type RackPlan = { job: string; powderId: string | null; beforeKg: number 
 
 export type StartRequest = Partial<RackPlan> & { deviceIds: readonly string[]; group?: NamedRef };
 
+/** What differs on the next rack. What is left out carries over. */
+export type RackChanges = Partial<Omit<StartRequest, "group">>;
+
 export type JoinResult =
   | { status: "recording" }
   | { status: "notConnected" }
@@ -42,8 +45,8 @@ export type Recorder = {
   stop(runId: number): Promise<void>;
   /** Like `stop`, but ends a wholly interrupted run at its last sample. */
   finish(runId: number): Promise<void>;
-  /** Stops the run and starts the next without losing a second. What is left out carries over. */
-  nextRack(runId: number, changes?: Partial<Omit<StartRequest, "group">>): StartReport;
+  /** Stops the run and starts the next without losing a second. */
+  nextRack(runId: number, changes?: RackChanges): StartReport;
   amend(runId: number, edit: RunEdit): void;
   /** Stores all that is waiting, and rejects if that failed. */
   flush(): Promise<void>;
