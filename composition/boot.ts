@@ -5,7 +5,7 @@ import { DatabaseInUse } from "@/infrastructure/sqlite/database-in-use";
 
 export type BootFailure = { cause: "damaged" | "newer" | "otherTab" | "unknown"; detail: string };
 
-export type BootState<Ready> =
+type BootState<Ready> =
   { status: "opening" } | { status: "ready"; app: Ready } | ({ status: "failed" } & BootFailure);
 
 export type Boot<Ready> = { state: Signal<BootState<Ready>>; retry(): void };

@@ -24,7 +24,7 @@ export type RunPool = PooledEfficiency & {
 };
 
 export const CAUTIONS = ["estimate", "atMost", "doubtful", "noReclaim", "unpriced"] as const;
-export type Caution = (typeof CAUTIONS)[number];
+type Caution = (typeof CAUTIONS)[number];
 
 export const isWeighed = (run: RunFacts): boolean => run.depositedKg !== null && run.sprayedKg > 0;
 

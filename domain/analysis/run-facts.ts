@@ -5,7 +5,7 @@ import { runUsage, sessionUsage } from "@/domain/recording/figures";
 import type { NamedRef, RunRecord, SessionRecord } from "@/domain/recording/run";
 
 /** `differs`: its guns held different recipes, so it stays out of comparisons of recipes. */
-export type RunRecipe = SessionRecord["recipe"] | "differs";
+type RunRecipe = SessionRecord["recipe"] | "differs";
 
 /** What analysis needs of a completed run. The figures are those of the run's own summary. */
 export type RunFacts = {

@@ -4,7 +4,7 @@ import { CURRENCIES, type Currency } from "@/domain/costs/prices";
 import type { AnalysisSource, PricedUsage } from "@/domain/ports/analysis-source";
 import type { Quantities } from "@/domain/recording/tally";
 
-export type UsageSum = Quantities & {
+type UsageSum = Quantities & {
   /** Something was recorded, even if it was all zeros. */
   recorded: boolean;
   cost: Record<"powder" | "air" | "energy" | "total", Purse>;

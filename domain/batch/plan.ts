@@ -20,7 +20,7 @@ export type BatchAction =
   | { kind: "nudge"; field: NudgeField; by: number };
 
 /** Why a batch has nothing to send to a gun. */
-export type Omission = "notInSetup" | "valuesUnknown" | "changedSince";
+type Omission = "notInSetup" | "valuesUnknown" | "changedSince";
 
 export type GunOrder = {
   deviceId: string;

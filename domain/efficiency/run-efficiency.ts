@@ -8,7 +8,7 @@ import type { RunRecord, SessionRecord } from "@/domain/recording/run";
 import { quantitiesOf } from "@/domain/recording/tally";
 
 /** One gun's part of the rack. All blank for an unticked gun, or one without powder. */
-export type SessionEfficiency = {
+type SessionEfficiency = {
   /** What it aimed at the rack: 0 when unticked. */
   sprayedKg: number;
   depositedKg: number | null;

@@ -7,7 +7,7 @@ export type ExportScope = DateRange & {
 };
 
 export type ExportContent = "summaries" | "samples";
-export type ExportFormat = "csv" | "json";
+type ExportFormat = "csv" | "json";
 /** Named for the separator. Semicolons go with decimal commas. */
 export type CsvDialect = "comma" | "semicolon";
 

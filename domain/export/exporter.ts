@@ -12,7 +12,7 @@ const MIME_TYPES = { csv: "text/csv", json: "application/json" };
 
 export type ExportProgress = { rows: number; of: number };
 
-export type ExportControls = {
+type ExportControls = {
   signal?: { readonly aborted: boolean };
   onProgress?: (progress: ExportProgress) => void;
   /** Where an iPad's share sheet points. */
@@ -20,9 +20,7 @@ export type ExportControls = {
 };
 
 export type ExportOutcome =
-  | { status: "shared"; fileName: string; rows: number }
-  | { status: "cancelled" }
-  | { status: "empty" };
+  { status: "shared"; rows: number } | { status: "cancelled" } | { status: "empty" };
 
 export type Exporter = {
   count(scope: ExportScope): Promise<ExportCount>;
@@ -95,7 +93,7 @@ export function createExporter({ source, files, clock, recorder }: Needs): Expor
         return { status: "empty" };
       }
       await file.share(controls.anchor);
-      return { status: "shared", fileName, rows };
+      return { status: "shared", rows };
     } catch (error) {
       file.discard();
       if (!(error instanceof Halt)) throw error;

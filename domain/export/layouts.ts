@@ -4,10 +4,10 @@ import type { CsvDialect, ExportContent } from "@/domain/export/export-request";
 import type { Timestamps } from "@/domain/export/timestamps";
 import { measuresOf, type Sample } from "@/domain/recording/sample";
 
-export type SessionCells = { identity: Cells; summary: Cells; startedAt: number };
+type SessionCells = { identity: Cells; summary: Cells; startedAt: number };
 
 /** One session's text: `opening`, then its pages of samples if the file has them, then `closing`. */
-export type SessionText = { opening: string; page(samples: Sample[]): string; closing(): string };
+type SessionText = { opening: string; page(samples: Sample[]): string; closing(): string };
 
 /** Turns sessions into the text of one file. */
 export type FileLayout = { session(cells: SessionCells): SessionText; closing: string };

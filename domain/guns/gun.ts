@@ -19,7 +19,7 @@ export const SETPOINT_DECIMALS: Setpoints = { kV: 1, mA: 3, powderFlowPct: 0, ai
 export const SETPOINT_FIELDS = ["kV", "mA", "powderFlowPct", "airFlowM3h"] as const;
 
 /** `silent` is connected without fresh readings; `connecting` and `offline` have no link. */
-export type GunLinkState = "live" | "silent" | "connecting" | "offline";
+type GunLinkState = "live" | "silent" | "connecting" | "offline";
 
 export const hasLink = (link: GunLinkState): boolean => link === "live" || link === "silent";
 

@@ -1,4 +1,4 @@
-export type DecimalMark = "." | ",";
+type DecimalMark = "." | ",";
 
 export type NumberSpelling = {
   decimalMark: DecimalMark;
@@ -21,7 +21,9 @@ const DIGIT_ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50];
 const FULL_WIDTH_SHIFT = 0xfee0;
 const INVISIBLE = /[\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
 
+/** Text before, a sign, digits with their marks, and text after. */
 const AROUND_DIGITS = /^(\D*?)([+-]?) ?([.,]?\d(?:[\d., ]*\d)?[.,]?)(.*)$/;
+/** No grouping, threes with one mark throughout, or the Indian 12,34,567. */
 const GROUPED = /^(\d*|[1-9]\d{0,2}([., ])\d{3}(\2\d{3})*|[1-9]\d?(,\d\d)+,\d{3})$/;
 const UNIT_LIKE = /^[^\d.,+*=():;~<>-]+$/;
 

@@ -17,8 +17,8 @@ export type TraceRequest = {
 /** Stored runs, one at a time. */
 export type RunArchive = {
   get(runId: number): Promise<RunRecord | null>;
-  /** The run started last, or last with this job name. */
-  latest(job?: string): Promise<RunRecord | null>;
+  /** The run started last. */
+  latest(): Promise<RunRecord | null>;
   /** The area and the target film that were last given for this job. */
   jobDefaults(job: string): Promise<Pick<WeighIn, "areaM2" | "targetFilmUm">>;
   /** Job names, the most recent first. */

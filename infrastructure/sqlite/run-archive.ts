@@ -36,15 +36,10 @@ export function createRunArchive({ database, isDemo }: Realm, onChange: () => vo
   return {
     get: (runId) => database.read((sql) => readRun(sql, runId)),
 
-    latest: (job) =>
+    latest: () =>
       database.read(async (sql) => {
-        const [clause, params] =
-          job === undefined ? ["ORDER BY startedAt DESC,", []] : ["AND job = ? ORDER BY", [job]];
-        const runs = await readRuns(sql, `WHERE isDemo = ? ${clause} id DESC LIMIT 1`, [
-          isDemo,
-          ...params,
-        ]);
-        return runs[0] ?? null;
+        const newestFirst = "WHERE isDemo = ? ORDER BY startedAt DESC, id DESC LIMIT 1";
+        return (await readRuns(sql, newestFirst, [isDemo]))[0] ?? null;
       }),
 
     jobDefaults: (job) => database.read((sql) => readJobDefaults(sql, isDemo, job)),
