@@ -18,9 +18,12 @@ async function readCount(
   openRuns: readonly RunRecord[],
 ): Promise<ExportCount> {
   const devices = scope.deviceIds && JSON.stringify(scope.deviceIds);
+  // This visits every session in the range, where a FILTER costs less than a function would.
   const [row] = await sql.rows<Record<"summaries" | "samples" | "open" | "unrecorded", number>>(
-    `SELECT count(*) AS summaries, total(max(samples, 1)) AS samples, total(isOpen) AS open,
-       total(state = 'notRecorded' AND NOT didNotSpray) AS unrecorded
+    `SELECT count(*) AS summaries,
+       total(samples) + count(*) FILTER (WHERE samples = 0) AS samples,
+       count(*) FILTER (WHERE isOpen) AS open,
+       count(*) FILTER (WHERE state = 'notRecorded' AND NOT didNotSpray) AS unrecorded
      FROM (
        SELECT id AS taken, FALSE AS isOpen FROM run WHERE isDemo = ? AND endedAt >= ? AND endedAt < ?
        UNION ALL SELECT value, TRUE FROM json_each(?)
