@@ -1,6 +1,6 @@
 import { expect, it } from "vitest";
 import { BLANK_WEIGH_IN } from "@/domain/efficiency/weigh-in";
-import { type App, openApp } from "@/e2e/support/app";
+import { type App, openApp, plainText } from "@/e2e/support/app";
 
 const steady = { kV: 70, mA: 0.06, powderGs: 2, airM3h: 3.6, powerW: 36 };
 const SHOP = {
@@ -163,7 +163,7 @@ it("agrees in every view as a three-gun run is stopped, weighed from History and
 
   async function expectEverywhere({ pct, lost, cost, compared }) {
     await app.tab("History");
-    const listed = () => listedRuns(app).first().innerText();
+    const listed = () => plainText(listedRuns(app).first());
     await expect.poll(listed, { timeout: 15_000 }).toContain(pct ? `${pct}%` : "Needs a weight");
     expect(await listed()).toMatch(new RegExp(`5\\.00 kg.*${cost}`, "s"));
     await openSummary();

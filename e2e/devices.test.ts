@@ -216,7 +216,7 @@ it.each([
   await app.gun("A1").set({ powered: false });
   await app.rig.play(12_000);
   await row(app, "A1")
-    .getByText(/No data for 1\d s · may still be on/)
+    .getByText(/No data for 1\d\ss · may still be on/)
     .waitFor();
   await row(app, "A1").getByText("last 58 kV · 0.041 mA").waitFor();
   await app.shot(`devices-${viewport}`);

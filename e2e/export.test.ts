@@ -3,7 +3,7 @@ import { parse } from "papaparse";
 import { expect, it } from "vitest";
 import { sumOf } from "@/core/numbers";
 import { BLANK_WEIGH_IN } from "@/domain/efficiency/weigh-in";
-import { type App, openApp } from "@/e2e/support/app";
+import { type App, openApp, plainText } from "@/e2e/support/app";
 
 const NOZZLE = 'Düse "A", 1/2';
 const SHOP = {
@@ -55,7 +55,7 @@ it("gives a German shop semicolons, and a file that adds up to the figures on sc
   const weighIn = { ...BLANK_WEIGH_IN, depositedKg: 0.9, parts: 12 };
   await app.rig.recordRun({ seconds: 600, job: "Gates", edit: { weighIn, note: "=1+1" } });
   await app.tab("History");
-  const entry = await app.page.getByRole("button", { name: /^Gates/ }).innerText();
+  const entry = await plainText(app.page.getByRole("button", { name: /^Gates/ }));
   const [, kg, cost, pct] = /([\d,]+) kg.*€([\d,]+).*?([\d,]+)%/s.exec(entry);
   await app.press("Export");
   await app.see("3 rows");

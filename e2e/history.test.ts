@@ -1,6 +1,6 @@
 import { expect, it } from "vitest";
 import { BLANK_WEIGH_IN } from "@/domain/efficiency/weigh-in";
-import { type App, openApp } from "@/e2e/support/app";
+import { type App, openApp, plainText } from "@/e2e/support/app";
 
 const steady = { kV: 70, mA: 0.06, powderGs: 2, airM3h: 4, powerW: 30 };
 const LONG_GUN = "Reciprocator north wall, upper gun no. 3";
@@ -45,7 +45,7 @@ it("lists a group's run as one entry with its figures, and opens it", async () =
   await recordThreeRuns(app);
   await expectTitles(app, [LONG_JOB, "Brackets", "Gates"]);
   const gates = entries(app).last();
-  expect(await gates.innerText()).toMatch(
+  expect(await plainText(gates)).toMatch(
     /09:00–09:04 · Booth 1 · A1, A2.*1\.00 kg.*€10\.00.*60(\.0)?%/s,
   );
   expect(await entries(app).nth(1).innerText()).toContain("Needs a weight");
@@ -117,7 +117,7 @@ it("marks an open run, follows its powder and offers no way to delete it", async
     rig.workspace().recorder.start({ deviceIds: ["RIG-1", "RIG-2"], job: "Frames" }),
   );
   await app.rig.fastForward(101_000);
-  const open = () => entries(app).first().innerText();
+  const open = () => plainText(entries(app).first());
   await app.see("Still open");
   await expect.poll(open).toMatch(/Frames.*0\.20 kg.*at least €2\.00.*1 of 2 recording/s);
   expect(await app.page.getByRole("button", { name: /^Delete Frames/ }).count()).toBe(0);

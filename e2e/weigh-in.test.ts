@@ -1,5 +1,5 @@
 import { expect, it } from "vitest";
-import { type App, type AppOptions, openApp } from "@/e2e/support/app";
+import { type App, type AppOptions, openApp, plainText } from "@/e2e/support/app";
 
 const JOB = "Garden gates";
 const gun = (name, powderGs) => ({
@@ -29,12 +29,11 @@ const field = (app: App, name) => app.page.getByRole("textbox", { name, exact: t
 const method = (app: App, name) => app.page.getByRole("radio", { name, exact: true }).click();
 const storedRun = (app: App) => app.inPage((rig) => rig.workspace().runs.latest());
 
-const expectText = (app: App, testId, pattern) =>
-  expect
-    .poll(() => app.page.getByTestId(testId).filter({ visible: true }).allInnerTexts(), {
-      timeout: 15_000,
-    })
-    .toContainEqual(expect.stringMatching(pattern));
+async function expectText(app: App, testId, pattern) {
+  const shown = app.page.getByTestId(testId).filter({ visible: true });
+  const texts = async () => Promise.all((await shown.all()).map(plainText));
+  await expect.poll(texts, { timeout: 15_000 }).toContainEqual(expect.stringMatching(pattern));
+}
 
 async function fill(app: App, texts) {
   for (const [name, text] of Object.entries(texts)) await field(app, name).fill(text);

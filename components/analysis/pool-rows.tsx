@@ -2,14 +2,13 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import type { PoolRowView, RunsLink } from "@/components/analysis/breakdown-view";
 import { ShowMore } from "@/components/analysis/show-more";
+import { withNoBreakSpaces } from "@/components/wording/unbroken";
 import { AppText, Column, Figure, Level, Row, SIZE, SPACE } from "@/design-system";
 
 /** Sixteen guns and the racks that they shared. */
 const FIRST_ROWS = 18;
 
 export type OpensRuns = { onOpenRuns(link: RunsLink): void };
-
-const unbroken = (fact: string): string => fact.replace(/ /g, "\u00a0");
 
 // The facts run under the figure, since beside it a phone leaves them a word a line.
 function PoolRow({ row, onOpenRuns }: OpensRuns & { row: PoolRowView }): ReactNode {
@@ -28,7 +27,7 @@ function PoolRow({ row, onOpenRuns }: OpensRuns & { row: PoolRowView }): ReactNo
         </AppText>
         <Figure size="small" {...figure} />
       </Row>
-      <AppText variant="mono">{facts.map(unbroken).join("\u00a0· ")}</AppText>
+      <AppText variant="mono">{facts.map(withNoBreakSpaces).join("\u00a0· ")}</AppText>
     </Level>
   );
 }

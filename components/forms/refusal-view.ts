@@ -25,7 +25,8 @@ export function numberRefusalText(
   unit: string,
   wording: Wording,
 ): string {
-  const { t } = wording;
+  const { t, format } = wording;
+  const withUnit = (value: string): string => format.unbroken(joinFigure({ value, unit }));
   switch (refusal.cause) {
     case "notANumber":
       return t("format.refusal.notANumber", {
@@ -39,12 +40,12 @@ export function numberRefusalText(
         : t("format.refusal.wrongUnit", { unit, typed: refusal.typed });
     case "outOfRange": {
       const { min, max } = shownRange(rule, wording);
-      const range = { min, max: joinFigure({ value: max, unit }) };
+      const range = { min, max: withUnit(max) };
       return t(`format.refusal.${rule.limitedByGun ? "aboveGunMaximum" : "outOfRange"}`, range);
     }
     case "tooFine":
       return t("format.refusal.tooFine", {
-        step: joinFigure({ value: typeable(denoised(refusal.step), wording), unit }),
+        step: withUnit(typeable(denoised(refusal.step), wording)),
       });
     default:
       return t(`format.refusal.${refusal.cause}`);

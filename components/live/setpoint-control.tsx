@@ -64,7 +64,9 @@ export function SetpointControl({ field, gun, tuner, unsent, onUnsent }: Props):
         error={refusal?.text}
         onUnsent={onUnsent}
         unsentWords={{
-          note: t("live.setpoint.unsent", { held: joinFigure(view.figure) }),
+          note: t("live.setpoint.unsent", {
+            held: wording.format.unbroken(joinFigure(view.figure)),
+          }),
           send: t("live.setpoint.send"),
           discard: t("live.setpoint.discard"),
         }}

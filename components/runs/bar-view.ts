@@ -44,7 +44,8 @@ export function runsInBar(runs: readonly OpenRun[], places: number): OpenRun[] {
 /** "12:41 · 14.86 kg · €136.92" */
 export function barFigures(run: RunRecord, elapsedMs: number, wording: Wording): string {
   const { time, powder, cost } = totalsView(run, elapsedMs, wording).totals;
-  return dotted(time.value, figureText(powder), cost.value && figureText(cost));
+  const figures = cost.value ? [powder, cost] : [powder];
+  return dotted(time.value, ...figures.map(figureText).map(wording.format.unbroken));
 }
 
 /** The runs in which a gun has come back, where none was waiting before. */

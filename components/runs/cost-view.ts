@@ -76,7 +76,7 @@ export function costArithmetic(
   });
 
   const usualPrice = format.price(per, price, currency);
-  const perUnit = usualPrice.includes("/") ? `/${format.unit(per)}` : "";
+  const perUnit = usualPrice.includes("/") ? format.unbroken(`/${format.unit(per)}`) : "";
   const finerPrice = (places: number): string =>
     format.currencySign(currency) + format.number(format.toShown(per, price), places) + perUnit;
   return t(more ? "runs.summary.arithmetic" : "runs.summary.roughly", {

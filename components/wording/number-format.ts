@@ -1,3 +1,4 @@
+import type { Unbroken } from "@/components/wording/unbroken";
 import type { Purse } from "@/domain/costs/costs";
 import { CURRENCIES, type Currency } from "@/domain/costs/prices";
 import type { UnitSystem } from "@/domain/preferences";
@@ -62,6 +63,7 @@ export function createNumberFormat(
   t: Translate,
   locale: string,
   unitSystem: UnitSystem,
+  unbroken: Unbroken,
 ): NumberFormat {
   // Intl formatters and dictionary look-ups cost far more than formatting, and tiles redraw each second.
   const formatters = new Map<number, Intl.NumberFormat>();
@@ -109,7 +111,9 @@ export function createNumberFormat(
   }
 
   function pricePerUnit(kind: PriceKind, stored: number | null, currency: Currency): string {
-    return stored === null ? noPrice : `${barePrice(kind, stored, currency)}/${unit(kind)}`;
+    return stored === null
+      ? noPrice
+      : unbroken(`${barePrice(kind, stored, currency)}/${unit(kind)}`);
   }
 
   function boundOf(bound: Bound, text: string, applies: boolean): string | undefined {
@@ -122,14 +126,16 @@ export function createNumberFormat(
   function bounded(kind: Bound): NumberFormat["atLeast"] {
     return (text, applies = true) => {
       const bound = boundOf(kind, text, applies);
-      return bound ? t("format.bounded", { bound, figure: text }) : text;
+      if (!bound) return text;
+      // The words hold on to the first figure only, so that a sum of two can still wrap.
+      return text.replace(/^\S+/, (figure) => unbroken(t("format.bounded", { bound, figure })));
     };
   }
 
   return {
     unitSystem,
     decimalMark: digits(1.5, 1, 1).includes(",") ? "," : ".",
-    amount: (kind, stored, decimals) => joinFigure(figure(kind, stored, decimals)),
+    amount: (kind, stored, decimals) => unbroken(joinFigure(figure(kind, stored, decimals))),
     figure,
     unit,
     toShown: (kind, stored) => toShown(kind, stored, unitSystem),

@@ -1,3 +1,4 @@
+import type { Unbroken } from "@/components/wording/unbroken";
 import type { Translate } from "@/i18n/translator";
 
 const TIME_OF_DAY = { hour: "2-digit", minute: "2-digit" } as const;
@@ -32,7 +33,7 @@ type InstantStyle = keyof typeof STYLES;
 /** Instants are milliseconds since 1970, and read in the device's time zone. */
 export type TimeFormat = {
   instant(style: InstantStyle, at: number): string;
-  /** "11:02–11:07" */
+  /** "11:02–11:07", or "11:02" within one minute. */
   timeRange(from: number, to: number): string;
   /** "12 s", "5 min 12 s" or "8 h 5 min". */
   duration(ms: number): string;
@@ -62,7 +63,7 @@ function stopwatch(ms: number): string {
   return `${lead}:${twoDigits(seconds)}`;
 }
 
-export function createTimeFormat(t: Translate, locale: string): TimeFormat {
+export function createTimeFormat(t: Translate, locale: string, unbroken: Unbroken): TimeFormat {
   const formatters = new Map<string, Intl.DateTimeFormat>();
 
   // A 12-hour clock is written without a leading zero: "4:43 AM".
@@ -80,7 +81,12 @@ export function createTimeFormat(t: Translate, locale: string): TimeFormat {
     return formatter.format(at);
   }
 
-  function duration(ms: number): string {
+  function timeRange(from: number, to: number): string {
+    const [start, end] = [instant("time", from), instant("time", to)];
+    return start === end && to - from < 60_000 ? start : `${start}–${end}`;
+  }
+
+  function durationWords(ms: number): string {
     const time = split(Math.round(ms / 1000));
     if (time.hours > 0) {
       return t(time.minutes > 0 ? "format.duration.hoursMinutes" : "format.duration.hours", time);
@@ -88,6 +94,8 @@ export function createTimeFormat(t: Translate, locale: string): TimeFormat {
     if (time.minutes === 0) return t("format.duration.seconds", time);
     return t(time.seconds > 0 ? "format.duration.minutesSeconds" : "format.duration.minutes", time);
   }
+
+  const duration = (ms: number): string => unbroken(durationWords(ms));
 
   function seen(at: number | null, now: number): string {
     if (at === null) return t("format.seen.never");
@@ -100,7 +108,7 @@ export function createTimeFormat(t: Translate, locale: string): TimeFormat {
 
   return {
     instant,
-    timeRange: (from, to) => `${instant("time", from)}–${instant("time", to)}`,
+    timeRange,
     duration,
     stopwatch,
     seen,

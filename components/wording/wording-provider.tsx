@@ -1,4 +1,5 @@
 import { createContext, type ReactNode, useContext, useMemo } from "react";
+import { withNoBreakSpaces } from "@/components/wording/unbroken";
 import { createWording, type Wording, type WordingOptions } from "@/components/wording/wording";
 
 const WordingContext = createContext<Wording | null>(null);
@@ -6,7 +7,10 @@ const WordingContext = createContext<Wording | null>(null);
 type Props = WordingOptions & { children: ReactNode };
 
 export function WordingProvider({ locale, unitSystem, children }: Props): ReactNode {
-  const wording = useMemo(() => createWording({ locale, unitSystem }), [locale, unitSystem]);
+  const wording = useMemo(
+    () => createWording({ locale, unitSystem }, withNoBreakSpaces),
+    [locale, unitSystem],
+  );
   return <WordingContext value={wording}>{children}</WordingContext>;
 }
 

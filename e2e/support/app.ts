@@ -1,5 +1,5 @@
 import path from "node:path";
-import type { BrowserContext, Page } from "playwright-core";
+import type { BrowserContext, Locator, Page } from "playwright-core";
 import { expect, onTestFinished } from "vitest";
 import { stage } from "@/e2e/support/browser";
 import type { Rig, RigSetup } from "@/rig/rig-types";
@@ -50,6 +50,14 @@ const shoot = (page: Page, name: string) =>
 const untilBooted = (page: Page) =>
   page.getByRole("tablist").or(page.getByRole("alert")).first().waitFor({ timeout: 40_000 });
 
+/** Playwright takes a no-break space for a plain one in a string, but not in a pattern. */
+const anySpace = (text: string | RegExp) =>
+  typeof text === "string" ? text : new RegExp(text.source.replaceAll(" ", "\\s"), text.flags);
+
+/** With a plain space between a number and its unit, as a test writes it. */
+export const plainText = async (element: Locator) =>
+  (await element.innerText()).replaceAll("\u00a0", " ");
+
 /** Calls through to the methods of something that lives in the page. */
 function remote<Target>(call: (method: string, args: unknown[]) => Promise<unknown>) {
   type Remote = {
@@ -96,10 +104,14 @@ function drive(page: Page) {
       page.getByRole("textbox", { name: label }).fill(text),
     /** Waits until this text can be seen. */
     see: (text: string | RegExp) =>
-      page.getByText(text).filter({ visible: true }).first().waitFor(),
+      page.getByText(anySpace(text)).filter({ visible: true }).first().waitFor(),
     /** Waits until this text cannot be seen. */
     miss: (text: string | RegExp) =>
-      page.getByText(text).filter({ visible: true }).first().waitFor({ state: "detached" }),
+      page
+        .getByText(anySpace(text))
+        .filter({ visible: true })
+        .first()
+        .waitFor({ state: "detached" }),
     shot: (name: string) => shoot(page, name),
     /** Restarts the app. The database stays, and the guns carry on. */
     async reload() {

@@ -1,4 +1,4 @@
-import type { App } from "@/e2e/support/app";
+import { type App, plainText } from "@/e2e/support/app";
 
 /** 250 s of this is half a kilogram. */
 export const STEADY = { kV: 70, mA: 0.06, powderGs: 2, airM3h: 4, powerW: 30 };
@@ -34,7 +34,7 @@ export const storedRun = (app: App, runId = 1) =>
   app.inPage((rig, id) => rig.workspace().runs.get(id), runId);
 
 export const textOf = (app: App, testId: string) => () =>
-  app.page.getByTestId(testId).filter({ visible: true }).first().innerText();
+  plainText(app.page.getByTestId(testId).filter({ visible: true }).first());
 
 export const alerts = async (app: App) =>
   (await app.rig.deviceCalls()).filter((call) => call === "haptics.alert").length;

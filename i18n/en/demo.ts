@@ -9,7 +9,7 @@ export const demo = {
     title: "Practice",
     body: "Give this simulated gun a fault, and see what the app does.",
     off: "Switched off",
-    offDetail: "The link drops. After 30 s a session is interrupted.",
+    offDetail: "The link drops. After 30\u00a0s a session is interrupted.",
     deaf: "Ignores commands",
     deafDetail: "A change ends as “Not applied”.",
     clogged: "Clogged",

@@ -97,7 +97,7 @@ export const devices = {
     strong: "Strong",
     fair: "Fair",
     weak: "Weak",
-    signal: "{{strength}} · {{rssi, number}} dBm",
+    signal: "{{strength}} · {{rssi, number}}\u00a0dBm",
   },
   pair: {
     title: "Name this gun",

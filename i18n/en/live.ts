@@ -29,7 +29,7 @@ export const live = {
     powderGs: "Powder",
     airM3h: "Air",
     powerW: "Power",
-    trace: "{{name}} · last 60 s",
+    trace: "{{name}} · last 60\u00a0s",
     traceRange: "{{name}} over the last 60 s: {{lowest}} to {{highest}}",
     traceEmpty: "{{name}}: no data in the last 60 s",
   },

@@ -34,7 +34,7 @@ export const settings = {
   data: {
     label: "Data",
     storage: "Storage used",
-    size: "{{megabytes}} MB",
+    size: "{{megabytes}}\u00a0MB",
     onlyHere:
       "History lives only on this device: it is in no backup, and nothing is deleted by itself. Export is the way to keep a copy.",
     export: "Export from History",

@@ -18,9 +18,9 @@ it("shows a gun's reading beside its setpoints, and nothing before it has report
 });
 
 it.each([
-  [{ name: "PG", serial: "2041", rssi: -50 }, "PG · 2041", "Strong · -50 dBm"],
-  [{ name: "PG 2041", serial: "2041", rssi: -72 }, "PG 2041", "Fair · -72 dBm"],
-  [{ name: "", rssi: -91 }, "Unnamed gun", "Weak · -91 dBm"],
+  [{ name: "PG", serial: "2041", rssi: -50 }, "PG · 2041", "Strong · -50\u00a0dBm"],
+  [{ name: "PG 2041", serial: "2041", rssi: -72 }, "PG 2041", "Fair · -72\u00a0dBm"],
+  [{ name: "", rssi: -91 }, "Unnamed gun", "Weak · -91\u00a0dBm"],
 ])("tells the scanned gun %o from others", (gun, title, detail) => {
   expect(nearbyGunView({ bleId: "x", ...gun }, wording)).toMatchObject({ title, detail });
 });

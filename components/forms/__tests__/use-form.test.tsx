@@ -43,7 +43,10 @@ describe("a form", () => {
     form.type("kV", "120");
     expect(form.now().field("kV").error).toBeUndefined();
     expect(form.submit()).toBeNull();
-    expect(form.now().field("kV")).toMatchObject({ value: "120", error: "Enter 0 to 100 kV." });
+    expect(form.now().field("kV")).toMatchObject({
+      value: "120",
+      error: "Enter 0 to 100\u00a0kV.",
+    });
     form.type("kV", "80");
     expect(form.now().field("kV").error).toBeUndefined();
     expect(form.submit()).toEqual({ kV: 80 });
@@ -111,11 +114,11 @@ describe("a refusal", () => {
     [weight, "3 lb", "This field is in kg, not “lb”."],
     [price, "$8", "This field is in €/kg, not “$”."],
     [price, "8,50 EUR per kg", undefined],
-    [numberField(setpointRule("mA"), 0), "0.0155", "Use steps of 0.001 mA."],
+    [numberField(setpointRule("mA"), 0), "0.0155", "Use steps of 0.001\u00a0mA."],
     [
       numberField(setpointRule("kV", { maxKV: 80, maxMA: 0.2 }), 0),
       "90",
-      "Enter 0 to 80 kV, this gun’s maximum.",
+      "Enter 0 to 80\u00a0kV, this gun’s maximum.",
     ],
   ])("names its cause (%#)", (field, text, message) => {
     expect(refusalOf(field, text)).toBe(message);
@@ -123,7 +126,7 @@ describe("a refusal", () => {
 
   it("states a range in the displayed unit, whose end is accepted", () => {
     const air = numberField(setpointRule("airFlowM3h"), 4);
-    expect(refusalOf(air, "40", { unitSystem: "imperial" })).toBe("Enter 0 to 29.42 ft³/min.");
+    expect(refusalOf(air, "40", { unitSystem: "imperial" })).toBe("Enter 0 to 29.42\u00a0ft³/min.");
     expect(refusalOf(air, "29.42", { unitSystem: "imperial" })).toBeUndefined();
   });
 });

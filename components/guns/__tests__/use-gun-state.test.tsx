@@ -21,5 +21,5 @@ it("redraws by the clock only while a gun sends nothing", () => {
   act(() => clock.advance(1000));
   act(() => gun.state.set({ link: "live", lastSeenAt: 11_000 }));
   act(() => clock.advance(10_000));
-  expect(drawn).toEqual([null, "No data for 10 s", "No data for 11 s", null]);
+  expect(drawn).toEqual([null, "No data for 10\u00a0s", "No data for 11\u00a0s", null]);
 });

@@ -23,7 +23,7 @@ it("says when a powder takes the default price", () => {
 
 it("gives storage in megabytes", () => {
   expect([110_592, 1_600_400_000].map((bytes) => storageSize(bytes, metric))).toEqual([
-    "0.1 MB",
-    "1,600 MB",
+    "0.1\u00a0MB",
+    "1,600\u00a0MB",
   ]);
 });

@@ -1,5 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { createWording } from "@/components/wording";
+import { withNoBreakSpaces } from "@/components/wording/unbroken";
 
 const metric = createWording({ locale: "en-GB", unitSystem: "metric" }).format;
 const imperial = createWording({ locale: "en-US", unitSystem: "imperial" }).format;
@@ -94,6 +95,11 @@ describe("time", () => {
     expect(timeIn("de-DE")).toBe("04:43");
   });
 
+  it("names a minute once where a range stays within it", () => {
+    expect(metric.timeRange(at, at + 20_000)).toBe("13:20");
+    expect(metric.timeRange(at, at + 86_400_000)).toBe("13:20–13:20");
+  });
+
   it("reads instants in local time", () => {
     expect(metric.timeRange(at, at + 300_000)).toBe("13:20–13:25");
     expect(metric.instant("date", at)).toBe("11 Jan 2027");
@@ -107,5 +113,20 @@ describe("time", () => {
     [90_000_000, "seen 11 Jan 2027"],
   ])("since a gun was seen, %s ms, reads %s", (agoMs, text) => {
     expect(metric.seen(at, at + agoMs)).toBe(text);
+  });
+});
+
+describe("text that is laid out", () => {
+  const { format } = createWording({ locale: "en-US", unitSystem: "imperial" }, withNoBreakSpaces);
+
+  it.each([
+    [format.amount("mass", 0.5), ["1.10 lb"]],
+    [format.duration(312_000), ["5 min 12 s"]],
+    [format.seen(0, 12_000), ["seen", "12 s", "ago"]],
+    [format.pricePerUnit("airPrice", 0.025, "USD"), ["$0.7079/1,000 ft³"]],
+    [format.atLeast(format.amount("mass", 0.5)), ["at least 1.10 lb"]],
+    [format.atLeast(format.purse({ EUR: 194, USD: 52 })), ["at least €194.00", "+", "$52.00"]],
+  ])("can wrap %s only between its figures", (text, pieces) => {
+    expect(text.split(" ")).toEqual(pieces.map(withNoBreakSpaces));
   });
 });
