@@ -49,7 +49,7 @@ it("takes a new group through three racks and a dropout to a quote and an export
 
   await nextRack(app, "Railings");
   await app.rig.play(2000);
-  await expectText(app, "live-totals", /0\.008\s*kg.*Per hour €144\.\d\d/s);
+  await expectText(app, "live-totals", /0\.008\s*kg.*€144\.\d\d\/h/s);
   await app.rig.fastForward(98_000);
 
   // Twenty lost readings leave a gap of 21 s, of which 5 count: 484 gun-seconds.
@@ -61,7 +61,7 @@ it("takes a new group through three racks and a dropout to a quote and an export
   await app.shot("shift-dropout");
   await app.gun("A2").set({ silent: false });
   await app.rig.fastForward(130_000);
-  await expectText(app, "live-totals", /0\.97\s*kg.*at least\s*€9\.71/s);
+  await expectText(app, "live-totals", /0\.97\s*kg.*at least\s*€9\.71/is);
 
   // 1,000 gun-seconds: 2 kg and €20.0525, for 20 parts.
   await nextRack(app, "Frames");

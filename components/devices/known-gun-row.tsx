@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
 import { deviceValuesView } from "@/components/devices/known-gun-view";
+import { FILLS_CELL } from "@/components/guns/card-grid";
 import { linkWarning } from "@/components/guns/link-view";
 import { recipeBadgeView } from "@/components/guns/recipe-badge-view";
 import { useGunState } from "@/components/guns/use-gun-state";
@@ -83,6 +84,7 @@ export function KnownGunRow({ device, gun, clock, book, ...on }: Props): ReactNo
       <ListRow
         title={device.name}
         hatched={stale}
+        style={FILLS_CELL}
         onPress={on.onOpen}
         trailing={device.favourite && <Icon name="star" tone="powder" size={18} />}
         actions={

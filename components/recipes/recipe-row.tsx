@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { FILLS_CELL } from "@/components/guns/card-grid";
 import { recipeLines } from "@/components/recipes/recipe-view";
 import { useWording } from "@/components/wording";
 import { AppText, ListRow } from "@/design-system";
@@ -7,7 +8,7 @@ import type { Recipe } from "@/domain/catalogue/entries";
 export function RecipeRow({ recipe, onPress }: { recipe: Recipe; onPress: () => void }): ReactNode {
   const { charge, flows } = recipeLines(recipe, useWording());
   return (
-    <ListRow title={recipe.name} onPress={onPress}>
+    <ListRow title={recipe.name} onPress={onPress} style={FILLS_CELL}>
       <AppText variant="readout">{charge}</AppText>
       <AppText variant="mono" tone="muted">
         {flows}

@@ -1,7 +1,12 @@
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 
-import { spokenTotal, type TotalsView, totalsView } from "@/components/runs/totals-view";
+import {
+  briefTotals,
+  spokenTotal,
+  type TotalsView,
+  totalsView,
+} from "@/components/runs/totals-view";
 import { useWording } from "@/components/wording";
 import { useSignal } from "@/core/react/use-signal";
 import { AppText, Column, Icon, Panel, Row, SPACE, Stat, useWindowClass } from "@/design-system";
@@ -17,6 +22,8 @@ type Props = {
 
 const HEADING_WIDTH = 150;
 const LARGE_FIGURES_FROM = 1150;
+/** Under this width, air, energy and a bounded rate do not fit on one line. */
+const ONE_LINE_FROM = 350;
 
 /** An open run's totals. It follows the run by itself, so its parent need not redraw. */
 export function LiveTotals({ run, onPress, compact }: Props): ReactNode {
@@ -55,22 +62,29 @@ function Heading({ view: { state, heading } }: { view: TotalsView }): ReactNode 
 }
 
 function Stacked({ view }: { view: TotalsView }): ReactNode {
-  const { time, powder, cost, air, energy, perHour } = view.totals;
-
+  const { width, fontScale } = useWindowDimensions();
+  const { main, rest, rate } = briefTotals(view, useWording());
+  const rateBelow = width / fontScale < ONE_LINE_FROM;
   return (
     <>
       <Heading view={view} />
       <Row wrap gap="s" justify="space-between" align="flex-start">
-        {[time, powder, cost].map((total) => (
+        {main.map((total) => (
           <Stat key={total.label} size="small" {...total} />
         ))}
       </Row>
       <Row wrap gap="none" justify="space-between">
-        {[air, energy, perHour].map((total) => (
-          <AppText key={total.label} variant="caption" tone="muted" style={styles.rest}>
-            {spokenTotal(total)}
-          </AppText>
+        {rest.map(({ icon, text, spoken }) => (
+          <Row key={icon} accessible role="group" aria-label={spoken} style={styles.marked}>
+            <Icon name={icon} tone="muted" size={14} />
+            <AppText variant="caption" tone="muted" style={styles.rest}>
+              {text}
+            </AppText>
+          </Row>
         ))}
+        <AppText variant="caption" tone="muted" style={[styles.rest, rateBelow && styles.below]}>
+          {rate}
+        </AppText>
       </Row>
     </>
   );
@@ -108,7 +122,9 @@ const styles = StyleSheet.create({
   strip: { paddingVertical: SPACE.m },
   heading: { flexShrink: 1 },
   whole: { flexShrink: 0 },
-  rest: { paddingRight: SPACE.xs, fontSize: 13, fontVariant: ["tabular-nums"] },
+  marked: { gap: 2, paddingRight: SPACE.xs },
+  below: { width: "100%" },
+  rest: { fontSize: 13, fontVariant: ["tabular-nums"] },
   beside: { flexGrow: 1, maxWidth: 300 },
   above: { width: "100%", flexDirection: "row", justifyContent: "space-between" },
 });

@@ -87,3 +87,33 @@ export function totalsView(run: RunRecord, elapsedMs: number, wording: Wording):
 }
 
 export const spokenTotal = (total: Total): string => `${total.label} ${figureText(total)}`;
+
+type BriefTotals = {
+  main: Total[];
+  rest: { icon: IconId; text: string; spoken: string }[];
+  /** "at least €114.31/h" */
+  rate: string;
+};
+
+/** For a phone: short enough that "at least" adds no line, which would move the tiles under a thumb. */
+export function briefTotals({ totals }: TotalsView, { t, format }: Wording): BriefTotals {
+  const { time, powder, cost, air, energy, perHour } = totals;
+  const bounded = cost.prefix !== undefined && cost.value !== "";
+  const marked = (icon: IconId, total: Total): BriefTotals["rest"][number] => ({
+    icon,
+    text: format.unbroken(figureText(total)),
+    spoken: spokenTotal(total),
+  });
+  return {
+    main: [
+      time,
+      powder,
+      bounded ? { label: t("runs.totals.costAtLeast"), value: cost.value } : cost,
+    ],
+    rest: [marked("air", air), marked("bolt", energy)],
+    rate:
+      perHour.value === t("format.blank")
+        ? spokenTotal(perHour)
+        : t("runs.gun.perHour", { cost: format.unbroken(figureText(perHour)) }),
+  };
+}

@@ -20,6 +20,7 @@ export const runs = {
     air: "Air",
     energy: "Energy",
     cost: "Cost",
+    costAtLeast: "At least",
     perHour: "Per hour",
     open_one: "Open this session",
     open_other: "Open this run",

@@ -1,0 +1,65 @@
+import { expect, it } from "vitest";
+import { type App, type AppOptions, openApp } from "@/e2e/support/app";
+import { STEADY } from "@/e2e/support/runs";
+
+const BOOTH = {
+  holdClock: true,
+  guns: Array.from({ length: 12 }, (_, index) => ({ name: `A${index + 1}`, steady: STEADY })),
+  groups: [{ name: "Booth 1" }],
+  prices: { powderPerKg: 14, airPerM3: 0.025, energyPerKWh: 0.19 },
+};
+const LONG_NAME = "Reciprocator West, upper left, manual 12";
+
+async function startBooth(options: AppOptions): Promise<App> {
+  const app = await openApp({ ...BOOTH, ...options });
+  await app.tab("Groups");
+  await app.press(/^Booth 1/);
+  await app.press("Start session");
+  await app.rig.fastForward(400_000);
+  return app;
+}
+
+async function growthOnDropout(app: App, testId: string): Promise<number> {
+  const totals = app.page.getByTestId(testId).filter({ visible: true }).last();
+  await totals.getByText(/€13\d\.\d\d$/).waitFor();
+  const exact = await totals.boundingBox();
+  await app.gun("A2").set({ silent: true });
+  await app.rig.play(20_000);
+  await totals
+    .getByText(/at\sleast/i)
+    .first()
+    .waitFor();
+  return (await totals.boundingBox()).height - exact.height;
+}
+
+async function heightsOf(app: App, names: string[]): Promise<number[]> {
+  const cards = names.map((name) => app.page.getByRole("button", { name: new RegExp(`^${name}`) }));
+  return Promise.all(cards.map(async (card) => (await card.boundingBox()).height));
+}
+
+it.each([
+  ["small", "open-run"],
+  ["phone", "live-totals"],
+  ["tabletUpright", "live-totals"],
+  ["tablet", "live-totals"],
+] as const)("moves no tile as “at least” appears on the board: %s", async (viewport, testId) => {
+  expect(await growthOnDropout(await startBooth({ viewport }), testId)).toBe(0);
+});
+
+it.each([
+  ["small", 1],
+  ["phone", 1.3],
+] as const)("keeps the height of a run's totals: %s, text × %s", async (viewport, fontScale) => {
+  const app = await startBooth({ viewport, fontScale });
+  await app.press(/^Open Booth 1/);
+  expect(await growthOnDropout(app, "live-totals")).toBe(0);
+});
+
+it("gives the recipes in a row one height", async () => {
+  const recipes = [{ name: "Matte" }, { name: LONG_NAME }];
+  const app = await openApp({ viewport: "tabletUpright", fontScale: 1.3, recipes });
+  await app.tab("Settings");
+  await app.press(/^Recipes/);
+  const [short, long] = await heightsOf(app, ["Matte", LONG_NAME]);
+  expect(short).toBe(long);
+});
