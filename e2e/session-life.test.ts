@@ -181,3 +181,20 @@ it("offers a gun that was added to the group a place on the next rack", async ()
     .poll(async () => (await storedRun(app, 2))?.sessions)
     .toMatchObject([recording("A1"), recording("A3")]);
 });
+
+it("offers Resume on Live Control to a gun that was off when its group started", async () => {
+  const app = await openApp({ guns: 2, groups: [{ name: "Booth 1" }], holdClock: true });
+  await app.gun("A2").set({ powered: false });
+  await app.rig.play(6000);
+  await app.tab("Groups");
+  await app.press(/^Booth 1/);
+  await app.press("Start session");
+  await app.press("Done");
+  await app.press(/^A2 Not recorded/);
+
+  await app.gun("A2").set({ powered: true });
+  await app.rig.play(20_000);
+  await app.see("A2 is back");
+  await app.press("Resume");
+  await app.see("This gun is part of the run of Booth 1");
+});

@@ -11,7 +11,7 @@ import { useSecondTap } from "@/screens/hooks/use-second-tap";
 import { showBoard, useAppNavigation } from "@/screens/routes";
 import { RackPlanRow } from "@/screens/runs/rack-plan-row";
 import { RunNotices } from "@/screens/runs/run-notices";
-import { useOpenRunOfGun } from "@/screens/runs/use-open-run";
+import { useOpenRun, useOpenRunOfGun } from "@/screens/runs/use-open-run";
 import { useRackPlan } from "@/screens/runs/use-rack-plan";
 import { useRunControls } from "@/screens/runs/use-run-controls";
 
@@ -24,9 +24,11 @@ const isShared = ({ record }: OpenRun): boolean =>
 export function SessionStatus({ deviceId }: Props): ReactNode {
   const navigation = useAppNavigation();
   const run = useOpenRunOfGun(deviceId);
+  // A gun that was off at Start has no open session, yet the run waits for it.
+  const waitingRun = useOpenRun(({ gunsBack }) => gunsBack.includes(deviceId));
   return (
     <>
-      <RunNotices run={run} />
+      <RunNotices run={run ?? waitingRun} />
       {run && !isShared(run) && (
         <LiveTotals
           run={run}
