@@ -125,6 +125,23 @@ it("leads from No price set to Correct prices, which changes this run alone", as
   expect((await storedRun(app)).prices).toMatchObject({ powderPerKg: 8.5, currency: "USD" });
 });
 
+it("offers to keep a shop's first prices for new sessions, and only those", async () => {
+  const app = await openApp(BOOTH_A);
+  const offer = app.page.getByRole("checkbox", { name: /for new sessions/ });
+  await recordAtGun(app, 250);
+  await app.press("Correct prices");
+  await app.type("Powder price", "8.5");
+  await offer.click();
+  await app.shot("session-first-prices");
+  await app.press("Save");
+  await expect.poll(() => app.inPage((rig) => rig.workspace().prices.get().powderPerKg)).toBe(8.5);
+  expect((await storedRun(app)).prices.powderPerKg).toBe(8.5);
+
+  await app.press("Correct prices");
+  await app.see("These prices apply to this session alone.");
+  expect(await offer.count()).toBe(0);
+});
+
 it("keeps a completed run's price when its powder changes, until the price is corrected", async () => {
   const powders = [{ name: "RAL 9005", pricePerKg: 12 }];
   const app = await openApp({ ...BOOTH_A, prices: PRICES, powders });

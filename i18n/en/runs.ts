@@ -132,6 +132,7 @@ export const runs = {
     notConverted: "The numbers are not converted. Check that each is in {{currency}}.",
     useToday: "Use today’s prices",
     forNewRuns: "Prices for new sessions",
+    alsoForNewRuns: "Use them for new sessions and quotes too",
     was: "was {{cost}}",
     saved: "Prices corrected",
     keptTitle: "The price has not changed",

@@ -12,6 +12,7 @@ import { useSignal } from "@/core/react/use-signal";
 import {
   ActionButton,
   Banner,
+  CheckRow,
   ListRow,
   Page,
   Panel,
@@ -58,7 +59,12 @@ function PricesOfRun({ run }: { run: RunRecord }): ReactNode {
   const leave = useLeaveGuard(changed || form.refused.length > 0);
   const before = costView(run, wording).total?.value;
   const costs = costView({ ...run, prices: typed }, wording);
-  const offersToday = PRICE_NAMES.some((name) => today[name] !== null) && !samePrices(typed, today);
+  const pricedToday = PRICE_NAMES.some((name) => today[name] !== null);
+  const offersToday = pricedToday && !samePrices(typed, today);
+  // A new shop meets its first price fields here, and need not type them again in Settings.
+  const offersKeeping = !pricedToday && currency === today.currency;
+  const [keepTicked, setKeepTicked] = useState(false);
+  const keeps = offersKeeping && keepTicked;
 
   function takeToday(): void {
     setBase(today);
@@ -72,6 +78,7 @@ function PricesOfRun({ run }: { run: RunRecord }): ReactNode {
       if (!(await attempt(() => workspace.runs.edit(run.id, { prices: typed })))) return;
       toast(t("runs.prices.saved"));
     }
+    if (keeps && !(await attempt(() => workspace.prices.update(typed)))) return;
     leave();
   }
 
@@ -88,7 +95,16 @@ function PricesOfRun({ run }: { run: RunRecord }): ReactNode {
           <>
             <Panel gap="s">
               <PriceInputs field={form.field} />
-              <Footnotes notes={[t("runs.prices.scope", { count: run.sessions.length })]} />
+              {offersKeeping && (
+                <CheckRow
+                  label={t("runs.prices.alsoForNewRuns")}
+                  checked={keepTicked}
+                  onChange={setKeepTicked}
+                />
+              )}
+              {!keeps && (
+                <Footnotes notes={[t("runs.prices.scope", { count: run.sessions.length })]} />
+              )}
             </Panel>
             {offersToday && (
               <ActionButton
