@@ -29,7 +29,7 @@ export const analysis = {
     summary: "{{title}}: {{total}} in all. {{detail}}",
     setPrices: "Set prices",
     noPriceBody: "Prices set now apply to new runs. For a stopped run, use Correct prices.",
-    incomplete: "A run has missing data, so more may have been used. Its costs are hatched.",
+    incomplete: "Some data is missing, so more may have been used. Those costs are hatched.",
     unpriced: "Hatched costs leave out something that has no price.",
     open: "A run that is still open counts up to now, at today’s prices.",
     currencies: "Each currency has its own chart. Nothing is converted.",

@@ -35,7 +35,7 @@ export const runs = {
     powder: "Powder",
     defaultPowder: "Default price",
     before: "Weight before",
-    beforeHint: "Optional. The bare rack, to weigh again after coating.",
+    beforeHint: "Optional. The rack with its parts, before coating.",
     beforeShort: "{{weight}} before",
   },
   join: {
