@@ -24,17 +24,21 @@ import type { OpenRun } from "@/domain/recording/recorder";
 import { showBoard, useAppNavigation } from "@/screens/routes";
 import { useRunControls } from "@/screens/runs/use-run-controls";
 
+const TEXT_WIDTH = 180;
+
 type Props = {
   run: OpenRun;
   /** Called before the card leads to another screen. */
   onLeave?: () => void;
   /** In place of the way back, on the screen that the run is worked from. */
   onPress?: () => void;
+  /** How far large text has grown, where the buttons may move under it to make room. */
+  textScale?: number;
   style?: StyleProp<ViewStyle>;
 };
 
 /** One open run: its figures, the way back to it, and Resume or Finish when it waits for them. */
-export function OpenRunCard({ run, onLeave, onPress, style }: Props): ReactNode {
+export function OpenRunCard({ run, onLeave, onPress, textScale = 1, style }: Props): ReactNode {
   const wording = useWording();
   const { t } = wording;
   const { groups, devices, recorder } = useWorkspace();
@@ -72,7 +76,7 @@ export function OpenRunCard({ run, onLeave, onPress, style }: Props): ReactNode 
           status: dotted(notice?.title ?? state.label, figures),
         })}
         onPress={onPress ?? goBackToIt}
-        style={styles.main}
+        style={[styles.main, { flexBasis: TEXT_WIDTH * textScale }]}
       >
         {notice ? (
           <Column gap="none" role="status">
@@ -123,7 +127,6 @@ const styles = StyleSheet.create({
   main: {
     flexGrow: 99,
     flexShrink: 1,
-    flexBasis: 180,
     justifyContent: "center",
     minHeight: SIZE.booth,
     paddingHorizontal: SPACE.l,

@@ -28,7 +28,7 @@ export function OpenRunsBar(): ReactNode {
   const { t } = useWording();
   const { recorder } = useWorkspace();
   const windowClass = useWindowClass();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const [listing, setListing] = useState(false);
   const all = useSignal(recorder.openRuns);
   const fault = useSignal(recorder.fault);
@@ -68,7 +68,7 @@ export function OpenRunsBar(): ReactNode {
         onClose={closeList}
       >
         {all.map((run) => (
-          <OpenRunCard key={run.record.id} run={run} onLeave={closeList} />
+          <OpenRunCard key={run.record.id} run={run} onLeave={closeList} textScale={fontScale} />
         ))}
       </Sheet>
     </Column>
