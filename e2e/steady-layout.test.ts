@@ -63,3 +63,9 @@ it("gives the recipes in a row one height", async () => {
   const [short, long] = await heightsOf(app, ["Matte", LONG_NAME]);
   expect(short).toBe(long);
 });
+
+it("gives the guns in a row one height", async () => {
+  const app = await openApp({ viewport: "tablet", guns: [{ name: "A1" }, { name: LONG_NAME }] });
+  const [short, long] = await heightsOf(app, ["A1", LONG_NAME]);
+  expect(short).toBe(long);
+});

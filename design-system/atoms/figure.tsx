@@ -51,7 +51,7 @@ export function Figure({
     >
       {prefix ? <Text style={small}>{`${prefix} `}</Text> : null}
       {value}
-      {unit ? <Text style={small}>{` ${unit}`}</Text> : null}
+      {unit ? <Text style={small}>{`\u00a0${unit}`}</Text> : null}
     </Text>
   );
 }

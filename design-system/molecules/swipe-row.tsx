@@ -20,6 +20,8 @@ export function SwipeRow({ actions, children }: Props): ReactNode {
   return (
     <Swipeable
       overshootRight={false}
+      containerStyle={styles.fill}
+      childrenContainerStyle={styles.fill}
       onSwipeableOpenStartDrag={() => setUncovered(true)}
       onSwipeableClose={() => setUncovered(false)}
       renderRightActions={(_progress, _translation, row) => (
@@ -50,6 +52,7 @@ export function SwipeRow({ actions, children }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  fill: { flexGrow: 1 },
   actions: { flexDirection: "row" },
   action: {
     width: ACTION_WIDTH,
