@@ -42,7 +42,8 @@ function addSession(sum: GunSum, run: RunFacts, gun: GunFacts): void {
   sum.runIds.push(run.id);
   sum.powderKg += gun.powderKg;
   if (gun.cost === null) sum.uncosted += 1;
-  else sum.perHour.add(run.currency, gun.cost, gun.countedMs / HOUR_MS, gun.costAtLeast);
+  // The rate is over counted time, so only a missing price lowers it, and not a gap.
+  else sum.perHour.add(run.currency, gun.cost, gun.countedMs / HOUR_MS, run.unpriced);
   if (gun.coated && !run.shared && isWeighed(run)) sum.alone.push(run);
 }
 

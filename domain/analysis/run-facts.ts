@@ -41,8 +41,6 @@ export type GunFacts = {
   coated: boolean;
   countedMs: number;
   cost: number | null;
-  /** Data or a price is missing. */
-  costAtLeast: boolean;
 };
 
 export type RunWithGuns = { run: RunFacts; guns: readonly GunFacts[] };
@@ -59,14 +57,13 @@ function recipeOf(run: RunRecord): RunRecipe {
 }
 
 function gunFactsOf(run: RunRecord, session: SessionRecord): GunFacts {
-  const { powderKg, countedMs, costs, incomplete } = sessionUsage(run, session);
+  const { powderKg, countedMs, costs } = sessionUsage(run, session);
   return {
     device: session.device,
     powderKg,
     coated: session.coated && powderKg > 0,
     countedMs,
     cost: costs.total,
-    costAtLeast: incomplete || costs.unpriced,
   };
 }
 

@@ -108,7 +108,7 @@ export const analysis = {
     sharedNote:
       "A shared weight cannot tell guns apart, so guns that shared racks get one hatched figure. To compare them, weigh racks that one gun coated alone.",
     partsNote: "Guns compare fairly only on the same parts and recipe.",
-    atLeastNote: "A hatched cost holds a session with missing data or a missing price.",
+    atLeastNote: "A hatched cost holds a session with a missing price.",
     uncostedNote: "Sessions without any price are left out.",
   },
 } as const;

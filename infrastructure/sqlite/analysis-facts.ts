@@ -4,6 +4,7 @@ import type { RunRecord } from "@/domain/recording/run";
 
 // Facts are stored as JSON arrays in these orders, a third of the size of objects.
 // A change to an order, or to a formula behind a figure, needs a migration that writes each run again.
+// A stored array may be longer than its order; the rest is not read.
 const RUN_ORDER = [
   "id",
   "endedAt",
@@ -33,7 +34,6 @@ const GUN_ORDER = [
   "coated",
   "countedMs",
   "cost",
-  "costAtLeast",
 ] as const satisfies readonly (keyof GunFacts)[];
 
 export type Packed = readonly unknown[];

@@ -179,6 +179,11 @@ describe("guns", () => {
     expect(crews).toEqual([]);
   });
 
+  it("gives a gun's exact rate after a gap, as its summary does", () => {
+    const { guns } = analyse([weighedRun([sprayingSession(1, 0.5, { endedAt: 400_000 })])]);
+    expect(guns[0].costPerHour).toEqual([{ currency: "EUR", cost: near(72), atLeast: false }]);
+  });
+
   it("divides each currency's cost by its own counted time, without the unpriced", () => {
     const { guns } = analyse([
       weighedRun([0.5]),

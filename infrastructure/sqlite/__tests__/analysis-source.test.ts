@@ -116,7 +116,7 @@ describe("stored analysis", () => {
     expect(factColumns(run)).toMatchObject({
       facts:
         '[1,250000,"Garden gates",null,null,"EUR",10,2,2,1.25,0.5,0.25,20,8,false,false,false,false,false,true]',
-      gunFacts: '[[{"id":"gun-1","name":"A1"},2,true,250000,20,false]]',
+      gunFacts: '[[{"id":"gun-1","name":"A1"},2,true,250000,20]]',
     });
   });
 
