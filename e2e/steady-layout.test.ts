@@ -46,6 +46,17 @@ it.each([
   expect(await growthOnDropout(await startBooth({ viewport }), testId)).toBe(0);
 });
 
+it.each(["tabletUpright", "tablet"] as const)("moves no tile at Start: %s", async (viewport) => {
+  const app = await openApp({ ...BOOTH, viewport });
+  await app.tab("Groups");
+  await app.press(/^Booth 1/);
+  const tile = app.page.getByTestId("tile-A1");
+  const before = await tile.boundingBox();
+  await app.press("Start session");
+  await app.see("Next rack");
+  expect(await tile.boundingBox()).toEqual(before);
+});
+
 it.each([
   ["small", 1],
   ["phone", 1.3],

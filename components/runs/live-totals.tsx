@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { type StyleProp, StyleSheet, useWindowDimensions, type ViewStyle } from "react-native";
 
 import {
   briefTotals,
@@ -18,6 +18,7 @@ type Props = {
   onPress?: () => void;
   /** The phone's form, for a narrow pane of a tablet. */
   compact?: boolean;
+  style?: StyleProp<ViewStyle>;
 };
 
 const HEADING_WIDTH = 150;
@@ -26,7 +27,7 @@ const LARGE_FIGURES_FROM = 1150;
 const ONE_LINE_FROM = 350;
 
 /** An open run's totals. It follows the run by itself, so its parent need not redraw. */
-export function LiveTotals({ run, onPress, compact }: Props): ReactNode {
+export function LiveTotals({ run, onPress, compact, style }: Props): ReactNode {
   const wording = useWording();
   const { record, elapsedMs } = useSignal(run.live);
   const view = totalsView(record, elapsedMs, wording);
@@ -39,7 +40,7 @@ export function LiveTotals({ run, onPress, compact }: Props): ReactNode {
       gap="xs"
       onPress={onPress}
       accessibilityLabel={onPress && `${open}: ${spoken}`}
-      style={styles.strip}
+      style={[styles.strip, style]}
     >
       {compact || windowClass === "phone" ? (
         <Stacked view={view} />
@@ -119,7 +120,7 @@ function Spread({ view, wide }: { view: TotalsView; wide: boolean }): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  strip: { paddingVertical: SPACE.m },
+  strip: { justifyContent: "center", paddingVertical: SPACE.m },
   heading: { flexShrink: 1 },
   whole: { flexShrink: 0 },
   marked: { gap: 2, paddingRight: SPACE.xs },

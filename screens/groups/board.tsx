@@ -52,7 +52,11 @@ export function Board({ group }: { group: GunGroup }): ReactNode {
   const window = useWindowDimensions();
   const { left, right } = useSafeAreaInsets();
   const width = window.width - left - right;
-  const { form, statusWidth } = boardLayout({ ...window, width }, useWindowClass(), group.name);
+  const { form, statusWidth, stripHeight } = boardLayout(
+    { ...window, width },
+    useWindowClass(),
+    group.name,
+  );
   const run = runs.own;
   const openRun = (runId: number): void => navigation.navigate("Run", { runId });
 
@@ -92,8 +96,13 @@ export function Board({ group }: { group: GunGroup }): ReactNode {
       onStop={controls.stop}
     />
   );
-  const plan = <RackPlanRow rack={rack} />;
-  const totals = run ? <LiveTotals run={run} onPress={() => openRun(run.record.id)} /> : plan;
+  const strip = stripHeight ? { minHeight: stripHeight } : undefined;
+  const plan = <RackPlanRow rack={rack} style={strip} />;
+  const totals = run ? (
+    <LiveTotals run={run} style={strip} onPress={() => openRun(run.record.id)} />
+  ) : (
+    plan
+  );
   // A halted gun records nothing until Resume, so that button may not scroll out of sight.
   const halted = run && interruptionView(run, clock.now(), wording);
   // Where height is short, one line stands for the totals and the interruption notice.
