@@ -1,4 +1,4 @@
-import { type ReactNode, useContext } from "react";
+import { memo, type ReactNode, useContext } from "react";
 import { Platform, StyleSheet, Text, type TextProps } from "react-native";
 import { useInk } from "@/design-system/theme/backing";
 import type { InkTone } from "@/design-system/theme/ink";
@@ -18,7 +18,8 @@ type Props = TextProps & {
   grow?: boolean;
 };
 
-export function AppText({
+/** Most words stay the same when their screen redraws. */
+export const AppText = memo(function AppText({
   variant = "body",
   tone = "ink",
   align,
@@ -44,7 +45,7 @@ export function AppText({
       {typeof children === "string" ? keepUnits(children, units) : children}
     </Text>
   );
-}
+});
 
 /** Space Mono's own powers are specks, and m² must not pass for m³. */
 const POWER = /[²³]/;
