@@ -29,7 +29,7 @@ const rules = [
   },
   {
     name: "services-load-no-platform",
-    from: { path: "^composition/open-services\\.ts$" },
+    from: { path: "^composition/services\\.ts$" },
     to: { path: "node_modules/(@?react|@?expo)", reachable: true },
   },
   {

@@ -5,7 +5,7 @@ import { RootStack } from "@/app/navigators";
 import { useWorkspace } from "@/composition/react";
 import { useColours, useScheme } from "@/design-system";
 import { DemoBand } from "@/screens/frame/demo-band";
-import { GunReturnAlert } from "@/screens/runs/gun-return-alert";
+import { GunReturnAlert } from "@/screens/recording/gun-return-alert";
 
 function useNavigationTheme(): Theme {
   const { ground, ink } = useColours();

@@ -1,9 +1,9 @@
-import { openServices, type Services } from "@/composition/open-services";
+import { createServices, type Services } from "@/composition/services";
 import { createDeviceClock } from "@/core/clock";
 import type { DeviceFeatures } from "@/domain/ports/device-features";
 import { createBleRadio } from "@/infrastructure/ble/ble-radio";
 import { deviceFeatures } from "@/infrastructure/device/device-features";
-import type { SqlDriver } from "@/infrastructure/sqlite/driver";
+import type { SqlDriver } from "@/infrastructure/sqlite/connection/driver";
 
 /** What the app runs on. The test rig takes this module's place at build time. */
 export type AppAdapters = {
@@ -16,5 +16,5 @@ const radio = createBleRadio(clock);
 
 export const appAdapters: AppAdapters = {
   features: deviceFeatures,
-  servicesOn: (sql) => openServices({ clock, sql, radio, files: deviceFeatures.files }),
+  servicesOn: (sql) => createServices({ clock, sql, radio, files: deviceFeatures.files }),
 };

@@ -1,7 +1,7 @@
 import { causeOf } from "@/core/errors";
 import { createSignal, type Signal } from "@/core/signal";
 import { UnusableDatabase } from "@/domain/ports/storage-errors";
-import { DatabaseInUse } from "@/infrastructure/sqlite/database-in-use";
+import { DatabaseInUse } from "@/infrastructure/sqlite/connection/database-in-use";
 
 export type BootFailure = { cause: "damaged" | "newer" | "otherTab" | "unknown"; detail: string };
 

@@ -1,5 +1,5 @@
 import { followWorkspace } from "@/composition/follow-workspace";
-import type { Services } from "@/composition/open-services";
+import type { Services } from "@/composition/services";
 import type { DeviceFeatures, Wakefulness } from "@/domain/ports/device-features";
 import type { OpenRun } from "@/domain/recording/recorder";
 import { translator } from "@/i18n/translator";

@@ -1,4 +1,4 @@
-import type { Services } from "@/composition/open-services";
+import type { Services } from "@/composition/services";
 import type { Workspace } from "@/composition/workspace";
 import type { Cancel } from "@/core/signal";
 

@@ -1,37 +1,40 @@
-import { openFleet } from "@/composition/open-fleet";
+import { createFleet } from "@/composition/create-fleet";
 import type { TimeSource } from "@/core/clock";
 import { type Cancel, createEmitter, createSignal, type WritableSignal } from "@/core/signal";
-import { type BatchDesks, createBatchDesks } from "@/domain/batch/batch-desk";
+import { type BatchSenders, createBatchSenders } from "@/domain/batch/batch-sender";
 import { createGroupActions, type GroupActions } from "@/domain/batch/group-actions";
-import { createDeviceActions, type DeviceActions } from "@/domain/catalogue/device-actions";
 import { createPresets, type Presets } from "@/domain/catalogue/presets";
 import { createExporter, type Exporter } from "@/domain/export/exporter";
 import type { Fleet } from "@/domain/guns/fleet";
 import type { Practice } from "@/domain/guns/practice";
+import { createGunActions, type GunActions } from "@/domain/pairing/gun-actions";
 import type { AnalysisSource } from "@/domain/ports/analysis-source";
 import type { Catalogues, PriceList } from "@/domain/ports/catalogue";
 import type { OutgoingFiles } from "@/domain/ports/device-features";
 import type { Radio } from "@/domain/ports/gun-link";
 import type { RunArchive } from "@/domain/ports/run-archive";
 import type { RunHistory } from "@/domain/ports/run-history";
-import type { StoredChange } from "@/domain/recording/batch-writer";
-import { openRecorder } from "@/domain/recording/open-recorder";
+import { createRecorder } from "@/domain/recording/create-recorder";
 import type { RackPlan, Recorder } from "@/domain/recording/recorder";
+import type { StoredChange } from "@/domain/recording/recording-writer";
 import { withOpenRuns } from "@/domain/recording/with-open-runs";
 import { Refusal } from "@/domain/refusal";
-import { createAnalysisSource } from "@/infrastructure/sqlite/analysis-source";
-import { loadCatalogues } from "@/infrastructure/sqlite/catalogues";
-import { borrow, type Realm } from "@/infrastructure/sqlite/database";
-import { createExportSource } from "@/infrastructure/sqlite/export-source";
-import { createRunHistory } from "@/infrastructure/sqlite/history-pages";
-import { loadPriceList } from "@/infrastructure/sqlite/price-list";
-import { createRecordingStore, type IdSource } from "@/infrastructure/sqlite/recording-store";
-import { createRunArchive } from "@/infrastructure/sqlite/run-archive";
-import { loadStored } from "@/infrastructure/sqlite/stored-value";
+import { createAnalysisSource } from "@/infrastructure/sqlite/analysis/analysis-source";
+import { loadCatalogues } from "@/infrastructure/sqlite/catalogues/catalogues";
+import { loadPriceList } from "@/infrastructure/sqlite/catalogues/price-list";
+import { loadStored } from "@/infrastructure/sqlite/catalogues/stored-value";
+import { borrow, type WorkspaceTables } from "@/infrastructure/sqlite/connection/database";
+import { createExportSource } from "@/infrastructure/sqlite/export/export-source";
+import { createRunHistory } from "@/infrastructure/sqlite/history/history-pages";
+import {
+  createRecordingStore,
+  type IdSource,
+} from "@/infrastructure/sqlite/recording/recording-store";
+import { createRunArchive } from "@/infrastructure/sqlite/runs/run-archive";
 
 /** The real guns and records, or the demo ones. */
 export type Workspace = Catalogues &
-  DeviceActions &
+  GunActions &
   GroupActions & {
     /** New for each workspace opened, so that nothing cached outlives it. */
     key: string;
@@ -40,7 +43,7 @@ export type Workspace = Catalogues &
     prices: PriceList;
     presets: Presets;
     fleet: Fleet;
-    batches: BatchDesks;
+    batches: BatchSenders;
     /** Only the demo has it. */
     practice?: Practice;
     recorder: Recorder;
@@ -57,28 +60,28 @@ export type Workspace = Catalogues &
 export type WorkspaceParts = {
   key: string;
   clock: TimeSource;
-  realm: Realm;
+  tables: WorkspaceTables;
   nextId: IdSource;
   radio: Radio;
   files: OutgoingFiles;
 };
 
-export async function openWorkspace(parts: WorkspaceParts): Promise<Workspace> {
+export async function loadWorkspace(parts: WorkspaceParts): Promise<Workspace> {
   const { clock, radio } = parts;
   // Writes still queued in a closed workspace's lists would bring records back after Delete all data.
-  const { database, giveBack } = borrow(parts.realm.database);
-  const realm = { ...parts.realm, database };
+  const { database, giveBack } = borrow(parts.tables.database);
+  const tables = { ...parts.tables, database };
   const stored = createEmitter<StoredChange>();
-  const catalogues = await loadCatalogues(realm);
-  const prices = await loadPriceList(realm, catalogues.powders);
-  const presets = createPresets(catalogues, await loadStored(realm, "presets", {}));
-  const archive = createRunArchive(realm, () => stored.emit("runs"));
-  const store = createRecordingStore(realm, parts.nextId);
+  const catalogues = await loadCatalogues(tables);
+  const prices = await loadPriceList(tables, catalogues.powders);
+  const presets = createPresets(catalogues, await loadStored(tables, "presets", {}));
+  const archive = createRunArchive(tables, () => stored.emit("runs"));
+  const store = createRecordingStore(tables, parts.nextId);
   const leftOpen = await store.loadOpenRuns();
 
   // Nothing below reads the disk, so a failure to open leaves no link or timer behind.
-  const fleet = openFleet({ radio, devices: catalogues.devices, clock });
-  const recorder = openRecorder(
+  const fleet = createFleet({ radio, pairedGuns: catalogues.pairedGuns, clock });
+  const recorder = createRecorder(
     {
       ...catalogues,
       clock,
@@ -91,15 +94,15 @@ export async function openWorkspace(parts: WorkspaceParts): Promise<Workspace> {
     },
     leftOpen,
   );
-  const batches = createBatchDesks({ groups: catalogues.groups, fleet, presets });
+  const batches = createBatchSenders({ groups: catalogues.groups, fleet, presets });
 
   return {
     ...catalogues,
     ...createGroupActions({ ...catalogues, fleet, recorder, presets, batches }),
     batches,
-    ...createDeviceActions(catalogues, recorder),
+    ...createGunActions(catalogues, recorder),
     key: parts.key,
-    isDemo: realm.isDemo === 1,
+    isDemo: tables.isDemo === 1,
     prices: {
       ...prices,
       async update(change, powderPrices) {
@@ -113,9 +116,9 @@ export async function openWorkspace(parts: WorkspaceParts): Promise<Workspace> {
     recorder,
     plannedRacks: createSignal({}),
     runs: withOpenRuns(archive, recorder),
-    analysis: createAnalysisSource(realm),
-    history: createRunHistory(realm),
-    exports: createExporter({ ...parts, recorder, source: createExportSource(realm) }),
+    analysis: createAnalysisSource(tables),
+    history: createRunHistory(tables),
+    exports: createExporter({ ...parts, recorder, source: createExportSource(tables) }),
     onStored: stored.on,
     close() {
       recorder.close();

@@ -1,7 +1,7 @@
 import { readFile } from "node:fs/promises";
 import { parse } from "papaparse";
 import { expect, it } from "vitest";
-import { type App, openApp } from "@/e2e/support/app";
+import { type App, launchApp } from "@/e2e/support/app";
 import { textOf } from "@/e2e/support/runs";
 
 /** A second of one gun is 2 g, 0.001 m³ and 0.00001 kWh: €0.0200525 at these prices. */
@@ -35,7 +35,7 @@ async function exportedRows(app: App) {
 }
 
 it("takes a new group through three racks and a dropout to a quote and an export", async () => {
-  const app = await openApp(SHOP);
+  const app = await launchApp(SHOP);
   await app.tab("Groups");
   await app.press("New group");
   await app.type("Name", "Booth 1");

@@ -1,6 +1,6 @@
 import { expect, it } from "vitest";
-import { BLANK_WEIGH_IN } from "@/domain/efficiency/weigh-in";
-import { type App, openApp, plainText } from "@/e2e/support/app";
+import { BLANK_WEIGH_IN } from "@/domain/runs/weigh-in";
+import { type App, launchApp, plainText } from "@/e2e/support/app";
 
 const steady = { kV: 70, mA: 0.06, powderGs: 2, airM3h: 3.6, powerW: 36 };
 const SHOP = {
@@ -21,7 +21,7 @@ const expectListed = (app: App, count) =>
   expect.poll(() => listedRuns(app).count(), { timeout: 15_000 }).toBe(count);
 
 it("11. Demo mode", async () => {
-  const app = await openApp({ ...SHOP, holdClock: false, guns: [{ name: "Booth A", steady }] });
+  const app = await launchApp({ ...SHOP, holdClock: false, guns: [{ name: "Booth A", steady }] });
   await app.rig.holdClock();
   await app.rig.recordRun({ seconds: 250, job: "Real gates" });
   await app.rig.holdClock(false);
@@ -60,7 +60,7 @@ it("11. Demo mode", async () => {
 });
 
 it("is empty at first, follows each save, and steps through periods", async () => {
-  const app = await openApp({ ...SHOP, viewport: "small" });
+  const app = await launchApp({ ...SHOP, viewport: "small" });
   await app.tab("Analysis");
   await app.see("No sessions in this period");
   await app.shot("analysis-empty");
@@ -87,7 +87,7 @@ it("is empty at first, follows each save, and steps through periods", async () =
 });
 
 it("shows no cost of zero without prices, and leads to them", async () => {
-  const app = await openApp({ ...SHOP, prices: {}, preferences: { unitSystem: "imperial" } });
+  const app = await launchApp({ ...SHOP, prices: {}, preferences: { unitSystem: "imperial" } });
   await app.rig.recordRun({ seconds: 250, guns: ["A1"] });
   await app.tab("Analysis");
   await seeChart(app, "Powder by day: 1.10 lb");
@@ -101,7 +101,7 @@ it("says where to save once there are enough runs, and leads to them", async () 
   const [usual, low] = ["Anthracite fine structure, outdoor grade", "Anthracite, low flow"];
   const job = "Balcony railings, Hafenstraße 112, lot 7";
   const gun = "Reciprocator north wall, upper gun no. 3";
-  const app = await openApp({
+  const app = await launchApp({
     ...SHOP,
     colorScheme: "dark",
     guns: [gun, "A2"].map((name) => ({ name, steady })),
@@ -154,7 +154,7 @@ it("agrees in every view as a three-gun run is stopped, weighed from History and
     name: `A${at + 1}`,
     steady: { ...steady, powderGs },
   }));
-  const app = await openApp({ ...SHOP, guns, groups: [{ name: "Booth 1" }], viewport: "tablet" });
+  const app = await launchApp({ ...SHOP, guns, groups: [{ name: "Booth 1" }], viewport: "tablet" });
   async function openSummary() {
     await app.tab("History");
     await listedRuns(app).first().click();

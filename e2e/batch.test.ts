@@ -1,5 +1,5 @@
 import { expect, it } from "vitest";
-import { type App, type AppOptions, openApp } from "@/e2e/support/app";
+import { type App, type AppOptions, launchApp } from "@/e2e/support/app";
 
 const MATTE = { kV: 70, mA: 0.08, powderFlowPct: 45, airFlowM3h: 4 };
 const RECIPES = [
@@ -10,7 +10,7 @@ const RECIPES = [
 const enter = (app: App, name: string) => app.press(new RegExp(`^${name}`));
 
 async function openBoard(options: AppOptions) {
-  const app = await openApp({ recipes: RECIPES, groups: [{ name: "Booth 1" }], ...options });
+  const app = await launchApp({ recipes: RECIPES, groups: [{ name: "Booth 1" }], ...options });
   await app.tab("Groups");
   await enter(app, "Booth 1");
   return app;
@@ -126,7 +126,7 @@ it("saves, applies, overwrites and deletes a booth setup", async () => {
 });
 
 it("creates, orders and deletes a group", async () => {
-  const app = await openApp({ guns: 3 });
+  const app = await launchApp({ guns: 3 });
   await app.tab("Groups");
   await app.press("New group");
   await app.press("Save");
@@ -237,7 +237,7 @@ it.each([
   const groups = [{ name: "Booth 1", guns: ["A1", "A2", "A3", "A4"] }];
   const app = await openBoard({ guns: 5, groups });
   await app.page.setViewportSize({ width, height });
-  await app.inPage((rig) => rig.workspace().recorder.start({ deviceIds: ["RIG-5"] }));
+  await app.inPage((rig) => rig.workspace().recorder.start({ serials: ["RIG-5"] }));
   await app.gun("A4").set({ powered: false });
   await app.press("Start session");
   await app.press("Done");

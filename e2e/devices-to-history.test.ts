@@ -1,9 +1,12 @@
 import { expect, it } from "vitest";
-import { openApp } from "@/e2e/support/app";
+import { launchApp } from "@/e2e/support/app";
 
 it("takes a fresh install from its first scan to a priced session that outlives a restart", async () => {
   const steady = { kV: 78, mA: 0.06, powderGs: 2, airM3h: 3.6, powerW: 36 };
-  const app = await openApp({ permission: "ask", guns: [{ name: "PG-1", paired: false, steady }] });
+  const app = await launchApp({
+    permission: "ask",
+    guns: [{ name: "PG-1", paired: false, steady }],
+  });
   await app.tab("Settings");
   await app.press(/^Prices/);
   await app.type("Powder price", "10");

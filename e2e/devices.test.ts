@@ -1,5 +1,5 @@
 import { expect, it } from "vitest";
-import { type App, openApp } from "@/e2e/support/app";
+import { type App, launchApp } from "@/e2e/support/app";
 
 const LONG_NAME = 'Düse "A", 1/2 — automatic line, far left';
 const row = (app: App, name: string) =>
@@ -18,7 +18,7 @@ async function swipe(app: App, name: string) {
 }
 
 it("1. Fresh install", async () => {
-  const app = await openApp({ permission: "ask" });
+  const app = await launchApp({ permission: "ask" });
   await app.see("No guns yet — tap Scan");
   expect(await app.page.getByRole("button", { name: "Scan" }).isEnabled()).toBe(true);
   expect(await app.inPage((rig) => rig.workspace().fleet.radioStatus.get())).toBe("unknown");
@@ -26,7 +26,7 @@ it("1. Fresh install", async () => {
 });
 
 it("2. Bluetooth permission denied", async () => {
-  const app = await openApp({ permission: "denied", viewport: "small" });
+  const app = await launchApp({ permission: "denied", viewport: "small" });
   await app.press("Scan");
   await app.see("Bluetooth permission is needed");
   await app.shot("devices-denied");
@@ -39,7 +39,7 @@ it("2. Bluetooth permission denied", async () => {
 
 it("3. Gun in range", async () => {
   const guns = ["PG-1", "PG-2"].map((name) => ({ name, paired: false }));
-  const app = await openApp({ permission: "ask", guns });
+  const app = await launchApp({ permission: "ask", guns });
   await app.press("Scan");
   await app.see(/-\d+ dBm/);
   await app.shot("devices-scan");
@@ -61,7 +61,7 @@ it("3. Gun in range", async () => {
 });
 
 it("gives each trouble of the radio its own words and its own way out", async () => {
-  const app = await openApp({ radioStatus: "off" });
+  const app = await launchApp({ radioStatus: "off" });
   await app.press("Scan");
   await app.see("Bluetooth is off");
   await app.press("Bluetooth settings");
@@ -86,7 +86,7 @@ it.each([
   ["Bluetooth is off", { radioStatus: "off" }],
   ["Bluetooth permission is switched off", { permission: "blocked" }],
 ] as const)("goes on with a scan once this is put right: %s", async (banner, trouble) => {
-  const app = await openApp({ ...trouble, guns: [{ name: "PG-1", paired: false }] });
+  const app = await launchApp({ ...trouble, guns: [{ name: "PG-1", paired: false }] });
   await app.press("Scan");
   await app.see(banner);
   await app.rig.setRadioStatus("ready");
@@ -95,7 +95,7 @@ it.each([
 });
 
 it("stays on the gun that is being paired until it has answered", async () => {
-  const app = await openApp({
+  const app = await launchApp({
     guns: [{ name: "PG-1", paired: false }],
     preferences: { safetyNoticeSeen: true },
     connectMs: 5000,
@@ -113,7 +113,7 @@ it("stays on the gun that is being paired until it has answered", async () => {
 });
 
 it("keeps the typed name when a gun does not answer, and asks before dropping it", async () => {
-  const app = await openApp({
+  const app = await launchApp({
     guns: [{ name: "PG-1", paired: false }],
     preferences: { safetyNoticeSeen: true },
   });
@@ -132,7 +132,7 @@ it("keeps the typed name when a gun does not answer, and asks before dropping it
 });
 
 it("says what to check when a scan finds nothing", async () => {
-  const app = await openApp();
+  const app = await launchApp();
   await app.press("Scan");
   await app.see("Looking for guns…");
   await app.rig.play(31_000);
@@ -140,7 +140,7 @@ it("says what to check when a scan finds nothing", async () => {
 });
 
 it("favours, renames and forgets a gun by swiping", async () => {
-  const app = await openApp({ guns: 3 });
+  const app = await launchApp({ guns: 3 });
   await swipe(app, "A3");
   await app.press("Favourite");
   await expect.poll(() => listed(app)).toEqual(["A3", "A1", "A2"]);
@@ -156,10 +156,10 @@ it("favours, renames and forgets a gun by swiping", async () => {
 });
 
 it("offers the same without a swipe, and refuses a ninth favourite", async () => {
-  const app = await openApp({ guns: 9 });
+  const app = await launchApp({ guns: 9 });
   await app.inPage(async (rig) => {
-    const { devices, setFavourite } = rig.workspace();
-    for (const { id } of devices.get().slice(0, 7)) await setFavourite(id, true);
+    const { pairedGuns, setFavourite } = rig.workspace();
+    for (const { id } of pairedGuns.get().slice(0, 7)) await setFavourite(id, true);
   });
   await app.press("More for A9");
   await app.page.getByRole("switch", { name: "Favourite" }).click();
@@ -185,8 +185,8 @@ it("offers the same without a swipe, and refuses a ninth favourite", async () =>
 });
 
 it("will not forget a gun that is recording", async () => {
-  const app = await openApp({ guns: 1 });
-  await app.inPage((rig) => rig.workspace().recorder.start({ deviceIds: ["RIG-1"] }).runId);
+  const app = await launchApp({ guns: 1 });
+  await app.inPage((rig) => rig.workspace().recorder.start({ serials: ["RIG-1"] }).runId);
   await app.press("More for A1");
   await app.press("Forget");
   await app.see("A session is still open");
@@ -197,7 +197,7 @@ it.each([
   ["tablet", "dark"],
 ] as const)("keeps a lost gun's last values in its row (%s, %s)", async (viewport, colorScheme) => {
   const steady = { kV: 58, mA: 0.041, powderGs: 2, airM3h: 4, powerW: 30 };
-  const app = await openApp({
+  const app = await launchApp({
     viewport,
     colorScheme,
     guns: [{ name: "A1", steady }, { name: "A2" }, { name: LONG_NAME }, { name: "E4" }],
@@ -224,14 +224,14 @@ it.each([
 
 it("says so when the phone holds no more links", async () => {
   const guns = Array.from({ length: 7 }, (_, index) => ({ name: `A${index}`, powered: index < 6 }));
-  const app = await openApp({ guns, linkLimit: 6 });
+  const app = await launchApp({ guns, linkLimit: 6 });
   await app.gun("A6").set({ powered: true });
   await app.rig.play(120_000);
   await app.see("This device holds no more links");
 });
 
 it("brings a scan into view from the foot of a long list", async () => {
-  const app = await openApp({ guns: 12 });
+  const app = await launchApp({ guns: 12 });
   await row(app, "A12").scrollIntoViewIfNeeded();
   await app.press("Scan");
   const top = async () => (await app.page.getByText("Nearby guns").boundingBox()).y;
@@ -239,7 +239,7 @@ it("brings a scan into view from the foot of a long list", async () => {
 });
 
 it("lets a trainee forget a demo gun and pair it again, with no safety notice", async () => {
-  const app = await openApp({ preferences: { demoMode: true } });
+  const app = await launchApp({ preferences: { demoMode: true } });
   await swipe(app, "Gun 2");
   await app.press("Forget");
   await app.page.getByRole("dialog").getByRole("button", { name: "Forget" }).click();

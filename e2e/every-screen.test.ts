@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { type AppOptions, openApp, VIEWPORTS } from "@/e2e/support/app";
+import { type AppOptions, launchApp, VIEWPORTS } from "@/e2e/support/app";
 import { faultsOn } from "@/e2e/support/tour/faults";
 import { looker } from "@/e2e/support/tour/looker";
 import { FULL_BOOTH, NAMES, SHOP } from "@/e2e/support/tour/shop";
@@ -23,7 +23,7 @@ for (const setting of FULL_TOUR ? EVERY_SETTING : EXTREMES) {
   const title = Object.values(setting).join("-");
 
   async function tour(options: AppOptions, legs: typeof SHOP_LEGS) {
-    const app = await openApp({ ...options, ...setting } as AppOptions);
+    const app = await launchApp({ ...options, ...setting } as AppOptions);
     const { look, faults } = looker(app, FULL_TOUR ? `tour/${title}` : null);
     try {
       for (const leg of legs) await leg(app, look);
@@ -40,7 +40,7 @@ for (const setting of FULL_TOUR ? EVERY_SETTING : EXTREMES) {
 }
 
 it("grows text with the font scale, up to each text's own limit", async () => {
-  const app = await openApp({ fontScale: 2 });
+  const app = await launchApp({ fontScale: 2 });
   const sizeOf = (role, name) =>
     app.page
       .getByRole(role, { name })
@@ -51,7 +51,7 @@ it("grows text with the font scale, up to each text's own limit", async () => {
 });
 
 it("finds each kind of fault when it is planted", async () => {
-  const { page } = await openApp();
+  const { page } = await launchApp();
   const plant = async (html: string) => {
     await page.evaluate((planted) => {
       document.body.innerHTML = `<div style="background: #fff; font: 16px Arial">${planted}</div>`;

@@ -2,8 +2,8 @@ import { readFile } from "node:fs/promises";
 import { parse } from "papaparse";
 import { expect, it } from "vitest";
 import { sumOf } from "@/core/numbers";
-import { BLANK_WEIGH_IN } from "@/domain/efficiency/weigh-in";
-import { type App, openApp, plainText } from "@/e2e/support/app";
+import { BLANK_WEIGH_IN } from "@/domain/runs/weigh-in";
+import { type App, launchApp, plainText } from "@/e2e/support/app";
 
 const NOZZLE = 'Düse "A", 1/2';
 const SHOP = {
@@ -31,7 +31,7 @@ const rowsOf = (text, delimiter = ",") =>
 const choose = (app: App, name) => app.page.getByRole("radio", { name }).click();
 
 it("12. Export", async () => {
-  const app = await openApp(SHOP);
+  const app = await launchApp(SHOP);
   await app.rig.recordRun({ seconds: 30, guns: [NOZZLE], job: "Gates" });
   await app.rig.recordRun({ seconds: 30, guns: [NOZZLE, "A2"], job: "Frames" });
   await openSheet(app);
@@ -51,7 +51,7 @@ it("12. Export", async () => {
 });
 
 it("gives a German shop semicolons, and a file that adds up to the figures on screen", async () => {
-  const app = await openApp({ ...SHOP, locale: "de-DE", viewport: "small", colorScheme: "dark" });
+  const app = await launchApp({ ...SHOP, locale: "de-DE", viewport: "small", colorScheme: "dark" });
   const weighIn = { ...BLANK_WEIGH_IN, depositedKg: 0.9, parts: 12 };
   await app.rig.recordRun({ seconds: 600, job: "Gates", edit: { weighIn, note: "=1+1" } });
   await app.tab("History");
@@ -73,7 +73,7 @@ it("gives a German shop semicolons, and a file that adds up to the figures on sc
 });
 
 it("counts raw samples first, and writes as many for the chosen gun and days", async () => {
-  const app = await openApp({ ...SHOP, viewport: "tablet" });
+  const app = await launchApp({ ...SHOP, viewport: "tablet" });
   await app.rig.recordRun({ seconds: 120 });
   await openSheet(app);
   await choose(app, "Raw samples");
@@ -93,7 +93,7 @@ it("counts raw samples first, and writes as many for the chosen gun and days", a
 });
 
 it("shows a long export's progress, and offers no file once it is cancelled", async () => {
-  const app = await openApp({ ...SHOP, guns: 1 });
+  const app = await launchApp({ ...SHOP, guns: 1 });
   await app.rig.recordRun({ seconds: 5 });
   await app.rig.sql(`
     WITH RECURSIVE second (n) AS (SELECT 100 UNION ALL SELECT n + 1 FROM second WHERE n < 400000)

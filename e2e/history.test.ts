@@ -1,6 +1,6 @@
 import { expect, it } from "vitest";
-import { BLANK_WEIGH_IN } from "@/domain/efficiency/weigh-in";
-import { type App, openApp, plainText } from "@/e2e/support/app";
+import { BLANK_WEIGH_IN } from "@/domain/runs/weigh-in";
+import { type App, launchApp, plainText } from "@/e2e/support/app";
 
 const steady = { kV: 70, mA: 0.06, powderGs: 2, airM3h: 4, powerW: 30 };
 const LONG_GUN = "Reciprocator north wall, upper gun no. 3";
@@ -32,7 +32,7 @@ async function recordThreeRuns(app: App) {
 }
 
 it("starts empty, and says what to do", async () => {
-  const app = await openApp({ viewport: "small" });
+  const app = await launchApp({ viewport: "small" });
   await app.tab("History");
   await app.see("No sessions yet");
   await app.shot("history-empty");
@@ -41,7 +41,7 @@ it("starts empty, and says what to do", async () => {
 });
 
 it("lists a group's run as one entry with its figures, and opens it", async () => {
-  const app = await openApp(SHOP);
+  const app = await launchApp(SHOP);
   await recordThreeRuns(app);
   await expectTitles(app, [LONG_JOB, "Brackets", "Gates"]);
   const gates = entries(app).last();
@@ -55,7 +55,7 @@ it("lists a group's run as one entry with its figures, and opens it", async () =
 });
 
 it("filters by a forgotten gun, a group, dates and a missing weight", async () => {
-  const app = await openApp({ ...SHOP, viewport: "tablet" });
+  const app = await launchApp({ ...SHOP, viewport: "tablet" });
   await recordThreeRuns(app);
   await app.inPage((rig) => rig.workspace().forgetGun("RIG-1"));
   const choose = (name, label) => app.page.getByRole("combobox", { name }).selectOption({ label });
@@ -76,7 +76,7 @@ it("filters by a forgotten gun, a group, dates and a missing weight", async () =
 });
 
 it("keeps a phone's filters in sight, each with a way to remove it", async () => {
-  const app = await openApp({ ...SHOP, viewport: "small", colorScheme: "dark" });
+  const app = await launchApp({ ...SHOP, viewport: "small", colorScheme: "dark" });
   await recordThreeRuns(app);
   await app.press("Filter");
   await app.page.getByRole("combobox", { name: "Device" }).selectOption({ label: LONG_GUN });
@@ -91,7 +91,7 @@ it("keeps a phone's filters in sight, each with a way to remove it", async () =>
 });
 
 it("deletes a run only after a confirmation, and says so when that fails", async () => {
-  const app = await openApp(SHOP);
+  const app = await launchApp(SHOP);
   await recordThreeRuns(app);
   await app.press(/^Delete Gates/);
   await app.see("The 2 sessions of this run");
@@ -109,12 +109,12 @@ it("deletes a run only after a confirmation, and says so when that fails", async
 });
 
 it("marks an open run, follows its powder and offers no way to delete it", async () => {
-  const app = await openApp({ ...SHOP, viewport: "tabletUpright" });
+  const app = await launchApp({ ...SHOP, viewport: "tabletUpright" });
   await recordThreeRuns(app);
   await app.gun("A2").set({ powered: false });
   await app.rig.play(1000);
   const { runId } = await app.inPage((rig) =>
-    rig.workspace().recorder.start({ deviceIds: ["RIG-1", "RIG-2"], job: "Frames" }),
+    rig.workspace().recorder.start({ serials: ["RIG-1", "RIG-2"], job: "Frames" }),
   );
   await app.rig.fastForward(101_000);
   const open = () => plainText(entries(app).first());
@@ -129,11 +129,11 @@ it("marks an open run, follows its powder and offers no way to delete it", async
 });
 
 it("reaches the oldest run of a long history without drawing all of it", async () => {
-  const app = await openApp({ ...SHOP, guns: 1, groups: [] });
+  const app = await launchApp({ ...SHOP, guns: 1, groups: [] });
   await app.inPage(async (rig) => {
     const { recorder } = rig.workspace();
     for (let rack = 1; rack <= 100; rack += 1) {
-      const { runId } = recorder.start({ deviceIds: ["RIG-1"], job: `Rack ${rack}` });
+      const { runId } = recorder.start({ serials: ["RIG-1"], job: `Rack ${rack}` });
       await rig.play(1000);
       await recorder.stop(runId);
     }
@@ -149,7 +149,7 @@ it("reaches the oldest run of a long history without drawing all of it", async (
 });
 
 it("shows as many runs as Analysis says need a weight, whatever was filtered before", async () => {
-  const app = await openApp({ ...SHOP, now: "2027-01-31T22:58:00Z" });
+  const app = await launchApp({ ...SHOP, now: "2027-01-31T22:58:00Z" });
   await app.rig.recordRun({ seconds: 30, guns: ["A1"], job: "January" });
   await app.rig.recordRun({ seconds: 200, guns: ["A1"], job: "Over midnight" });
   await app.rig.recordRun({ seconds: 30, guns: ["A1"], job: "Weighed", edit: weighing(0.03) });
@@ -170,7 +170,7 @@ it("shows as many runs as Analysis says need a weight, whatever was filtered bef
 });
 
 it("lists the runs behind a row of Analysis", async () => {
-  const app = await openApp({ ...SHOP, viewport: "tablet", colorScheme: "dark" });
+  const app = await launchApp({ ...SHOP, viewport: "tablet", colorScheme: "dark" });
   for (const job of ["Gates", "Frames", "Gates"]) {
     await app.rig.recordRun({ seconds: 50, group: "Booth 1", job, edit: weighing(0.1) });
   }

@@ -1,11 +1,11 @@
 import { expect, it } from "vitest";
-import { type App, type AppOptions, openApp } from "@/e2e/support/app";
+import { type App, type AppOptions, launchApp } from "@/e2e/support/app";
 
 const STEADY = { kV: 58, mA: 0.041, powderGs: 2, airM3h: 4, powerW: 30 };
 const MATTE = { name: "Matte black", kV: 70, mA: 0.08, powderFlowPct: 45, airFlowM3h: 4 };
 
 async function openGun(options: AppOptions = {}) {
-  const app = await openApp({ guns: 1, ...options });
+  const app = await launchApp({ guns: 1, ...options });
   await app.press(/^A1\b/);
   return app;
 }
@@ -148,8 +148,8 @@ it("leads to a group's run and does not offer to stop it", async () => {
   const app = await openGun({ guns: 2, groups: [{ name: "Booth 1" }] });
   await app.inPage((rig) => {
     const { groups, recorder } = rig.workspace();
-    const [{ id, name, deviceIds }] = groups.get();
-    recorder.start({ deviceIds, group: { id, name } });
+    const [{ id, name, serials }] = groups.get();
+    recorder.start({ serials, group: { id, name } });
   });
   await app.see("This gun is part of the run of Booth 1");
   expect(await app.page.getByRole("button", { name: /^Stop/ }).count()).toBe(0);
@@ -158,7 +158,7 @@ it("leads to a group's run and does not offer to stop it", async () => {
 });
 
 it("lets a trainee switch a demo gun off and on again", async () => {
-  const app = await openApp({ viewport: "tablet" });
+  const app = await launchApp({ viewport: "tablet" });
   await app.press("Try the demo");
   await app.press(/^Gun 1\b/);
   await app.see("seen just now");

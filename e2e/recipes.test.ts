@@ -1,10 +1,10 @@
 import { expect, it } from "vitest";
-import { type AppOptions, openApp } from "@/e2e/support/app";
+import { type AppOptions, launchApp } from "@/e2e/support/app";
 
 const USUAL = { name: "Usual", kV: 60, mA: 0.06, powderFlowPct: 45, airFlowM3h: 4 };
 
 async function openRecipes(options: AppOptions = {}) {
-  const app = await openApp({ guns: 1, ...options });
+  const app = await launchApp({ guns: 1, ...options });
   await app.press(/^A1\b/);
   await app.press("Recipes");
   return app;
@@ -73,7 +73,7 @@ it("keeps the typing when a save fails, and deletes only after asking", async ()
 });
 
 it("shows the recipe that was picked when two have the same values", async () => {
-  const app = await openApp({ guns: 1, recipes: [USUAL, { ...USUAL, name: "White" }] });
+  const app = await launchApp({ guns: 1, recipes: [USUAL, { ...USUAL, name: "White" }] });
   await app.press(/^A1\b/);
   await app.page.getByRole("combobox", { name: "Recipe" }).selectOption({ label: "White" });
   await app.press("Back");

@@ -1,11 +1,11 @@
 import { expect, it } from "vitest";
-import { openApp } from "@/e2e/support/app";
+import { launchApp } from "@/e2e/support/app";
 import { alerts, BOOTH_A, STEADY, startAtGun, storedRun, textOf } from "@/e2e/support/runs";
 
 const PRICES = { powderPerKg: 10, airPerM3: 0, energyPerKWh: 0 };
 
 it("offers Resume after a reload in mid-session, and continues the same session", async () => {
-  const app = await openApp({ ...BOOTH_A, prices: PRICES, now: "2027-01-11T12:18:30Z" });
+  const app = await launchApp({ ...BOOTH_A, prices: PRICES, now: "2027-01-11T12:18:30Z" });
   await startAtGun(app);
   await app.rig.fastForward(101_000);
   const before = await storedRun(app);
@@ -28,7 +28,7 @@ it("offers Resume after a reload in mid-session, and continues the same session"
 });
 
 it("finishes a recovered run at its last sample, however long the app was closed", async () => {
-  const app = await openApp({ ...BOOTH_A, prices: PRICES });
+  const app = await launchApp({ ...BOOTH_A, prices: PRICES });
   await startAtGun(app);
   await app.rig.fastForward(251_000);
   await app.reload();
@@ -39,7 +39,7 @@ it("finishes a recovered run at its last sample, however long the app was closed
 });
 
 it("rides out a short dropout, is interrupted by a long one, and resumes with one tap", async () => {
-  const app = await openApp({ ...BOOTH_A, prices: PRICES });
+  const app = await launchApp({ ...BOOTH_A, prices: PRICES });
   await startAtGun(app);
   await app.rig.play(20_000);
   await app.gun("Booth A").set({ silent: true });
@@ -72,7 +72,7 @@ it("rides out a short dropout, is interrupted by a long one, and resumes with on
 });
 
 it("says that a gun is back while another gun's screen covers the tabs", async () => {
-  const app = await openApp({ guns: 2, holdClock: true });
+  const app = await launchApp({ guns: 2, holdClock: true });
   await startAtGun(app, "A1");
   await app.rig.play(3000);
   await app.press("Back");
@@ -91,7 +91,7 @@ it("says that a gun is back while another gun's screen covers the tabs", async (
 });
 
 it("shows a failed write everywhere, and loses nothing once the disk has room", async () => {
-  const app = await openApp({ ...BOOTH_A, prices: PRICES });
+  const app = await launchApp({ ...BOOTH_A, prices: PRICES });
   await startAtGun(app);
   await app.rig.fastForward(60_000);
   await app.rig.failWrites(true);
@@ -112,7 +112,7 @@ it("shows a failed write everywhere, and loses nothing once the disk has room", 
 });
 
 it("starts with one tap on the last run's job and powder, but not its weight", async () => {
-  const app = await openApp({ ...BOOTH_A, powders: [{ name: "RAL 9005", pricePerKg: 8 }] });
+  const app = await launchApp({ ...BOOTH_A, powders: [{ name: "RAL 9005", pricePerKg: 8 }] });
   await app.page
     .getByRole("button", { name: /^Booth A/ })
     .first()
@@ -141,13 +141,13 @@ it("starts with one tap on the last run's job and powder, but not its weight", a
 it("keeps the bar to one row on a small phone, and leaves out the run on the board", async () => {
   const guns = ["A1", "A2", "M1", "M2"].map((name) => ({ name, steady: STEADY }));
   const groups = [{ name: "Booth 1", guns: ["A1", "A2"] }];
-  const app = await openApp({ viewport: "small", guns, groups, holdClock: true });
+  const app = await launchApp({ viewport: "small", guns, groups, holdClock: true });
   await app.inPage((rig) => {
     const { recorder, groups } = rig.workspace();
     const [group] = groups.get();
-    recorder.start({ deviceIds: group.deviceIds, group });
-    recorder.start({ deviceIds: ["RIG-3"] });
-    recorder.start({ deviceIds: ["RIG-4"] });
+    recorder.start({ serials: group.serials, group });
+    recorder.start({ serials: ["RIG-3"] });
+    recorder.start({ serials: ["RIG-4"] });
   });
   await app.rig.play(11_000);
   const bar = app.page.getByRole("region", { name: "Open runs" });
@@ -165,25 +165,25 @@ it("keeps the bar to one row on a small phone, and leaves out the run on the boa
 
 it("offers a gun that was added to the group a place on the next rack", async () => {
   const groups = [{ name: "Booth 1", guns: ["A1", "A2"] }];
-  const app = await openApp({ guns: 3, groups, holdClock: true });
+  const app = await launchApp({ guns: 3, groups, holdClock: true });
   await app.tab("Groups");
   await app.press(/^Booth 1/);
   await app.press("Start session");
   await app.inPage(async (rig) => {
     const { groups } = rig.workspace();
-    await groups.update(groups.get()[0].id, { deviceIds: ["RIG-1", "RIG-3"] });
+    await groups.update(groups.get()[0].id, { serials: ["RIG-1", "RIG-3"] });
   });
   await app.press("Next rack");
   await app.page.getByRole("checkbox", { name: "Record A3 too" }).click();
   await app.press("Start next rack");
-  const recording = (name) => ({ device: { name }, state: "recording" });
+  const recording = (name) => ({ gun: { name }, state: "recording" });
   await expect
     .poll(async () => (await storedRun(app, 2))?.sessions)
     .toMatchObject([recording("A1"), recording("A3")]);
 });
 
 it("offers Resume on Live Control to a gun that was off when its group started", async () => {
-  const app = await openApp({ guns: 2, groups: [{ name: "Booth 1" }], holdClock: true });
+  const app = await launchApp({ guns: 2, groups: [{ name: "Booth 1" }], holdClock: true });
   await app.gun("A2").set({ powered: false });
   await app.rig.play(6000);
   await app.tab("Groups");

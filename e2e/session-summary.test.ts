@@ -1,5 +1,5 @@
 import { expect, it } from "vitest";
-import { openApp } from "@/e2e/support/app";
+import { launchApp } from "@/e2e/support/app";
 import {
   BOOTH_A,
   openFromHistory,
@@ -15,7 +15,7 @@ const PRICES = { powderPerKg: 10, airPerM3: 0.04, energyPerKWh: 0.3 };
 const field = (app, name) => app.page.getByRole("textbox", { name });
 
 it("8. Cost calculation", async () => {
-  const app = await openApp(BOOTH_A);
+  const app = await launchApp(BOOTH_A);
   await app.tab("Settings");
   await app.page.getByRole("combobox", { name: "Currency" }).selectOption("USD");
   await app.type(/^Powder/, "10");
@@ -26,7 +26,7 @@ it("8. Cost calculation", async () => {
 });
 
 it("9. Efficiency", async () => {
-  const app = await openApp({ ...BOOTH_A, prices: PRICES });
+  const app = await launchApp({ ...BOOTH_A, prices: PRICES });
   await recordAtGun(app, 250);
   await app.type("Deposited", "0.3");
   await app.see("Efficiency 60%");
@@ -38,7 +38,7 @@ it("9. Efficiency", async () => {
 });
 
 it("10. Imperial display", async () => {
-  const app = await openApp({ ...BOOTH_A, prices: PRICES });
+  const app = await launchApp({ ...BOOTH_A, prices: PRICES });
   await recordAtGun(app, 250);
   await app.press("Save");
   await app.tab("Settings");
@@ -48,7 +48,7 @@ it("10. Imperial display", async () => {
 });
 
 it("reads numbers as people type them, and names the cause of a refusal", async () => {
-  const app = await openApp({ ...BOOTH_A, prices: PRICES });
+  const app = await launchApp({ ...BOOTH_A, prices: PRICES });
   await recordAtGun(app, 250);
   await app.type("Deposited", "0,08");
   await app.see("Efficiency 16%");
@@ -61,7 +61,7 @@ it("reads numbers as people type them, and names the cause of a refusal", async 
 });
 
 it("carries the typing into the weigh-in, and shows what was changed there", async () => {
-  const app = await openApp({ ...BOOTH_A, prices: PRICES });
+  const app = await launchApp({ ...BOOTH_A, prices: PRICES });
   await recordAtGun(app, 250);
   await app.type("Deposited", "0.3");
   await app.type("Note", "Second coat");
@@ -75,7 +75,7 @@ it("carries the typing into the weigh-in, and shows what was changed there", asy
 });
 
 it("stays open when a glove taps Stop twice", async () => {
-  const app = await openApp({ ...BOOTH_A, prices: PRICES });
+  const app = await launchApp({ ...BOOTH_A, prices: PRICES });
   await startAtGun(app);
   await app.rig.fastForward(10_000);
   await app.page.evaluate(() => {
@@ -92,7 +92,7 @@ it("stays open when a glove taps Stop twice", async () => {
 });
 
 it("keeps the typing when a save fails", async () => {
-  const app = await openApp({ ...BOOTH_A, prices: PRICES });
+  const app = await launchApp({ ...BOOTH_A, prices: PRICES });
   await recordAtGun(app, 250);
   await app.type("Parts", "24");
   await app.rig.failWrites(true);
@@ -104,7 +104,7 @@ it("keeps the typing when a save fails", async () => {
 });
 
 it("leads from No price set to Correct prices, which changes this run alone", async () => {
-  const app = await openApp(BOOTH_A);
+  const app = await launchApp(BOOTH_A);
   await recordAtGun(app, 175);
   expect(await textOf(app, "run-cost")()).toBe("No price set");
   await app.shot("session-no-price");
@@ -126,7 +126,7 @@ it("leads from No price set to Correct prices, which changes this run alone", as
 });
 
 it("offers to keep a shop's first prices for new sessions, and only those", async () => {
-  const app = await openApp(BOOTH_A);
+  const app = await launchApp(BOOTH_A);
   const offer = app.page.getByRole("checkbox", { name: /for new sessions/ });
   await recordAtGun(app, 250);
   await app.press("Correct prices");
@@ -144,7 +144,7 @@ it("offers to keep a shop's first prices for new sessions, and only those", asyn
 
 it("keeps a completed run's price when its powder changes, until the price is corrected", async () => {
   const powders = [{ name: "RAL 9005", pricePerKg: 12 }];
-  const app = await openApp({ ...BOOTH_A, prices: PRICES, powders });
+  const app = await launchApp({ ...BOOTH_A, prices: PRICES, powders });
   await recordAtGun(app, 250);
   await app.press(/^Job and powder/);
   await app.page.getByRole("combobox", { name: "Powder" }).selectOption({ label: "RAL 9005" });
@@ -161,7 +161,7 @@ it("keeps a completed run's price when its powder changes, until the price is co
 
 it("reads at least until an unrecorded gun did not spray, and deletes a session and the run", async () => {
   const guns = ["A1", "A2", "A3"].map((name) => ({ name, steady: STEADY }));
-  const app = await openApp({ guns, prices: PRICES, holdClock: true, viewport: "tablet" });
+  const app = await launchApp({ guns, prices: PRICES, holdClock: true, viewport: "tablet" });
   await app.gun("A3").set({ powered: false });
   await app.rig.play(6000);
   await app.rig.recordRun({ seconds: 250, job: "Gates" });

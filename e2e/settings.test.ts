@@ -1,10 +1,10 @@
 import { expect, it } from "vitest";
-import { openApp } from "@/e2e/support/app";
+import { launchApp } from "@/e2e/support/app";
 
 const storedPrices = (app) => app.inPage((rig) => rig.workspace().prices.get());
 
 async function openPrices(options) {
-  const app = await openApp(options);
+  const app = await launchApp(options);
   await app.tab("Settings");
   await app.press(/^Prices/);
   return app;
@@ -46,7 +46,7 @@ it("takes imperial prices, and leaves an untouched one exactly as it was", async
 });
 
 it("changes the currency only once the prices are confirmed", async () => {
-  const app = await openApp({ prices: { powderPerKg: 9 } });
+  const app = await launchApp({ prices: { powderPerKg: 9 } });
   await app.tab("Settings");
   await app.press(/^Powders/);
   await app.press("Add powder");
@@ -71,9 +71,9 @@ it("changes the currency only once the prices are confirmed", async () => {
 });
 
 it("refuses the demo switch and Delete all data during a session, and deletes afterwards", async () => {
-  const app = await openApp({ guns: 1, prices: { powderPerKg: 9 }, viewport: "tablet" });
+  const app = await launchApp({ guns: 1, prices: { powderPerKg: 9 }, viewport: "tablet" });
   const runId = await app.inPage(
-    (rig) => rig.workspace().recorder.start({ deviceIds: ["RIG-1"] }).runId,
+    (rig) => rig.workspace().recorder.start({ serials: ["RIG-1"] }).runId,
   );
   await app.tab("Settings");
   await app.page.getByRole("switch", { name: /Demo mode/ }).click();
@@ -92,7 +92,7 @@ it("refuses the demo switch and Delete all data during a session, and deletes af
 });
 
 it("keeps real records out of the demo's reach, and shows the space that its data frees", async () => {
-  const app = await openApp({ guns: 1, viewport: "tablet" });
+  const app = await launchApp({ guns: 1, viewport: "tablet" });
   await app.tab("Settings");
   const demoSwitch = app.page.getByRole("switch", { name: /Demo mode/ });
   await demoSwitch.click();

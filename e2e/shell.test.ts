@@ -1,10 +1,10 @@
 import { expect, it } from "vitest";
-import { openApp } from "@/e2e/support/app";
+import { launchApp } from "@/e2e/support/app";
 
 const TABS = ["Devices", "Groups", "Analysis", "History", "Settings"] as const;
 
 it("opens each of the five tabs, and shows only that one", async () => {
-  const app = await openApp();
+  const app = await launchApp();
   for (const name of TABS) {
     await app.tab(name);
     await app.page.getByRole("tab", { name, selected: true }).waitFor();
@@ -15,7 +15,7 @@ it("opens each of the five tabs, and shows only that one", async () => {
 });
 
 it("turns a second tab away until the first one closes", async () => {
-  const first = await openApp();
+  const first = await launchApp();
   const second = await first.openAnotherTab();
   await second.see("The app is open in another tab");
   await second.shot("shell-second-tab");
@@ -26,7 +26,7 @@ it("turns a second tab away until the first one closes", async () => {
 });
 
 it("never takes a quick reload for a second tab", async () => {
-  const app = await openApp({ guns: 2 });
+  const app = await launchApp({ guns: 2 });
   for (let reloads = 0; reloads < 3; reloads += 1) {
     await app.page.reload();
     await app.reload();
@@ -35,7 +35,7 @@ it("never takes a quick reload for a second tab", async () => {
 });
 
 it("opens after a reload that caught the database at work", async () => {
-  const app = await openApp();
+  const app = await launchApp();
   await app.inPage((rig) => {
     rig.sql("WITH RECURSIVE n(i) AS (SELECT 1 UNION ALL SELECT i + 1 FROM n) SELECT max(i) FROM n");
   });
@@ -47,7 +47,7 @@ it.each([
   ["PRAGMA user_version = 999", "This app is older than its records"],
   ["PRAGMA writable_schema = ON; UPDATE sqlite_master SET sql = 'x'", "The records cannot be read"],
 ])("leaves the database alone after %s, and says why", async (statement, message) => {
-  const app = await openApp();
+  const app = await launchApp();
   await app.rig.sql(statement);
   await app.reload();
   await app.see(message);
@@ -56,7 +56,7 @@ it.each([
 });
 
 it("shows the demo band and stays on the same tab as the demo comes and goes", async () => {
-  const app = await openApp();
+  const app = await launchApp();
   await app.tab("History");
 
   await app.inPage((rig) => rig.services().setDemoMode(true));
@@ -70,7 +70,7 @@ it("shows the demo band and stays on the same tab as the demo comes and goes", a
 });
 
 it("records an exact hour of two guns on the rig's clock", async () => {
-  const app = await openApp({ guns: 2 });
+  const app = await launchApp({ guns: 2 });
   const runId = await app.rig.recordRun({ seconds: 3600 });
 
   const run = await app.inPage((rig, id) => rig.workspace().runs.get(id), runId);
@@ -78,7 +78,7 @@ it("records an exact hour of two guns on the rig's clock", async () => {
 });
 
 it("carries a gun's tick and setpoints over a reload", async () => {
-  const app = await openApp({ guns: 1 });
+  const app = await launchApp({ guns: 1 });
   const state = () => app.inPage((rig) => rig.workspace().fleet.gun("RIG-1").state.get());
   await app.gun("A1").changeAtGun({ kV: 81 });
   await app.rig.fastForward(600_000);
@@ -93,7 +93,7 @@ it("carries a gun's tick and setpoints over a reload", async () => {
 });
 
 async function typeVoltage(text: string) {
-  const app = await openApp({ guns: 1 });
+  const app = await launchApp({ guns: 1 });
   await app.press(/^A1\b/);
   await app.type("Voltage setpoint", text);
   return app;
@@ -121,7 +121,7 @@ it("sends a typed setpoint with Send, and then leaves without a question", async
 });
 
 it("shows a toast between the title bar and the footer", async () => {
-  const app = await openApp({ guns: 1, recipes: [{ name: "Matte" }], viewport: "small" });
+  const app = await launchApp({ guns: 1, recipes: [{ name: "Matte" }], viewport: "small" });
   await app.press(/^A1\b/);
   await app.page.getByRole("combobox", { name: "Recipe" }).selectOption({ label: "Matte" });
   const box = (role, name) => app.page.getByRole(role, { name }).boundingBox();

@@ -1,5 +1,5 @@
 import { expect, it } from "vitest";
-import { type App, type AppOptions, openApp } from "@/e2e/support/app";
+import { type App, type AppOptions, launchApp } from "@/e2e/support/app";
 import { STEADY } from "@/e2e/support/runs";
 
 const BOOTH = {
@@ -11,7 +11,7 @@ const BOOTH = {
 const LONG_NAME = "Reciprocator West, upper left, manual 12";
 
 async function startBooth(options: AppOptions): Promise<App> {
-  const app = await openApp({ ...BOOTH, ...options });
+  const app = await launchApp({ ...BOOTH, ...options });
   await app.tab("Groups");
   await app.press(/^Booth 1/);
   await app.press("Start session");
@@ -47,7 +47,7 @@ it.each([
 });
 
 it.each(["tabletUpright", "tablet"] as const)("moves no tile at Start: %s", async (viewport) => {
-  const app = await openApp({ ...BOOTH, viewport });
+  const app = await launchApp({ ...BOOTH, viewport });
   await app.tab("Groups");
   await app.press(/^Booth 1/);
   const tile = app.page.getByTestId("tile-A1");
@@ -68,7 +68,7 @@ it.each([
 
 it("gives the recipes in a row one height", async () => {
   const recipes = [{ name: "Matte" }, { name: LONG_NAME }];
-  const app = await openApp({ viewport: "tabletUpright", fontScale: 1.3, recipes });
+  const app = await launchApp({ viewport: "tabletUpright", fontScale: 1.3, recipes });
   await app.tab("Settings");
   await app.press(/^Recipes/);
   const [short, long] = await heightsOf(app, ["Matte", LONG_NAME]);
@@ -76,7 +76,7 @@ it("gives the recipes in a row one height", async () => {
 });
 
 it("gives the guns in a row one height", async () => {
-  const app = await openApp({ viewport: "tablet", guns: [{ name: "A1" }, { name: LONG_NAME }] });
+  const app = await launchApp({ viewport: "tablet", guns: [{ name: "A1" }, { name: LONG_NAME }] });
   const [short, long] = await heightsOf(app, ["A1", LONG_NAME]);
   expect(short).toBe(long);
 });

@@ -1,5 +1,5 @@
 import { expect, it } from "vitest";
-import { type App, openApp } from "@/e2e/support/app";
+import { type App, launchApp } from "@/e2e/support/app";
 import { BOOTH_A, openFromHistory, STEADY, startAtGun, textOf } from "@/e2e/support/runs";
 
 const NOW = "2027-01-11T07:00:00Z";
@@ -19,7 +19,7 @@ async function dragAcross(app: App, target, from: number, to: number) {
 }
 
 it("draws gaps as gaps, marks changes, and reads any second", async () => {
-  const app = await openApp({ ...BOOTH_A, now: NOW });
+  const app = await launchApp({ ...BOOTH_A, now: NOW });
   await startAtGun(app);
   await app.rig.play(40_000);
   await app.gun("Booth A").changeAtGun({ kV: 80 });
@@ -50,8 +50,8 @@ it("draws gaps as gaps, marks changes, and reads any second", async () => {
 });
 
 it("keeps a one-second spike in a whole shift, and zooms down to that sample", async () => {
-  const app = await openApp({ ...BOOTH_A, now: NOW, viewport: "tablet" });
-  await app.inPage((rig) => rig.workspace().recorder.start({ deviceIds: ["RIG-1"], job: "Shift" }));
+  const app = await launchApp({ ...BOOTH_A, now: NOW, viewport: "tablet" });
+  await app.inPage((rig) => rig.workspace().recorder.start({ serials: ["RIG-1"], job: "Shift" }));
   await app.rig.fastForward(3 * 3_600_000);
   await app.gun("Booth A").changeAtGun({ powderFlowPct: 100 });
   await app.gun("Booth A").set({ steady: { ...STEADY, powderGs: 6 } });
@@ -80,7 +80,7 @@ it("keeps a one-second spike in a whole shift, and zooms down to that sample", a
 }, 120_000);
 
 it("zooms with a pinch", async () => {
-  const app = await openApp(BOOTH_A);
+  const app = await launchApp(BOOTH_A);
   await app.rig.recordRun({ seconds: 299, job: "Gates" });
   await openFromHistory(app, "Gates");
   await app.press("Open the timeline");
@@ -106,8 +106,8 @@ it("follows an open run, and keeps the second when the gun is switched", async (
     { name: "A1", steady: STEADY },
     { name: "A2", steady: { ...STEADY, powderGs: 1 } },
   ];
-  const app = await openApp({ guns, holdClock: true });
-  await app.inPage((rig) => rig.workspace().recorder.start({ deviceIds: ["RIG-1", "RIG-2"] }));
+  const app = await launchApp({ guns, holdClock: true });
+  await app.inPage((rig) => rig.workspace().recorder.start({ serials: ["RIG-1", "RIG-2"] }));
   await app.rig.fastForward(60_000);
   await app.press(/^Open A1, A2/);
   await app.press(/^Timeline of A1/);

@@ -1,5 +1,5 @@
 import { expect, it } from "vitest";
-import { type App, type AppOptions, openApp, plainText } from "@/e2e/support/app";
+import { type App, type AppOptions, launchApp, plainText } from "@/e2e/support/app";
 
 const JOB = "Garden gates";
 const gun = (name, powderGs) => ({
@@ -50,7 +50,7 @@ async function openSummary(app: App) {
 }
 
 async function weighInAfterRun(options: AppOptions = {}, run = {}) {
-  const app = await openApp({ ...SHOP, ...options });
+  const app = await launchApp({ ...SHOP, ...options });
   await app.rig.recordRun({ seconds: 250, job: JOB, ...run });
   await openSummary(app);
   await openWeighIn(app);
@@ -91,7 +91,7 @@ it.each([
 });
 
 it("quotes from the summary, in today's currency and units", async () => {
-  const app = await openApp(SHOP);
+  const app = await launchApp(SHOP);
   await app.rig.recordRun({ seconds: 250, job: JOB });
   await openSummary(app);
   await app.press("Quote from this run");
@@ -227,9 +227,9 @@ it("weighs a three-gun run from History, corrects it, and agrees everywhere each
 });
 
 it("follows a run that is still recording, and keeps the typing when it stops", async () => {
-  const app = await openApp(SHOP);
+  const app = await launchApp(SHOP);
   const { runId } = await app.inPage((rig) =>
-    rig.workspace().recorder.start({ deviceIds: ["RIG-1", "RIG-3"], job: "Open rack" }),
+    rig.workspace().recorder.start({ serials: ["RIG-1", "RIG-3"], job: "Open rack" }),
   );
   await app.rig.fastForward(126_000);
   await app.press(/Open rack/);

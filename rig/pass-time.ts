@@ -22,13 +22,13 @@ export async function recordRun(
   space: Workspace,
   { seconds, guns, job, edit, ...names }: RunToRecord,
 ): Promise<number> {
-  const devices = space.devices.get();
+  const pairedGuns = space.pairedGuns.get();
   const group = names.group ? named(space.groups.get(), names.group) : undefined;
   const { runId } = space.recorder.start({
-    deviceIds:
-      guns?.map((name) => named(devices, name).id) ??
-      group?.deviceIds ??
-      devices.map((device) => device.id),
+    serials:
+      guns?.map((name) => named(pairedGuns, name).id) ??
+      group?.serials ??
+      pairedGuns.map((gun) => gun.id),
     group: group && { id: group.id, name: group.name },
     job,
     powderId: names.powder ? named(space.powders.get(), names.powder).id : undefined,

@@ -1,10 +1,10 @@
 import type { AppAdapters } from "@/composition/app-adapters";
-import { openServices, type Services } from "@/composition/open-services";
+import { createServices, type Services } from "@/composition/services";
 import type { DeviceFeatures } from "@/domain/ports/device-features";
 import { deviceFeatures } from "@/infrastructure/device/device-features";
-import type { SqlDriver } from "@/infrastructure/sqlite/driver";
+import type { SqlDriver } from "@/infrastructure/sqlite/connection/driver";
 import { fastForward, recordRun } from "@/rig/pass-time";
-import { openRigBooth } from "@/rig/rig-booth";
+import { createRigBooth } from "@/rig/rig-booth";
 import type { Rig, RigSetup } from "@/rig/rig-types";
 import { named, seed } from "@/rig/seed";
 
@@ -13,7 +13,7 @@ const WARM_UP_MS = 3000;
 
 const page = globalThis as { gunRigSetup?: RigSetup; gunRig?: Rig };
 const setup = page.gunRigSetup ?? {};
-const { clock, booth, isFirstLoad, setRadio } = openRigBooth(setup);
+const { clock, booth, isFirstLoad, setRadio } = createRigBooth(setup);
 const deviceCalls: string[] = [];
 let writesFail = false;
 
@@ -70,7 +70,7 @@ export const appAdapters: AppAdapters = {
   features,
   async servicesOn(sql) {
     const { radio } = booth;
-    const services = await openServices({
+    const services = await createServices({
       clock,
       sql: failable(sql),
       radio,

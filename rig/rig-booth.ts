@@ -45,7 +45,7 @@ function freshWorld(setup: RigSetup): World {
   };
 }
 
-export function openRigBooth(setup: RigSetup): RigBooth {
+export function createRigBooth(setup: RigSetup): RigBooth {
   const saved = sessionStorage.getItem(STORAGE_KEY);
   const world: World = saved ? JSON.parse(saved) : freshWorld(setup);
   const clock = createRigClock(world.origin, world.held);

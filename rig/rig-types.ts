@@ -1,10 +1,10 @@
-import type { Services } from "@/composition/open-services";
+import type { Services } from "@/composition/services";
 import type { Workspace } from "@/composition/workspace";
 import type { Powder, Recipe } from "@/domain/catalogue/entries";
 import type { Prices } from "@/domain/costs/prices";
 import type { RadioStatus } from "@/domain/guns/fleet";
 import type { UserPreferences } from "@/domain/preferences";
-import type { RunEdit } from "@/domain/recording/run";
+import type { RunEdit } from "@/domain/runs/run";
 import type { BoothOptions, SimulatedPermission } from "@/infrastructure/simulator/booth";
 import type {
   GunSwitches,

@@ -1,4 +1,4 @@
-import type { Services } from "@/composition/open-services";
+import type { Services } from "@/composition/services";
 import type { SimulatedBooth } from "@/infrastructure/simulator/booth";
 import { gunsOf } from "@/rig/rig-booth";
 import type { RigSetup } from "@/rig/rig-types";
@@ -16,7 +16,7 @@ export async function seed(
   booth: SimulatedBooth,
   setup: RigSetup,
 ): Promise<void> {
-  const { devices, prices, recipes, powders, groups } = services.workspace.get();
+  const { pairedGuns, prices, recipes, powders, groups } = services.workspace.get();
   const { demoMode = false, ...preferences } = setup.preferences ?? {};
   const paired = gunsOf(setup)
     .filter((gun) => gun.paired !== false)
@@ -26,14 +26,14 @@ export async function seed(
   await prices.update(setup.prices ?? {});
   for (const name of paired) {
     const { serial: id, bleId } = named(booth.guns(), name);
-    await devices.save({ id, bleId, name, firmware: "", favourite: false, lastSeenAt: null });
+    await pairedGuns.save({ id, bleId, name, firmware: "", favourite: false, lastSeenAt: null });
   }
   for (const recipe of setup.recipes ?? []) await recipes.save({ ...USUAL_RECIPE, ...recipe });
   for (const powder of setup.powders ?? []) {
     await powders.save({ pricePerKg: null, densityGcm3: null, ...powder });
   }
   for (const { name, guns = paired } of setup.groups ?? []) {
-    await groups.save({ name, deviceIds: guns.map((gun) => named(devices.get(), gun).id) });
+    await groups.save({ name, serials: guns.map((gun) => named(pairedGuns.get(), gun).id) });
   }
   await services.setDemoMode(demoMode);
 }

@@ -1,10 +1,10 @@
 import { planBatch } from "@/domain/batch/plan";
-import { BLANK_WEIGH_IN, type DepositMethod } from "@/domain/efficiency/weigh-in";
 import { Refusal } from "@/domain/refusal";
+import { BLANK_WEIGH_IN, type DepositMethod } from "@/domain/runs/weigh-in";
 import { type Played, type Report, reportOn } from "@/scenarios/report";
 import { scheduleOf } from "@/scenarios/schedule";
 import type { Step, Story } from "@/scenarios/story";
-import { openVirtualShop } from "@/test-support/virtual-shop";
+import { createVirtualShop } from "@/test-support/virtual-shop";
 
 function known<T>(names: ReadonlyMap<string, T>, kind: string, name: string): T {
   const found = names.get(name);
@@ -28,19 +28,19 @@ async function take(step: Step, { shop, serials, runIds, commands }: Played): Pr
   }
   if (step.do === "apply") {
     const { at, do: _, id, guns, ...setpoints } = step;
-    const desk = batches.of(id);
-    desk.watch((batch) => {
+    const sender = batches.of(id);
+    sender.watch((batch) => {
       const answered = guns.flatMap((name, index) => {
         const status = batch?.results[index]?.outcome?.status;
         return status ? [[name, status === "applied" ? status : "notApplied"] as const] : [];
       });
       commands[id] = Object.fromEntries(answered);
     });
-    desk.send(planBatch({ kind: "set", values: setpoints }, serialsOf(guns).map(fleet.gun)));
+    sender.send(planBatch({ kind: "set", values: setpoints }, serialsOf(guns).map(fleet.gun)));
     return;
   }
   if (step.do === "start") {
-    runIds.set(step.run, recorder.start({ deviceIds: serialsOf(step.guns) }).runId);
+    runIds.set(step.run, recorder.start({ serials: serialsOf(step.guns) }).runId);
     return;
   }
 
@@ -63,7 +63,7 @@ export async function playStory(story: Story): Promise<Report> {
   const serials = new Map(Object.keys(story.guns).map((name, index) => [name, `SIM-${index}`]));
   const serialOf = (name: string): string => known(serials, "gun", name);
   const scripts = Object.entries(story.guns);
-  const shop = await openVirtualShop({
+  const shop = await createVirtualShop({
     startsAt: Date.parse(story.startsAt),
     autoReport: false,
     guns: scripts.map(([name, { maxKV }]) => ({ serial: serialOf(name), name, maxKV })),

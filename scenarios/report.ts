@@ -1,12 +1,12 @@
 import { format } from "date-fns/format";
 import { sumOf } from "@/core/numbers";
-import { type Grain, periodAt } from "@/domain/analysis/periods";
+import { type Grain, PERIOD_UNITS, periodAt } from "@/domain/analysis/periods";
 import { readUsage } from "@/domain/analysis/usage";
-import { addToPurse, type Purse } from "@/domain/costs/costs";
+import { addMoney, type MoneyByCurrency } from "@/domain/costs/costs";
 import { poolEfficiency, type Weighed } from "@/domain/efficiency/pooled-efficiency";
 import { runEfficiency } from "@/domain/efficiency/run-efficiency";
-import { runUsage, sessionUsage } from "@/domain/recording/figures";
-import type { RunRecord, SessionRecord } from "@/domain/recording/run";
+import { runUsage, sessionUsage } from "@/domain/runs/figures";
+import type { RunRecord, SessionRecord } from "@/domain/runs/run";
 import type { VirtualShop } from "@/test-support/virtual-shop";
 
 /** The story's names for things, and what became of its commands. */
@@ -24,7 +24,7 @@ export type Report = {
   runs: Record<string, Figures>;
   commands: Played["commands"];
   setpoints: Record<string, { kV: number; mA: number }>;
-  total: { powderKg: number; efficiencyPct: number | null; cost: Purse };
+  total: { powderKg: number; efficiencyPct: number | null; cost: MoneyByCurrency };
   powderKgByHour: Record<string, number>;
   powderKgByDay: Record<string, number>;
 };
@@ -72,7 +72,7 @@ function totalOf(runs: RunRecord[]): Report["total"] {
   return {
     powderKg: sumOf(runs, (run) => runUsage(run).powderKg),
     efficiencyPct: poolEfficiency(weighed).efficiencyPct,
-    cost: completed.reduce((purse, costs) => addToPurse(purse, costs.currency, costs.total), {}),
+    cost: completed.reduce((money, costs) => addMoney(money, costs.currency, costs.total), {}),
   };
 }
 
@@ -86,13 +86,16 @@ async function chartedPowder(
   const starts = new Set<number>();
   for (const { firstSampleAt, lastSampleAt } of runs.flatMap((run) => run.sessions)) {
     if (firstSampleAt === null || lastSampleAt === null) continue;
-    for (let at = firstSampleAt; at <= lastSampleAt; at = periodAt(grain, at).toMs) {
-      starts.add(periodAt(grain, at).fromMs);
+    for (let at = firstSampleAt; at <= lastSampleAt; at = periodAt(PERIOD_UNITS[grain], at).toMs) {
+      starts.add(periodAt(PERIOD_UNITS[grain], at).fromMs);
     }
   }
   const charted: Record<string, number> = {};
   for (const start of [...starts].sort((a, b) => a - b)) {
-    const { buckets } = await readUsage(shop.workspace.analysis, periodAt(grain, start));
+    const { buckets } = await readUsage(
+      shop.workspace.analysis,
+      periodAt(PERIOD_UNITS[grain], start),
+    );
     for (const { fromMs, powderKg } of buckets) {
       if (powderKg > 0) charted[format(fromMs, keyPattern)] = powderKg;
     }
@@ -110,7 +113,7 @@ export async function reportOn({ shop, serials, runIds, commands }: Played): Pro
   return {
     sessions: Object.fromEntries(
       stored.flatMap(([name, run]) =>
-        run.sessions.map((one) => [`${name}/${one.device.name}`, sessionReport(run, one)]),
+        run.sessions.map((one) => [`${name}/${one.gun.name}`, sessionReport(run, one)]),
       ),
     ),
     runs: Object.fromEntries(stored.map(([name, run]) => [name, runReport(run)])),

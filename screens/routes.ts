@@ -23,7 +23,7 @@ export type TabRoutes = {
 /** The tabs, and what opens over them. */
 export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  LiveControl: { deviceId: string };
+  LiveControl: { serial: string };
   Recipes: undefined;
   RecipeForm: { recipeId?: string } | undefined;
   GroupForm: { groupId?: string } | undefined;

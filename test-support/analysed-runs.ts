@@ -15,7 +15,7 @@ export const runsOn = (recipe, count, depositedKg, changes = {}) =>
 /** Both reports on these runs, which are numbered from 1. */
 export function analyse(runs) {
   const facts = runs.map((run, index) => factsOf({ ...run, id: index + 1 }));
-  const period = periodAt("month", runs[0].endedAt);
+  const period = periodAt("year", runs[0].endedAt);
   const comparison = new GunComparison();
   for (const run of facts) comparison.add(run);
   return {

@@ -1,6 +1,6 @@
-import { sumTallies } from "@/domain/recording/tally";
-import { addQuarterUsage } from "@/infrastructure/sqlite/quarter-usage";
-import { writeRun } from "@/infrastructure/sqlite/run-rows";
+import { sumTallies } from "@/domain/samples/tally";
+import { writeRun } from "@/infrastructure/sqlite/runs/run-rows";
+import { addQuarterUsage } from "@/infrastructure/sqlite/samples/quarter-usage";
 import { sprayingSession, weighedRun } from "@/test-support/weighed-run";
 
 const RACKS_A_DAY = 22;

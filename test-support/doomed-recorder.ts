@@ -1,15 +1,15 @@
 // Records into the database at argv[2], and prints each second that it has reached, until killed.
 import { writeSync } from "node:fs";
-import { openNodeSqlite } from "@/test-support/node-sqlite";
-import { openVirtualShop } from "@/test-support/virtual-shop";
+import { connectNodeSqlite } from "@/test-support/node-sqlite";
+import { createVirtualShop } from "@/test-support/virtual-shop";
 
 const guns = ["A", "B", "C"];
 
 async function record(path, startsAt) {
-  const shop = await openVirtualShop({ guns, startsAt, sql: openNodeSqlite(path) });
+  const shop = await createVirtualShop({ guns, startsAt, sql: connectNodeSqlite(path) });
   const { recorder } = shop.workspace;
   const left = recorder.openRuns.get()[0];
-  let runId = left?.record.id ?? recorder.start({ deviceIds: guns }).runId;
+  let runId = left?.record.id ?? recorder.start({ serials: guns }).runId;
   recorder.resume(runId);
   for (let second = 1; second <= 3600; second += 1) {
     await shop.clock.play(1000);

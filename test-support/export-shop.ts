@@ -1,8 +1,8 @@
 import { parse } from "papaparse";
 import { expect } from "vitest";
-import { BLANK_WEIGH_IN } from "@/domain/efficiency/weigh-in";
+import { BLANK_WEIGH_IN } from "@/domain/runs/weigh-in";
 import { createKeptFiles } from "@/test-support/kept-files";
-import { openVirtualShop } from "@/test-support/virtual-shop";
+import { createVirtualShop } from "@/test-support/virtual-shop";
 
 export const EVERYTHING = {
   content: "summaries",
@@ -10,18 +10,18 @@ export const EVERYTHING = {
   dialect: "comma",
   fromMs: null,
   toMs: null,
-  deviceIds: null,
+  serials: null,
 };
 
 export const numberIn = (cell) => Number(String(cell).replace(",", "."));
 
 /** A priced shop of noisy guns A, B and C, whose exports are read back by a parser. */
-export async function openExportShop(options = {}) {
+export async function createExportShop(options = {}) {
   const files = createKeptFiles();
-  const shop = await openVirtualShop({ guns: ["A", "B", "C"], files, ...options });
+  const shop = await createVirtualShop({ guns: ["A", "B", "C"], files, ...options });
   await shop.workspace.prices.update({ powderPerKg: 9.2, airPerM3: 0.025, energyPerKWh: 0.19 });
   const start = (plan = {}) =>
-    shop.workspace.recorder.start({ deviceIds: ["A", "B", "C"], ...plan }).runId;
+    shop.workspace.recorder.start({ serials: ["A", "B", "C"], ...plan }).runId;
 
   async function text(request = {}, controls = {}) {
     const outcome = await shop.workspace.exports.share({ ...EVERYTHING, ...request }, controls);

@@ -1,10 +1,10 @@
 import Sqlite from "better-sqlite3";
-import type { SqlDriver } from "@/infrastructure/sqlite/driver";
+import type { SqlDriver } from "@/infrastructure/sqlite/connection/driver";
 
 export type NodeSqlite = SqlDriver & { connection: Sqlite.Database };
 
 /** Real SQLite behind the app's driver, for tests, scenarios and the benchmark. */
-export function openNodeSqlite(path = ":memory:"): NodeSqlite {
+export function connectNodeSqlite(path = ":memory:"): NodeSqlite {
   const connection = new Sqlite(path);
   // Each call prepares its statement anew, as expo-sqlite does.
   return {

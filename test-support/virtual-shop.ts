@@ -1,4 +1,4 @@
-import { openServices, type Services } from "@/composition/open-services";
+import { createServices, type Services } from "@/composition/services";
 import type { Workspace } from "@/composition/workspace";
 import { createVirtualClock, type VirtualClock } from "@/core/virtual-clock";
 import type { OutgoingFiles } from "@/domain/ports/device-features";
@@ -8,8 +8,8 @@ import {
   type SimulatedBooth,
 } from "@/infrastructure/simulator/booth";
 import type { SimulatedGunOptions } from "@/infrastructure/simulator/simulated-gun";
-import type { SqlDriver } from "@/infrastructure/sqlite/driver";
-import { type NodeSqlite, openNodeSqlite } from "@/test-support/node-sqlite";
+import type { SqlDriver } from "@/infrastructure/sqlite/connection/driver";
+import { connectNodeSqlite, type NodeSqlite } from "@/test-support/node-sqlite";
 
 type ShopOptions = Partial<Omit<BoothOptions, "clock">> & {
   /** Paired and connected at the start. A string is both serial and name. */
@@ -50,15 +50,20 @@ function mortal(sql: SqlDriver, isAlive: () => boolean): SqlDriver {
   };
 }
 
-export async function openVirtualShop(options: ShopOptions = {}): Promise<VirtualShop> {
-  const { sql = openNodeSqlite(), files = NO_FILES, autoReport } = options;
+export async function createVirtualShop(options: ShopOptions = {}): Promise<VirtualShop> {
+  const { sql = connectNodeSqlite(), files = NO_FILES, autoReport } = options;
   const clock = createVirtualClock(options.startsAt ?? Date.UTC(2027, 0, 11, 8));
   const booth = createSimulatedBooth({ seed: 1, connectMs: 0, echoMs: 0, ...options, clock });
   let life = 0;
 
   function launch(): Promise<Services> {
     const own = life;
-    return openServices({ clock, sql: mortal(sql, () => life === own), radio: booth.radio, files });
+    return createServices({
+      clock,
+      sql: mortal(sql, () => life === own),
+      radio: booth.radio,
+      files,
+    });
   }
 
   let services = await launch();
@@ -68,8 +73,8 @@ export async function openVirtualShop(options: ShopOptions = {}): Promise<Virtua
       ...(typeof entry === "string" ? { serial: entry } : entry),
     });
     const { serial: id, name, bleId } = gun;
-    const device = { id, name, bleId, firmware: "", favourite: false, lastSeenAt: null };
-    await services.workspace.get().devices.save(device);
+    const pairedGun = { id, name, bleId, firmware: "", favourite: false, lastSeenAt: null };
+    await services.workspace.get().pairedGuns.save(pairedGun);
   }
   await clock.play((options.connectMs ?? 0) * (options.guns?.length ?? 0));
 

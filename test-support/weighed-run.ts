@@ -1,4 +1,4 @@
-import { BLANK_WEIGH_IN } from "@/domain/efficiency/weigh-in";
+import { BLANK_WEIGH_IN } from "@/domain/runs/weigh-in";
 
 const SPAN_MS = 250_000;
 
@@ -6,7 +6,7 @@ const SPAN_MS = 250_000;
 export function sprayingSession(id, powderKg, changes = {}) {
   return {
     id,
-    device: { id: `gun-${id}`, name: `A${id}` },
+    gun: { id: `gun-${id}`, name: `A${id}` },
     state: "completed",
     startedAt: 0,
     endedAt: SPAN_MS,

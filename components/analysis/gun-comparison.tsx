@@ -5,7 +5,7 @@ import { CardGrid } from "@/components/analysis/card-grid";
 import { NoPrices, NothingWeighed } from "@/components/analysis/chart-stand-ins";
 import { type Comparison, compareView } from "@/components/analysis/compare-view";
 import { type OpensRuns, PoolRows } from "@/components/analysis/pool-rows";
-import { Footnotes } from "@/components/efficiency/footnotes";
+import { Footnotes } from "@/components/runs/footnotes";
 import { useWording } from "@/components/wording";
 import { Panel } from "@/design-system";
 import type { GunReport } from "@/domain/analysis/gun-report";

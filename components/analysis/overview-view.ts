@@ -25,7 +25,9 @@ function lostFigure({ counts, lostCost, lostKg }: RunPool, { format }: Wording):
   if (counts.weighed === 0) return format.figure("mass", null);
   const priced = counts.unpriced < counts.weighed;
   const bounded = counts.atMost > 0 || (priced && counts.unpriced > 0);
-  const figure = priced ? { value: format.purse(lostCost) } : format.figure("mass", lostKg);
+  const figure = priced
+    ? { value: format.moneyByCurrency(lostCost) }
+    : format.figure("mass", lostKg);
   return { ...figure, prefix: format.boundOf("atLeast", figure.value, bounded) };
 }
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { overviewView } from "@/components/analysis/overview-view";
-import { Footnotes } from "@/components/efficiency/footnotes";
+import { Footnotes } from "@/components/runs/footnotes";
 import { useWording } from "@/components/wording";
 import { Column, Panel, Row, ShareBar, Stat, useWindowClass } from "@/design-system";
 import type { RunPool } from "@/domain/analysis/pool";

@@ -36,7 +36,10 @@ function lessText({ kg, cost, unpriced }: Spared, { t, format }: Wording): strin
   const mass = format.amount("mass", kg);
   return Object.keys(cost).length === 0
     ? t("analysis.save.less", { mass })
-    : t("analysis.save.lessAndCost", { mass, cost: format.atLeast(format.purse(cost), unpriced) });
+    : t("analysis.save.lessAndCost", {
+        mass,
+        cost: format.atLeast(format.moneyByCurrency(cost), unpriced),
+      });
 }
 
 function foundAdvice(

@@ -3,7 +3,7 @@ import { AnalysisChart } from "@/components/analysis/analysis-chart";
 import { CardGrid } from "@/components/analysis/card-grid";
 import { NoPrices } from "@/components/analysis/chart-stand-ins";
 import { usageView } from "@/components/analysis/usage-view";
-import { Footnotes } from "@/components/efficiency/footnotes";
+import { Footnotes } from "@/components/runs/footnotes";
 import { useWording } from "@/components/wording";
 import { Panel, Stat } from "@/design-system";
 import type { PeriodUsage } from "@/domain/analysis/usage";

@@ -1,14 +1,13 @@
-import { dotted } from "@/components/runs/run-title-view";
 import type { Wording } from "@/components/wording";
+import { dotted } from "@/components/wording/dotted";
 import { joinFigure } from "@/components/wording/number-format";
+import { withNoBreakSpaces } from "@/components/wording/unbroken";
 import type { BatchAction, NudgeField } from "@/domain/batch/plan";
 import { SETPOINT_FIELDS, type Setpoints } from "@/domain/guns/gun";
 import { SETPOINT_KINDS } from "@/domain/units/quantities";
 
 /** Current is in µA here, as on the tiles, so that a setpoint and its reading compare at a glance. */
 export const BOARD_KINDS = { ...SETPOINT_KINDS, mA: "microamps" } as const;
-
-const unbroken = (text: string): string => text.replaceAll(" ", "\u00a0");
 
 /** "70 kV · 80 µA" */
 export function valuesText(values: Partial<Setpoints>, { format }: Wording): string {
@@ -31,7 +30,7 @@ export function changeText(
     if (value === undefined || value === before?.[field]) return null;
     const kind = BOARD_KINDS[field];
     const from = before ? format.figure(kind, before[field]).value : t("batch.preview.unknown");
-    return unbroken(`${from} → ${format.amount(kind, value)}`);
+    return withNoBreakSpaces(`${from} → ${format.amount(kind, value)}`);
   });
   return dotted(...steps) || t("batch.preview.same");
 }

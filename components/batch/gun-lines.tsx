@@ -14,7 +14,7 @@ import {
 
 /** One gun in a preview or among results. */
 export type GunLine = {
-  deviceId: string;
+  serial: string;
   name: string;
   icon: IconId;
   tone: InkTone;
@@ -55,7 +55,7 @@ export function GunLines({ lines }: { lines: readonly GunLine[] }): ReactNode {
   return (
     <View style={styles.lines}>
       {lines.map(({ details, ...line }) => (
-        <Line key={line.deviceId} {...line} detail={details.join("\n")} half={half} />
+        <Line key={line.serial} {...line} detail={details.join("\n")} half={half} />
       ))}
     </View>
   );

@@ -1,11 +1,11 @@
 import { changeText, valuesText } from "@/components/batch/change-text";
 import type { GunLine } from "@/components/batch/gun-lines";
 import { commandRefusalText } from "@/components/guns/outcome-view";
-import { dotted } from "@/components/runs/run-title-view";
 import type { Wording } from "@/components/wording";
+import { dotted } from "@/components/wording/dotted";
 import { type BatchPlan, isReady, type PlannedOrder } from "@/domain/batch/plan";
 
-export type NameOf = (deviceId: string) => string;
+export type NameOf = (serial: string) => string;
 
 export type PreviewView = {
   /** In the board's order, so that no line moves while a value is being chosen. */
@@ -18,7 +18,7 @@ export type PreviewView = {
 
 const asksNothing = (order: PlannedOrder): boolean => Object.keys(order.change).length === 0;
 
-function lineOf(order: PlannedOrder, wording: Wording): Omit<GunLine, "deviceId" | "name"> {
+function lineOf(order: PlannedOrder, wording: Wording): Omit<GunLine, "serial" | "name"> {
   const { t } = wording;
   const { before, change, omission, refusal, spraying } = order;
   const blocked = { icon: "block", tone: "loss", verdict: t("batch.preview.blocked") } as const;
@@ -43,8 +43,8 @@ export function previewView({ orders }: BatchPlan, nameOf: NameOf, wording: Word
   const canSend = ready.some((order) => !asksNothing(order));
   return {
     lines: orders.map((order) => ({
-      deviceId: order.deviceId,
-      name: nameOf(order.deviceId),
+      serial: order.serial,
+      name: nameOf(order.serial),
       ...lineOf(order, wording),
     })),
     summary: dotted(

@@ -36,7 +36,7 @@ function lineOf(
   { before, change, omission, outcome, overtaken }: GunResult,
   held: Setpoints | null,
   wording: Wording,
-): Omit<GunLine, "deviceId" | "name"> {
+): Omit<GunLine, "serial" | "name"> {
   const { t } = wording;
   if (omission) {
     const verdict = t("devices.outcome.notApplied");
@@ -65,7 +65,7 @@ const rankOf = (result: GunResult): number => (isApplied(result) ? 2 : isWaiting
 /** What needs attention comes first. `heldBy` is blank for a gun without a link. */
 export function resultsView(
   batch: Batch,
-  guns: { nameOf: NameOf; heldBy(deviceId: string): Setpoints | null },
+  guns: { nameOf: NameOf; heldBy(serial: string): Setpoints | null },
   wording: Wording,
 ): ResultsView {
   return {
@@ -76,9 +76,9 @@ export function resultsView(
     lines: [...batch.results]
       .sort((a, b) => rankOf(a) - rankOf(b))
       .map((result) => ({
-        deviceId: result.deviceId,
-        name: guns.nameOf(result.deviceId),
-        ...lineOf(result, guns.heldBy(result.deviceId), wording),
+        serial: result.serial,
+        name: guns.nameOf(result.serial),
+        ...lineOf(result, guns.heldBy(result.serial), wording),
       })),
   };
 }

@@ -1,6 +1,6 @@
 import { BOARD_KINDS } from "@/components/batch/change-text";
-import { dotted } from "@/components/runs/run-title-view";
 import type { Wording } from "@/components/wording";
+import { dotted } from "@/components/wording/dotted";
 import { NUDGE_FIELDS } from "@/domain/batch/plan";
 import type { BoothSetup } from "@/domain/catalogue/entries";
 

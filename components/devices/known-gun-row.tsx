@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
-import { deviceValuesView } from "@/components/devices/known-gun-view";
+import { gunValuesView } from "@/components/devices/known-gun-view";
 import { FILLS_CELL } from "@/components/guns/card-grid";
 import { linkWarning } from "@/components/guns/link-view";
 import { recipeBadgeView } from "@/components/guns/recipe-badge-view";
@@ -19,9 +19,9 @@ import {
   type SwipeAction,
   SwipeRow,
 } from "@/design-system";
-import type { Device } from "@/domain/catalogue/entries";
 import type { PresetBook } from "@/domain/catalogue/presets";
 import type { Gun } from "@/domain/guns/gun";
+import type { PairedGun } from "@/domain/guns/paired-gun";
 
 /** With less room than this beside the link's state, the recipe takes a line of its own. */
 const BADGE_WIDTH = 90;
@@ -33,7 +33,7 @@ function LiveLines({ gun, clock, book }: Watched): ReactNode {
   const wording = useWording();
   const { fontScale } = useWindowDimensions();
   const { state, link } = useGunState(gun, clock);
-  const { reading, setTo } = deviceValuesView(state, wording);
+  const { reading, setTo } = gunValuesView(state, wording);
   const badge = recipeBadgeView(book, gun.id, state.setpoints, wording);
   return (
     <>
@@ -58,7 +58,7 @@ function LiveLines({ gun, clock, book }: Watched): ReactNode {
 }
 
 type Props = Watched & {
-  device: Device;
+  pairedGun: PairedGun;
   onOpen: () => void;
   onMore: () => void;
   onFavourite: () => void;
@@ -66,13 +66,13 @@ type Props = Watched & {
   onForget: () => void;
 };
 
-export function KnownGunRow({ device, gun, clock, book, ...on }: Props): ReactNode {
+export function KnownGunRow({ pairedGun, gun, clock, book, ...on }: Props): ReactNode {
   const { t } = useWording();
   const stale = useSignalPart(gun.state, (state) => state.link !== "live");
   const swipes: SwipeAction[] = [
     {
-      label: t(device.favourite ? "devices.actions.unfavourite" : "devices.actions.favourite"),
-      icon: device.favourite ? "star-outline" : "star",
+      label: t(pairedGun.favourite ? "devices.actions.unfavourite" : "devices.actions.favourite"),
+      icon: pairedGun.favourite ? "star-outline" : "star",
       tone: "powder",
       onPress: on.onFavourite,
     },
@@ -82,16 +82,16 @@ export function KnownGunRow({ device, gun, clock, book, ...on }: Props): ReactNo
   return (
     <SwipeRow actions={swipes}>
       <ListRow
-        title={device.name}
+        title={pairedGun.name}
         hatched={stale}
         style={FILLS_CELL}
         onPress={on.onOpen}
-        trailing={device.favourite && <Icon name="star" tone="powder" size={18} />}
+        trailing={pairedGun.favourite && <Icon name="star" tone="powder" size={18} />}
         actions={
           <IconButton
             booth
             icon="more-vert"
-            label={t("devices.row.more", { name: device.name })}
+            label={t("devices.row.more", { name: pairedGun.name })}
             onPress={on.onMore}
           />
         }

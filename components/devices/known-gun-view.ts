@@ -1,15 +1,12 @@
 import { setpointsText } from "@/components/guns/setpoints-text";
 import type { Wording } from "@/components/wording";
-import type { Device } from "@/domain/catalogue/entries";
 import type { GunState } from "@/domain/guns/gun";
+import type { PairedGun } from "@/domain/guns/paired-gun";
 
-type DeviceValues = { reading: string | null; setTo: string | null };
+type GunValues = { reading: string | null; setTo: string | null };
 
 /** What has never been reported is left out, so that it cannot read as 0. */
-export function deviceValuesView(
-  { link, reading, setpoints }: GunState,
-  wording: Wording,
-): DeviceValues {
+export function gunValuesView({ link, reading, setpoints }: GunState, wording: Wording): GunValues {
   const { t, format } = wording;
   const values =
     reading &&
@@ -21,12 +18,12 @@ export function deviceValuesView(
   };
 }
 
-type DeviceSection = { key: "favourites" | "known"; devices: Device[] };
+type GunSection = { key: "favourites" | "known"; pairedGuns: PairedGun[] };
 
-export function deviceSections(devices: readonly Device[]): DeviceSection[] {
-  const sections: DeviceSection[] = [
-    { key: "favourites", devices: devices.filter((device) => device.favourite) },
-    { key: "known", devices: devices.filter((device) => !device.favourite) },
+export function gunSections(pairedGuns: readonly PairedGun[]): GunSection[] {
+  const sections: GunSection[] = [
+    { key: "favourites", pairedGuns: pairedGuns.filter((gun) => gun.favourite) },
+    { key: "known", pairedGuns: pairedGuns.filter((gun) => !gun.favourite) },
   ];
-  return sections.filter((section) => section.devices.length > 0);
+  return sections.filter((section) => section.pairedGuns.length > 0);
 }

@@ -1,7 +1,7 @@
 import type { Figure, Wording } from "@/components/wording";
 import { type RunEfficiency, runEfficiency } from "@/domain/efficiency/run-efficiency";
 import type { WeighInProblem } from "@/domain/efficiency/weigh-in-problems";
-import type { RunRecord } from "@/domain/recording/run";
+import type { RunRecord } from "@/domain/runs/run";
 
 const MARKERS = ["estimate", "shared", "atMost", "over100"] as const;
 

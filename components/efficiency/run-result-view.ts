@@ -1,8 +1,8 @@
 import type { Wording } from "@/components/wording";
 import type { SharePart } from "@/design-system";
 import { type RunEfficiency, runEfficiency } from "@/domain/efficiency/run-efficiency";
-import { runUsage } from "@/domain/recording/figures";
-import type { RunRecord } from "@/domain/recording/run";
+import { runUsage } from "@/domain/runs/figures";
+import type { RunRecord } from "@/domain/runs/run";
 
 type ResultTile = {
   label: string;

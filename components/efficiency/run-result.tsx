@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
-import { Footnotes } from "@/components/efficiency/footnotes";
 import { runResultView } from "@/components/efficiency/run-result-view";
+import { Footnotes } from "@/components/runs/footnotes";
 import { useWording } from "@/components/wording";
 import { AppText, FigureTile, Icon, Panel, Row, ShareBar } from "@/design-system";
-import type { RunRecord } from "@/domain/recording/run";
+import type { RunRecord } from "@/domain/runs/run";
 
 type Props = { run: RunRecord };
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { withDeviceToggled } from "@/components/export/export-view";
+import { withGunToggled } from "@/components/export/export-view";
 import { RangeFields } from "@/components/history/range-fields";
 import { useWording } from "@/components/wording";
 import { AppText, Chip, type Choice, Column, Row, Segments, SelectField } from "@/design-system";
@@ -7,11 +7,11 @@ import type { ExportRequest } from "@/domain/export/export-request";
 
 type Props = {
   request: ExportRequest;
-  devices: readonly Choice<string>[];
+  guns: readonly Choice<string>[];
   onChange: (change: Partial<ExportRequest>) => void;
 };
 
-export function ExportFields({ request, devices, onChange }: Props): ReactNode {
+export function ExportFields({ request, guns, onChange }: Props): ReactNode {
   const { t } = useWording();
   return (
     <>
@@ -41,15 +41,15 @@ export function ExportFields({ request, devices, onChange }: Props): ReactNode {
         <Row wrap gap="s">
           <Chip
             label={t("exporting.allDevices")}
-            selected={request.deviceIds === null}
-            onPress={() => onChange({ deviceIds: null })}
+            selected={request.serials === null}
+            onPress={() => onChange({ serials: null })}
           />
-          {devices.map(({ value, label }) => (
+          {guns.map(({ value, label }) => (
             <Chip
               key={value}
               label={label}
-              selected={request.deviceIds?.includes(value) ?? false}
-              onPress={() => onChange({ deviceIds: withDeviceToggled(request.deviceIds, value) })}
+              selected={request.serials?.includes(value) ?? false}
+              onPress={() => onChange({ serials: withGunToggled(request.serials, value) })}
             />
           ))}
         </Row>

@@ -13,11 +13,11 @@ export function firstRequest(filter: HistoryFilter, { format }: Wording): Export
     dialect: format.decimalMark === "," ? "semicolon" : "comma",
     fromMs: filter.fromMs,
     toMs: filter.toMs,
-    deviceIds: filter.deviceId === null ? null : [filter.deviceId],
+    serials: filter.serial === null ? null : [filter.serial],
   };
 }
 
-export function withDeviceToggled(chosen: readonly string[] | null, id: string): string[] | null {
+export function withGunToggled(chosen: readonly string[] | null, id: string): string[] | null {
   const next = chosen?.includes(id)
     ? chosen.filter((other) => other !== id)
     : [...(chosen ?? []), id];

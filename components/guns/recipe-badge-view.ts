@@ -13,12 +13,12 @@ type RecipeBadge = {
 /** From what the gun reports, never from the last tap. There is none until it has reported. */
 export function recipeBadgeView(
   book: PresetBook,
-  deviceId: string,
+  serial: string,
   held: Setpoints | null,
   { t }: Wording,
 ): RecipeBadge | null {
   if (!held) return null;
-  const preset = presetHeld(book, deviceId, held);
+  const preset = presetHeld(book, serial, held);
   const none = book.recipes.length + book.setups.length === 0 ? "noRecipe" : "modified";
   return preset
     ? { mark: { label: preset.name, icon: "palette", tone: "ink" }, presetId: preset.id }

@@ -25,7 +25,7 @@ const ALL = "*";
 function FilterFields({ filter, choices, onChange }: Props): ReactNode {
   const { t } = useWording();
   const select = (
-    field: "deviceId" | "groupId",
+    field: "serial" | "groupId",
     label: string,
     all: string,
     options: Choice<string>[],
@@ -41,12 +41,7 @@ function FilterFields({ filter, choices, onChange }: Props): ReactNode {
   );
   return (
     <>
-      {select(
-        "deviceId",
-        t("history.filter.device"),
-        t("history.filter.allDevices"),
-        choices.devices,
-      )}
+      {select("serial", t("history.filter.device"), t("history.filter.allDevices"), choices.guns)}
       {select("groupId", t("history.filter.group"), t("history.filter.allGroups"), choices.groups)}
       <RangeFields range={filter} onChange={(range) => onChange({ ...filter, ...range })} />
     </>

@@ -1,16 +1,17 @@
 import { periodText } from "@/components/analysis/period-view";
 import type { Wording } from "@/components/wording";
+import type { SpanBounds } from "@/core/span";
 import type { Choice } from "@/design-system";
 import { type Period, periodAt } from "@/domain/analysis/periods";
+import type { NamedRef } from "@/domain/catalogue/entries";
 import { byName } from "@/domain/catalogue/name-order";
-import { lastDayOf } from "@/domain/history/date-range";
-import { ALL_DATES, type DateRange, type HistoryFilter } from "@/domain/history/history-filter";
+import { lastDayOf } from "@/domain/history/day-bounds";
+import { ALL_DATES, type HistoryFilter } from "@/domain/history/history-filter";
 import type { RecordedNames } from "@/domain/ports/run-history";
-import type { NamedRef } from "@/domain/recording/run";
 
-export type FilterChoices = { devices: Choice<string>[]; groups: Choice<string>[] };
+export type FilterChoices = { guns: Choice<string>[]; groups: Choice<string>[] };
 
-type Known = { devices: readonly NamedRef[]; groups: readonly NamedRef[] };
+type Known = { guns: readonly NamedRef[]; groups: readonly NamedRef[] };
 
 /** Today's names first, then what only the history remembers. */
 function merged(
@@ -27,16 +28,16 @@ export function filterChoices(
   recorded: RecordedNames | undefined,
   { t }: Wording,
 ): FilterChoices {
-  const devices = merged(known.devices, recorded?.devices ?? [], (name) =>
+  const guns = merged(known.guns, recorded?.guns ?? [], (name) =>
     t("history.filter.forgotten", { name }),
   );
   const groups = merged(known.groups, recorded?.groups ?? [], (name) =>
     t("history.filter.deleted", { name }),
   );
   return {
-    devices: devices.map(({ id, name }) => ({
+    guns: guns.map(({ id, name }) => ({
       value: id,
-      label: devices.some((other) => other.name === name && other.id !== id)
+      label: guns.some((other) => other.name === name && other.id !== id)
         ? t("history.filter.withSerial", { name, serial: id })
         : name,
     })),
@@ -45,14 +46,14 @@ export function filterChoices(
 }
 
 /** A whole month or year, as Analysis hands over, goes by its name. */
-function wholePeriod({ fromMs, toMs }: DateRange): Period | undefined {
+function wholePeriod({ fromMs, toMs }: SpanBounds): Period | undefined {
   if (fromMs === null) return undefined;
-  return [periodAt("day", fromMs), periodAt("month", fromMs)].find(
+  return [periodAt("month", fromMs), periodAt("year", fromMs)].find(
     (period) => period.fromMs === fromMs && period.toMs === toMs,
   );
 }
 
-function rangeText(range: DateRange, wording: Wording): string | null {
+function rangeText(range: SpanBounds, wording: Wording): string | null {
   const { t, format } = wording;
   const period = wholePeriod(range);
   if (period) return periodText(period, true, wording);
@@ -75,7 +76,7 @@ export function filterTags(
   const nameOf = (among: Choice<string>[], id: string | null): string | null =>
     id && (among.find(({ value }) => value === id)?.label ?? wording.t("history.filter.unknown"));
   const tags: [string, string | null, Partial<HistoryFilter>][] = [
-    ["device", nameOf(choices.devices, filter.deviceId), { deviceId: null }],
+    ["device", nameOf(choices.guns, filter.serial), { serial: null }],
     ["group", nameOf(choices.groups, filter.groupId), { groupId: null }],
     ["dates", rangeText(filter, wording), ALL_DATES],
   ];

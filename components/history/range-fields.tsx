@@ -1,13 +1,14 @@
 import type { ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
 import { useWording } from "@/components/wording";
+import type { SpanBounds } from "@/core/span";
 import { ActionButton, DateField, Row } from "@/design-system";
-import { lastDayOf, withFirstDay, withLastDay } from "@/domain/history/date-range";
-import { ALL_DATES, type DateRange } from "@/domain/history/history-filter";
+import { lastDayOf, withFirstDay, withLastDay } from "@/domain/history/day-bounds";
+import { ALL_DATES } from "@/domain/history/history-filter";
 
 const FIELD_WIDTH = 150;
 
-type Props = { range: DateRange; onChange: (range: DateRange) => void };
+type Props = { range: SpanBounds; onChange: (range: SpanBounds) => void };
 
 export function RangeFields({ range, onChange }: Props): ReactNode {
   const { t, format } = useWording();

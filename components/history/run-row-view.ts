@@ -1,19 +1,14 @@
 import { isSameDay } from "date-fns/isSameDay";
 import { efficiencyHeadline } from "@/components/efficiency/headline-view";
-import {
-  dotted,
-  gunNames,
-  openSince,
-  runSubtitle,
-  runTitle,
-} from "@/components/runs/run-title-view";
+import { gunNames, openSince, runSubtitle, runTitle } from "@/components/runs/run-title-view";
 import { openRunState, type StateMark } from "@/components/runs/totals-view";
 import type { Wording } from "@/components/wording";
+import { dotted } from "@/components/wording/dotted";
 import type { Question } from "@/design-system";
 import { lacksWeight } from "@/domain/analysis/run-facts";
 import { runEfficiency } from "@/domain/efficiency/run-efficiency";
-import { runUsage } from "@/domain/recording/figures";
-import type { RunRecord } from "@/domain/recording/run";
+import { runUsage } from "@/domain/runs/figures";
+import type { RunRecord } from "@/domain/runs/run";
 
 type RunRowView = {
   title: string;

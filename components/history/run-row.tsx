@@ -14,7 +14,7 @@ import {
   themedStyles,
 } from "@/design-system";
 import type { OpenRun } from "@/domain/recording/recorder";
-import type { RunRecord } from "@/domain/recording/run";
+import type { RunRecord } from "@/domain/runs/run";
 
 type Props = {
   /** The figures stand beside the title, not under it. */

@@ -3,20 +3,20 @@ import { useWording } from "@/components/wording";
 import { AppText, Panel, SwitchRow } from "@/design-system";
 import { PRACTICE_FAULTS, type Practice, type PracticeFault } from "@/domain/guns/practice";
 
-type Props = { practice: Practice; deviceId: string };
+type Props = { practice: Practice; serial: string };
 
-function FaultSwitch({ practice, deviceId, fault }: Props & { fault: PracticeFault }): ReactNode {
+function FaultSwitch({ practice, serial, fault }: Props & { fault: PracticeFault }): ReactNode {
   const { t } = useWording();
   const watch = useCallback(
-    (listener: () => void) => practice.watch(deviceId, listener),
-    [practice, deviceId],
+    (listener: () => void) => practice.watch(serial, listener),
+    [practice, serial],
   );
   return (
     <SwitchRow
       label={t(`demo.practice.${fault}`)}
       detail={t(`demo.practice.${fault}Detail`)}
-      checked={useSyncExternalStore(watch, () => practice.has(deviceId, fault))}
-      onChange={(present) => practice.set(deviceId, fault, present)}
+      checked={useSyncExternalStore(watch, () => practice.has(serial, fault))}
+      onChange={(present) => practice.set(serial, fault, present)}
     />
   );
 }

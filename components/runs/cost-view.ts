@@ -5,8 +5,8 @@ import { quotient, sumOf } from "@/core/numbers";
 import type { IconId, Tone } from "@/design-system";
 import type { Costs } from "@/domain/costs/costs";
 import type { Currency } from "@/domain/costs/prices";
-import { isUnaccountedFor, runUsage, sessionUsage } from "@/domain/recording/figures";
-import type { RunRecord } from "@/domain/recording/run";
+import { isUnaccountedFor, runUsage, sessionUsage } from "@/domain/runs/figures";
+import type { RunRecord } from "@/domain/runs/run";
 import { type PriceKind, type QuantityKind, scaleOf } from "@/domain/units/quantities";
 import { roundHalfUp } from "@/domain/units/rounding";
 

@@ -1,19 +1,14 @@
 import type { Wording } from "@/components/wording";
-import type { RunRecord } from "@/domain/recording/run";
-
-export const dotted = (...parts: (string | null | undefined | false)[]): string =>
-  parts.filter(Boolean).join(" · ");
+import { dotted } from "@/components/wording/dotted";
+import type { RunRecord } from "@/domain/runs/run";
 
 const NAMED_GUNS_MAX = 2;
 
 /** "A1, A2", or "5 guns" where the names would not fit. */
-export function gunNames(
-  sessions: readonly { device: { name: string } }[],
-  { t }: Wording,
-): string {
+export function gunNames(sessions: readonly { gun: { name: string } }[], { t }: Wording): string {
   return sessions.length > NAMED_GUNS_MAX
     ? t("runs.guns", { count: sessions.length })
-    : sessions.map((session) => session.device.name).join(", ");
+    : sessions.map((session) => session.gun.name).join(", ");
 }
 
 const placeOf = (run: RunRecord, wording: Wording): string =>

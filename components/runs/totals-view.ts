@@ -1,9 +1,9 @@
-import { dotted } from "@/components/runs/run-title-view";
 import type { Wording } from "@/components/wording";
+import { dotted } from "@/components/wording/dotted";
 import type { IconId, InkTone } from "@/design-system";
 import type { Currency } from "@/domain/costs/prices";
-import { runUsage, type UsageFigures } from "@/domain/recording/figures";
-import type { RunRecord } from "@/domain/recording/run";
+import { runUsage, type UsageFigures } from "@/domain/runs/figures";
+import type { RunRecord } from "@/domain/runs/run";
 
 export type StateMark = { label: string; icon: IconId; tone: InkTone };
 

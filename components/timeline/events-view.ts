@@ -1,8 +1,8 @@
 import { setpointsText } from "@/components/guns/setpoints-text";
-import { dotted } from "@/components/runs/run-title-view";
 import type { SessionStory, Setting } from "@/components/timeline/story";
 import type { Stretch } from "@/components/timeline/viewport";
 import type { Wording } from "@/components/wording";
+import { dotted } from "@/components/wording/dotted";
 import type { IconId, InkTone } from "@/design-system";
 import { SETPOINT_FIELDS } from "@/domain/guns/gun";
 import { SETPOINT_KINDS } from "@/domain/units/quantities";

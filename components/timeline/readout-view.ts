@@ -1,7 +1,7 @@
 import { setpointsText } from "@/components/guns/setpoints-text";
-import { dotted } from "@/components/runs/run-title-view";
 import type { SessionStory } from "@/components/timeline/story";
 import type { Figure, Wording } from "@/components/wording";
+import { dotted } from "@/components/wording/dotted";
 import type { Tone } from "@/design-system";
 import type { Measures } from "@/domain/guns/gun";
 import { MEASURE_KINDS } from "@/domain/units/quantities";

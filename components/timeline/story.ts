@@ -1,9 +1,10 @@
 import type { Stretch } from "@/components/timeline/viewport";
+import type { NamedRef } from "@/domain/catalogue/entries";
 import { sameSetpoints } from "@/domain/catalogue/presets";
 import type { Setpoints } from "@/domain/guns/gun";
-import { lastInstantOf } from "@/domain/recording/figures";
-import type { Mark, NamedRef, RunRecord, SessionRecord } from "@/domain/recording/run";
-import { INTERVAL_CAP_MS } from "@/domain/recording/tally";
+import { lastInstantOf } from "@/domain/runs/figures";
+import type { Mark, RunRecord, SessionRecord } from "@/domain/runs/run";
+import { INTERVAL_CAP_MS } from "@/domain/samples/tally";
 
 /** Setpoints that a gun held from `at` on. */
 export type Setting = { at: number; setpoints: Setpoints; recipe: NamedRef | null };

@@ -1,6 +1,6 @@
 import type { SessionStory } from "@/components/timeline/story";
 import { holds, lengthOf, type Stretch, shareAt } from "@/components/timeline/viewport";
-import { INTERVAL_CAP_MS } from "@/domain/recording/tally";
+import { INTERVAL_CAP_MS } from "@/domain/samples/tally";
 
 /** The lowest and highest value of the samples in a stretch; one sample where it has no length. */
 export type Band = Stretch & { min: number; max: number };

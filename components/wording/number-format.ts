@@ -1,5 +1,5 @@
 import type { Unbroken } from "@/components/wording/unbroken";
-import type { Purse } from "@/domain/costs/costs";
+import type { MoneyByCurrency } from "@/domain/costs/costs";
 import { CURRENCIES, type Currency } from "@/domain/costs/prices";
 import type { UnitSystem } from "@/domain/preferences";
 import {
@@ -34,7 +34,7 @@ export type NumberFormat = {
   /** "€2.98", "<€0.01" or "No price set". */
   money(amount: number | null, currency: Currency): string;
   /** "€194.00 + $52.00" */
-  purse(purse: Purse): string;
+  moneyByCurrency(money: MoneyByCurrency): string;
   /** "€9.20", as in "4.96 kg × €9.20". Air in imperial keeps its unit: "€0.71/1,000 ft³". */
   price(kind: PriceKind, stored: number | null, currency: Currency): string;
   /** "€9.20/kg" */
@@ -143,9 +143,9 @@ export function createNumberFormat(
     number: (value, maxDecimals = 3) => digits(value, 0, maxDecimals),
     currencySign: (currency) => signs[currency],
     money: (amount, currency) => cash(amount, currency, 2),
-    purse: (purse) =>
-      CURRENCIES.filter((currency) => purse[currency] !== undefined)
-        .map((currency) => cash(purse[currency] ?? null, currency, 2))
+    moneyByCurrency: (money) =>
+      CURRENCIES.filter((currency) => money[currency] !== undefined)
+        .map((currency) => cash(money[currency] ?? null, currency, 2))
         .join(" + ") || noPrice,
     price: (kind, stored, currency) =>
       scaleOf(kind, unitSystem).unit === "thousandFt3"

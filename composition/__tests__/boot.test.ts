@@ -1,7 +1,7 @@
 import { expect, it, vi } from "vitest";
 import { startBoot } from "@/composition/boot";
 import { UnusableDatabase } from "@/domain/ports/storage-errors";
-import { DatabaseInUse } from "@/infrastructure/sqlite/database-in-use";
+import { DatabaseInUse } from "@/infrastructure/sqlite/connection/database-in-use";
 
 it.each([
   ["damaged", new UnusableDatabase("damaged", "file is not a database")],

@@ -1,10 +1,10 @@
 import { expect, it, vi } from "vitest";
 import { takeDeviceDuties } from "@/composition/device-duties";
 import { createEmitter } from "@/core/signal";
-import { openVirtualShop } from "@/test-support/virtual-shop";
+import { createVirtualShop } from "@/test-support/virtual-shop";
 
 async function openOnDevice() {
-  const shop = await openVirtualShop({ guns: ["A1"] });
+  const shop = await createVirtualShop({ guns: ["A1"] });
   const foreground = createEmitter();
   const device = { screenOn: false, running: false };
   takeDeviceDuties(shop.services, {
@@ -15,7 +15,7 @@ async function openOnDevice() {
     },
   });
   const start = () =>
-    shop.workspace.recorder.start({ deviceIds: [shop.workspace.devices.get()[0].id] }).runId;
+    shop.workspace.recorder.start({ serials: [shop.workspace.pairedGuns.get()[0].id] }).runId;
   return { shop, device, start, setInFront: foreground.emit };
 }
 
@@ -64,7 +64,7 @@ it("stores when each gun was last heard as the app leaves the front", async () =
   setInFront(false);
   await shop.clock.play(0);
 
-  const stored = shop.sql.connection.prepare("SELECT lastSeenAt FROM device").pluck().get();
+  const stored = shop.sql.connection.prepare("SELECT lastSeenAt FROM gun").pluck().get();
   expect(stored).toBe(shop.clock.now());
 });
 

@@ -5,9 +5,9 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { expect, it, onTestFinished } from "vitest";
 import { createRandom } from "@/core/random";
-import { openNodeSqlite } from "@/test-support/node-sqlite";
+import { connectNodeSqlite } from "@/test-support/node-sqlite";
 import { storedSums } from "@/test-support/stored-sums";
-import { openVirtualShop } from "@/test-support/virtual-shop";
+import { createVirtualShop } from "@/test-support/virtual-shop";
 
 /** Kills a real recording process a little after its Nth second; returns the last one it reached. */
 async function recordUntilKilled(path, startsAt, seconds) {
@@ -34,7 +34,7 @@ it("reopens after each of 50 kills with at most 5 s lost and totals equal to its
   for (let kill = 0; kill < 50; kill += 1) {
     const diedAt = await recordUntilKilled(path, now, random.integer(6, 60));
     now = diedAt + 60_000;
-    const shop = await openVirtualShop({ startsAt: now, sql: openNodeSqlite(path) });
+    const shop = await createVirtualShop({ startsAt: now, sql: connectNodeSqlite(path) });
     const open = shop.workspace.recorder.openRuns.get();
     expect(open).toHaveLength(1);
     for (const session of open[0].record.sessions) {

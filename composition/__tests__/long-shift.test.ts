@@ -3,11 +3,11 @@ import { runInNewContext } from "node:vm";
 import { expect, it } from "vitest";
 import { createRandom } from "@/core/random";
 import { planBatch } from "@/domain/batch/plan";
-import { openSteadyShop } from "@/test-support/steady-shop";
+import { createSteadyShop } from "@/test-support/steady-shop";
 
 const HOUR_S = 3600;
 const GUNS = Array.from({ length: 16 }, (_, index) => `G${index}`);
-const EVERY_SAMPLE = { fromMs: null, toMs: null, deviceIds: null, content: "samples" };
+const EVERY_SAMPLE = { fromMs: null, toMs: null, serials: null, content: "samples" };
 
 setFlagsFromString("--expose-gc");
 const collectGarbage = runInNewContext("gc");
@@ -67,7 +67,7 @@ it("records a troubled 8-hour shift of 16 guns whole, in flat memory", async () 
     exportedRows += text.split("\n").length - 1;
   };
   const files = { create: () => ({ append: countRows, share() {}, discard() {} }), removeAll() {} };
-  const shop = await openSteadyShop(GUNS, { autoReport: false, files });
+  const shop = await createSteadyShop(GUNS, { autoReport: false, files });
   const random = createRandom(8, "shift");
   const ledger = createLedger();
   const silentUntil = new Map();

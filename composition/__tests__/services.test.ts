@@ -2,8 +2,8 @@ import { expect, it, vi } from "vitest";
 import { periodAt } from "@/domain/analysis/periods";
 import { NO_PRICES } from "@/domain/costs/prices";
 import { runEfficiency } from "@/domain/efficiency/run-efficiency";
-import { BLANK_WEIGH_IN } from "@/domain/efficiency/weigh-in";
-import { openSteadyShop } from "@/test-support/steady-shop";
+import { BLANK_WEIGH_IN } from "@/domain/runs/weigh-in";
+import { createSteadyShop } from "@/test-support/steady-shop";
 
 const rowCounts = ({ sql: { connection } }) =>
   connection
@@ -14,7 +14,7 @@ const rowCounts = ({ sql: { connection } }) =>
     .filter(([, count]) => count > 0);
 
 async function withOneRun(guns, options) {
-  const shop = await openSteadyShop(guns, options);
+  const shop = await createSteadyShop(guns, options);
   await shop.workspace.prices.update({ powderPerKg: 10 });
   const runId = shop.record();
   await shop.seconds(1200);
@@ -23,9 +23,9 @@ async function withOneRun(guns, options) {
 }
 
 it("refuses what would affect an open session", async () => {
-  const shop = await openSteadyShop(["A", "B"]);
+  const shop = await createSteadyShop(["A", "B"]);
   const { services, workspace } = shop;
-  workspace.recorder.start({ deviceIds: ["A"] });
+  workspace.recorder.start({ serials: ["A"] });
   for (const action of [
     () => workspace.forgetGun("A"),
     () => workspace.prices.update({ currency: "USD" }),
@@ -42,27 +42,27 @@ it("refuses what would affect an open session", async () => {
 it("keeps a forgotten gun's history, and takes it out of its groups", async () => {
   const { shop, run } = await withOneRun(["A", "B"]);
   const { groups, runs } = shop.workspace;
-  const group = await groups.save({ name: "Booth", deviceIds: ["B", "A"] });
+  const group = await groups.save({ name: "Booth", serials: ["B", "A"] });
   await shop.workspace.forgetGun("A");
-  expect(groups.find(group.id).deviceIds).toEqual(["B"]);
+  expect(groups.find(group.id).serials).toEqual(["B"]);
   expect(await runs.get(run.id)).toEqual(run);
 });
 
 it("refuses a ninth favourite, also when all are tapped at once", async () => {
   const ids = Array.from({ length: 9 }, (_, n) => `A${n + 2}`);
-  const shop = await openSteadyShop(ids);
+  const shop = await createSteadyShop(ids);
   const results = await Promise.allSettled(ids.map((id) => shop.workspace.setFavourite(id, true)));
   expect(results.at(-1).reason).toMatchObject({ reason: "favouritesFull" });
   await shop.restart();
-  const devices = shop.workspace.devices.get();
-  expect(devices.map((device) => device.name)).toEqual(ids);
-  expect(devices.filter((device) => device.favourite)).toHaveLength(8);
+  const pairedGuns = shop.workspace.pairedGuns.get();
+  expect(pairedGuns.map((gun) => gun.name)).toEqual(ids);
+  expect(pairedGuns.filter((gun) => gun.favourite)).toHaveLength(8);
 });
 
 it("shows demo records or real ones, and deletes the demo's alone", async () => {
   const { shop, run } = await withOneRun(["A"]);
   await shop.services.setDemoMode(true);
-  expect(shop.workspace.devices.get()).toHaveLength(3);
+  expect(shop.workspace.pairedGuns.get()).toHaveLength(3);
   expect(shop.workspace.prices.get().powderPerKg).toBe(9);
   expect(await shop.workspace.runs.get(run.id)).toBeNull();
 
@@ -70,7 +70,7 @@ it("shows demo records or real ones, and deletes the demo's alone", async () => 
   expect(shop.workspace.isDemo).toBe(false);
   expect(shop.workspace.prices.get().powderPerKg).toBe(10);
   expect(await shop.workspace.runs.get(run.id)).toEqual(run);
-  expect(Object.fromEntries(rowCounts(shop))).toMatchObject({ device: 1, run: 1, sample: 1200 });
+  expect(Object.fromEntries(rowCounts(shop))).toMatchObject({ gun: 1, run: 1, sample: 1200 });
 });
 
 it("clears every table, the space and old exports on Delete all data", async () => {
@@ -86,7 +86,7 @@ it("clears every table, the space and old exports on Delete all data", async () 
 });
 
 it("deletes everything from inside the demo only while it hides no real record", async () => {
-  const shop = await openSteadyShop(["A"]);
+  const shop = await createSteadyShop(["A"]);
   await shop.services.setDemoMode(true);
   await expect(shop.services.deleteAllData()).rejects.toMatchObject({ reason: "hiddenRecords" });
   await shop.services.setDemoMode(false);
@@ -97,7 +97,7 @@ it("deletes everything from inside the demo only while it hides no real record",
 });
 
 it("changes the currency and the powders' prices together, or neither", async () => {
-  const shop = await openSteadyShop([]);
+  const shop = await createSteadyShop([]);
   const { id } = await shop.workspace.powders.save({
     name: "Black",
     pricePerKg: 9,
@@ -118,7 +118,7 @@ it("changes the currency and the powders' prices together, or neither", async ()
 });
 
 it("lets no write of the old records land after Delete all data", async () => {
-  const shop = await openSteadyShop(["A", "B", "C", "D", "E", "F"]);
+  const shop = await createSteadyShop(["A", "B", "C", "D", "E", "F"]);
   const before = shop.workspace;
   before.fleet.storeLastSeen();
   const erasing = shop.services.deleteAllData();
@@ -130,13 +130,13 @@ it("lets no write of the old records land after Delete all data", async () => {
 
 it("gives no run an id that was in use before Delete all data", async () => {
   const { shop, run } = await withOneRun(["A"]);
-  const gun = shop.workspace.devices.find("A");
+  const gun = shop.workspace.pairedGuns.find("A");
   const schema = () =>
     shop.sql.connection.prepare("SELECT sql FROM sqlite_master ORDER BY name").all();
   const whole = schema();
   await shop.services.deleteAllData();
   await shop.restart();
-  await shop.workspace.devices.save(gun);
+  await shop.workspace.pairedGuns.save(gun);
   await shop.seconds(5);
   expect(shop.record()).toBe(run.id + 1);
   expect(schema()).toEqual(whole);
@@ -145,7 +145,7 @@ it("gives no run an id that was in use before Delete all data", async () => {
 it.each(["recipe", "setting"])(
   "stays on the real records, also at the next launch, when the demo cannot write its %s",
   async (table) => {
-    const shop = await openSteadyShop(["A"]);
+    const shop = await createSteadyShop(["A"]);
     shop.sql.connection.exec(
       `CREATE TRIGGER full BEFORE INSERT ON ${table} WHEN new.isDemo = ${Number(table === "recipe")}
        BEGIN SELECT RAISE(ABORT, 'disk full'); END`,
@@ -159,7 +159,7 @@ it.each(["recipe", "setting"])(
 );
 
 it("still says at most after the session with the missing data is deleted", async () => {
-  const shop = await openSteadyShop(["A", "B"]);
+  const shop = await createSteadyShop(["A", "B"]);
   const { runs, recorder, analysis } = shop.workspace;
   const runId = shop.record();
   await shop.seconds(50);
@@ -172,5 +172,5 @@ it("still says at most after the session with the missing data is deleted", asyn
   const left = runEfficiency(await runs.get(runId));
   expect(left.efficiencyPct).toBeCloseTo(runEfficiency(whole).efficiencyPct, 9);
   expect(left.atMost).toBe(true);
-  expect(await analysis.runs(periodAt("day", whole.endedAt))).toMatchObject([{ atMost: true }]);
+  expect(await analysis.runs(periodAt("month", whole.endedAt))).toMatchObject([{ atMost: true }]);
 });

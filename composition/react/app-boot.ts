@@ -3,8 +3,8 @@ import { type Boot, startBoot } from "@/composition/boot";
 import { takeDeviceDuties } from "@/composition/device-duties";
 import type { RunningApp } from "@/composition/react/services-context";
 import { createStoredCache } from "@/composition/react/stored-cache";
-import type { SqlDriver } from "@/infrastructure/sqlite/driver";
-import { openExpoDriver } from "@/infrastructure/sqlite/expo-driver";
+import type { SqlDriver } from "@/infrastructure/sqlite/connection/driver";
+import { connectExpoDriver } from "@/infrastructure/sqlite/connection/expo-driver";
 
 async function runOn(sql: SqlDriver): Promise<RunningApp> {
   const { features } = appAdapters;
@@ -14,7 +14,7 @@ async function runOn(sql: SqlDriver): Promise<RunningApp> {
 }
 
 export const appBoot: Boot<RunningApp> = startBoot(async () => {
-  const sql = await openExpoDriver();
+  const sql = await connectExpoDriver();
   try {
     return await runOn(sql);
   } catch (error) {

@@ -1,6 +1,6 @@
 import { type QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { type Context, createContext, type ReactNode, useContext } from "react";
-import type { Services } from "@/composition/open-services";
+import type { Services } from "@/composition/services";
 import type { Workspace } from "@/composition/workspace";
 import { useSignal } from "@/core/react/use-signal";
 import type { DeviceFeatures } from "@/domain/ports/device-features";

@@ -1,7 +1,7 @@
 import { type Query, QueryClient } from "@tanstack/react-query";
 import debounce from "lodash.debounce";
 import { followWorkspace } from "@/composition/follow-workspace";
-import type { Services } from "@/composition/open-services";
+import type { Services } from "@/composition/services";
 
 const SAMPLES_REFRESH_MS = 3000;
 

@@ -1,5 +1,6 @@
+import type { Span } from "@/core/span";
 import { byJob, byPowder, byRecipe, type RunGroup, type Subject } from "@/domain/analysis/grouping";
-import { bucketsOf, type Period, type Span } from "@/domain/analysis/periods";
+import { bucketsOf, type Period } from "@/domain/analysis/periods";
 import { poolRuns, type RunPool } from "@/domain/analysis/pool";
 import { lacksWeight, type RunFacts } from "@/domain/analysis/run-facts";
 import { type Saving, savingWithin } from "@/domain/analysis/savings";

@@ -1,6 +1,6 @@
 import type { RunFacts } from "@/domain/analysis/run-facts";
+import type { NamedRef } from "@/domain/catalogue/entries";
 import { nameKey } from "@/domain/input/text-rule";
-import type { NamedRef } from "@/domain/recording/run";
 
 /** What a row of a breakdown stands for. `none` is no recipe, no job or no powder. */
 export type Subject = { kind: "named" | "none" | "mixed"; key: string; name: string };

@@ -1,10 +1,10 @@
-import type { Span } from "@/domain/analysis/periods";
+import type { Span } from "@/core/span";
 import { isWeighed, poolRuns, type RunPool } from "@/domain/analysis/pool";
 import { type Rate, RateSum } from "@/domain/analysis/rates";
 import type { GunFacts, RunFacts, RunWithGuns } from "@/domain/analysis/run-facts";
+import type { NamedRef } from "@/domain/catalogue/entries";
 import { byName } from "@/domain/catalogue/name-order";
 import type { AnalysisSource } from "@/domain/ports/analysis-source";
-import type { NamedRef } from "@/domain/recording/run";
 
 const HOUR_MS = 3_600_000;
 
@@ -25,29 +25,29 @@ export type GunReport = { guns: GunSummary[]; crews: Crew[] };
 
 /** One gun's sums so far. `crew` is the one list of shared racks that all its crew point to. */
 type GunSum = Pick<GunSummary, "runIds" | "powderKg" | "uncosted"> & {
-  device: NamedRef;
+  gun: NamedRef;
   alone: RunFacts[];
   perHour: RateSum;
   crew: RunFacts[] | null;
 };
 
-function emptySum(device: NamedRef): GunSum {
+function emptySum(gun: NamedRef): GunSum {
   const perHour = new RateSum();
-  return { device, runIds: [], powderKg: 0, uncosted: 0, alone: [], perHour, crew: null };
+  return { gun, runIds: [], powderKg: 0, uncosted: 0, alone: [], perHour, crew: null };
 }
 
 /** Runs come oldest first, so a gun goes by its latest name. */
-function addSession(sum: GunSum, run: RunFacts, gun: GunFacts): void {
-  sum.device = gun.device;
+function addSession(sum: GunSum, run: RunFacts, session: GunFacts): void {
+  sum.gun = session.gun;
   sum.runIds.push(run.id);
-  sum.powderKg += gun.powderKg;
-  if (gun.cost === null) sum.uncosted += 1;
+  sum.powderKg += session.powderKg;
+  if (session.cost === null) sum.uncosted += 1;
   // The rate is over counted time, so only a missing price lowers it, and not a gap.
-  else sum.perHour.add(run.currency, gun.cost, gun.countedMs / HOUR_MS, run.unpriced);
-  if (gun.coated && !run.shared && isWeighed(run)) sum.alone.push(run);
+  else sum.perHour.add(run.currency, session.cost, session.countedMs / HOUR_MS, run.unpriced);
+  if (session.coated && !run.shared && isWeighed(run)) sum.alone.push(run);
 }
 
-// Pooling each gun's shared racks by itself would show who missed a good rack as a worse gun.
+// Pooling each gun's shared racks by itself would show who missed a good rack as a worse session.
 function addSharedRack(run: RunFacts, coaters: readonly GunSum[], all: Map<string, GunSum>): void {
   const crew = coaters.find((sum) => sum.crew)?.crew ?? [];
   for (const coater of coaters) {
@@ -62,7 +62,7 @@ function addSharedRack(run: RunFacts, coaters: readonly GunSum[], all: Map<strin
 
 function crewsOf(sums: readonly GunSum[]): Crew[] {
   return [...new Set(sums.flatMap(({ crew }) => (crew ? [crew] : [])))].map((crew) => ({
-    guns: sums.filter((sum) => sum.crew === crew).map((sum) => sum.device),
+    guns: sums.filter((sum) => sum.crew === crew).map((sum) => sum.gun),
     pool: poolRuns(crew),
   }));
 }
@@ -73,23 +73,23 @@ export class GunComparison {
 
   add({ run, guns }: RunWithGuns): void {
     const coaters: GunSum[] = [];
-    for (const gun of guns) {
-      let sum = this.byId.get(gun.device.id);
+    for (const session of guns) {
+      let sum = this.byId.get(session.gun.id);
       if (!sum) {
-        sum = emptySum(gun.device);
-        this.byId.set(gun.device.id, sum);
+        sum = emptySum(session.gun);
+        this.byId.set(session.gun.id, sum);
       }
-      addSession(sum, run, gun);
-      if (gun.coated) coaters.push(sum);
+      addSession(sum, run, session);
+      if (session.coated) coaters.push(sum);
     }
     if (run.shared) addSharedRack(run, coaters, this.byId);
   }
 
   report(): GunReport {
-    const sums = [...this.byId.values()].sort((a, b) => byName(a.device, b.device));
+    const sums = [...this.byId.values()].sort((a, b) => byName(a.gun, b.gun));
     return {
-      guns: sums.map(({ device, alone, perHour, crew, ...totals }) => ({
-        ...device,
+      guns: sums.map(({ gun, alone, perHour, crew, ...totals }) => ({
+        ...gun,
         ...totals,
         alone: poolRuns(alone),
         costPerHour: perHour.rates(),

@@ -1,17 +1,17 @@
-import { QUARTER_MS } from "@/domain/recording/tally";
+import type { Span } from "@/core/span";
+import { QUARTER_MS } from "@/domain/samples/tally";
 
 export const GRAINS = ["hour", "day", "month"] as const;
 export type Grain = (typeof GRAINS)[number];
-
-/** From one instant up to, but not including, another. */
-export type Span = { fromMs: number; toMs: number };
 
 /** The local day, month or year that is shown by the hour, day or month. */
 export type Period = Span & { grain: Grain };
 
 type CalendarUnit = "day" | "month" | "year";
 
-const PERIOD_UNITS: Record<Grain, CalendarUnit> = { hour: "day", day: "month", month: "year" };
+/** Hours are shown a day at a time, days a month at a time, and months a year. */
+export const PERIOD_UNITS = { hour: "day", day: "month", month: "year" } as const;
+const GRAIN_WITHIN: Record<CalendarUnit, Grain> = { day: "hour", month: "day", year: "month" };
 
 // Each start is built from the calendar: adding to a day that began at 01:00 would keep that hour.
 function startOf(unit: CalendarUnit, instant: number, steps: number): number {
@@ -23,12 +23,12 @@ function startOf(unit: CalendarUnit, instant: number, steps: number): number {
 }
 
 /** The local day, month or year that holds this instant, or the one so many steps from it. */
-export function spanOf(unit: CalendarUnit, instant: number, steps = 0): Span {
-  return { fromMs: startOf(unit, instant, steps), toMs: startOf(unit, instant, steps + 1) };
-}
-
-export function periodAt(grain: Grain, instant: number, steps = 0): Period {
-  return { grain, ...spanOf(PERIOD_UNITS[grain], instant, steps) };
+export function periodAt(unit: CalendarUnit, instant: number, steps = 0): Period {
+  return {
+    grain: GRAIN_WITHIN[unit],
+    fromMs: startOf(unit, instant, steps),
+    toMs: startOf(unit, instant, steps + 1),
+  };
 }
 
 function hourIdentity(instant: number): string {
@@ -59,6 +59,3 @@ export function bucketsOf(period: Period): Span[] {
   }
   return buckets;
 }
-
-export const isWithin = (span: Span, instant: number): boolean =>
-  instant >= span.fromMs && instant < span.toMs;

@@ -1,6 +1,6 @@
 import { type Rate, RateSum } from "@/domain/analysis/rates";
 import type { RunFacts } from "@/domain/analysis/run-facts";
-import type { Purse } from "@/domain/costs/costs";
+import type { MoneyByCurrency } from "@/domain/costs/costs";
 import {
   cappedPct,
   type PooledEfficiency,
@@ -17,7 +17,7 @@ export type RunPool = PooledEfficiency & {
   reclaimedKg: number | null;
   utilisationPct: number | null;
   lostKg: number;
-  lostCost: Purse;
+  lostCost: MoneyByCurrency;
   costPerM2: Rate[];
   /** How many runs are weighed, and how many of those are of each kind. */
   counts: Record<"weighed" | Caution, number>;
@@ -29,8 +29,11 @@ type Caution = (typeof CAUTIONS)[number];
 export const isWeighed = (run: RunFacts): boolean => run.depositedKg !== null && run.sprayedKg > 0;
 
 /** The worth of some of each run's powder, at that run's own price. */
-export function powderWorth(runs: readonly RunFacts[], kg: (run: RunFacts) => number): Purse {
-  const worth: Purse = {};
+export function powderWorth(
+  runs: readonly RunFacts[],
+  kg: (run: RunFacts) => number,
+): MoneyByCurrency {
+  const worth: MoneyByCurrency = {};
   for (const run of runs) {
     if (run.powderPerKg === null) continue;
     worth[run.currency] = (worth[run.currency] ?? 0) + kg(run) * run.powderPerKg;

@@ -1,8 +1,9 @@
+import type { NamedRef } from "@/domain/catalogue/entries";
 import type { Currency } from "@/domain/costs/prices";
 import { coatedAreaM2 } from "@/domain/efficiency/deposit";
 import { runEfficiency } from "@/domain/efficiency/run-efficiency";
-import { runUsage, sessionUsage } from "@/domain/recording/figures";
-import type { NamedRef, RunRecord, SessionRecord } from "@/domain/recording/run";
+import { runUsage, sessionUsage } from "@/domain/runs/figures";
+import type { RunRecord, SessionRecord } from "@/domain/runs/run";
 
 /** `differs`: its guns held different recipes, so it stays out of comparisons of recipes. */
 type RunRecipe = SessionRecord["recipe"] | "differs";
@@ -35,7 +36,7 @@ export type RunFacts = {
 
 /** One gun's part of a completed run. */
 export type GunFacts = {
-  device: NamedRef;
+  gun: NamedRef;
   powderKg: number;
   /** It has a share of the rack's weight, or would have. */
   coated: boolean;
@@ -59,7 +60,7 @@ function recipeOf(run: RunRecord): RunRecipe {
 function gunFactsOf(run: RunRecord, session: SessionRecord): GunFacts {
   const { powderKg, countedMs, costs } = sessionUsage(run, session);
   return {
-    device: session.device,
+    gun: session.gun,
     powderKg,
     coated: session.coated && powderKg > 0,
     countedMs,

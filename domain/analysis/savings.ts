@@ -2,7 +2,7 @@ import { sumOf } from "@/core/numbers";
 import { byRecipe, type Subject } from "@/domain/analysis/grouping";
 import { powderWorth } from "@/domain/analysis/pool";
 import type { RunFacts } from "@/domain/analysis/run-facts";
-import type { Purse } from "@/domain/costs/costs";
+import type { MoneyByCurrency } from "@/domain/costs/costs";
 import { poolEfficiency } from "@/domain/efficiency/pooled-efficiency";
 
 export const SOUND_RUNS_NEEDED = 3;
@@ -12,7 +12,7 @@ const SAME_WITHIN_PCT = 0.05;
 export type Contender = { recipe: Subject; efficiencyPct: number; runIds: number[] };
 
 /** What a recipe's runs would have spared at the best recipe's efficiency, before reclaim. */
-export type Spared = Contender & { kg: number; cost: Purse; unpriced: boolean };
+export type Spared = Contender & { kg: number; cost: MoneyByCurrency; unpriced: boolean };
 
 export type Saving =
   | { kind: "tooFew"; sound: { recipe: Subject; runs: number }[] }

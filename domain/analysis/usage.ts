@@ -1,13 +1,14 @@
-import { bucketsOf, type Period, type Span } from "@/domain/analysis/periods";
-import { addToPurse, costsOf, type Purse } from "@/domain/costs/costs";
+import type { Span } from "@/core/span";
+import { bucketsOf, type Period } from "@/domain/analysis/periods";
+import { addMoney, costsOf, type MoneyByCurrency } from "@/domain/costs/costs";
 import { CURRENCIES, type Currency } from "@/domain/costs/prices";
 import type { AnalysisSource, PricedUsage } from "@/domain/ports/analysis-source";
-import type { Quantities } from "@/domain/recording/tally";
+import type { Quantities } from "@/domain/samples/tally";
 
 type UsageSum = Quantities & {
   /** Something was recorded, even if it was all zeros. */
   recorded: boolean;
-  cost: Record<"powder" | "air" | "energy" | "total", Purse>;
+  cost: Record<"powder" | "air" | "energy" | "total", MoneyByCurrency>;
   /** The currencies whose cost is a lower bound, for missing data or a missing price. */
   atLeast: readonly Currency[];
   /** Something was used that has no price. */
@@ -33,8 +34,8 @@ const NOTHING_USED: UsageSum = {
 
 function addUsage(sum: UsageSum, { used, prices, incomplete, open }: PricedUsage): UsageSum {
   const costs = costsOf(used, prices);
-  const plus = (kind: keyof UsageSum["cost"]): Purse =>
-    addToPurse(sum.cost[kind], costs.currency, costs[kind]);
+  const plus = (kind: keyof UsageSum["cost"]): MoneyByCurrency =>
+    addMoney(sum.cost[kind], costs.currency, costs[kind]);
   // A run without any price belongs to no currency, so each one's total lacks it.
   const understates = (currency: Currency): boolean =>
     (incomplete || costs.unpriced) && (currency === costs.currency || costs.total === null);

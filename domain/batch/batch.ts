@@ -38,12 +38,8 @@ export function canRetry({ outcome, overtaken }: GunResult): boolean {
 }
 
 /** The batch failed on this gun, which has neither taken the values after all nor been sent others. */
-export function missedChange(
-  batch: Batch | null,
-  deviceId: string,
-  held: Setpoints | null,
-): boolean {
-  const result = batch?.results.find((one) => one.deviceId === deviceId);
+export function missedChange(batch: Batch | null, serial: string, held: Setpoints | null): boolean {
+  const result = batch?.results.find((one) => one.serial === serial);
   if (!result || isApplied(result) || isWaiting(result) || result.overtaken) return false;
   return result.omission !== null || held === null || !holdsAllOf(held, result.change);
 }
@@ -69,10 +65,10 @@ export function turnedAtGun({ before, change }: GunOrder, held: Setpoints | null
 
 /** Puts back the fields that the batch changed; null for a gun that it cannot have changed. */
 export function restoringOrder(result: GunResult, held: Setpoints | null): GunOrder | null {
-  const { deviceId, before, change } = result;
+  const { serial, before, change } = result;
   if (!before || !result.mayHaveLanded || holdsAllOf(before, change)) return null;
   const previous = sameFieldsOf(before, change);
-  const order = { deviceId, before: held, presetId: result.presetBefore };
+  const order = { serial, before: held, presetId: result.presetBefore };
   return result.overtaken || turnedAtGun(result, held)
     ? { ...order, change: {}, omission: "changedSince" }
     : { ...order, change: previous, omission: null };

@@ -1,4 +1,4 @@
-import type { BatchDesks } from "@/domain/batch/batch-desk";
+import type { BatchSenders } from "@/domain/batch/batch-sender";
 import { runsOfGroup } from "@/domain/batch/group-runs";
 import type { BoothSetup } from "@/domain/catalogue/entries";
 import type { Presets } from "@/domain/catalogue/presets";
@@ -21,7 +21,7 @@ type Needs = Pick<Catalogues, "groups" | "setups"> & {
   fleet: Pick<Fleet, "gun">;
   recorder: Pick<Recorder, "openRuns" | "runOf">;
   presets: Pick<Presets, "prefer">;
-  batches: BatchDesks;
+  batches: BatchSenders;
 };
 
 /** Blank without a link, since the gun may have been turned to other values meanwhile. */
@@ -47,9 +47,9 @@ export function createGroupActions(needs: Needs): GroupActions {
     },
 
     async saveSetup({ id, name, groupId }) {
-      const held = (groups.find(groupId)?.deviceIds ?? []).flatMap((deviceId) => {
-        const values = heldNow(fleet.gun(deviceId));
-        return values ? [[deviceId, values] as const] : [];
+      const held = (groups.find(groupId)?.serials ?? []).flatMap((serial) => {
+        const values = heldNow(fleet.gun(serial));
+        return values ? [[serial, values] as const] : [];
       });
       const kept = id === undefined ? undefined : setups.find(id)?.setpoints;
       const setpoints = { ...kept, ...Object.fromEntries(held) };

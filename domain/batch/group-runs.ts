@@ -1,17 +1,17 @@
 import type { GunGroup } from "@/domain/catalogue/entries";
 import type { OpenRun } from "@/domain/recording/recorder";
-import { isOpenSession, type RunRecord } from "@/domain/recording/run";
+import { isOpenSession, type RunRecord } from "@/domain/runs/run";
 
 /** The open runs that touch a group. */
 export type GroupRuns = {
   /** Started from this group's board. */
   own: OpenRun | null;
   /** Started elsewhere, with the members that each one holds. */
-  others: readonly { run: OpenRun; deviceIds: readonly string[] }[];
+  others: readonly { run: OpenRun; serials: readonly string[] }[];
 };
 
 /** A member's part in recording. `leftOut` is a gun that the group's run was started without. */
-export type Standing =
+export type MemberState =
   | { kind: "noRun" | "recording" | "interrupted" | "notRecorded" | "leftOut" }
   | { kind: "elsewhere"; run: RunRecord };
 
@@ -21,18 +21,18 @@ export function runsOfGroup(group: GunGroup, openRuns: readonly OpenRun[]): Grou
     .filter((run) => run !== own)
     .map((run) => ({
       run,
-      deviceIds: group.deviceIds.filter((id) =>
-        run.record.sessions.some((session) => session.device.id === id && isOpenSession(session)),
+      serials: group.serials.filter((id) =>
+        run.record.sessions.some((session) => session.gun.id === id && isOpenSession(session)),
       ),
     }))
-    .filter(({ deviceIds }) => deviceIds.length > 0);
+    .filter(({ serials }) => serials.length > 0);
   return { own, others };
 }
 
-export function standingOf(deviceId: string, { own, others }: GroupRuns): Standing {
-  const holder = others.find(({ deviceIds }) => deviceIds.includes(deviceId));
+export function memberStateOf(serial: string, { own, others }: GroupRuns): MemberState {
+  const holder = others.find(({ serials }) => serials.includes(serial));
   if (holder) return { kind: "elsewhere", run: holder.run.record };
   if (!own) return { kind: "noRun" };
-  const state = own.record.sessions.find((session) => session.device.id === deviceId)?.state;
+  const state = own.record.sessions.find((session) => session.gun.id === serial)?.state;
   return { kind: state === undefined || state === "completed" ? "leftOut" : state };
 }

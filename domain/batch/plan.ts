@@ -23,7 +23,7 @@ export type BatchAction =
 type Omission = "notInSetup" | "valuesUnknown" | "changedSince";
 
 export type GunOrder = {
-  deviceId: string;
+  serial: string;
   /** What the gun last reported, if it ever has. */
   before: Setpoints | null;
   /** Absolute values at the gun's resolution; empty with an omission. */
@@ -77,7 +77,7 @@ export function planBatch(action: BatchAction, guns: readonly Gun[]): BatchPlan 
     const omission = typeof wanted === "string" ? wanted : null;
     const change = typeof wanted === "string" ? {} : atGunResolution(wanted);
     return {
-      deviceId: id,
+      serial: id,
       before: gun.setpoints,
       change,
       omission,

@@ -3,19 +3,9 @@ import type { Setpoints } from "@/domain/guns/gun";
 export const NAME_MAX_LENGTH = 40;
 export const FAVOURITES_MAX = 8;
 
-export type Device = {
-  /** The serial number: a gun is known by it, and `bleId` is only a hint. */
-  id: string;
-  bleId: string;
-  name: string;
-  firmware: string;
-  favourite: boolean;
-  lastSeenAt: number | null;
-};
-
 export type Recipe = Setpoints & { id: string; name: string };
 
-export type GunGroup = { id: string; name: string; deviceIds: readonly string[] };
+export type GunGroup = { id: string; name: string; serials: readonly string[] };
 
 /** Each gun's own setpoints under one name. */
 export type BoothSetup = {
@@ -31,3 +21,6 @@ export type Powder = {
   pricePerKg: number | null;
   densityGcm3: number | null;
 };
+
+/** Something's id with the name that it had at the time, which later edits do not change. */
+export type NamedRef = { id: string; name: string };

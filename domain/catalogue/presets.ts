@@ -1,8 +1,7 @@
 import { createSignal, type Signal } from "@/core/signal";
-import type { BoothSetup, Recipe } from "@/domain/catalogue/entries";
+import type { BoothSetup, NamedRef, Recipe } from "@/domain/catalogue/entries";
 import { SETPOINT_DECIMALS, SETPOINT_FIELDS, type Setpoints } from "@/domain/guns/gun";
 import type { Catalogues, Stored } from "@/domain/ports/catalogue";
-import type { NamedRef } from "@/domain/recording/run";
 
 /** Recipes and booth setups, which count alike for badges and comparisons. */
 export type PresetBook = {
@@ -17,7 +16,7 @@ export type PresetBook = {
 
 export type Presets = Signal<PresetBook> & {
   /** Call when a recipe or a setup is sent to these guns. */
-  prefer(deviceIds: readonly string[], presetId: string): void;
+  prefer(serials: readonly string[], presetId: string): void;
 };
 
 export const sameSetpoints = (a: Setpoints, b: Setpoints): boolean =>
@@ -26,15 +25,15 @@ export const sameSetpoints = (a: Setpoints, b: Setpoints): boolean =>
   );
 
 /** The preset whose values a gun reports; blank when it holds none. */
-export function presetHeld(book: PresetBook, deviceId: string, held: Setpoints): NamedRef | null {
+export function presetHeld(book: PresetBook, serial: string, held: Setpoints): NamedRef | null {
   const matches = [
     ...book.recipes.filter((recipe) => sameSetpoints(recipe, held)),
     ...book.setups.filter((setup) => {
-      const own = setup.setpoints[deviceId];
+      const own = setup.setpoints[serial];
       return own !== undefined && sameSetpoints(own, held);
     }),
   ];
-  const sent = book.preferred[deviceId]?.find((id) => matches.some((match) => match.id === id));
+  const sent = book.preferred[serial]?.find((id) => matches.some((match) => match.id === id));
   const preset = matches.find((match) => match.id === sent) ?? matches[0];
   return preset ? { id: preset.id, name: preset.name } : null;
 }
@@ -53,12 +52,12 @@ export function createPresets(
   return {
     get: book.get,
     watch: book.watch,
-    prefer(deviceIds, presetId) {
-      const earlier = (deviceId: string): string[] =>
-        (book.get().preferred[deviceId] ?? []).filter(
+    prefer(serials, presetId) {
+      const earlier = (serial: string): string[] =>
+        (book.get().preferred[serial] ?? []).filter(
           (id) => id !== presetId && (recipes.find(id) ?? setups.find(id)),
         );
-      const change = Object.fromEntries(deviceIds.map((id) => [id, [presetId, ...earlier(id)]]));
+      const change = Object.fromEntries(serials.map((id) => [id, [presetId, ...earlier(id)]]));
       book.set({ ...book.get(), preferred: { ...book.get().preferred, ...change } });
       // A tie-break that was not stored must not hold up a command, or fail it.
       stored.update(change).catch(() => undefined);

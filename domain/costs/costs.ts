@@ -1,6 +1,6 @@
 import { sumOf } from "@/core/numbers";
 import type { Currency, Prices } from "@/domain/costs/prices";
-import type { Quantities } from "@/domain/recording/tally";
+import type { Quantities } from "@/domain/samples/tally";
 
 export type Costs = {
   currency: Currency;
@@ -14,7 +14,7 @@ export type Costs = {
 };
 
 /** Currencies are never added or converted. */
-export type Purse = Partial<Record<Currency, number>>;
+export type MoneyByCurrency = Partial<Record<Currency, number>>;
 
 export const priced = (quantity: number | null, price: number | null): number | null =>
   quantity === null || price === null ? null : quantity * price;
@@ -37,6 +37,10 @@ export function costsOf(used: Quantities, prices: Prices): Costs {
   };
 }
 
-export function addToPurse(purse: Purse, currency: Currency, amount: number | null): Purse {
-  return amount === null ? purse : { ...purse, [currency]: (purse[currency] ?? 0) + amount };
+export function addMoney(
+  money: MoneyByCurrency,
+  currency: Currency,
+  amount: number | null,
+): MoneyByCurrency {
+  return amount === null ? money : { ...money, [currency]: (money[currency] ?? 0) + amount };
 }

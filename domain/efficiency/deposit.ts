@@ -1,5 +1,5 @@
 import { quotient } from "@/core/numbers";
-import type { WeighIn } from "@/domain/efficiency/weigh-in";
+import type { WeighIn } from "@/domain/runs/weigh-in";
 
 /** Rejects were coated too, so they count. */
 export function coatedAreaM2({ parts, areaM2 }: WeighIn): number | null {

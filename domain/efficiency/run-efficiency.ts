@@ -3,9 +3,9 @@ import { priced } from "@/domain/costs/costs";
 import { coatedAreaM2, filmMassKg, meanFilmUm, rackDepositKg } from "@/domain/efficiency/deposit";
 import { cappedPct } from "@/domain/efficiency/pooled-efficiency";
 import { type WeighInProblem, weighInProblems } from "@/domain/efficiency/weigh-in-problems";
-import { isUnaccountedFor, runUsage, sessionUsage } from "@/domain/recording/figures";
-import type { RunRecord, SessionRecord } from "@/domain/recording/run";
-import { quantitiesOf } from "@/domain/recording/tally";
+import { isUnaccountedFor, runUsage, sessionUsage } from "@/domain/runs/figures";
+import type { RunRecord, SessionRecord } from "@/domain/runs/run";
+import { quantitiesOf } from "@/domain/samples/tally";
 
 /** One gun's part of the rack. All blank for an unticked gun, or one without powder. */
 type SessionEfficiency = {

@@ -1,5 +1,5 @@
 import { rackDepositKg } from "@/domain/efficiency/deposit";
-import type { WeighIn } from "@/domain/efficiency/weigh-in";
+import type { WeighIn } from "@/domain/runs/weigh-in";
 
 /** Figures that cannot all be true. They are kept as typed, and explained. */
 export type WeighInProblem =

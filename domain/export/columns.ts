@@ -1,7 +1,7 @@
 import { runEfficiency } from "@/domain/efficiency/run-efficiency";
 import type { Timestamps } from "@/domain/export/timestamps";
-import { runUsage, sessionUsage } from "@/domain/recording/figures";
-import type { RunRecord, SessionRecord } from "@/domain/recording/run";
+import { runUsage, sessionUsage } from "@/domain/runs/figures";
+import type { RunRecord, SessionRecord } from "@/domain/runs/run";
 import { denoised } from "@/domain/units/rounding";
 
 export type Cell = string | number | boolean | null;
@@ -34,8 +34,8 @@ export function identityOf(run: RunRecord, session: SessionRecord): Cells {
   return {
     run_id: run.id,
     session_id: session.id,
-    device: session.device.name,
-    device_serial: session.device.id,
+    device: session.gun.name,
+    device_serial: session.gun.id,
     state: stateOf(session),
     incomplete: run.endedAt === null || sessionUsage(run, session).incomplete,
   };

@@ -1,9 +1,9 @@
-import type { DateRange } from "@/domain/history/history-filter";
+import type { SpanBounds } from "@/core/span";
 
 /** Which sessions go into the file. */
-export type ExportScope = DateRange & {
+export type ExportScope = SpanBounds & {
   /** Blank takes every gun. */
-  deviceIds: readonly string[] | null;
+  serials: readonly string[] | null;
 };
 
 export type ExportContent = "summaries" | "samples";
@@ -24,5 +24,5 @@ export type ExportCount = {
   unrecordedSessions: number;
 };
 
-export const takesDevice = ({ deviceIds }: ExportScope, deviceId: string): boolean =>
-  deviceIds?.includes(deviceId) ?? true;
+export const takesGun = ({ serials }: ExportScope, serial: string): boolean =>
+  serials?.includes(serial) ?? true;

@@ -54,7 +54,7 @@ export function createExporter({ source, files, clock, recorder }: Needs): Expor
       exported_utc: times.utc(clock.now()),
       from_utc: request.fromMs === null ? null : times.utc(request.fromMs),
       until_utc: request.toMs === null ? null : times.utc(request.toMs),
-      device_serials: request.deviceIds,
+      device_serials: request.serials,
     };
     return jsonLayout(request.content, about, times);
   }

@@ -2,7 +2,7 @@ import { unparse } from "papaparse";
 import { type Cell, type Cells, SAMPLE_COLUMNS } from "@/domain/export/columns";
 import type { CsvDialect, ExportContent } from "@/domain/export/export-request";
 import type { Timestamps } from "@/domain/export/timestamps";
-import { measuresOf, type Sample } from "@/domain/recording/sample";
+import { measuresOf, type Sample } from "@/domain/samples/sample";
 
 type SessionCells = { identity: Cells; summary: Cells; startedAt: number };
 

@@ -1,11 +1,11 @@
 import { identityOf, summariesOf } from "@/domain/export/columns";
-import { type ExportRequest, takesDevice } from "@/domain/export/export-request";
+import { type ExportRequest, takesGun } from "@/domain/export/export-request";
 import type { FileLayout } from "@/domain/export/layouts";
 import type { Timestamps } from "@/domain/export/timestamps";
 import type { OutgoingFile } from "@/domain/ports/device-features";
 import type { ExportSnapshot, ExportSource } from "@/domain/ports/export-source";
-import type { RunRecord, SessionRecord } from "@/domain/recording/run";
-import type { Sample } from "@/domain/recording/sample";
+import type { RunRecord, SessionRecord } from "@/domain/runs/run";
+import type { Sample } from "@/domain/samples/sample";
 
 const PAGE_SAMPLES = 1000;
 /** This much text is written at once, and then the screen and the recorder get their turn. */
@@ -72,7 +72,7 @@ export async function writeSessions(writing: Writing): Promise<number> {
   }
 
   async function addRun(run: RunRecord): Promise<void> {
-    const sessions = run.sessions.filter(({ device }) => takesDevice(request, device.id));
+    const sessions = run.sessions.filter(({ gun }) => takesGun(request, gun.id));
     if (sessions.length === 0) return;
     const summaryOf = summariesOf(run, times);
     for (const session of sessions) {

@@ -1,6 +1,6 @@
 import type { Cancel, Signal } from "@/core/signal";
-import type { Device } from "@/domain/catalogue/entries";
 import type { Gun } from "@/domain/guns/gun";
+import type { PairedGun } from "@/domain/guns/paired-gun";
 
 /** `unknown` until the radio is first needed; `blocked` is denied for good. */
 export type RadioStatus =
@@ -12,9 +12,9 @@ export type NearbyGun = { bleId: string; name: string; rssi: number; serial?: st
 export type ScanState = { scanning: boolean; failed: boolean; nearby: readonly NearbyGun[] };
 
 export type PairOutcome =
-  | { status: "paired"; device: Device }
+  | { status: "paired"; gun: PairedGun }
   /** Its serial is in the list already, under this device's name. */
-  | { status: "known"; device: Device }
+  | { status: "known"; gun: PairedGun }
   | { status: "unreachable" };
 
 /** Holds a link to every known gun, and follows the device catalogue as it changes. */

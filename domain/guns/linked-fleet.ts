@@ -1,6 +1,5 @@
 import type { TimeSource } from "@/core/clock";
 import { cancelAll } from "@/core/signal";
-import type { Device } from "@/domain/catalogue/entries";
 import type { Fleet, PairOutcome } from "@/domain/guns/fleet";
 import { createLinkedGun, type LinkedGun } from "@/domain/guns/linked-gun";
 import { createLinkKeeper } from "@/domain/guns/links/link-keeper";
@@ -12,6 +11,7 @@ import {
   newSlot,
 } from "@/domain/guns/links/link-slot";
 import { createNearbyScan } from "@/domain/guns/nearby-scan";
+import type { PairedGun } from "@/domain/guns/paired-gun";
 import type { Catalogue } from "@/domain/ports/catalogue";
 import type { RadioAccess } from "@/domain/ports/gun-link";
 import type { GunChannel, GunPort } from "@/domain/ports/gun-port";
@@ -19,11 +19,11 @@ import type { GunChannel, GunPort } from "@/domain/ports/gun-port";
 type FleetParts = {
   port: GunPort;
   access: RadioAccess;
-  devices: Catalogue<Device>;
+  pairedGuns: Catalogue<PairedGun>;
   clock: TimeSource;
 };
 
-export function createLinkedFleet({ port, access, devices, clock }: FleetParts): Fleet {
+export function createLinkedFleet({ port, access, pairedGuns, clock }: FleetParts): Fleet {
   const guns = new Map<string, LinkedGun>();
   const focuses = new Set<readonly string[]>();
   let recording: readonly string[] = [];
@@ -36,7 +36,7 @@ export function createLinkedFleet({ port, access, devices, clock }: FleetParts):
     port,
     access,
     clock,
-    isKnown: ({ serial }) => serial !== undefined && devices.find(serial) !== undefined,
+    isKnown: ({ serial }) => serial !== undefined && pairedGuns.find(serial) !== undefined,
   });
 
   function gun(id: string): LinkedGun {
@@ -49,7 +49,7 @@ export function createLinkedFleet({ port, access, devices, clock }: FleetParts):
     const { identity, lastSeenAt } = state.get();
     if (closed || !identity) return;
     // These are hints that the next connection writes again, so a failed write costs nothing.
-    devices.update(id, { bleId, firmware: identity.firmware, lastSeenAt }).catch(() => {});
+    pairedGuns.update(id, { bleId, firmware: identity.firmware, lastSeenAt }).catch(() => {});
   }
 
   function rankOf(id: string): number {
@@ -59,7 +59,7 @@ export function createLinkedFleet({ port, access, devices, clock }: FleetParts):
 
   /** Brings the slots in line with the catalogue, the radio and the priorities. */
   function reconcile(): void {
-    const known = closed ? [] : devices.get();
+    const known = closed ? [] : pairedGuns.get();
     for (const { id, lastSeenAt } of known) {
       if (gun(id).state.get().lastSeenAt === null) gun(id).show({ lastSeenAt });
     }
@@ -84,14 +84,14 @@ export function createLinkedFleet({ port, access, devices, clock }: FleetParts):
   async function enrol(channel: GunChannel, bleId: string, name: string): Promise<PairOutcome> {
     const { serial: id, firmware } = channel.identity;
     try {
-      const known = devices.find(id);
+      const known = pairedGuns.find(id);
       const fresh = { id, bleId, name, firmware, favourite: false, lastSeenAt: clock.now() };
-      const device = known ?? (await devices.save(fresh));
+      const pairedGun = known ?? (await pairedGuns.save(fresh));
       const slot = slots.find((one) => one.id === id && !isLinked(one));
       if (slot) keeper.adopt(Object.assign(slot, { bleId }), channel);
       else await channel.close();
       nearby.unlist(bleId);
-      return { status: known ? "known" : "paired", device };
+      return { status: known ? "known" : "paired", gun: pairedGun };
     } catch (failure) {
       await channel.close();
       throw failure;
@@ -102,14 +102,14 @@ export function createLinkedFleet({ port, access, devices, clock }: FleetParts):
     if (access.status.get() !== "ready") await access.request();
     return keeper.takeTurn(async (reach) => {
       const holder = slots.find((slot) => slot.bleId === bleId && isLinked(slot));
-      const device = holder && devices.find(holder.id);
-      if (device) return { status: "known", device };
+      const pairedGun = holder && pairedGuns.find(holder.id);
+      if (pairedGun) return { status: "known", gun: pairedGun };
       const channel = closed ? null : await reach(bleId);
       return channel ? enrol(channel, bleId, name) : { status: "unreachable" };
     });
   }
 
-  const subscriptions = [devices.watch(reconcile), access.status.watch(reconcile)];
+  const subscriptions = [pairedGuns.watch(reconcile), access.status.watch(reconcile)];
   reconcile();
 
   return {

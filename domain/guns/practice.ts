@@ -6,7 +6,7 @@ export type PracticeFault = (typeof PRACTICE_FAULTS)[number];
 
 /** Faults that a trainee can give a demo gun. They last until the demo is closed. */
 export type Practice = {
-  has(deviceId: string, fault: PracticeFault): boolean;
-  set(deviceId: string, fault: PracticeFault, present: boolean): void;
-  watch(deviceId: string, listener: () => void): Cancel;
+  has(serial: string, fault: PracticeFault): boolean;
+  set(serial: string, fault: PracticeFault, present: boolean): void;
+  watch(serial: string, listener: () => void): Cancel;
 };

@@ -1,20 +1,18 @@
-import { lastInstantOf } from "@/domain/recording/figures";
-import type { RunRecord } from "@/domain/recording/run";
+import type { SpanBounds } from "@/core/span";
+import { lastInstantOf } from "@/domain/runs/figures";
+import type { RunRecord } from "@/domain/runs/run";
 
-/** From `fromMs` up to, but without, `toMs`. A blank side is open. */
-export type DateRange = { fromMs: number | null; toMs: number | null };
-
-export type HistoryFilter = DateRange & {
-  deviceId: string | null;
+export type HistoryFilter = SpanBounds & {
+  serial: string | null;
   groupId: string | null;
   needsWeight: boolean;
 };
 
-export const ALL_DATES: DateRange = { fromMs: null, toMs: null };
+export const ALL_DATES: SpanBounds = { fromMs: null, toMs: null };
 
 export const NO_FILTER: HistoryFilter = {
   ...ALL_DATES,
-  deviceId: null,
+  serial: null,
   groupId: null,
   needsWeight: false,
 };
@@ -22,13 +20,13 @@ export const NO_FILTER: HistoryFilter = {
 export const isFiltered = (filter: HistoryFilter): boolean =>
   Object.values(filter).some((value) => value !== null && value !== false);
 
-export const boundsOf = ({ fromMs, toMs }: DateRange): [fromMs: number, toMs: number] => [
+export const boundsOf = ({ fromMs, toMs }: SpanBounds): [fromMs: number, toMs: number] => [
   fromMs ?? Number.MIN_SAFE_INTEGER,
   toMs ?? Number.MAX_SAFE_INTEGER,
 ];
 
 /** A run belongs to the period in which it ended; an open one, to where it has got. */
-export function fallsIn(run: RunRecord, range: DateRange): boolean {
+export function fallsIn(run: RunRecord, range: SpanBounds): boolean {
   const [fromMs, toMs] = boundsOf(range);
   const at = lastInstantOf(run);
   return at >= fromMs && at < toMs;
@@ -36,11 +34,11 @@ export function fallsIn(run: RunRecord, range: DateRange): boolean {
 
 /** An open run needs no weight yet. */
 export function admitsOpenRun(filter: HistoryFilter, run: RunRecord): boolean {
-  const { deviceId, groupId, needsWeight } = filter;
+  const { serial, groupId, needsWeight } = filter;
   return (
     !needsWeight &&
     fallsIn(run, filter) &&
     (groupId === null || run.group?.id === groupId) &&
-    (deviceId === null || run.sessions.some((session) => session.device.id === deviceId))
+    (serial === null || run.sessions.some((session) => session.gun.id === serial))
   );
 }

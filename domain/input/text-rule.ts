@@ -1,6 +1,6 @@
 import { NAME_MAX_LENGTH } from "@/domain/catalogue/entries";
 import type { Verdict } from "@/domain/input/parse-number";
-import { NOTE_MAX_LENGTH } from "@/domain/recording/run";
+import { NOTE_MAX_LENGTH } from "@/domain/runs/run";
 
 export type TextRule = {
   maxLength: number;

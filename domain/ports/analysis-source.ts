@@ -1,7 +1,7 @@
-import type { Span } from "@/domain/analysis/periods";
+import type { Span } from "@/core/span";
 import type { RunFacts, RunWithGuns } from "@/domain/analysis/run-facts";
 import type { Prices } from "@/domain/costs/prices";
-import type { Quantities } from "@/domain/recording/tally";
+import type { Quantities } from "@/domain/samples/tally";
 
 /** What was used in one bucket by the runs that have these prices. */
 export type PricedUsage = {

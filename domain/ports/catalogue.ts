@@ -1,6 +1,7 @@
 import type { Signal } from "@/core/signal";
-import type { BoothSetup, Device, GunGroup, Powder, Recipe } from "@/domain/catalogue/entries";
+import type { BoothSetup, GunGroup, Powder, Recipe } from "@/domain/catalogue/entries";
 import type { Prices } from "@/domain/costs/prices";
+import type { PairedGun } from "@/domain/guns/paired-gun";
 
 /** A short list kept in memory, sorted by name. It changes only after a write has succeeded. */
 export type Catalogue<Entry extends { id: string }> = Signal<readonly Entry[]> & {
@@ -21,7 +22,7 @@ export type PriceList = Signal<Prices> & {
 };
 
 export type Catalogues = {
-  devices: Catalogue<Device>;
+  pairedGuns: Catalogue<PairedGun>;
   recipes: Catalogue<Recipe>;
   groups: Catalogue<GunGroup>;
   setups: Catalogue<BoothSetup>;

@@ -1,6 +1,6 @@
 import type { ExportCount, ExportScope } from "@/domain/export/export-request";
-import type { RunRecord } from "@/domain/recording/run";
-import type { Sample } from "@/domain/recording/sample";
+import type { RunRecord } from "@/domain/runs/run";
+import type { Sample } from "@/domain/samples/sample";
 
 /** What was stored at one instant. Runs that start or grow after it add nothing. */
 export type ExportSnapshot = {

@@ -1,6 +1,6 @@
-import type { Mark, RunRecord, SessionRecord } from "@/domain/recording/run";
-import type { Sample } from "@/domain/recording/sample";
-import type { Tally } from "@/domain/recording/tally";
+import type { Mark, RunRecord, SessionRecord } from "@/domain/runs/run";
+import type { Sample } from "@/domain/samples/sample";
+import type { Tally } from "@/domain/samples/tally";
 
 /** A session's new samples, with its totals as they stand after them. */
 export type SessionProgress = {
@@ -11,7 +11,7 @@ export type SessionProgress = {
 };
 
 /** All that happened to one run since its last batch. */
-export type RecordingBatch = {
+export type RunWrite = {
   runId: number;
   /** Present when more than its totals changed. */
   changedRun: RunRecord | null;
@@ -30,6 +30,6 @@ export type StoredOpenRuns = {
 export type RecordingStore = {
   nextId(kind: "run" | "session"): number;
   /** All of it or none, in order. */
-  commit(batches: readonly RecordingBatch[]): Promise<void>;
+  commit(writes: readonly RunWrite[]): Promise<void>;
   loadOpenRuns(): Promise<StoredOpenRuns>;
 };

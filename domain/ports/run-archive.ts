@@ -1,6 +1,6 @@
-import type { WeighIn } from "@/domain/efficiency/weigh-in";
 import type { Measures } from "@/domain/guns/gun";
-import type { Mark, RunEdit, RunRecord } from "@/domain/recording/run";
+import type { Mark, RunEdit, RunRecord } from "@/domain/runs/run";
+import type { WeighIn } from "@/domain/runs/weigh-in";
 
 /** The lowest and highest value between two samples' offsets; one sample when those are equal. */
 export type TracePoint = { fromMs: number; toMs: number; min: number; max: number };

@@ -1,5 +1,6 @@
+import type { NamedRef } from "@/domain/catalogue/entries";
 import type { HistoryFilter } from "@/domain/history/history-filter";
-import type { NamedRef, RunRecord } from "@/domain/recording/run";
+import type { RunRecord } from "@/domain/runs/run";
 
 /** A place in the list, which stays valid while runs are added and deleted. */
 export type HistoryKey = { endedAt: number; runId: number };
@@ -7,7 +8,7 @@ export type HistoryKey = { endedAt: number; runId: number };
 export type HistoryPage = { runs: RunRecord[]; next: HistoryKey | null };
 
 /** Every gun and group that has a run, under the name of its latest one. */
-export type RecordedNames = { devices: NamedRef[]; groups: NamedRef[] };
+export type RecordedNames = { guns: NamedRef[]; groups: NamedRef[] };
 
 /** Lists of completed runs, the last to end first. */
 export type RunHistory = {

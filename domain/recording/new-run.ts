@@ -1,20 +1,20 @@
 import type { Signal } from "@/core/signal";
 import { type Prices, pricesWithPowder } from "@/domain/costs/prices";
-import { BLANK_WEIGH_IN } from "@/domain/efficiency/weigh-in";
 import type { Catalogues } from "@/domain/ports/catalogue";
 import type { RecordingStore } from "@/domain/ports/recording-store";
 import type { RackChanges, StartRequest } from "@/domain/recording/recorder";
-import type { RunRecord } from "@/domain/recording/run";
-import { emptyTally } from "@/domain/recording/tally";
+import type { RunRecord } from "@/domain/runs/run";
+import { BLANK_WEIGH_IN } from "@/domain/runs/weigh-in";
+import { emptyTally } from "@/domain/samples/tally";
 
-export type RunSources = Pick<Catalogues, "devices" | "groups" | "powders"> & {
+export type RunSources = Pick<Catalogues, "pairedGuns" | "groups" | "powders"> & {
   prices: Signal<Prices>;
   store: Pick<RecordingStore, "nextId">;
 };
 
 /** A run as it stands at Start: the guns named in `recording` record, the others are only listed. */
 export function newRun(
-  { devices, groups, powders, prices, store }: RunSources,
+  { pairedGuns, groups, powders, prices, store }: RunSources,
   request: StartRequest,
   recording: readonly string[],
   startedAt: number,
@@ -38,9 +38,9 @@ export function newRun(
     },
     note: "",
     deleted: { sessions: 0, coatedKg: 0, hidPowder: false },
-    sessions: [...new Set(request.deviceIds)].map((id) => ({
+    sessions: [...new Set(request.serials)].map((id) => ({
       id: store.nextId("session"),
-      device: { id, name: devices.find(id)?.name ?? id },
+      gun: { id, name: pairedGuns.find(id)?.name ?? id },
       state: recording.includes(id) ? "recording" : "notRecorded",
       startedAt,
       endedAt: null,
@@ -58,12 +58,12 @@ export function newRun(
 /** The weight before coating is the one thing that does not carry over. */
 export function requestAfter(last: RunRecord, changes: RackChanges): StartRequest {
   const {
-    deviceIds = last.sessions.map((session) => session.device.id),
+    serials = last.sessions.map((session) => session.gun.id),
     job = last.job,
     powderId = last.powder?.id,
     beforeKg,
   } = changes;
-  return { deviceIds, group: last.group ?? undefined, job, powderId, beforeKg };
+  return { serials, group: last.group ?? undefined, job, powderId, beforeKg };
 }
 
 /** An open run follows Settings. If its powder was deleted meanwhile, it keeps that one's price. */

@@ -1,6 +1,6 @@
 import { type PresetBook, presetHeld, sameSetpoints } from "@/domain/catalogue/presets";
 import type { Setpoints } from "@/domain/guns/gun";
-import type { Mark, SessionRecord } from "@/domain/recording/run";
+import type { Mark, SessionRecord } from "@/domain/runs/run";
 
 const DOMINANT_TENTHS = 9;
 
@@ -8,13 +8,13 @@ type SetpointsMark = Extract<Mark, { kind: "setpoints" }>;
 
 /** Which setpoints and recipes a session held, and for how much of its powder. */
 export class RecipeTrail {
-  private readonly deviceId: string;
+  private readonly serial: string;
   private readonly changes: SetpointsMark[];
   private seenSetpoints: Setpoints | null = null;
   private seenBook: PresetBook | null = null;
 
-  constructor(deviceId: string, marks: readonly Mark[]) {
-    this.deviceId = deviceId;
+  constructor(serial: string, marks: readonly Mark[]) {
+    this.serial = serial;
     this.changes = marks.filter((mark) => mark.kind === "setpoints");
   }
 
@@ -28,7 +28,7 @@ export class RecipeTrail {
     if (!setpoints || (setpoints === this.seenSetpoints && book === this.seenBook)) return null;
     this.seenSetpoints = setpoints;
     this.seenBook = book;
-    const recipe = presetHeld(book, this.deviceId, setpoints);
+    const recipe = presetHeld(book, this.serial, setpoints);
     const before = this.changes[this.changes.length - 1];
     // Editing or deleting a recipe changes no gun, so the gun is still on what it was recorded with.
     const sameRecipe = recipe === null || recipe.id === before?.recipe?.id;

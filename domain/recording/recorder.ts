@@ -1,10 +1,11 @@
 import type { Signal } from "@/core/signal";
-import type { NamedRef, RunEdit, RunRecord } from "@/domain/recording/run";
+import type { NamedRef } from "@/domain/catalogue/entries";
+import type { RunEdit, RunRecord } from "@/domain/runs/run";
 
 /** What the operator may say about a rack before it starts. */
 export type RackPlan = { job: string; powderId: string | null; beforeKg: number | null };
 
-export type StartRequest = Partial<RackPlan> & { deviceIds: readonly string[]; group?: NamedRef };
+export type StartRequest = Partial<RackPlan> & { serials: readonly string[]; group?: NamedRef };
 
 /** What differs on the next rack. What is left out carries over. */
 export type RackChanges = Partial<Omit<StartRequest, "group">>;
@@ -40,7 +41,7 @@ export type Recorder = {
   fault: Signal<StorageFault | null>;
   start(request: StartRequest): StartReport;
   /** Resumes interrupted guns and lets unrecorded ones join: all of the run's, or those named. */
-  resume(runId: number, deviceIds?: readonly string[]): Record<string, JoinResult>;
+  resume(runId: number, serials?: readonly string[]): Record<string, JoinResult>;
   /** Ends the run now. It resolves once the run is stored, and rejects if that failed. */
   stop(runId: number): Promise<void>;
   /** Like `stop`, but ends a wholly interrupted run at its last sample. */
@@ -51,7 +52,7 @@ export type Recorder = {
   /** Stores all that is waiting, and rejects if that failed. */
   flush(): Promise<void>;
   /** The open run in which this gun records or is interrupted. */
-  runOf(deviceId: string): OpenRun | undefined;
+  runOf(serial: string): OpenRun | undefined;
   /** Stops listening, and writes nothing more. */
   close(): void;
 };

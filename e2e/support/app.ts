@@ -131,7 +131,7 @@ async function openPage(context: BrowserContext) {
 }
 
 /** Opens a fresh install of the app, which is closed when the test ends. */
-export async function openApp(options: AppOptions = {}) {
+export async function launchApp(options: AppOptions = {}) {
   const { viewport = "phone", colorScheme, locale = "en-GB", timeZone, ...setup } = options;
   const context = await stage.browser.newContext({
     viewport: VIEWPORTS[viewport],
@@ -145,4 +145,4 @@ export async function openApp(options: AppOptions = {}) {
   return openPage(context);
 }
 
-export type App = Awaited<ReturnType<typeof openApp>>;
+export type App = Awaited<ReturnType<typeof launchApp>>;

@@ -8,7 +8,7 @@ import { ROOT } from "@/scripts/tools.mjs";
 /** One browser and one server for each test file. */
 export const stage = {} as { browser: Browser; url: string };
 
-export async function openStage() {
+export async function createStage() {
   const build = path.join(ROOT, "dist/rig");
   if (!existsSync(build)) throw new Error("There is no rig build yet. Run without --no-build.");
   const server = await serveBuild(build, 0);

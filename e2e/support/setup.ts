@@ -1,4 +1,4 @@
 import { beforeAll } from "vitest";
-import { openStage } from "@/e2e/support/browser";
+import { createStage } from "@/e2e/support/browser";
 
-beforeAll(openStage);
+beforeAll(createStage);

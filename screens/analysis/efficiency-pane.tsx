@@ -4,7 +4,7 @@ import { gunRows, type RunsLink } from "@/components/analysis/breakdown-view";
 import { Overview } from "@/components/analysis/overview";
 import { type OpensRuns, PoolRows } from "@/components/analysis/pool-rows";
 import { Trend } from "@/components/analysis/trend";
-import { Footnotes } from "@/components/efficiency/footnotes";
+import { Footnotes } from "@/components/runs/footnotes";
 import { useWording } from "@/components/wording";
 import { useStoredQuery } from "@/composition/react";
 import { ListRow, TwoPane } from "@/design-system";

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { useWording } from "@/components/wording";
 import { useStoredQuery } from "@/composition/react";
+import { isWithin } from "@/core/span";
 import { EmptyState } from "@/design-system";
-import { isWithin } from "@/domain/analysis/periods";
-import { lastInstantOf } from "@/domain/recording/figures";
+import { lastInstantOf } from "@/domain/runs/figures";
 import type { PeriodProps } from "@/screens/analysis/use-period";
 
 export function NoSessions({

@@ -1,7 +1,8 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 import { useServices } from "@/composition/react";
-import { type Grain, isWithin, type Period, periodAt } from "@/domain/analysis/periods";
+import { isWithin } from "@/core/span";
+import { type Grain, PERIOD_UNITS, type Period, periodAt } from "@/domain/analysis/periods";
 
 export type PeriodProps = { period: Period; onGoTo(instant: number): void };
 
@@ -24,15 +25,15 @@ export function usePeriod(): PeriodChoice {
   const [grain, setGrain] = useState<Grain>("day");
   const [chosen, setChosen] = useState<number | null>(null);
   const at = chosen ?? now;
-  const period = periodAt(grain, at);
+  const period = periodAt(PERIOD_UNITS[grain], at);
   return {
     period,
     at,
     isLatest: period.toMs > now,
     setGrain,
-    goTo: (instant) => setChosen(isWithin(periodAt("hour", clock.now()), instant) ? null : instant),
+    goTo: (instant) => setChosen(isWithin(periodAt("day", clock.now()), instant) ? null : instant),
     step(direction) {
-      const next = periodAt(grain, at, direction);
+      const next = periodAt(PERIOD_UNITS[grain], at, direction);
       setChosen(isWithin(next, now) ? null : next.fromMs);
     },
   };

@@ -6,7 +6,7 @@ import { useServices, useWorkspace } from "@/composition/react";
 import { useSignal } from "@/core/react/use-signal";
 import { ActionButton, Banner, EmptyState, Page, SPACE } from "@/design-system";
 import type { NearbyGun } from "@/domain/guns/fleet";
-import { DeviceList } from "@/screens/devices/device-list";
+import { GunList } from "@/screens/devices/gun-list";
 import { PairSheet } from "@/screens/devices/pair-sheet";
 import { RadioNotices } from "@/screens/devices/radio-notices";
 import { useScan } from "@/screens/devices/use-scan";
@@ -14,9 +14,9 @@ import { useAttempt } from "@/screens/hooks/use-attempt";
 
 export function DevicesScreen(): ReactNode {
   const { t } = useWording();
-  const { fleet, isDemo, devices: catalogue } = useWorkspace();
+  const { fleet, isDemo, pairedGuns: catalogue } = useWorkspace();
   const { setDemoMode } = useServices();
-  const devices = useSignal(catalogue);
+  const pairedGuns = useSignal(catalogue);
   const radio = useSignal(fleet.radioStatus);
   const scan = useScan();
   const { busy, attempt } = useAttempt();
@@ -25,7 +25,7 @@ export function DevicesScreen(): ReactNode {
 
   // A radio in trouble explains itself in a banner, in place of an empty list of guns.
   const scanShown = scan.shown && (radio === "ready" || radio === "unknown");
-  const bare = devices.length === 0 && !scanShown;
+  const bare = pairedGuns.length === 0 && !scanShown;
   const scanAction = {
     label: t("devices.scan.start"),
     icon: "bluetooth-searching",
@@ -79,7 +79,7 @@ export function DevicesScreen(): ReactNode {
             actions={radio === "unsupported" ? [scanAction] : [scanAction, demoSwitch]}
           />
         )}
-        <DeviceList devices={devices} />
+        <GunList pairedGuns={pairedGuns} />
       </ScrollView>
       {picked && <PairSheet nearby={picked} onPaired={onPaired} onClose={() => setPicked(null)} />}
     </Page>

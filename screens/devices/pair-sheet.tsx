@@ -38,7 +38,7 @@ export function PairSheet({ nearby, onPaired, onClose }: Props): ReactNode {
       return setUnreachable(true);
     }
     haptics.confirm();
-    toast(t(`devices.pair.${outcome.status}`, { name: outcome.device.name }));
+    toast(t(`devices.pair.${outcome.status}`, { name: outcome.gun.name }));
     onPaired();
   }
 

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { type InputProps, textField, useForm } from "@/components/forms";
 import { useWording } from "@/components/wording";
 import { useWorkspace } from "@/composition/react";
-import type { Device } from "@/domain/catalogue/entries";
+import type { PairedGun } from "@/domain/guns/paired-gun";
 import { nameRule } from "@/domain/input/text-rule";
 import { useDiscardQuestion } from "@/screens/hooks/use-discard-question";
 
@@ -16,12 +16,12 @@ type NameForm = {
 };
 
 /** A gun's name in a sheet. No two guns share one, since a command to the wrong gun matters. */
-export function useNameForm(device: Device | null, onClose: () => void): NameForm {
+export function useNameForm(gun: PairedGun | null, onClose: () => void): NameForm {
   const { t } = useWording();
   const mayDiscard = useDiscardQuestion();
-  const [known] = useState(useWorkspace().devices.get);
-  const taken = known.filter(({ id }) => id !== device?.id).map(({ name }) => name);
-  const form = useForm({ name: textField(nameRule(taken), device?.name ?? "") });
+  const [known] = useState(useWorkspace().pairedGuns.get);
+  const taken = known.filter(({ id }) => id !== gun?.id).map(({ name }) => name);
+  const form = useForm({ name: textField(nameRule(taken), gun?.name ?? "") });
   return {
     input: { ...form.field("name"), label: t("devices.name.label") },
     dirty: form.dirty,

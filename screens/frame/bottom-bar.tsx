@@ -20,8 +20,8 @@ import {
 import { ErrorFence } from "@/screens/frame/error-fence";
 import { RestWhileHidden } from "@/screens/frame/screen-frame";
 import { useTabPreloading } from "@/screens/frame/use-tab-preloading";
+import { OpenRunsBar } from "@/screens/recording/open-runs-bar";
 import type { TabRoutes } from "@/screens/routes";
-import { OpenRunsBar } from "@/screens/runs/open-runs-bar";
 
 const ICONS: Record<keyof TabRoutes, IconId> = {
   Devices: "sensors",

@@ -12,8 +12,8 @@ import { useSetupsOf } from "@/screens/groups/use-setups";
 import { useAttempt } from "@/screens/hooks/use-attempt";
 import { useDeletion } from "@/screens/hooks/use-deletion";
 import { useLeaveGuard } from "@/screens/hooks/use-leave-guard";
+import { useOpenRunOfGroup } from "@/screens/recording/use-open-run";
 import { type ScreenProps, showBoard, showTab, useAppNavigation } from "@/screens/routes";
-import { useOpenRunOfGroup } from "@/screens/runs/use-open-run";
 
 export function GroupFormScreen({ route }: ScreenProps<"GroupForm">): ReactNode {
   const { t } = useWording();
@@ -29,16 +29,16 @@ export function GroupFormScreen({ route }: ScreenProps<"GroupForm">): ReactNode 
   const recording = useOpenRunOfGroup(stored?.id) !== undefined;
   const taken = known.filter((group) => group !== stored).map((group) => group.name);
   const form = useForm({ name: textField(nameRule(taken), stored?.name ?? "") });
-  const [deviceIds, setDeviceIds] = useState(stored?.deviceIds ?? []);
+  const [serials, setSerials] = useState(stored?.serials ?? []);
   const [submitted, setSubmitted] = useState(false);
-  const leave = useLeaveGuard(form.dirty || deviceIds.join() !== (stored?.deviceIds ?? []).join());
+  const leave = useLeaveGuard(form.dirty || serials.join() !== (stored?.serials ?? []).join());
 
   async function save(): Promise<void> {
     setSubmitted(true);
     const typed = form.submit();
-    if (!typed || deviceIds.length === 0) return;
+    if (!typed || serials.length === 0) return;
     await attempt(async () => {
-      const { id } = await groups.save({ id: stored?.id, name: typed.name, deviceIds });
+      const { id } = await groups.save({ id: stored?.id, name: typed.name, serials });
       leave(stored ? undefined : () => showBoard(navigation, id));
     });
   }
@@ -70,15 +70,15 @@ export function GroupFormScreen({ route }: ScreenProps<"GroupForm">): ReactNode 
             />
             <MemberPicker
               groupId={stored?.id}
-              ids={deviceIds}
-              error={submitted && deviceIds.length === 0 ? t("groups.form.noMembers") : undefined}
-              onChange={setDeviceIds}
+              ids={serials}
+              error={submitted && serials.length === 0 ? t("groups.form.noMembers") : undefined}
+              onChange={setSerials}
             />
           </>
         }
         second={
           <>
-            <MemberOrder ids={deviceIds} nameOf={nameOf} onChange={setDeviceIds} />
+            <MemberOrder ids={serials} nameOf={nameOf} onChange={setSerials} />
             {stored && (
               <ActionButton
                 variant="danger"

@@ -13,7 +13,7 @@ export function GroupListScreen(): ReactNode {
   const navigation = useAppNavigation();
   const workspace = useWorkspace();
   const groups = useSignal(workspace.groups);
-  const hasGuns = useSignalPart(workspace.devices, (devices) => devices.length > 0);
+  const hasGuns = useSignalPart(workspace.pairedGuns, (pairedGuns) => pairedGuns.length > 0);
   const phone = useWindowClass() === "phone";
   const create = {
     icon: "add",

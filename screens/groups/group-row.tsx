@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
 import { resultsMark } from "@/components/batch/results-view";
-import { dotted } from "@/components/runs/run-title-view";
 import { openRunState } from "@/components/runs/totals-view";
 import { useWording } from "@/components/wording";
+import { dotted } from "@/components/wording/dotted";
 import { useWorkspace } from "@/composition/react";
 import { useSignal } from "@/core/react/use-signal";
 import { IconButton, ListRow, Row, StatusMark } from "@/design-system";
@@ -19,7 +19,7 @@ export function GroupRow({ group, style }: Props): ReactNode {
   const wording = useWording();
   const { t } = wording;
   const navigation = useAppNavigation();
-  const guns = useGuns(group.deviceIds);
+  const guns = useGuns(group.serials);
   const exceptions = useExceptions(guns);
   const { own } = useGroupRuns(group);
   const batch = useSignal(useWorkspace().batches.of(group.id));

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
-import { dotted } from "@/components/runs/run-title-view";
 import { useWording } from "@/components/wording";
+import { dotted } from "@/components/wording/dotted";
 import { useWorkspace } from "@/composition/react";
 import { useSignal } from "@/core/react/use-signal";
 import { AppText, CheckRow, Chip, FieldError, Panel } from "@/design-system";
-import { useOpenRunOfGroup } from "@/screens/runs/use-open-run";
+import { useOpenRunOfGroup } from "@/screens/recording/use-open-run";
 
 type Props = {
   groupId: string | undefined;
@@ -17,10 +17,10 @@ type Props = {
 export function MemberPicker({ groupId, ids, error, onChange }: Props): ReactNode {
   const { t } = useWording();
   const workspace = useWorkspace();
-  const devices = useSignal(workspace.devices);
+  const pairedGuns = useSignal(workspace.pairedGuns);
   const otherGroups = useSignal(workspace.groups).filter((group) => group.id !== groupId);
-  const inRun = useOpenRunOfGroup(groupId)?.record.sessions.map((session) => session.device.id);
-  const missing = devices.map((device) => device.id).filter((id) => !ids.includes(id));
+  const inRun = useOpenRunOfGroup(groupId)?.record.sessions.map((session) => session.gun.id);
+  const missing = pairedGuns.map((gun) => gun.id).filter((id) => !ids.includes(id));
   return (
     <Panel
       label={t("groups.form.members")}
@@ -35,11 +35,11 @@ export function MemberPicker({ groupId, ids, error, onChange }: Props): ReactNod
       }
     >
       {error && <FieldError message={error} />}
-      {devices.length === 0 && <AppText tone="muted">{t("groups.empty.noGuns")}</AppText>}
-      {devices.map(({ id, name }) => {
+      {pairedGuns.length === 0 && <AppText tone="muted">{t("groups.empty.noGuns")}</AppText>}
+      {pairedGuns.map(({ id, name }) => {
         const checked = ids.includes(id);
         const locked = checked && inRun?.includes(id);
-        const also = otherGroups.filter((group) => group.deviceIds.includes(id));
+        const also = otherGroups.filter((group) => group.serials.includes(id));
         const groups = also.map((group) => group.name).join(", ");
         return (
           <CheckRow

@@ -1,5 +1,5 @@
-import { type Exception, exceptionsView } from "@/components/groups/exceptions-view";
-import { useGunStates } from "@/components/groups/use-gun-states";
+import { type Exception, exceptionsView } from "@/components/board/exceptions-view";
+import { useGunStates } from "@/components/guns/use-gun-states";
 import { useWording } from "@/components/wording";
 import { useWorkspace } from "@/composition/react";
 import { useSignal } from "@/core/react/use-signal";

@@ -7,14 +7,14 @@ import type { GunGroup } from "@/domain/catalogue/entries";
 import type { Gun } from "@/domain/guns/gun";
 
 export function useGunNames(): NameOf {
-  const devices = useSignal(useWorkspace().devices);
-  return (deviceId) => devices.find((device) => device.id === deviceId)?.name ?? deviceId;
+  const pairedGuns = useSignal(useWorkspace().pairedGuns);
+  return (serial) => pairedGuns.find((gun) => gun.id === serial)?.name ?? serial;
 }
 
 /** The same list for as long as the ids are the same. */
-export function useGuns(deviceIds: readonly string[]): readonly Gun[] {
+export function useGuns(serials: readonly string[]): readonly Gun[] {
   const { fleet } = useWorkspace();
-  const key = JSON.stringify(deviceIds);
+  const key = JSON.stringify(serials);
   return useMemo(() => (JSON.parse(key) as string[]).map((id) => fleet.gun(id)), [fleet, key]);
 }
 

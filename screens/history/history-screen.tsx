@@ -16,7 +16,7 @@ import {
 } from "@/design-system";
 import { admitsOpenRun, isFiltered, NO_FILTER } from "@/domain/history/history-filter";
 import type { HistoryKey } from "@/domain/ports/run-history";
-import { ExportSheet } from "@/screens/history/export-sheet";
+import { ExportSheet } from "@/screens/export/export-sheet";
 import { RunPages } from "@/screens/history/run-pages";
 import { useHistoryFilter } from "@/screens/history/use-history-filter";
 import { type ScreenProps, showTab, useAppNavigation } from "@/screens/routes";
@@ -31,7 +31,7 @@ export function HistoryScreen({ route }: ScreenProps<"History">): ReactNode {
   const wide = useWindowClass() === "wide";
   const [filter, setFilter] = useHistoryFilter(route.params);
   const [exporting, setExporting] = useState(false);
-  const known = { devices: useSignal(workspace.devices), groups: useSignal(workspace.groups) };
+  const known = { guns: useSignal(workspace.pairedGuns), groups: useSignal(workspace.groups) };
   const recorded = useStoredQuery(["historyNames"], ({ history }) => history.names());
   const choices = filterChoices(known, recorded.data, wording);
   const openRuns = useSignal(workspace.recorder.openRuns)
@@ -94,11 +94,7 @@ export function HistoryScreen({ route }: ScreenProps<"History">): ReactNode {
         </Column>
       </Row>
       {exporting && (
-        <ExportSheet
-          filter={filter}
-          devices={choices.devices}
-          onClose={() => setExporting(false)}
-        />
+        <ExportSheet filter={filter} guns={choices.guns} onClose={() => setExporting(false)} />
       )}
     </Page>
   );

@@ -6,7 +6,7 @@ import { useWording } from "@/components/wording";
 import { useWorkspace } from "@/composition/react";
 import { Column, SectionLabel, SPACE, useToaster } from "@/design-system";
 import type { OpenRun } from "@/domain/recording/recorder";
-import type { RunRecord } from "@/domain/recording/run";
+import type { RunRecord } from "@/domain/runs/run";
 import { useDeletion } from "@/screens/hooks/use-deletion";
 import { useAppNavigation } from "@/screens/routes";
 

@@ -20,31 +20,31 @@ import { useTuner } from "@/screens/live/use-tuner";
 import { type ScreenProps, useAppNavigation } from "@/screens/routes";
 
 export function LiveControlScreen({ route }: ScreenProps<"LiveControl">): ReactNode {
-  const { deviceId } = route.params;
+  const { serial } = route.params;
   // The route can be given another gun, which must inherit nothing typed or pending.
-  return <GunPage key={deviceId} deviceId={deviceId} />;
+  return <GunPage key={serial} serial={serial} />;
 }
 
-function GunPage({ deviceId }: { deviceId: string }): ReactNode {
+function GunPage({ serial }: { serial: string }): ReactNode {
   const { t } = useWording();
   const navigation = useAppNavigation();
-  const { devices, fleet, presets, practice } = useWorkspace();
+  const { pairedGuns, fleet, presets, practice } = useWorkspace();
   const { clock } = useServices();
-  const name = useSignalPart(devices, () => devices.find(deviceId)?.name);
+  const name = useSignalPart(pairedGuns, () => pairedGuns.find(serial)?.name);
   const book = useSignal(presets);
-  const gun = fleet.gun(deviceId);
+  const gun = fleet.gun(serial);
   const tuner = useTuner(gun);
   const [unsent, setUnsent] = useState({ kV: false, mA: false });
   useLeaveGuard(unsent.kV || unsent.mA);
   const windowClass = useWindowClass();
   const upright = windowClass === "tablet";
   const wide = windowClass === "wide";
-  const practicePanel = practice && <PracticePanel practice={practice} deviceId={deviceId} />;
+  const practicePanel = practice && <PracticePanel practice={practice} serial={serial} />;
   const back = { label: t("common.back"), onPress: navigation.goBack };
-  useFocusEffect(useCallback(() => fleet.focus([deviceId]), [fleet, deviceId]));
+  useFocusEffect(useCallback(() => fleet.focus([serial]), [fleet, serial]));
 
   function applyRecipe(recipe: Recipe): void {
-    presets.prefer([deviceId], recipe.id);
+    presets.prefer([serial], recipe.id);
     tuner.apply({ change: atGunResolution(recipe), recipeName: recipe.name });
   }
 
@@ -63,13 +63,13 @@ function GunPage({ deviceId }: { deviceId: string }): ReactNode {
       footer={
         <>
           <MissBanner gun={gun} tuner={tuner} />
-          <SessionButtons deviceId={deviceId} />
+          <SessionButtons serial={serial} />
         </>
       }
     >
       <RadioNotices />
       <LostLinkBanner gun={gun} clock={clock} />
-      <SessionStatus deviceId={deviceId} />
+      <SessionStatus serial={serial} />
       <TwoPane
         share={0.42}
         first={

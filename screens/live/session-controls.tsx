@@ -1,31 +1,31 @@
 import type { ReactNode } from "react";
-import { LiveTotals } from "@/components/runs/live-totals";
-import { MainAction } from "@/components/runs/main-action";
+import { LiveTotals } from "@/components/recording/live-totals";
+import { MainAction } from "@/components/recording/main-action";
+import { StopNote } from "@/components/recording/stop-note";
 import { runTitle } from "@/components/runs/run-title-view";
-import { StopNote } from "@/components/runs/stop-note";
 import { useWording } from "@/components/wording";
 import { useWorkspace } from "@/composition/react";
 import { AppText, Column, useWindowClass } from "@/design-system";
 import type { OpenRun } from "@/domain/recording/recorder";
 import { useSecondTap } from "@/screens/hooks/use-second-tap";
+import { RackPlanRow } from "@/screens/racks/rack-plan-row";
+import { useRackPlan } from "@/screens/racks/use-rack-plan";
+import { RunNotices } from "@/screens/recording/run-notices";
+import { useOpenRun, useOpenRunOfGun } from "@/screens/recording/use-open-run";
+import { useRunControls } from "@/screens/recording/use-run-controls";
 import { showBoard, useAppNavigation } from "@/screens/routes";
-import { RackPlanRow } from "@/screens/runs/rack-plan-row";
-import { RunNotices } from "@/screens/runs/run-notices";
-import { useOpenRun, useOpenRunOfGun } from "@/screens/runs/use-open-run";
-import { useRackPlan } from "@/screens/runs/use-rack-plan";
-import { useRunControls } from "@/screens/runs/use-run-controls";
 
-type Props = { deviceId: string };
+type Props = { serial: string };
 
 const isShared = ({ record }: OpenRun): boolean =>
   record.group !== null || record.sessions.length > 1;
 
 /** A shared run's totals stay away, since here they would pass for this gun's. */
-export function SessionStatus({ deviceId }: Props): ReactNode {
+export function SessionStatus({ serial }: Props): ReactNode {
   const navigation = useAppNavigation();
-  const run = useOpenRunOfGun(deviceId);
+  const run = useOpenRunOfGun(serial);
   // A gun that was off at Start has no open session, yet the run waits for it.
-  const waitingRun = useOpenRun(({ gunsBack }) => gunsBack.includes(deviceId));
+  const waitingRun = useOpenRun(({ gunsBack }) => gunsBack.includes(serial));
   return (
     <>
       <RunNotices run={run ?? waitingRun} />
@@ -40,14 +40,14 @@ export function SessionStatus({ deviceId }: Props): ReactNode {
 }
 
 /** Start and Stop for this gun alone. A shared run is stopped where all its guns can be seen. */
-export function SessionButtons({ deviceId }: Props): ReactNode {
+export function SessionButtons({ serial }: Props): ReactNode {
   const wording = useWording();
   const { t } = wording;
   const navigation = useAppNavigation();
   const { groups } = useWorkspace();
   const controls = useRunControls();
-  const rack = useRackPlan(deviceId);
-  const run = useOpenRunOfGun(deviceId);
+  const rack = useRackPlan(serial);
+  const run = useOpenRunOfGun(serial);
   const [justTapped, noteTap] = useSecondTap();
   const across = useWindowClass() !== "phone";
   const align = across ? "right" : "center";
@@ -68,7 +68,7 @@ export function SessionButtons({ deviceId }: Props): ReactNode {
 
   if (!run) {
     return arrange(<RackPlanRow rack={rack} />, t("runs.start"), () =>
-      controls.start({ deviceIds: [deviceId] }, rack),
+      controls.start({ serials: [serial] }, rack),
     );
   }
   const { id: runId, group } = run.record;

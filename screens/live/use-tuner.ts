@@ -12,7 +12,7 @@ export function useTuner(gun: Gun): Tuner {
   const wording = useWording();
   const { t } = wording;
   const { clock } = useServices();
-  const { devices } = useWorkspace();
+  const { pairedGuns } = useWorkspace();
   const { haptics, foreground } = useDeviceFeatures();
   const navigation = useNavigation();
   const toast = useToaster();
@@ -29,7 +29,7 @@ export function useTuner(gun: Gun): Tuner {
       haptics.fail();
       if (navigation.isFocused()) return;
       const { title, message } = missView(miss, gun.state.get(), wording).banner;
-      const name = devices.find(gun.id)?.name ?? gun.id;
+      const name = pairedGuns.find(gun.id)?.name ?? gun.id;
       toast(t("live.miss.elsewhere", { title, name, message }), "failed");
     });
     return made;

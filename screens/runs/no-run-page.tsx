@@ -4,9 +4,9 @@ import { useWording } from "@/components/wording";
 import { useWorkspace } from "@/composition/react";
 import { useSignal } from "@/core/react/use-signal";
 import { EmptyState, LoadingState, Page } from "@/design-system";
-import type { RunRecord } from "@/domain/recording/run";
+import type { RunRecord } from "@/domain/runs/run";
+import { StorageFaultNotice } from "@/screens/recording/run-notices";
 import { useAppNavigation } from "@/screens/routes";
-import { StorageFaultNotice } from "@/screens/runs/run-notices";
 
 type Props = { title: string; query: UseQueryResult<RunRecord | null> };
 

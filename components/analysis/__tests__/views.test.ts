@@ -25,7 +25,7 @@ describe("usage", () => {
   });
   const viewOf = async (rows, wording = metric) =>
     usageView(
-      await readUsage({ usage: async () => rows }, periodAt("day", Date.UTC(2027, 0, 15))),
+      await readUsage({ usage: async () => rows }, periodAt("month", Date.UTC(2027, 0, 15))),
       wording,
     );
   const priced = { powderPerKg: 10, airPerM3: 1, energyPerKWh: 1 };
@@ -180,7 +180,7 @@ describe("the comparison", () => {
 
   it("keeps long names apart on the axis", () => {
     const guns = [1, 12].map((id) =>
-      sprayingSession(id, 1, { device: { id, name: `Reciprocator north ${id}` } }),
+      sprayingSession(id, 1, { gun: { id, name: `Reciprocator north ${id}` } }),
     );
     const [cost] = compareView(analyse([weighedRun(guns)]), metric).costs;
     expect(cost.chart.categories).toEqual(["Recip…rth 1", "Recip…th 12"]);

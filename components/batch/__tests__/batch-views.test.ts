@@ -22,7 +22,7 @@ it.each([
 });
 
 it("previews who is spraying, who may be, and what will be refused", () => {
-  const order = (deviceId, rest) => ({ deviceId, before, change: { kV: 90 }, ...rest });
+  const order = (serial, rest) => ({ serial, before, change: { kV: 90 }, ...rest });
   const refusal = { reason: "aboveMaximum", field: "kV", maximum: 80 };
   const orders = [
     order("A", { spraying: true }),
@@ -43,7 +43,7 @@ it("previews who is spraying, who may be, and what will be refused", () => {
 });
 
 it("lists failures first, and says what a gun holds after a late change", () => {
-  const result = (deviceId, outcome) => ({ deviceId, before, change: { kV: 75 }, outcome });
+  const result = (serial, outcome) => ({ serial, before, change: { kV: 75 }, outcome });
   const noEcho = { status: "notApplied", reason: "noEcho" };
   const batch = {
     action: { kind: "nudge", field: "kV", by: 5 },

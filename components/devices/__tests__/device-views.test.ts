@@ -1,5 +1,5 @@
 import { expect, it } from "vitest";
-import { deviceValuesView } from "@/components/devices/known-gun-view";
+import { gunValuesView } from "@/components/devices/known-gun-view";
 import { nearbyGunView } from "@/components/devices/nearby-view";
 import { createWording } from "@/components/wording";
 
@@ -7,11 +7,11 @@ const wording = createWording({ locale: "de-DE", unitSystem: "metric" });
 
 it("shows a gun's reading beside its setpoints, and nothing before it has reported", () => {
   const state = { link: "live", reading: { kV: 67.6, mA: 0.061 }, setpoints: { kV: 70, mA: 0.08 } };
-  expect(deviceValuesView(state, wording)).toEqual({
+  expect(gunValuesView(state, wording)).toEqual({
     reading: "68 kV · 0,061 mA",
     setTo: "set 70 kV · 0,080 mA",
   });
-  expect(deviceValuesView({ link: "offline", reading: null, setpoints: null }, wording)).toEqual({
+  expect(gunValuesView({ link: "offline", reading: null, setpoints: null }, wording)).toEqual({
     reading: null,
     setTo: null,
   });

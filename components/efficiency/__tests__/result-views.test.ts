@@ -1,8 +1,8 @@
 import { describe, expect, it } from "vitest";
 import { efficiencyHeadline } from "@/components/efficiency/headline-view";
-import { quoteView, whyUnquotable } from "@/components/efficiency/quote-view";
 import { runResultView } from "@/components/efficiency/run-result-view";
-import { recallOffer, refusedFieldsText } from "@/components/efficiency/weigh-in-view";
+import { quoteView, whyUnquotable } from "@/components/quote/quote-view";
+import { recallOffer, refusedFieldsText } from "@/components/weigh-in/weigh-in-view";
 import { createWording } from "@/components/wording";
 import { NO_PRICES } from "@/domain/costs/prices";
 import { manualRack, sprayingSession, weighedRun } from "@/test-support/weighed-run";

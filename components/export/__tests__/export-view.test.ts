@@ -1,26 +1,26 @@
 import { expect, it } from "vitest";
-import { countView, firstRequest, withDeviceToggled } from "@/components/export/export-view";
+import { countView, firstRequest, withGunToggled } from "@/components/export/export-view";
 import { createWording } from "@/components/wording";
 import { NO_FILTER } from "@/domain/history/history-filter";
 
 const wordingIn = (locale) => createWording({ locale, unitSystem: "metric" });
 
 it("starts from History's dates and gun, in the locale's dialect", () => {
-  const filter = { ...NO_FILTER, deviceId: "A", fromMs: 5 };
+  const filter = { ...NO_FILTER, serial: "A", fromMs: 5 };
   expect(firstRequest(filter, wordingIn("de-DE"))).toMatchObject({
     dialect: "semicolon",
-    deviceIds: ["A"],
+    serials: ["A"],
     fromMs: 5,
   });
   expect(firstRequest(NO_FILTER, wordingIn("en-US"))).toMatchObject({
     dialect: "comma",
-    deviceIds: null,
+    serials: null,
   });
 });
 
 it("goes back to all guns when the last one is unticked", () => {
-  expect(withDeviceToggled(withDeviceToggled(null, "A"), "B")).toEqual(["A", "B"]);
-  expect(withDeviceToggled(["A"], "A")).toBeNull();
+  expect(withGunToggled(withGunToggled(null, "A"), "B")).toEqual(["A", "B"]);
+  expect(withGunToggled(["A"], "A")).toBeNull();
 });
 
 it("says what is incomplete, and when a spreadsheet would cut the file short", () => {

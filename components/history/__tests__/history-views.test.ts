@@ -48,11 +48,8 @@ it("names both days of a run that did not end on the day it began", () => {
 
 it("calls a filter of a whole month or year by its name", () => {
   const label = (days) =>
-    filterTags(
-      { ...NO_FILTER, fromMs: 0, toMs: days * DAY },
-      { devices: [], groups: [] },
-      wording,
-    )[0].label;
+    filterTags({ ...NO_FILTER, fromMs: 0, toMs: days * DAY }, { guns: [], groups: [] }, wording)[0]
+      .label;
   expect([31, 365, 30].map(label)).toEqual(["Jan 1970", "1970", "1 Jan 1970 – 30 Jan 1970"]);
 });
 
@@ -69,14 +66,14 @@ it("heads each day once", () => {
 it("offers today's names, then forgotten guns, and tells namesakes apart", () => {
   const named = (...pairs) => pairs.map(([id, name]) => ({ id, name }));
   const choices = filterChoices(
-    { devices: named(["1", "Left"]), groups: [] },
+    { guns: named(["1", "Left"]), groups: [] },
     {
-      devices: named(["1", "Old name"], ["2", "Spare"], ["3", "Spare"]),
+      guns: named(["1", "Old name"], ["2", "Spare"], ["3", "Spare"]),
       groups: named(["g", "Booth"]),
     },
     wording,
   );
-  expect(choices.devices.map((choice) => choice.label)).toEqual([
+  expect(choices.guns.map((choice) => choice.label)).toEqual([
     "Left",
     "Spare (forgotten) · 2",
     "Spare (forgotten) · 3",

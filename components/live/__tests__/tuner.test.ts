@@ -2,7 +2,7 @@ import { afterEach, beforeEach, expect, it, vi } from "vitest";
 import { missView } from "@/components/live/miss-view";
 import { createTuner } from "@/components/live/tuner";
 import { createWording } from "@/components/wording";
-import { openVirtualShop } from "@/test-support/virtual-shop";
+import { createVirtualShop } from "@/test-support/virtual-shop";
 
 const wording = createWording({ locale: "en-GB", unitSystem: "metric" });
 const RECIPE = { kV: 70, mA: 0.08, powderFlowPct: 35, airFlowM3h: 3 };
@@ -12,7 +12,7 @@ beforeEach(() => vi.useFakeTimers({ toFake: ["setTimeout", "clearTimeout", "Date
 afterEach(() => vi.useRealTimers());
 
 async function bench() {
-  const shop = await openVirtualShop({ guns: ["A", { serial: "B", maxKV: 65 }], echoMs: 100 });
+  const shop = await createVirtualShop({ guns: ["A", { serial: "B", maxKV: 65 }], echoMs: 100 });
   function rig(serial) {
     const gun = shop.workspace.fleet.gun(serial);
     const tuner = createTuner(gun, shop.clock);

@@ -1,11 +1,11 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { costArithmetic, costView } from "@/components/runs/cost-view";
-import { sessionRows } from "@/components/runs/session-row-view";
-import { timeView } from "@/components/runs/time-view";
+import { sessionRows } from "@/components/summary/session-row-view";
+import { timeView } from "@/components/summary/time-view";
 import { createWording } from "@/components/wording";
 import { NO_PRICES } from "@/domain/costs/prices";
-import { emptyTally } from "@/domain/recording/tally";
+import { emptyTally } from "@/domain/samples/tally";
 import { sprayingSession, weighedRun } from "@/test-support/weighed-run";
 
 const metric = createWording({ locale: "en-GB", unitSystem: "metric" });

@@ -52,8 +52,8 @@ describe("money", () => {
   });
 
   it("keeps currencies apart", () => {
-    expect(metric.purse({ USD: 52, EUR: 194 })).toBe("€194.00 + $52.00");
-    expect(metric.purse({})).toBe("No price set");
+    expect(metric.moneyByCurrency({ USD: 52, EUR: 194 })).toBe("€194.00 + $52.00");
+    expect(metric.moneyByCurrency({})).toBe("No price set");
   });
 
   it("prices the displayed unit", () => {
@@ -70,7 +70,9 @@ describe("money", () => {
     expect(metric.atLeast(metric.money(null, "EUR"))).toBe("No price set");
     expect(metric.atLeast(metric.money(0.004, "EUR"))).toBe("<€0.01");
     expect(metric.boundOf("atLeast", metric.amount("mass", 0.0001), true)).toBeUndefined();
-    expect(metric.atLeast(metric.purse({ EUR: 0.004, USD: 52 }))).toBe("at least <€0.01 + $52.00");
+    expect(metric.atLeast(metric.moneyByCurrency({ EUR: 0.004, USD: 52 }))).toBe(
+      "at least <€0.01 + $52.00",
+    );
     expect(metric.atMost(metric.amount("percent", null))).toBe("—");
   });
 });
@@ -125,7 +127,10 @@ describe("text that is laid out", () => {
     [format.seen(0, 12_000), ["seen", "12 s", "ago"]],
     [format.pricePerUnit("airPrice", 0.025, "USD"), ["$0.7079/1,000 ft³"]],
     [format.atLeast(format.amount("mass", 0.5)), ["at least 1.10 lb"]],
-    [format.atLeast(format.purse({ EUR: 194, USD: 52 })), ["at least €194.00", "+", "$52.00"]],
+    [
+      format.atLeast(format.moneyByCurrency({ EUR: 194, USD: 52 })),
+      ["at least €194.00", "+", "$52.00"],
+    ],
   ])("can wrap %s only between its figures", (text, pieces) => {
     expect(text.split(" ")).toEqual(pieces.map(withNoBreakSpaces));
   });

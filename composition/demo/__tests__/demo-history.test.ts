@@ -4,13 +4,13 @@ import { efficiencyReport } from "@/domain/analysis/efficiency-report";
 import { readGunReport } from "@/domain/analysis/gun-report";
 import { periodAt } from "@/domain/analysis/periods";
 import { readUsage } from "@/domain/analysis/usage";
-import { openVirtualShop } from "@/test-support/virtual-shop";
+import { createVirtualShop } from "@/test-support/virtual-shop";
 
 const FILLED_MS = 5000;
 const RACKS = planHistory(0).length;
 
 async function openDemo(startsAt = "2027-01-20T14:00:00+01:00") {
-  const shop = await openVirtualShop({ startsAt: Date.parse(startsAt) });
+  const shop = await createVirtualShop({ startsAt: Date.parse(startsAt) });
   await shop.services.setDemoMode(true);
   return shop;
 }
@@ -19,7 +19,7 @@ const storedRuns = (shop) =>
   shop.sql.connection.prepare("SELECT isDemo, startedAt, endedAt FROM run ORDER BY id").all();
 
 async function expectEverythingThisMonth(shop) {
-  const period = periodAt("day", shop.clock.now());
+  const period = periodAt("month", shop.clock.now());
   const { analysis } = shop.workspace;
   const report = efficiencyReport(period, await analysis.runs(period));
   const { guns, crews } = await readGunReport(analysis, period);
@@ -82,7 +82,7 @@ describe("the demo's history", () => {
   );
 
   it("is furnished whole or not at all", async () => {
-    const shop = await openVirtualShop();
+    const shop = await createVirtualShop();
     const { connection } = shop.sql;
     connection.exec(`CREATE TRIGGER full BEFORE INSERT ON gunGroup
       BEGIN SELECT RAISE(ABORT, 'disk is full'); END`);
@@ -148,7 +148,7 @@ describe("the demo's history", () => {
     const shop = await openDemo();
     await shop.clock.play(500);
     const { recorder, runs } = shop.workspace;
-    const { runId } = recorder.start({ deviceIds: ["DEMO-1"], job: "Mine" });
+    const { runId } = recorder.start({ serials: ["DEMO-1"], job: "Mine" });
     const shown = new Set();
     recorder.openRuns.watch((open) => shown.add(open.map((run) => run.record.id).join()));
     expect(storedRuns(shop).length).toBeLessThan(RACKS);

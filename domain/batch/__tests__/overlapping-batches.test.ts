@@ -3,13 +3,13 @@ import { expect, it } from "vitest";
 import { countResults } from "@/domain/batch/batch";
 import { planBatch } from "@/domain/batch/plan";
 import { decodeGunFrame } from "@/infrastructure/profile/codec";
-import { openVirtualShop } from "@/test-support/virtual-shop";
+import { createVirtualShop } from "@/test-support/virtual-shop";
 
 const GUNS = ["A", "B", "C"];
 const DESKS = ["one", "two", "three"];
 
 const gun = fc.constantFrom(...GUNS);
-const desk = fc.constantFrom(...DESKS);
+const sender = fc.constantFrom(...DESKS);
 const fields = fc.subarray(["kV", "mA"], { minLength: 1 });
 const step = (name, rest) => fc.record({ do: fc.constant(name), ...rest });
 
@@ -17,9 +17,9 @@ const steps = fc.array(
   fc.oneof(
     {
       weight: 4,
-      arbitrary: step("batch", { desk, fields, to: fc.subarray(GUNS, { minLength: 1 }) }),
+      arbitrary: step("batch", { sender, fields, to: fc.subarray(GUNS, { minLength: 1 }) }),
     },
-    { weight: 3, arbitrary: step("retry", { desk }) },
+    { weight: 3, arbitrary: step("retry", { sender }) },
     { weight: 4, arbitrary: step("wait", { ms: fc.constantFrom(0, 60, 1990, 2000, 4100, 9000) }) },
     {
       weight: 3,
@@ -60,7 +60,7 @@ it("keeps order, needs an echo for Applied, and gives each gun one result", asyn
   const seen = new Set();
   await fc.assert(
     fc.asyncProperty(steps, async (story) => {
-      const { workspace, booth, clock, services } = await openVirtualShop({
+      const { workspace, booth, clock, services } = await createVirtualShop({
         guns: GUNS,
         echoMs: 120,
       });
@@ -86,11 +86,11 @@ it("keeps order, needs an echo for Applied, and gives each gun one result", asyn
 
       for (const one of story) {
         if (one.do === "batch") {
-          asked[one.desk] = one.to;
+          asked[one.sender] = one.to;
           const action = { kind: "set", values: nextValues(one.fields) };
-          batches.of(one.desk).send(planBatch(action, one.to.map(fleet.gun)));
+          batches.of(one.sender).send(planBatch(action, one.to.map(fleet.gun)));
         }
-        if (one.do === "retry") batches.of(one.desk).retryFailed();
+        if (one.do === "retry") batches.of(one.sender).retryFailed();
         if (one.do === "alone") void fleet.gun(one.gun).send(nextValues(one.fields));
         if (one.do === "behave") booth.gun(one.gun).set({ echo: one.echo, echoMs: one.echoMs });
         if (one.do === "power") booth.gun(one.gun).set({ powered: one.powered });
@@ -108,16 +108,16 @@ it("keeps order, needs an echo for Applied, and gives each gun one result", asyn
       }
       for (const history of shown) {
         for (const [index, { batch, echoCounts, to }] of history.entries()) {
-          expect(batch.results.map((result) => result.deviceId)).toEqual(to);
+          expect(batch.results.map((result) => result.serial)).toEqual(to);
           const earlier = history[index - 1]?.batch;
-          for (const [place, { deviceId, outcome, change }] of batch.results.entries()) {
+          for (const [place, { serial, outcome, change }] of batch.results.entries()) {
             const was = earlier?.action === batch.action ? earlier.results[place].outcome : null;
             // An answer is never changed. Only a failure is taken back, by Retry.
             if (was && was !== outcome) expect([was.status, outcome]).toEqual(["notApplied", null]);
             if (!outcome || was) continue;
             seen.add(outcome.reason ?? outcome.status);
             if (outcome.status !== "applied") continue;
-            const echoedByThen = echoes[deviceId].slice(0, echoCounts[deviceId]);
+            const echoedByThen = echoes[serial].slice(0, echoCounts[serial]);
             expect(echoedByThen).toContainEqual(expect.objectContaining(change));
           }
         }

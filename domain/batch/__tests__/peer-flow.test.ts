@@ -1,11 +1,11 @@
 import { expect, it } from "vitest";
 import { createPeerFlow } from "@/domain/batch/peer-flow";
-import { openVirtualShop } from "@/test-support/virtual-shop";
+import { createVirtualShop } from "@/test-support/virtual-shop";
 
 const IDLE = null;
 
 async function watchFlows(ids, autoReport = false) {
-  const { booth, clock, workspace } = await openVirtualShop({ guns: ids, autoReport });
+  const { booth, clock, workspace } = await createVirtualShop({ guns: ids, autoReport });
   const { flags, start } = createPeerFlow(ids.map(workspace.fleet.gun), clock);
   start();
   async function spray(seconds, ...flows) {

@@ -1,7 +1,7 @@
 import { describe, expect, it } from "vitest";
 import { poolEfficiency } from "@/domain/efficiency/pooled-efficiency";
-import { quoteFromRun } from "@/domain/efficiency/quote";
 import { runEfficiency } from "@/domain/efficiency/run-efficiency";
+import { quoteFromRun } from "@/domain/quote/quote";
 import { manualRack, sprayingSession, weighedRun } from "@/test-support/weighed-run";
 
 const near = (value) => expect.closeTo(value, 9);

@@ -1,5 +1,5 @@
 import { expect, it } from "vitest";
-import { EVERYTHING, numberIn, openExportShop } from "@/test-support/export-shop";
+import { createExportShop, EVERYTHING, numberIn } from "@/test-support/export-shop";
 
 process.env.TZ = "Europe/Berlin";
 
@@ -26,7 +26,7 @@ function expectAgreement(summary, samples) {
 }
 
 it("gives samples that integrate to the summaries, across pages and a dropout", async () => {
-  const shop = await openExportShop();
+  const shop = await createExportShop();
   const runId = shop.start();
   await shop.clock.play(1_200_000);
   shop.booth.gun("B").set({ silent: true });
@@ -55,8 +55,8 @@ it.each([
   ["2026-10-25T00:59:57Z", ["2026-10-25 02:59:59", "2026-10-25 02:00:00"]],
   ["2027-03-28T00:59:57Z", ["2027-03-28 01:59:59", "2027-03-28 03:00:00"]],
 ])("follows the clocks as they change just after %s", async (instant, local) => {
-  const shop = await openExportShop({ startsAt: Date.parse(instant) });
-  await shop.rack(4, { deviceIds: ["A"] });
+  const shop = await createExportShop({ startsAt: Date.parse(instant) });
+  await shop.rack(4, { serials: ["A"] });
   const rows = (await shop.csv(RAW)).slice(1, 3);
   expect(rows.map((row) => row.time_local)).toEqual(local);
   expect(rows.map((row) => row.time_utc.slice(11))).toEqual(["00:59:59.000Z", "01:00:00.000Z"]);
@@ -67,7 +67,7 @@ it.each([
 });
 
 it("writes in bounded chunks, with rising progress and a turn for timers between", async () => {
-  const shop = await openExportShop();
+  const shop = await createExportShop();
   await shop.rack(3000);
   const seen = [];
   let timers = 0;
@@ -84,7 +84,7 @@ it("writes in bounded chunks, with rising progress and a turn for timers between
 });
 
 it("writes a run as it stood at the start, while it grows, stops and is followed", async () => {
-  const shop = await openExportShop();
+  const shop = await createExportShop();
   await shop.rack(1000);
   const runId = shop.start();
   await shop.clock.play(1_500_000);
@@ -104,7 +104,7 @@ it("writes a run as it stood at the start, while it grows, stops and is followed
 });
 
 it("leaves out the whole of a run that is deleted while it is being written", async () => {
-  const shop = await openExportShop();
+  const shop = await createExportShop();
   const doomed = await shop.rack(1500);
   const kept = await shop.rack(10);
   shop.files.onAppend = () => {
@@ -116,7 +116,7 @@ it("leaves out the whole of a run that is deleted while it is being written", as
 });
 
 it("leaves no file, not even the last one, when cancelled, failed or empty", async () => {
-  const shop = await openExportShop();
+  const shop = await createExportShop();
   await shop.rack(1500);
   const { exports } = shop.workspace;
   await shop.text();
@@ -126,7 +126,7 @@ it("leaves no file, not even the last one, when cancelled, failed or empty", asy
   expect(await exports.share(RAW, controls)).toEqual({ status: "cancelled" });
   expect(shop.files.kept).toEqual([]);
 
-  expect(await exports.share({ ...RAW, deviceIds: ["unknown"] })).toEqual({ status: "empty" });
+  expect(await exports.share({ ...RAW, serials: ["unknown"] })).toEqual({ status: "empty" });
   expect(shop.files.kept).toEqual([]);
 
   shop.files.onAppend = () => {
@@ -137,8 +137,8 @@ it("leaves no file, not even the last one, when cancelled, failed or empty", asy
 });
 
 it("still saves what is stored when nothing more can be written", async () => {
-  const shop = await openExportShop();
-  const runId = shop.start({ deviceIds: ["A"] });
+  const shop = await createExportShop();
+  const runId = shop.start({ serials: ["A"] });
   await shop.clock.play(10_000);
   await shop.workspace.recorder.flush();
   await shop.sql.script("PRAGMA query_only = ON");

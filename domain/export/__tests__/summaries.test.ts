@@ -2,8 +2,8 @@ import { readFileSync } from "node:fs";
 import { describe, expect, it } from "vitest";
 import { sumOf } from "@/core/numbers";
 import { runEfficiency } from "@/domain/efficiency/run-efficiency";
-import { runUsage } from "@/domain/recording/figures";
-import { EVERYTHING, numberIn, openExportShop } from "@/test-support/export-shop";
+import { runUsage } from "@/domain/runs/figures";
+import { createExportShop, EVERYTHING, numberIn } from "@/test-support/export-shop";
 
 process.env.TZ = "Europe/Berlin";
 
@@ -11,11 +11,11 @@ const pick = (rows, ...columns) => rows.map((row) => columns.map((column) => row
 
 describe.each(["comma", "semicolon"])("a summary CSV with %ss", (dialect) => {
   it("adds up to the figures of the runs", async () => {
-    const shop = await openExportShop();
+    const shop = await createExportShop();
     const weighIn = { depositedKg: 0.1, reclaimedKg: 0.02, parts: 12, rejects: 1 };
     const ids = [
       await shop.rack(90, {}, { weighIn, coatedBy: ["A", "B"] }),
-      await shop.rack(45, { deviceIds: ["B"] }),
+      await shop.rack(45, { serials: ["B"] }),
       await shop.rack(70, {}, { weighIn }),
     ];
     await shop.workspace.runs.deleteSession(ids[2], 5);
@@ -57,10 +57,10 @@ describe.each(["comma", "semicolon"])("a summary CSV with %ss", (dialect) => {
 
   it("keeps names and notes as text, and lets none of them be a formula", async () => {
     const name = 'Düse "A", 1/2';
-    const shop = await openExportShop({ guns: [{ serial: "A", name }] });
+    const shop = await createExportShop({ guns: [{ serial: "A", name }] });
     const formulas = ["=1+1", "+1", "-2,5", "@A1", "  =1+1", "\t=1", "\n=1", "=1+1\nnext", "＝1"];
     const prose = ["one\r\ntwo;\n=three,", " 塗装 🎨 ", "1.5 - 2", '"'];
-    for (const note of [...formulas, ...prose]) await shop.rack(2, { deviceIds: ["A"] }, { note });
+    for (const note of [...formulas, ...prose]) await shop.rack(2, { serials: ["A"] }, { note });
 
     const rows = await shop.csv({ dialect });
     expect(rows.map((row) => row.note)).toEqual([...formulas.map((one) => `'${one}`), ...prose]);
@@ -70,14 +70,14 @@ describe.each(["comma", "semicolon"])("a summary CSV with %ss", (dialect) => {
   });
 
   it("writes tiny and negative numbers as plain digits with its own decimal mark", async () => {
-    const shop = await openExportShop();
+    const shop = await createExportShop();
     const prices = {
       currency: "USD",
       powderPerKg: -1.5,
       airPerM3: 1.25e-9,
       energyPerKWh: 0.1 + 0.2,
     };
-    await shop.rack(3, { deviceIds: ["A"] }, { prices });
+    await shop.rack(3, { serials: ["A"] }, { prices });
     const text = await shop.text({ dialect });
     expect(text).toContain(
       dialect === "comma" ? ',"USD",-1.5,0.00000000125,0.3,' : ';"USD";-1,5;0,00000000125;0,3;',
@@ -88,10 +88,10 @@ describe.each(["comma", "semicolon"])("a summary CSV with %ss", (dialect) => {
 });
 
 it("puts a run's counts on its first exported row when its first gun is left out", async () => {
-  const shop = await openExportShop();
+  const shop = await createExportShop();
   await shop.rack(20, {}, { weighIn: { depositedKg: 0.03, parts: 12, rejects: 0 } });
   const all = await shop.csv();
-  const rows = await shop.csv({ deviceIds: ["C", "B"] });
+  const rows = await shop.csv({ serials: ["C", "B"] });
   expect(pick(rows, "device", "parts", "rejects", "run_sessions")).toEqual([
     ["B", "12", "0", "3"],
     ["C", "", "", ""],
@@ -100,9 +100,9 @@ it("puts a run's counts on its first exported row when its first gun is left out
 });
 
 it("leaves blank what has no price or no weight, and keeps the prices of the day", async () => {
-  const shop = await openExportShop();
+  const shop = await createExportShop();
   await shop.workspace.prices.update({ airPerM3: null });
-  await shop.rack(20, { deviceIds: ["A"] });
+  await shop.rack(20, { serials: ["A"] });
   await shop.workspace.prices.update({ currency: "USD", powderPerKg: 50, airPerM3: 1 });
   expect((await shop.csv())[0]).toMatchObject({
     currency: "EUR",
@@ -122,11 +122,11 @@ it("leaves blank what has no price or no weight, and keeps the prices of the day
 });
 
 it("marks open runs and unrecorded guns, and gives those guns no figures", async () => {
-  const shop = await openExportShop();
+  const shop = await createExportShop();
   shop.booth.gun("C").set({ powered: false });
-  await shop.rack(20, { deviceIds: ["A", "C"] });
-  await shop.rack(20, { deviceIds: ["A", "C"] }, { didNotSpray: { C: true } });
-  shop.start({ deviceIds: ["B"] });
+  await shop.rack(20, { serials: ["A", "C"] });
+  await shop.rack(20, { serials: ["A", "C"] }, { didNotSpray: { C: true } });
+  shop.start({ serials: ["B"] });
   await shop.clock.play(2000);
 
   const rows = await shop.csv();
@@ -150,9 +150,9 @@ it("marks open runs and unrecorded guns, and gives those guns no figures", async
 });
 
 it("takes the runs that ended in the range, over many pages, each once", async () => {
-  const shop = await openExportShop();
+  const shop = await createExportShop();
   const startsAt = shop.clock.now();
-  for (let rack = 0; rack < 70; rack += 1) await shop.rack(2, { deviceIds: ["A"] });
+  for (let rack = 0; rack < 70; rack += 1) await shop.rack(2, { serials: ["A"] });
   const range = { fromMs: startsAt + 10_000, toMs: startsAt + 130_000 };
   const ids = (await shop.csv(range)).map((row) => Number(row.run_id));
   expect(ids).toEqual(Array.from({ length: 60 }, (_, at) => at + 5));
@@ -160,14 +160,14 @@ it("takes the runs that ended in the range, over many pages, each once", async (
 });
 
 it("holds only demo runs in the demo, and says so in the file's name", async () => {
-  const shop = await openExportShop();
+  const shop = await createExportShop();
   await shop.rack(5);
   await shop.text();
   expect(shop.files.kept[0].name).toBe("coating-sessions-2027-01-11-090005.csv");
 
   await shop.services.setDemoMode(true);
   await shop.clock.play(2000);
-  await shop.rack(5, { deviceIds: [shop.workspace.devices.get()[0].id] });
+  await shop.rack(5, { serials: [shop.workspace.pairedGuns.get()[0].id] });
   const file = await shop.json();
   expect(shop.files.kept[0].name).toMatch(/^coating-demo-sessions-[\d-]+\.json$/);
   expect(file.demo).toBe(true);
@@ -175,7 +175,7 @@ it("holds only demo runs in the demo, and says so in the file's name", async () 
 });
 
 it("has no column or key that the manual leaves out", async () => {
-  const shop = await openExportShop();
+  const shop = await createExportShop();
   await shop.rack(3);
   const file = await shop.json({ content: "samples" });
   const [summary] = await shop.csv();

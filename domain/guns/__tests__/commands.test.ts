@@ -2,10 +2,10 @@ import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { SETPOINT_FIELDS } from "@/domain/guns/gun";
 import { encodeGunFrame } from "@/infrastructure/profile/codec";
-import { observed, openGunBench } from "@/test-support/gun-bench";
+import { createGunBench, observed } from "@/test-support/gun-bench";
 
 async function oneGun(switches = {}, options = {}) {
-  const bench = await openGunBench({ guns: [{ serial: "A", ...options }] });
+  const bench = await createGunBench({ guns: [{ serial: "A", ...options }] });
   const real = bench.booth.gun("A");
   real.set(switches);
   return {
@@ -193,7 +193,7 @@ describe("a command", () => {
   });
 
   it("is still confirmed when its sequence number starts again", async () => {
-    const { fleet, stateOf } = await openGunBench({ echoMs: 0 });
+    const { fleet, stateOf } = await createGunBench({ echoMs: 0 });
     for (let sent = 1; sent < 0x10000; sent += 1) await fleet.gun("A").send({ kV: 1 });
     expect((await fleet.gun("A").send({ kV: 2 })).status).toBe("applied");
     expect(stateOf("A").setpoints.kV).toBe(2);

@@ -1,5 +1,5 @@
 import { describe, expect, it, vi } from "vitest";
-import { observed, openGunBench, serialsUpTo } from "@/test-support/gun-bench";
+import { createGunBench, observed, serialsUpTo } from "@/test-support/gun-bench";
 
 const powerOff =
   (...serials) =>
@@ -9,7 +9,7 @@ const powerOff =
 
 describe("pairing", () => {
   it("leaves the radio alone until the first scan, then lists and pairs a gun", async () => {
-    const { clock, booth, fleet, devices, stateOf } = await openGunBench({ guns: [] });
+    const { clock, booth, fleet, pairedGuns, stateOf } = await createGunBench({ guns: [] });
     const { bleId } = booth.addGun({ serial: "A", name: "Gun A" });
     fleet.recheck();
     await clock.play(60_000);
@@ -18,21 +18,21 @@ describe("pairing", () => {
     await clock.play(0);
     expect(fleet.scanState.get().nearby).toMatchObject([{ bleId, name: "Gun A" }]);
     const outcome = await fleet.pair(bleId, "Booth A");
-    expect(outcome).toMatchObject({ status: "paired", device: { id: "A", firmware: "1.4.2" } });
+    expect(outcome).toMatchObject({ status: "paired", gun: { id: "A", firmware: "1.4.2" } });
     await clock.play(30_000);
-    expect([devices.find("A").name, stateOf("A").link]).toEqual(["Booth A", "live"]);
+    expect([pairedGuns.find("A").name, stateOf("A").link]).toEqual(["Booth A", "live"]);
     expect(fleet.scanState.get()).toEqual({ scanning: false, failed: false, nearby: [] });
   });
 
   it("keeps the name and the link of a gun that is known already", async () => {
-    const { booth, fleet, linked } = await openGunBench();
+    const { booth, fleet, linked } = await createGunBench();
     const outcome = await fleet.pair(booth.gun("A").bleId, "Another name");
-    expect(outcome).toMatchObject({ status: "known", device: { name: "A" } });
+    expect(outcome).toMatchObject({ status: "known", gun: { name: "A" } });
     expect(linked()).toEqual(["A"]);
   });
 
   it("does not wait for an absent gun's dial", async () => {
-    const { clock, booth, fleet } = await openGunBench();
+    const { clock, booth, fleet } = await createGunBench();
     booth.gun("A").set({ powered: false });
     await clock.play(100);
     const outcome = observed(fleet.pair(booth.addGun({ serial: "B" }).bleId, "B"));
@@ -41,15 +41,15 @@ describe("pairing", () => {
   });
 
   it("says when the gun has gone", async () => {
-    const { clock, fleet } = await openGunBench();
+    const { clock, fleet } = await createGunBench();
     const outcome = observed(fleet.pair("nowhere", "B"));
     await clock.play(16_000);
     expect(outcome.value).toEqual({ status: "unreachable" });
   });
 
   it("rejects and hangs up when the device cannot be saved", async () => {
-    const { booth, fleet, devices, linked } = await openGunBench({ guns: [] });
-    devices.save = () => Promise.reject(new Error("disk full"));
+    const { booth, fleet, pairedGuns, linked } = await createGunBench({ guns: [] });
+    pairedGuns.save = () => Promise.reject(new Error("disk full"));
     await expect(fleet.pair(booth.addGun({ serial: "A" }).bleId, "A")).rejects.toThrow("disk full");
     expect(linked()).toEqual([]);
   });
@@ -58,23 +58,26 @@ describe("pairing", () => {
 describe("links", () => {
   it("are made at launch within half a second, however many guns are absent", async () => {
     const guns = serialsUpTo(16);
-    const { clock, linked } = await openGunBench({ guns, prepare: powerOff(...guns.slice(0, 8)) });
+    const { clock, linked } = await createGunBench({
+      guns,
+      prepare: powerOff(...guns.slice(0, 8)),
+    });
     await clock.play(500);
     expect(linked()).toEqual(guns.slice(8));
   });
 
   it("come back at once after a drop, and are stored only as they change", async () => {
-    const { clock, booth, devices, linked } = await openGunBench();
+    const { clock, booth, pairedGuns, linked } = await createGunBench();
     await clock.play(60_000);
     booth.gun("A").dropLink();
     await clock.play(0);
     expect(linked()).toEqual(["A"]);
-    expect(devices.updates).toBe(3);
-    expect(devices.find("A")).toMatchObject({ firmware: "1.4.2", lastSeenAt: clock.now() });
+    expect(pairedGuns.updates).toBe(3);
+    expect(pairedGuns.find("A")).toMatchObject({ firmware: "1.4.2", lastSeenAt: clock.now() });
   });
 
   it("come back for a dropped gun while another is being dialled in vain", async () => {
-    const { clock, booth, linked } = await openGunBench({ guns: ["A", "B"] });
+    const { clock, booth, linked } = await createGunBench({ guns: ["A", "B"] });
     booth.gun("A").set({ powered: false });
     await clock.play(3000);
     booth.gun("B").dropLink();
@@ -83,7 +86,7 @@ describe("links", () => {
   });
 
   it("are sought less and less often, and found within 10 s of a gun's return", async () => {
-    const { clock, booth, linked } = await openGunBench({ prepare: powerOff("A") });
+    const { clock, booth, linked } = await createGunBench({ prepare: powerOff("A") });
     const starts = [];
     const { scan } = booth.radio.link;
     booth.radio.link.scan = (...listeners) => {
@@ -98,7 +101,7 @@ describe("links", () => {
   });
 
   it("are not made over and over for a gun that drops each at once", async () => {
-    const { clock, booth } = await openGunBench();
+    const { clock, booth } = await createGunBench();
     const gun = booth.gun("A");
     let drops = 0;
     for (let step = 0; step < 600; step += 1) {
@@ -110,7 +113,7 @@ describe("links", () => {
   });
 
   it("go to recording guns first when Bluetooth returns", async () => {
-    const { clock, booth, fleet, linked } = await openGunBench({
+    const { clock, booth, fleet, linked } = await createGunBench({
       guns: serialsUpTo(4),
       connectMs: 500,
     });
@@ -126,14 +129,14 @@ describe("links", () => {
   });
 
   it("find a gun by its serial when its Bluetooth id has changed", async () => {
-    const prepare = ({ devices }) => devices.update("A", { bleId: "from another phone" });
-    const { devices, booth, linked } = await openGunBench({ prepare });
+    const prepare = ({ pairedGuns }) => pairedGuns.update("A", { bleId: "from another phone" });
+    const { pairedGuns, booth, linked } = await createGunBench({ prepare });
     expect(linked()).toEqual(["A"]);
-    expect(devices.find("A").bleId).toBe(booth.gun("A").bleId);
+    expect(pairedGuns.find("A").bleId).toBe(booth.gun("A").bleId);
   });
 
   it("are refused when another gun answers to the id", async () => {
-    const { clock, booth, stateOf, linked } = await openGunBench();
+    const { clock, booth, stateOf, linked } = await createGunBench();
     booth.addGun({ serial: "STRANGER", bleId: booth.gun("A").bleId });
     booth.gun("A").set({ powered: false });
     await clock.play(30_000);
@@ -146,7 +149,7 @@ describe("links", () => {
   });
 
   it("are made again when the gun stops answering altogether", async () => {
-    const { clock, booth, stateOf } = await openGunBench();
+    const { clock, booth, stateOf } = await createGunBench();
     await clock.play(1000);
     booth.gun("A").connectTo({ notify() {}, onDropped() {} });
     await clock.play(17_000);
@@ -156,8 +159,10 @@ describe("links", () => {
   });
 
   it("end when a gun is forgotten, and all end with the fleet", async () => {
-    const { clock, booth, devices, fleet, linked } = await openGunBench({ guns: ["A", "B", "C"] });
-    await devices.remove("A");
+    const { clock, booth, pairedGuns, fleet, linked } = await createGunBench({
+      guns: ["A", "B", "C"],
+    });
+    await pairedGuns.remove("A");
     booth.gun("C").set({ powered: false });
     await clock.play(1000);
     expect(linked()).toEqual(["B"]);
@@ -174,21 +179,21 @@ describe("at the link limit", () => {
   const guns = serialsUpTo(9);
 
   async function crowded() {
-    const bench = await openGunBench({ guns, linkLimit: 6 });
+    const bench = await createGunBench({ guns, linkLimit: 6 });
     await bench.clock.play(16_000);
     return bench;
   }
 
   it("the fleet says so, until a link for every gun is free", async () => {
-    const { clock, fleet, devices, linked } = await crowded();
+    const { clock, fleet, pairedGuns, linked } = await crowded();
     expect(fleet.atLinkLimit.get()).toBe(true);
-    for (const serial of guns.slice(0, 3)) await devices.remove(serial);
+    for (const serial of guns.slice(0, 3)) await pairedGuns.remove(serial);
     await clock.play(20_000);
     expect([fleet.atLinkLimit.get(), linked()]).toEqual([false, guns.slice(3)]);
   });
 
   it("a gun that will not connect is not blamed on it below six links", async () => {
-    const { clock, fleet } = await openGunBench({ guns, linkLimit: 5 });
+    const { clock, fleet } = await createGunBench({ guns, linkLimit: 5 });
     await clock.play(120_000);
     expect(fleet.atLinkLimit.get()).toBe(false);
   });
@@ -212,7 +217,7 @@ describe("at the link limit", () => {
   });
 
   it("one more gun can still be paired", async () => {
-    const { clock, booth, fleet } = await openGunBench({ guns: serialsUpTo(6), linkLimit: 6 });
+    const { clock, booth, fleet } = await createGunBench({ guns: serialsUpTo(6), linkLimit: 6 });
     const outcome = observed(fleet.pair(booth.addGun({ serial: "NEW" }).bleId, "New"));
     await clock.play(8000);
     expect(outcome.value.status).toBe("paired");

@@ -1,9 +1,9 @@
 import { describe, expect, it } from "vitest";
 import { encodeGunFrame } from "@/infrastructure/profile/codec";
-import { openGunBench, STEADY_SPRAY } from "@/test-support/gun-bench";
+import { createGunBench, STEADY_SPRAY } from "@/test-support/gun-bench";
 
 async function scripted() {
-  const bench = await openGunBench({ guns: [{ serial: "A", autoReport: false }] });
+  const bench = await createGunBench({ guns: [{ serial: "A", autoReport: false }] });
   const heard = [];
   bench.fleet.gun("A").onReading(({ boot, tickMs }) => heard.push([boot, tickMs]));
   const real = bench.booth.gun("A");
@@ -97,7 +97,7 @@ describe("a gun's live state", () => {
   });
 
   it("holds the last minute of readings, also when the wall clock moves", async () => {
-    const { clock, fleet } = await openGunBench();
+    const { clock, fleet } = await createGunBench();
     await clock.play(200_000);
     clock.shiftWall(-3_600_000);
     const ages = fleet
@@ -108,7 +108,7 @@ describe("a gun's live state", () => {
   });
 
   it("runs overdue timers from arriving frames", async () => {
-    const { clock, booth, stateOf } = await openGunBench({
+    const { clock, booth, stateOf } = await createGunBench({
       guns: ["A", "B"].map((serial) => ({ serial, autoReport: false })),
     });
     booth.gun("A").report();

@@ -28,7 +28,7 @@ type LinkKeeper = {
   /** Like `review` after ranks have changed: nobody's backoff holds any longer. */
   reprioritise(): void;
   /** Runs a job ahead of the queue; `reach` dials a gun that has no slot yet. */
-  takeTurn<T>(job: (reach: Reach) => Promise<T>): Promise<T>;
+  takeTurn<T>(task: (reach: Reach) => Promise<T>): Promise<T>;
   adopt(slot: LinkSlot, channel: GunChannel): void;
   release(slot: LinkSlot): Promise<void>;
 };
@@ -177,7 +177,7 @@ export function createLinkKeeper({ port, clock, slots, onLinkChange }: KeeperPar
     planAfterSearch(judged, seen, searches, clock.elapsed());
   }
 
-  function nextJob(): Promise<void> | null {
+  function nextTask(): Promise<void> | null {
     const turn = turns.shift();
     if (turn) return turn();
     const errand = nextErrand(waiting(), clock.elapsed());
@@ -188,8 +188,8 @@ export function createLinkKeeper({ port, clock, slots, onLinkChange }: KeeperPar
     working = true;
     // Guns that drop together are then planned for together.
     await Promise.resolve();
-    for (let job = nextJob(); job; job = nextJob()) {
-      await job;
+    for (let task = nextTask(); task; task = nextTask()) {
+      await task;
       atLimit.set(budget.atLimit());
     }
     working = false;
@@ -226,9 +226,9 @@ export function createLinkKeeper({ port, clock, slots, onLinkChange }: KeeperPar
     },
     adopt,
     release,
-    takeTurn: (job) =>
+    takeTurn: (task) =>
       new Promise((resolve, reject) => {
-        turns.push(() => job(reach).then(resolve, reject));
+        turns.push(() => task(reach).then(resolve, reject));
         giveWayTo(LINK_RANK.other);
         review();
       }),

@@ -1,6 +1,6 @@
 import { expect, it } from "vitest";
-import { BACKLOG_MAX_SAMPLES } from "@/domain/recording/batch-writer";
-import { openSteadyShop } from "@/test-support/steady-shop";
+import { BACKLOG_MAX_SAMPLES } from "@/domain/recording/recording-writer";
+import { createSteadyShop } from "@/test-support/steady-shop";
 
 const liveSamples = (shop) =>
   shop.workspace.recorder.openRuns
@@ -28,7 +28,7 @@ function stallDisk({ sql }) {
 }
 
 it("interrupts on a full disk, keeps the batch, and stores it once there is room", async () => {
-  const shop = await openSteadyShop(["A", "B"]);
+  const shop = await createSteadyShop(["A", "B"]);
   const { recorder } = shop.workspace;
   const runId = shop.record();
   await shop.seconds(5);
@@ -52,7 +52,7 @@ it("interrupts on a full disk, keeps the batch, and stores it once there is room
 });
 
 it("keeps a run that was stopped on a full disk until it can be stored", async () => {
-  const shop = await openSteadyShop();
+  const shop = await createSteadyShop();
   const { recorder, runs } = shop.workspace;
   const runId = shop.record();
   await shop.seconds(5);
@@ -67,7 +67,7 @@ it("keeps a run that was stopped on a full disk until it can be stored", async (
 });
 
 it("delays only the writes on a slow disk", async () => {
-  const shop = await openSteadyShop();
+  const shop = await createSteadyShop();
   shop.record();
   await shop.seconds(1);
   const release = stallDisk(shop);
@@ -81,7 +81,7 @@ it("delays only the writes on a slow disk", async () => {
 });
 
 it("interrupts when the backlog is full, and loses none of it", async () => {
-  const shop = await openSteadyShop(Array.from({ length: 16 }, (_, n) => `G${n}`));
+  const shop = await createSteadyShop(Array.from({ length: 16 }, (_, n) => `G${n}`));
   shop.record();
   await shop.seconds(1);
   const release = stallDisk(shop);

@@ -1,8 +1,8 @@
 import { describe, expect, it } from "vitest";
 import { periodAt } from "@/domain/analysis/periods";
 import { readUsage } from "@/domain/analysis/usage";
-import { runUsage, sessionUsage } from "@/domain/recording/figures";
-import { openSteadyShop, STEADY } from "@/test-support/steady-shop";
+import { runUsage, sessionUsage } from "@/domain/runs/figures";
+import { createSteadyShop, STEADY } from "@/test-support/steady-shop";
 
 const MATTE = { name: "Matte", kV: 70, mA: 0.08, powderFlowPct: 50, airFlowM3h: 4 };
 
@@ -12,7 +12,7 @@ async function stopped(shop, runId) {
 }
 
 async function scripted() {
-  const shop = await openSteadyShop(["A"], { autoReport: false });
+  const shop = await createSteadyShop(["A"], { autoReport: false });
   const reportAt = async (ms, powderGs = 2) => {
     await shop.clock.play(ms - shop.clock.elapsed());
     shop.booth.gun("A").report({ ...STEADY, powderGs });
@@ -55,7 +55,7 @@ describe("sampling", () => {
   });
 
   it("measures a restart by the wall clock even after it was set back", async () => {
-    const shop = await openSteadyShop();
+    const shop = await createSteadyShop();
     const runId = shop.record();
     await shop.seconds(5);
     shop.clock.shiftWall(-3_600_000);
@@ -80,7 +80,7 @@ describe("sampling", () => {
 
 describe("a run's life", () => {
   it("says when an interrupted gun is back, and marks the gap and the resume", async () => {
-    const shop = await openSteadyShop(["A", "B"]);
+    const shop = await createSteadyShop(["A", "B"]);
     const { recorder, runs } = shop.workspace;
     const runId = shop.record();
     await shop.seconds(10);
@@ -103,9 +103,9 @@ describe("a run's life", () => {
   });
 
   it("bounds the charts while a short dropout is over 2 % of an open run, and no longer", async () => {
-    const shop = await openSteadyShop();
+    const shop = await createSteadyShop();
     const charted = async () =>
-      (await readUsage(shop.workspace.analysis, periodAt("hour", shop.clock.now()))).total;
+      (await readUsage(shop.workspace.analysis, periodAt("day", shop.clock.now()))).total;
     shop.record();
     await shop.seconds(10);
     shop.booth.gun("A").set({ silent: true });
@@ -119,7 +119,7 @@ describe("a run's life", () => {
   });
 
   it("ends at the last sample on Finish, with nothing missing", async () => {
-    const shop = await openSteadyShop();
+    const shop = await createSteadyShop();
     const runId = shop.record();
     await shop.seconds(60);
     await shop.workspace.recorder.flush();
@@ -132,17 +132,17 @@ describe("a run's life", () => {
   });
 
   it("lists a gun that could not start, until the user says that it did not spray", async () => {
-    const shop = await openSteadyShop(["A", "B", "C"]);
+    const shop = await createSteadyShop(["A", "B", "C"]);
     const { recorder, runs } = shop.workspace;
-    const elsewhere = recorder.start({ deviceIds: ["C"] }).runId;
+    const elsewhere = recorder.start({ serials: ["C"] }).runId;
     shop.booth.gun("B").set({ powered: false });
-    const { runId, guns } = recorder.start({ deviceIds: ["A", "B", "C"] });
+    const { runId, guns } = recorder.start({ serials: ["A", "B", "C"] });
     expect(guns).toMatchObject({
       A: { status: "recording" },
       B: { status: "notConnected" },
       C: { status: "recordingElsewhere", run: { id: elsewhere } },
     });
-    expect(recorder.start({ deviceIds: ["B"] }).runId).toBeNull();
+    expect(recorder.start({ serials: ["B"] }).runId).toBeNull();
     await shop.seconds(60);
     expect(runUsage(await stopped(shop, runId)).incomplete).toBe(true);
     await runs.edit(runId, { didNotSpray: { B: true, C: true } });
@@ -150,7 +150,7 @@ describe("a run's life", () => {
   });
 
   it("counts the time before a late gun joined as missing", async () => {
-    const shop = await openSteadyShop(["A", "B"]);
+    const shop = await createSteadyShop(["A", "B"]);
     shop.booth.gun("B").set({ powered: false });
     const runId = shop.record();
     shop.booth.gun("B").set({ powered: true });
@@ -165,7 +165,7 @@ describe("a run's life", () => {
   });
 
   it("leaves an interrupted gun out of the next rack until it joins", async () => {
-    const shop = await openSteadyShop(["A", "B"]);
+    const shop = await createSteadyShop(["A", "B"]);
     const { recorder } = shop.workspace;
     const first = shop.record({ job: "Gates" });
     shop.booth.gun("B").set({ silent: true });
@@ -179,11 +179,11 @@ describe("a run's life", () => {
   });
 
   it("starts a new gun with the next rack, and leaves one behind", async () => {
-    const shop = await openSteadyShop(["A", "B", "C", "D"]);
-    const first = shop.record({ deviceIds: ["A", "B"] });
+    const shop = await createSteadyShop(["A", "B", "C", "D"]);
+    const first = shop.record({ serials: ["A", "B"] });
     shop.booth.gun("D").set({ powered: false });
     await shop.seconds(20);
-    const next = shop.workspace.recorder.nextRack(first, { deviceIds: ["A", "C", "D"] });
+    const next = shop.workspace.recorder.nextRack(first, { serials: ["A", "C", "D"] });
     expect(next.guns).toEqual({
       A: { status: "recording" },
       C: { status: "recording" },
@@ -191,7 +191,7 @@ describe("a run's life", () => {
     });
     await shop.seconds(20);
     const { sessions } = await stopped(shop, next.runId);
-    expect(sessions.map(({ device, tally }) => [device.id, tally.countedMs])).toEqual([
+    expect(sessions.map(({ gun, tally }) => [gun.id, tally.countedMs])).toEqual([
       ["A", 20_000],
       ["C", 19_000],
       ["D", 0],
@@ -199,7 +199,7 @@ describe("a run's life", () => {
   });
 
   it("follows Settings while open, with the powder's own price, and freezes at Stop", async () => {
-    const shop = await openSteadyShop();
+    const shop = await createSteadyShop();
     const { powders, prices, runs } = shop.workspace;
     const powder = await powders.save({ name: "RAL 9005", pricePerKg: 9, densityGcm3: 1.5 });
     const runId = shop.record({ powderId: powder.id });
@@ -216,7 +216,7 @@ describe("a run's life", () => {
   });
 
   it("recalls a job's area and target film", async () => {
-    const shop = await openSteadyShop();
+    const shop = await createSteadyShop();
     const first = await stopped(shop, shop.record({ job: "Gates" }));
     const weighIn = { ...first.weighIn, areaM2: 1.1, targetFilmUm: 70, parts: 24 };
     await shop.workspace.runs.edit(first.id, { weighIn });
@@ -230,7 +230,7 @@ describe("a run's life", () => {
     [90, { name: "Matte" }],
     [89, "mixed"],
   ])("with %i of 100 s on one recipe counts as %o", async (onRecipeS, recipe) => {
-    const shop = await openSteadyShop();
+    const shop = await createSteadyShop();
     const { recipes, fleet } = shop.workspace;
     const { id, name, ...setpoints } = await recipes.save(MATTE);
     await fleet.gun("A").send(setpoints);
@@ -245,7 +245,7 @@ describe("a run's life", () => {
 });
 
 it("interrupts a silent gun as its 30 s pass, whenever in a second it was last heard", async () => {
-  const shop = await openSteadyShop(["A"], { autoReport: false });
+  const shop = await createSteadyShop(["A"], { autoReport: false });
   shop.record();
   await shop.clock.play(400);
   shop.booth.gun("A").report(STEADY);
@@ -256,7 +256,7 @@ it("interrupts a silent gun as its 30 s pass, whenever in a second it was last h
 });
 
 it("gives the true cost per hour from the first reading after Next rack", async () => {
-  const shop = await openSteadyShop(["A"], { autoReport: false });
+  const shop = await createSteadyShop(["A"], { autoReport: false });
   const { prices, recorder } = shop.workspace;
   await prices.update({ powderPerKg: 10 });
   const first = shop.record();

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { expect, it } from "vitest";
 import { encodeGunFrame } from "@/infrastructure/profile/codec";
-import { openSteadyShop } from "@/test-support/steady-shop";
+import { createSteadyShop } from "@/test-support/steady-shop";
 
 const reading = fc.record({
   afterMs: fc.oneof(
@@ -22,7 +22,7 @@ const frameOf = ({ powderGs, airM3h, powerW }, tickMs) =>
 
 // Half a minute before a quarter-hour, so that most stories cross one.
 const openShop = () =>
-  openSteadyShop(["A"], { autoReport: false, startsAt: Date.UTC(2027, 0, 11, 8, 14, 30) });
+  createSteadyShop(["A"], { autoReport: false, startsAt: Date.UTC(2027, 0, 11, 8, 14, 30) });
 
 const liveTally = (shop) =>
   shop.workspace.recorder.openRuns.get()[0].live.get().record.sessions[0].tally;

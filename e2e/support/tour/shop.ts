@@ -1,4 +1,4 @@
-import { BLANK_WEIGH_IN } from "@/domain/efficiency/weigh-in";
+import { BLANK_WEIGH_IN } from "@/domain/runs/weigh-in";
 import type { App, AppOptions } from "@/e2e/support/app";
 
 /** Each is as long as a name may be, or nearly. */

@@ -1,9 +1,9 @@
 import { describe, expect, it } from "vitest";
 import { createBleRadio as createWebRadio } from "@/infrastructure/ble/ble-radio.web";
-import { openPhone, openPhoneApp, PLATFORMS } from "@/test-support/ble/open-phone";
+import { createPhone, launchPhoneApp, PLATFORMS } from "@/test-support/ble/fake-phone";
 
 async function scanOn(settings) {
-  const app = await openPhoneApp({ guns: ["A"], known: [], ...settings });
+  const app = await launchPhoneApp({ guns: ["A"], known: [], ...settings });
   app.fleet.scan();
   await app.clock.play(1000);
   return app;
@@ -11,7 +11,7 @@ async function scanOn(settings) {
 
 describe("the first scan", () => {
   it.each(PLATFORMS)("is the first use of Bluetooth on %s", async (os) => {
-    const { clock, fleet, native, phone } = await openPhoneApp({ os, granted: false });
+    const { clock, fleet, native, phone } = await launchPhoneApp({ os, granted: false });
     fleet.recheck();
     await clock.play(60_000);
     expect([native.log.clients, phone.asked]).toEqual([0, []]);
@@ -50,7 +50,7 @@ describe("the first scan", () => {
   });
 
   it("is not set back on iOS by a late answer from before the radio had started", async () => {
-    const { clock, radio, emit } = openPhone({ os: "ios" });
+    const { clock, radio, emit } = createPhone({ os: "ios" });
     await radio.access.check();
     emit("StateChangeEvent", "Unknown");
     await clock.play(0);
@@ -65,7 +65,7 @@ describe("the first scan", () => {
   });
 
   it("fails openly when Android refuses it for no reason that a banner names", async () => {
-    const { clock, fleet, native } = await openPhoneApp();
+    const { clock, fleet, native } = await launchPhoneApp();
     native.log.scanStarts.push(0, 0, 0, 0, 0);
     fleet.scan();
     await clock.play(0);
@@ -75,7 +75,7 @@ describe("the first scan", () => {
 
 describe("known guns", () => {
   it("raise no dialog at launch, and connect once permission is given in Settings", async () => {
-    const { clock, fleet, phone, linkOf } = await openPhoneApp({ guns: ["A"], granted: false });
+    const { clock, fleet, phone, linkOf } = await launchPhoneApp({ guns: ["A"], granted: false });
     await clock.play(5000);
     expect([fleet.radioStatus.get(), phone.asked, linkOf("A")]).toEqual(["denied", [], "offline"]);
     phone.granted = true;
@@ -86,7 +86,7 @@ describe("known guns", () => {
 
   it("connect with location off, which only a scan needs", async () => {
     const settings = { guns: ["A", "B"], apiLevel: 30, locationOn: false };
-    const { clock, fleet, linkOf } = await openPhoneApp(settings);
+    const { clock, fleet, linkOf } = await launchPhoneApp(settings);
     await clock.play(3000);
     expect([fleet.radioStatus.get(), linkOf("A"), linkOf("B")]).toEqual([
       "locationOff",
@@ -97,5 +97,5 @@ describe("known guns", () => {
 });
 
 it("a browser has no Bluetooth", async () => {
-  expect(await createWebRadio(openPhone().clock).access.request()).toBe("unsupported");
+  expect(await createWebRadio(createPhone().clock).access.request()).toBe("unsupported");
 });

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { expect, it } from "vitest";
-import { openPhoneApp, PLATFORMS } from "@/test-support/ble/open-phone";
+import { launchPhoneApp, PLATFORMS } from "@/test-support/ble/fake-phone";
 import { serialsUpTo } from "@/test-support/gun-bench";
 
 const GUNS = serialsUpTo(9);
@@ -16,7 +16,7 @@ const MISHAPS = {
   scan: ({ fleet }) => fleet.scan(),
   focus: ({ fleet }, id) => fleet.focus([id]),
   record: ({ fleet }, id) => fleet.setRecording(GUNS.slice(GUNS.indexOf(id))),
-  forget: ({ devices }, id) => devices.remove(id),
+  forget: ({ pairedGuns }, id) => pairedGuns.remove(id),
   pair: ({ fleet, booth }, id) => void fleet.pair(booth.gun(id).bleId, id),
 };
 
@@ -29,7 +29,7 @@ const step = fc.tuple(
 it.each(PLATFORMS)("on %s every known gun ends with one link, whatever went before", async (os) => {
   const story = fc.array(step, { maxLength: 30, size: "max" });
   const property = fc.asyncProperty(story, async (steps) => {
-    const app = await openPhoneApp({ os, guns: GUNS });
+    const app = await launchPhoneApp({ os, guns: GUNS });
     for (const [mishap, id, waitMs] of steps) {
       await MISHAPS[mishap](app, id);
       await app.clock.play(waitMs);
@@ -41,7 +41,7 @@ it.each(PLATFORMS)("on %s every known gun ends with one link, whatever went befo
     for (const id of GUNS) MISHAPS.powerOn(app, id);
     await app.clock.play(120_000);
 
-    const known = app.devices.get().map(({ id }) => id);
+    const known = app.pairedGuns.get().map(({ id }) => id);
     expect(known.filter((id) => app.linkOf(id) !== "live")).toEqual([]);
     const { native, listeners, fleet } = app;
     expect([native.links(), listeners("ReadEvent"), listeners("DisconnectionEvent")]).toEqual(

@@ -3,7 +3,7 @@ import { createVirtualClock } from "@/core/virtual-clock";
 import { CONNECT_TIMEOUT_MS } from "@/domain/ports/gun-link";
 import { decodeGunFrame, encodeAppFrame } from "@/infrastructure/profile/codec";
 import { createSimulatedBooth } from "@/infrastructure/simulator/booth";
-import { openPhone } from "@/test-support/ble/open-phone";
+import { createPhone } from "@/test-support/ble/fake-phone";
 import { observed } from "@/test-support/gun-bench";
 
 function simulated() {
@@ -16,8 +16,8 @@ const REQUEST = encodeAppFrame({ kind: "request" });
 
 describe.each([
   ["the simulated link", simulated],
-  ["the Bluetooth link on Android", () => openPhone({ os: "android" })],
-  ["the Bluetooth link on iOS", () => openPhone({ os: "ios" })],
+  ["the Bluetooth link on Android", () => createPhone({ os: "android" })],
+  ["the Bluetooth link on iOS", () => createPhone({ os: "ios" })],
 ])("%s", (_, open) => {
   function setUp() {
     const { clock, booth, radio } = open();

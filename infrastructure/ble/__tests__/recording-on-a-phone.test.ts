@@ -2,7 +2,7 @@ import { fromByteArray } from "base64-js";
 import { describe, expect, it } from "vitest";
 import { createRandom } from "@/core/random";
 import { encodeGunFrame } from "@/infrastructure/profile/codec";
-import { openPhoneApp, PLATFORMS } from "@/test-support/ble/open-phone";
+import { launchPhoneApp, PLATFORMS } from "@/test-support/ble/fake-phone";
 import { STEADY_SPRAY, serialsUpTo } from "@/test-support/gun-bench";
 
 const SIX = serialsUpTo(6);
@@ -10,11 +10,11 @@ const SIX = serialsUpTo(6);
 describe.each(PLATFORMS)("on %s", (os) => {
   /** Starts a run on the known guns, 10 s after launch. */
   async function recording(options) {
-    const app = await openPhoneApp({ os, ...options });
+    const app = await launchPhoneApp({ os, ...options });
     await app.clock.play(10_000);
-    const deviceIds = options.known ?? options.guns;
-    const { runId, guns } = app.recorder.start({ deviceIds });
-    expect(Object.values(guns)).toEqual(deviceIds.map(() => ({ status: "recording" })));
+    const serials = options.known ?? options.guns;
+    const { runId, guns } = app.recorder.start({ serials });
+    expect(Object.values(guns)).toEqual(serials.map(() => ({ status: "recording" })));
 
     async function stored() {
       await app.recorder.flush();
@@ -27,7 +27,7 @@ describe.each(PLATFORMS)("on %s", (os) => {
       return (await stored()).map((session, at) => session.samples - before[at].samples);
     }
     const monitors = () =>
-      deviceIds.map((id) => app.native.transactionsOf(app.booth.gun(id).bleId).length);
+      serials.map((id) => app.native.transactionsOf(app.booth.gun(id).bleId).length);
     return { ...app, runId, stored, samplesIn, monitors };
   }
 
@@ -104,7 +104,7 @@ describe.each(PLATFORMS)("on %s", (os) => {
   it("a gun whose Bluetooth id has passed to another never costs that one its link", async () => {
     const app = await recording({ guns: ["A"] });
     const { bleId } = app.booth.gun("A");
-    await app.devices.save({ ...app.devices.find("A"), id: "OLD", name: "Old", bleId });
+    await app.pairedGuns.save({ ...app.pairedGuns.find("A"), id: "OLD", name: "Old", bleId });
     app.fleet.setRecording(["A", "OLD"]);
     expect(await app.samplesIn(60_000)).toEqual([60]);
   });
@@ -158,7 +158,7 @@ describe.each(PLATFORMS)("on %s", (os) => {
 
   it("idle guns stop pushing each other off a phone that drops a link for each new one", async () => {
     const settings = { os, guns: serialsUpTo(12), linkLimit: 6, pastLimit: "dropOldest" };
-    const { clock, fleet, native, linkOf } = await openPhoneApp(settings);
+    const { clock, fleet, native, linkOf } = await launchPhoneApp(settings);
     await clock.play(30_000);
     const dials = native.log.dials.length;
     await clock.play(300_000);
@@ -190,7 +190,7 @@ describe.each(PLATFORMS)("on %s", (os) => {
   it.each([0, 1000, 2900])(
     "ten scans in 30 s, each left after %i ms, neither leak nor fail",
     async (ms) => {
-      const { clock, fleet, native, listeners } = await openPhoneApp({
+      const { clock, fleet, native, listeners } = await launchPhoneApp({
         os,
         guns: ["A"],
         known: [],

@@ -1,10 +1,13 @@
 import { describe, expect, it } from "vitest";
 import { sumOf } from "@/core/numbers";
 import { isSpraying } from "@/domain/guns/gun";
-import { openGunBench, STEADY_SPRAY } from "@/test-support/gun-bench";
+import { createGunBench, STEADY_SPRAY } from "@/test-support/gun-bench";
 
 async function readingsOf({ seconds = 600, seed = 1, switches = {}, setpoints = {} } = {}) {
-  const { clock, booth, fleet } = await openGunBench({ seed, guns: [{ serial: "A", setpoints }] });
+  const { clock, booth, fleet } = await createGunBench({
+    seed,
+    guns: [{ serial: "A", setpoints }],
+  });
   const readings = [];
   booth.gun("A").set(switches);
   fleet.gun("A").onReading((reading) => readings.push(reading));
@@ -58,7 +61,7 @@ describe("a simulated gun", () => {
   });
 
   it("starts a new boot at power-on and when its tick wraps, and keeps its setpoints", async () => {
-    const { clock, booth, stateOf } = await openGunBench();
+    const { clock, booth, stateOf } = await createGunBench();
     const gun = booth.gun("A");
     gun.changeAtGun({ kV: 42 });
     await clock.play(5000);

@@ -6,36 +6,36 @@ import { periodAt } from "@/domain/analysis/periods";
 import { factsOf } from "@/domain/analysis/run-facts";
 import { runEfficiency } from "@/domain/efficiency/run-efficiency";
 import { NO_FILTER } from "@/domain/history/history-filter";
-import { runUsage } from "@/domain/recording/figures";
-import { openDatabase } from "@/infrastructure/sqlite/database";
-import { MIGRATIONS } from "@/infrastructure/sqlite/schema";
-import { openNodeSqlite } from "@/test-support/node-sqlite";
+import { runUsage } from "@/domain/runs/figures";
+import { connectDatabase } from "@/infrastructure/sqlite/connection/database";
+import { MIGRATIONS } from "@/infrastructure/sqlite/migrations/schema";
+import { connectNodeSqlite } from "@/test-support/node-sqlite";
 import { storedSums } from "@/test-support/stored-sums";
-import { openVirtualShop } from "@/test-support/virtual-shop";
+import { createVirtualShop } from "@/test-support/virtual-shop";
 
 function copyOf(format) {
   const folder = mkdtempSync(join(tmpdir(), "released-"));
   onTestFinished(() => rmSync(folder, { recursive: true }));
   const path = join(folder, "shop.db");
   copyFileSync(new URL(`released/format-${format}.db`, import.meta.url), path);
-  return openNodeSqlite(path);
+  return connectNodeSqlite(path);
 }
 
 async function expectWhole(sql) {
-  const { workspace, services } = await openVirtualShop({ sql });
-  const lists = ["devices", "recipes", "powders", "groups", "setups"];
+  const { workspace, services } = await createVirtualShop({ sql });
+  const lists = ["pairedGuns", "recipes", "powders", "groups", "setups"];
   const names = lists.flatMap((list) => workspace[list].get().map((entry) => entry.name));
   expect(names).toEqual(["A", "B", "Matte black", "RAL 9005", "Booth 1", "Long hoses"]);
   const run = await workspace.runs.get(1);
   expect(run).toMatchObject({ job: "Gates", note: "Düse" });
   expect(runUsage(run)).toMatchObject({ powderKg: 1, costs: { powder: 10 } });
   expect(runEfficiency(run).efficiencyPct).toBe(60);
-  const facts = await workspace.analysis.runs(periodAt("day", run.endedAt));
+  const facts = await workspace.analysis.runs(periodAt("month", run.endedAt));
   expect(facts[0]).toMatchObject({ job: "Gates", depositedKg: 0.6 });
   // A formula that changes without a migration leaves the stored facts behind.
   const completed = (await workspace.history.page(NO_FILTER, null)).runs.reverse();
   expect(facts).toEqual(completed.map((one) => factsOf(one).run));
-  const ofGun = await workspace.history.page({ ...NO_FILTER, deviceId: "B" }, null);
+  const ofGun = await workspace.history.page({ ...NO_FILTER, serial: "B" }, null);
   expect(ofGun.runs).toEqual([run]);
   expect(workspace.recorder.runOf("A").record.sessions[0].state).toBe("interrupted");
   const { kept, fresh } = storedSums(sql);
@@ -66,7 +66,7 @@ it("starts a migration again that was cut off after any of its statements", asyn
       await sql.script(statements.slice(0, done).join("\n"));
       throw new Error("disk I/O error");
     };
-    await expect(openDatabase({ ...sql, script })).rejects.toThrow("disk I/O error");
+    await expect(connectDatabase({ ...sql, script })).rejects.toThrow("disk I/O error");
     expect(sql.connection.serialize().equals(before)).toBe(true);
   }
   await expectWhole(sql);

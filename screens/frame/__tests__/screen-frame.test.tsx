@@ -11,7 +11,7 @@ import { createStoredCache } from "@/composition/react/stored-cache";
 import { useSignal } from "@/core/react/use-signal";
 import { createSignal } from "@/core/signal";
 import { ScreenFrame } from "@/screens/frame/screen-frame";
-import { openVirtualShop } from "@/test-support/virtual-shop";
+import { createVirtualShop } from "@/test-support/virtual-shop";
 
 const Stack = createNativeStackNavigator();
 const Blank = () => <Text>On top</Text>;
@@ -25,7 +25,7 @@ afterEach(() => {
 });
 
 async function showStack(Below, Above = Blank) {
-  const shop = await openVirtualShop({ guns: ["A1"] });
+  const shop = await createVirtualShop({ guns: ["A1"] });
   const navigation = createNavigationContainerRef();
   render(
     <ServicesProvider app={{ services: shop.services, cache: createStoredCache(shop.services) }}>
@@ -52,7 +52,7 @@ async function showStack(Below, Above = Blank) {
 it("keeps recording, and leaves a way back, when a screen throws", async () => {
   vi.spyOn(console, "error").mockImplementation(() => {});
   const { shop, cover } = await showStack(() => <Text>The board</Text>, Broken);
-  const { runId } = shop.workspace.recorder.start({ deviceIds: ["A1"] });
+  const { runId } = shop.workspace.recorder.start({ serials: ["A1"] });
 
   cover();
   expect(screen.getByRole("alert").textContent).toContain("No such tile");
@@ -108,7 +108,7 @@ it("reads stored runs for a covered screen only once it shows again", async () =
   await screen.findByText("Jobs:");
   cover();
 
-  const { runId } = shop.workspace.recorder.start({ deviceIds: ["A1"], job: "Gates" });
+  const { runId } = shop.workspace.recorder.start({ serials: ["A1"], job: "Gates" });
   await shop.clock.play(10_000);
   await shop.workspace.recorder.stop(runId);
   expect(read).toHaveBeenCalledTimes(1);

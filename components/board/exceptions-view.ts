@@ -1,0 +1,88 @@
+import { shortName } from "@/components/guns/short-names";
+import type { Wording } from "@/components/wording";
+import type { IconId, InkTone } from "@/design-system";
+import type { FlowFlag } from "@/domain/batch/peer-flow";
+import { type PresetBook, presetHeld } from "@/domain/catalogue/presets";
+import type { GunState } from "@/domain/guns/gun";
+
+const NAMED_UP_TO = 2;
+const NAMES_MAX_LENGTH = 18;
+const ONE_NAME_MAX_LENGTH = 14;
+
+type MemberGlance = Pick<GunState, "link" | "setpoints"> & {
+  id: string;
+  name: string;
+  flag?: FlowFlag;
+};
+
+export type Exception = {
+  key: string;
+  mark: { label: string; icon: IconId; tone: InkTone };
+  serials: string[];
+};
+
+export const FLOW_ICONS = { low: "trending-down", high: "trending-up" } as const;
+
+/** "A3, A5", or "4 guns" where the names would not fit. One gun is always named. */
+function namesOf(members: readonly MemberGlance[], { t }: Wording): string {
+  const names = members.map((member) => member.name).join(", ");
+  if (members.length === 1) return shortName(names, ONE_NAME_MAX_LENGTH);
+  const fits = members.length <= NAMED_UP_TO && names.length <= NAMES_MAX_LENGTH;
+  return fits ? names : t("runs.guns", { count: members.length });
+}
+
+/** Worst first, so that a narrow screen shows what matters: "A5 no data · A3 modified · 8 on Matte black". */
+export function exceptionsView(
+  members: readonly MemberGlance[],
+  book: PresetBook,
+  wording: Wording,
+): Exception[] {
+  const { t } = wording;
+  const live = members.filter((member) => member.link === "live");
+  const byPreset = new Map<string, { name: string; holders: MemberGlance[] }>();
+  const anyPreset = book.recipes.length + book.setups.length > 0;
+  const modified: MemberGlance[] = [];
+  for (const member of live) {
+    const preset = member.setpoints && presetHeld(book, member.id, member.setpoints);
+    if (preset) {
+      const holders = [...(byPreset.get(preset.id)?.holders ?? []), member];
+      byPreset.set(preset.id, { name: preset.name, holders });
+    } else if (member.setpoints && anyPreset) modified.push(member);
+  }
+
+  const entry = (key: string, who: MemberGlance[], mark: Exception["mark"]): Exception[] =>
+    who.length > 0 ? [{ key, mark, serials: who.map((member) => member.id) }] : [];
+  const named = (
+    key: "noData" | "modified" | FlowFlag,
+    who: MemberGlance[],
+    icon: IconId,
+    tone: InkTone,
+  ): Exception[] => {
+    const label = t(`groups.exception.${key}`, { guns: namesOf(who, wording) });
+    return entry(key, who, { label, icon, tone });
+  };
+  const flagged = (flag: FlowFlag): Exception[] => {
+    const who = live.filter((member) => member.flag === flag);
+    return named(flag, who, FLOW_ICONS[flag], "powder");
+  };
+  const silent = members.filter((member) => member.link !== "live");
+  const presets = [...byPreset].sort(([, a], [, b]) => a.holders.length - b.holders.length);
+  const most = presets[presets.length - 1]?.[1].holders.length ?? 0;
+
+  return [
+    ...named("noData", silent, "link-off", "loss"),
+    ...flagged("low"),
+    ...flagged("high"),
+    ...named("modified", modified, "tune", most > 0 ? "powder" : "muted"),
+    ...presets.flatMap(([id, { name, holders }]) => {
+      const odd = holders.length < most;
+      const guns = odd ? namesOf(holders, wording) : wording.format.number(holders.length);
+      const label = t("groups.exception.on", { guns, preset: name });
+      return entry(id, holders, {
+        label,
+        icon: odd ? "palette" : "check",
+        tone: odd ? "powder" : "ink",
+      });
+    }),
+  ];
+}

@@ -1,0 +1,163 @@
+import { memo, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import type { TileSize } from "@/components/board/grid-layout";
+import { FlowLevel, LiveFigures } from "@/components/board/tile-figures";
+import type { NoData } from "@/components/board/tile-view";
+import { type TileSources, useTileView } from "@/components/board/use-tile-view";
+import { splitName } from "@/components/guns/short-names";
+import { useWording } from "@/components/wording";
+import {
+  AppText,
+  FIGURE,
+  Icon,
+  MAX_SCALE,
+  SPACE,
+  StatusMark,
+  Touch,
+  useFontScale,
+} from "@/design-system";
+
+const ROOMY = { width: 180, height: 190 };
+const HUGE = { width: 300, height: 280 };
+/** The height of a tile's name and readings, and of each mark between them. */
+const FIXED_HEIGHT = 114;
+const MARK_HEIGHT = 18;
+/** With the padding: what lies under the figure, and above the marks. */
+const READINGS_HEIGHT = 50;
+const NAME_HEIGHT = 32;
+
+type FaceProps = TileSources &
+  TileSize & {
+    name: string;
+    fullScaleGs: number;
+    /** Blank unless guns are being selected. */
+    selected: boolean | undefined;
+  };
+
+const Mark = memo(StatusMark);
+
+const Name = memo(function Name(props: { name: string; recording: boolean }): ReactNode {
+  const { t } = useWording();
+  const { head, tail } = splitName(props.name);
+  return (
+    <>
+      <AppText variant="action" numberOfLines={1}>
+        {head}
+      </AppText>
+      {tail ? (
+        <AppText variant="action" style={styles.tail}>
+          {tail}
+        </AppText>
+      ) : null}
+      {props.recording && (
+        <View role="img" aria-label={t("runs.state.recording")} style={styles.rec}>
+          <Icon name="fiber-manual-record" tone="efficiency" size={16} />
+          {!tail && (
+            <AppText variant="status" tone="efficiency">
+              {t("groups.tile.rec")}
+            </AppText>
+          )}
+        </View>
+      )}
+    </>
+  );
+});
+
+function LastKnown({
+  headline,
+  tone,
+  caution,
+  last,
+  roomy,
+}: NoData & { roomy: boolean }): ReactNode {
+  return (
+    <View>
+      <AppText variant={roomy ? "heading" : "strong"} tone={tone} numberOfLines={2}>
+        {headline}
+      </AppText>
+      <AppText variant="mono">{caution}</AppText>
+      <AppText variant="mono" tone="muted">
+        {last}
+      </AppText>
+    </View>
+  );
+}
+
+function TileFace({
+  name,
+  width,
+  height,
+  selected,
+  fullScaleGs,
+  ...sources
+}: FaceProps): ReactNode {
+  const { marks, recording, outline, noData } = useTileView(sources);
+  const scale = useFontScale(MAX_SCALE.text);
+  const roomy = width >= ROOMY.width && height >= ROOMY.height;
+  const huge = width >= HUGE.width && height >= HUGE.height;
+  const spareLines = Math.floor((height / scale - FIXED_HEIGHT) / MARK_HEIGHT) - (roomy ? 1 : 0);
+  const shown = marks.slice(0, Math.max(1, spareLines));
+  const size = huge ? "hero" : roomy ? "large" : "medium";
+  const blank = {
+    from: ((READINGS_HEIGHT + FIGURE[size].value) * scale) / height,
+    to: 1 - ((NAME_HEIGHT + shown.length * MARK_HEIGHT) * scale) / height,
+  };
+  return (
+    <FlowLevel
+      gun={sources.gun}
+      fullScaleGs={fullScaleGs}
+      blank={blank}
+      hatched={noData !== null}
+      outline={selected ? "ink" : outline}
+      style={huge ? styles.huge : styles.face}
+    >
+      <View>
+        <View style={styles.nameLine}>
+          {selected !== undefined && (
+            <Icon name={selected ? "check-box" : "check-box-outline-blank"} size={20} />
+          )}
+          <Name name={name} recording={recording} />
+        </View>
+        {shown.map((mark) => (
+          <Mark key={mark.icon} {...mark} />
+        ))}
+      </View>
+      {noData ? (
+        <LastKnown {...noData} roomy={roomy} />
+      ) : (
+        <LiveFigures gun={sources.gun} size={size} />
+      )}
+    </FlowLevel>
+  );
+}
+
+type Props = FaceProps & { onPress(serial: string): void; onLongPress(serial: string): void };
+
+/** Three layers, each redrawn more often than the last: the button, its face, and the figures. */
+export const GunTile = memo(function GunTile({ onPress, onLongPress, ...face }: Props): ReactNode {
+  const { gun, name, selected, width, height } = face;
+  return (
+    <Touch
+      testID={`tile-${name}`}
+      // A browser reads the first and a phone the second. A change of role would rebuild the tile.
+      aria-pressed={selected}
+      accessibilityState={{ checked: selected }}
+      onPress={() => onPress(gun.id)}
+      onLongPress={() => onLongPress(gun.id)}
+      style={{ width, minHeight: height }}
+    >
+      <TileFace {...face} />
+    </Touch>
+  );
+});
+
+const FILLING = { flexGrow: 1, justifyContent: "space-between" } as const;
+const LINE = { flexDirection: "row", alignItems: "center" } as const;
+
+const styles = StyleSheet.create({
+  face: { ...FILLING, paddingHorizontal: SPACE.m, paddingVertical: 10 },
+  huge: { ...FILLING, paddingHorizontal: SPACE.l, paddingVertical: SPACE.m },
+  nameLine: LINE,
+  tail: { flexShrink: 0 },
+  rec: { ...LINE, gap: SPACE.xs, marginLeft: "auto", paddingLeft: SPACE.xs },
+});

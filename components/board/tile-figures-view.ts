@@ -1,0 +1,57 @@
+import { valuesText } from "@/components/batch/change-text";
+import type { Wording } from "@/components/wording";
+import { dotted } from "@/components/wording/dotted";
+import { isTriggered } from "@/domain/batch/peer-flow";
+import type { GunState, Measures } from "@/domain/guns/gun";
+
+/** A level moves in steps of about three points, so that noise in a steady flow redraws little. */
+const LEVEL_STEPS = 50;
+
+export const levelOf = (reading: Measures | null, fullScaleGs: number): number | null =>
+  reading && Math.ceil((reading.powderGs / fullScaleGs) * LEVEL_STEPS) / LEVEL_STEPS;
+
+/** "68 kV · 61 µA" */
+export const readingsText = ({ kV, mA }: Measures, { format }: Wording): string =>
+  dotted(format.amount("voltage", kV, 0), format.amount("microamps", mA));
+
+type LiveText = (state: GunState, wording: Wording) => string;
+
+/** React asks for a text several times a reading, so each is kept until its source changes. */
+function textOf<Source extends object>(
+  pick: (state: GunState) => Source | null,
+  write: (source: Source, wording: Wording) => string,
+): LiveText {
+  const written = new WeakMap<Source, { wording: Wording; text: string }>();
+  return (state, wording) => {
+    const source = pick(state);
+    if (!source) return "";
+    const known = written.get(source);
+    if (known?.wording === wording) return known.text;
+    const text = write(source, wording);
+    written.set(source, { wording, text });
+    return text;
+  };
+}
+
+const flowSetpoint = textOf(
+  (state) => state.setpoints,
+  ({ powderFlowPct }, { format }) => format.amount("percent", powderFlowPct),
+);
+
+/** The figures of a gun whose data is flowing. */
+export const LIVE_TEXTS = {
+  flow: textOf(
+    (state) => state.reading,
+    ({ powderGs }, { format }) => format.figure("powderFlow", powderGs).value,
+  ),
+  aside: (state, wording) =>
+    state.reading && isTriggered(state.reading)
+      ? flowSetpoint(state, wording)
+      : wording.t("groups.tile.idle"),
+  readings: textOf((state) => state.reading, readingsText),
+  set: textOf(
+    (state) => state.setpoints,
+    ({ kV, mA }, wording) =>
+      wording.t("groups.tile.set", { values: valuesText({ kV, mA }, wording) }),
+  ),
+} satisfies Record<string, LiveText>;

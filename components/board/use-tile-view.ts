@@ -1,0 +1,45 @@
+import { type TileFacts, type TileView, tileView } from "@/components/board/tile-view";
+import { linkView } from "@/components/guns/link-view";
+import { recipeBadgeView } from "@/components/guns/recipe-badge-view";
+import { useNow } from "@/components/guns/use-gun-state";
+import { useWording } from "@/components/wording";
+import type { TimeSource } from "@/core/clock";
+import { useSignalPart } from "@/core/react/use-signal";
+import type { Signal } from "@/core/signal";
+import { missedChange } from "@/domain/batch/batch";
+import type { BatchSender } from "@/domain/batch/batch-sender";
+import type { PeerFlow } from "@/domain/batch/peer-flow";
+import type { PresetBook } from "@/domain/catalogue/presets";
+import type { Gun } from "@/domain/guns/gun";
+
+export type TileSources = Pick<TileFacts, "memberState"> & {
+  gun: Gun;
+  clock: TimeSource;
+  presets: Signal<PresetBook>;
+  sender: BatchSender;
+  flags: PeerFlow["flags"];
+};
+
+/** Redraws for what changes a tile's marks: not for a reading, a command on its way or another gun. */
+export function useTileView({
+  gun,
+  memberState,
+  clock,
+  presets,
+  sender,
+  flags,
+}: TileSources): TileView {
+  const wording = useWording();
+  const { id } = gun;
+  const link = useSignalPart(gun.state, (state) => state.link);
+  const held = useSignalPart(gun.state, (state) => state.setpoints);
+  const flag = useSignalPart(flags, (all) => all[id]);
+  const missed = useSignalPart(sender, (batch) => missedChange(batch, id, held));
+  const badgeIn = (book: PresetBook): TileFacts["badge"] =>
+    recipeBadgeView(book, id, held, wording)?.mark;
+  useSignalPart(presets, (book) => badgeIn(book)?.label);
+  const { reading, lastSeenAt } = gun.state.get();
+  const now = useNow(clock, link !== "live" && lastSeenAt !== null);
+  const facts = { memberState, flag, missed, reading, badge: badgeIn(presets.get()) };
+  return tileView({ ...facts, link: linkView({ link, lastSeenAt }, now, wording) }, wording);
+}

@@ -1,0 +1,3 @@
+/** "Gates · Booth 1", without the parts that are blank. */
+export const dotted = (...parts: (string | null | undefined | false)[]): string =>
+  parts.filter(Boolean).join(" · ");

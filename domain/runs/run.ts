@@ -1,0 +1,79 @@
+import type { NamedRef } from "@/domain/catalogue/entries";
+import type { Prices } from "@/domain/costs/prices";
+import type { Setpoints } from "@/domain/guns/gun";
+import type { WeighIn } from "@/domain/runs/weigh-in";
+import type { Tally } from "@/domain/samples/tally";
+
+export const NOTE_MAX_LENGTH = 2000;
+
+/** `notRecorded` is a gun that was to start and has no sample; it can join while the run is open. */
+export type SessionState = "recording" | "interrupted" | "completed" | "notRecorded";
+
+/** One gun's part of a run. Instants are milliseconds since 1970. */
+export type SessionRecord = {
+  id: number;
+  gun: NamedRef;
+  state: SessionState;
+  /** A sample's instant is this plus its offset. */
+  startedAt: number;
+  endedAt: number | null;
+  firstSampleAt: number | null;
+  lastSampleAt: number | null;
+  samples: number;
+  tally: Tally;
+  /** The recipe or booth setup held for 90 % of its powder; settled at Stop. */
+  recipe: NamedRef | "mixed" | null;
+  /** It shares in the rack's weight. */
+  coated: boolean;
+  /** The user's word on a gun that was not recorded. */
+  didNotSpray: boolean;
+};
+
+/** The sessions started together. */
+export type RunRecord = {
+  id: number;
+  group: NamedRef | null;
+  job: string;
+  powder: NamedRef | null;
+  startedAt: number;
+  /** Blank while the run is open. */
+  endedAt: number | null;
+  /** They follow Settings while the run is open, and freeze at Stop. */
+  prices: Prices;
+  weighIn: WeighIn;
+  note: string;
+  /** Deleted sessions, their powder that had coated the rack, and whether some went unrecorded. */
+  deleted: { sessions: number; coatedKg: number; hidPowder: boolean };
+  sessions: readonly SessionRecord[];
+};
+
+/** What a user may change on a run, open or completed. */
+export type RunEdit = Partial<Pick<RunRecord, "job" | "powder" | "prices" | "weighIn" | "note">> & {
+  /** The devices that coated the rack; the others are unticked. */
+  coatedBy?: readonly string[];
+  didNotSpray?: Readonly<Record<string, boolean>>;
+};
+
+/** A moment on a session's timeline. */
+export type Mark = { offsetMs: number } & (
+  | { kind: "setpoints"; setpoints: Setpoints; recipe: NamedRef | null; powderSoFar: number }
+  /** No sample came from `offsetMs` until `untilMs`, which is longer than an interval counts. */
+  | { kind: "dropout"; untilMs: number }
+  | { kind: "resume" }
+);
+
+export const isOpenSession = (session: { state: SessionState }): boolean =>
+  session.state === "recording" || session.state === "interrupted";
+
+export function editRun(run: RunRecord, edit: RunEdit): RunRecord {
+  const { coatedBy, didNotSpray, ...fields } = edit;
+  return {
+    ...run,
+    ...fields,
+    sessions: run.sessions.map((session) => ({
+      ...session,
+      coated: coatedBy?.includes(session.gun.id) ?? session.coated,
+      didNotSpray: didNotSpray?.[session.gun.id] ?? session.didNotSpray,
+    })),
+  };
+}

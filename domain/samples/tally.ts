@@ -1,0 +1,68 @@
+import { SAMPLE_CHANNELS, type Sample } from "@/domain/samples/sample";
+
+/** An interval counts for at most this long; the rest of it is missing time. */
+export const INTERVAL_CAP_MS = 5000;
+/** Every time zone's hours and days begin on a UTC quarter-hour. */
+export const QUARTER_MS = 900_000;
+
+/** Sample units × milliseconds. Whole numbers, so sums agree exactly in any order. */
+export type Tally = {
+  powder: number;
+  air: number;
+  energy: number;
+  countedMs: number;
+  sprayingMs: number;
+};
+
+export type Quantities = { powderKg: number; airM3: number; energyKWh: number };
+
+export const emptyTally = (): Tally => ({
+  powder: 0,
+  air: 0,
+  energy: 0,
+  countedMs: 0,
+  sprayingMs: 0,
+});
+
+/** The one integrator: an interval counts the earlier sample's rates. */
+export function countInterval(tally: Tally, earlier: Sample, laterOffsetMs: number): void {
+  const ms = Math.min(laterOffsetMs - earlier.offsetMs, INTERVAL_CAP_MS);
+  tally.powder += earlier.powder * ms;
+  tally.air += earlier.air * ms;
+  tally.energy += earlier.power * ms;
+  tally.countedMs += ms;
+  if (earlier.powder > 0) tally.sprayingMs += ms;
+}
+
+/** An interval belongs to the quarter-hour of its earlier sample. */
+export function countIntoQuarter(
+  quarters: Map<number, Tally>,
+  sessionStartedAt: number,
+  earlier: Sample,
+  laterOffsetMs: number,
+): void {
+  const quarter = Math.floor((sessionStartedAt + earlier.offsetMs) / QUARTER_MS);
+  const tally = quarters.get(quarter) ?? emptyTally();
+  quarters.set(quarter, tally);
+  countInterval(tally, earlier, laterOffsetMs);
+}
+
+export function sumTallies(tallies: Iterable<Tally>): Tally {
+  const sum = emptyTally();
+  for (const tally of tallies) {
+    sum.powder += tally.powder;
+    sum.air += tally.air;
+    sum.energy += tally.energy;
+    sum.countedMs += tally.countedMs;
+    sum.sprayingMs += tally.sprayingMs;
+  }
+  return sum;
+}
+
+export function quantitiesOf(tally: Pick<Tally, "powder" | "air" | "energy">): Quantities {
+  return {
+    powderKg: tally.powder / (SAMPLE_CHANNELS.powderGs.scale * 1e6),
+    airM3: tally.air / (SAMPLE_CHANNELS.airM3h.scale * 3.6e6),
+    energyKWh: tally.energy / (SAMPLE_CHANNELS.powerW.scale * 3.6e9),
+  };
+}

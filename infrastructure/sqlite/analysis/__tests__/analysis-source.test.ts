@@ -1,0 +1,145 @@
+import { describe, expect, it } from "vitest";
+import { PERIOD_UNITS, periodAt } from "@/domain/analysis/periods";
+import { factsOf } from "@/domain/analysis/run-facts";
+import { readUsage } from "@/domain/analysis/usage";
+import { BLANK_WEIGH_IN } from "@/domain/runs/weigh-in";
+import { factColumns } from "@/infrastructure/sqlite/runs/analysis-facts";
+import { storeBusyDays } from "@/test-support/busy-booth";
+import { createVirtualShop } from "@/test-support/virtual-shop";
+import { weighedRun } from "@/test-support/weighed-run";
+
+const STEADY = { kV: 70, mA: 0.06, powderGs: 2, airM3h: 4, powerW: 30 };
+const near = (value) => expect.closeTo(value, 9);
+
+async function openShop(zone, startsAt) {
+  process.env.TZ = zone;
+  const shop = await createVirtualShop({ guns: ["A", "B"], startsAt: Date.parse(startsAt) - 1000 });
+  for (const gun of shop.booth.guns()) gun.set({ steady: STEADY });
+  await shop.workspace.prices.update({ powderPerKg: 10, airPerM3: 0, energyPerKWh: 0 });
+  return shop;
+}
+
+async function record(shop, seconds, serials = ["A"]) {
+  const { runId } = shop.workspace.recorder.start({ serials, job: 'Düse "A", [1/2]' });
+  await shop.clock.play((seconds + 1) * 1000);
+  await shop.workspace.recorder.stop(runId);
+  return runId;
+}
+
+const usageOf = (shop, grain, steps = 0) =>
+  readUsage(shop.workspace.analysis, periodAt(PERIOD_UNITS[grain], shop.clock.now(), steps));
+const filled = ({ buckets }) =>
+  buckets.flatMap((bucket, index) => (bucket.recorded ? [[index, bucket.powderKg]] : []));
+
+async function runsWithGuns(analysis, period) {
+  const runs = [];
+  await analysis.eachRunWithGuns(period, (run) => runs.push(run));
+  return runs;
+}
+
+describe("stored analysis", () => {
+  it.each([
+    ["Asia/Kathmandu", "2026-12-31T23:59:00+05:45"],
+    ["Australia/Lord_Howe", "2026-12-31T23:59:00+11:00"],
+  ])("splits usage at the year's end in %s, and puts the run where it ended", async (zone, at) => {
+    const shop = await openShop(zone, at);
+    const runId = await record(shop, 180);
+    expect(filled(await usageOf(shop, "hour", -1))).toEqual([[23, 0.12]]);
+    expect(filled(await usageOf(shop, "day", -1))).toEqual([[30, 0.12]]);
+    expect(filled(await usageOf(shop, "month"))).toEqual([[0, 0.24]]);
+    const ended = (steps) =>
+      shop.workspace.analysis.runs(periodAt("year", shop.clock.now(), steps));
+    expect([await ended(-1), await ended(0)]).toMatchObject([[], [{ id: runId }]]);
+  });
+
+  it("goes from 23:59 to 01:00 where midnight is skipped", async () => {
+    const shop = await openShop("America/Santiago", "2026-09-05T23:59:00-04:00");
+    await record(shop, 180);
+    expect(filled(await usageOf(shop, "hour"))).toEqual([[0, 0.24]]);
+    expect(filled(await usageOf(shop, "day"))).toEqual([
+      [4, 0.12],
+      [5, 0.24],
+    ]);
+  });
+
+  it("costs each run at its own prices, and follows a correction", async () => {
+    const shop = await openShop("UTC", "2027-01-11T08:00:00Z");
+    const { prices, runs } = shop.workspace;
+    const first = await record(shop, 50);
+    await prices.update({ powderPerKg: 20 });
+    await record(shop, 50);
+    await prices.update({ currency: "USD", airPerM3: null });
+    await record(shop, 50);
+    expect((await usageOf(shop, "day")).total).toMatchObject({
+      cost: { total: { EUR: near(3), USD: near(2) } },
+      unpriced: true,
+      incomplete: false,
+    });
+    await runs.edit(first, { prices: prices.get() });
+    expect((await usageOf(shop, "day")).total.cost.total).toEqual({ EUR: near(2), USD: near(4) });
+  });
+
+  it("counts an open run as usage only, and marks its missing data", async () => {
+    const shop = await openShop("UTC", "2027-01-11T08:00:00Z");
+    shop.workspace.recorder.start({ serials: ["A", "B"] });
+    await shop.clock.play(10_000);
+    shop.booth.gun("B").set({ silent: true });
+    await shop.clock.play(40_000);
+    expect((await usageOf(shop, "hour")).total).toMatchObject({ open: true, incomplete: true });
+    expect(await shop.workspace.analysis.runs(periodAt("month", shop.clock.now()))).toEqual([]);
+  });
+
+  it("keeps the stored facts true through a weigh-in and deletions", async () => {
+    const shop = await openShop("UTC", "2027-01-11T08:00:00Z");
+    const { runs, analysis } = shop.workspace;
+    const runId = await record(shop, 250, ["A", "B"]);
+    const period = periodAt("month", shop.clock.now());
+    async function expectStored(needsWeight) {
+      expect(await runsWithGuns(analysis, period)).toEqual([factsOf(await runs.get(runId))]);
+      expect(shop.sql.connection.prepare("SELECT needsWeight FROM run").get()).toEqual({
+        needsWeight,
+      });
+    }
+    await expectStored(1);
+    await runs.edit(runId, { weighIn: { ...BLANK_WEIGH_IN, depositedKg: 0.6 } });
+    await expectStored(0);
+    await runs.deleteSession(runId, (await runs.get(runId)).sessions[0].id);
+    await expectStored(0);
+    expect(await analysis.runs(period)).toMatchObject([{ depositedKg: 0.3, shared: true }]);
+    await shop.services.setDemoMode(true);
+    expect(await shop.workspace.analysis.runs(period)).toEqual([]);
+    expect((await usageOf(shop, "day")).total.recorded).toBe(false);
+  });
+
+  it("keeps the stored order of the facts", () => {
+    const run = weighedRun([2], { depositedKg: 1.25, reclaimedKg: 0.5, parts: 4, areaM2: 2 });
+    expect(factColumns(run)).toMatchObject({
+      facts:
+        '[1,250000,"Garden gates",null,null,"EUR",10,2,2,1.25,0.5,0.25,20,8,false,false,false,false,false,true]',
+      gunFacts: '[[{"id":"gun-1","name":"A1"},2,true,250000,20]]',
+    });
+  });
+
+  it("reads a year's runs once each, by ranges of an index, and no session", async () => {
+    const shop = await openShop("UTC", "2027-01-11T08:00:00Z");
+    await storeBusyDays(shop.sql, Date.UTC(2026, 11, 30), 40);
+    const { rows, connection } = shop.sql;
+    const steps = new Set();
+    shop.sql.rows = (text, params) => {
+      for (const { detail } of connection.prepare(`EXPLAIN QUERY PLAN ${text}`).all(params)) {
+        if (/^(SCAN|SEARCH) (run|used|session|sample)/.test(detail)) steps.add(detail);
+      }
+      return rows(text, params);
+    };
+    const runs = await runsWithGuns(shop.workspace.analysis, periodAt("year", shop.clock.now()));
+    await usageOf(shop, "month");
+    const ends = runs.map(({ run }) => run.endedAt);
+    expect(ends).toHaveLength(38 * 22);
+    expect(ends).toEqual([...new Set(ends)].sort((a, b) => a - b));
+    expect([...steps]).toEqual([
+      "SEARCH run USING INDEX runByEnd (isDemo=? AND endedAt>? AND endedAt<?)",
+      "SEARCH used USING PRIMARY KEY (isDemo=? AND quarter>? AND quarter<?)",
+      "SEARCH run USING INTEGER PRIMARY KEY (rowid=?)",
+    ]);
+  });
+});

@@ -1,0 +1,96 @@
+import { causeOf } from "@/core/errors";
+import { createQueue } from "@/core/queue";
+import { UnusableDatabase } from "@/domain/ports/storage-errors";
+import type { SqlDriver } from "@/infrastructure/sqlite/connection/driver";
+import { MIGRATIONS } from "@/infrastructure/sqlite/migrations/schema";
+
+/** The one connection. Work is queued, so no transaction can interleave with anything else. */
+export type Database = {
+  read<T>(work: (sql: SqlDriver) => Promise<T>): Promise<T>;
+  write<T>(work: (sql: SqlDriver) => Promise<T>): Promise<T>;
+  /** For statements that cannot run inside a transaction. */
+  maintain(script: string): Promise<void>;
+  close(): Promise<void>;
+};
+
+/** One side of the database: the real records (0) or the demo ones (1). */
+export type WorkspaceTables = { database: Database; isDemo: 0 | 1 };
+
+/** A value kept in memory, which can catch up with a write made behind it. */
+export type Rereadable = { reread(): Promise<void> };
+
+// auto_vacuum takes effect only before the first table. A flat battery is a power cut, hence FULL.
+const AT_CREATION = "PRAGMA auto_vacuum = INCREMENTAL;";
+const AT_EACH_OPEN = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;
+  PRAGMA foreign_keys = ON;`;
+
+function rethrowNamingDamage(error: unknown): never {
+  const cause = causeOf(error);
+  // SQLite does not check the text in a row, so damage there shows as JSON that does not parse.
+  const damaged =
+    error instanceof SyntaxError || /not a database|malformed|corrupt|no such table/i.test(cause);
+  throw damaged ? new UnusableDatabase("damaged", cause) : error;
+}
+
+async function inTransaction<T>(sql: SqlDriver, work: (sql: SqlDriver) => Promise<T>): Promise<T> {
+  await sql.script("BEGIN IMMEDIATE");
+  try {
+    const result = await work(sql);
+    await sql.script("COMMIT");
+    return result;
+  } catch (error) {
+    // After a full disk SQLite has rolled back already, and refuses to do it again.
+    await sql.script("ROLLBACK").catch(() => undefined);
+    throw error;
+  }
+}
+
+/** Reads only, so that a database which is refused stays as it was. */
+async function usableVersion(sql: SqlDriver): Promise<number> {
+  const [found] = await sql.rows<{ version: number; tables: number }>(
+    `SELECT user_version AS version, (SELECT count(*) FROM sqlite_master) AS tables
+     FROM pragma_user_version`,
+    [],
+  );
+  const { version = 0, tables = 0 } = found ?? {};
+  if (version > MIGRATIONS.length) throw new UnusableDatabase("newer", `format ${version}`);
+  if (version < 0 || (version === 0) !== (tables === 0)) {
+    throw new UnusableDatabase("damaged", `format ${version} with ${tables} tables`);
+  }
+  return version;
+}
+
+async function migrate(sql: SqlDriver): Promise<void> {
+  const version = await usableVersion(sql);
+  await sql.script((version === 0 ? AT_CREATION : "") + AT_EACH_OPEN);
+  for (const [from, migration] of MIGRATIONS.entries()) {
+    if (from < version) continue;
+    await inTransaction(sql, () => sql.script(`${migration} PRAGMA user_version = ${from + 1};`));
+  }
+}
+
+export async function connectDatabase(sql: SqlDriver): Promise<Database> {
+  await migrate(sql).catch(rethrowNamingDamage);
+  const queue = createQueue();
+  return {
+    read: (work) => queue(() => work(sql)).catch(rethrowNamingDamage),
+    write: (work) => queue(() => inTransaction(sql, work)).catch(rethrowNamingDamage),
+    maintain: (script) => queue(() => sql.script(script)).catch(rethrowNamingDamage),
+    close: () => queue(() => sql.close()),
+  };
+}
+
+/** A hold on the database that takes no new write once it has been given back. */
+export function borrow(database: Database): { database: Database; giveBack(): void } {
+  let held = true;
+  const write: Database["write"] = (work) =>
+    held ? database.write(work) : Promise.reject(new Error("These records have been closed."));
+  return {
+    database: { ...database, write },
+    giveBack() {
+      held = false;
+    },
+  };
+}

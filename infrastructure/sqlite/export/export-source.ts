@@ -1,0 +1,77 @@
+import type { ExportCount, ExportScope } from "@/domain/export/export-request";
+import { boundsOf, fallsIn } from "@/domain/history/history-filter";
+import type { ExportSnapshot, ExportSource } from "@/domain/ports/export-source";
+import type { RunRecord } from "@/domain/runs/run";
+import type { WorkspaceTables } from "@/infrastructure/sqlite/connection/database";
+import type { SqlDriver } from "@/infrastructure/sqlite/connection/driver";
+import { readOpenRuns, readRuns } from "@/infrastructure/sqlite/runs/run-rows";
+import { readSamples } from "@/infrastructure/sqlite/samples/samples";
+
+const PAGE_RUNS = 25;
+
+const IN_LIST = "IN (SELECT value FROM json_each(?))";
+
+async function readCount(
+  sql: SqlDriver,
+  isDemo: number,
+  scope: ExportScope,
+  openRuns: readonly RunRecord[],
+): Promise<ExportCount> {
+  const guns = scope.serials && JSON.stringify(scope.serials);
+  // This visits every session in the range, where a FILTER costs less than a function would.
+  const [row] = await sql.rows<Record<"summaries" | "samples" | "open" | "unrecorded", number>>(
+    `SELECT count(*) AS summaries,
+       total(samples) + count(*) FILTER (WHERE samples = 0) AS samples,
+       count(*) FILTER (WHERE isOpen) AS open,
+       count(*) FILTER (WHERE state = 'notRecorded' AND NOT didNotSpray) AS unrecorded
+     FROM (
+       SELECT id AS taken, FALSE AS isOpen FROM run WHERE isDemo = ? AND endedAt >= ? AND endedAt < ?
+       UNION ALL SELECT value, TRUE FROM json_each(?)
+     ) CROSS JOIN session ON runId = taken
+     WHERE ? IS NULL OR serial ${IN_LIST}`,
+    [isDemo, ...boundsOf(scope), JSON.stringify(openRuns.map((run) => run.id)), guns, guns],
+  );
+  const { summaries = 0, samples = 0, open = 0, unrecorded = 0 } = row ?? {};
+  return { rows: { summaries, samples }, openSessions: open, unrecordedSessions: unrecorded };
+}
+
+export function createExportSource({ database, isDemo }: WorkspaceTables): ExportSource {
+  async function takeSnapshot(sql: SqlDriver, scope: ExportScope): Promise<ExportSnapshot> {
+    const allOpen = await readOpenRuns(sql, isDemo);
+    const openIds = JSON.stringify(allOpen.map((run) => run.id));
+    const openRuns = allOpen.filter((run) => fallsIn(run, scope));
+    const [newest] = await sql.rows<{ id: number | null }>("SELECT max(id) AS id FROM run", []);
+    const [fromMs, toMs] = boundsOf(scope);
+    let after = [fromMs, 0];
+
+    return {
+      count: await readCount(sql, isDemo, scope, openRuns),
+      async nextRuns() {
+        const runs = await database.read((later) =>
+          readRuns(
+            later,
+            `WHERE isDemo = ? AND (endedAt, id) > (?, ?) AND endedAt < ?
+             AND id <= ? AND id NOT ${IN_LIST} ORDER BY endedAt, id LIMIT ${PAGE_RUNS}`,
+            [isDemo, ...after, toMs, newest?.id ?? 0, openIds],
+          ),
+        );
+        const last = runs[runs.length - 1];
+        if (!last) return openRuns.splice(0);
+        after = [last.endedAt ?? toMs, last.id];
+        return runs;
+      },
+    };
+  }
+
+  return {
+    isDemo: isDemo === 1,
+    snapshot: (scope) => database.read((sql) => takeSnapshot(sql, scope)),
+    samples: (sessionId, afterOffsetMs, limit) =>
+      database.read(async (sql) => {
+        const page = await readSamples(sql, sessionId, afterOffsetMs, limit);
+        if (page.length > 0) return page;
+        const kept = await sql.rows("SELECT 1 FROM session WHERE id = ?", [sessionId]);
+        return kept.length > 0 ? page : null;
+      }),
+  };
+}

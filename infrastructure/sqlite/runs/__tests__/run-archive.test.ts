@@ -1,0 +1,70 @@
+import { expect, it } from "vitest";
+import { runEfficiency } from "@/domain/efficiency/run-efficiency";
+import { createSteadyShop, STEADY } from "@/test-support/steady-shop";
+
+async function recorded(guns, seconds) {
+  const shop = await createSteadyShop(guns);
+  const runId = shop.record();
+  await shop.seconds(seconds);
+  await shop.workspace.recorder.stop(runId);
+  const { runs } = shop.workspace;
+  return { shop, runs, run: await runs.get(runId) };
+}
+
+it("takes a deleted session out of the roll-ups and the weight, and leaves the others' shares", async () => {
+  const { shop, runs, run } = await recorded(["A", "B"], 6001);
+  const [kept, deleted] = run.sessions;
+  await runs.edit(run.id, { weighIn: { ...run.weighIn, depositedKg: 12, parts: 10 } });
+  await runs.deleteSession(run.id, deleted.id);
+  const after = runEfficiency(await runs.get(run.id));
+  expect(after).toMatchObject({ depositedKg: 6, efficiencyPct: 50, costPerPart: null });
+  expect(after.sessions[kept.id].depositedKg).toBe(6);
+  shop.expectSumsAgree();
+
+  await runs.deleteSession(run.id, kept.id);
+  expect(await runs.get(run.id)).toBeNull();
+  const left =
+    "SELECT (SELECT count(*) FROM sample) + (SELECT count(*) FROM quarterUsage) + (SELECT count(*) FROM mark)";
+  expect(shop.sql.connection.prepare(left).pluck().get()).toBe(0);
+  expect(shop.sql.connection.pragma("freelist_count", { simple: true })).toBe(0);
+  await expect(runs.edit(run.id, { note: "late" })).rejects.toMatchObject({ reason: "runDeleted" });
+});
+
+it("edits an open run through the recorder, and refuses to delete it", async () => {
+  const shop = await createSteadyShop();
+  const { runs, recorder } = shop.workspace;
+  const runId = shop.record();
+  const note = `Düse "A"; DROP TABLE run; -- 粉体`;
+  await runs.edit(runId, { note });
+  await expect(runs.deleteRun(runId)).rejects.toMatchObject({ reason: "openSession" });
+  await recorder.stop(runId);
+  expect((await runs.get(runId)).note).toBe(note);
+});
+
+it("reduces a trace by minimum and maximum, so that no spike vanishes", async () => {
+  const shop = await createSteadyShop();
+  const runId = shop.record();
+  await shop.seconds(1000);
+  shop.booth.gun("A").set({ steady: { ...STEADY, powderGs: 9.87 } });
+  await shop.seconds(1);
+  shop.booth.gun("A").set({ steady: STEADY });
+  await shop.seconds(999);
+  const { runs, recorder } = shop.workspace;
+  await recorder.stop(runId);
+  const sessionId = (await runs.get(runId)).sessions[0].id;
+  const trace = (fromMs, toMs) =>
+    runs.trace({ sessionId, measure: "powderGs", fromMs, toMs, points: 50 });
+
+  const whole = await trace(0, 2_000_000);
+  expect(whole).toHaveLength(50);
+  expect(whole.filter((point) => point.max > 2)).toMatchObject([{ min: 2, max: 9.87 }]);
+  expect(await trace(1_000_500, 1_002_000)).toEqual([
+    { fromMs: 1_001_000, toMs: 1_001_000, min: 9.87, max: 9.87 },
+    { fromMs: 1_002_000, toMs: 1_002_000, min: 2, max: 2 },
+  ]);
+  expect(await runs.sampleAt(sessionId, 1_001_900)).toEqual({
+    ...STEADY,
+    offsetMs: 1_001_000,
+    powderGs: 9.87,
+  });
+});

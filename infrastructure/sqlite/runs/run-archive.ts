@@ -1,0 +1,77 @@
+import { withoutSession } from "@/domain/efficiency/run-efficiency";
+import type { RunArchive } from "@/domain/ports/run-archive";
+import { Refusal } from "@/domain/refusal";
+import { editRun, type RunRecord } from "@/domain/runs/run";
+import { measuresOf } from "@/domain/samples/sample";
+import type { WorkspaceTables } from "@/infrastructure/sqlite/connection/database";
+import type { SqlDriver } from "@/infrastructure/sqlite/connection/driver";
+import { releaseFreePages } from "@/infrastructure/sqlite/housekeeping/housekeeping";
+import { readJobDefaults, readRecentJobs } from "@/infrastructure/sqlite/runs/jobs";
+import { readMarks, readRuns, writeRun } from "@/infrastructure/sqlite/runs/run-rows";
+import { subtractSessionUsage } from "@/infrastructure/sqlite/samples/quarter-usage";
+import { readSampleAt, readTrace } from "@/infrastructure/sqlite/samples/samples";
+
+export function createRunArchive(
+  { database, isDemo }: WorkspaceTables,
+  onChange: () => void,
+): RunArchive {
+  const readRun = async (sql: SqlDriver, id: number): Promise<RunRecord | null> =>
+    (await readRuns(sql, "WHERE id = ? AND isDemo = ?", [id, isDemo]))[0] ?? null;
+
+  async function changeCompleted(
+    runId: number,
+    change: (sql: SqlDriver, run: RunRecord) => Promise<void>,
+  ): Promise<void> {
+    await database.write(async (sql) => {
+      const run = await readRun(sql, runId);
+      if (!run) throw new Refusal("runDeleted");
+      if (run.endedAt === null) throw new Refusal("openSession");
+      await change(sql, run);
+    });
+    onChange();
+  }
+
+  async function dropRun(sql: SqlDriver, run: RunRecord): Promise<void> {
+    await sql.run("DELETE FROM run WHERE id = ?", [run.id]);
+    await releaseFreePages(sql);
+  }
+
+  return {
+    get: (runId) => database.read((sql) => readRun(sql, runId)),
+
+    latest: () =>
+      database.read(async (sql) => {
+        const newestFirst = "WHERE isDemo = ? ORDER BY startedAt DESC, id DESC LIMIT 1";
+        return (await readRuns(sql, newestFirst, [isDemo]))[0] ?? null;
+      }),
+
+    jobDefaults: (job) => database.read((sql) => readJobDefaults(sql, isDemo, job)),
+
+    recentJobs: (limit) => database.read((sql) => readRecentJobs(sql, isDemo, limit)),
+
+    edit: (runId, edit) =>
+      changeCompleted(runId, (sql, run) => writeRun(sql, isDemo, editRun(run, edit))),
+
+    deleteRun: (runId) => changeCompleted(runId, dropRun),
+
+    deleteSession: (runId, sessionId) =>
+      changeCompleted(runId, async (sql, run) => {
+        const session = run.sessions.find((one) => one.id === sessionId);
+        if (!session) return;
+        if (run.sessions.length === 1) return dropRun(sql, run);
+        await subtractSessionUsage(sql, isDemo, runId, session);
+        await sql.run("DELETE FROM session WHERE id = ?", [sessionId]);
+        await writeRun(sql, isDemo, withoutSession(run, session));
+        await releaseFreePages(sql);
+      }),
+
+    marks: (sessionId) => database.read((sql) => readMarks(sql, sessionId)),
+
+    trace: (request) => database.read((sql) => readTrace(sql, request)),
+
+    async sampleAt(sessionId, offsetMs) {
+      const sample = await database.read((sql) => readSampleAt(sql, sessionId, offsetMs));
+      return sample && { offsetMs: sample.offsetMs, ...measuresOf(sample) };
+    },
+  };
+}

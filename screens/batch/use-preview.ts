@@ -1,0 +1,18 @@
+import { type PreviewView, previewView } from "@/components/batch/preview-view";
+import { useGunStates } from "@/components/guns/use-gun-states";
+import { useWording } from "@/components/wording";
+import { sameForPlanning } from "@/domain/batch/gun-states";
+import { type BatchAction, type BatchPlan, planBatch } from "@/domain/batch/plan";
+import { useGunNames, useGuns } from "@/screens/groups/use-members";
+
+export const NO_CHANGE: BatchAction = { kind: "set", values: {} };
+
+export type Preview = PreviewView & { plan: BatchPlan };
+
+/** Follows the guns. Send its `plan`, which is the one that was drawn. */
+export function usePreview(action: BatchAction, serials: readonly string[]): Preview {
+  const guns = useGuns(serials);
+  useGunStates(guns, sameForPlanning);
+  const plan = planBatch(action, guns);
+  return { plan, ...previewView(plan, useGunNames(), useWording()) };
+}

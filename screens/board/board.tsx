@@ -1,0 +1,189 @@
+import { type ReactNode, useState } from "react";
+import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { boardLayout, SIDE_WIDTH } from "@/components/board/board-layout";
+import { LiveTotals } from "@/components/recording/live-totals";
+import { interruptionView } from "@/components/recording/notice-view";
+import { useWording } from "@/components/wording";
+import { useServices, useWorkspace } from "@/composition/react";
+import { createSignal } from "@/core/signal";
+import {
+  ActionButton,
+  Column,
+  IconButton,
+  Page,
+  Pinned,
+  Row,
+  SPACE,
+  useWindowClass,
+} from "@/design-system";
+import type { GunGroup } from "@/domain/catalogue/entries";
+import { BoardFooter, SelectButton } from "@/screens/board/board-footer";
+import { type BoardSheet, BoardSheets, useStartReport } from "@/screens/board/board-sheets";
+import { LastRackButton } from "@/screens/board/last-rack-button";
+import { StatusRow } from "@/screens/board/status-row";
+import { TileGrid } from "@/screens/board/tile-grid";
+import { useBoardWatch } from "@/screens/board/use-board-watch";
+import { useGunSelection } from "@/screens/board/use-selection";
+import { RadioNotices } from "@/screens/devices/radio-notices";
+import { useGroupRuns, useGuns } from "@/screens/groups/use-members";
+import { RackPlanRow } from "@/screens/racks/rack-plan-row";
+import { useRackPlan } from "@/screens/racks/use-rack-plan";
+import { OpenRunCard } from "@/screens/recording/open-run-card";
+import { InterruptionNotice } from "@/screens/recording/run-notices";
+import { useRunControls } from "@/screens/recording/use-run-controls";
+import { useAppNavigation } from "@/screens/routes";
+
+export function Board({ group }: { group: GunGroup }): ReactNode {
+  const wording = useWording();
+  const { t } = wording;
+  const { clock } = useServices();
+  const navigation = useAppNavigation();
+  const sender = useWorkspace().batches.of(group.id);
+  const controls = useRunControls();
+  const rack = useRackPlan(group.id);
+  const guns = useGuns(group.serials);
+  const flags = useBoardWatch(guns);
+  const runs = useGroupRuns(group);
+  const selection = useGunSelection(group.serials);
+  const [sheet] = useState(() => createSignal<BoardSheet | null>(null));
+  const tell = useStartReport(sheet);
+  const [lastRackId, setLastRackId] = useState<number | null>(null);
+  const window = useWindowDimensions();
+  const { left, right } = useSafeAreaInsets();
+  const width = window.width - left - right;
+  const { form, statusWidth, stripHeight } = boardLayout(
+    { ...window, width },
+    useWindowClass(),
+    group.name,
+  );
+  const run = runs.own;
+  const openRun = (runId: number): void => navigation.navigate("Run", { runId });
+
+  function start(): void {
+    tell(controls.start({ serials: selection.ids ?? group.serials, group }, rack));
+    selection.set(null);
+    setLastRackId(null);
+  }
+
+  function weighLastRack(runId: number): void {
+    setLastRackId(null);
+    openRun(runId);
+  }
+
+  const status = (
+    <Row gap="s" style={{ width: statusWidth }}>
+      <StatusRow
+        {...{ guns, sender, flags, selection }}
+        toTheRight={statusWidth !== undefined}
+        onResults={() => sheet.set({ name: "results" })}
+      />
+      {lastRackId !== null && (
+        <LastRackButton iconOnly={form !== "tablet"} onPress={() => weighLastRack(lastRackId)} />
+      )}
+      {form !== "tablet" && <SelectButton iconOnly selection={selection} />}
+    </Row>
+  );
+  const buttons = (
+    <BoardFooter
+      run={run}
+      selection={selection}
+      tight={form !== "tablet"}
+      onRecipe={() => sheet.set({ name: "presets" })}
+      onAdjust={() => sheet.set({ name: "adjust" })}
+      onStart={start}
+      onNextRack={() => sheet.set({ name: "nextRack" })}
+      onStop={controls.stop}
+    />
+  );
+  const strip = stripHeight ? { minHeight: stripHeight } : undefined;
+  const plan = <RackPlanRow rack={rack} style={strip} />;
+  const totals = run ? (
+    <LiveTotals run={run} style={strip} onPress={() => openRun(run.record.id)} />
+  ) : (
+    plan
+  );
+  // A halted gun records nothing until Resume, so that button may not scroll out of sight.
+  const halted = run && interruptionView(run, clock.now(), wording);
+  // Where height is short, one line stands for the totals and the interruption notice.
+  const card = (
+    <Pinned>{run ? <OpenRunCard run={run} onPress={() => openRun(run.record.id)} /> : plan}</Pinned>
+  );
+  const tiles = (above?: ReactNode): ReactNode => (
+    <TileGrid {...{ guns, runs, sender, flags, selection, form }}>
+      <RadioNotices />
+      {above}
+    </TileGrid>
+  );
+
+  function body(): ReactNode {
+    switch (form) {
+      case "tablet":
+        return (
+          <>
+            {totals}
+            <TileGrid {...{ guns, runs, sender, flags, selection, form }} />
+            <RadioNotices />
+            {run && <InterruptionNotice run={run} />}
+          </>
+        );
+      case "phone":
+      case "shortPhone":
+        return (
+          <>
+            {halted && card}
+            {tiles(!halted && (form === "phone" ? totals : card))}
+          </>
+        );
+      case "phoneOnItsSide":
+        return (
+          <Row grow gap="s" align="stretch">
+            {tiles()}
+            <ScrollView style={styles.side} contentContainerStyle={styles.sideContent}>
+              {card}
+              <Pinned>{buttons}</Pinned>
+            </ScrollView>
+          </Row>
+        );
+    }
+  }
+
+  return (
+    <Page
+      scroll={false}
+      title={group.name}
+      back={{ label: t("common.back"), onPress: navigation.goBack }}
+      actions={
+        <>
+          {statusWidth !== undefined && status}
+          {form === "tablet" && (
+            <ActionButton
+              compact
+              variant="quiet"
+              icon="view-module"
+              label={t("batch.setups.title")}
+              onPress={() => sheet.set({ name: "setups" })}
+            />
+          )}
+          <IconButton
+            icon="edit"
+            label={t("groups.edit", { name: group.name })}
+            onPress={() => navigation.navigate("GroupForm", { groupId: group.id })}
+          />
+        </>
+      }
+      footer={form !== "phoneOnItsSide" && buttons}
+    >
+      <Column grow gap="s">
+        {statusWidth === undefined && status}
+        {body()}
+      </Column>
+      <BoardSheets {...{ sheet, group, runs, selection }} onRackEnded={setLastRackId} />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  side: { flexGrow: 0, flexShrink: 0, width: SIDE_WIDTH },
+  sideContent: { gap: SPACE.s },
+});

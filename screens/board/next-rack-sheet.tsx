@@ -1,0 +1,78 @@
+import { type ReactNode, useState } from "react";
+import { GunLines } from "@/components/batch/gun-lines";
+import { planAfter } from "@/components/racks/rack-plan-view";
+import { useWording } from "@/components/wording";
+import { useWorkspace } from "@/composition/react";
+import { useSignal } from "@/core/react/use-signal";
+import { AppText, CheckRow, SelectField } from "@/design-system";
+import { type BatchAction, type BatchPlan, presetOf } from "@/domain/batch/plan";
+import type { StartRequest } from "@/domain/recording/recorder";
+import type { RunRecord } from "@/domain/runs/run";
+import { NO_CHANGE, usePreview } from "@/screens/batch/use-preview";
+import { useGunNames } from "@/screens/groups/use-members";
+import { useSetupsOf } from "@/screens/groups/use-setups";
+import { RackSheet } from "@/screens/racks/rack-sheet";
+
+const KEEP = "keep";
+
+type Props = {
+  run: RunRecord;
+  /** Those outside this run are offered to join. */
+  memberIds: readonly string[];
+  /** Members that another run holds, which get no recipe from here. */
+  heldIds: readonly string[];
+  onConfirm(rack: StartRequest, batch: BatchPlan | null): void;
+  onClose(): void;
+};
+
+export function NextRackSheet({ run, memberIds, heldIds, onConfirm, onClose }: Props): ReactNode {
+  const { t } = useWording();
+  const [chosen, choose] = useState(KEEP);
+  const nameOf = useGunNames();
+  const [ticks, setTicks] = useState<Record<string, boolean>>({});
+  const outsiders = memberIds.filter((id) => !run.sessions.some((one) => one.gun.id === id));
+  const serials = memberIds.filter((id) => ticks[id] ?? !outsiders.includes(id));
+  const isFree = (id: string): boolean => !heldIds.includes(id);
+  const actions: BatchAction[] = [
+    ...useSetupsOf(run.group?.id).map((setup) => ({ kind: "setup", setup }) as const),
+    ...useSignal(useWorkspace().recipes).map((recipe) => ({ kind: "recipe", recipe }) as const),
+  ];
+  const action = actions.find((one) => presetOf(one)?.id === chosen);
+  const preview = usePreview(action ?? NO_CHANGE, serials.filter(isFree));
+  const presets = actions.flatMap((one) => presetOf(one) ?? []);
+  return (
+    <RackSheet
+      title={t("groups.board.nextRack")}
+      confirmLabel={t("groups.next.confirm")}
+      plan={planAfter(run)}
+      onConfirm={(rack) => onConfirm({ ...rack, serials }, action ? preview.plan : null)}
+      onClose={onClose}
+    >
+      {outsiders.filter(isFree).map((id) => (
+        <CheckRow
+          key={id}
+          label={t("groups.next.join", { gun: nameOf(id) })}
+          checked={serials.includes(id)}
+          onChange={(ticked) => setTicks({ ...ticks, [id]: ticked })}
+        />
+      ))}
+      {presets.length > 0 && (
+        <SelectField
+          label={t("groups.next.recipe")}
+          doneLabel={t("common.done")}
+          options={[
+            { value: KEEP, label: t("groups.next.keep") },
+            ...presets.map(({ id, name }) => ({ value: id, label: name })),
+          ]}
+          value={chosen}
+          onChange={choose}
+          hint={action && preview.summary}
+        />
+      )}
+      {action && <GunLines lines={preview.lines} />}
+      <AppText variant="caption" tone="muted">
+        {t("groups.next.note")}
+      </AppText>
+    </RackSheet>
+  );
+}

@@ -1,0 +1,77 @@
+import { type ReactNode, useCallback, useMemo } from "react";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import type { BoardForm } from "@/components/board/board-layout";
+import { TILE_GAP, tileSizeFor } from "@/components/board/grid-layout";
+import { GunTile } from "@/components/board/gun-tile";
+import { useServices, useWorkspace } from "@/composition/react";
+import { useSize } from "@/design-system";
+import type { BatchSender } from "@/domain/batch/batch-sender";
+import { type GroupRuns, memberStateOf } from "@/domain/batch/group-runs";
+import type { PeerFlow } from "@/domain/batch/peer-flow";
+import type { Gun } from "@/domain/guns/gun";
+import { useFullScale } from "@/screens/board/use-board-watch";
+import type { GunSelection } from "@/screens/board/use-selection";
+import { useGunNames } from "@/screens/groups/use-members";
+import { useAppNavigation } from "@/screens/routes";
+
+type Props = {
+  guns: readonly Gun[];
+  runs: GroupRuns;
+  sender: BatchSender;
+  flags: PeerFlow["flags"];
+  selection: GunSelection;
+  form: BoardForm;
+  /** Above the tiles, and scrolling with them. */
+  children?: ReactNode;
+};
+
+export function TileGrid(props: Props): ReactNode {
+  const { guns, runs, sender, flags, selection, form, children } = props;
+  const navigation = useAppNavigation();
+  const { clock } = useServices();
+  const { presets } = useWorkspace();
+  const nameOf = useGunNames();
+  const fullScaleGs = useFullScale(guns);
+  const window = useWindowDimensions();
+  const [room, measure] = useSize();
+  const members = useMemo(
+    () => guns.map((gun) => ({ gun, memberState: memberStateOf(gun.id, runs) })),
+    [guns, runs],
+  );
+  const openLive = useCallback(
+    (serial: string) => navigation.navigate("LiveControl", { serial }),
+    [navigation],
+  );
+  const size = tileSizeFor(guns.length, form, room, window);
+
+  return (
+    <ScrollView
+      testID="tile-grid"
+      // A browser lays a covered board out at no size, which must not cost the tiles their places.
+      onLayout={(event) => event.nativeEvent.layout.width > 0 && measure(event)}
+      showsVerticalScrollIndicator={false}
+      contentContainerStyle={styles.content}
+    >
+      {children}
+      <View style={styles.grid}>
+        {room.width > 0 &&
+          members.map(({ gun, memberState }) => (
+            <GunTile
+              key={gun.id}
+              {...size}
+              {...{ gun, memberState, clock, presets, sender, flags, fullScaleGs }}
+              name={nameOf(gun.id)}
+              selected={selection.ids?.includes(gun.id)}
+              onPress={selection.ids ? selection.toggle : openLive}
+              onLongPress={selection.toggle}
+            />
+          ))}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: TILE_GAP },
+  grid: { flexDirection: "row", flexWrap: "wrap", gap: TILE_GAP },
+});

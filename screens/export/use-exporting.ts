@@ -1,0 +1,54 @@
+import { useEffect, useRef, useState } from "react";
+import { useWindowDimensions } from "react-native";
+import { useWorkspace } from "@/composition/react";
+import { causeOf } from "@/core/errors";
+import type { ExportRequest } from "@/domain/export/export-request";
+import type { ExportOutcome, ExportProgress } from "@/domain/export/exporter";
+
+type Exporting = {
+  /** Blank unless a file is being written. */
+  progress: ExportProgress | null;
+  failure: string | null;
+  /** Resolves to nothing if it failed, or if one is under way already. */
+  start(request: ExportRequest, rows: number): Promise<ExportOutcome | null>;
+  cancel(): void;
+};
+
+const wholePercent = ({ rows, of }: ExportProgress): number => Math.floor((100 * rows) / of);
+
+/** One export at a time, which ends with the component that started it. */
+export function useExporting(): Exporting {
+  const exporter = useWorkspace().exports;
+  const { width, height } = useWindowDimensions();
+  const [progress, setProgress] = useState<ExportProgress | null>(null);
+  const [failure, setFailure] = useState<string | null>(null);
+  const running = useRef<AbortController | null>(null);
+  useEffect(() => () => running.current?.abort(), []);
+
+  async function start(request: ExportRequest, rows: number): Promise<ExportOutcome | null> {
+    if (running.current) return null;
+    running.current = new AbortController();
+    setFailure(null);
+    setProgress({ rows: 0, of: rows });
+    let shownPercent = -1;
+    try {
+      return await exporter.share(request, {
+        signal: running.current.signal,
+        anchor: { x: width / 2, y: height / 2 },
+        onProgress(next) {
+          // Drawing each chunk would take longer than writing it.
+          if (wholePercent(next) !== shownPercent) setProgress(next);
+          shownPercent = wholePercent(next);
+        },
+      });
+    } catch (error) {
+      setFailure(causeOf(error));
+      return null;
+    } finally {
+      running.current = null;
+      setProgress(null);
+    }
+  }
+
+  return { progress, failure, start, cancel: () => running.current?.abort() };
+}

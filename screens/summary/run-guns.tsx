@@ -1,0 +1,53 @@
+import type { ReactNode } from "react";
+import { SessionRow } from "@/components/summary/session-row";
+import { sessionRows } from "@/components/summary/session-row-view";
+import { useWording } from "@/components/wording";
+import { useWorkspace } from "@/composition/react";
+import { Column, SectionLabel } from "@/design-system";
+import type { RunRecord, SessionRecord } from "@/domain/runs/run";
+import { useAttempt } from "@/screens/hooks/use-attempt";
+import { useDeletion } from "@/screens/hooks/use-deletion";
+import { useAppNavigation } from "@/screens/routes";
+
+/** A row for each gun of the run. What is changed here is stored at once. */
+export function RunGuns({ run }: { run: RunRecord }): ReactNode {
+  const wording = useWording();
+  const { t } = wording;
+  const { runs } = useWorkspace();
+  const navigation = useAppNavigation();
+  const { askAndDelete } = useDeletion();
+  const { attempt } = useAttempt();
+  // Deleting the only session is deleting the run, which has its own button.
+  const deletable = run.endedAt !== null && run.sessions.length > 1;
+
+  const remove = ({ id, gun }: SessionRecord): Promise<boolean> =>
+    askAndDelete(
+      {
+        title: t("runs.remove.sessionTitle", { gun: gun.name }),
+        message: t("runs.remove.sessionBody"),
+      },
+      () => runs.deleteSession(run.id, id),
+    );
+
+  return (
+    <Column gap="s">
+      <SectionLabel>
+        {t(run.sessions.length > 1 ? "runs.gun.heading" : "timeline.gun")}
+      </SectionLabel>
+      {sessionRows(run, wording).map((row) => {
+        const { id: sessionId, gun } = row.session;
+        return (
+          <SessionRow
+            key={sessionId}
+            row={row}
+            onOpen={() => navigation.navigate("Timeline", { runId: run.id, sessionId })}
+            onDidNotSpray={(said) =>
+              attempt(() => runs.edit(run.id, { didNotSpray: { [gun.id]: said } }))
+            }
+            onDelete={deletable ? () => remove(row.session) : undefined}
+          />
+        );
+      })}
+    </Column>
+  );
+}

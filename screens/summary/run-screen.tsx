@@ -1,0 +1,19 @@
+import type { ReactNode } from "react";
+import { useWording } from "@/components/wording";
+import { useStoredQuery } from "@/composition/react";
+import { useOpenRun } from "@/screens/recording/use-open-run";
+import type { ScreenProps } from "@/screens/routes";
+import { NoRunPage } from "@/screens/runs/no-run-page";
+import { OpenRunPage } from "@/screens/summary/open-run-page";
+import { SummaryPage } from "@/screens/summary/summary-page";
+
+/** A run: live while it is open, and its summary from the moment that its end is stored. */
+export function RunScreen({ route }: ScreenProps<"Run">): ReactNode {
+  const { runId } = route.params;
+  const { t } = useWording();
+  const open = useOpenRun(({ record }) => record.id === runId);
+  const stored = useStoredQuery(["run", runId], ({ runs }) => runs.get(runId), { enabled: !open });
+  if (open) return <OpenRunPage run={open} />;
+  if (stored.data && stored.data.endedAt !== null) return <SummaryPage stored={stored.data} />;
+  return <NoRunPage title={t("runs.summary.title")} query={stored} />;
+}

@@ -1,0 +1,140 @@
+import type { ReactNode } from "react";
+import { WeighInCautions } from "@/components/efficiency/headline";
+import { RunResult } from "@/components/efficiency/run-result";
+import { MainAction } from "@/components/recording/main-action";
+import { costView } from "@/components/runs/cost-view";
+import { runSubtitle, runTitle } from "@/components/runs/run-title-view";
+import { CostHero, CostRows } from "@/components/summary/cost-breakdown";
+import { QuickWeighIn } from "@/components/summary/quick-weigh-in";
+import { TimePanel } from "@/components/summary/time-panel";
+import { useWording } from "@/components/wording";
+import { useServices, useWorkspace } from "@/composition/react";
+import {
+  ActionButton,
+  Column,
+  FieldError,
+  ListRow,
+  Page,
+  TwoPane,
+  useToaster,
+  useWindowClass,
+} from "@/design-system";
+import type { RunRecord } from "@/domain/runs/run";
+import { useDeletion } from "@/screens/hooks/use-deletion";
+import { useLeaveGuard } from "@/screens/hooks/use-leave-guard";
+import { useSecondTap } from "@/screens/hooks/use-second-tap";
+import { StorageFaultNotice } from "@/screens/recording/run-notices";
+import { showTab, useAppNavigation } from "@/screens/routes";
+import { RunGuns } from "@/screens/summary/run-guns";
+import { RunLabelRow } from "@/screens/summary/run-label-row";
+import { useSummaryForm } from "@/screens/summary/use-summary-form";
+import { TracePreview } from "@/screens/timeline/trace-preview";
+
+/** A completed run: shown on Stop, and as its detail in History. */
+export function SummaryPage({ stored }: { stored: RunRecord }): ReactNode {
+  const wording = useWording();
+  const { t, format } = wording;
+  const { runs } = useWorkspace();
+  const navigation = useAppNavigation();
+  const toast = useToaster();
+  const { askAndDelete } = useDeletion();
+  const onPhone = useWindowClass() === "phone";
+  const form = useSummaryForm(stored);
+  const leave = useLeaveGuard(form.dirty);
+  // Save appears where Stop was.
+  const [justOpened] = useSecondTap(true);
+  const costs = costView(stored, wording);
+  const title = runTitle(stored, wording);
+  const runId = stored.id;
+  const today = format.instant("date", useServices().clock.now());
+  const dated = format.instant("date", stored.startedAt) !== today;
+
+  const correctPrices = (): void => navigation.navigate("CorrectPrices", { runId });
+
+  async function save(): Promise<void> {
+    if (await form.save("question")) leave(() => showTab(navigation, "History"));
+  }
+
+  /** Both screens start from the stored run, so the typing goes there first. */
+  async function goOnTo(screen: "WeighIn" | "Quote"): Promise<void> {
+    const saved = await form.save(screen === "Quote" ? "question" : "accept");
+    if (saved) navigation.navigate(screen, { runId });
+  }
+
+  async function remove(): Promise<void> {
+    const question = {
+      title: t("runs.remove.runTitle", { run: title }),
+      message: t("runs.remove.runBody"),
+    };
+    if (!(await askAndDelete(question, () => runs.deleteRun(runId)))) return;
+    toast(t("runs.remove.done"));
+    leave();
+  }
+
+  const details = (
+    <>
+      <TimePanel run={stored} />
+      <RunGuns run={stored} />
+    </>
+  );
+
+  return (
+    <Page
+      title={title}
+      subtitle={runSubtitle(stored, wording, { dated })}
+      back={{ label: t("common.close"), icon: "close", onPress: navigation.goBack }}
+      footer={
+        <MainAction
+          label={t("common.save")}
+          busy={form.busy}
+          disabled={justOpened && !form.dirty}
+          onPress={save}
+        >
+          {form.blocked && <FieldError message={t("runs.summary.fixFields")} />}
+        </MainAction>
+      }
+    >
+      <StorageFaultNotice />
+      <TwoPane
+        splitOnTablet
+        first={
+          <>
+            <CostHero view={costs} />
+            <CostRows view={costs} onSetPrice={correctPrices} />
+            <TracePreview run={stored} />
+            {!onPhone && details}
+          </>
+        }
+        second={
+          <>
+            <QuickWeighIn
+              draft={form.draft}
+              headline={form.headline}
+              note={form.note}
+              onMore={() => goOnTo("WeighIn")}
+            />
+            <WeighInCautions problems={form.headline.problems} />
+            <RunResult run={form.draft.run} />
+            {onPhone && details}
+            <Column gap="s">
+              <RunLabelRow run={stored} />
+              <ListRow
+                icon="request-quote"
+                title={t("efficiency.quote.open")}
+                onPress={() => goOnTo("Quote")}
+              />
+              <ListRow icon="sell" title={t("runs.prices.title")} onPress={correctPrices} />
+            </Column>
+            <ActionButton
+              compact
+              variant="danger"
+              icon="delete-outline"
+              label={t(stored.sessions.length > 1 ? "runs.remove.run" : "runs.remove.session")}
+              onPress={remove}
+            />
+          </>
+        }
+      />
+    </Page>
+  );
+}
