@@ -9,7 +9,6 @@ import type { Radio } from "@/domain/ports/gun-link";
 import { FRESH_PREFERENCES, type UserPreferences } from "@/domain/preferences";
 import { Refusal } from "@/domain/refusal";
 import { loadStored } from "@/infrastructure/sqlite/catalogues/stored-value";
-import { connectDatabase } from "@/infrastructure/sqlite/connection/database";
 import type { SqlDriver } from "@/infrastructure/sqlite/connection/driver";
 import {
   eraseDemoRecords,
@@ -17,9 +16,16 @@ import {
   holdsRealRecords,
   storageBytes,
 } from "@/infrastructure/sqlite/housekeeping/housekeeping";
+import { connectDatabase, type OnUpgrade } from "@/infrastructure/sqlite/migrations/migrate";
 import { loadIdSource } from "@/infrastructure/sqlite/recording/recording-store";
 
-type Adapters = { clock: TimeSource; sql: SqlDriver; radio: Radio; files: OutgoingFiles };
+type Adapters = {
+  clock: TimeSource;
+  sql: SqlDriver;
+  radio: Radio;
+  files: OutgoingFiles;
+  onUpgrade?: OnUpgrade;
+};
 
 /** The three calls that replace the workspace reject with a `Refusal` while it has an open run. */
 export type Services = {
@@ -37,8 +43,14 @@ export type Services = {
 };
 
 /** Wires the whole app below its screens, for the app, the scenario player and the benchmark. */
-export async function createServices({ clock, sql, radio, files }: Adapters): Promise<Services> {
-  const database = await connectDatabase(sql);
+export async function createServices({
+  clock,
+  sql,
+  radio,
+  files,
+  onUpgrade,
+}: Adapters): Promise<Services> {
+  const database = await connectDatabase(sql, onUpgrade);
   const nextId = await loadIdSource(database);
   const preferences = await loadStored({ database, isDemo: 0 }, "preferences", FRESH_PREFERENCES);
   const inTurn = createQueue();

@@ -3,7 +3,7 @@ import { createServices } from "@/composition/services";
 import { createVirtualClock } from "@/core/virtual-clock";
 import { createBleRadio } from "@/infrastructure/ble/ble-radio";
 import { createSimulatedBooth } from "@/infrastructure/simulator/booth";
-import { connectDatabase } from "@/infrastructure/sqlite/connection/database";
+import { connectDatabase } from "@/infrastructure/sqlite/migrations/migrate";
 import { createRunArchive } from "@/infrastructure/sqlite/runs/run-archive";
 import { fakeReactNative, nativeEvents, realBlePlx } from "@/test-support/ble/fake-react-native";
 import { createNativeBle } from "@/test-support/ble/native-ble";

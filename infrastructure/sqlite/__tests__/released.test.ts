@@ -7,7 +7,7 @@ import { factsOf } from "@/domain/analysis/run-facts";
 import { runEfficiency } from "@/domain/efficiency/run-efficiency";
 import { NO_FILTER } from "@/domain/history/history-filter";
 import { runUsage } from "@/domain/runs/figures";
-import { connectDatabase } from "@/infrastructure/sqlite/connection/database";
+import { connectDatabase } from "@/infrastructure/sqlite/migrations/migrate";
 import { MIGRATIONS } from "@/infrastructure/sqlite/migrations/schema";
 import { connectNodeSqlite } from "@/test-support/node-sqlite";
 import { storedSums } from "@/test-support/stored-sums";

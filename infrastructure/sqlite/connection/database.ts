@@ -2,7 +2,6 @@ import { causeOf } from "@/core/errors";
 import { createQueue } from "@/core/queue";
 import { UnusableDatabase } from "@/domain/ports/storage-errors";
 import type { SqlDriver } from "@/infrastructure/sqlite/connection/driver";
-import { MIGRATIONS } from "@/infrastructure/sqlite/migrations/schema";
 
 /** The one connection. Work is queued, so no transaction can interleave with anything else. */
 export type Database = {
@@ -18,13 +17,6 @@ export type WorkspaceTables = { database: Database; isDemo: 0 | 1 };
 
 /** A value kept in memory, which can catch up with a write made behind it. */
 export type Rereadable = { reread(): Promise<void> };
-
-// auto_vacuum takes effect only before the first table. A flat battery is a power cut, hence FULL.
-const AT_CREATION = "PRAGMA auto_vacuum = INCREMENTAL;";
-const AT_EACH_OPEN = `
-  PRAGMA journal_mode = WAL;
-  PRAGMA synchronous = FULL;
-  PRAGMA foreign_keys = ON;`;
 
 function rethrowNamingDamage(error: unknown): never {
   const cause = causeOf(error);
@@ -47,32 +39,7 @@ async function inTransaction<T>(sql: SqlDriver, work: (sql: SqlDriver) => Promis
   }
 }
 
-/** Reads only, so that a database which is refused stays as it was. */
-async function usableVersion(sql: SqlDriver): Promise<number> {
-  const [found] = await sql.rows<{ version: number; tables: number }>(
-    `SELECT user_version AS version, (SELECT count(*) FROM sqlite_master) AS tables
-     FROM pragma_user_version`,
-    [],
-  );
-  const { version = 0, tables = 0 } = found ?? {};
-  if (version > MIGRATIONS.length) throw new UnusableDatabase("newer", `format ${version}`);
-  if (version < 0 || (version === 0) !== (tables === 0)) {
-    throw new UnusableDatabase("damaged", `format ${version} with ${tables} tables`);
-  }
-  return version;
-}
-
-async function migrate(sql: SqlDriver): Promise<void> {
-  const version = await usableVersion(sql);
-  await sql.script((version === 0 ? AT_CREATION : "") + AT_EACH_OPEN);
-  for (const [from, migration] of MIGRATIONS.entries()) {
-    if (from < version) continue;
-    await inTransaction(sql, () => sql.script(`${migration} PRAGMA user_version = ${from + 1};`));
-  }
-}
-
-export async function connectDatabase(sql: SqlDriver): Promise<Database> {
-  await migrate(sql).catch(rethrowNamingDamage);
+export function createDatabase(sql: SqlDriver): Database {
   const queue = createQueue();
   return {
     read: (work) => queue(() => work(sql)).catch(rethrowNamingDamage),
@@ -94,3 +61,6 @@ export function borrow(database: Database): { database: Database; giveBack(): vo
     },
   };
 }
+
+export const releaseFreePages = (sql: SqlDriver): Promise<void> =>
+  sql.script("PRAGMA incremental_vacuum");

@@ -1,10 +1,7 @@
-import type { Database } from "@/infrastructure/sqlite/connection/database";
-import type { SqlDriver } from "@/infrastructure/sqlite/connection/driver";
+import { type Database, releaseFreePages } from "@/infrastructure/sqlite/connection/database";
 import { type SqlRow, upsert } from "@/infrastructure/sqlite/connection/upsert";
-import { FLAGGED_TABLES, MIGRATIONS } from "@/infrastructure/sqlite/migrations/schema";
-
-export const releaseFreePages = (sql: SqlDriver): Promise<void> =>
-  sql.script("PRAGMA incremental_vacuum");
+import { createTables } from "@/infrastructure/sqlite/migrations/migrate";
+import { FLAGGED_TABLES } from "@/infrastructure/sqlite/migrations/schema";
 
 export function eraseDemoRecords(database: Database): Promise<void> {
   return database.write(async (sql) => {
@@ -22,12 +19,17 @@ export async function holdsRealRecords(database: Database): Promise<boolean> {
 }
 
 export async function eraseEverything(database: Database): Promise<void> {
-  // Deleting would go row by row, for the triggers and foreign keys. So would dropping a parent first.
-  const tables = ["sample", "mark", "quarterUsage", "session", ...FLAGGED_TABLES];
   await database.write(async (sql) => {
+    // Deleting would go row by row, for the triggers and foreign keys. So would dropping a parent first.
+    const tables = await sql.rows<{ name: string }>(
+      `SELECT name FROM sqlite_master WHERE type = 'table' AND name NOT LIKE 'sqlite%'
+       ORDER BY name = 'run', name = 'session'`,
+      [],
+    );
     // Ids go on counting, so that no later export repeats one from an earlier export.
     const counters = await sql.rows<SqlRow>("SELECT name, seq FROM sqlite_sequence", []);
-    await sql.script(tables.map((name) => `DROP TABLE ${name};`).join("") + MIGRATIONS.join(""));
+    await sql.script(tables.map(({ name }) => `DROP TABLE ${name};`).join(""));
+    await createTables(sql);
     await upsert(sql, "sqlite_sequence", counters);
   });
   // Rewriting the file also wipes what deleted rows leave behind in half-used pages and in the log.

@@ -3,9 +3,11 @@ import type { RunArchive } from "@/domain/ports/run-archive";
 import { Refusal } from "@/domain/refusal";
 import { editRun, type RunRecord } from "@/domain/runs/run";
 import { measuresOf } from "@/domain/samples/sample";
-import type { WorkspaceTables } from "@/infrastructure/sqlite/connection/database";
+import {
+  releaseFreePages,
+  type WorkspaceTables,
+} from "@/infrastructure/sqlite/connection/database";
 import type { SqlDriver } from "@/infrastructure/sqlite/connection/driver";
-import { releaseFreePages } from "@/infrastructure/sqlite/housekeeping/housekeeping";
 import { readJobDefaults, readRecentJobs } from "@/infrastructure/sqlite/runs/jobs";
 import { readMarks, readRuns, writeRun } from "@/infrastructure/sqlite/runs/run-rows";
 import { subtractSessionUsage } from "@/infrastructure/sqlite/samples/quarter-usage";

@@ -2,7 +2,7 @@ import { mkdtempSync, readFileSync, rmSync, truncateSync, writeFileSync } from "
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { afterEach, beforeEach, describe, expect, it } from "vitest";
-import { connectDatabase } from "@/infrastructure/sqlite/connection/database";
+import { connectDatabase } from "@/infrastructure/sqlite/migrations/migrate";
 import { connectNodeSqlite } from "@/test-support/node-sqlite";
 import { createSteadyShop } from "@/test-support/steady-shop";
 import { createVirtualShop } from "@/test-support/virtual-shop";

@@ -1,7 +1,7 @@
 import { describe, expect, it } from "vitest";
 import { fallsIn, NO_FILTER } from "@/domain/history/history-filter";
-import { connectDatabase } from "@/infrastructure/sqlite/connection/database";
 import { createRunHistory } from "@/infrastructure/sqlite/history/history-pages";
+import { connectDatabase } from "@/infrastructure/sqlite/migrations/migrate";
 import { writeRun } from "@/infrastructure/sqlite/runs/run-rows";
 import { connectNodeSqlite } from "@/test-support/node-sqlite";
 import { sprayingSession, weighedRun } from "@/test-support/weighed-run";
