@@ -54,7 +54,7 @@ export function createGroupActions(needs: Needs): GroupActions {
       const kept = id === undefined ? undefined : setups.find(id)?.setpoints;
       const setpoints = { ...kept, ...Object.fromEntries(held) };
       const saved = await setups.save({ id, name, groupId, setpoints });
-      // Saving changes no gun, so it must not turn a recording gun's recipe into "Mixed".
+      // Saving changes no gun, so a recording gun keeps the recipe that it is recorded with.
       const resting = held.map(([gunId]) => gunId).filter((gunId) => !needs.recorder.runOf(gunId));
       needs.presets.prefer(resting, saved.id);
       return saved;

@@ -1,8 +1,7 @@
 import { type PresetBook, presetHeld, sameSetpoints } from "@/domain/catalogue/presets";
 import type { Setpoints } from "@/domain/guns/gun";
 import type { Mark, SessionRecord } from "@/domain/runs/run";
-
-const DOMINANT_TENTHS = 9;
+import { settingsHeld } from "@/domain/runs/settings-held";
 
 type SetpointsMark = Extract<Mark, { kind: "setpoints" }>;
 
@@ -39,14 +38,7 @@ export class RecipeTrail {
   }
 
   dominantRecipe(totalPowder: number): SessionRecord["recipe"] {
-    if (this.changes.length === 0) return null;
-    const powderByRecipe = new Map<string | undefined, number>();
-    for (const [index, { recipe, powderSoFar }] of this.changes.entries()) {
-      const until = this.changes[index + 1]?.powderSoFar ?? totalPowder;
-      const powder = (powderByRecipe.get(recipe?.id) ?? 0) + until - powderSoFar;
-      if (powder * 10 >= totalPowder * DOMINANT_TENTHS) return recipe;
-      powderByRecipe.set(recipe?.id, powder);
-    }
-    return "mixed";
+    const settings = settingsHeld(this.changes, totalPowder);
+    return settings === "mixed" ? settings : (settings?.recipe ?? null);
   }
 }
