@@ -5,6 +5,11 @@ const config = getDefaultConfig(__dirname);
 // expo-sqlite runs as WebAssembly in a browser.
 config.resolver.assetExts.push("wasm");
 
+// A module first runs when it is first used, which keeps the launch short.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 const RIG_TWINS = {
   "@/composition/app-adapters": "./rig/rig-adapters.ts",
   "react-native-web/dist/exports/Text": "./rig/web-twins/text.ts",

@@ -7,6 +7,7 @@ export default defineConfig({
   test: {
     setupFiles: ["test-support/setup.ts"],
     testTimeout: 120_000,
+    experimental: { fsModuleCache: true },
     projects: [
       { extends: true, test: { name: "logic", include: ["**/__tests__/**/*.test.ts"] } },
       {

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import type { ReactElement, ReactNode } from "react";
-import { load } from "@/app/lazy-screens";
+import type { FunctionComponent, ReactElement, ReactNode } from "react";
+import { IN_TABS, OVER_TABS } from "@/app/screens";
 import { BottomBar } from "@/screens/frame/bottom-bar";
 import { NATIVE_FREEZE, ScreenFrame } from "@/screens/frame/screen-frame";
 import type { GroupRoutes, RootRoutes, TabRoutes } from "@/screens/routes";
@@ -34,8 +34,8 @@ const bare: Layout = ({ children }) => children;
 function Groups(): ReactNode {
   return (
     <GroupStack.Navigator screenOptions={OPTIONS} screenLayout={framed}>
-      <GroupStack.Screen name="GroupList" getComponent={load.GroupList} />
-      <GroupStack.Screen name="Board" getComponent={load.Board} />
+      <GroupStack.Screen name="GroupList" getComponent={IN_TABS.GroupList} />
+      <GroupStack.Screen name="Board" getComponent={IN_TABS.Board} />
     </GroupStack.Navigator>
   );
 }
@@ -47,11 +47,11 @@ function Tabs(): ReactNode {
       screenLayout={framed}
       tabBar={(props) => <BottomBar {...props} />}
     >
-      <Tab.Screen name="Devices" getComponent={load.Devices} />
+      <Tab.Screen name="Devices" getComponent={IN_TABS.Devices} />
       <Tab.Screen name="Groups" component={Groups} layout={bare} />
-      <Tab.Screen name="Analysis" getComponent={load.Analysis} />
-      <Tab.Screen name="History" getComponent={load.History} />
-      <Tab.Screen name="Settings" getComponent={load.Settings} />
+      <Tab.Screen name="Analysis" getComponent={IN_TABS.Analysis} />
+      <Tab.Screen name="History" getComponent={IN_TABS.History} />
+      <Tab.Screen name="Settings" getComponent={IN_TABS.Settings} />
     </Tab.Navigator>
   );
 }
@@ -60,19 +60,13 @@ export function RootStack(): ReactNode {
   return (
     <Stack.Navigator screenOptions={OPTIONS} screenLayout={framed}>
       <Stack.Screen name="Tabs" component={Tabs} layout={bare} />
-      <Stack.Screen name="LiveControl" getComponent={load.LiveControl} />
-      <Stack.Screen name="Recipes" getComponent={load.Recipes} />
-      <Stack.Screen name="RecipeForm" getComponent={load.RecipeForm} />
-      <Stack.Screen name="GroupForm" getComponent={load.GroupForm} />
-      <Stack.Screen name="Run" getComponent={load.Run} />
-      <Stack.Screen name="WeighIn" getComponent={load.WeighIn} />
-      <Stack.Screen name="Quote" getComponent={load.Quote} />
-      <Stack.Screen name="Timeline" getComponent={load.Timeline} />
-      <Stack.Screen name="CorrectPrices" getComponent={load.CorrectPrices} />
-      <Stack.Screen name="RunList" getComponent={load.RunList} />
-      <Stack.Screen name="Prices" getComponent={load.Prices} />
-      <Stack.Screen name="Powders" getComponent={load.Powders} />
-      <Stack.Screen name="PowderForm" getComponent={load.PowderForm} />
+      {Object.entries(OVER_TABS).map(([name, getScreen]) => (
+        <Stack.Screen
+          key={name}
+          name={name as keyof RootRoutes}
+          getComponent={getScreen as () => FunctionComponent}
+        />
+      ))}
     </Stack.Navigator>
   );
 }

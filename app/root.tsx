@@ -1,22 +1,20 @@
 import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { type ReactNode, useEffect } from "react";
-import { I18nextProvider } from "react-i18next";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { AppNavigator } from "@/app/app-navigator";
-import { appBoot } from "@/composition/react/app-boot";
-import { ServicesProvider } from "@/composition/react/services-context";
+import type { Boot } from "@/composition/boot";
+import { type RunningApp, ServicesProvider } from "@/composition/react/services-context";
 import { useSignal } from "@/core/react/use-signal";
 import { FONT_FILES } from "@/design-system";
-import { translator } from "@/i18n/translator";
 import { AppFrame, PreferredFrame } from "@/screens/frame/app-frame";
 import { BootFailureScreen } from "@/screens/frame/boot-failure-screen";
 
-SplashScreen.preventAutoHideAsync();
+type Props = { appBoot: Boot<RunningApp> };
 
-function BootGate(): ReactNode {
+function BootGate({ appBoot }: Props): ReactNode {
   const boot = useSignal(appBoot.state);
   // Without its fonts the app still works, in the system's.
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
@@ -43,14 +41,12 @@ function BootGate(): ReactNode {
   );
 }
 
-export function Root(): ReactNode {
+export function Root({ appBoot }: Props): ReactNode {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
-          <I18nextProvider i18n={translator}>
-            <BootGate />
-          </I18nextProvider>
+          <BootGate appBoot={appBoot} />
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -1,84 +1,21 @@
-import type { AppAdapters } from "@/composition/app-adapters";
-import { createServices, type Services } from "@/composition/services";
-import type { DeviceFeatures } from "@/domain/ports/device-features";
 import { deviceFeatures } from "@/infrastructure/device/device-features";
-import type { SqlDriver } from "@/infrastructure/sqlite/connection/driver";
-import { fastForward, recordRun } from "@/rig/pass-time";
-import { createRigBooth } from "@/rig/rig-booth";
+import { createRig } from "@/rig/create-rig";
 import type { Rig, RigSetup } from "@/rig/rig-types";
-import { named, seed } from "@/rig/seed";
 
-/** Long enough for every seeded gun to connect and send its first reading. */
-const WARM_UP_MS = 3000;
+const STORAGE_KEY = "gun-rig";
 
 const page = globalThis as { gunRigSetup?: RigSetup; gunRig?: Rig };
-const setup = page.gunRigSetup ?? {};
-const { clock, booth, isFirstLoad, setRadio } = createRigBooth(setup);
-const deviceCalls: string[] = [];
-let writesFail = false;
+const saved = sessionStorage.getItem(STORAGE_KEY);
 
-const note = (call: string): void => void deviceCalls.push(call);
-
-const features: DeviceFeatures = {
-  ...deviceFeatures,
-  haptics: {
-    confirm: () => note("haptics.confirm"),
-    fail: () => note("haptics.fail"),
-    alert: () => note("haptics.alert"),
+export const appAdapters = createRig({
+  setup: page.gunRigSetup ?? {},
+  device: deviceFeatures,
+  world: saved ? JSON.parse(saved) : undefined,
+  onReady(rig) {
+    page.gunRig = rig;
   },
-  wakefulness: {
-    keepScreenOn: (on) => note(`keepScreenOn.${on}`),
-    keepRunning: (notice) => note(`keepRunning.${notice !== null}`),
-  },
-  openSystemSettings: (settingsPage) => note(`openSystemSettings.${settingsPage}`),
-};
+});
 
-function failable(sql: SqlDriver): SqlDriver {
-  return {
-    ...sql,
-    script: (text) =>
-      writesFail && text.startsWith("BEGIN")
-        ? Promise.reject(new Error("database or disk is full"))
-        : sql.script(text),
-  };
-}
-
-function rigOver(services: Services, sql: SqlDriver): Rig {
-  const workspace = services.workspace.get;
-  return {
-    services: () => services,
-    workspace,
-    gun: (name) => named(booth.guns(), name),
-    setPermission: (permission) => setRadio({ permission }),
-    setRadioStatus: (radioStatus) => setRadio({ radioStatus }),
-    now: clock.now,
-    holdClock(held = true) {
-      clock.held = held;
-    },
-    play: (ms) => clock.alone(() => clock.play(ms)),
-    fastForward: (ms) => clock.alone(() => fastForward(clock, workspace(), ms)),
-    recordRun: (run) => clock.alone(() => recordRun(clock, workspace(), run)),
-    failWrites(failing) {
-      writesFail = failing;
-    },
-    sql: sql.script,
-    deviceCalls: () => deviceCalls,
-  };
-}
-
-export const appAdapters: AppAdapters = {
-  features,
-  async servicesOn(sql) {
-    const { radio } = booth;
-    const services = await createServices({
-      clock,
-      sql: failable(sql),
-      radio,
-      files: features.files,
-    });
-    if (isFirstLoad) await seed(services, booth, setup);
-    await clock.alone(() => clock.play(WARM_UP_MS));
-    page.gunRig = rigOver(services, sql);
-    return services;
-  },
-};
+window.addEventListener("pagehide", () => {
+  sessionStorage.setItem(STORAGE_KEY, JSON.stringify(appAdapters.end()));
+});

@@ -7,13 +7,12 @@ import {
 import { createRigClock, type RigClock } from "@/rig/rig-clock";
 import type { RigGun, RigSetup } from "@/rig/rig-types";
 
-const STORAGE_KEY = "gun-rig";
 const SEED = 7;
 
 type RadioSwitches = { permission: SimulatedPermission; radioStatus: RadioStatus };
 
-/** What outlasts a page load, as real guns and real time outlast a restart of the app. */
-type World = RadioSwitches & {
+/** What outlasts a restart of the app, as real guns and real time do. */
+export type World = RadioSwitches & {
   origin: number;
   elapsed: number;
   held: boolean;
@@ -24,8 +23,8 @@ type World = RadioSwitches & {
 type RigBooth = {
   clock: RigClock;
   booth: SimulatedBooth;
-  isFirstLoad: boolean;
   setRadio(change: Partial<RadioSwitches>): void;
+  save(): World;
 };
 
 export function gunsOf({ guns = 0 }: RigSetup): readonly RigGun[] {
@@ -45,9 +44,7 @@ function freshWorld(setup: RigSetup): World {
   };
 }
 
-export function createRigBooth(setup: RigSetup): RigBooth {
-  const saved = sessionStorage.getItem(STORAGE_KEY);
-  const world: World = saved ? JSON.parse(saved) : freshWorld(setup);
+export function createRigBooth(setup: RigSetup, world = freshWorld(setup)): RigBooth {
   const clock = createRigClock(world.origin, world.held);
   // A gun's tick follows the clock, so carrying the clock on carries the ticks on.
   clock.skip(world.elapsed + (world.held ? 0 : Date.now() - world.savedAt));
@@ -69,15 +66,16 @@ export function createRigBooth(setup: RigSetup): RigBooth {
     if (status === "ready") world.permission = "granted";
   });
 
-  window.addEventListener("pagehide", () => {
+  function save(): World {
     const guns = booth.guns().map((gun, index) => ({
+      name: gun.name,
       ...world.guns[index],
       ...gun.switches.get(),
       setpoints: gun.setpoints(),
     }));
     const now = { elapsed: clock.elapsed(), held: clock.held, savedAt: Date.now() };
-    sessionStorage.setItem(STORAGE_KEY, JSON.stringify({ ...world, ...now, guns }));
-  });
+    return { ...world, ...now, guns };
+  }
 
-  return { clock, booth, isFirstLoad: saved === null, setRadio };
+  return { clock, booth, setRadio, save };
 }

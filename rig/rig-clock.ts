@@ -7,6 +7,7 @@ export type RigClock = VirtualClock & {
   held: boolean;
   /** Runs `work` with real time kept out. */
   alone<Result>(work: () => Promise<Result>): Promise<Result>;
+  stop(): void;
 };
 
 /** Browsers delay nested timeouts by 4 ms each; a message comes back at once. */
@@ -24,6 +25,7 @@ export function createRigClock(startsAt: number, held: boolean): RigClock {
   const clock: RigClock = {
     ...createVirtualClock(startsAt, nextTask),
     held,
+    stop: () => clearInterval(pump),
     async alone(work) {
       borrowed = true;
       try {
@@ -35,7 +37,7 @@ export function createRigClock(startsAt: number, held: boolean): RigClock {
   };
 
   let pumpedAt = Math.floor(performance.now());
-  setInterval(() => {
+  const pump = setInterval(() => {
     const now = Math.floor(performance.now());
     // A stalled page must not fire a reply and its timeout in one go.
     const step = Math.min(now - pumpedAt, 500);

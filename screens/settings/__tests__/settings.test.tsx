@@ -1,10 +1,10 @@
 import { expect, it } from "vitest";
-import { launchApp } from "@/e2e/support/app";
+import { renderApp } from "@/test-support/app/render-app";
 
-const storedPrices = (app) => app.inPage((rig) => rig.workspace().prices.get());
+const storedPrices = (app) => app.rig.workspace().prices.get();
 
 async function openPrices(options) {
-  const app = await launchApp(options);
+  const app = await renderApp(options);
   await app.tab("Settings");
   await app.press(/^Prices/);
   return app;
@@ -18,14 +18,13 @@ it("reads prices as people type them, and refuses the rest with the cause", asyn
   await app.press("Save");
   await app.see(/1250 or 1\.25/);
   await app.see(/not a number/i);
-  await app.shot("settings-prices-refused");
 
   await app.type("Powder price", " 8,50 ");
   await app.type("Air price", "7,5");
   await app.press("Save");
   await app.see("Prices saved");
   await app.reload();
-  expect(await storedPrices(app)).toMatchObject({
+  expect(storedPrices(app)).toMatchObject({
     powderPerKg: 8.5,
     airPerM3: 7.5,
     energyPerKWh: 0.08,
@@ -40,13 +39,13 @@ it("takes imperial prices, and leaves an untouched one exactly as it was", async
   await app.type("Powder price", "4.50");
   await app.press("Save");
   await app.see("Prices saved");
-  const prices = await storedPrices(app);
+  const prices = storedPrices(app);
   expect(prices.powderPerKg).toBeCloseTo(9.92079, 9);
   expect(prices.airPerM3).toBe(0.025);
 });
 
 it("changes the currency only once the prices are confirmed", async () => {
-  const app = await launchApp({ prices: { powderPerKg: 9 } });
+  const app = await renderApp({ prices: { powderPerKg: 9 } });
   await app.tab("Settings");
   await app.press(/^Powders/);
   await app.press("Add powder");
@@ -56,14 +55,12 @@ it("changes the currency only once the prices are confirmed", async () => {
   await app.see("€9.20/kg");
   await app.press("Back");
 
-  const chooseDollar = () =>
-    app.page.getByRole("combobox", { name: "Currency" }).selectOption("USD");
+  const chooseDollar = () => app.select("Currency", /dollar/i);
   await chooseDollar();
   await app.press("Back");
-  expect((await storedPrices(app)).currency).toBe("EUR");
+  expect(storedPrices(app).currency).toBe("EUR");
   await chooseDollar();
   await app.type("RAL 9005", "10.4");
-  await app.shot("settings-confirm-currency");
   await app.press("Confirm prices");
   await app.see(/Powder: \$9\.00\/kg/);
   await app.press(/^Powders/);
@@ -71,18 +68,15 @@ it("changes the currency only once the prices are confirmed", async () => {
 });
 
 it("refuses the demo switch and Delete all data during a session, and deletes afterwards", async () => {
-  const app = await launchApp({ guns: 1, prices: { powderPerKg: 9 }, viewport: "tablet" });
-  const runId = await app.inPage(
-    (rig) => rig.workspace().recorder.start({ serials: ["RIG-1"] }).runId,
-  );
+  const app = await renderApp({ guns: 1, prices: { powderPerKg: 9 }, viewport: "tablet" });
+  const runId = app.rig.workspace().recorder.start({ serials: ["RIG-1"] }).runId;
   await app.tab("Settings");
-  await app.page.getByRole("switch", { name: /Demo mode/ }).click();
+  await app.tap("switch", /Demo mode/);
   await app.see(/A session is still open/);
-  await app.shot("settings-tablet");
   await app.press("Delete all data");
   await app.miss("Delete all data?");
 
-  await app.inPage((rig, id) => rig.workspace().recorder.stop(id), runId);
+  await app.rig.workspace().recorder.stop(runId);
   await app.press("Delete all data");
   await app.press("Delete everything");
   await app.see("All data deleted");
@@ -92,20 +86,19 @@ it("refuses the demo switch and Delete all data during a session, and deletes af
 });
 
 it("keeps real records out of the demo's reach, and shows the space that its data frees", async () => {
-  const app = await launchApp({ guns: 1, viewport: "tablet" });
+  const app = await renderApp({ guns: 1, viewport: "tablet" });
   await app.tab("Settings");
-  const demoSwitch = app.page.getByRole("switch", { name: /Demo mode/ });
-  await demoSwitch.click();
+  const switchDemo = () => app.tap("switch", /Demo mode/);
+  await switchDemo();
   await app.see(/simulated guns and records/);
   await app.press("Delete all data");
   await app.press("Delete everything");
   await app.see("Switch the demo off first");
-  await app.shot("settings-demo");
   await expect
-    .poll(() => app.inPage((rig) => rig.services().storageBytes()), { timeout: 60_000 })
+    .poll(() => app.rig.services().storageBytes(), { timeout: 60_000 })
     .toBeGreaterThan(400_000);
 
-  await demoSwitch.click();
+  await switchDemo();
   await app.miss(/simulated guns and records/);
   await app.see(/^0\.[4-9] MB$/);
   await app.press("Delete demo data");

@@ -1,0 +1,58 @@
+// Testing Library's role queries compute every element's style, which takes jsdom seconds on a whole app.
+
+export type Name = string | RegExp;
+
+const TAGS = {
+  textbox: "input:not([type]), input[type=text], textarea",
+  combobox: "select",
+  date: "input[type=date]",
+};
+
+const plain = (text: string) => text.replace(/\s+/g, " ").trim();
+
+function unseenSelector() {
+  const rules = [...document.styleSheets].flatMap((sheet) => [...sheet.cssRules]) as CSSStyleRule[];
+  const classes = rules
+    .filter((rule) => rule.style?.display === "none" && /^\.[\w-]+$/.test(rule.selectorText))
+    .map((rule) => rule.selectorText);
+  return [...classes, '[style*="display: none"]'].join();
+}
+
+function textIn(node: Node, skipped: string): string {
+  if (!(node instanceof Element)) return node.textContent;
+  if (node.matches(skipped)) return "";
+  const text = [...node.childNodes].map((child) => textIn(child, skipped)).join("");
+  return ["SPAN", "tspan"].includes(node.tagName) ? text : ` ${text} `;
+}
+
+/** What can be read in an element, on one line and with plain spaces. */
+export const textOf = (element: Element) => plain(textIn(element, `${unseenSelector()}, select`));
+
+export const nameOf = (element: Element) =>
+  plain(element.getAttribute("aria-label") ?? textIn(element, '[aria-hidden="true"]'));
+
+export function shown(selector: string, within: Element = document.body) {
+  const unseen = unseenSelector();
+  return [...within.querySelectorAll<HTMLElement>(selector)].filter((one) => !one.closest(unseen));
+}
+
+/** The topmost sheet or dialog, which keeps every tap from what lies under it. */
+export const topLayer = () => shown("[aria-modal]").at(-1) ?? document.body;
+
+export const holds = (text: string, wanted: Name) =>
+  typeof wanted === "string"
+    ? text.toLowerCase().includes(plain(wanted).toLowerCase())
+    : wanted.test(text);
+
+/** Those named exactly so or, if there is none, those whose name holds the text. */
+export function controls(role: string, name: Name = "") {
+  const all = shown(TAGS[role] ?? `[role=${role}]`, topLayer()).filter(
+    (one) => !one.closest('[aria-hidden="true"]') && holds(nameOf(one), name),
+  );
+  const exact = all.filter((one) => name !== "" && nameOf(one) === name);
+  return exact.length > 0 ? exact : all;
+}
+
+/** A pattern must match within one piece of text, as in a browser test. */
+export const isOnScreen = (text: Name) =>
+  shown("[dir], text").some((one) => holds(plain(one.textContent), text));

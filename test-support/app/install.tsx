@@ -1,0 +1,38 @@
+import { Root } from "@/app/root";
+import { bootApp } from "@/composition/react/app-boot";
+import { createSignal } from "@/core/signal";
+import { createRig } from "@/rig/create-rig";
+import type { World } from "@/rig/rig-booth";
+import type { Rig, RigSetup } from "@/rig/rig-types";
+import { createKeptFiles } from "@/test-support/kept-files";
+import { connectNodeSqlite } from "@/test-support/node-sqlite";
+
+/** The app on Node, with a database, files and guns that outlast each launch. */
+export function installApp(setup: RigSetup) {
+  const sql = { ...connectNodeSqlite(), close: async () => {} };
+  const files = createKeptFiles();
+  let world: World | undefined;
+  let end = () => {};
+
+  const install = {
+    files,
+    rig: undefined as Rig,
+    inFront: createSignal(true),
+    /** Kills the app, as the system would. */
+    kill: () => end(),
+    /** Gives the root to render, once the app has started or failed to. */
+    async launch() {
+      const inFront = createSignal(true);
+      const device = { files, foreground: { onChange: inFront.watch } };
+      const onReady = (rig: Rig) => Object.assign(install, { rig, inFront });
+      const adapters = createRig({ setup, device, world, onReady });
+      end = () => {
+        world = adapters.end();
+      };
+      const appBoot = bootApp(adapters, async () => sql);
+      await new Promise((resolve) => appBoot.state.watch(resolve));
+      return <Root appBoot={appBoot} />;
+    },
+  };
+  return install;
+}
