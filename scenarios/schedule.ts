@@ -1,5 +1,6 @@
 import type { Measures } from "@/domain/guns/gun";
-import type { Step, Story } from "@/scenarios/story";
+import type { Step } from "@/scenarios/steps/step";
+import type { Story } from "@/scenarios/story";
 
 const EPILOGUE_S = 10;
 const IDLE: Measures = { kV: 0, mA: 0, powderGs: 0, airM3h: 0, powerW: 10 };

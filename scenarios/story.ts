@@ -1,51 +1,16 @@
 import { z } from "zod";
-import { CURRENCIES } from "@/domain/costs/prices";
 import { SETPOINT_MAXIMA } from "@/domain/guns/gun";
-
-const LONGEST_STORY_S = 31 * 24 * 3600;
-
-const amount = z.number().min(0);
-const second = amount.max(LONGEST_STORY_S);
-const guns = z.array(z.string());
-const run = z.string();
-
-const step = <Do extends string, Shape extends z.ZodRawShape>(name: Do, shape: Shape) =>
-  z.strictObject({ at: second, do: z.literal(name), ...shape });
+import { APPLY_STEP } from "@/scenarios/steps/apply";
+import { DEVICE_STEPS } from "@/scenarios/steps/device";
+import { RECORDING_STEPS } from "@/scenarios/steps/recording";
+import { amount, second } from "@/scenarios/steps/step";
+import { WEIGH_STEP } from "@/scenarios/steps/weigh";
 
 const stepSchema = z.discriminatedUnion("do", [
-  step("prices", {
-    currency: z.enum(CURRENCIES).optional(),
-    powderPerKg: amount.nullish(),
-    airPerM3: amount.nullish(),
-    energyPerKWh: amount.nullish(),
-  }),
-  step("start", { run, guns }),
-  step("stop", { run }),
-  step("resume", { run }),
-  step("next", { run, as: run }),
-  step("restart", {}),
-  step("clock", { shiftS: z.number() }),
-  step("weigh", {
-    run,
-    guns: guns.optional(),
-    depositedKg: amount.nullish(),
-    beforeKg: amount.nullish(),
-    afterKg: amount.nullish(),
-    filmUm: amount.nullish(),
-    parts: amount.nullish(),
-    rejects: amount.nullish(),
-    areaM2: amount.nullish(),
-    densityGcm3: amount.nullish(),
-    reclaimedKg: amount.nullish(),
-  }),
-  step("apply", {
-    id: z.string(),
-    guns,
-    kV: amount.optional(),
-    mA: amount.optional(),
-    powderFlowPct: amount.optional(),
-    airFlowM3h: amount.optional(),
-  }),
+  ...RECORDING_STEPS,
+  ...DEVICE_STEPS,
+  WEIGH_STEP,
+  APPLY_STEP,
 ]);
 
 const spanSchema = z.strictObject({
@@ -72,7 +37,6 @@ const storySchema = z.object({
 });
 
 export type Story = z.infer<typeof storySchema>;
-export type Step = z.infer<typeof stepSchema>;
 
 export function parseStory(json: unknown): Story {
   const parsed = storySchema.safeParse(json);
