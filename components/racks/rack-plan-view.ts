@@ -4,17 +4,11 @@ import type { Choice } from "@/design-system";
 import type { NamedRef, Powder } from "@/domain/catalogue/entries";
 import { nameKey } from "@/domain/input/text-rule";
 import type { RackPlan } from "@/domain/recording/recorder";
-import type { RunRecord } from "@/domain/runs/run";
 
 /** Stands for "no powder" in a picker, whose values are strings. */
 export const NO_POWDER = "none";
 
 const SUGGESTED_JOBS = 4;
-
-/** Job and powder carry over from a run. Its weight does not. */
-export function planAfter(run: RunRecord | null | undefined): RackPlan {
-  return { job: run?.job ?? "", powderId: run?.powder?.id ?? null, beforeKg: null };
-}
 
 /** "Garden gates · RAL 9005 matte · 148.20 kg before"; empty for an empty plan. */
 export function planText(plan: RackPlan, powders: readonly Powder[], wording: Wording): string {

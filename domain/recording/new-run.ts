@@ -2,7 +2,7 @@ import type { Signal } from "@/core/signal";
 import { type Prices, pricesWithPowder } from "@/domain/costs/prices";
 import type { Catalogues } from "@/domain/ports/catalogue";
 import type { RecordingStore } from "@/domain/ports/recording-store";
-import type { RackChanges, StartRequest } from "@/domain/recording/recorder";
+import type { RackChanges, RackPlan, StartRequest } from "@/domain/recording/recorder";
 import type { RunRecord } from "@/domain/runs/run";
 import { BLANK_WEIGH_IN } from "@/domain/runs/weigh-in";
 import { emptyTally } from "@/domain/samples/tally";
@@ -55,15 +55,15 @@ export function newRun(
   };
 }
 
-/** The weight before coating is the one thing that does not carry over. */
+/** What carries over to the next rack. The weight before coating does not. */
+export function planAfter(run: RunRecord | null | undefined): RackPlan {
+  return { job: run?.job ?? "", powderId: run?.powder?.id ?? null, beforeKg: null };
+}
+
 export function requestAfter(last: RunRecord, changes: RackChanges): StartRequest {
-  const {
-    serials = last.sessions.map((session) => session.gun.id),
-    job = last.job,
-    powderId = last.powder?.id,
-    beforeKg,
-  } = changes;
-  return { serials, group: last.group ?? undefined, job, powderId, beforeKg };
+  const serials = last.sessions.map((session) => session.gun.id);
+  const given = Object.fromEntries(Object.entries(changes).filter(([, to]) => to !== undefined));
+  return { ...planAfter(last), serials, group: last.group ?? undefined, ...given };
 }
 
 /** An open run follows Settings. If its powder was deleted meanwhile, it keeps that one's price. */

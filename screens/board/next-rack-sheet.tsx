@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from "react";
 import { GunLines } from "@/components/batch/gun-lines";
-import { planAfter } from "@/components/racks/rack-plan-view";
 import { useWording } from "@/components/wording";
 import { useWorkspace } from "@/composition/react";
 import { useSignal } from "@/core/react/use-signal";
 import { AppText, CheckRow, SelectField } from "@/design-system";
 import { type BatchAction, type BatchPlan, presetOf } from "@/domain/batch/plan";
+import { planAfter } from "@/domain/recording/new-run";
 import type { StartRequest } from "@/domain/recording/recorder";
 import type { RunRecord } from "@/domain/runs/run";
 import { NO_CHANGE, usePreview } from "@/screens/batch/use-preview";

@@ -1,6 +1,6 @@
-import { planAfter } from "@/components/racks/rack-plan-view";
 import { useStoredQuery, useWorkspace } from "@/composition/react";
 import { useSignal } from "@/core/react/use-signal";
+import { planAfter } from "@/domain/recording/new-run";
 import type { RackPlan } from "@/domain/recording/recorder";
 
 export type NextRack = {

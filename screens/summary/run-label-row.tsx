@@ -1,12 +1,12 @@
 import { type ReactNode, useState } from "react";
 import { PlanButton } from "@/components/racks/plan-button";
-import { planAfter } from "@/components/racks/rack-plan-view";
 import { relabelEdit } from "@/components/racks/relabel";
 import { useWording } from "@/components/wording";
 import { dotted } from "@/components/wording/dotted";
 import { useWorkspace } from "@/composition/react";
 import { useConfirm } from "@/design-system";
 import { pricesWithPowder } from "@/domain/costs/prices";
+import { planAfter } from "@/domain/recording/new-run";
 import type { RackPlan } from "@/domain/recording/recorder";
 import type { RunRecord } from "@/domain/runs/run";
 import { useAttempt } from "@/screens/hooks/use-attempt";

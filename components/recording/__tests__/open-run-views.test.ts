@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { planAfter, suggestedJobs } from "@/components/racks/rack-plan-view";
+import { suggestedJobs } from "@/components/racks/rack-plan-view";
 import { relabelEdit } from "@/components/racks/relabel";
 import {
   barFigures,
@@ -14,6 +14,7 @@ import { runSubtitle, runTitle } from "@/components/runs/run-title-view";
 import { totalsView } from "@/components/runs/totals-view";
 import { createWording } from "@/components/wording";
 import { NO_PRICES } from "@/domain/costs/prices";
+import { planAfter } from "@/domain/recording/new-run";
 import { sprayingSession, weighedRun } from "@/test-support/weighed-run";
 
 const wording = createWording({ locale: "en-GB", unitSystem: "metric" });

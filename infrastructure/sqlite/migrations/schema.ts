@@ -3,6 +3,7 @@ import { FORMAT_1 } from "@/infrastructure/sqlite/migrations/steps/format-1";
 import { FORMAT_2 } from "@/infrastructure/sqlite/migrations/steps/format-2";
 import { FORMAT_3 } from "@/infrastructure/sqlite/migrations/steps/format-3";
 import { GUN_NAMES } from "@/infrastructure/sqlite/migrations/steps/gun-names";
+import { MIXED_RECIPE } from "@/infrastructure/sqlite/migrations/steps/mixed-recipe";
 import { STALE_RUNS } from "@/infrastructure/sqlite/migrations/steps/stale-runs";
 
 /**
@@ -19,6 +20,7 @@ export const MIGRATIONS: readonly Migration[] = [
   FORMAT_3,
   GUN_NAMES,
   STALE_RUNS,
+  MIXED_RECIPE,
 ];
 
 /** The tables whose rows are real or demo. The others follow `run`. */

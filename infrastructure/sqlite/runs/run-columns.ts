@@ -1,0 +1,44 @@
+import type { RunRecord, SessionRecord } from "@/domain/runs/run";
+import { fields, flag, json, plain, ref } from "@/infrastructure/sqlite/runs/columns";
+
+export const RUN_COLUMNS = fields<Omit<RunRecord, "sessions">>({
+  id: plain(),
+  group: ref(),
+  job: plain(),
+  powder: ref(),
+  startedAt: plain(),
+  endedAt: plain(),
+  prices: fields({
+    currency: plain(),
+    powderPerKg: plain(),
+    airPerM3: plain(),
+    energyPerKWh: plain(),
+  }),
+  weighIn: json(),
+  note: plain(),
+  deleted: fields(
+    { sessions: plain(), coatedKg: plain(), hidPowder: flag },
+    { sessions: "deletedSessions", coatedKg: "deletedCoatedKg", hidPowder: "deletedHidPowder" },
+  ),
+});
+
+export const SESSION_COLUMNS = fields<SessionRecord>({
+  id: plain(),
+  gun: fields({ id: plain(), name: plain() }, { id: "serial", name: "gunName" }),
+  state: plain(),
+  startedAt: plain(),
+  endedAt: plain(),
+  firstSampleAt: plain(),
+  lastSampleAt: plain(),
+  samples: plain(),
+  tally: fields({
+    powder: plain(),
+    air: plain(),
+    energy: plain(),
+    countedMs: plain(),
+    sprayingMs: plain(),
+  }),
+  recipe: ref(),
+  coated: flag,
+  didNotSpray: flag,
+});
