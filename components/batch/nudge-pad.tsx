@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { BOARD_KINDS, nudgeText } from "@/components/batch/change-text";
+import { nudgeText } from "@/components/batch/change-text";
 import { useWording } from "@/components/wording";
 import { ActionButton, Figure, Row, Segments, SPACE } from "@/design-system";
 import { NUDGE_FIELDS, type NudgeField } from "@/domain/batch/plan";
+import { SETPOINT_KINDS } from "@/domain/units/quantities";
 import { denoised } from "@/domain/units/rounding";
 
 /** In the unit shown: kV, µA or percent. */
@@ -29,7 +30,7 @@ export function NudgePad({ nudge: { field, by }, onChange }: Props): ReactNode {
       </Row>
       <Row gap="s">
         {STEPS.map((shown) => {
-          const step = format.toStored(BOARD_KINDS[field], shown);
+          const step = format.toStored(SETPOINT_KINDS[field], shown);
           return (
             <ActionButton
               key={shown}

@@ -1,6 +1,7 @@
-import { changeText, valuesText } from "@/components/batch/change-text";
+import { changeText } from "@/components/batch/change-text";
 import type { GunLine } from "@/components/batch/gun-lines";
 import { commandRefusalText } from "@/components/guns/outcome-view";
+import { setpointsText } from "@/components/guns/setpoints-text";
 import type { Wording } from "@/components/wording";
 import { dotted } from "@/components/wording/dotted";
 import { type BatchPlan, isReady, type PlannedOrder } from "@/domain/batch/plan";
@@ -23,7 +24,7 @@ function lineOf(order: PlannedOrder, wording: Wording): Omit<GunLine, "serial" |
   const { before, change, omission, refusal, spraying } = order;
   const blocked = { icon: "block", tone: "loss", verdict: t("batch.preview.blocked") } as const;
   if (omission) return { ...blocked, details: [t(`batch.omission.${omission}`)] };
-  const held = before ? valuesText({ ...before, airFlowM3h: undefined }, wording) : null;
+  const held = before ? setpointsText({ ...before, airFlowM3h: undefined }, wording) : null;
   const values = asksNothing(order) ? held : changeText(before, change, wording);
   const details = values ? [values] : [];
   if (refusal) return { ...blocked, details: [commandRefusalText(refusal, wording), ...details] };

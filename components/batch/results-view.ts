@@ -1,7 +1,8 @@
-import { actionText, changeText, valuesText } from "@/components/batch/change-text";
+import { actionText, changeText } from "@/components/batch/change-text";
 import type { GunLine } from "@/components/batch/gun-lines";
 import type { NameOf } from "@/components/batch/preview-view";
 import { commandOutcomeView } from "@/components/guns/outcome-view";
+import { setpointsText } from "@/components/guns/setpoints-text";
 import type { Wording } from "@/components/wording";
 import type { IconId, InkTone } from "@/design-system";
 import {
@@ -47,7 +48,7 @@ function lineOf(
   const { label: verdict, reason, icon, tone } = commandOutcomeView(outcome, wording);
   if (outcome.status === "applied") return { icon, tone, verdict, details: [asked] };
   if (held && holdsAllOf(held, change)) {
-    const values = valuesText(sameFieldsOf(held, change), wording);
+    const values = setpointsText(sameFieldsOf(held, change), wording);
     const details = [reason, t("batch.results.holds", { values })];
     return { icon: "info", tone: "powder", verdict, details };
   }

@@ -1,10 +1,10 @@
-import { BOARD_KINDS } from "@/components/batch/change-text";
 import type { Wording } from "@/components/wording";
 import { dotted } from "@/components/wording/dotted";
 import { NUDGE_FIELDS } from "@/domain/batch/plan";
 import type { BoothSetup } from "@/domain/catalogue/entries";
+import { SETPOINT_KINDS } from "@/domain/units/quantities";
 
-/** "12 guns · 65–75 kV · 80 µA · 40–52%", of the guns that are still members. */
+/** "12 guns · 65–75 kV · 0.080 mA · 40–52%", of the guns that are still members. */
 export function setupText(
   setup: BoothSetup,
   memberIds: readonly string[],
@@ -15,8 +15,8 @@ export function setupText(
     if (saved.length === 0) return null;
     const values = saved.map((one) => one[field]);
     const [least, most] = [Math.min(...values), Math.max(...values)];
-    const top = format.amount(BOARD_KINDS[field], most);
-    return least === most ? top : `${format.figure(BOARD_KINDS[field], least).value}–${top}`;
+    const top = format.amount(SETPOINT_KINDS[field], most);
+    return least === most ? top : `${format.figure(SETPOINT_KINDS[field], least).value}–${top}`;
   });
   return dotted(t("runs.guns", { count: saved.length }), ...ranges);
 }

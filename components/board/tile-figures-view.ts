@@ -1,4 +1,4 @@
-import { valuesText } from "@/components/batch/change-text";
+import { setpointsText } from "@/components/guns/setpoints-text";
 import type { Wording } from "@/components/wording";
 import { dotted } from "@/components/wording/dotted";
 import { isTriggered } from "@/domain/batch/peer-flow";
@@ -10,9 +10,9 @@ const LEVEL_STEPS = 50;
 export const levelOf = (reading: Measures | null, fullScaleGs: number): number | null =>
   reading && Math.ceil((reading.powderGs / fullScaleGs) * LEVEL_STEPS) / LEVEL_STEPS;
 
-/** "68 kV · 61 µA" */
+/** "68 kV · 0.061 mA" */
 export const readingsText = ({ kV, mA }: Measures, { format }: Wording): string =>
-  dotted(format.amount("voltage", kV, 0), format.amount("microamps", mA));
+  dotted(format.amount("voltage", kV, 0), format.amount("current", mA));
 
 type LiveText = (state: GunState, wording: Wording) => string;
 
@@ -52,6 +52,6 @@ export const LIVE_TEXTS = {
   set: textOf(
     (state) => state.setpoints,
     ({ kV, mA }, wording) =>
-      wording.t("groups.tile.set", { values: valuesText({ kV, mA }, wording) }),
+      wording.t("groups.tile.set", { values: setpointsText({ kV, mA }, wording) }),
   ),
 } satisfies Record<string, LiveText>;

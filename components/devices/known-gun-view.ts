@@ -10,7 +10,7 @@ export function gunValuesView({ link, reading, setpoints }: GunState, wording: W
   const { t, format } = wording;
   const values =
     reading &&
-    `${format.amount("voltage", reading.kV, 0)} · ${format.amount("milliamps", reading.mA)}`;
+    `${format.amount("voltage", reading.kV, 0)} · ${format.amount("current", reading.mA)}`;
   const held = setpoints && setpointsText({ kV: setpoints.kV, mA: setpoints.mA }, wording);
   return {
     reading: values && link !== "live" ? t("devices.row.last", { values }) : values,

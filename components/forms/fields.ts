@@ -9,6 +9,7 @@ import {
 } from "@/domain/input/number-rule";
 import type { Verdict } from "@/domain/input/parse-number";
 import { checkText, type TextRule } from "@/domain/input/text-rule";
+import type { Units } from "@/domain/preferences";
 import { isPriceKind, scaleOf } from "@/domain/units/quantities";
 import { denoised, roundHalfUp } from "@/domain/units/rounding";
 
@@ -30,7 +31,7 @@ const TYPED_DECIMALS = 6;
 
 /** A number as it was typed, or rounded where it comes from another unit. */
 function entryText(stored: number, rule: NumberRule, wording: Wording): string {
-  const { perStored, finest } = scaleOf(rule.kind, wording.format.unitSystem);
+  const { perStored, finest } = scaleOf(rule.kind, wording.format);
   const shown = denoised(stored * perStored);
   const asTyped = roundHalfUp(shown, perStored === 1 ? TYPED_DECIMALS : finest + 1) === shown;
   const value = asTyped ? shown : roundHalfUp(shown, finest);
@@ -61,11 +62,21 @@ export function numberField(
   const unit = ({ format }: Wording): string =>
     currency && isPriceKind(kind) ? format.priceUnit(kind, currency) : format.unit(kind);
 
-  function pasteableUnits({ format }: Wording): string[] {
-    const own = format.unit(kind);
-    if (!currency || !isPriceKind(kind)) return [own];
-    const moneys = [format.currencySign(currency), currency, ""];
-    return moneys.flatMap((money) => [money, `${money}/${own}`]);
+  function readIn(units: Partial<Units>, text: string, { format }: Wording): NumberVerdict {
+    const money = currency && isPriceKind(kind) ? [format.currencySign(currency), currency] : [];
+    return readNumber(text, rule, { ...format, ...units, money });
+  }
+
+  /** A phone's keypad has no letters, so a bare current in the other unit is told how to be typed. */
+  function currentAdvice(text: string, wording: Wording): string {
+    const { t, format } = wording;
+    const currentUnit = format.currentUnit === "mA" ? "uA" : "mA";
+    const meant = readIn({ currentUnit }, text, wording);
+    if (!meant.ok || meant.value === null) return "";
+    return t("format.refusal.otherUnit", {
+      meant: format.unbroken(`${text.trim()} ${t(`format.units.${currentUnit}`)}`),
+      type: entryText(meant.value, rule, wording),
+    });
   }
 
   function worded(verdict: NumberVerdict, wording: Wording): Verdict<number | null, string> {
@@ -80,9 +91,9 @@ export function numberField(
     unit: (wording) => unit(wording) || undefined,
     show: (value, wording) => (value === null ? "" : entryText(value, rule, wording)),
     read(text, wording) {
-      const { decimalMark, unitSystem } = wording.format;
-      const entry = { decimalMark, unitSystem, units: pasteableUnits(wording) };
-      return worded(readNumber(text, rule, entry), wording);
+      const verdict = worded(readIn({}, text, wording), wording);
+      if (verdict.ok) return verdict;
+      return { ok: false, refusal: `${verdict.refusal} ${currentAdvice(text, wording)}`.trim() };
     },
     check: (value, wording) => worded(checkNumber(value, rule), wording),
   };

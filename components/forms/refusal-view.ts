@@ -2,7 +2,9 @@ import { joinFigure, type Wording } from "@/components/wording";
 import type { NumberRefusal, NumberRule } from "@/domain/input/number-rule";
 import type { TextRefusal } from "@/domain/input/text-rule";
 import { scaleOf } from "@/domain/units/quantities";
-import { denoised } from "@/domain/units/rounding";
+import { denoised, roundHalfUp } from "@/domain/units/rounding";
+
+const STEP_DECIMALS = 4;
 
 /** Ungrouped, so that it can be typed back. */
 export const typeable = (digits: string | number, { format }: Wording): string =>
@@ -10,7 +12,7 @@ export const typeable = (digits: string | number, { format }: Wording): string =
 
 /** Rounded inwards, so that both ends are accepted. */
 function shownRange(rule: NumberRule, wording: Wording): { min: string; max: string } {
-  const { perStored, finest } = scaleOf(rule.kind, wording.format.unitSystem);
+  const { perStored, finest } = scaleOf(rule.kind, wording.format);
   function end(stored: number, inwards: (value: number) => number): string {
     const shown = stored * perStored;
     const scale = shown >= 1000 ? 1 : 10 ** finest;
@@ -43,10 +45,10 @@ export function numberRefusalText(
       const range = { min, max: withUnit(max) };
       return t(`format.refusal.${rule.limitedByGun ? "aboveGunMaximum" : "outOfRange"}`, range);
     }
-    case "tooFine":
-      return t("format.refusal.tooFine", {
-        step: withUnit(typeable(denoised(refusal.step), wording)),
-      });
+    case "tooFine": {
+      const step = roundHalfUp(format.toShown(rule.kind, refusal.step), STEP_DECIMALS);
+      return t("format.refusal.tooFine", { step: withUnit(typeable(step, wording)) });
+    }
     default:
       return t(`format.refusal.${refusal.cause}`);
   }

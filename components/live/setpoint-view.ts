@@ -34,7 +34,9 @@ export function setpointView(
   const asked = waiting ?? state.unconfirmed?.[field];
   const value = asked ?? state.setpoints?.[field] ?? null;
   const stale = state.link !== "live";
-  const reading = state.reading && format.amount(MEASURE_KINDS[field], state.reading[field], 0);
+  const reading =
+    state.reading &&
+    format.amount(MEASURE_KINDS[field], state.reading[field], field === "kV" ? 0 : undefined);
   return {
     name: t(`devices.setpoint.${field}`),
     value,

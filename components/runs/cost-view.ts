@@ -65,7 +65,7 @@ export function costArithmetic(
   { t, format }: Wording,
 ): string {
   const usual = format.figure(kind, used).value.split(format.decimalMark)[1]?.length ?? 0;
-  const { finest } = scaleOf(per, format.unitSystem);
+  const { finest } = scaleOf(per, format);
   const asRead = (of: QuantityKind, stored: number, places: number): number =>
     format.toStored(of, roundHalfUp(format.toShown(of, stored), places));
   const cost = format.money(used * price, currency);

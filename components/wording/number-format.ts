@@ -1,14 +1,8 @@
 import type { Unbroken } from "@/components/wording/unbroken";
 import type { MoneyByCurrency } from "@/domain/costs/costs";
 import { CURRENCIES, type Currency } from "@/domain/costs/prices";
-import type { UnitSystem } from "@/domain/preferences";
-import {
-  type PriceKind,
-  type QuantityKind,
-  scaleOf,
-  toShown,
-  toStored,
-} from "@/domain/units/quantities";
+import type { Units } from "@/domain/preferences";
+import { type PriceKind, type QuantityKind, scaleOf } from "@/domain/units/quantities";
 import { roundHalfUp } from "@/domain/units/rounding";
 import type { Translate } from "@/i18n/translator";
 
@@ -18,8 +12,7 @@ export type Figure = { value: string; unit: string };
 type Bound = "atLeast" | "atMost";
 
 /** Every value goes in as stored: metric and unrounded. */
-export type NumberFormat = {
-  unitSystem: UnitSystem;
+export type NumberFormat = Units & {
   decimalMark: "." | ",";
   /** "0.50 kg". `decimals` replaces the usual places, as for a reading of "68 kV". */
   amount(kind: QuantityKind, stored: number | null, decimals?: number): string;
@@ -62,7 +55,7 @@ function placesFor(shown: number, decimals: number, finest: number): number {
 export function createNumberFormat(
   t: Translate,
   locale: string,
-  unitSystem: UnitSystem,
+  shownIn: Units,
   unbroken: Unbroken,
 ): NumberFormat {
   // Intl formatters and dictionary look-ups cost far more than formatting, and tiles redraw each second.
@@ -82,11 +75,14 @@ export function createNumberFormat(
     return formatter.format(roundHalfUp(value, most));
   }
 
-  const unit = (kind: QuantityKind): string => units[scaleOf(kind, unitSystem).unit];
+  const unit = (kind: QuantityKind): string => units[scaleOf(kind, shownIn).unit];
+
+  const toShown = (kind: QuantityKind, stored: number): number =>
+    stored * scaleOf(kind, shownIn).perStored;
 
   function figure(kind: QuantityKind, stored: number | null, decimals?: number): Figure {
     if (stored === null) return { value: blank, unit: "" };
-    const scale = scaleOf(kind, unitSystem);
+    const scale = scaleOf(kind, shownIn);
     const shown = stored * scale.perStored;
     const places = decimals ?? placesFor(shown, scale.decimals, scale.finest);
     const least = scale.trim && decimals === undefined ? 0 : places;
@@ -106,8 +102,8 @@ export function createNumberFormat(
   }
 
   function barePrice(kind: PriceKind, stored: number | null, currency: Currency): string {
-    const shown = stored === null ? null : toShown(kind, stored, unitSystem);
-    return cash(shown, currency, scaleOf(kind, unitSystem).finest);
+    const shown = stored === null ? null : toShown(kind, stored);
+    return cash(shown, currency, scaleOf(kind, shownIn).finest);
   }
 
   function pricePerUnit(kind: PriceKind, stored: number | null, currency: Currency): string {
@@ -133,13 +129,13 @@ export function createNumberFormat(
   }
 
   return {
-    unitSystem,
+    ...shownIn,
     decimalMark: digits(1.5, 1, 1).includes(",") ? "," : ".",
     amount: (kind, stored, decimals) => unbroken(joinFigure(figure(kind, stored, decimals))),
     figure,
     unit,
-    toShown: (kind, stored) => toShown(kind, stored, unitSystem),
-    toStored: (kind, shown) => toStored(kind, shown, unitSystem),
+    toShown,
+    toStored: (kind, shown) => shown / scaleOf(kind, shownIn).perStored,
     number: (value, maxDecimals = 3) => digits(value, 0, maxDecimals),
     currencySign: (currency) => signs[currency],
     money: (amount, currency) => cash(amount, currency, 2),
@@ -148,7 +144,7 @@ export function createNumberFormat(
         .map((currency) => cash(money[currency] ?? null, currency, 2))
         .join(" + ") || noPrice,
     price: (kind, stored, currency) =>
-      scaleOf(kind, unitSystem).unit === "thousandFt3"
+      scaleOf(kind, shownIn).unit === "thousandFt3"
         ? pricePerUnit(kind, stored, currency)
         : barePrice(kind, stored, currency),
     pricePerUnit,

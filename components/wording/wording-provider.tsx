@@ -6,10 +6,10 @@ const WordingContext = createContext<Wording | null>(null);
 
 type Props = WordingOptions & { children: ReactNode };
 
-export function WordingProvider({ locale, unitSystem, children }: Props): ReactNode {
+export function WordingProvider({ locale, unitSystem, currentUnit, children }: Props): ReactNode {
   const wording = useMemo(
-    () => createWording({ locale, unitSystem }, withNoBreakSpaces),
-    [locale, unitSystem],
+    () => createWording({ locale, unitSystem, currentUnit }, withNoBreakSpaces),
+    [locale, unitSystem, currentUnit],
   );
   return <WordingContext value={wording}>{children}</WordingContext>;
 }

@@ -4,9 +4,10 @@ import {
   parseNumber,
   type Verdict,
 } from "@/domain/input/parse-number";
-import type { UnitSystem } from "@/domain/preferences";
-import { type QuantityKind, scaleOf, toStored } from "@/domain/units/quantities";
+import type { Units } from "@/domain/preferences";
+import { type QuantityKind, scaleOf } from "@/domain/units/quantities";
 import { denoised, roundHalfUp } from "@/domain/units/rounding";
+import { perStoredOf, unitKey } from "@/domain/units/typed-units";
 
 /** What one field accepts, in stored units. */
 export type NumberRule<Required extends boolean = boolean> = {
@@ -23,6 +24,7 @@ export type NumberRule<Required extends boolean = boolean> = {
 export type NumberRefusal =
   | ParseRefusal
   | { cause: "required" | "outOfRange" | "notWhole" }
+  | { cause: "wrongUnit"; typed: string }
   | { cause: "tooFine"; step: number };
 
 export type NumberVerdict = Verdict<number | null, NumberRefusal>;
@@ -41,18 +43,29 @@ export function checkNumber(stored: number | null, rule: NumberRule): NumberVerd
   return refusal ? { ok: false, refusal } : { ok: true, value: stored };
 }
 
-/** From text in the displayed unit to a checked value in the stored one. */
-export function readNumber(
-  text: string,
-  rule: NumberRule,
-  entry: NumberSpelling & { unitSystem: UnitSystem },
-): NumberVerdict {
-  const parsed = parseNumber(text, entry);
+/** `money` is how a price's own currency may be written. */
+type Entry = Units & Pick<NumberSpelling, "decimalMark"> & { money?: readonly string[] };
+
+function perStoredOfTyped(unit: string, kind: QuantityKind, entry: Entry): number | null {
+  const key = (entry.money ?? []).reduce(
+    (rest, sign) => rest.replace(unitKey(sign), ""),
+    unitKey(unit),
+  );
+  return key === "" ? scaleOf(kind, entry).perStored : perStoredOf(kind, key);
+}
+
+/** From text in the displayed unit, or in another of its kind that it names, to a checked stored value. */
+export function readNumber(text: string, rule: NumberRule, entry: Entry): NumberVerdict {
+  const { kind, decimals } = rule;
+  const parsed = parseNumber(text, { decimalMark: entry.decimalMark, isCount: kind === "count" });
   if (!parsed.ok) return parsed;
   if (parsed.value === null) return checkNumber(null, rule);
-  const stored = toStored(rule.kind, parsed.value, entry.unitSystem);
+  const { number, unit } = parsed.value;
+  const perStored = perStoredOfTyped(unit, kind, entry);
+  if (perStored === null) return { ok: false, refusal: { cause: "wrongUnit", typed: unit } };
+  const stored = perStored === 1 ? number : denoised(number / perStored);
   // Hardly any imperial figure falls on a metric step, so it takes the nearest instead of a refusal.
-  const converted = scaleOf(rule.kind, entry.unitSystem).perStored !== 1;
-  const snaps = converted && stored > 0 && rule.decimals !== undefined;
-  return checkNumber(snaps ? roundHalfUp(stored, rule.decimals ?? 0) : stored, rule);
+  const offTheSteps = !Number.isInteger(denoised(Math.log10(perStored)));
+  const snaps = offTheSteps && stored > 0 && decimals !== undefined;
+  return checkNumber(snaps ? roundHalfUp(stored, decimals) : stored, rule);
 }

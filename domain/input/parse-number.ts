@@ -2,13 +2,15 @@ type DecimalMark = "." | ",";
 
 export type NumberSpelling = {
   decimalMark: DecimalMark;
-  /** What may stand beside the digits, such as "kg" or "€/kg". */
-  units?: readonly string[];
+  /** A count has no decimals, so either mark may group its thousands. */
+  isCount?: boolean;
 };
 
+/** `unit` is whatever stood beside the digits, such as "kg" or "€/kg". */
+type TypedNumber = { number: number; unit: string };
+
 export type ParseRefusal =
-  | { cause: "notANumber" | "tooLong" | "exponent" | "badGrouping" }
-  | { cause: "wrongUnit"; typed: string }
+  | { cause: "notANumber" | "tooLong" | "badGrouping" }
   /** Each reading is spelt so that it can be typed back. */
   | { cause: "ambiguous"; typed: string; whole: string; fraction: string };
 
@@ -21,11 +23,12 @@ const DIGIT_ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50];
 const FULL_WIDTH_SHIFT = 0xfee0;
 const INVISIBLE = /[\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
 
-/** Text before, a sign, digits with their marks, and text after. */
-const AROUND_DIGITS = /^(\D*?)([+-]?) ?([.,]?\d(?:[\d., ]*\d)?[.,]?)(.*)$/;
+/** Text before, a sign, digits with their marks, a spreadsheet's exponent, and text after. */
+const AROUND_DIGITS = /^(\D*?)([+-]?) ?([.,]?\d(?:[\d., ]*\d)?[.,]?)(?:e([+-]?\d{1,3}))?(.*)$/i;
 /** No grouping, threes with one mark throughout, or the Indian 12,34,567. */
 const GROUPED = /^(\d*|[1-9]\d{0,2}([., ])\d{3}(\2\d{3})*|[1-9]\d?(,\d\d)+,\d{3})$/;
-const UNIT_LIKE = /^[^\d.,+*=():;~<>-]+$/;
+/** Digits belong to a unit only as a power, as in "m3/h", or in "per 1,000 ft³". */
+const UNIT_LIKE = /^(?:[a-z][.]|[a-z]\^?[23](?!\d)|1[., ]?000 ?(?=[a-z])|[^\d.,+*=():;~<>-])*$/i;
 
 /** Not NFKC, which would read "5²" as 52. */
 function plainCharacter(character: string): string {
@@ -44,21 +47,18 @@ function plainSpelling(text: string, decimalMark: DecimalMark): string {
     .trim();
 }
 
-function unitKey(unit: string): string {
-  return unit
-    .normalize("NFKC")
-    .toLowerCase()
-    .replace(/\bper\b/, "/")
-    .replace(/μ/g, "u")
-    .replace(/ |s?\.?$/g, "");
-}
-
 const refuse = (refusal: ParseRefusal): Verdict<never, ParseRefusal> => ({ ok: false, refusal });
 
-function readDigits(digits: string, decimalMark: DecimalMark): Verdict<number, ParseRefusal> {
+function readDigits(
+  digits: string,
+  { decimalMark, isCount }: NumberSpelling,
+): Verdict<string, ParseRefusal> {
   const at = Math.max(digits.lastIndexOf("."), digits.lastIndexOf(","));
   const mark = digits.charAt(at);
-  const groupsOnly = at < 0 || (mark !== decimalMark && digits.indexOf(mark) < at);
+  const groupsOnly =
+    at < 0 ||
+    (isCount && GROUPED.test(digits)) ||
+    (mark !== decimalMark && digits.indexOf(mark) < at);
   const whole = groupsOnly ? digits : digits.slice(0, at);
   const fraction = groupsOnly ? "" : digits.slice(at + 1);
   if (!GROUPED.test(whole) || fraction.includes(" ") || (!groupsOnly && whole.includes(mark))) {
@@ -72,27 +72,26 @@ function readDigits(digits: string, decimalMark: DecimalMark): Verdict<number, P
       fraction: whole + decimalMark + fraction,
     });
   }
-  return { ok: true, value: Number(`0${whole.replace(/\D/g, "")}.${fraction}`) };
+  return { ok: true, value: `0${whole.replace(/\D/g, "")}.${fraction}` };
 }
 
 /** The one reader of typed numbers. Nothing typed is blank, not 0; what is unclear is refused. */
 export function parseNumber(
   text: string,
-  { decimalMark, units = [] }: NumberSpelling,
-): Verdict<number | null, ParseRefusal> {
+  spelling: NumberSpelling,
+): Verdict<TypedNumber | null, ParseRefusal> {
   const visible = text.replace(INVISIBLE, "").trim();
   if (visible === "") return { ok: true, value: null };
   if (visible.length > NUMBER_MAX_LENGTH) return refuse({ cause: "tooLong" });
 
-  const match = AROUND_DIGITS.exec(plainSpelling(visible, decimalMark));
+  const match = AROUND_DIGITS.exec(plainSpelling(visible, spelling.decimalMark));
   if (!match) return refuse({ cause: "notANumber" });
-  const [, before = "", sign, digits = "", after = ""] = match;
-  if (/^e[+-]?\d/i.test(after)) return refuse({ cause: "exponent" });
-
-  const typed = (before + after).trim();
-  if (typed !== "" && !units.some((unit) => unit !== "" && unitKey(unit) === unitKey(typed))) {
-    return refuse(UNIT_LIKE.test(typed) ? { cause: "wrongUnit", typed } : { cause: "notANumber" });
-  }
-  const read = readDigits(digits, decimalMark);
-  return read.ok && sign === "-" && read.value > 0 ? { ok: true, value: -read.value } : read;
+  const [, before = "", sign, digits = "", exponent = "0", after = ""] = match;
+  const unit = (before + after).trim();
+  if (!UNIT_LIKE.test(unit)) return refuse({ cause: "notANumber" });
+  const read = readDigits(digits, spelling);
+  if (!read.ok) return read;
+  const size = Number(`${read.value}e${exponent}`);
+  const number = sign === "-" && size > 0 ? -size : size;
+  return { ok: true, value: { number, unit } };
 }

@@ -1,10 +1,10 @@
 import type { Measures, Setpoints } from "@/domain/guns/gun";
-import type { UnitSystem } from "@/domain/preferences";
+import type { UnitSystem, Units } from "@/domain/preferences";
 
-const LB_PER_KG = 2.20462;
-const FT3_PER_M3 = 35.3147;
-const FT2_PER_M2 = 10.7639;
-const UM_PER_MIL = 25.4;
+export const LB_PER_KG = 2.20462;
+export const FT3_PER_M3 = 35.3147;
+export const FT2_PER_M2 = 10.7639;
+export const UM_PER_MIL = 25.4;
 
 /**
  * A unit as shown. `perStored` of it make one stored unit. It has `decimals` places, and up to
@@ -54,8 +54,6 @@ const SCALES = {
   },
   power: everywhere(fixed("watt", 1, 0, 1)),
   voltage: everywhere(trimmed("kV", 1, 1)),
-  milliamps: everywhere(fixed("mA", 1, 3)),
-  microamps: everywhere(fixed("uA", 1000, 0)),
   percent: everywhere(trimmed("percent", 1, 1)),
   area: { metric: trimmed("m2", 1, 2, 4), imperial: trimmed("ft2", FT2_PER_M2, 2, 3) },
   film: { metric: fixed("um", 1, 0, 1), imperial: fixed("mil", 1 / UM_PER_MIL, 1, 2) },
@@ -70,24 +68,21 @@ const SCALES = {
   areaPrice: { metric: fixed("m2", 1, 2), imperial: fixed("ft2", 1 / FT2_PER_M2, 2) },
 };
 
-export type QuantityKind = keyof typeof SCALES;
+/** Shops speak of either, whatever their other units are. */
+const CURRENT_SCALES = { mA: fixed("mA", 1, 3), uA: fixed("uA", 1000, 0) };
+
+export type QuantityKind = keyof typeof SCALES | "current";
 export type PriceKind = Extract<QuantityKind, `${string}Price`>;
-type UnitName = (typeof SCALES)[QuantityKind][UnitSystem]["unit"];
+type UnitName = (typeof SCALES)[keyof typeof SCALES][UnitSystem]["unit"] | Units["currentUnit"];
 
 export const isPriceKind = (kind: QuantityKind): kind is PriceKind => kind.endsWith("Price");
 
-export const scaleOf = (kind: QuantityKind, system: UnitSystem): Scale<UnitName> =>
-  SCALES[kind][system];
-
-export const toShown = (kind: QuantityKind, stored: number, system: UnitSystem): number =>
-  stored * scaleOf(kind, system).perStored;
-
-export const toStored = (kind: QuantityKind, shown: number, system: UnitSystem): number =>
-  shown / scaleOf(kind, system).perStored;
+export const scaleOf = (kind: QuantityKind, units: Units): Scale<UnitName> =>
+  kind === "current" ? CURRENT_SCALES[units.currentUnit] : SCALES[kind][units.unitSystem];
 
 export const MEASURE_KINDS = {
   kV: "voltage",
-  mA: "microamps",
+  mA: "current",
   powderGs: "powderFlow",
   airM3h: "airFlow",
   powerW: "power",
@@ -95,7 +90,7 @@ export const MEASURE_KINDS = {
 
 export const SETPOINT_KINDS = {
   kV: "voltage",
-  mA: "milliamps",
+  mA: "current",
   powderFlowPct: "percent",
   airFlowM3h: "airFlowSetpoint",
 } as const satisfies Record<keyof Setpoints, QuantityKind>;

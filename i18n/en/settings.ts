@@ -18,6 +18,8 @@ export const settings = {
     label: "Display",
     units: "Units",
     unitSystems: { metric: "Metric (kg, m³)", imperial: "Imperial (lb, ft³)" },
+    current: "Gun current",
+    currentUnits: { mA: "Milliamps (0.080 mA)", uA: "Microamps (80 µA)" },
     theme: "Theme",
     themes: { auto: "Auto", light: "Light", dark: "Dark" },
   },

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
-import { valuesText } from "@/components/batch/change-text";
 import { setupText } from "@/components/batch/setup-view";
+import { setpointsText } from "@/components/guns/setpoints-text";
 import { useWording } from "@/components/wording";
 import { useWorkspace } from "@/composition/react";
 import { useSignal } from "@/core/react/use-signal";
@@ -41,7 +41,7 @@ export function PresetList({ group, onPick }: Props): ReactNode {
           key={recipe.id}
           icon="palette"
           title={recipe.name}
-          detail={valuesText(recipe, wording)}
+          detail={setpointsText(recipe, wording)}
           onPress={() => onPick({ kind: "recipe", recipe })}
         />
       ))}

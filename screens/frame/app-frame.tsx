@@ -6,7 +6,7 @@ import { WordingProvider } from "@/components/wording";
 import { useServices } from "@/composition/react";
 import { useSignal } from "@/core/react/use-signal";
 import { AppearanceProvider, OverlayProvider, useColours, useScheme } from "@/design-system";
-import type { UserPreferences } from "@/domain/preferences";
+import type { Units, UserPreferences } from "@/domain/preferences";
 
 type Children = { children: ReactNode };
 
@@ -19,14 +19,14 @@ function Ground({ children }: Children): ReactNode {
   );
 }
 
-type Props = Children & Pick<UserPreferences, "theme" | "unitSystem">;
+type Props = Children & Pick<UserPreferences, "theme"> & Partial<Units>;
 
 /** The theme, wording, toasts and dialogs that every screen stands on. */
-export function AppFrame({ theme, unitSystem, children }: Props): ReactNode {
+export function AppFrame({ theme, children, ...units }: Props): ReactNode {
   const [{ languageTag }] = useLocales();
   return (
     <AppearanceProvider mode={theme}>
-      <WordingProvider locale={languageTag} unitSystem={unitSystem}>
+      <WordingProvider locale={languageTag} {...units}>
         <Ground>{children}</Ground>
       </WordingProvider>
     </AppearanceProvider>
@@ -34,9 +34,9 @@ export function AppFrame({ theme, unitSystem, children }: Props): ReactNode {
 }
 
 export function PreferredFrame({ children }: Children): ReactNode {
-  const { theme, unitSystem } = useSignal(useServices().preferences);
+  const { theme, unitSystem, currentUnit } = useSignal(useServices().preferences);
   return (
-    <AppFrame theme={theme} unitSystem={unitSystem}>
+    <AppFrame theme={theme} unitSystem={unitSystem} currentUnit={currentUnit}>
       {children}
     </AppFrame>
   );

@@ -6,6 +6,7 @@ import { AppText, Column, Panel, Segments, SelectField } from "@/design-system";
 import { useAttempt } from "@/screens/hooks/use-attempt";
 
 const UNIT_SYSTEMS = ["metric", "imperial"] as const;
+const CURRENT_UNITS = ["mA", "uA"] as const;
 const THEMES = ["auto", "light", "dark"] as const;
 
 export function DisplaySection(): ReactNode {
@@ -23,6 +24,16 @@ export function DisplaySection(): ReactNode {
         }))}
         value={chosen.unitSystem}
         onChange={(unitSystem) => attempt(() => preferences.update({ unitSystem }))}
+        doneLabel={t("common.done")}
+      />
+      <SelectField
+        label={t("settings.display.current")}
+        options={CURRENT_UNITS.map((value) => ({
+          value,
+          label: t(`settings.display.currentUnits.${value}`),
+        }))}
+        value={chosen.currentUnit}
+        onChange={(currentUnit) => attempt(() => preferences.update({ currentUnit }))}
         doneLabel={t("common.done")}
       />
       <Column gap="xs">

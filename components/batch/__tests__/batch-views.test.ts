@@ -14,7 +14,7 @@ const said = (lines) =>
   lines.map((one) => spaced([one.name, one.verdict, ...one.details].join("|")));
 
 it.each([
-  [before, { ...before, kV: 90, mA: 0.015 }, "70 → 90 kV · 80 → 15 µA"],
+  [before, { ...before, kV: 90, mA: 0.015 }, "70 → 90 kV · 0.080 → 0.015 mA"],
   [before, { kV: 70 }, "No change"],
   [null, { kV: 72.5 }, "? → 72.5 kV"],
 ])("words the change from %j to %j", (held, change, text) => {
@@ -68,7 +68,7 @@ it("lists failures first, and says what a gun holds after a late change", () => 
 it("sums a setup up by the guns that are still members", () => {
   const setpoints = { A: before, B: { ...before, kV: 75 }, gone: { ...before, kV: 10 } };
   expect(setupText({ setpoints }, ["A", "B", "C"], wording)).toBe(
-    "2 guns · 70–75 kV · 80 µA · 45%",
+    "2 guns · 70–75 kV · 0.080 mA · 45%",
   );
 });
 

@@ -106,12 +106,12 @@ describe("a refusal", () => {
   it.each([
     [weight, "1,250", "“1,250” could mean 1250 or 1.250. Type one of those."],
     [
-      numberField(WEIGH_IN_RULES.parts, null),
+      numberField(setpointRule("powderFlowPct"), null),
       "1,250",
       "“1,250” could be a decimal. For 1250, leave out the separator.",
     ],
     [weight, "abc", "That is not a number. Use digits, such as 0.1."],
-    [weight, "3 lb", "This field is in kg, not “lb”."],
+    [weight, "3 m", "This field is in kg, not “m”."],
     [price, "$8", "This field is in €/kg, not “$”."],
     [price, "8,50 EUR per kg", undefined],
     [numberField(setpointRule("mA"), 0), "0.0155", "Use steps of 0.001\u00a0mA."],
@@ -122,6 +122,14 @@ describe("a refusal", () => {
     ],
   ])("names its cause (%#)", (field, text, message) => {
     expect(refusalOf(field, text)).toBe(message);
+  });
+
+  it("says how to type a current that was meant in the other unit", () => {
+    const current = numberField(setpointRule("mA"), 0);
+    expect(refusalOf(current, "80")).toBe("Enter 0 to 0.2\u00a0mA. For 80\u00a0µA, type 0.08.");
+    expect(refusalOf(current, "0.08", { currentUnit: "uA" })).toBe(
+      "Use steps of 1\u00a0µA. For 0.08\u00a0mA, type 80.",
+    );
   });
 
   it("states a range in the displayed unit, whose end is accepted", () => {

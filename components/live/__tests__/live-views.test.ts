@@ -37,7 +37,7 @@ it("steps to whole steps without binary noise", () => {
 it("shows the setpoint and the reading, and marks what the gun has not confirmed", () => {
   expect(setpointView("mA", LIVE, undefined, wording)).toMatchObject({
     figure: { value: "0.080", unit: "mA" },
-    reading: "now 61 µA",
+    reading: "now 0.061 mA",
     unconfirmed: false,
   });
   const inFlight = { ...LIVE, unconfirmed: { kV: 75 } };

@@ -63,7 +63,7 @@ describe("the cursor", () => {
   it("moves onto a sample in reach, and shows the setpoints of that second", () => {
     const reading = cursorReading(story, 40_300, sample(40_000), wording);
     expect(reading.at).toBe(40_000);
-    expect(reading.measures.map((one) => one.value)).toEqual(["68", "61", "120", "4.0", "30"]);
+    expect(reading.measures.map((one) => one.value)).toEqual(["68", "0.061", "120", "4.0", "30"]);
     expect(reading.caption).toMatch(/^Set to Recoat · 90 kV/);
   });
 

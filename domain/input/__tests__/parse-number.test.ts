@@ -1,9 +1,12 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
-import { parseNumber } from "@/domain/input/parse-number";
+import { readNumber } from "@/domain/input/number-rule";
 
-const english = { decimalMark: ".", units: ["kg"] };
-const german = { decimalMark: ",", units: ["kg"] };
+const english = { decimalMark: "." };
+const german = { decimalMark: "," };
+const ANY_WEIGHT = { kind: "mass", min: -1e9, max: 1e9 };
+const parseNumber = (text, spelling) =>
+  readNumber(text, ANY_WEIGHT, { ...spelling, unitSystem: "metric" });
 
 describe("a typed number", () => {
   it.each([
@@ -38,6 +41,8 @@ describe("a typed number", () => {
     ["1,25,000.50", 125000.5],
     ["3.15 kg", 3.15],
     ["3,15KGS", 3.15],
+    ["1.2505E+03", 1250.5],
+    ["1,5e-2", 0.015],
     ["", null],
     [" \u200b ", null],
   ])("%j reads as %s in any locale", (text, value) => {
@@ -58,12 +63,15 @@ describe("a typed number", () => {
       ["Infinity", "notANumber"],
       ["5²", "wrongUnit"],
       ["1½", "wrongUnit"],
-      ["3 lb", "wrongUnit"],
-      ["300 g", "wrongUnit"],
+      ["3 kV", "wrongUnit"],
+      ["2 lb 4 oz", "notANumber"],
+      ["3 kg 200", "notANumber"],
       ["5s", "wrongUnit"],
       ["€3", "wrongUnit"],
-      ["1e3", "exponent"],
-      ["1.5E-2", "exponent"],
+      ["NaN", "notANumber"],
+      ["#DIV/0!", "wrongUnit"],
+      ["ca. 12", "wrongUnit"],
+      ["1e999", "outOfRange"],
       ["1 2", "badGrouping"],
       ["1.2.3", "badGrouping"],
       ["1,2,3", "badGrouping"],
