@@ -3,8 +3,10 @@ import type { TimeSource } from "@/core/clock";
 import { type Cancel, createEmitter, createSignal, type WritableSignal } from "@/core/signal";
 import { type BatchSenders, createBatchSenders } from "@/domain/batch/batch-sender";
 import { createGroupActions, type GroupActions } from "@/domain/batch/group-actions";
+import { rackOf } from "@/domain/batch/group-runs";
 import { createPresets, type Presets } from "@/domain/catalogue/presets";
 import { createExporter, type Exporter } from "@/domain/export/exporter";
+import { createFlowJudge, type FlowJudge } from "@/domain/flow/flow-judge";
 import type { Fleet } from "@/domain/guns/fleet";
 import type { Practice } from "@/domain/guns/practice";
 import { createGunActions, type GunActions } from "@/domain/pairing/gun-actions";
@@ -43,6 +45,7 @@ export type Workspace = Catalogues &
     prices: PriceList;
     presets: Presets;
     fleet: Fleet;
+    flow: FlowJudge;
     batches: BatchSenders;
     /** Only the demo has it. */
     practice?: Practice;
@@ -75,12 +78,14 @@ export async function loadWorkspace(parts: WorkspaceParts): Promise<Workspace> {
   const catalogues = await loadCatalogues(tables);
   const prices = await loadPriceList(tables, catalogues.powders);
   const presets = createPresets(catalogues, await loadStored(tables, "presets", {}));
+  const usualFlows = await loadStored(tables, "usualFlows", {});
   const archive = createRunArchive(tables, () => stored.emit("runs"));
   const store = createRecordingStore(tables, parts.nextId);
   const leftOpen = await store.loadOpenRuns();
 
   // Nothing below reads the disk, so a failure to open leaves no link or timer behind.
   const fleet = createFleet({ radio, pairedGuns: catalogues.pairedGuns, clock });
+  const flow = createFlowJudge({ ...catalogues, clock, fleet, stored: usualFlows });
   const recorder = createRecorder(
     {
       ...catalogues,
@@ -94,6 +99,7 @@ export async function loadWorkspace(parts: WorkspaceParts): Promise<Workspace> {
     },
     leftOpen,
   );
+  recorder.openRuns.watch((runs) => flow.followRacks(runs.map(rackOf)));
   const batches = createBatchSenders({ groups: catalogues.groups, fleet, presets });
 
   return {
@@ -113,6 +119,7 @@ export async function loadWorkspace(parts: WorkspaceParts): Promise<Workspace> {
     },
     presets,
     fleet,
+    flow,
     recorder,
     plannedRacks: createSignal({}),
     runs: withOpenRuns(archive, recorder),
@@ -122,6 +129,7 @@ export async function loadWorkspace(parts: WorkspaceParts): Promise<Workspace> {
     onStored: stored.on,
     close() {
       recorder.close();
+      flow.close();
       fleet.close();
       giveBack();
     },

@@ -1,8 +1,8 @@
 import { shortName } from "@/components/guns/short-names";
 import type { Wording } from "@/components/wording";
 import type { IconId, InkTone } from "@/design-system";
-import type { FlowFlag } from "@/domain/batch/peer-flow";
 import { type PresetBook, presetHeld } from "@/domain/catalogue/presets";
+import type { FlowFlag } from "@/domain/flow/flow-flag";
 import type { GunState } from "@/domain/guns/gun";
 
 const NAMED_UP_TO = 2;

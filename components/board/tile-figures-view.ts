@@ -1,7 +1,7 @@
 import { setpointsText } from "@/components/guns/setpoints-text";
 import type { Wording } from "@/components/wording";
 import { dotted } from "@/components/wording/dotted";
-import { isTriggered } from "@/domain/batch/peer-flow";
+import { isTriggered } from "@/domain/flow/flow-flag";
 import type { GunState, Measures } from "@/domain/guns/gun";
 
 /** A level moves in steps of about three points, so that noise in a steady flow redraws little. */

@@ -5,7 +5,7 @@ import { runTitle } from "@/components/runs/run-title-view";
 import type { Wording } from "@/components/wording";
 import type { IconId, InkTone, Tone } from "@/design-system";
 import type { MemberState } from "@/domain/batch/group-runs";
-import type { FlowFlag } from "@/domain/batch/peer-flow";
+import type { FlowFlag } from "@/domain/flow/flow-flag";
 import type { Measures } from "@/domain/guns/gun";
 
 export type TileMark = { label: string; icon: IconId; tone: InkTone };

@@ -8,8 +8,8 @@ import { useSignalPart } from "@/core/react/use-signal";
 import type { Signal } from "@/core/signal";
 import { missedChange } from "@/domain/batch/batch";
 import type { BatchSender } from "@/domain/batch/batch-sender";
-import type { PeerFlow } from "@/domain/batch/peer-flow";
 import type { PresetBook } from "@/domain/catalogue/presets";
+import type { FlowFlags } from "@/domain/flow/flow-flag";
 import type { Gun } from "@/domain/guns/gun";
 
 export type TileSources = Pick<TileFacts, "memberState"> & {
@@ -17,7 +17,7 @@ export type TileSources = Pick<TileFacts, "memberState"> & {
   clock: TimeSource;
   presets: Signal<PresetBook>;
   sender: BatchSender;
-  flags: PeerFlow["flags"];
+  flags: Signal<FlowFlags>;
 };
 
 /** Redraws for what changes a tile's marks: not for a reading, a command on its way or another gun. */

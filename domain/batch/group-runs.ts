@@ -1,4 +1,5 @@
 import type { GunGroup } from "@/domain/catalogue/entries";
+import type { Rack } from "@/domain/flow/flow-judge";
 import type { OpenRun } from "@/domain/recording/recorder";
 import { isOpenSession, type RunRecord } from "@/domain/runs/run";
 
@@ -14,6 +15,11 @@ export type GroupRuns = {
 export type MemberState =
   | { kind: "noRun" | "recording" | "interrupted" | "notRecorded" | "leftOut" }
   | { kind: "elsewhere"; run: RunRecord };
+
+export const rackOf = ({ record }: OpenRun): Rack => ({
+  serials: record.sessions.filter(isOpenSession).map((session) => session.gun.id),
+  powderId: record.powder?.id,
+});
 
 export function runsOfGroup(group: GunGroup, openRuns: readonly OpenRun[]): GroupRuns {
   const own = openRuns.find((run) => run.record.group?.id === group.id) ?? null;

@@ -1,5 +1,6 @@
 import type { NamedRef } from "@/domain/catalogue/entries";
 import type { Prices } from "@/domain/costs/prices";
+import type { FlowFlag } from "@/domain/flow/flow-flag";
 import type { Setpoints } from "@/domain/guns/gun";
 import type { WeighIn } from "@/domain/runs/weigh-in";
 import type { Tally } from "@/domain/samples/tally";
@@ -60,6 +61,8 @@ export type Mark = { offsetMs: number } & (
   /** No sample came from `offsetMs` until `untilMs`, which is longer than an interval counts. */
   | { kind: "dropout"; untilMs: number }
   | { kind: "resume" }
+  /** The flow flag from here on, while the trigger is pulled. */
+  | { kind: "flow"; flag: FlowFlag | null }
 );
 
 export const isOpenSession = (session: { state: SessionState }): boolean =>

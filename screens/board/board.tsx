@@ -43,7 +43,7 @@ export function Board({ group }: { group: GunGroup }): ReactNode {
   const controls = useRunControls();
   const rack = useRackPlan(group.id);
   const guns = useGuns(group.serials);
-  const flags = useBoardWatch(guns);
+  useBoardWatch(guns);
   const runs = useGroupRuns(group);
   const selection = useGunSelection(group.serials);
   const [sheet] = useState(() => createSignal<BoardSheet | null>(null));
@@ -74,7 +74,7 @@ export function Board({ group }: { group: GunGroup }): ReactNode {
   const status = (
     <Row gap="s" style={{ width: statusWidth }}>
       <StatusRow
-        {...{ guns, sender, flags, selection }}
+        {...{ guns, sender, selection }}
         toTheRight={statusWidth !== undefined}
         onResults={() => sheet.set({ name: "results" })}
       />
@@ -110,7 +110,7 @@ export function Board({ group }: { group: GunGroup }): ReactNode {
     <Pinned>{run ? <OpenRunCard run={run} onPress={() => openRun(run.record.id)} /> : plan}</Pinned>
   );
   const tiles = (above?: ReactNode): ReactNode => (
-    <TileGrid {...{ guns, runs, sender, flags, selection, form }}>
+    <TileGrid {...{ guns, runs, sender, selection, form }}>
       <RadioNotices />
       {above}
     </TileGrid>
@@ -122,7 +122,7 @@ export function Board({ group }: { group: GunGroup }): ReactNode {
         return (
           <>
             {totals}
-            <TileGrid {...{ guns, runs, sender, flags, selection, form }} />
+            <TileGrid {...{ guns, runs, sender, selection, form }} />
             <RadioNotices />
             {run && <InterruptionNotice run={run} />}
           </>

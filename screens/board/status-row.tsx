@@ -5,7 +5,6 @@ import { useWording } from "@/components/wording";
 import { useSignal } from "@/core/react/use-signal";
 import { AppText, Chip, SPACE } from "@/design-system";
 import type { BatchSender } from "@/domain/batch/batch-sender";
-import type { PeerFlow } from "@/domain/batch/peer-flow";
 import type { Gun } from "@/domain/guns/gun";
 import type { GunSelection } from "@/screens/board/use-selection";
 import { useExceptions } from "@/screens/groups/use-exceptions";
@@ -13,7 +12,6 @@ import { useExceptions } from "@/screens/groups/use-exceptions";
 type Props = {
   guns: readonly Gun[];
   sender: BatchSender;
-  flags: PeerFlow["flags"];
   selection: GunSelection;
   toTheRight: boolean;
   onResults(): void;
@@ -28,9 +26,9 @@ function ResultsChip({ sender, onResults }: Pick<Props, "sender" | "onResults">)
   return <Chip {...mark} accessibilityLabel={spoken} onPress={onResults} />;
 }
 
-function ExceptionChips(props: Pick<Props, "guns" | "flags" | "selection">): ReactNode {
+function ExceptionChips(props: Pick<Props, "guns" | "selection">): ReactNode {
   const { t } = useWording();
-  return useExceptions(props.guns, useSignal(props.flags)).map(({ key, mark, serials }) => (
+  return useExceptions(props.guns).map(({ key, mark, serials }) => (
     <Chip
       key={key}
       {...mark}
@@ -42,7 +40,7 @@ function ExceptionChips(props: Pick<Props, "guns" | "flags" | "selection">): Rea
 
 /** One line of a fixed height, so that no tile moves as exceptions come and go. */
 export function StatusRow(props: Props): ReactNode {
-  const { guns, sender, flags, selection, toTheRight, onResults } = props;
+  const { guns, sender, selection, toTheRight, onResults } = props;
   const { t } = useWording();
   return (
     <ScrollView
@@ -65,7 +63,7 @@ export function StatusRow(props: Props): ReactNode {
       ) : (
         <>
           <ResultsChip sender={sender} onResults={onResults} />
-          <ExceptionChips guns={guns} flags={flags} selection={selection} />
+          <ExceptionChips guns={guns} selection={selection} />
         </>
       )}
     </ScrollView>

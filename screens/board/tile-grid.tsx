@@ -7,7 +7,6 @@ import { useServices, useWorkspace } from "@/composition/react";
 import { useSize } from "@/design-system";
 import type { BatchSender } from "@/domain/batch/batch-sender";
 import { type GroupRuns, memberStateOf } from "@/domain/batch/group-runs";
-import type { PeerFlow } from "@/domain/batch/peer-flow";
 import type { Gun } from "@/domain/guns/gun";
 import { useFullScale } from "@/screens/board/use-board-watch";
 import type { GunSelection } from "@/screens/board/use-selection";
@@ -18,7 +17,6 @@ type Props = {
   guns: readonly Gun[];
   runs: GroupRuns;
   sender: BatchSender;
-  flags: PeerFlow["flags"];
   selection: GunSelection;
   form: BoardForm;
   /** Above the tiles, and scrolling with them. */
@@ -26,10 +24,10 @@ type Props = {
 };
 
 export function TileGrid(props: Props): ReactNode {
-  const { guns, runs, sender, flags, selection, form, children } = props;
+  const { guns, runs, sender, selection, form, children } = props;
   const navigation = useAppNavigation();
   const { clock } = useServices();
-  const { presets } = useWorkspace();
+  const { presets, flow } = useWorkspace();
   const nameOf = useGunNames();
   const fullScaleGs = useFullScale(guns);
   const window = useWindowDimensions();
@@ -59,7 +57,8 @@ export function TileGrid(props: Props): ReactNode {
             <GunTile
               key={gun.id}
               {...size}
-              {...{ gun, memberState, clock, presets, sender, flags, fullScaleGs }}
+              {...{ gun, memberState, clock, presets, sender, fullScaleGs }}
+              flags={flow.warnings}
               name={nameOf(gun.id)}
               selected={selection.ids?.includes(gun.id)}
               onPress={selection.ids ? selection.toggle : openLive}

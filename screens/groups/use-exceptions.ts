@@ -4,14 +4,12 @@ import { useWording } from "@/components/wording";
 import { useWorkspace } from "@/composition/react";
 import { useSignal } from "@/core/react/use-signal";
 import { sameLinkAndSetpoints } from "@/domain/batch/gun-states";
-import type { FlowFlag } from "@/domain/batch/peer-flow";
 import type { Gun } from "@/domain/guns/gun";
 import { useGunNames } from "@/screens/groups/use-members";
 
-export function useExceptions(
-  guns: readonly Gun[],
-  flags: Readonly<Record<string, FlowFlag>> = {},
-): Exception[] {
+export function useExceptions(guns: readonly Gun[]): Exception[] {
+  const { flow, presets } = useWorkspace();
+  const flags = useSignal(flow.warnings);
   const nameOf = useGunNames();
   useGunStates(guns, sameLinkAndSetpoints);
   const members = guns.map(({ id, state }) => ({
@@ -20,5 +18,5 @@ export function useExceptions(
     name: nameOf(id),
     flag: flags[id],
   }));
-  return exceptionsView(members, useSignal(useWorkspace().presets), useWording());
+  return exceptionsView(members, useSignal(presets), useWording());
 }

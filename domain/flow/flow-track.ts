@@ -1,0 +1,131 @@
+import { median } from "@/core/numbers";
+import { type FlowFlag, isTriggered } from "@/domain/flow/flow-flag";
+import type { FlowMemory } from "@/domain/flow/flow-memory";
+import { isFirm, isOwn, LESSON_S, sideOf, standIn, usualAfter } from "@/domain/flow/usual-flow";
+import type { Reading } from "@/domain/guns/gun";
+import { INTERVAL_CAP_MS } from "@/domain/samples/tally";
+
+const FLAG_AFTER_MS = 10_000;
+/** Flow this near the usual ends a flag at once, so that a gun on the line does not flicker. */
+const RECOVERED_SHARE = 0.1;
+/** The flow takes this long to follow a new setpoint. */
+const SETTLE_MS = 3000;
+/** Fewer seconds than this say nothing of a gun that has no usual yet. */
+const FIRST_IMPRESSION_S = 5;
+
+const secondOf = (reading: Reading): number => Math.floor(reading.tickMs / 1000);
+
+/** Judges one gun's flow with one powder, second by second on the gun's own tick. */
+export class FlowTrack {
+  /** It outlasts a pause, which unblocks no hose. */
+  verdict: FlowFlag | null = null;
+  private readonly serial: string;
+  private readonly memory: FlowMemory;
+  private readonly peersRate: () => number | null;
+  private last: Reading | null = null;
+  private setpointPct: number | null = null;
+  private settlingMs = 0;
+  /** Rates of unflagged seconds that the usual has not taken in yet. */
+  private lesson: number[] = [];
+  private side: FlowFlag | null = null;
+  /** Spraying time on this side of the usual. A pause neither adds to it nor resets it. */
+  private sideMs = 0;
+  private lastRate = 0;
+  private spraying = false;
+
+  constructor(serial: string, memory: FlowMemory, peersRate: () => number | null) {
+    this.serial = serial;
+    this.memory = memory;
+    this.peersRate = peersRate;
+  }
+
+  /** Of the last reading; none with the trigger off. */
+  get flag(): FlowFlag | null {
+    return this.spraying ? this.verdict : null;
+  }
+
+  /** Grams a second for each percent that this gun is known to give, by which peers are judged. */
+  get knownRate(): number | null {
+    const usual = this.memory.usualOf(this.serial);
+    if (usual) return usual.gsPerPct;
+    return this.lesson.length >= FIRST_IMPRESSION_S ? median(this.lesson) : null;
+  }
+
+  hear(reading: Reading, setpointPct: number): void {
+    const { last } = this;
+    const sameTick = last?.boot === reading.boot;
+    if (sameTick && secondOf(last) === secondOf(reading)) return;
+    const stepMs = sameTick ? Math.abs(reading.tickMs - last.tickMs) : Infinity;
+    const changed = (this.setpointPct ?? setpointPct) !== setpointPct;
+    this.settlingMs = changed ? SETTLE_MS : Math.max(0, this.settlingMs - stepMs);
+    this.setpointPct = setpointPct;
+    this.last = reading;
+    // The first reading of a pull catches the flow on its way up.
+    const pulled = last !== null && stepMs <= INTERVAL_CAP_MS && isTriggered(last);
+    this.spraying = pulled && setpointPct > 0 && isTriggered(reading);
+    if (this.spraying && this.settlingMs === 0) this.judge(reading.powderGs, setpointPct, stepMs);
+  }
+
+  /** False for a gun that gives no powder, which is always low. */
+  takeAsUsual(): boolean {
+    if (this.lastRate === 0) return false;
+    this.memory.setUsual(this.serial, standIn(this.lastRate), "news");
+    this.lesson = [];
+    this.side = null;
+    this.verdict = null;
+    return true;
+  }
+
+  private judge(flowGs: number, pct: number, stepMs: number): void {
+    const expected = this.expectedRate();
+    const side = this.sideAgainst(expected, flowGs, pct);
+    this.lastRate = flowGs / pct;
+    this.sideMs = side === this.side ? this.sideMs + stepMs : stepMs;
+    this.side = side;
+    if (this.sideMs >= FLAG_AFTER_MS) this.decide(side, expected);
+    else if (side !== this.verdict && !this.lingers(expected, flowGs, pct)) this.verdict = null;
+    if (!side && !this.verdict) this.learn(this.lastRate);
+  }
+
+  private expectedRate(): number | null {
+    const own = this.knownRate;
+    if (this.memory.usualOf(this.serial)) return own;
+    const peers = this.peersRate();
+    return own === null || peers === null ? (own ?? peers) : Math.max(own, peers);
+  }
+
+  private sideAgainst(expected: number | null, flowGs: number, pct: number): FlowFlag | null {
+    if (flowGs === 0) return "low";
+    const side = expected === null ? null : sideOf(flowGs, expected * pct);
+    if (side !== "high") return side;
+    // Only a gun's own usual can make it high, and a young one needs its peers to agree.
+    const usual = this.memory.usualOf(this.serial);
+    if (!isOwn(usual)) return null;
+    if (isFirm(usual)) return "high";
+    const peers = this.peersRate();
+    return peers !== null && sideOf(flowGs, peers * pct) === "high" ? "high" : null;
+  }
+
+  private lingers(expected: number | null, flowGs: number, pct: number): boolean {
+    return expected !== null && sideOf(flowGs, expected * pct, RECOVERED_SHARE) === this.verdict;
+  }
+
+  private decide(verdict: FlowFlag | null, expected: number | null): void {
+    this.verdict = verdict;
+    if (!verdict) return;
+    this.lesson = [];
+    // Kept, so that the fault is not learned when the gun next sprays without its peers.
+    if (expected !== null && !this.memory.usualOf(this.serial)) {
+      this.memory.setUsual(this.serial, standIn(expected), "news");
+    }
+  }
+
+  private learn(rate: number): void {
+    if (this.lesson.push(rate) < LESSON_S) return;
+    const before = this.memory.usualOf(this.serial);
+    const after = usualAfter(before, median(this.lesson) ?? rate);
+    this.lesson = [];
+    if (after.gsPerPct === before?.gsPerPct && after.seenS === before.seenS) return;
+    this.memory.setUsual(this.serial, after, after.seenS === LESSON_S ? "news" : "refinement");
+  }
+}
