@@ -1,5 +1,5 @@
 import { Refusal } from "@/domain/refusal";
-import { known, type Played } from "@/scenarios/played";
+import { known, type Played, serialsOf } from "@/scenarios/played";
 import { reportOn } from "@/scenarios/report";
 import type { Report } from "@/scenarios/reports/part";
 import { scheduleOf } from "@/scenarios/schedule";
@@ -13,6 +13,13 @@ async function take(step: Step, played: Played): Promise<void> {
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     console.error(`The app refused "${step.do}" at second ${step.at}: ${error.reason}.`);
+  }
+}
+
+async function groupThoseThatStartTogether({ steps }: Story, played: Played): Promise<void> {
+  const starts = steps.filter((step) => step.do === "start" && step.guns.length > 1);
+  for (const [name, guns] of new Map(starts.map(({ guns }) => [guns.join(), guns]))) {
+    await played.shop.workspace.groups.save({ name, serials: serialsOf(played, guns) });
   }
 }
 
@@ -31,6 +38,7 @@ export async function playStory(story: Story): Promise<Report> {
   for (const [name, { echo = "always" }] of scripts) booth.gun(serialOf(name)).set({ echo });
 
   const played: Played = { shop, serials, runIds: new Map(), commands: {} };
+  await groupThoseThatStartTogether(story, played);
   const { happenings, endsAtMs } = scheduleOf(story);
   for (const happening of happenings) {
     await clock.play(happening.atMs - clock.elapsed());

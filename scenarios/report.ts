@@ -2,11 +2,13 @@ import type { RunRecord } from "@/domain/runs/run";
 import type { Played } from "@/scenarios/played";
 import { totalAndCharts } from "@/scenarios/reports/analysis";
 import { runFigures, sessionFigures } from "@/scenarios/reports/figures";
+import { sessionFlags } from "@/scenarios/reports/flow";
 import { commandsAndSetpoints } from "@/scenarios/reports/guns";
 import type { Report, ReportPart } from "@/scenarios/reports/part";
 
 const PARTS: readonly ReportPart[] = [
   sessionFigures,
+  sessionFlags,
   runFigures,
   commandsAndSetpoints,
   totalAndCharts,

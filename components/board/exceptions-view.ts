@@ -1,3 +1,4 @@
+import { FLOW_FLAGS, flagMark } from "@/components/flow/flag-view";
 import { shortName } from "@/components/guns/short-names";
 import type { Wording } from "@/components/wording";
 import type { IconId, InkTone } from "@/design-system";
@@ -9,11 +10,9 @@ const NAMED_UP_TO = 2;
 const NAMES_MAX_LENGTH = 18;
 const ONE_NAME_MAX_LENGTH = 14;
 
-type MemberGlance = Pick<GunState, "link" | "setpoints"> & {
-  id: string;
-  name: string;
-  flag?: FlowFlag;
-};
+type NamedGun = { id: string; name: string; flag?: FlowFlag };
+
+type MemberGlance = NamedGun & Pick<GunState, "link" | "setpoints">;
 
 export type Exception = {
   key: string;
@@ -21,14 +20,26 @@ export type Exception = {
   serials: string[];
 };
 
-export const FLOW_ICONS = { low: "trending-down", high: "trending-up" } as const;
-
 /** "A3, A5", or "4 guns" where the names would not fit. One gun is always named. */
-function namesOf(members: readonly MemberGlance[], { t }: Wording): string {
+function namesOf(members: readonly NamedGun[], { t }: Wording): string {
   const names = members.map((member) => member.name).join(", ");
   if (members.length === 1) return shortName(names, ONE_NAME_MAX_LENGTH);
   const fits = members.length <= NAMED_UP_TO && names.length <= NAMES_MAX_LENGTH;
   return fits ? names : t("runs.guns", { count: members.length });
+}
+
+const entry = (key: string, who: NamedGun[], mark: Exception["mark"]): Exception[] =>
+  who.length > 0 ? [{ key, mark, serials: who.map((member) => member.id) }] : [];
+
+export const isWarning = ({ tone }: Exception["mark"]): boolean =>
+  tone === "loss" || tone === "powder";
+
+/** "A3, A5 low flow" */
+export function flowExceptions(guns: readonly NamedGun[], wording: Wording): Exception[] {
+  return FLOW_FLAGS.flatMap((flag) => {
+    const who = guns.filter((gun) => gun.flag === flag);
+    return entry(flag, who, flagMark(flag, wording, namesOf(who, wording)));
+  });
 }
 
 /** Worst first, so that a narrow screen shows what matters: "A5 no data · A3 modified · 8 on Matte black". */
@@ -50,10 +61,8 @@ export function exceptionsView(
     } else if (member.setpoints && anyPreset) modified.push(member);
   }
 
-  const entry = (key: string, who: MemberGlance[], mark: Exception["mark"]): Exception[] =>
-    who.length > 0 ? [{ key, mark, serials: who.map((member) => member.id) }] : [];
   const named = (
-    key: "noData" | "modified" | FlowFlag,
+    key: "noData" | "modified",
     who: MemberGlance[],
     icon: IconId,
     tone: InkTone,
@@ -61,18 +70,13 @@ export function exceptionsView(
     const label = t(`groups.exception.${key}`, { guns: namesOf(who, wording) });
     return entry(key, who, { label, icon, tone });
   };
-  const flagged = (flag: FlowFlag): Exception[] => {
-    const who = live.filter((member) => member.flag === flag);
-    return named(flag, who, FLOW_ICONS[flag], "powder");
-  };
   const silent = members.filter((member) => member.link !== "live");
   const presets = [...byPreset].sort(([, a], [, b]) => a.holders.length - b.holders.length);
   const most = presets[presets.length - 1]?.[1].holders.length ?? 0;
 
   return [
     ...named("noData", silent, "link-off", "loss"),
-    ...flagged("low"),
-    ...flagged("high"),
+    ...flowExceptions(live, wording),
     ...named("modified", modified, "tune", most > 0 ? "powder" : "muted"),
     ...presets.flatMap(([id, { name, holders }]) => {
       const odd = holders.length < most;

@@ -1,5 +1,5 @@
-import { FLOW_ICONS } from "@/components/board/exceptions-view";
 import { readingsText } from "@/components/board/tile-figures-view";
+import { flagMark } from "@/components/flow/flag-view";
 import type { LinkView } from "@/components/guns/link-view";
 import { runTitle } from "@/components/runs/run-title-view";
 import type { Wording } from "@/components/wording";
@@ -72,10 +72,7 @@ export function tileView(facts: TileFacts, wording: Wording): TileView {
   const missMark: TileMark | null = missed
     ? { label: t("devices.outcome.notApplied"), icon: "error", tone: "loss" }
     : null;
-  const flowMark: TileMark | null =
-    flag && !link.stale
-      ? { label: t(`groups.tile.${flag}`), icon: FLOW_ICONS[flag], tone: "powder" }
-      : null;
+  const flowMark = flag && !link.stale ? flagMark(flag, wording) : null;
   const linkMark = link.silence ? link.mark : null;
   const all = [missMark, flowMark, memberMark(memberState, wording), link.stale ? linkMark : badge];
   const marks = all.flatMap((mark) => mark ?? []);

@@ -1,3 +1,4 @@
+import { flaggedMark } from "@/components/flow/flag-view";
 import { setpointsText } from "@/components/guns/setpoints-text";
 import type { SessionStory, Setting } from "@/components/timeline/story";
 import type { Stretch } from "@/components/timeline/viewport";
@@ -50,7 +51,7 @@ function settingWords(now: Setting, before: Setting | undefined, wording: Wordin
 
 /** The events of the shown part, in order. Only those that are listed are put into words. */
 export function eventsView(
-  { settings, gaps, resumes }: SessionStory,
+  { gun, settings, gaps, resumes, flagged }: SessionStory,
   shown: Stretch,
   wording: Wording,
 ): { rows: EventRow[]; unlisted: number } {
@@ -68,6 +69,14 @@ export function eventsView(
         icon: "link-off",
         tone: "loss",
       }),
+    })),
+    ...flagged.map((span) => ({
+      from: span.fromMs,
+      to: span.toMs,
+      words(): Words {
+        const { label: title, ...mark } = flaggedMark(span.flag, gun, [span], wording);
+        return { ...mark, title };
+      },
     })),
     ...resumes.map((at) => ({
       from: at,

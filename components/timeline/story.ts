@@ -3,6 +3,7 @@ import type { NamedRef } from "@/domain/catalogue/entries";
 import { sameSetpoints } from "@/domain/catalogue/presets";
 import type { Setpoints } from "@/domain/guns/gun";
 import { lastInstantOf } from "@/domain/runs/figures";
+import { type FlaggedSpan, flaggedSpans } from "@/domain/runs/flagged-spans";
 import type { Mark, RunRecord, SessionRecord } from "@/domain/runs/run";
 import { INTERVAL_CAP_MS } from "@/domain/samples/tally";
 
@@ -13,11 +14,13 @@ export type Setting = { at: number; setpoints: Setpoints; recipe: NamedRef | nul
 export type SessionStory = {
   /** The whole run, so that it stays the same from gun to gun. */
   whole: Stretch;
+  gun: string;
   /** From its first sample to its last; blank without any. */
   sampled: Stretch | null;
   settings: Setting[];
   gaps: Stretch[];
   resumes: number[];
+  flagged: FlaggedSpan[];
 };
 
 function wholeOf(run: RunRecord): Stretch {
@@ -28,11 +31,19 @@ function wholeOf(run: RunRecord): Stretch {
 
 export function sessionStory(
   run: RunRecord,
-  { startedAt, firstSampleAt, lastSampleAt }: SessionRecord,
+  { gun, startedAt, firstSampleAt, lastSampleAt }: SessionRecord,
   marks: readonly Mark[],
 ): SessionStory {
   const whole = wholeOf(run);
-  const story: SessionStory = { whole, sampled: null, settings: [], gaps: [], resumes: [] };
+  const story: SessionStory = {
+    whole,
+    gun: gun.name,
+    sampled: null,
+    settings: [],
+    gaps: [],
+    resumes: [],
+    flagged: [],
+  };
   if (firstSampleAt === null || lastSampleAt === null) return { ...story, gaps: [whole] };
 
   const gaps = [{ from: run.startedAt, to: firstSampleAt }];
@@ -48,6 +59,7 @@ export function sessionStory(
   gaps.push({ from: lastSampleAt, to: whole.to });
   return {
     ...story,
+    flagged: flaggedSpans({ startedAt, lastSampleAt }, marks),
     sampled: { from: firstSampleAt, to: lastSampleAt },
     gaps: gaps.filter(({ from, to }) => to - from > INTERVAL_CAP_MS),
   };

@@ -4,8 +4,8 @@ import type { Tick } from "@/components/timeline/axes-view";
 import type { SessionStory } from "@/components/timeline/story";
 import {
   type Band,
+  columnsPath,
   envelopePath,
-  gapsPath,
   markersPath,
   type PlotFrame,
   sampleDotsPath,
@@ -34,7 +34,8 @@ export const TraceDrawing = memo(function TraceDrawing({
   const { fill, edge, rule, muted } = useColours();
   const hatch = useId();
   const { width, height } = frame;
-  const gaps = gapsPath(story, frame);
+  const gaps = columnsPath(story.gaps, frame);
+  const flagged = story.flagged.map(({ fromMs, toMs }) => ({ from: fromMs, to: toMs }));
   const changes = story.settings.slice(1).map((setting) => setting.at);
   const dense = bands.length > width * DENSE_FROM_BANDS_A_PIXEL;
   const round = { strokeLinecap: "round", strokeLinejoin: "round" } as const;
@@ -58,6 +59,12 @@ export const TraceDrawing = memo(function TraceDrawing({
         stroke={edge[tone]}
         strokeWidth={7}
         {...round}
+      />
+      <Path
+        testID="trace-flagged"
+        d={columnsPath(flagged, frame)}
+        fill={edge.powder}
+        fillOpacity={0.16}
       />
       <StripePattern id={hatch} colour={edge.loss} pitch={10} />
       <Path testID="trace-gaps" d={gaps} fill={edge.loss} fillOpacity={0.2} />

@@ -1,4 +1,3 @@
-import type { SessionStory } from "@/components/timeline/story";
 import { holds, lengthOf, type Stretch, shareAt } from "@/components/timeline/viewport";
 import { INTERVAL_CAP_MS } from "@/domain/samples/tally";
 
@@ -11,7 +10,7 @@ export type PlotFrame = { width: number; height: number; shown: Stretch; top: nu
 /** Room above the highest value for the markers' heads, and under 0 for the stroke. */
 const HEADROOM = 14;
 const FOOTROOM = 3;
-const THINNEST_GAP = 2;
+const THINNEST_COLUMN = 2;
 const DOTS_FROM_PX_A_SECOND = 7;
 
 export const xOf = ({ shown, width }: PlotFrame, at: number): number => shareAt(shown, at) * width;
@@ -66,14 +65,14 @@ export function sampleDotsPath(bands: readonly Band[], frame: PlotFrame): string
     .join("");
 }
 
-/** Each gap as a column, wide enough to be seen in a whole shift. */
-export function gapsPath({ gaps }: SessionStory, frame: PlotFrame): string {
+/** Each stretch as a column, wide enough to be seen in a whole shift. */
+export function columnsPath(stretches: readonly Stretch[], frame: PlotFrame): string {
   const { shown, height } = frame;
-  return gaps
+  return stretches
     .filter(({ from, to }) => to > shown.from && from < shown.to)
     .map(({ from, to }) => {
       const left = xOf(frame, Math.max(from, shown.from));
-      const width = Math.max(THINNEST_GAP, xOf(frame, Math.min(to, shown.to)) - left);
+      const width = Math.max(THINNEST_COLUMN, xOf(frame, Math.min(to, shown.to)) - left);
       return `M${px(left)} 0h${px(width)}V${height}H${px(left)}Z`;
     })
     .join("");

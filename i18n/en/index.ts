@@ -5,6 +5,7 @@ import { demo } from "@/i18n/en/demo";
 import { devices } from "@/i18n/en/devices";
 import { efficiency } from "@/i18n/en/efficiency";
 import { exporting } from "@/i18n/en/exporting";
+import { flow } from "@/i18n/en/flow";
 import { format } from "@/i18n/en/format";
 import { groups } from "@/i18n/en/groups";
 import { history } from "@/i18n/en/history";
@@ -23,6 +24,7 @@ export const english = {
   devices,
   efficiency,
   exporting,
+  flow,
   format,
   groups,
   history,

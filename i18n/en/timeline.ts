@@ -18,7 +18,7 @@ export const timeline = {
   set: "Set to {{setpoints}}",
   hint: "Drag across the trace to read any second. Pinch to zoom, and drag the strip under it to move.",
   events: "Events",
-  noEvents: "No setpoint change or dropout in this part.",
+  noEvents: "No setpoint change, dropout or flow flag in this part.",
   moreEvents: "{{count, number}} more. Zoom in to list them.",
   event: {
     start: "Started",

@@ -7,7 +7,13 @@ export const amount = z.number().min(0);
 export const second = amount.max(LONGEST_STORY_S);
 export const names = z.array(z.string());
 
-export type Step = { at: number; do: string; take(played: Played): unknown };
+export type Step = {
+  at: number;
+  do: string;
+  /** Those that it names. */
+  guns: readonly string[];
+  take(played: Played): unknown;
+};
 
 type Given<Shape extends z.ZodRawShape> = z.output<z.ZodObject<Shape>>;
 
@@ -21,6 +27,7 @@ export const step = <Shape extends z.ZodRawShape>(
     ({ at, do: _, ...given }): Step => ({
       at,
       do: name,
+      guns: (given as { guns?: string[] }).guns ?? [],
       take: (played) => take(given as Given<Shape>, played),
     }),
   );

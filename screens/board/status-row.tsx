@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { resultsMark } from "@/components/batch/results-view";
+import { isWarning } from "@/components/board/exceptions-view";
 import { useWording } from "@/components/wording";
 import { useSignal } from "@/core/react/use-signal";
 import { AppText, Chip, SPACE } from "@/design-system";
@@ -17,30 +18,38 @@ type Props = {
   onResults(): void;
 };
 
-function ResultsChip({ sender, onResults }: Pick<Props, "sender" | "onResults">): ReactNode {
+/** Warnings come first, so that good news never pushes one off a narrow screen. */
+function StatusChips({ guns, sender, selection, onResults }: Props): ReactNode {
   const wording = useWording();
+  const { t } = wording;
   const batch = useSignal(sender);
-  if (!batch) return null;
-  const mark = resultsMark(batch, wording);
-  const spoken = wording.t("batch.results.show", { title: mark.label });
-  return <Chip {...mark} accessibilityLabel={spoken} onPress={onResults} />;
-}
-
-function ExceptionChips(props: Pick<Props, "guns" | "selection">): ReactNode {
-  const { t } = useWording();
-  return useExceptions(props.guns).map(({ key, mark, serials }) => (
-    <Chip
-      key={key}
-      {...mark}
-      accessibilityLabel={t("groups.board.selectThese", { exception: mark.label })}
-      onPress={() => props.selection.set(serials)}
-    />
-  ));
+  const chips = useExceptions(guns).map(({ key, mark, serials }) => ({
+    key,
+    mark,
+    spoken: t("groups.board.selectThese", { exception: mark.label }),
+    onPress: () => selection.set(serials),
+  }));
+  const mark = batch && resultsMark(batch, wording);
+  const results = mark
+    ? [
+        {
+          key: "results",
+          mark,
+          spoken: t("batch.results.show", { title: mark.label }),
+          onPress: onResults,
+        },
+      ]
+    : [];
+  return [...results, ...chips]
+    .sort((a, b) => Number(isWarning(b.mark)) - Number(isWarning(a.mark)))
+    .map((chip) => (
+      <Chip key={chip.key} {...chip.mark} accessibilityLabel={chip.spoken} onPress={chip.onPress} />
+    ));
 }
 
 /** One line of a fixed height, so that no tile moves as exceptions come and go. */
 export function StatusRow(props: Props): ReactNode {
-  const { guns, sender, selection, toTheRight, onResults } = props;
+  const { guns, selection, toTheRight } = props;
   const { t } = useWording();
   return (
     <ScrollView
@@ -61,10 +70,7 @@ export function StatusRow(props: Props): ReactNode {
           <Chip label={t("groups.board.none")} onPress={() => selection.set([])} />
         </>
       ) : (
-        <>
-          <ResultsChip sender={sender} onResults={onResults} />
-          <ExceptionChips guns={guns} selection={selection} />
-        </>
+        <StatusChips {...props} />
       )}
     </ScrollView>
   );

@@ -14,6 +14,7 @@ import { Column, EmptyState, Page, TwoPane, useWindowClass } from "@/design-syst
 import type { Recipe } from "@/domain/catalogue/entries";
 import { atGunResolution } from "@/domain/guns/setpoint-rules";
 import { RadioNotices } from "@/screens/devices/radio-notices";
+import { AllFlowWarnings } from "@/screens/flow/flow-warning";
 import { useLeaveGuard } from "@/screens/hooks/use-leave-guard";
 import { SessionButtons, SessionStatus } from "@/screens/live/session-controls";
 import { useTuner } from "@/screens/live/use-tuner";
@@ -62,6 +63,7 @@ function GunPage({ serial }: { serial: string }): ReactNode {
       actions={<LastSeen gun={gun} clock={clock} />}
       footer={
         <>
+          <AllFlowWarnings />
           <MissBanner gun={gun} tuner={tuner} />
           <SessionButtons serial={serial} />
         </>

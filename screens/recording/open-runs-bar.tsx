@@ -14,6 +14,7 @@ import {
   themedStyles,
   useWindowClass,
 } from "@/design-system";
+import { FlowWarning, useFlaggedGuns } from "@/screens/flow/flow-warning";
 import { OpenRunCard } from "@/screens/recording/open-run-card";
 import { StorageFaultNotice } from "@/screens/recording/run-notices";
 import { useOpenRunOfGroup } from "@/screens/recording/use-open-run";
@@ -26,24 +27,28 @@ const TALL_PHONE = 760;
 export function OpenRunsBar(): ReactNode {
   const styles = useBarStyles();
   const { t } = useWording();
-  const { recorder } = useWorkspace();
+  const { groups, recorder } = useWorkspace();
   const windowClass = useWindowClass();
   const { height, fontScale } = useWindowDimensions();
   const [listing, setListing] = useState(false);
   const all = useSignal(recorder.openRuns);
   const fault = useSignal(recorder.fault);
-  const onBoard = useOpenRunOfGroup(useVisibleBoard());
+  const board = useVisibleBoard();
+  const onBoard = useOpenRunOfGroup(board);
+  const tiled = useSignal(groups).find((group) => group.id === board)?.serials;
+  const flagged = useFlaggedGuns().filter((gun) => !tiled?.includes(gun.id));
   const runs = all.filter((run) => run !== onBoard);
-  const tall = height >= TALL_PHONE && !onBoard;
+  const tall = height >= TALL_PHONE && !onBoard && flagged.length === 0;
   const placed = runsInBar(runs, placesInBar(runs, { windowClass, tall }));
   const count = runs.length - placed.length;
   const across = windowClass !== "phone";
   const closeList = (): void => setListing(false);
-  if (runs.length === 0 && !fault) return null;
+  if (runs.length === 0 && !fault && flagged.length === 0) return null;
 
   return (
     <Column role="region" aria-label={t("runs.bar.label")} gap="xs" style={styles.bar}>
       <StorageFaultNotice />
+      <FlowWarning guns={flagged} />
       <Row gap="xs" align="stretch">
         <Column grow gap="xs" style={across && styles.across}>
           {placed.map((run) => (

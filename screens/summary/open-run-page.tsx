@@ -13,6 +13,7 @@ import type { OpenRun } from "@/domain/recording/recorder";
 import { RunNotices } from "@/screens/recording/run-notices";
 import { useRunControls } from "@/screens/recording/use-run-controls";
 import { useAppNavigation } from "@/screens/routes";
+import { RunFlags } from "@/screens/summary/run-flags";
 import { RunGuns } from "@/screens/summary/run-guns";
 import { RunLabelRow } from "@/screens/summary/run-label-row";
 import { TracePreview } from "@/screens/timeline/trace-preview";
@@ -44,6 +45,7 @@ export function OpenRunPage({ run }: { run: OpenRun }): ReactNode {
               view={costView(record, wording)}
               onSetPrice={() => navigation.navigate("Prices")}
             />
+            <RunFlags run={record} />
             <TracePreview run={record} />
             <TimePanel run={record} />
           </>

@@ -4,7 +4,7 @@ import { timeTicks, valueTicks } from "@/components/timeline/axes-view";
 import { eventCounts, eventsView } from "@/components/timeline/events-view";
 import { cursorReading } from "@/components/timeline/readout-view";
 import { sessionStory } from "@/components/timeline/story";
-import { envelopePath, gapsPath } from "@/components/timeline/trace-shapes";
+import { columnsPath, envelopePath } from "@/components/timeline/trace-shapes";
 import {
   lengthOf,
   NARROWEST_MS,
@@ -85,9 +85,7 @@ describe("the drawing", () => {
   });
 
   it("keeps a six-second gap visible in a whole shift", () => {
-    expect(gapsPath({ gaps: [{ from: 0, to: 6000 }] }, { ...frame, shown: SHIFT })).toContain(
-      "h2.0",
-    );
+    expect(columnsPath([{ from: 0, to: 6000 }], { ...frame, shown: SHIFT })).toContain("h2.0");
   });
 
   it("has round values in the displayed unit, up to the highest", () => {

@@ -88,7 +88,7 @@ it("redraws only a reading's own tile, and the totals", async () => {
   expect([...drawn].sort()).toEqual(["LiveText", "LiveTotals"]);
 });
 
-it("redraws only the results' chip when a batch goes out", async () => {
+it("redraws only the chips when a batch goes out", async () => {
   const { shop, group } = await showRecordingBoard();
   const { batches, fleet } = shop.workspace;
   drawn.clear();
@@ -98,7 +98,7 @@ it("redraws only the results' chip when a batch goes out", async () => {
   );
 
   expect(screen.getByText("0 of 16 applied")).toBeTruthy();
-  expect([...drawn]).toEqual(["ResultsChip"]);
+  expect([...drawn]).toEqual(["StatusChips"]);
 });
 
 it("puts its guns first for links while it is open", async () => {
