@@ -23,7 +23,7 @@ export default defineConfig({
           name: "components",
           include: ["**/__tests__/**/*.test.tsx"],
           environment: "jsdom",
-          setupFiles: ["test-support/component-setup.ts"],
+          setupFiles: ["test-support/component-setup.ts", "rig/aimed-presses.ts"],
           server: {
             deps: {
               inline: [

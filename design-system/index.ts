@@ -31,6 +31,7 @@ export { ValueSlider } from "./molecules/value-slider";
 export type { Question } from "./overlays/confirm-dialog";
 export { OverlayProvider, ScreenToast, useConfirm, useToaster } from "./overlays/overlay-provider";
 export { Sheet } from "./overlays/sheet";
+export { Guarded } from "./taps/guarded";
 export { AppearanceProvider, themedStyles, useColours, useScheme } from "./theme/appearance";
 export { FONT_FILES } from "./theme/fonts";
 export type { InkTone } from "./theme/ink";

@@ -87,6 +87,7 @@ it("zooms with a pinch", async () => {
   await app.see("g/min · 5 min shown");
 
   const { x, y, width, height } = await plot(app).boundingBox();
+  await plot(app).hover();
   const device = await app.page.context().newCDPSession(app.page);
   const fingers = (apart: number) =>
     [-1, 1].map((side, id) => ({ id, x: x + width / 2 + side * apart, y: y + height / 2 }));

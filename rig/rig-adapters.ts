@@ -1,3 +1,4 @@
+import "@/rig/aimed-presses";
 import { deviceFeatures } from "@/infrastructure/device/device-features";
 import { createRig } from "@/rig/create-rig";
 import type { Rig, RigSetup } from "@/rig/rig-types";

@@ -35,6 +35,7 @@ export function NudgePad({ nudge: { field, by }, onChange }: Props): ReactNode {
             <ActionButton
               key={shown}
               grow
+              repeats
               variant="outline"
               label={nudgeText(field, step, wording)}
               onPress={() => onChange({ field, by: denoised(by + step) })}

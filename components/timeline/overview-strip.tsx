@@ -6,7 +6,7 @@ import { pointingGesture } from "@/components/timeline/plot-gestures";
 import type { TimelinePosition } from "@/components/timeline/use-timeline-position";
 import { instantAt, lengthOf, shareAt } from "@/components/timeline/viewport";
 import { useWording } from "@/components/wording";
-import { RADIUS, SIZE, themedStyles, useSize } from "@/design-system";
+import { Guarded, RADIUS, SIZE, themedStyles, useSize } from "@/design-system";
 
 type Props = ComponentProps<typeof PlainTrace> & { position: TimelinePosition };
 
@@ -23,14 +23,21 @@ export function OverviewStrip({ position, ...trace }: Props): ReactNode {
   const left = Math.min(shareAt(whole, position.shown.from) * width, width - windowWidth);
   const drag = pointingGesture((x) => position.frame(spanMs, instantAt(whole, x / width)));
   return (
-    <GestureDetector gesture={drag} touchAction="pan-y">
-      <View role="img" aria-label={t("timeline.overview")} onLayout={measure} style={styles.strip}>
-        <View style={styles.faded}>
-          <PlainTrace {...trace} />
+    <Guarded>
+      <GestureDetector gesture={drag} touchAction="pan-y">
+        <View
+          role="img"
+          aria-label={t("timeline.overview")}
+          onLayout={measure}
+          style={styles.strip}
+        >
+          <View style={styles.faded}>
+            <PlainTrace {...trace} />
+          </View>
+          <View style={[styles.window, { left, width: windowWidth }]} />
         </View>
-        <View style={[styles.window, { left, width: windowWidth }]} />
-      </View>
-    </GestureDetector>
+      </GestureDetector>
+    </Guarded>
   );
 }
 

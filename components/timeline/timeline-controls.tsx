@@ -66,6 +66,7 @@ export function CursorStepper({
       <IconButton
         booth
         variant="outline"
+        repeats
         icon="chevron-left"
         label={t("timeline.secondBack")}
         onPress={step(-1000)}
@@ -79,6 +80,7 @@ export function CursorStepper({
       <IconButton
         booth
         variant="outline"
+        repeats
         icon="chevron-right"
         label={t("timeline.secondOn")}
         onPress={step(1000)}
@@ -105,6 +107,7 @@ export function ZoomButtons({ position }: Props): ReactNode {
           key={name}
           booth
           variant="outline"
+          repeats
           icon={icon}
           label={t(`timeline.${name}`)}
           disabled={!enabled}

@@ -14,7 +14,7 @@ import { type Band, bandsNear, xOf, yOf } from "@/components/timeline/trace-shap
 import type { TimelinePosition } from "@/components/timeline/use-timeline-position";
 import { instantAt, lengthOf } from "@/components/timeline/viewport";
 import { useWording } from "@/components/wording";
-import { AppText, RADIUS, SIZE, themedStyles, useSize } from "@/design-system";
+import { AppText, Guarded, RADIUS, SIZE, themedStyles, useSize } from "@/design-system";
 
 type Props = {
   measure: Measure;
@@ -63,7 +63,7 @@ export function TracePlot({ measure, bands, story, position, readout }: Props): 
   const reading = readout.measures.find((one) => one.measure === measure);
 
   return (
-    <View style={styles.plot}>
+    <Guarded style={styles.plot}>
       <GestureDetector gesture={Gesture.Simultaneous(pinch, pointing)} touchAction="pan-y">
         <View
           accessible
@@ -126,7 +126,7 @@ export function TracePlot({ measure, bands, story, position, readout }: Props): 
             ))}
         </View>
       )}
-    </View>
+    </Guarded>
   );
 }
 

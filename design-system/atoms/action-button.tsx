@@ -22,6 +22,8 @@ type Shared = {
   onPress: () => void;
   variant?: Variant;
   disabled?: boolean;
+  /** A step such as − or +, where every tap counts, however quick. */
+  repeats?: boolean;
   style?: StyleProp<ViewStyle>;
   testID?: string;
 };

@@ -1,20 +1,27 @@
 import { createContext, type ReactNode, useContext } from "react";
 import { Pressable, type PressableProps, type StyleProp, View, type ViewStyle } from "react-native";
+import { useTapGuard } from "@/design-system/taps/guarded";
 import { DIM } from "@/design-system/tokens";
 
 /** True inside a row that is being swiped, since a browser ends that drag with a click. */
 export const SwipingContext = createContext(false);
 
-type Props = Omit<PressableProps, "style"> & { style?: StyleProp<ViewStyle> };
+type Props = Omit<PressableProps, "style"> & {
+  style?: StyleProp<ViewStyle>;
+  /** A step such as − or +, where every tap counts, however quick. */
+  repeats?: boolean;
+};
 
-/** A button that dims while pressed or disabled. */
-export function Touch({ style, disabled, onPress, ...rest }: Props): ReactNode {
+/** A button that dims while pressed or disabled, and takes no second tap of a glove. */
+export function Touch({ style, disabled, onPress, repeats = false, ...rest }: Props): ReactNode {
   const swiping = useContext(SwipingContext);
+  const [view, counts] = useTapGuard(Boolean(disabled), repeats);
   return (
     <Pressable
       role="button"
       {...rest}
-      onPress={swiping ? undefined : onPress}
+      ref={view}
+      onPress={(tap) => !swiping && counts(tap) && onPress?.(tap)}
       disabled={disabled}
       style={({ pressed }) => [
         style,

@@ -46,7 +46,7 @@ export function PeriodStepper({
   const styles = usePeriodStyles();
   return (
     <View style={[styles.frame, style]}>
-      <IconButton icon="chevron-left" label={previousLabel} onPress={() => onStep(-1)} />
+      <IconButton repeats icon="chevron-left" label={previousLabel} onPress={() => onStep(-1)} />
       <View style={styles.middle}>
         <DayControl {...day}>
           <View style={styles.face}>
@@ -57,6 +57,7 @@ export function PeriodStepper({
         </DayControl>
       </View>
       <IconButton
+        repeats
         icon="chevron-right"
         label={nextLabel}
         disabled={nextDisabled}

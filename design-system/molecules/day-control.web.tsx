@@ -1,8 +1,8 @@
 import { lightFormat } from "date-fns/lightFormat";
 import { parseISO } from "date-fns/parseISO";
 import type { CSSProperties, ReactNode } from "react";
-import { View } from "react-native";
 import type { DayProps } from "@/design-system/molecules/day-props";
+import { Guarded } from "@/design-system/taps/guarded";
 import { useScheme } from "@/design-system/theme/appearance";
 
 const UNSEEN: CSSProperties = {
@@ -29,7 +29,7 @@ export function DayControl({
   children,
 }: DayProps & { children: ReactNode }): ReactNode {
   return (
-    <View>
+    <Guarded>
       {children}
       <input
         type="date"
@@ -44,6 +44,6 @@ export function DayControl({
           if (currentTarget.validity.valid && !Number.isNaN(day)) onChange(day);
         }}
       />
-    </View>
+    </Guarded>
   );
 }

@@ -1,7 +1,8 @@
 import { Picker } from "@react-native-picker/picker";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import type { SelectControlProps } from "@/design-system/molecules/select-props";
+import { Guarded } from "@/design-system/taps/guarded";
 import { DIM } from "@/design-system/tokens";
 
 const NOTHING_CHOSEN = "\u200b";
@@ -18,7 +19,7 @@ export function SelectControl<T extends string>({
 }: SelectControlProps<T> & { children: ReactNode }): ReactNode {
   const chosen = options.find((option) => option.value === value);
   return (
-    <View style={disabled && styles.disabled}>
+    <Guarded style={disabled && styles.disabled}>
       {children}
       <Picker<string>
         accessibilityLabel={label}
@@ -38,7 +39,7 @@ export function SelectControl<T extends string>({
           <Picker.Item key={option.value} {...option} />
         ))}
       </Picker>
-    </View>
+    </Guarded>
   );
 }
 

@@ -5,9 +5,10 @@ import { AppText } from "@/design-system/atoms/app-text";
 import { Column, Row } from "@/design-system/atoms/layout";
 import { Entry } from "@/design-system/molecules/entry";
 import { FieldError } from "@/design-system/molecules/field-frame";
+import { Guarded } from "@/design-system/taps/guarded";
 import { useScheme } from "@/design-system/theme/appearance";
 import { useInk } from "@/design-system/theme/backing";
-import { FACE, FIGURE, MAX_SCALE, SIZE } from "@/design-system/tokens";
+import { FACE, FIGURE, MAX_SCALE, SIZE, SPACE } from "@/design-system/tokens";
 
 /** As large as fits between the buttons on a small phone, so the system's text size leaves it alone. */
 const FONT_SIZE = 38;
@@ -66,6 +67,7 @@ export function Stepper({
   const stepButton = (direction: -1 | 1): ReactNode => (
     <IconButton
       booth
+      repeats
       variant="outline"
       icon={direction < 0 ? "remove" : "add"}
       label={direction < 0 ? decreaseLabel : increaseLabel}
@@ -81,7 +83,7 @@ export function Stepper({
     <Column gap="s">
       <Row gap="xs">
         {stepButton(-1)}
-        <Row grow gap="xs" align="baseline" justify="center">
+        <Guarded style={styles.middle}>
           <Entry
             aria-label={label}
             aria-invalid={Boolean(error)}
@@ -110,7 +112,7 @@ export function Stepper({
               {unit}
             </Text>
           ) : null}
-        </Row>
+        </Guarded>
         {stepButton(1)}
       </Row>
       {error ? <FieldError message={error} /> : null}
@@ -135,6 +137,13 @@ export function Stepper({
 }
 
 const styles = StyleSheet.create({
+  middle: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "baseline",
+    justifyContent: "center",
+    gap: SPACE.xs,
+  },
   value: {
     flexShrink: 1,
     minWidth: SIZE.touch,

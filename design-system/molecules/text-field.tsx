@@ -1,8 +1,9 @@
 import { type ReactNode, useState } from "react";
-import { StyleSheet, type TextInputProps, View } from "react-native";
+import { StyleSheet, type TextInputProps } from "react-native";
 import { AppText } from "@/design-system/atoms/app-text";
 import { Entry } from "@/design-system/molecules/entry";
 import { FieldFrame, type FieldProps, useWellStyle } from "@/design-system/molecules/field-frame";
+import { Guarded } from "@/design-system/taps/guarded";
 import { useColours, useScheme } from "@/design-system/theme/appearance";
 import { DIM, MAX_SCALE, SIZE, SPACE, TYPE } from "@/design-system/tokens";
 
@@ -41,7 +42,7 @@ export function TextField({
   const words = keypad === "text";
   return (
     <FieldFrame {...{ label, hideLabel, hint, error, grow, style }}>
-      <View
+      <Guarded
         style={[
           well,
           focused && { borderColor: colours.ink },
@@ -80,7 +81,7 @@ export function TextField({
             {unit}
           </AppText>
         ) : null}
-      </View>
+      </Guarded>
     </FieldFrame>
   );
 }

@@ -4,6 +4,7 @@ import { Keyboard, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { useSize } from "@/design-system/atoms/use-size";
 import { nearestStep, type SliderRange } from "@/design-system/molecules/slider-value";
+import { Guarded } from "@/design-system/taps/guarded";
 import { useColours } from "@/design-system/theme/appearance";
 import { DIM, SIZE, SPACE } from "@/design-system/tokens";
 
@@ -54,33 +55,35 @@ export function ValueSlider({
     });
 
   return (
-    <GestureDetector gesture={drag} touchAction="pan-y">
-      <View
-        accessible
-        role="slider"
-        aria-label={label}
-        aria-valuetext={valueText ?? String(value)}
-        aria-disabled={disabled}
-        accessibilityActions={ADJUSTMENTS}
-        onAccessibilityAction={({ nativeEvent }) =>
-          moveTo(value + (nativeEvent.actionName === "increment" ? range.step : -range.step))
-        }
-        onLayout={measure}
-        style={[styles.reach, disabled && styles.disabled]}
-      >
-        <View aria-hidden style={styles.drawing}>
-          <Slider
-            value={value}
-            minimumValue={range.min}
-            maximumValue={range.max}
-            thumbSize={THUMB}
-            thumbTintColor={colours.ink}
-            minimumTrackTintColor={colours.ink}
-            maximumTrackTintColor={colours.track}
-          />
+    <Guarded>
+      <GestureDetector gesture={drag} touchAction="pan-y">
+        <View
+          accessible
+          role="slider"
+          aria-label={label}
+          aria-valuetext={valueText ?? String(value)}
+          aria-disabled={disabled}
+          accessibilityActions={ADJUSTMENTS}
+          onAccessibilityAction={({ nativeEvent }) =>
+            moveTo(value + (nativeEvent.actionName === "increment" ? range.step : -range.step))
+          }
+          onLayout={measure}
+          style={[styles.reach, disabled && styles.disabled]}
+        >
+          <View aria-hidden style={styles.drawing}>
+            <Slider
+              value={value}
+              minimumValue={range.min}
+              maximumValue={range.max}
+              thumbSize={THUMB}
+              thumbTintColor={colours.ink}
+              minimumTrackTintColor={colours.ink}
+              maximumTrackTintColor={colours.track}
+            />
+          </View>
         </View>
-      </View>
-    </GestureDetector>
+      </GestureDetector>
+    </Guarded>
   );
 }
 

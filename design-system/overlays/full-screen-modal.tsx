@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect, useState } from "react";
 import { Modal, Platform } from "react-native";
+import { TapLayer } from "@/design-system/taps/guarded";
 import { BackingContext } from "@/design-system/theme/backing";
 import { ScaleLimitContext } from "@/design-system/theme/pinned";
 import { MAX_SCALE } from "@/design-system/tokens";
@@ -28,7 +29,9 @@ export function FullScreenModal({ label, onBack, children }: Props): ReactNode {
       onRequestClose={onBack}
     >
       <BackingContext value="card">
-        <ScaleLimitContext value={MAX_SCALE.text}>{children}</ScaleLimitContext>
+        <ScaleLimitContext value={MAX_SCALE.text}>
+          <TapLayer>{children}</TapLayer>
+        </ScaleLimitContext>
       </BackingContext>
     </Modal>
   );

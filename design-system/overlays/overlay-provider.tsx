@@ -35,7 +35,6 @@ const ShowingContext = createContext<Showing>({ toast: null });
 export function OverlayProvider({ children }: { children: ReactNode }): ReactNode {
   const [toast, setToast] = useState<ToastMessage | null>(null);
   const [questions, setQuestions] = useState<Asked[]>([]);
-  const [openTitles] = useState(() => new Set<string>());
   const [outlets, setOutlets] = useState<string[]>([]);
 
   const controls = useMemo<Controls>(
@@ -43,11 +42,7 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactNod
       toast: (text, kind = "done") => setToast({ text, kind }),
       confirm: (question) =>
         new Promise((resolve) => {
-          // A double tap asks twice before the dialog covers its button.
-          if (openTitles.has(question.title)) return resolve(false);
-          openTitles.add(question.title);
           const answer = (confirmed: boolean): void => {
-            openTitles.delete(question.title);
             setQuestions((all) => all.filter((asked) => asked.answer !== answer));
             resolve(confirmed);
           };
@@ -59,7 +54,7 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactNod
         return () => setOutlets((all) => all.filter((other) => other !== id));
       },
     }),
-    [openTitles],
+    [],
   );
 
   useEffect(() => {

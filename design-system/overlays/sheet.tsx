@@ -1,12 +1,13 @@
 import BottomSheet from "@gorhom/bottom-sheet";
 import { type ReactNode, type Ref, useRef } from "react";
-import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "@/design-system/atoms/action-button";
 import { AppText } from "@/design-system/atoms/app-text";
 import { Column, Row } from "@/design-system/atoms/layout";
 import { Title } from "@/design-system/atoms/title";
+import { Touch } from "@/design-system/atoms/touch";
 import { useSize } from "@/design-system/atoms/use-size";
 import { FullScreenModal } from "@/design-system/overlays/full-screen-modal";
 import { OverlayOutlet } from "@/design-system/overlays/overlay-provider";
@@ -69,7 +70,8 @@ function RisingSheet({
 
   return (
     <GestureHandlerRootView style={styles.scrim}>
-      <Pressable
+      <Touch
+        role="none"
         aria-hidden
         tabIndex={-1}
         onPress={persistent ? undefined : onClose}

@@ -12,7 +12,6 @@ import { heldNow } from "@/domain/batch/group-actions";
 import { sameLinkAndSetpoints } from "@/domain/batch/gun-states";
 import type { Setpoints } from "@/domain/guns/gun";
 import { useGunNames, useGuns } from "@/screens/groups/use-members";
-import { useSecondTap } from "@/screens/hooks/use-second-tap";
 
 /** Follows the desk and its guns while `shown`. */
 export function useResults(
@@ -33,18 +32,13 @@ type Props = { sender: BatchSender; batch: Batch; onDone(): void };
 /** Closing the sheet only hides the results. They stay on the board until Done or Dismiss. */
 export function ResultsFooter({ sender, batch, onDone }: Props): ReactNode {
   const { t } = useWording();
-  // These buttons appear where Apply was, and its second tap must not take the change back.
-  const [justTapped, noteTap] = useSecondTap(true);
   const { failed, waiting } = countResults(batch);
 
   const button = (label: string, possible: boolean, act: () => void): ActionButtonProps => ({
     label,
     variant: "outline",
-    disabled: justTapped || !possible,
-    onPress() {
-      noteTap();
-      act();
-    },
+    disabled: !possible,
+    onPress: () => act(),
   });
   // Not while an answer is awaited, or a failure would never be told.
   const dismiss = button(

@@ -6,7 +6,6 @@ import { useWording } from "@/components/wording";
 import { ActionButton, type ActionButtonProps, Column, IconButton, Row } from "@/design-system";
 import type { OpenRun } from "@/domain/recording/recorder";
 import type { GunSelection } from "@/screens/board/use-selection";
-import { useSecondTap } from "@/screens/hooks/use-second-tap";
 
 const ONE_ROW_FROM = 1100;
 
@@ -38,7 +37,6 @@ export function SelectButton({ selection, iconOnly, grow }: SelectProps): ReactN
 export function BoardFooter({ run, selection, tight, ...on }: Props): ReactNode {
   const { t } = useWording();
   const stacked = useWindowDimensions().width < ONE_ROW_FROM;
-  const [justStarted, noteStart] = useSecondTap();
   const count = selection.ids?.length;
   const change = { variant: "outline", disabled: count === 0 } as const;
   const changing: ActionButtonProps[] = [
@@ -48,10 +46,7 @@ export function BoardFooter({ run, selection, tight, ...on }: Props): ReactNode 
   const start: ActionButtonProps = {
     label: count ? t("groups.board.startSome", { count }) : t("runs.start"),
     disabled: count === 0,
-    onPress() {
-      noteStart();
-      on.onStart();
-    },
+    onPress: () => on.onStart(),
   };
   const recording: ActionButtonProps[] = run
     ? [
@@ -59,10 +54,9 @@ export function BoardFooter({ run, selection, tight, ...on }: Props): ReactNode 
           variant: "outline",
           icon: "skip-next",
           label: t("groups.board.nextRack"),
-          disabled: justStarted,
           onPress: () => on.onNextRack(run.record.id),
         },
-        { label: t("runs.stop"), disabled: justStarted, onPress: () => on.onStop(run.record.id) },
+        { label: t("runs.stop"), onPress: () => on.onStop(run.record.id) },
       ]
     : [start];
   const note = run && <StopNote guns={run.record.sessions.length} align="right" />;

@@ -7,7 +7,6 @@ import { useWording } from "@/components/wording";
 import { useWorkspace } from "@/composition/react";
 import { AppText, Column, useWindowClass } from "@/design-system";
 import type { OpenRun } from "@/domain/recording/recorder";
-import { useSecondTap } from "@/screens/hooks/use-second-tap";
 import { RackPlanRow } from "@/screens/racks/rack-plan-row";
 import { useRackPlan } from "@/screens/racks/use-rack-plan";
 import { RunNotices } from "@/screens/recording/run-notices";
@@ -48,7 +47,6 @@ export function SessionButtons({ serial }: Props): ReactNode {
   const controls = useRunControls();
   const rack = useRackPlan(serial);
   const run = useOpenRunOfGun(serial);
-  const [justTapped, noteTap] = useSecondTap();
   const across = useWindowClass() !== "phone";
   const align = across ? "right" : "center";
 
@@ -56,11 +54,7 @@ export function SessionButtons({ serial }: Props): ReactNode {
     <MainAction
       label={label}
       variant={run && isShared(run) ? "outline" : "primary"}
-      disabled={justTapped}
-      onPress={() => {
-        noteTap();
-        onPress();
-      }}
+      onPress={onPress}
     >
       <Column grow={across}>{aside}</Column>
     </MainAction>

@@ -22,7 +22,6 @@ import {
 import type { RunRecord } from "@/domain/runs/run";
 import { useDeletion } from "@/screens/hooks/use-deletion";
 import { useLeaveGuard } from "@/screens/hooks/use-leave-guard";
-import { useSecondTap } from "@/screens/hooks/use-second-tap";
 import { StorageFaultNotice } from "@/screens/recording/run-notices";
 import { showTab, useAppNavigation } from "@/screens/routes";
 import { RunGuns } from "@/screens/summary/run-guns";
@@ -41,8 +40,6 @@ export function SummaryPage({ stored }: { stored: RunRecord }): ReactNode {
   const onPhone = useWindowClass() === "phone";
   const form = useSummaryForm(stored);
   const leave = useLeaveGuard(form.dirty);
-  // Save appears where Stop was.
-  const [justOpened] = useSecondTap(true);
   const costs = costView(stored, wording);
   const title = runTitle(stored, wording);
   const runId = stored.id;
@@ -84,12 +81,7 @@ export function SummaryPage({ stored }: { stored: RunRecord }): ReactNode {
       subtitle={runSubtitle(stored, wording, { dated })}
       back={{ label: t("common.close"), icon: "close", onPress: navigation.goBack }}
       footer={
-        <MainAction
-          label={t("common.save")}
-          busy={form.busy}
-          disabled={justOpened && !form.dirty}
-          onPress={save}
-        >
+        <MainAction label={t("common.save")} busy={form.busy} onPress={save}>
           {form.blocked && <FieldError message={t("runs.summary.fixFields")} />}
         </MainAction>
       }
