@@ -36,6 +36,8 @@ export type Services = {
   setDemoMode(on: boolean): Promise<void>;
   /** Also switches the demo off. */
   deleteDemoData(): Promise<void>;
+  /** Rejects as `deleteAllData` would, so that a refusal can come before the question. */
+  checkDeleteAll(): Promise<void>;
   /** Refused in the demo while it hides real records. */
   deleteAllData(): Promise<void>;
   storageBytes(): Promise<number>;
@@ -65,9 +67,20 @@ export async function createServices({
 
   const workspace = createSignal(await open());
 
+  function refuseWhileRecording(): void {
+    if (workspace.get().recorder.openRuns.get().length > 0) throw new Refusal("openSession");
+  }
+
+  async function checkDeleteAll(): Promise<void> {
+    if (workspace.get().isDemo && (await holdsRealRecords(database))) {
+      throw new Refusal("hiddenRecords");
+    }
+    refuseWhileRecording();
+  }
+
   /** If the next one does not open, the one that the stored preference names is opened again. */
   async function replaceWorkspace(openNext: () => Promise<Workspace>): Promise<void> {
-    if (workspace.get().recorder.openRuns.get().length > 0) throw new Refusal("openSession");
+    refuseWhileRecording();
     workspace.get().close();
     try {
       workspace.set(await openNext());
@@ -101,11 +114,10 @@ export async function createServices({
         await switchDemo(false);
         await eraseDemoRecords(database);
       }),
+    checkDeleteAll,
     deleteAllData: () =>
       inTurn(async () => {
-        if (workspace.get().isDemo && (await holdsRealRecords(database))) {
-          throw new Refusal("hiddenRecords");
-        }
+        await checkDeleteAll();
         await replaceWorkspace(async () => {
           files.removeAll();
           await eraseEverything(database).finally(preferences.reread);

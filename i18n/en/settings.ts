@@ -43,7 +43,7 @@ export const settings = {
     erase: "Delete all data",
     eraseTitle: "Delete all data?",
     eraseBody:
-      "Every gun, recipe, group, price, session and export file goes, real and demo. This cannot be undone.",
+      "Every gun, recipe, group, price, session and export file goes, real and demo. Units and theme go back to their defaults. This cannot be undone.",
     eraseConfirm: "Delete everything",
     erased: "All data deleted",
   },

@@ -3,10 +3,10 @@ import { storageSize } from "@/components/settings/settings-view";
 import { useWording } from "@/components/wording";
 import { useServices } from "@/composition/react";
 import { ActionButton, AppText, ListRow, Panel, useToaster } from "@/design-system";
+import { useAttempt } from "@/screens/hooks/use-attempt";
 import { useDeletion } from "@/screens/hooks/use-deletion";
 import { showTab, useAppNavigation } from "@/screens/routes";
 import { useStorageUsed } from "@/screens/settings/use-storage-used";
-import { useWhileIdle } from "@/screens/settings/use-while-idle";
 
 export function DataSection(): ReactNode {
   const wording = useWording();
@@ -14,11 +14,12 @@ export function DataSection(): ReactNode {
   const services = useServices();
   const navigation = useAppNavigation();
   const toast = useToaster();
-  const whileIdle = useWhileIdle();
+  const { attempt } = useAttempt();
   const { busy, askAndDelete } = useDeletion();
   const storage = useStorageUsed();
 
   async function erase(): Promise<void> {
+    if (!(await attempt(services.checkDeleteAll))) return;
     const question = {
       title: t("settings.data.eraseTitle"),
       message: t("settings.data.eraseBody"),
@@ -40,12 +41,7 @@ export function DataSection(): ReactNode {
         title={t("settings.data.export")}
         onPress={() => showTab(navigation, "History")}
       />
-      <ActionButton
-        variant="danger"
-        label={t("settings.data.erase")}
-        busy={busy}
-        onPress={() => whileIdle(erase)}
-      />
+      <ActionButton variant="danger" label={t("settings.data.erase")} busy={busy} onPress={erase} />
     </Panel>
   );
 }

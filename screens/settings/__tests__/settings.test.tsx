@@ -78,6 +78,7 @@ it("refuses the demo switch and Delete all data during a session, and deletes af
 
   await app.rig.workspace().recorder.stop(runId);
   await app.press("Delete all data");
+  await app.see("Units and theme go back to their defaults");
   await app.press("Delete everything");
   await app.see("All data deleted");
   await app.see(/Powder: No price set/);
@@ -92,8 +93,8 @@ it("keeps real records out of the demo's reach, and shows the space that its dat
   await switchDemo();
   await app.see(/simulated guns and records/);
   await app.press("Delete all data");
-  await app.press("Delete everything");
   await app.see("Switch the demo off first");
+  expect(app.names("button", "Delete everything")).toEqual([]);
   await expect
     .poll(() => app.rig.services().storageBytes(), { timeout: 60_000 })
     .toBeGreaterThan(400_000);
