@@ -24,6 +24,7 @@ import { useDeletion } from "@/screens/hooks/use-deletion";
 import { useLeaveGuard } from "@/screens/hooks/use-leave-guard";
 import { StorageFaultNotice } from "@/screens/recording/run-notices";
 import { showTab, useAppNavigation } from "@/screens/routes";
+import { RunFlags } from "@/screens/summary/run-flags";
 import { RunGuns } from "@/screens/summary/run-guns";
 import { RunLabelRow } from "@/screens/summary/run-label-row";
 import { useSummaryForm } from "@/screens/summary/use-summary-form";
@@ -93,6 +94,7 @@ export function SummaryPage({ stored }: { stored: RunRecord }): ReactNode {
           <>
             <CostHero view={costs} />
             <CostRows view={costs} onSetPrice={correctPrices} />
+            <RunFlags run={stored} />
             <TracePreview run={stored} />
             {!onPhone && details}
           </>
