@@ -16,7 +16,6 @@ import {
   Sheet,
   SIZE,
   SPACE,
-  StatusMark,
   useToaster,
 } from "@/design-system";
 import type { FlowFlag } from "@/domain/flow/flow-flag";
@@ -66,9 +65,12 @@ function WarningLine({ guns }: { guns: readonly FlaggedGun[] }): ReactNode {
         style={styles.line}
       >
         <Row gap="s">
-          <Row grow role="status">
-            <StatusMark wrap {...marks[0]} label={warning} />
-          </Row>
+          {marks.map(({ icon, tone }) => (
+            <Icon key={icon} name={icon} tone={tone} />
+          ))}
+          <AppText grow role="status" variant="strong">
+            {warning}
+          </AppText>
           <Icon name="chevron-right" tone="muted" />
         </Row>
       </Panel>
