@@ -1,5 +1,6 @@
 import { costPerHourText } from "@/components/analysis/breakdown-view";
 import type { ChartView } from "@/components/analysis/chart-view";
+import { shortNames } from "@/components/guns/short-names";
 import type { Wording } from "@/components/wording";
 import type { ChartSeries } from "@/design-system/charts";
 import type { GunReport, GunSummary } from "@/domain/analysis/gun-report";
@@ -22,14 +23,7 @@ type Note = (typeof NOTES)[number];
 const notesOf = (applies: Partial<Record<Note, boolean>>, { t }: Wording): string[] =>
   NOTES.filter((note) => applies[note]).map((note) => t(`analysis.guns.${note}Note`));
 
-const NAME_END = 5;
-
-/** Guns' names tend to differ at the end, so a long one loses its middle. */
-function axisName(name: string): string {
-  const letters = [...name];
-  if (letters.length <= 2 * NAME_END + 2) return name;
-  return `${letters.slice(0, NAME_END).join("")}…${letters.slice(-NAME_END).join("")}`;
-}
+const AXIS_NAME_LENGTH = 12;
 
 function gunChart(
   guns: readonly GunSummary[],
@@ -47,7 +41,10 @@ function gunChart(
     ...chart,
     kind: "bar",
     everyLabel: true,
-    categories: guns.map((gun) => axisName(gun.name)),
+    categories: shortNames(
+      guns.map((gun) => gun.name),
+      AXIS_NAME_LENGTH,
+    ),
     summary: t("analysis.guns.summary", { title: chart.title, entries: entries.join("; ") }),
   };
 }

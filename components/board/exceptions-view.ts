@@ -1,5 +1,5 @@
 import { FLOW_FLAGS, flagMark } from "@/components/flow/flag-view";
-import { shortName } from "@/components/guns/short-names";
+import { shortNames } from "@/components/guns/short-names";
 import type { Wording } from "@/components/wording";
 import type { IconId, InkTone } from "@/design-system";
 import { type PresetBook, presetHeld } from "@/domain/catalogue/presets";
@@ -21,9 +21,12 @@ export type Exception = {
 };
 
 /** "A3, A5", or "4 guns" where the names would not fit. One gun is always named. */
-function namesOf(members: readonly NamedGun[], { t }: Wording): string {
+function namesOf(members: readonly NamedGun[], among: readonly NamedGun[], { t }: Wording): string {
   const names = members.map((member) => member.name).join(", ");
-  if (members.length === 1) return shortName(names, ONE_NAME_MAX_LENGTH);
+  if (members.length === 1) {
+    const others = among.map((gun) => gun.name);
+    return shortNames([names, ...others], ONE_NAME_MAX_LENGTH)[0] ?? names;
+  }
   const fits = members.length <= NAMED_UP_TO && names.length <= NAMES_MAX_LENGTH;
   return fits ? names : t("runs.guns", { count: members.length });
 }
@@ -34,11 +37,15 @@ const entry = (key: string, who: NamedGun[], mark: Exception["mark"]): Exception
 export const isWarning = ({ tone }: Exception["mark"]): boolean =>
   tone === "loss" || tone === "powder";
 
-/** "A3, A5 low flow" */
-export function flowExceptions(guns: readonly NamedGun[], wording: Wording): Exception[] {
+/** "A3, A5 low flow". A shortened name stays distinct `among` these. */
+export function flowExceptions(
+  guns: readonly NamedGun[],
+  among: readonly NamedGun[],
+  wording: Wording,
+): Exception[] {
   return FLOW_FLAGS.flatMap((flag) => {
     const who = guns.filter((gun) => gun.flag === flag);
-    return entry(flag, who, flagMark(flag, wording, namesOf(who, wording)));
+    return entry(flag, who, flagMark(flag, wording, namesOf(who, among, wording)));
   });
 }
 
@@ -67,7 +74,7 @@ export function exceptionsView(
     icon: IconId,
     tone: InkTone,
   ): Exception[] => {
-    const label = t(`groups.exception.${key}`, { guns: namesOf(who, wording) });
+    const label = t(`groups.exception.${key}`, { guns: namesOf(who, members, wording) });
     return entry(key, who, { label, icon, tone });
   };
   const silent = members.filter((member) => member.link !== "live");
@@ -76,11 +83,11 @@ export function exceptionsView(
 
   return [
     ...named("noData", silent, "link-off", "loss"),
-    ...flowExceptions(live, wording),
+    ...flowExceptions(live, members, wording),
     ...named("modified", modified, "tune", most > 0 ? "powder" : "muted"),
     ...presets.flatMap(([id, { name, holders }]) => {
       const odd = holders.length < most;
-      const guns = odd ? namesOf(holders, wording) : wording.format.number(holders.length);
+      const guns = odd ? namesOf(holders, members, wording) : wording.format.number(holders.length);
       const label = t("groups.exception.on", { guns, preset: name });
       return entry(id, holders, {
         label,

@@ -4,7 +4,6 @@ import type { TileSize } from "@/components/board/grid-layout";
 import { FlowLevel, LiveFigures } from "@/components/board/tile-figures";
 import type { NoData } from "@/components/board/tile-view";
 import { type TileSources, useTileView } from "@/components/board/use-tile-view";
-import { splitName } from "@/components/guns/short-names";
 import { useWording } from "@/components/wording";
 import {
   AppText,
@@ -25,10 +24,14 @@ const MARK_HEIGHT = 18;
 /** With the padding: what lies under the figure, and above the marks. */
 const READINGS_HEIGHT = 50;
 const NAME_HEIGHT = 32;
+const LETTER_WIDTH = 10;
+const NAME_MARK_WIDTH = 20;
 
 type FaceProps = TileSources &
   TileSize & {
     name: string;
+    /** The name, shortened to `nameRoom`. */
+    label: string;
     fullScaleGs: number;
     /** Blank unless guns are being selected. */
     selected: boolean | undefined;
@@ -36,25 +39,28 @@ type FaceProps = TileSources &
 
 const Mark = memo(StatusMark);
 
-const Name = memo(function Name(props: { name: string; recording: boolean }): ReactNode {
+/** How many letters of a name fit across a tile, beside its marks. */
+export function nameRoom(width: number, fontScale: number, selecting: boolean): number {
+  const marks = (selecting ? 2 : 1) * NAME_MARK_WIDTH;
+  return Math.floor((width - 2 * SPACE.m - marks) / (LETTER_WIDTH * fontScale));
+}
+
+type NameProps = { name: string; label: string; room: number; recording: boolean };
+
+const Name = memo(function Name({ name, label, room, recording }: NameProps): ReactNode {
   const { t } = useWording();
-  const { head, tail } = splitName(props.name);
+  const rec = t("groups.tile.rec");
   return (
     <>
-      <AppText variant="action" numberOfLines={1}>
-        {head}
+      <AppText variant="action" aria-label={label === name ? undefined : name}>
+        {label}
       </AppText>
-      {tail ? (
-        <AppText variant="action" style={styles.tail}>
-          {tail}
-        </AppText>
-      ) : null}
-      {props.recording && (
+      {recording && (
         <View role="img" aria-label={t("runs.state.recording")} style={styles.rec}>
           <Icon name="fiber-manual-record" tone="efficiency" size={16} />
-          {!tail && (
+          {label.length + rec.length <= room && (
             <AppText variant="status" tone="efficiency">
-              {t("groups.tile.rec")}
+              {rec}
             </AppText>
           )}
         </View>
@@ -85,6 +91,7 @@ function LastKnown({
 
 function TileFace({
   name,
+  label,
   width,
   height,
   selected,
@@ -116,7 +123,10 @@ function TileFace({
           {selected !== undefined && (
             <Icon name={selected ? "check-box" : "check-box-outline-blank"} size={20} />
           )}
-          <Name name={name} recording={recording} />
+          <Name
+            {...{ name, label, recording }}
+            room={nameRoom(width, scale, selected !== undefined)}
+          />
         </View>
         {shown.map((mark) => (
           <Mark key={mark.icon} {...mark} />
@@ -158,6 +168,5 @@ const styles = StyleSheet.create({
   face: { ...FILLING, paddingHorizontal: SPACE.m, paddingVertical: 10 },
   huge: { ...FILLING, paddingHorizontal: SPACE.l, paddingVertical: SPACE.m },
   nameLine: LINE,
-  tail: { flexShrink: 0 },
   rec: { ...LINE, gap: SPACE.xs, marginLeft: "auto", paddingLeft: SPACE.xs },
 });

@@ -2,9 +2,10 @@ import { type ReactNode, useCallback, useMemo } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import type { BoardForm } from "@/components/board/board-layout";
 import { TILE_GAP, tileSizeFor } from "@/components/board/grid-layout";
-import { GunTile } from "@/components/board/gun-tile";
+import { GunTile, nameRoom } from "@/components/board/gun-tile";
+import { shortNames } from "@/components/guns/short-names";
 import { useServices, useWorkspace } from "@/composition/react";
-import { useSize } from "@/design-system";
+import { MAX_SCALE, useFontScale, useSize } from "@/design-system";
 import type { BatchSender } from "@/domain/batch/batch-sender";
 import { type GroupRuns, memberStateOf } from "@/domain/batch/group-runs";
 import type { Gun } from "@/domain/guns/gun";
@@ -41,6 +42,11 @@ export function TileGrid(props: Props): ReactNode {
     [navigation],
   );
   const size = tileSizeFor(guns.length, form, room, window);
+  const letters = nameRoom(size.width, useFontScale(MAX_SCALE.text), selection.ids !== null);
+  const labels = shortNames(
+    guns.map(({ id }) => nameOf(id)),
+    letters,
+  );
 
   return (
     <ScrollView
@@ -53,13 +59,14 @@ export function TileGrid(props: Props): ReactNode {
       {children}
       <View style={styles.grid}>
         {room.width > 0 &&
-          members.map(({ gun, memberState }) => (
+          members.map(({ gun, memberState }, index) => (
             <GunTile
               key={gun.id}
               {...size}
               {...{ gun, memberState, clock, presets, sender, fullScaleGs }}
               flags={flow.warnings}
               name={nameOf(gun.id)}
+              label={labels[index] ?? ""}
               selected={selection.ids?.includes(gun.id)}
               onPress={selection.ids ? selection.toggle : openLive}
               onLongPress={selection.toggle}

@@ -53,7 +53,8 @@ function WarningLine({ guns }: { guns: readonly FlaggedGun[] }): ReactNode {
   const wording = useWording();
   const { t } = wording;
   const [open, setOpen] = useState(false);
-  const marks = flowExceptions(guns, wording).map(({ mark }) => mark);
+  const pairedGuns = useSignal(useWorkspace().pairedGuns);
+  const marks = flowExceptions(guns, pairedGuns, wording).map(({ mark }) => mark);
   const warning = dotted(...marks.map((mark) => mark.label));
   return (
     <>

@@ -183,7 +183,7 @@ describe("the comparison", () => {
       sprayingSession(id, 1, { gun: { id, name: `Reciprocator north ${id}` } }),
     );
     const [cost] = compareView(analyse([weighedRun(guns)]), metric).costs;
-    expect(cost.chart.categories).toEqual(["Recip…rth 1", "Recip…th 12"]);
+    expect(cost.chart.categories).toEqual(["Reciprocat…1", "Reciproca…12"]);
   });
 
   it("hatches shared weights, at one height for the guns that shared them", () => {
