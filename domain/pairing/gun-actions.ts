@@ -13,9 +13,18 @@ export type GunActions = {
 
 export function createGunActions(
   { pairedGuns, groups }: Catalogues,
-  recorder: Pick<Recorder, "runOf">,
+  recorder: Pick<Recorder, "runOf" | "keepOut">,
 ): GunActions {
   const inTurn = createQueue();
+
+  async function remove(serial: string): Promise<void> {
+    for (const { id, serials } of groups.get()) {
+      if (!serials.includes(serial)) continue;
+      await groups.update(id, { serials: serials.filter((other) => other !== serial) });
+    }
+    await pairedGuns.remove(serial);
+  }
+
   return {
     setFavourite: (serial, favourite) =>
       inTurn(async () => {
@@ -26,11 +35,9 @@ export function createGunActions(
     forgetGun: (serial) =>
       inTurn(async () => {
         if (recorder.runOf(serial)) throw new Refusal("openSession");
-        for (const { id, serials } of groups.get()) {
-          if (!serials.includes(serial)) continue;
-          await groups.update(id, { serials: serials.filter((other) => other !== serial) });
-        }
-        await pairedGuns.remove(serial);
+        // The gun stays linked until the disk has answered.
+        const letIn = recorder.keepOut(serial);
+        await remove(serial).finally(letIn);
       }),
   };
 }

@@ -25,6 +25,7 @@ export function createRecorder(needs: RecorderNeeds, left: StoredOpenRuns): Reco
   const { clock, fleet, presets } = needs;
   const around = { clock, presets, gun: (id: string) => fleet.gun(id) };
   const open = new RecordingLoop(needs);
+  const keptOut = new Set<string>();
 
   function edit(run: RunRecorder, change: RunEdit): void {
     run.edit(change);
@@ -37,6 +38,7 @@ export function createRecorder(needs: RecorderNeeds, left: StoredOpenRuns): Reco
   }
 
   function admission(serial: string, own?: RunRecorder): JoinResult {
+    if (keptOut.has(serial)) return { status: "notConnected" };
     const holder = open.holding(serial);
     if (holder && holder !== own) return { status: "recordingElsewhere", run: holder.snapshot() };
     if (open.writer.fault.get()) return { status: "storageFault" };
@@ -161,6 +163,11 @@ export function createRecorder(needs: RecorderNeeds, left: StoredOpenRuns): Reco
     flush: open.writer.flush,
 
     runOf: (serial) => open.shown.get().find((run) => run.record.id === open.holding(serial)?.id),
+
+    keepOut(serial) {
+      keptOut.add(serial);
+      return () => void keptOut.delete(serial);
+    },
 
     close() {
       cancelAll(stopFollowing);

@@ -1,4 +1,4 @@
-import type { Signal } from "@/core/signal";
+import type { Cancel, Signal } from "@/core/signal";
 import type { NamedRef } from "@/domain/catalogue/entries";
 import type { RunEdit, RunRecord } from "@/domain/runs/run";
 
@@ -53,6 +53,8 @@ export type Recorder = {
   flush(): Promise<void>;
   /** The open run in which this gun records or is interrupted. */
   runOf(serial: string): OpenRun | undefined;
+  /** Until it is cancelled, the gun joins no run, as if it were not connected. */
+  keepOut(serial: string): Cancel;
   /** Stops listening, and writes nothing more. */
   close(): void;
 };
