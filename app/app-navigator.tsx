@@ -1,9 +1,8 @@
 import { DefaultTheme, NavigationContainer, type Theme } from "@react-navigation/native";
 import { type ReactNode, useMemo, useRef } from "react";
-import { SafeAreaProvider } from "react-native-safe-area-context";
 import { RootStack } from "@/app/navigators";
 import { useWorkspace } from "@/composition/react";
-import { useColours, useScheme } from "@/design-system";
+import { TopInsetTaken, useColours, useScheme } from "@/design-system";
 import { DemoBand } from "@/screens/frame/demo-band";
 import { GunReturnAlert } from "@/screens/recording/gun-return-alert";
 
@@ -27,8 +26,7 @@ export function AppNavigator(): ReactNode {
   return (
     <>
       {workspace.isDemo && <DemoBand />}
-      {/* Measures again below the band, which has taken the top inset. */}
-      <SafeAreaProvider key={workspace.key}>
+      <TopInsetTaken key={workspace.key} value={workspace.isDemo}>
         <NavigationContainer
           theme={useNavigationTheme()}
           documentTitle={{ enabled: false }}
@@ -41,7 +39,7 @@ export function AppNavigator(): ReactNode {
           <RootStack />
           <GunReturnAlert />
         </NavigationContainer>
-      </SafeAreaProvider>
+      </TopInsetTaken>
     </>
   );
 }

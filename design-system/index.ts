@@ -36,6 +36,7 @@ export { AppearanceProvider, themedStyles, useColours, useScheme } from "./theme
 export { FONT_FILES } from "./theme/fonts";
 export type { InkTone } from "./theme/ink";
 export { Pinned } from "./theme/pinned";
+export { TopInsetTaken } from "./theme/top-inset";
 export { useFontScale } from "./theme/use-font-scale";
 export { useWindowClass, type WindowClass } from "./theme/use-window-class";
 export * from "./tokens";

@@ -38,11 +38,12 @@ export function Level({
 }: LevelProps & { children?: ReactNode }): ReactNode {
   const colours = useColours();
   const surface = useSurface();
-  const filled = !hatched && ratio !== null && ratio > 0;
+  // An empty level keeps the colours of a filled one, or its words would blink with a trigger.
+  const measured = !hatched && ratio !== null;
   return (
     <MaybeTouch {...press} style={[styles.card, { backgroundColor: surface.colour }, style]}>
       {hatched && <Stripes />}
-      {filled && (
+      {measured && ratio > 0 && (
         <View
           style={[
             styles[axis],
@@ -59,7 +60,7 @@ export function Level({
           />
         </View>
       )}
-      <BackingContext value={filled ? "fill" : surface.backing}>{children}</BackingContext>
+      <BackingContext value={measured ? "fill" : surface.backing}>{children}</BackingContext>
       {outline && (
         <View
           style={[

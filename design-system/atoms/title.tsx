@@ -4,6 +4,8 @@ import { useFontScale } from "@/design-system/theme/use-font-scale";
 import { MAX_SCALE, TYPE } from "@/design-system/tokens";
 
 const LETTER_WIDTH = TYPE.title.fontSize * 0.53;
+/** A browser lets a text be no narrower than its longest word, unless it is told. */
+const BREAKABLE = { minWidth: 0 };
 
 /** Roughly what a title takes on one line. */
 export function useTitleWidth(title: string): number {
@@ -18,6 +20,7 @@ export function Title({ children, room }: { children: string; room: number }): R
       role="heading"
       variant={fits ? "title" : "heading"}
       maxFontSizeMultiplier={fits ? MAX_SCALE.title : MAX_SCALE.crowded}
+      style={BREAKABLE}
     >
       {children}
     </AppText>

@@ -10,6 +10,7 @@ import { PageTitleBar, type TitleBarProps } from "@/design-system/molecules/page
 import { ScreenToast } from "@/design-system/overlays/overlay-provider";
 import { themedStyles } from "@/design-system/theme/appearance";
 import { Pinned } from "@/design-system/theme/pinned";
+import { TopInsetTaken } from "@/design-system/theme/top-inset";
 import { MAX_SCALE, SIZE, SPACE } from "@/design-system/tokens";
 
 type Props = TitleBarProps & {
@@ -36,6 +37,7 @@ export function Page({
 }: Props): ReactNode {
   const styles = usePageStyles();
   const insets = useSafeAreaInsets();
+  const topInset = useContext(TopInsetTaken) ? 0 : insets.top;
   const tabBarHeight = useContext(BottomTabBarHeightContext);
   const [footerSize, measureFooter] = useSize();
   // A tab bar already keeps clear of the home bar.
@@ -62,7 +64,7 @@ export function Page({
       testID={testID}
       style={[
         styles.page,
-        { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
+        { paddingTop: topInset, paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
       <View style={column}>

@@ -5,7 +5,10 @@ import { Entry } from "@/design-system/molecules/entry";
 import { FieldFrame, type FieldProps, useWellStyle } from "@/design-system/molecules/field-frame";
 import { Guarded } from "@/design-system/taps/guarded";
 import { useColours, useScheme } from "@/design-system/theme/appearance";
+import { useFontScale } from "@/design-system/theme/use-font-scale";
 import { DIM, MAX_SCALE, SIZE, SPACE, TYPE } from "@/design-system/tokens";
+
+const DIGIT_WIDTH = TYPE.entry.fontSize * 0.62;
 
 type TextFieldProps = FieldProps &
   Pick<TextInputProps, "placeholder" | "multiline" | "maxLength" | "autoFocus" | "testID"> & {
@@ -40,11 +43,13 @@ export function TextField({
   const well = useWellStyle();
   const [focused, setFocused] = useState(false);
   const words = keypad === "text";
+  const digitWidth = DIGIT_WIDTH * useFontScale(MAX_SCALE.title);
   return (
     <FieldFrame {...{ label, hideLabel, hint, error, grow, style }}>
       <Guarded
         style={[
           well,
+          styles.well,
           focused && { borderColor: colours.ink },
           error ? { borderColor: colours.edge.loss } : null,
           disabled && { opacity: DIM.disabled },
@@ -73,7 +78,8 @@ export function TextField({
             styles.input,
             words || input.value === "" ? styles.words : styles.digits,
             input.multiline && styles.multiline,
-            { color: colours.ink },
+            // Where the number and its unit do not fit side by side, the unit goes under it.
+            { color: colours.ink, flexBasis: words ? 0 : input.value.length * digitWidth },
           ]}
         />
         {unit ? (
@@ -87,8 +93,10 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
+  well: { flexWrap: "wrap", rowGap: 0 },
   input: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minWidth: 0,
     minHeight: SIZE.booth - 2 * SIZE.edge,
     padding: 0,

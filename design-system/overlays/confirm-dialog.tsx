@@ -30,7 +30,7 @@ export function ConfirmDialog({
   return (
     <DialogLayer label={title} onBack={() => onAnswer(false)}>
       <View style={styles.scrim}>
-        <View style={styles.dialog}>
+        <View testID="question" style={styles.dialog}>
           <ScrollView contentContainerStyle={styles.words}>
             <AppText role="heading" variant="heading">
               {title}
