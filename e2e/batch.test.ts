@@ -76,7 +76,7 @@ it("nudges a selection from each gun's own value, and refuses a value out of ran
   await app.press("Select");
   await tile(app, "A1").click();
   await tile(app, "A2").click();
-  await app.press("Set kV / mA");
+  await app.press(/^Set kV/);
   await choose(app, "Nudge each by");
   await app.press("+5 kV");
   await app.press("−1 kV");
@@ -86,7 +86,7 @@ it("nudges a selection from each gun's own value, and refuses a value out of ran
   await app.press("Done");
   expect(await voltages(app, "A1", "A2", "A3")).toEqual([64, 76, 60]);
 
-  await app.press("Set kV / mA");
+  await app.press(/^Set kV/);
   await app.type("Voltage", "120");
   await app.type("Current", "0,05");
   await app.press("Apply to 3 guns");

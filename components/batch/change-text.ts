@@ -1,9 +1,7 @@
 import { setpointsText } from "@/components/guns/setpoints-text";
 import type { Wording } from "@/components/wording";
 import { dotted } from "@/components/wording/dotted";
-import { joinFigure } from "@/components/wording/number-format";
-import { withNoBreakSpaces } from "@/components/wording/unbroken";
-import type { BatchAction, NudgeField } from "@/domain/batch/plan";
+import type { BatchAction } from "@/domain/batch/plan";
 import { SETPOINT_FIELDS, type Setpoints } from "@/domain/guns/gun";
 import { SETPOINT_KINDS } from "@/domain/units/quantities";
 
@@ -18,15 +16,20 @@ export function changeText(
     if (value === undefined || value === before?.[field]) return null;
     const kind = SETPOINT_KINDS[field];
     const from = before ? format.figure(kind, before[field]).value : t("batch.preview.unknown");
-    return withNoBreakSpaces(`${from} → ${format.amount(kind, value)}`);
+    return format.unbroken(`${from} → ${format.amount(kind, value)}`);
   });
   return dotted(...steps) || t("batch.preview.same");
 }
 
-/** "+5 kV" or "−1%". */
-export function nudgeText(field: NudgeField, by: number, { format }: Wording): string {
-  const sign = by < 0 ? "−" : "+";
-  return sign + joinFigure(format.figure(SETPOINT_KINDS[field], Math.abs(by)));
+/** "+5 kV · −1%", of the fields that move. */
+export function nudgeText(by: Partial<Setpoints>, { format }: Wording): string {
+  return dotted(
+    ...SETPOINT_FIELDS.map((field) => {
+      const step = by[field];
+      if (!step) return null;
+      return (step < 0 ? "−" : "+") + format.amount(SETPOINT_KINDS[field], Math.abs(step));
+    }),
+  );
 }
 
 export function actionText(action: BatchAction, wording: Wording): string {
@@ -39,6 +42,8 @@ export function actionText(action: BatchAction, wording: Wording): string {
     case "set":
       return t("batch.action.set", { values: setpointsText(action.values, wording) });
     case "nudge":
-      return t("batch.action.nudge", { values: nudgeText(action.field, action.by, wording) });
+      return t("batch.action.nudge", { values: nudgeText(action.by, wording) });
+    case "each":
+      return action.label;
   }
 }

@@ -19,13 +19,22 @@ export type GunLine = {
   icon: IconId;
   tone: InkTone;
   verdict: string;
+  warning?: string;
   details: readonly string[];
 };
 
 type LineProps = Omit<GunLine, "details"> & { detail: string; half: boolean };
 
 /** Sixteen results arrive one by one, and each redraws only its own line. */
-const Line = memo(function Line({ name, icon, tone, verdict, detail, half }: LineProps): ReactNode {
+const Line = memo(function Line({
+  name,
+  icon,
+  tone,
+  verdict,
+  warning,
+  detail,
+  half,
+}: LineProps): ReactNode {
   return (
     <Panel
       gap="s"
@@ -38,6 +47,11 @@ const Line = memo(function Line({ name, icon, tone, verdict, detail, half }: Lin
         <AppText variant="status" tone={tone}>
           {verdict}
         </AppText>
+        {warning ? (
+          <AppText variant="status" tone="powder" style={styles.detail}>
+            {warning}
+          </AppText>
+        ) : null}
         {detail ? (
           <AppText variant="mono" tone="muted" style={styles.detail}>
             {detail}

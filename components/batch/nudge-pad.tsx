@@ -1,51 +1,54 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { ButtonRow } from "@/components/batch/button-row";
 import { nudgeText } from "@/components/batch/change-text";
-import { useWording } from "@/components/wording";
-import { ActionButton, Figure, Row, Segments, SPACE } from "@/design-system";
-import { NUDGE_FIELDS, type NudgeField } from "@/domain/batch/plan";
-import { SETPOINT_KINDS } from "@/domain/units/quantities";
-import { denoised } from "@/domain/units/rounding";
+import { stepOf } from "@/components/guns/setpoint-steps";
+import { useWording, type Wording } from "@/components/wording";
+import { AppText, Segments } from "@/design-system";
+import { SETPOINT_FIELDS, type Setpoints } from "@/domain/guns/gun";
 
-/** In the unit shown: kV, µA or percent. */
-const STEPS = [-5, -1, 1, 5];
+const COUNTS = [-5, -1, 1, 5];
 
-export type Nudge = { field: NudgeField; by: number };
+/** The field that the buttons move, and the whole steps that each field has been given. */
+export type Nudge = { field: keyof Setpoints; steps: Partial<Setpoints> };
+
+export const NO_NUDGE: Nudge = { field: "kV", steps: {} };
+
+export const nudgeBy = ({ steps }: Nudge, wording: Wording): Partial<Setpoints> =>
+  Object.fromEntries(
+    SETPOINT_FIELDS.map((field) => [field, (steps[field] ?? 0) * stepOf(field, wording)]),
+  );
 
 type Props = { nudge: Nudge; onChange(nudge: Nudge): void };
 
-export function NudgePad({ nudge: { field, by }, onChange }: Props): ReactNode {
+export function NudgePad({ nudge, onChange }: Props): ReactNode {
   const wording = useWording();
-  const { t, format } = wording;
+  const { t } = wording;
+  const { field, steps } = nudge;
+  const total = nudgeText(nudgeBy(nudge, wording), wording);
   return (
     <>
       <Segments
         label={t("batch.adjust.field")}
-        options={NUDGE_FIELDS.map((value) => ({ value, label: t(`devices.setpoint.${value}`) }))}
+        options={SETPOINT_FIELDS.map((value) => ({
+          value,
+          label: t(`batch.adjust.short.${value}`),
+        }))}
         value={field}
-        onChange={(next) => onChange({ field: next, by: next === field ? by : 0 })}
+        onChange={(next) => onChange({ field: next, steps })}
       />
-      <Row justify="center">
-        <Figure value={nudgeText(field, by, wording)} tone={by === 0 ? "muted" : "ink"} />
-      </Row>
-      <Row gap="s">
-        {STEPS.map((shown) => {
-          const step = format.toStored(SETPOINT_KINDS[field], shown);
-          return (
-            <ActionButton
-              key={shown}
-              grow
-              repeats
-              variant="outline"
-              label={nudgeText(field, step, wording)}
-              onPress={() => onChange({ field, by: denoised(by + step) })}
-              style={styles.step}
-            />
-          );
-        })}
-      </Row>
+      <ButtonRow
+        buttons={COUNTS.map((count) => ({
+          variant: "outline",
+          repeats: true,
+          // The unit may go on a line of its own.
+          label: nudgeText({ [field]: count * stepOf(field, wording) }, wording).replace(/\s/, " "),
+          onPress: () =>
+            onChange({ field, steps: { ...steps, [field]: (steps[field] ?? 0) + count } }),
+        }))}
+      />
+      <AppText role="status" variant="heading" tone={total ? "ink" : "muted"} align="center">
+        {total || t("batch.preview.same")}
+      </AppText>
     </>
   );
 }
-
-const styles = StyleSheet.create({ step: { flexBasis: 0, paddingHorizontal: SPACE.xs } });

@@ -11,10 +11,9 @@ import {
   type GunResult,
   isApplied,
   isWaiting,
-  sameFieldsOf,
 } from "@/domain/batch/batch";
 import type { Setpoints } from "@/domain/guns/gun";
-import { holdsAllOf } from "@/domain/guns/setpoint-rules";
+import { holdsAllOf, sameFieldsOf } from "@/domain/guns/setpoint-rules";
 
 export type ResultsView = { eyebrow: string; title: string; lines: GunLine[] };
 
@@ -45,20 +44,28 @@ function lineOf(
   }
   const asked = changeText(before, change, wording);
   if (!outcome) return { ...WAITING, verdict: t("batch.results.sending"), details: [asked] };
-  const { label: verdict, reason, icon, tone } = commandOutcomeView(outcome, wording);
+  const {
+    label: verdict,
+    reason,
+    icon,
+    tone,
+  } = commandOutcomeView(outcome, wording, held !== null);
   if (outcome.status === "applied") return { icon, tone, verdict, details: [asked] };
   if (held && holdsAllOf(held, change)) {
     const values = setpointsText(sameFieldsOf(held, change), wording);
-    const details = [reason, t("batch.results.holds", { values })];
+    const heldAlready = before && holdsAllOf(before, change);
+    const details = [
+      reason,
+      t(`batch.results.${heldAlready ? "stillHolds" : "holds"}`, { values }),
+    ];
     return { icon: "info", tone: "powder", verdict, details };
   }
-  const outOfDate = overtaken && outcome.status === "notApplied";
-  return {
-    icon,
-    tone,
-    verdict,
-    details: [reason, outOfDate ? t("batch.results.overtaken") : asked],
-  };
+  if (outcome.status === "replaced") return { icon, tone, verdict, details: [reason, asked] };
+  // From what it holds by now, since that is what a retry would replace.
+  const retry = overtaken
+    ? t("batch.results.overtaken")
+    : changeText(held ?? before, change, wording);
+  return { icon, tone, verdict, details: [reason, retry] };
 }
 
 const rankOf = (result: GunResult): number => (isApplied(result) ? 2 : isWaiting(result) ? 1 : 0);

@@ -1,12 +1,19 @@
 import type { ReactNode } from "react";
+import type { StyleProp, ViewStyle } from "react-native";
 import type { InputProps } from "@/components/forms";
 import { useWording } from "@/components/wording";
 import { AppText, Column, IconButton, Row, TextField } from "@/design-system";
+import type { Setpoints } from "@/domain/guns/gun";
 
-type Props = { field: "kV" | "mA"; input: InputProps; onStep(direction: -1 | 1): void };
+type Props = {
+  field: keyof Setpoints;
+  input: InputProps;
+  onStep(direction: -1 | 1): void;
+  style?: StyleProp<ViewStyle>;
+};
 
 /** A value for every gun: typed, or stepped by a gloved hand. Left blank, it changes nothing. */
-export function SetpointEntry({ field, input, onStep }: Props): ReactNode {
+export function SetpointEntry({ field, input, onStep, style }: Props): ReactNode {
   const { t } = useWording();
   const setpoint = t(`devices.setpoint.${field}`);
   const step = (direction: -1 | 1): ReactNode => (
@@ -19,7 +26,7 @@ export function SetpointEntry({ field, input, onStep }: Props): ReactNode {
     />
   );
   return (
-    <Column gap="xs">
+    <Column gap="xs" style={style}>
       <AppText aria-hidden variant="monoLabel" tone="muted">
         {setpoint}
       </AppText>

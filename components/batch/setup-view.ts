@@ -1,8 +1,9 @@
 import type { Wording } from "@/components/wording";
 import { dotted } from "@/components/wording/dotted";
-import { NUDGE_FIELDS } from "@/domain/batch/plan";
 import type { BoothSetup } from "@/domain/catalogue/entries";
 import { SETPOINT_KINDS } from "@/domain/units/quantities";
+
+const SUMMED_UP = ["kV", "mA", "powderFlowPct"] as const;
 
 /** "12 guns · 65–75 kV · 0.080 mA · 40–52%", of the guns that are still members. */
 export function setupText(
@@ -11,7 +12,7 @@ export function setupText(
   { t, format }: Wording,
 ): string {
   const saved = memberIds.flatMap((id) => setup.setpoints[id] ?? []);
-  const ranges = NUDGE_FIELDS.map((field) => {
+  const ranges = SUMMED_UP.map((field) => {
     if (saved.length === 0) return null;
     const values = saved.map((one) => one[field]);
     const [least, most] = [Math.min(...values), Math.max(...values)];

@@ -18,7 +18,12 @@ const LOOKS = {
   replaced: { icon: "swap-horiz", tone: "neutral" },
 } as const;
 
-export function commandRefusalText(refusal: CommandRefusal, wording: Wording): string {
+/** `linked` is whether the gun has a link by now. */
+export function commandRefusalText(
+  refusal: CommandRefusal,
+  wording: Wording,
+  linked = false,
+): string {
   const { t } = wording;
   switch (refusal.reason) {
     case "aboveMaximum":
@@ -27,16 +32,22 @@ export function commandRefusalText(refusal: CommandRefusal, wording: Wording): s
       });
     case "belowZero":
       return t("devices.outcome.belowZero", { setpoint: t(`devices.setpoint.${refusal.field}`) });
+    case "notConnected":
+      return t(linked ? "batch.results.backAgain" : "devices.outcome.notConnected");
     default:
       return t(`devices.outcome.${refusal.reason}`);
   }
 }
 
-export function commandOutcomeView(outcome: CommandOutcome, wording: Wording): CommandOutcomeView {
+export function commandOutcomeView(
+  outcome: CommandOutcome,
+  wording: Wording,
+  linked = false,
+): CommandOutcomeView {
   const { t } = wording;
   const reason =
     outcome.status === "notApplied"
-      ? commandRefusalText(outcome, wording)
+      ? commandRefusalText(outcome, wording, linked)
       : t(`devices.outcome.${outcome.status === "applied" ? "confirmed" : "overtaken"}`);
   return { label: t(`devices.outcome.${outcome.status}`), reason, ...LOOKS[outcome.status] };
 }

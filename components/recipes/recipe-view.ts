@@ -3,6 +3,7 @@ import type { FormField } from "@/components/forms/fields";
 import { setpointsText } from "@/components/guns/setpoints-text";
 import type { Wording } from "@/components/wording";
 import type { Recipe } from "@/domain/catalogue/entries";
+import type { PresetBook } from "@/domain/catalogue/presets";
 import type { Setpoints } from "@/domain/guns/gun";
 import { setpointRule } from "@/domain/input/field-rules";
 import { nameRule } from "@/domain/input/text-rule";
@@ -15,11 +16,17 @@ type RecipeFields = { name: FormField<string> } & Record<
   FormField<number | null, number>
 >;
 
-export function recipeFields(stored: Recipe | undefined, all: readonly Recipe[]): RecipeFields {
+export function recipeFields(
+  stored: Recipe | undefined,
+  { recipes, setups }: PresetBook,
+): RecipeFields {
   const start: Partial<Setpoints> = stored ?? USUAL_FLOWS;
   const setpoint = (field: keyof Setpoints): RecipeFields["kV"] =>
     numberField(setpointRule(field), start[field] ?? null);
-  const taken = all.filter(({ id }) => id !== stored?.id).map(({ name }) => name);
+  // A badge shows only the name, so a recipe may not share one with a booth setup.
+  const taken = [...recipes, ...setups]
+    .map(({ name }) => name)
+    .filter((name) => name !== stored?.name);
   return {
     name: textField(nameRule(taken), stored?.name ?? ""),
     kV: setpoint("kV"),

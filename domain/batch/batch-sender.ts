@@ -1,23 +1,21 @@
 import { type Cancel, cancelAll, createEmitter, createSignal, type Signal } from "@/core/signal";
 import {
+  asksNothingNew,
   type Batch,
+  canRestore,
   canRetry,
   contradicts,
   countResults,
   type GunResult,
   isWaiting,
-  restoringOrder,
+  restorable,
+  restoringOrders,
   turnedAtGun,
 } from "@/domain/batch/batch";
-import {
-  type BatchAction,
-  type BatchPlan,
-  foreseenRefusal,
-  type GunOrder,
-} from "@/domain/batch/plan";
+import { type BatchPlan, foreseenRefusal, type GunOrder, isReady } from "@/domain/batch/plan";
 import { type Presets, presetHeld } from "@/domain/catalogue/presets";
 import type { Fleet } from "@/domain/guns/fleet";
-import type { GunState } from "@/domain/guns/gun";
+import type { GunState, Setpoints } from "@/domain/guns/gun";
 import { holdsAllOf } from "@/domain/guns/setpoint-rules";
 import type { Catalogues } from "@/domain/ports/catalogue";
 
@@ -26,7 +24,6 @@ export type BatchSender = Signal<Batch | null> & {
   send(plan: BatchPlan): void;
   /** Sends the same absolute values again, to the guns that may yet take them. */
   retryFailed(): void;
-  canRestore(): boolean;
   restorePrevious(): void;
   dismiss(): void;
   /** Drops the other guns from the batch, so that no retry or restore reaches them. */
@@ -48,8 +45,9 @@ function createSender(
 ): BatchSender {
   const shown = createSignal<Batch | null>(null);
   const stateOf = (serial: string): GunState => fleet.gun(serial).state.get();
+  const heldBy = (serial: string): Setpoints | null => stateOf(serial).setpoints;
   let watches: Cancel[] = [];
-  // Answers to a batch that has left the desk must not be written into the next one.
+  // Answers to a batch that is no longer shown must not be written into the next one.
   let generation = 0;
 
   function amend(serial: string, change: Partial<GunResult>): void {
@@ -116,13 +114,13 @@ function createSender(
     for (const one of results) void deliver(one);
   }
 
-  function watchForNewerValue(order: GunOrder, relative: boolean): Cancel {
+  function watchForNewerValue(order: GunOrder): Cancel {
     const { serial, change } = order;
     const cancel = fleet.gun(serial).state.watch(({ unconfirmed, setpoints }) => {
-      // Once a gun is turned by hand, the value worked out for its nudge is no step from its own.
+      // Once a gun is turned by hand, a nudge is no step from its value, and a restore would undo the turn.
       const outOfDate = unconfirmed
         ? contradicts(unconfirmed, change)
-        : relative && turnedAtGun(order, setpoints);
+        : order.basis !== null && turnedAtGun(order, setpoints);
       if (!outOfDate) return;
       cancel();
       amend(serial, { overtaken: true });
@@ -130,44 +128,41 @@ function createSender(
     return cancel;
   }
 
-  function begin(action: BatchAction, restoring: boolean, orders: readonly GunOrder[]): void {
+  function begin(batch: Omit<Batch, "results">, orders: readonly GunOrder[]): void {
     clear();
     const fresh = { outcome: null, mayHaveLanded: false, overtaken: false, presetBefore: null };
     const results = orders.map((order) => ({ ...order, ...fresh }));
     const toSend = results.filter((one) => !one.omission);
-    shown.set({ action, restoring, results });
+    shown.set({ ...batch, results });
     dispatch(toSend);
-    watches = toSend.map((one) => watchForNewerValue(one, action.kind === "nudge" && !restoring));
+    watches = toSend.map(watchForNewerValue);
     if (toSend.length === 0) settled(false);
-  }
-
-  function restoringOrders(): GunOrder[] {
-    const batch = shown.get();
-    if (!batch || batch.restoring) return [];
-    return batch.results.flatMap((one) => restoringOrder(one, stateOf(one.serial).setpoints) ?? []);
   }
 
   function keepOnly(serials: readonly string[]): void {
     const batch = shown.get();
     if (!batch) return;
-    const results = batch.results.filter((one) => serials.includes(one.serial));
-    if (results.length === batch.results.length) return;
+    const stays = (one: GunResult): boolean => serials.includes(one.serial);
+    if ([...batch.results, ...batch.earlier].every(stays)) return;
+    const results = batch.results.filter(stays);
     if (results.length === 0) dismiss();
-    else shown.set({ ...batch, results });
+    else shown.set({ ...batch, results, earlier: batch.earlier.filter(stays) });
     if (batch.results.some(isWaiting)) settleIfAnswered();
   }
-
-  const canRestore = (): boolean => restoringOrders().some((order) => !order.omission);
 
   return {
     get: shown.get,
     watch: shown.watch,
-    send: ({ action, orders }) => begin(action, false, orders),
+    send({ action, orders }) {
+      const ready = orders.filter(isReady);
+      const noChange = ready.length > 0 && ready.every(asksNothingNew);
+      begin({ action, restoring: false, earlier: noChange ? restorable(shown.get()) : [] }, orders);
+    },
     retryFailed: () => dispatch(shown.get()?.results.filter(canRetry) ?? []),
-    canRestore,
     restorePrevious() {
       const batch = shown.get();
-      if (batch && canRestore()) begin(batch.action, true, restoringOrders());
+      if (!batch || !canRestore(batch, heldBy)) return;
+      begin({ action: batch.action, restoring: true, earlier: [] }, restoringOrders(batch, heldBy));
     },
     dismiss,
     keepOnly,

@@ -1,13 +1,13 @@
 import type { BatchAction, GunOrder } from "@/domain/batch/plan";
 import { type CommandOutcome, SETPOINT_FIELDS, type Setpoints } from "@/domain/guns/gun";
-import { holdsAllOf } from "@/domain/guns/setpoint-rules";
+import { holdsAllOf, sameFieldsOf } from "@/domain/guns/setpoint-rules";
 
 export type GunResult = GunOrder & {
   /** Blank while the echo is awaited, and with an omission. */
   outcome: CommandOutcome | null;
   /** It went out and was not turned down, so the gun may hold it even without an echo. */
   mayHaveLanded: boolean;
-  /** The gun has since been sent another value for one of these fields, or a nudge has lost its base. */
+  /** The gun has since been sent another value for one of these fields, or the order has lost its basis. */
   overtaken: boolean;
   presetBefore: string | null;
 };
@@ -17,6 +17,8 @@ export type Batch = {
   /** It takes the action back. */
   restoring: boolean;
   results: readonly GunResult[];
+  /** Where it asked for nothing new, the results before it, which Restore previous still takes back. */
+  earlier: readonly GunResult[];
 };
 
 type BatchCount = { total: number; applied: number; waiting: number; failed: number };
@@ -44,12 +46,6 @@ export function missedChange(batch: Batch | null, serial: string, held: Setpoint
   return result.omission !== null || held === null || !holdsAllOf(held, result.change);
 }
 
-/** What `held` has for the fields of `change`. */
-export function sameFieldsOf(held: Setpoints, change: Partial<Setpoints>): Partial<Setpoints> {
-  const fields = SETPOINT_FIELDS.filter((field) => change[field] !== undefined);
-  return Object.fromEntries(fields.map((field) => [field, held[field]]));
-}
-
 /** Both name a field, with different values. */
 export function contradicts(a: Partial<Setpoints>, b: Partial<Setpoints>): boolean {
   return SETPOINT_FIELDS.some(
@@ -57,19 +53,44 @@ export function contradicts(a: Partial<Setpoints>, b: Partial<Setpoints>): boole
   );
 }
 
-/** It holds neither what the order asks for nor what it held before. */
-export function turnedAtGun({ before, change }: GunOrder, held: Setpoints | null): boolean {
+/** It holds neither what the order asks for, nor what it held or was heading for before. */
+export function turnedAtGun({ before, basis, change }: GunOrder, held: Setpoints | null): boolean {
   if (!before || !held) return false;
-  return !holdsAllOf(held, change) && !holdsAllOf(held, sameFieldsOf(before, change));
+  const explained = [change, before, basis ?? before];
+  return !explained.some((values) => holdsAllOf(held, sameFieldsOf(values, change)));
 }
 
-/** Puts back the fields that the batch changed; null for a gun that it cannot have changed. */
-export function restoringOrder(result: GunResult, held: Setpoints | null): GunOrder | null {
-  const { serial, before, change } = result;
-  if (!before || !result.mayHaveLanded || holdsAllOf(before, change)) return null;
-  const previous = sameFieldsOf(before, change);
-  const order = { serial, before: held, presetId: result.presetBefore };
-  return result.overtaken || turnedAtGun(result, held)
-    ? { ...order, change: {}, omission: "changedSince" }
-    : { ...order, change: previous, omission: null };
+export const asksNothingNew = ({ before, change }: GunOrder): boolean =>
+  before !== null && holdsAllOf(before, change);
+
+const mayHaveChanged = (result: GunResult): boolean =>
+  result.mayHaveLanded && !asksNothingNew(result);
+
+/** The results that Restore previous takes back, one for each gun that may have changed. */
+export function restorable(batch: Batch | null): GunResult[] {
+  if (!batch || batch.restoring) return [];
+  const own = batch.results.filter(mayHaveChanged);
+  const unchanged = ({ serial }: GunResult): boolean => !own.some((one) => one.serial === serial);
+  return [...batch.earlier.filter(unchanged), ...own];
 }
+
+/** They put back the fields that the batch changed. */
+export function restoringOrders(
+  batch: Batch | null,
+  heldBy: (serial: string) => Setpoints | null,
+): GunOrder[] {
+  return restorable(batch).flatMap((result): GunOrder | [] => {
+    const { serial, before, change } = result;
+    if (!before) return [];
+    const held = heldBy(serial);
+    const order = { serial, before: held, basis: change, presetId: result.presetBefore };
+    return result.overtaken || turnedAtGun(result, held)
+      ? { ...order, change: {}, omission: "changedSince" }
+      : { ...order, change: sameFieldsOf(before, change), omission: null };
+  });
+}
+
+export const canRestore = (
+  batch: Batch | null,
+  heldBy: (serial: string) => Setpoints | null,
+): boolean => restoringOrders(batch, heldBy).some((order) => !order.omission);

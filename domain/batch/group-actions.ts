@@ -3,7 +3,7 @@ import { runsOfGroup } from "@/domain/batch/group-runs";
 import type { BoothSetup } from "@/domain/catalogue/entries";
 import type { Presets } from "@/domain/catalogue/presets";
 import type { Fleet } from "@/domain/guns/fleet";
-import { type Gun, hasLink, type Setpoints } from "@/domain/guns/gun";
+import { type GunState, hasLink, type Setpoints } from "@/domain/guns/gun";
 import type { Catalogues } from "@/domain/ports/catalogue";
 import type { Recorder } from "@/domain/recording/recorder";
 import { Refusal } from "@/domain/refusal";
@@ -25,8 +25,7 @@ type Needs = Pick<Catalogues, "groups" | "setups"> & {
 };
 
 /** Blank without a link, since the gun may have been turned to other values meanwhile. */
-export function heldNow(gun: Gun): Setpoints | null {
-  const { link, setpoints } = gun.state.get();
+export function heldNow({ link, setpoints }: GunState): Setpoints | null {
   return hasLink(link) ? setpoints : null;
 }
 
@@ -48,7 +47,7 @@ export function createGroupActions(needs: Needs): GroupActions {
 
     async saveSetup({ id, name, groupId }) {
       const held = (groups.find(groupId)?.serials ?? []).flatMap((serial) => {
-        const values = heldNow(fleet.gun(serial));
+        const values = heldNow(fleet.gun(serial).state.get());
         return values ? [[serial, values] as const] : [];
       });
       const kept = id === undefined ? undefined : setups.find(id)?.setpoints;

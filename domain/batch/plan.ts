@@ -5,19 +5,18 @@ import {
   type Gun,
   type GunState,
   hasLink,
+  SETPOINT_FIELDS,
   type Setpoints,
 } from "@/domain/guns/gun";
-import { atGunResolution, limitBrokenBy } from "@/domain/guns/setpoint-rules";
-
-export const NUDGE_FIELDS = ["kV", "mA", "powderFlowPct"] as const;
-
-export type NudgeField = (typeof NUDGE_FIELDS)[number];
+import { atGunResolution, headingFor, limitBrokenBy } from "@/domain/guns/setpoint-rules";
 
 export type BatchAction =
   | { kind: "recipe"; recipe: Recipe }
   | { kind: "setup"; setup: BoothSetup }
   | { kind: "set"; values: Partial<Setpoints> }
-  | { kind: "nudge"; field: NudgeField; by: number };
+  | { kind: "nudge"; by: Partial<Setpoints> }
+  /** Values worked out for each gun, by serial, under a label that says what they are for. */
+  | { kind: "each"; label: string; setpoints: Readonly<Record<string, Partial<Setpoints>>> };
 
 /** Why a batch has nothing to send to a gun. */
 type Omission = "notInSetup" | "valuesUnknown" | "changedSince";
@@ -29,6 +28,8 @@ export type GunOrder = {
   /** Absolute values at the gun's resolution; empty with an omission. */
   change: Partial<Setpoints>;
   omission: Omission | null;
+  /** The values that a nudge steps from, or that a restore takes back. Other changes rest on none. */
+  basis: Partial<Setpoints> | null;
   /** The recipe or booth setup that these values stand for. */
   presetId: string | null;
 };
@@ -42,6 +43,11 @@ export type PlannedOrder = GunOrder & {
 /** What the preview shows, and exactly what is then sent. */
 export type BatchPlan = { action: BatchAction; orders: readonly PlannedOrder[] };
 
+function nudged(from: Setpoints, by: Partial<Setpoints>): Partial<Setpoints> {
+  const fields = SETPOINT_FIELDS.filter((field) => by[field]);
+  return Object.fromEntries(fields.map((field) => [field, from[field] + (by[field] ?? 0)]));
+}
+
 function changeFor(action: BatchAction, id: string, gun: GunState): Partial<Setpoints> | Omission {
   switch (action.kind) {
     case "recipe":
@@ -50,10 +56,12 @@ function changeFor(action: BatchAction, id: string, gun: GunState): Partial<Setp
       return action.setup.setpoints[id] ?? "notInSetup";
     case "set":
       return action.values;
+    case "each":
+      return action.setpoints[id] ?? {};
     case "nudge": {
       // From the value on its way, or a slow gun would fall a step behind the others.
-      const from = gun.unconfirmed?.[action.field] ?? gun.setpoints?.[action.field];
-      return from === undefined ? "valuesUnknown" : { [action.field]: from + action.by };
+      const from = headingFor(gun);
+      return from ? nudged(from, action.by) : "valuesUnknown";
     }
   }
 }
@@ -70,9 +78,15 @@ export function foreseenRefusal(change: Partial<Setpoints>, gun: GunState): Comm
   );
 }
 
-export function planBatch(action: BatchAction, guns: readonly Gun[]): BatchPlan {
-  const orders = guns.map(({ id, state }): PlannedOrder => {
-    const gun = state.get();
+/** `states` are those of `serials`, in the same order. */
+export function planFromStates(
+  action: BatchAction,
+  serials: readonly string[],
+  states: readonly GunState[],
+): BatchPlan {
+  const orders = serials.flatMap((id, index): PlannedOrder | [] => {
+    const gun = states[index];
+    if (!gun || (action.kind === "each" && !action.setpoints[id])) return [];
     const wanted = changeFor(action, id, gun);
     const omission = typeof wanted === "string" ? wanted : null;
     const change = typeof wanted === "string" ? {} : atGunResolution(wanted);
@@ -81,6 +95,7 @@ export function planBatch(action: BatchAction, guns: readonly Gun[]): BatchPlan 
       before: gun.setpoints,
       change,
       omission,
+      basis: action.kind === "nudge" ? headingFor(gun) : null,
       presetId: presetOf(action)?.id ?? null,
       spraying: gun.link === "live" ? seenSpraying(gun) : null,
       refusal: omission ? null : foreseenRefusal(change, gun),
@@ -88,5 +103,12 @@ export function planBatch(action: BatchAction, guns: readonly Gun[]): BatchPlan 
   });
   return { action, orders };
 }
+
+export const planBatch = (action: BatchAction, guns: readonly Gun[]): BatchPlan =>
+  planFromStates(
+    action,
+    guns.map(({ id }) => id),
+    guns.map(({ state }) => state.get()),
+  );
 
 export const isReady = (order: PlannedOrder): boolean => !order.omission && !order.refusal;

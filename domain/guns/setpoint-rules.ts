@@ -1,6 +1,7 @@
 import {
   type CommandRefusal,
   type GunIdentity,
+  type GunState,
   SETPOINT_DECIMALS,
   SETPOINT_FIELDS,
   SETPOINT_MAXIMA,
@@ -45,3 +46,16 @@ export function limitBrokenBy(
 export function holdsAllOf(held: Setpoints, change: Partial<Setpoints>): boolean {
   return SETPOINT_FIELDS.every((field) => (change[field] ?? held[field]) === held[field]);
 }
+
+/** What `held` has for the fields of `change`. */
+export function sameFieldsOf(
+  held: Partial<Setpoints>,
+  change: Partial<Setpoints>,
+): Partial<Setpoints> {
+  const fields = SETPOINT_FIELDS.filter((field) => change[field] !== undefined);
+  return Object.fromEntries(fields.map((field) => [field, held[field]]));
+}
+
+/** What the gun will hold once it has taken the command on its way. */
+export const headingFor = ({ setpoints, unconfirmed }: GunState): Setpoints | null =>
+  setpoints && { ...setpoints, ...unconfirmed };

@@ -1,19 +1,20 @@
 import { type ReactNode, useState } from "react";
-import { type Nudge, NudgePad } from "@/components/batch/nudge-pad";
+import { NO_NUDGE, type Nudge, NudgePad, nudgeBy } from "@/components/batch/nudge-pad";
 import { SetpointEntry } from "@/components/batch/setpoint-entry";
 import { steppedValue } from "@/components/batch/stepped-value";
 import { type Form, type FormField, numberField, useForm } from "@/components/forms";
 import { useWording } from "@/components/wording";
-import { Segments } from "@/design-system";
+import { MAX_SCALE, Row, Segments, useFontScale } from "@/design-system";
 import type { BatchAction, BatchPlan } from "@/domain/batch/plan";
+import { SETPOINT_FIELDS, type Setpoints } from "@/domain/guns/gun";
 import { asOptional, setpointRule } from "@/domain/input/field-rules";
-import { NO_CHANGE } from "@/screens/batch/use-preview";
 
 const MODES = ["set", "nudge"] as const;
-const SET_FIELDS = ["kV", "mA"] as const;
+/** A tablet's sheet holds two abreast, which leaves the preview in view. */
+const ENTRY_WIDTH = 280;
 
 type Mode = (typeof MODES)[number];
-type SetField = (typeof SET_FIELDS)[number];
+type SetField = keyof Setpoints;
 
 type Adjustment = {
   action: BatchAction;
@@ -34,12 +35,18 @@ const blankField = (field: SetField): FormField<number | null> =>
 /** One value for every gun, or one step from each gun's own. */
 export function useAdjustment(): Adjustment {
   const [mode, setMode] = useState<Mode>("set");
-  const [nudge, setNudge] = useState<Nudge>({ field: "kV", by: 0 });
-  const form = useForm({ kV: blankField("kV"), mA: blankField("mA") });
-  const { kV, mA } = form.values;
+  const [nudge, setNudge] = useState(NO_NUDGE);
+  const wording = useWording();
+  const form = useForm({
+    kV: blankField("kV"),
+    mA: blankField("mA"),
+    powderFlowPct: blankField("powderFlowPct"),
+    airFlowM3h: blankField("airFlowM3h"),
+  });
+  const typed = Object.entries(form.values).filter(([, value]) => value !== null);
   const actions: Record<Mode, BatchAction> = {
-    set: { kind: "set", values: { kV: kV ?? undefined, mA: mA ?? undefined } },
-    nudge: nudge.by === 0 ? NO_CHANGE : { kind: "nudge", ...nudge },
+    set: { kind: "set", values: Object.fromEntries(typed) },
+    nudge: { kind: "nudge", by: nudgeBy(nudge, wording) },
   };
   return {
     action: actions[mode],
@@ -57,11 +64,13 @@ type Props = { adjustment: Adjustment; plan: BatchPlan };
 
 export function AdjustFields({ adjustment, plan }: Props): ReactNode {
   const { form, mode, setMode, nudge, setNudge } = adjustment;
-  const { t } = useWording();
+  const wording = useWording();
+  const { t } = wording;
+  const entry = { flexGrow: 1, flexBasis: ENTRY_WIDTH * useFontScale(MAX_SCALE.pinned) };
 
   function step(field: SetField, direction: -1 | 1): void {
     const held = plan.orders.flatMap(({ before }) => before?.[field] ?? []);
-    form.fill(field, steppedValue(field, direction, form.values[field], held));
+    form.fill(field, steppedValue(field, direction, { typed: form.values[field], held }, wording));
   }
 
   return (
@@ -75,14 +84,17 @@ export function AdjustFields({ adjustment, plan }: Props): ReactNode {
       {mode === "nudge" ? (
         <NudgePad nudge={nudge} onChange={setNudge} />
       ) : (
-        SET_FIELDS.map((field) => (
-          <SetpointEntry
-            key={field}
-            field={field}
-            input={form.field(field)}
-            onStep={(direction) => step(field, direction)}
-          />
-        ))
+        <Row wrap align="flex-start">
+          {SETPOINT_FIELDS.map((field) => (
+            <SetpointEntry
+              key={field}
+              field={field}
+              input={form.field(field)}
+              onStep={(direction) => step(field, direction)}
+              style={entry}
+            />
+          ))}
+        </Row>
       )}
     </>
   );

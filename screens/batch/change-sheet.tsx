@@ -1,5 +1,6 @@
 import { type ReactNode, useRef } from "react";
 import type { ScrollView } from "react-native";
+import { actionText } from "@/components/batch/change-text";
 import { GunLines } from "@/components/batch/gun-lines";
 import { useWording } from "@/components/wording";
 import { useWorkspace } from "@/composition/react";
@@ -11,11 +12,13 @@ import { PresetFooter, PresetList } from "@/screens/batch/preset-list";
 import { ResultsFooter, useResults } from "@/screens/batch/results";
 import { SendFooter } from "@/screens/batch/send-footer";
 import { usePreview } from "@/screens/batch/use-preview";
+import { useGroupRuns } from "@/screens/groups/use-members";
 import { useDiscardQuestion } from "@/screens/hooks/use-discard-question";
 
 export type ChangeStep =
   | { name: "presets" | "adjust" | "results" }
-  | { name: "preview"; action: BatchAction; from: "presets" | "setups" };
+  /** Without `from`, it was opened straight on its action. */
+  | { name: "preview"; action: BatchAction; from?: "presets" | "setups" };
 
 type Props = {
   step: ChangeStep;
@@ -30,7 +33,8 @@ type Stage = { eyebrow?: string; title: string; footer: ReactNode; children?: Re
 
 /** From choosing a change, through its preview, to its results. One sheet stays up all the way. */
 export function ChangeSheet({ step, group, serials, onStep, onSend }: Props): ReactNode {
-  const { t } = useWording();
+  const wording = useWording();
+  const { t, format } = wording;
   const sender = useWorkspace().batches.of(group.id);
   const mayDiscard = useDiscardQuestion();
   const scroller = useRef<ScrollView>(null);
@@ -38,6 +42,7 @@ export function ChangeSheet({ step, group, serials, onStep, onSend }: Props): Re
   const preview = usePreview(
     step.name === "preview" ? step.action : adjustment.action,
     step.name === "preview" || step.name === "adjust" ? serials : [],
+    useGroupRuns(group).others,
   );
   const results = useResults(sender, step.name === "results");
   const guns = t("runs.guns", { count: serials.length });
@@ -73,13 +78,20 @@ export function ChangeSheet({ step, group, serials, onStep, onSend }: Props): Re
           ),
         };
       case "preview": {
-        const back = (): void => go({ name: step.from });
+        const { action, from } = step;
+        const back = (): void => go(from ? { name: from } : null);
+        const preset = presetOf(action);
+        const kind = t(action.kind === "setup" ? "batch.setups.one" : "groups.board.recipe");
         return {
-          eyebrow: t(step.action.kind === "setup" ? "batch.setups.one" : "groups.board.recipe"),
-          title: presetOf(step.action)?.name ?? "",
+          eyebrow: preset ? kind : t("runs.guns", { count: preview.lines.length }),
+          title: preset?.name ?? actionText(action, wording),
           footer: (
             <SendFooter preview={preview} onSend={send}>
-              <ActionButton variant="outline" label={t("common.back")} onPress={back} />
+              <ActionButton
+                variant="outline"
+                label={t(from ? "common.back" : "common.cancel")}
+                onPress={back}
+              />
             </SendFooter>
           ),
         };
@@ -87,7 +99,7 @@ export function ChangeSheet({ step, group, serials, onStep, onSend }: Props): Re
       case "adjust":
         return {
           eyebrow: guns,
-          title: t("groups.board.adjust"),
+          title: t("groups.board.adjust", { current: format.unit("current") }),
           footer: <SendFooter preview={preview} explains={adjustment.refused} onSend={send} />,
           children: <AdjustFields adjustment={adjustment} plan={preview.plan} />,
         };
@@ -95,7 +107,7 @@ export function ChangeSheet({ step, group, serials, onStep, onSend }: Props): Re
         return {
           eyebrow: results?.eyebrow,
           title: results?.title ?? "",
-          footer: results && <ResultsFooter sender={sender} batch={results.batch} onDone={close} />,
+          footer: results && <ResultsFooter sender={sender} results={results} onDone={close} />,
         };
     }
   }

@@ -38,14 +38,13 @@ export function SetupsSheet({ group, onPick, onClose }: Props): ReactNode {
   const { busy, attempt } = useAttempt();
   const { askAndDelete } = useDeletion();
   const nameOf = useGunNames();
-  const guns = useGuns(group.serials);
-  useGunStates(guns, sameLinkAndSetpoints);
+  const held = useGunStates(useGuns(group.serials), sameLinkAndSetpoints).map(heldNow);
   const setups = useSetupsOf(group.id);
   // A badge shows only the name, so a setup may not share one with a recipe.
   const taken = [...setups, ...useSignal(workspace.recipes)].map(({ name }) => name);
   const form = useForm({ name: textField(nameRule(taken), "") });
-  const absent = guns.filter((gun) => !heldNow(gun)).map((gun) => nameOf(gun.id));
-  const noneConnected = absent.length === guns.length;
+  const absent = group.serials.filter((_, index) => !held[index]).map(nameOf);
+  const noneConnected = absent.length === held.length;
 
   async function store(name: string, id?: string): Promise<boolean> {
     const saved = await attempt(() => workspace.saveSetup({ id, name, groupId: group.id }));

@@ -35,13 +35,18 @@ export function SelectButton({ selection, iconOnly, grow }: SelectProps): ReactN
 }
 
 export function BoardFooter({ run, selection, tight, ...on }: Props): ReactNode {
-  const { t } = useWording();
+  const { t, format } = useWording();
   const stacked = useWindowDimensions().width < ONE_ROW_FROM;
   const count = selection.ids?.length;
   const change = { variant: "outline", disabled: count === 0 } as const;
   const changing: ActionButtonProps[] = [
     { ...change, icon: "palette", label: t("groups.board.recipe"), onPress: on.onRecipe },
-    { ...change, icon: "bolt", label: t("groups.board.adjust"), onPress: on.onAdjust },
+    {
+      ...change,
+      icon: "bolt",
+      label: t("groups.board.adjust", { current: format.unit("current") }),
+      onPress: on.onAdjust,
+    },
   ];
   const start: ActionButtonProps = {
     label: count ? t("groups.board.startSome", { count }) : t("runs.start"),

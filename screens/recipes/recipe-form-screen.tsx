@@ -14,14 +14,14 @@ import { type ScreenProps, useAppNavigation } from "@/screens/routes";
 export function RecipeFormScreen({ route }: ScreenProps<"RecipeForm">): ReactNode {
   const { t } = useWording();
   const navigation = useAppNavigation();
-  const { recipes } = useWorkspace();
+  const { recipes, presets } = useWorkspace();
   const { askAndDelete } = useDeletion();
   const toast = useToaster();
   const { busy, attempt } = useAttempt();
   // As they were on opening, so that a saved recipe does not clash with its own name on the way out.
-  const [all] = useState(recipes.get);
-  const stored = all.find(({ id }) => id === route.params?.recipeId);
-  const form = useForm(recipeFields(stored, all));
+  const [book] = useState(presets.get);
+  const stored = book.recipes.find(({ id }) => id === route.params?.recipeId);
+  const form = useForm(recipeFields(stored, book));
   const leave = useLeaveGuard(form.dirty);
 
   async function save(): Promise<void> {

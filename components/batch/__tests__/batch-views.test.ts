@@ -9,6 +9,7 @@ import { createWording } from "@/components/wording/wording";
 const wording = createWording({ locale: "en-GB", unitSystem: "metric" });
 const before = { kV: 70, mA: 0.08, powderFlowPct: 45, airFlowM3h: 4 };
 const nameOf = (id) => id;
+const guns = { nameOf, otherRuns: [] };
 const spaced = (text) => text.replaceAll("\u00a0", " ");
 const said = (lines) =>
   lines.map((one) => spaced([one.name, one.verdict, ...one.details].join("|")));
@@ -29,7 +30,7 @@ it("previews who is spraying, who may be, and what will be refused", () => {
     order("B", { spraying: false, refusal }),
     order("C", { spraying: null }),
   ];
-  const view = previewView({ orders }, nameOf, wording);
+  const view = previewView({ orders }, guns, wording);
   expect(said(view.lines)).toEqual([
     "A|Spraying|70 → 90 kV",
     "B|Will not apply|Its maximum is 80 kV|70 → 90 kV",
@@ -39,14 +40,14 @@ it("previews who is spraying, who may be, and what will be refused", () => {
     summary: "1 spraying now · 1 will not apply",
     sendLabel: "Apply to 2 guns",
   });
-  expect(previewView({ orders: [orders[1]] }, nameOf, wording).canSend).toBe(false);
+  expect(previewView({ orders: [orders[1]] }, guns, wording).canSend).toBe(false);
 });
 
 it("lists failures first, and says what a gun holds after a late change", () => {
   const result = (serial, outcome) => ({ serial, before, change: { kV: 75 }, outcome });
   const noEcho = { status: "notApplied", reason: "noEcho" };
   const batch = {
-    action: { kind: "nudge", field: "kV", by: 5 },
+    action: { kind: "nudge", by: { kV: 5 } },
     results: [
       result("A", { status: "applied" }),
       result("B", null),
@@ -73,7 +74,7 @@ it("sums a setup up by the guns that are still members", () => {
 });
 
 it("steps from the guns' median, then from the field, within the limits", () => {
-  expect(steppedValue("kV", 1, null, [90, 60, 70])).toBe(71);
-  expect(steppedValue("mA", -1, 0.085, [])).toBe(0.08);
-  expect(steppedValue("kV", 1, 100, [])).toBe(100);
+  expect(steppedValue("kV", 1, { typed: null, held: [90, 60, 70] }, wording)).toBe(71);
+  expect(steppedValue("mA", -1, { typed: 0.085, held: [] }, wording)).toBe(0.08);
+  expect(steppedValue("kV", 1, { typed: 100, held: [] }, wording)).toBe(100);
 });

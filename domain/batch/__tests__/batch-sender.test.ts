@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { countResults, missedChange } from "@/domain/batch/batch";
+import { canRestore, countResults, missedChange } from "@/domain/batch/batch";
 import { planBatch } from "@/domain/batch/plan";
 import { presetHeld } from "@/domain/catalogue/presets";
 import { createVirtualShop } from "@/test-support/virtual-shop";
@@ -12,7 +12,7 @@ const RECOAT = {
   powderFlowPct: 40,
   airFlowM3h: 4,
 };
-const nudgeKV = (by) => ({ kind: "nudge", field: "kV", by });
+const nudgeKV = (by) => ({ kind: "nudge", by: { kV: by } });
 const setTo = (values) => ({ kind: "set", values });
 
 async function openBooth(guns = [{ serial: "A" }, { serial: "B", setpoints: { kV: 72 } }]) {
@@ -34,6 +34,7 @@ async function openBooth(guns = [{ serial: "A" }, { serial: "B", setpoints: { kV
       await shop.clock.play(waitMs);
     },
     held: (field = "kV") => ids.map((id) => shop.booth.gun(id).setpoints()[field]),
+    restorable: () => canRestore(sender.get(), (id) => fleet.gun(id).state.get().setpoints),
     answers: () =>
       sender.get().results.map((one) => one.omission ?? one.outcome?.reason ?? one.outcome?.status),
   };
@@ -43,7 +44,21 @@ describe("planning", () => {
   it("keeps each gun's offset in a nudge, as absolute values without float noise", async () => {
     const { plan } = await openBooth();
     expect(plan(nudgeKV(5)).orders.map((one) => one.change)).toEqual([{ kV: 65 }, { kV: 77 }]);
-    expect(plan({ kind: "nudge", field: "mA", by: 0.011 }).orders[0].change).toEqual({ mA: 0.071 });
+    expect(plan({ kind: "nudge", by: { mA: 0.011 } }).orders[0].change).toEqual({ mA: 0.071 });
+  });
+
+  it("nudges several setpoints at once, and leaves the others out", async () => {
+    const { plan } = await openBooth();
+    const { orders } = plan({ kind: "nudge", by: { kV: 5, mA: 0, airFlowM3h: -0.1 } });
+    expect(orders[1].change).toEqual({ kV: 77, airFlowM3h: 3.9 });
+  });
+
+  it("sends each gun its own values, and passes over a gun that has none", async () => {
+    const { send, held, answers } = await openBooth(["A", "B", "C"].map((serial) => ({ serial })));
+    const setpoints = { A: { powderFlowPct: 41 }, C: { powderFlowPct: 52 } };
+    await send({ kind: "each", label: "Equal flow", setpoints });
+    expect(held("powderFlowPct")).toEqual([41, 45, 52]);
+    expect(answers()).toEqual(["applied", "applied"]);
   });
 
   it("foresees each refusal, clamps nothing and sends nothing", async () => {
@@ -187,7 +202,7 @@ describe("Retry failed", () => {
 
 describe("Restore previous", () => {
   it("also takes back a change that landed after Not applied", async () => {
-    const { booth, send, sender, clock, held, answers } = await openBooth();
+    const { booth, send, sender, clock, held, answers, restorable } = await openBooth();
     booth.gun("A").set({ echo: "lost" });
     await send({ kind: "recipe", recipe: RECOAT });
     expect([answers(), held()]).toEqual([
@@ -200,7 +215,7 @@ describe("Restore previous", () => {
       [60, 72],
       [0.06, 0.06],
     ]);
-    expect(sender.canRestore()).toBe(false);
+    expect(restorable()).toBe(false);
   });
 
   it("puts back only its own fields, and leaves a gun that was changed since", async () => {
@@ -217,12 +232,59 @@ describe("Restore previous", () => {
     expect(answers()).toEqual(["applied", "changedSince"]);
   });
 
+  it("is not retried on a gun that was turned by hand after it failed", async () => {
+    const { booth, send, sender, clock, held } = await openBooth();
+    await send(setTo({ kV: 80 }));
+    for (const gun of booth.guns()) gun.set({ echo: "never" });
+    sender.restorePrevious();
+    await clock.play(5000);
+    for (const gun of booth.guns()) gun.set({ echo: "always" });
+    booth.gun("A").changeAtGun({ kV: 33 });
+    sender.retryFailed();
+    await clock.play(500);
+    expect(held()).toEqual([33, 72]);
+  });
+
+  it("is retried on a gun that comes back with the change that it took unheard", async () => {
+    const { booth, send, sender, clock, held } = await openBooth();
+    booth.gun("A").set({ echo: "lost" });
+    await send(setTo({ kV: 80 }), 500);
+    booth.gun("A").set({ powered: false, echo: "always" });
+    await clock.play(0);
+    sender.restorePrevious();
+    await clock.play(500);
+    booth.gun("A").set({ powered: true });
+    await clock.play(60_000);
+    sender.retryFailed();
+    await clock.play(500);
+    expect(held()).toEqual([60, 72]);
+  });
+
+  it("outlasts batches that change nothing, and no other", async () => {
+    const { send, sender, clock, held } = await openBooth();
+    await send(setTo({ kV: 80 }));
+    await send(setTo({ kV: 80 }));
+    await send(setTo({ powderFlowPct: 45 }));
+    sender.restorePrevious();
+    await clock.play(500);
+    expect(held()).toEqual([60, 72]);
+
+    await send(setTo({ mA: 0.02 }));
+    await send(setTo({ kV: 72 }));
+    sender.restorePrevious();
+    await clock.play(500);
+    expect([held(), held("mA")]).toEqual([
+      [60, 72],
+      [0.02, 0.02],
+    ]);
+  });
+
   it("is not offered when no gun can have changed", async () => {
-    const { booth, send, sender } = await openBooth();
+    const { booth, send, restorable } = await openBooth();
     booth.gun("A").set({ powered: false });
     booth.gun("B").set({ echo: "refuse" });
     await send(nudgeKV(5));
-    expect(sender.canRestore()).toBe(false);
+    expect(restorable()).toBe(false);
   });
 
   it("takes over from a command still in flight", async () => {
