@@ -1,57 +1,53 @@
 import { commandRefusalText } from "@/components/guns/outcome-view";
 import { setpointsText } from "@/components/guns/setpoints-text";
-import type { Miss } from "@/components/live/tuner";
+import { changeOf, type Miss } from "@/components/live/misses";
 import type { Wording } from "@/components/wording";
 import type { IconId, Tone } from "@/design-system";
-import { type GunState, hasLink, SETPOINT_FIELDS, type Setpoints } from "@/domain/guns/gun";
-import { holdsAllOf } from "@/domain/guns/setpoint-rules";
+import type { Setpoints } from "@/domain/guns/gun";
+import { sameFieldsOf } from "@/domain/guns/setpoint-rules";
 
-type MissView = {
-  banner: { title: string; message: string; icon: IconId; tone: Tone };
-  canRetry: boolean;
-};
+type MissesView = { title: string; message: string; icon: IconId; tone: Tone };
 
-function sameFieldsOf(held: Setpoints, change: Partial<Setpoints>): Partial<Setpoints> {
-  const fields = SETPOINT_FIELDS.filter((field) => change[field] !== undefined);
-  return Object.fromEntries(fields.map((field) => [field, held[field]]));
-}
+/** Leave `held` blank for words that cannot follow the gun, since its read-back may still be on its way. */
+type GunNow = { linked: boolean; held: Setpoints | null };
 
-function reasonText(cause: Miss["cause"], wording: Wording): string {
+function reasonText(cause: Miss["cause"], linked: boolean, wording: Wording): string {
   if (cause.reason === "tooLate") return wording.t("live.miss.tooLate");
-  if (cause.reason !== "aboveMaximum") return commandRefusalText(cause, wording);
+  if (cause.reason !== "aboveMaximum") return commandRefusalText(cause, wording, linked);
   // After a recipe's name, "its maximum" would read as the recipe's.
   const maximum = setpointsText({ [cause.field]: cause.maximum }, wording);
   return wording.t("live.miss.aboveMaximum", { maximum });
 }
 
 /** What was asked, why it failed, and what the gun holds now. */
-export function missView(
-  { change, recipeName, cause }: Miss,
-  { link, setpoints }: Pick<GunState, "link" | "setpoints">,
+export function missesView(
+  misses: readonly Miss[],
+  { linked, held }: GunNow,
   wording: Wording,
-): MissView {
+): MissesView {
   const { t } = wording;
-  const linked = hasLink(link);
-  const held = setpoints ? setpointsText(sameFieldsOf(setpoints, change), wording) : "";
-
-  // Only the echo may have been lost, which the read-back then shows.
-  if (linked && setpoints && holdsAllOf(setpoints, change)) {
-    const words = { title: t("live.miss.landed"), message: t("live.miss.landedBody", { held }) };
-    return { banner: { ...words, icon: "history", tone: "powder" }, canRetry: false };
+  const standing = misses.filter(({ fate }) => fate !== "landed");
+  if (standing.length === 0) {
+    const message = t("live.miss.landedBody", { held: setpointsText(changeOf(misses), wording) });
+    return { title: t("live.miss.landed"), message, icon: "history", tone: "powder" };
   }
 
-  const sentence = t("live.miss.sentence", {
-    asked: recipeName ?? setpointsText(change, wording),
-    reason: reasonText(cause, wording),
-  });
-  const holding = held && t(linked ? "live.miss.holds" : "live.miss.lastHeld", { held });
+  const sentences = standing.map(({ change, recipe, cause }) =>
+    t("live.miss.sentence", {
+      asked: recipe?.name ?? setpointsText(change, wording),
+      reason: reasonText(cause, linked, wording),
+    }),
+  );
+  const holding = held
+    ? t(linked ? "live.miss.holds" : "live.miss.lastHeld", {
+        held: setpointsText(sameFieldsOf(held, changeOf(standing)), wording),
+      })
+    : [];
+  const moot = standing.every(({ fate }) => fate === "moot");
   return {
-    banner: {
-      title: t("devices.outcome.notApplied"),
-      message: `${sentence} ${holding}`.trim(),
-      icon: "error",
-      tone: "loss",
-    },
-    canRetry: linked && cause.reason !== "aboveMaximum",
+    title: t(moot ? "live.miss.unanswered" : "devices.outcome.notApplied"),
+    message: [...sentences, holding].flat().join(" "),
+    icon: "error",
+    tone: "loss",
   };
 }

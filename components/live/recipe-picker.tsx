@@ -20,7 +20,10 @@ export function RecipePicker({ gun, book, onApply, onOpenRecipes }: Props): Reac
   const { t } = wording;
   const held = useSignalPart(gun.state, (state) => state.setpoints);
   const linked = useSignalPart(gun.state, (state) => hasLink(state.link));
+  const sending = useSignalPart(gun.state, (state) => state.unconfirmed !== null);
   const badge = recipeBadgeView(book, gun.id, held, wording);
+  // A picker ignores its present choice, and the recipe that the gun is leaving must be one to pick.
+  const changing = sending && Boolean(badge?.presetId);
   const toRecipes = {
     variant: "outline",
     label: t("recipes.title"),
@@ -36,9 +39,11 @@ export function RecipePicker({ gun, book, onApply, onOpenRecipes }: Props): Reac
         icon="palette"
         label={t("live.recipe.label")}
         doneLabel={t("live.recipe.apply")}
-        placeholder={badge?.mark.label ?? t("live.recipe.choose")}
+        placeholder={
+          changing ? t("live.recipe.changing") : (badge?.mark.label ?? t("live.recipe.choose"))
+        }
         options={book.recipes.map(({ id, name }) => ({ value: id, label: name }))}
-        value={badge?.presetId ?? null}
+        value={changing ? null : (badge?.presetId ?? null)}
         disabled={!linked}
         onChange={(id) => {
           const recipe = book.recipes.find((one) => one.id === id);

@@ -1,16 +1,17 @@
 import { type ReactNode, useState } from "react";
 import { numberField } from "@/components/forms";
-import { setpointView, stepFrom, TUNING_STEPS } from "@/components/live/setpoint-view";
-import type { TunedField, Tuner } from "@/components/live/tuner";
+import { stepFrom, stepOf } from "@/components/guns/setpoint-steps";
+import { setpointView } from "@/components/live/setpoint-view";
+import type { Tuner } from "@/components/live/tuner";
 import { joinFigure, useWording } from "@/components/wording";
 import { useSignal, useSignalPart } from "@/core/react/use-signal";
 import { Panel, StatusMark, Stepper, ValueSlider } from "@/design-system";
-import type { Gun } from "@/domain/guns/gun";
+import type { Gun, Setpoints } from "@/domain/guns/gun";
 import { setpointRule } from "@/domain/input/field-rules";
 import type { Verdict } from "@/domain/input/parse-number";
 
 type Props = {
-  field: TunedField;
+  field: keyof Setpoints;
   gun: Gun;
   tuner: Tuner;
   unsent: boolean;
@@ -30,15 +31,20 @@ export function SetpointControl({ field, gun, tuner, unsent, onUnsent }: Props):
   const [refusal, setRefusal] = useState<{ text: string; over: number | null } | null>(null);
   if (refusal && refusal.over !== view.value) setRefusal(null);
 
-  function take(verdict: Verdict<number, string>): boolean {
+  function take(verdict: Verdict<number, string>): void {
     setRefusal(verdict.ok ? null : { text: verdict.refusal, over: tuner.target(field) });
     if (verdict.ok) tuner.set(field, verdict.value);
-    return verdict.ok;
+  }
+
+  function commit(text: string): string | null {
+    const verdict = input.read(text, wording);
+    if (verdict.ok) take(verdict);
+    return verdict.ok ? null : verdict.refusal;
   }
 
   function step(direction: -1 | 1): void {
     const from = tuner.target(field);
-    if (from !== null) take(input.check(stepFrom(field, from, direction), wording));
+    if (from !== null) take(input.check(stepFrom(field, from, direction, wording), wording));
   }
 
   return (
@@ -61,7 +67,7 @@ export function SetpointControl({ field, gun, tuner, unsent, onUnsent }: Props):
         decreaseLabel={t("live.setpoint.lower", { name })}
         increaseLabel={t("live.setpoint.raise", { name })}
         disabled={view.disabled}
-        error={refusal?.text}
+        stepError={refusal?.text}
         onUnsent={onUnsent}
         unsentWords={{
           note: t("live.setpoint.unsent", {
@@ -71,18 +77,21 @@ export function SetpointControl({ field, gun, tuner, unsent, onUnsent }: Props):
           discard: t("live.setpoint.discard"),
         }}
         onStep={step}
-        onCommit={(text) => take(input.read(text, wording))}
+        onCommit={commit}
       />
-      <ValueSlider
-        label={t("live.setpoint.slider", { name })}
-        min={rule.min}
-        max={rule.max}
-        step={TUNING_STEPS[field]}
-        value={view.value ?? rule.min}
-        valueText={joinFigure(view.figure)}
-        disabled={view.disabled || unsent}
-        onChange={(value) => take({ ok: true, value })}
-      />
+      {/* Guns run on a tenth of the range of air, which no thumb could slide to. */}
+      {field !== "airFlowM3h" && (
+        <ValueSlider
+          label={t("live.setpoint.slider", { name })}
+          min={rule.min}
+          max={rule.max}
+          step={stepOf(field, wording)}
+          value={view.value ?? rule.min}
+          valueText={joinFigure(view.figure)}
+          disabled={view.disabled || unsent}
+          onChange={(value) => take({ ok: true, value })}
+        />
+      )}
     </Panel>
   );
 }

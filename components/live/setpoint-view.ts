@@ -1,17 +1,13 @@
-import type { TunedField } from "@/components/live/tuner";
 import type { Figure, Wording } from "@/components/wording";
-import { type GunState, hasLink } from "@/domain/guns/gun";
+import { type GunState, hasLink, type Setpoints } from "@/domain/guns/gun";
 import { MEASURE_KINDS, SETPOINT_KINDS } from "@/domain/units/quantities";
-import { denoised } from "@/domain/units/rounding";
 
-export const TUNING_STEPS: Record<TunedField, number> = { kV: 1, mA: 0.001 };
-
-/** The next whole step in that direction: 70.5 kV goes up to 71 and down to 70. */
-export function stepFrom(field: TunedField, value: number, direction: -1 | 1): number {
-  const steps = denoised(value / TUNING_STEPS[field]);
-  const next = direction > 0 ? Math.floor(steps) + 1 : Math.ceil(steps) - 1;
-  return denoised(next * TUNING_STEPS[field]);
-}
+const MEASURED_AS = {
+  kV: "kV",
+  mA: "mA",
+  powderFlowPct: "powderGs",
+  airFlowM3h: "airM3h",
+} as const;
 
 type SetpointView = {
   name: string;
@@ -26,7 +22,7 @@ type SetpointView = {
 };
 
 export function setpointView(
-  field: TunedField,
+  field: keyof Setpoints,
   state: GunState,
   waiting: number | undefined,
   { t, format }: Wording,
@@ -34,9 +30,10 @@ export function setpointView(
   const asked = waiting ?? state.unconfirmed?.[field];
   const value = asked ?? state.setpoints?.[field] ?? null;
   const stale = state.link !== "live";
+  const measure = MEASURED_AS[field];
   const reading =
     state.reading &&
-    format.amount(MEASURE_KINDS[field], state.reading[field], field === "kV" ? 0 : undefined);
+    format.amount(MEASURE_KINDS[measure], state.reading[measure], field === "kV" ? 0 : undefined);
   return {
     name: t(`devices.setpoint.${field}`),
     value,

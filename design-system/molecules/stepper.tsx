@@ -13,7 +13,6 @@ import { FACE, FIGURE, MAX_SCALE, SIZE, SPACE } from "@/design-system/tokens";
 /** As large as fits between the buttons on a small phone, so the system's text size leaves it alone. */
 const FONT_SIZE = 38;
 const DIGIT_WIDTH = FONT_SIZE * 0.62;
-const LONGEST_ENTRY = 12;
 
 type Props = {
   /** Names the typed value for assistive technology. */
@@ -23,18 +22,19 @@ type Props = {
   decreaseLabel: string;
   increaseLabel: string;
   onStep: (direction: -1 | 1) => void;
-  /** Called on Done or Send, never on leaving the field. False refuses the text, which stays for correction. */
-  onCommit: (text: string) => boolean;
+  /** Called on Done or Send, never on leaving the field. Returns why the text is refused, if it is. */
+  onCommit: (text: string) => string | null;
   /** Told whether typed text is waiting to be sent. */
   onUnsent: (unsent: boolean) => void;
   /** Shown while it waits. */
   unsentWords: { note: string; send: string; discard: string };
-  error?: string | null;
+  /** Why the last step was refused. */
+  stepError?: string;
   disabled?: boolean;
 };
 
-/** A refused draft is shown only as long as the value that it was to replace. */
-type Draft = { text: string; refusedOver?: string };
+/** Refused text stays, struck through, until it is corrected or cancelled. */
+type Draft = { text: string; refusal?: string };
 
 export function Stepper({
   label,
@@ -46,23 +46,25 @@ export function Stepper({
   onCommit,
   onUnsent,
   unsentWords,
-  error,
+  stepError,
   disabled,
 }: Props): ReactNode {
-  const color = useInk(disabled ? "muted" : "ink");
   const scheme = useScheme();
   const [draft, setDraft] = useState<Draft | null>(null);
-  if (draft?.refusedOver !== undefined && draft.refusedOver !== value) setDraft(null);
+  const color = useInk(draft?.refusal ? "loss" : disabled ? "muted" : "ink");
+  const error = draft ? draft.refusal : stepError;
   const text = draft?.text ?? value;
-  const unsent = draft !== null && draft.refusedOver === undefined;
+  const unsent = draft !== null;
 
   const settle = (next: Draft | null): void => {
     setDraft(next);
-    onUnsent(false);
+    onUnsent(next !== null);
     Keyboard.dismiss();
   };
   const commit = (): void => {
-    if (unsent && !disabled) settle(onCommit(text) ? null : { text, refusedOver: value });
+    if (!unsent || disabled) return;
+    const refusal = onCommit(text);
+    settle(refusal === null ? null : { text, refusal });
   };
   const stepButton = (direction: -1 | 1): ReactNode => (
     <IconButton
@@ -72,10 +74,7 @@ export function Stepper({
       icon={direction < 0 ? "remove" : "add"}
       label={direction < 0 ? decreaseLabel : increaseLabel}
       disabled={disabled || unsent}
-      onPress={() => {
-        setDraft(null);
-        onStep(direction);
-      }}
+      onPress={() => onStep(direction)}
     />
   );
 
@@ -99,11 +98,10 @@ export function Stepper({
             inputMode="decimal"
             enterKeyHint="done"
             keyboardAppearance={scheme}
-            maxLength={LONGEST_ENTRY}
             allowFontScaling={false}
             style={[
               styles.value,
-              draft && styles.unsent,
+              draft && (error ? styles.refused : styles.unsent),
               { color, width: Math.max(text.length, 2.1) * DIGIT_WIDTH },
             ]}
           />
@@ -155,5 +153,6 @@ const styles = StyleSheet.create({
     textAlign: "right",
   },
   unsent: { textDecorationLine: "underline" },
+  refused: { textDecorationLine: "line-through" },
   unit: { fontFamily: FACE.heavy, fontSize: FIGURE.large.unit },
 });

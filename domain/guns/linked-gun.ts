@@ -1,5 +1,6 @@
-import type { TimeSource } from "@/core/clock";
+import { repeatEvery, type TimeSource } from "@/core/clock";
 import { type Cancel, createEmitter, createSignal } from "@/core/signal";
+import { ECHO_WAIT_MS } from "@/domain/guns/command-machine";
 import { createCommander } from "@/domain/guns/commander";
 import type { Gun, GunState, Reading, Setpoints } from "@/domain/guns/gun";
 import { createReadingTrail } from "@/domain/guns/reading-trail";
@@ -32,6 +33,7 @@ export function createLinkedGun(id: string, clock: TimeSource): LinkedGun {
   let channel: GunChannel | null = null;
   let reportLoss = (): void => {};
   let stopWatching: Cancel = () => {};
+  let stopAsking: Cancel = () => {};
   let lastReadingAt = 0;
   let unanswered = 0;
 
@@ -43,10 +45,17 @@ export function createLinkedGun(id: string, clock: TimeSource): LinkedGun {
     }
   }
 
+  // The radio that lost the echo may lose the answer too, and the old setpoints would stay on show.
+  function askUntilAnswered(): void {
+    stopAsking();
+    stopAsking = repeatEvery(clock, ECHO_WAIT_MS, () => channel?.readBack());
+    channel?.readBack();
+  }
+
   const commander = createCommander({
     clock,
     write: (command) => channel?.command(command),
-    readBack: () => channel?.readBack(),
+    readBack: askUntilAnswered,
     showUnconfirmed: (unconfirmed) => show({ unconfirmed }),
   });
 
@@ -90,6 +99,7 @@ export function createLinkedGun(id: string, clock: TimeSource): LinkedGun {
 
   function onSetpoints(setpoints: Setpoints): void {
     unanswered = 0;
+    stopAsking();
     const held = state.get().setpoints;
     if (!held || !holdsAllOf(held, setpoints)) show({ setpoints });
   }
@@ -97,6 +107,7 @@ export function createLinkedGun(id: string, clock: TimeSource): LinkedGun {
   async function release(): Promise<void> {
     const closing = channel?.close();
     channel = null;
+    stopAsking();
     stopWatching();
     show({ link: "offline" });
     commander.onLinkLost();

@@ -7,6 +7,7 @@ export const live = {
   recipe: {
     label: "Recipe",
     choose: "Choose a recipe",
+    changing: "Waiting for the gun",
     apply: "Apply",
     applied: "{{name}} applied",
   },
@@ -48,6 +49,7 @@ export const live = {
     holds: "The gun holds {{held}}.",
     lastHeld: "It last held {{held}}.",
     elsewhere: "{{title}} on {{name}}. {{message}}",
+    unanswered: "The gun did not answer",
     landed: "Applied, but not in time",
     landedBody: "The gun did not confirm at first, and now reports {{held}}.",
     dismiss: "Dismiss",

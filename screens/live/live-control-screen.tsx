@@ -6,13 +6,11 @@ import { MissBanner } from "@/components/live/miss-banner";
 import { PracticePanel } from "@/components/live/practice-panel";
 import { RecipePicker } from "@/components/live/recipe-picker";
 import { SetpointControl } from "@/components/live/setpoint-control";
-import { TUNED_FIELDS } from "@/components/live/tuner";
 import { useWording } from "@/components/wording";
 import { useServices, useWorkspace } from "@/composition/react";
 import { useSignal, useSignalPart } from "@/core/react/use-signal";
 import { Column, EmptyState, Page, TwoPane, useWindowClass } from "@/design-system";
-import type { Recipe } from "@/domain/catalogue/entries";
-import { atGunResolution } from "@/domain/guns/setpoint-rules";
+import type { Setpoints } from "@/domain/guns/gun";
 import { RadioNotices } from "@/screens/devices/radio-notices";
 import { AllFlowWarnings } from "@/screens/flow/flow-warning";
 import { useLeaveGuard } from "@/screens/hooks/use-leave-guard";
@@ -35,19 +33,27 @@ function GunPage({ serial }: { serial: string }): ReactNode {
   const book = useSignal(presets);
   const gun = fleet.gun(serial);
   const tuner = useTuner(gun);
-  const [unsent, setUnsent] = useState({ kV: false, mA: false });
-  useLeaveGuard(unsent.kV || unsent.mA);
-  const windowClass = useWindowClass();
-  const upright = windowClass === "tablet";
-  const wide = windowClass === "wide";
-  const practicePanel = practice && <PracticePanel practice={practice} serial={serial} />;
+  const [unsent, setUnsent] = useState<Partial<Record<keyof Setpoints, boolean>>>({});
+  useLeaveGuard(Object.values(unsent).includes(true));
+  const upright = useWindowClass() === "tablet";
   const back = { label: t("common.back"), onPress: navigation.goBack };
   useFocusEffect(useCallback(() => fleet.focus([serial]), [fleet, serial]));
 
-  function applyRecipe(recipe: Recipe): void {
-    presets.prefer([serial], recipe.id);
-    tuner.apply({ change: atGunResolution(recipe), recipeName: recipe.name });
-  }
+  const controls = (fields: readonly (keyof Setpoints)[]): ReactNode => (
+    <Column style={upright && { flexDirection: "row" }}>
+      {fields.map((field) => (
+        <Column key={field} grow={upright}>
+          <SetpointControl
+            field={field}
+            gun={gun}
+            tuner={tuner}
+            unsent={unsent[field] === true}
+            onUnsent={(waits) => setUnsent((all) => ({ ...all, [field]: waits }))}
+          />
+        </Column>
+      ))}
+    </Column>
+  );
 
   if (name === undefined) {
     return (
@@ -64,7 +70,7 @@ function GunPage({ serial }: { serial: string }): ReactNode {
       footer={
         <>
           <AllFlowWarnings />
-          <MissBanner gun={gun} tuner={tuner} />
+          <MissBanner gun={gun} tuner={tuner} recipes={book.recipes} />
           <SessionButtons serial={serial} />
         </>
       }
@@ -79,28 +85,20 @@ function GunPage({ serial }: { serial: string }): ReactNode {
             <RecipePicker
               gun={gun}
               book={book}
-              onApply={applyRecipe}
+              onApply={tuner.applyRecipe}
               onOpenRecipes={() => navigation.navigate("Recipes")}
             />
-            <Column style={upright && { flexDirection: "row" }}>
-              {TUNED_FIELDS.map((field) => (
-                <Column key={field} grow={upright}>
-                  <SetpointControl
-                    field={field}
-                    gun={gun}
-                    tuner={tuner}
-                    unsent={unsent[field]}
-                    onUnsent={(waits) => setUnsent((all) => ({ ...all, [field]: waits }))}
-                  />
-                </Column>
-              ))}
-            </Column>
-            {wide && practicePanel}
+            {controls(["kV", "mA"])}
+            {controls(["powderFlowPct", "airFlowM3h"])}
           </>
         }
-        second={<LiveMeasures gun={gun} clock={clock} />}
+        second={
+          <>
+            <LiveMeasures gun={gun} clock={clock} />
+            {practice && <PracticePanel practice={practice} serial={serial} />}
+          </>
+        }
       />
-      {!wide && practicePanel}
     </Page>
   );
 }

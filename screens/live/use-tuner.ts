@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
-import { missView } from "@/components/live/miss-view";
+import { missesView } from "@/components/live/miss-view";
 import { createTuner, type Tuner } from "@/components/live/tuner";
 import { useWording } from "@/components/wording";
 import { useDeviceFeatures, useServices, useWorkspace } from "@/composition/react";
@@ -12,25 +12,25 @@ export function useTuner(gun: Gun): Tuner {
   const wording = useWording();
   const { t } = wording;
   const { clock } = useServices();
-  const { pairedGuns } = useWorkspace();
+  const { pairedGuns, presets } = useWorkspace();
   const { haptics, foreground } = useDeviceFeatures();
   const navigation = useNavigation();
   const toast = useToaster();
 
   // These listeners stay, since an answer can come after the screen has gone.
   const [tuner] = useState(() => {
-    const made = createTuner(gun, clock);
-    made.onApplied(({ recipeName }) => {
+    const made = createTuner(gun, clock, presets);
+    made.onApplied((recipe) => {
       haptics.confirm();
-      if (recipeName) toast(t("live.recipe.applied", { name: recipeName }));
+      if (recipe) toast(t("live.recipe.applied", { name: recipe.name }));
     });
-    made.miss.watch((miss) => {
-      if (!miss) return;
-      haptics.fail();
+    made.misses.onNews((miss) => {
+      const landed = miss.fate === "landed";
+      if (!landed) haptics.fail();
       if (navigation.isFocused()) return;
-      const { title, message } = missView(miss, gun.state.get(), wording).banner;
+      const { title, message } = missesView([miss], { linked: false, held: null }, wording);
       const name = pairedGuns.find(gun.id)?.name ?? gun.id;
-      toast(t("live.miss.elsewhere", { title, name, message }), "failed");
+      toast(t("live.miss.elsewhere", { title, name, message }), landed ? "done" : "failed");
     });
     return made;
   });

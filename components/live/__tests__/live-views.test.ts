@@ -1,7 +1,8 @@
 import fc from "fast-check";
 import { expect, it } from "vitest";
+import { stepFrom } from "@/components/guns/setpoint-steps";
 import { measureView, secondBySecond } from "@/components/live/measures-view";
-import { setpointView, stepFrom } from "@/components/live/setpoint-view";
+import { setpointView } from "@/components/live/setpoint-view";
 import { createWording } from "@/components/wording";
 
 const wording = createWording({ locale: "en-GB", unitSystem: "metric" });
@@ -27,10 +28,19 @@ it("leaves a gap for exactly the seconds without a reading, whatever the jitter"
 });
 
 it("steps to whole steps without binary noise", () => {
-  expect([stepFrom("kV", 70.5, 1), stepFrom("kV", 70.5, -1)]).toEqual([71, 70]);
+  expect([stepFrom("kV", 70.5, 1, wording), stepFrom("kV", 70.5, -1, wording)]).toEqual([71, 70]);
   for (let microamps = 0; microamps < 200; microamps += 1) {
-    expect(stepFrom("mA", microamps / 1000, 1)).toBe((microamps + 1) / 1000);
-    expect(stepFrom("mA", (microamps + 1) / 1000, -1)).toBe(microamps / 1000);
+    expect(stepFrom("mA", microamps / 1000, 1, wording)).toBe((microamps + 1) / 1000);
+    expect(stepFrom("mA", (microamps + 1) / 1000, -1, wording)).toBe(microamps / 1000);
+  }
+});
+
+it("steps air by a tenth of the unit shown, without ever sticking", () => {
+  const imperial = createWording({ locale: "en-US", unitSystem: "imperial" });
+  let air = 0;
+  for (let tenths = 1; tenths < 290; tenths += 1) {
+    air = stepFrom("airFlowM3h", air, 1, imperial);
+    expect(imperial.format.figure("airFlowSetpoint", air).value).toBe(String(tenths / 10));
   }
 });
 

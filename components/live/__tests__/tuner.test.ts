@@ -1,7 +1,9 @@
 import { afterEach, beforeEach, expect, it, vi } from "vitest";
-import { missView } from "@/components/live/miss-view";
+import { missesView } from "@/components/live/miss-view";
+import { requestToRetry } from "@/components/live/misses";
 import { createTuner } from "@/components/live/tuner";
 import { createWording } from "@/components/wording";
+import { hasLink } from "@/domain/guns/gun";
 import { createVirtualShop } from "@/test-support/virtual-shop";
 
 const wording = createWording({ locale: "en-GB", unitSystem: "metric" });
@@ -15,13 +17,21 @@ async function bench() {
   const shop = await createVirtualShop({ guns: ["A", { serial: "B", maxKV: 65 }], echoMs: 100 });
   function rig(serial) {
     const gun = shop.workspace.fleet.gun(serial);
-    const tuner = createTuner(gun, shop.clock);
+    const tuner = createTuner(gun, shop.clock, shop.workspace.presets);
     const real = shop.booth.gun(serial);
     return {
       tuner,
       real,
       sent: () => real.commands().map(({ change }) => change),
-      told: () => missView(tuner.miss.get(), gun.state.get(), wording),
+      gun,
+      told() {
+        const { link, setpoints: held } = gun.state.get();
+        const misses = tuner.misses.get();
+        return {
+          banner: missesView(misses, { linked: hasLink(link), held }, wording),
+          canRetry: hasLink(link) && requestToRetry(misses, []) !== null,
+        };
+      },
     };
   }
   async function pass(ms) {
@@ -76,7 +86,9 @@ it("sends nothing whose timer stood still, and says so", async () => {
   tuner.flush();
   expect(sent()).toEqual([]);
   expect(tuner.target("kV")).toBe(60);
-  expect(told().banner.message).toMatch(/^80 kV · 0.100 mA: The app was paused/);
+  expect(told().banner.message).toMatch(
+    /^80 kV: The app was paused.* 0.100 mA: The app was paused/,
+  );
 });
 
 it("sends once, at once, when flushed", async () => {
@@ -92,7 +104,7 @@ it("sends once, at once, when flushed", async () => {
 it("lets no earlier step undo a recipe", async () => {
   const { tuner, sent, pass } = await bench();
   tuner.set("kV", 10);
-  tuner.apply({ change: RECIPE, recipeName: "Matte" });
+  tuner.applyRecipe({ ...RECIPE, id: "matte", name: "Matte" });
   await pass(1000);
   expect(sent()).toEqual([RECIPE]);
 });
@@ -113,17 +125,69 @@ it("stops calling a change not applied once the gun reports it", async () => {
   const { tuner, real, told, pass } = await bench();
   real.set({ echo: "lost" });
   tuner.set("kV", 80);
-  await pass(4300);
+  await pass(4400);
   expect(told()).toMatchObject({ banner: { title: "Applied, but not in time" }, canRetry: false });
 });
 
 it("offers no retry of what a gun can never take, or cannot hear", async () => {
   const { tuner, real, told, other, pass } = await bench();
-  other.tuner.apply({ change: RECIPE, recipeName: "Matte" });
+  other.tuner.applyRecipe({ ...RECIPE, id: "matte", name: "Matte" });
   tuner.set("kV", 80);
   real.set({ powered: false });
   await pass(300);
   expect(other.told().banner.message).toMatch(/^Matte: This gun’s maximum is 65 kV\./);
   expect(told().banner.message).toBe("80 kV: The gun is not connected. It last held 60 kV.");
   expect([told().canRetry, other.told().canRetry]).toEqual([false, false]);
+});
+
+it("claims no late success for + and then − on a gun that ignores both", async () => {
+  const { tuner, real, told, pass } = await bench();
+  real.set({ echo: "never" });
+  tuner.set("kV", 61);
+  await pass(300);
+  tuner.set("kV", 60);
+  await pass(5000);
+  expect(told().banner).toMatchObject({
+    title: "The gun did not answer",
+    message: "60 kV: No echo after one retry. The gun holds 60 kV.",
+  });
+});
+
+it("keeps one field's miss through a step on another, and drops it for a newer value", async () => {
+  const { tuner, real, gun, told, pass } = await bench();
+  real.set({ echo: "never" });
+  tuner.set("kV", 80);
+  await pass(5000);
+  real.set({ echo: "always" });
+  tuner.set("mA", 0.015);
+  await pass(1000);
+  expect(told().banner.message).toBe("80 kV: No echo after one retry. The gun holds 60 kV.");
+  void gun.send({ kV: 30 });
+  expect(tuner.misses.get()).toEqual([]);
+});
+
+it("takes no credit for a value that it never sent, and stops saying not connected", async () => {
+  const { tuner, real, told, pass } = await bench();
+  real.set({ powered: false });
+  tuner.set("kV", 80);
+  await pass(300);
+  real.set({ powered: true });
+  await pass(60_000);
+  expect(told().banner.message).toMatch(/^80 kV: It had no link then, and is back now/);
+  real.changeAtGun({ kV: 80 });
+  expect(tuner.misses.get()).toEqual([]);
+});
+
+it("asks again when the read-back is lost as well as the echo", async () => {
+  const { tuner, real, told, pass } = await bench();
+  real.set({ echo: "lost" });
+  tuner.set("kV", 80);
+  await pass(300);
+  await pass(3000);
+  const deaf = vi.spyOn(real, "receive").mockImplementation(() => {});
+  await pass(1500);
+  expect(told().banner.title).toBe("Not applied");
+  deaf.mockRestore();
+  await pass(2000);
+  expect(told().banner.title).toBe("Applied, but not in time");
 });

@@ -72,6 +72,8 @@ describe("a command", () => {
     const outcome = send({ kV: 80 });
     await clock.play(4000);
     expect(outcome.value).toEqual(notApplied("noEcho"));
+    expect(state().setpoints.kV).toBe(60);
+    await clock.play(500);
     expect(state().setpoints.kV).toBe(80);
   });
 
