@@ -7,6 +7,7 @@ export default defineConfig({
   test: {
     setupFiles: ["test-support/setup.ts"],
     testTimeout: 120_000,
+    expect: { poll: { timeout: 15_000, interval: 20 } },
     experimental: { fsModuleCache: true },
     projects: [
       { extends: true, test: { name: "logic", include: ["**/__tests__/**/*.test.ts"] } },
@@ -15,7 +16,7 @@ export default defineConfig({
         extends: true,
         define: { __DEV__: "false" },
         resolve: {
-          alias: { "react-native": "react-native-web" },
+          alias: { "react-native": "react-native-web", "victory-native/lib": "victory-native/src" },
           extensions: [...EXTENSIONS.map((extension) => `.web${extension}`), ...EXTENSIONS],
           mainFields: ["module", "main"],
         },
@@ -27,7 +28,7 @@ export default defineConfig({
           server: {
             deps: {
               inline: [
-                /react-navigation|gorhom|victory-native|@react-native-|\/react-native-(?!web\/)/,
+                /react-navigation|victory-(?!vendor)|@react-native-|\/react-native-(?!web\/)/,
               ],
             },
           },

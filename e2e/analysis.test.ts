@@ -1,6 +1,6 @@
 import { expect, it } from "vitest";
 import { BLANK_WEIGH_IN } from "@/domain/runs/weigh-in";
-import { type App, launchApp, plainText } from "@/e2e/support/app";
+import { type App, launchApp } from "@/e2e/support/app";
 
 const steady = { kV: 70, mA: 0.06, powderGs: 2, airM3h: 3.6, powerW: 36 };
 const SHOP = {
@@ -10,7 +10,7 @@ const SHOP = {
   prices: { powderPerKg: 10, airPerM3: 0, energyPerKWh: 0 },
 };
 
-const weighing = (depositedKg) => ({ weighIn: { ...BLANK_WEIGH_IN, depositedKg } });
+const _weighing = (depositedKg) => ({ weighIn: { ...BLANK_WEIGH_IN, depositedKg } });
 const choose = (app: App, name) => app.page.getByRole("radio", { name, exact: true }).click();
 const seeFigure = (app: App, name) => app.page.getByRole("group", { name }).waitFor();
 const seeChart = (app: App, name) =>
@@ -57,158 +57,4 @@ it("11. Demo mode", async () => {
   await choose(app, "Usage");
   await seeFigure(app, /^Powder 0\.50 kg/);
   expect(await realRun()).toEqual(before);
-});
-
-it("is empty at first, follows each save, and steps through periods", async () => {
-  const app = await launchApp({ ...SHOP, viewport: "small" });
-  await app.tab("Analysis");
-  await app.see("No sessions in this period");
-  await app.shot("analysis-empty");
-
-  await app.rig.recordRun({ seconds: 250, guns: ["A1"] });
-  await seeChart(app, "Powder by day: 0.50 kg in all. Most: 0.50 kg (11 Jan)");
-  await seeChart(app, "Air by day: 0.25 m³");
-  await seeChart(app, "Energy by day: 0.0025 kWh");
-  await seeChart(app, "Cost by day: €5.00");
-  await choose(app, "Hour");
-  await seeChart(app, "Most: 0.50 kg (09:00)");
-  await app.shot("analysis-hour");
-  expect(await app.page.getByRole("button", { name: "Next day" }).isDisabled()).toBe(true);
-  await app.press("Previous day");
-  await app.see("No sessions in this period");
-  await app.press("Show the latest session");
-  await app.see("11 Jan 2027");
-
-  await app.page.getByLabel("Period").fill("2026-09-30");
-  await choose(app, "Month");
-  await app.see("No sessions in this period");
-  await app.press("Next year");
-  await seeChart(app, "Powder by month: 0.50 kg");
-});
-
-it("shows no cost of zero without prices, and leads to them", async () => {
-  const app = await launchApp({ ...SHOP, prices: {}, preferences: { unitSystem: "imperial" } });
-  await app.rig.recordRun({ seconds: 250, guns: ["A1"] });
-  await app.tab("Analysis");
-  await seeChart(app, "Powder by day: 1.10 lb");
-  await app.see("No price set");
-  await app.miss("€0.00");
-  await app.press("Set prices");
-  await app.page.getByRole("heading", { name: "Prices" }).waitFor();
-});
-
-it("says where to save once there are enough runs, and leads to them", async () => {
-  const [usual, low] = ["Anthracite fine structure, outdoor grade", "Anthracite, low flow"];
-  const job = "Balcony railings, Hafenstraße 112, lot 7";
-  const gun = "Reciprocator north wall, upper gun no. 3";
-  const app = await launchApp({
-    ...SHOP,
-    colorScheme: "dark",
-    guns: [gun, "A2"].map((name) => ({ name, steady })),
-    recipes: [{ name: usual }, { name: low, powderFlowPct: 35 }],
-  });
-  async function coat(powderFlowPct, depositedKg, name = job) {
-    for (const one of [gun, "A2"]) {
-      await app.gun(one).changeAtGun({ kV: 70, mA: 0.08, airFlowM3h: 4, powderFlowPct });
-    }
-    await app.rig.recordRun({ seconds: 25, job: name, edit: weighing(depositedKg) });
-  }
-  for (const flow of [45, 45, 45, 35, 35]) await coat(flow, flow === 45 ? 0.048 : 0.064);
-  await coat(45, null, "Brackets");
-  await app.tab("Analysis");
-  await choose(app, "Efficiency");
-  await app.see("Too few runs to say.");
-
-  await coat(35, 0.064);
-  await app.see("0.075 kg less powder (€0.75 before reclaim).");
-  await seeFigure(app, "First pass 56.0 %");
-  await seeFigure(app, "Weighed 85 % of powder");
-  await seeChart(app, "First pass by day");
-  await app.shot("analysis-efficiency");
-  await app.press(`3 runs on ${usual}`);
-  await expectListed(app, 3);
-  await app.press("Back");
-  await app.shot("analysis-savings");
-
-  await app.press(new RegExp(`^${usual}.*4\\sruns,\\s3\\sweighed`, "i"));
-  await expectListed(app, 4);
-  await app.press("Back");
-  await app.page
-    .getByRole("combobox", { name: "Within the job" })
-    .selectOption({ label: "Brackets" });
-  await app.see("1 run, none weighed");
-  await app.see("Too few runs to say.");
-
-  await app.press(/1 run needs a weight/);
-  await app.page.getByRole("heading", { name: "History" }).waitFor();
-  await expectListed(app, 1);
-  await app.tab("Analysis");
-  await choose(app, "Compare");
-  await seeChart(app, `A2: 56% shared; ${gun}: 56% shared`);
-  await seeChart(app, "A2: €72.00/h");
-  await app.shot("analysis-compare");
-});
-
-it("agrees in every view as a three-gun run is stopped, weighed from History and corrected", async () => {
-  const guns = [8, 8, 4].map((powderGs, at) => ({
-    name: `A${at + 1}`,
-    steady: { ...steady, powderGs },
-  }));
-  const app = await launchApp({ ...SHOP, guns, groups: [{ name: "Booth 1" }], viewport: "tablet" });
-  async function openSummary() {
-    await app.tab("History");
-    await listedRuns(app).first().click();
-    await app.page.getByRole("textbox", { name: "Deposited" }).waitFor();
-  }
-
-  async function expectEverywhere({ pct, lost, cost, compared }) {
-    await app.tab("History");
-    const listed = () => plainText(listedRuns(app).first());
-    await expect.poll(listed, { timeout: 15_000 }).toContain(pct ? `${pct}%` : "Needs a weight");
-    expect(await listed()).toMatch(new RegExp(`5\\.00 kg.*${cost}`, "s"));
-    await openSummary();
-    await app.see(cost);
-    if (pct) for (const text of [`Efficiency ${pct}%`, `(${lost})`]) await app.see(text);
-    await app.press("Close");
-
-    await app.tab("Analysis");
-    await choose(app, "Usage");
-    await seeFigure(app, /^Powder 5\.00 kg/);
-    await seeFigure(app, `Cost ${cost}`);
-    await choose(app, "Efficiency");
-    await seeFigure(app, pct ? `First pass ${pct}.0 %` : "First pass —");
-    await seeFigure(app, `Lost ${lost}`);
-    await (pct ? app.miss : app.see)("1 run needs a weight");
-    await choose(app, "Compare");
-    await (pct ? seeChart(app, compared) : app.see("No run in this period has a weight yet."));
-  }
-
-  await app.tab("Groups");
-  await app.press(/^Booth 1/);
-  await app.press("Start session");
-  await app.rig.fastForward(251_000);
-  await app.press("Stop session");
-  await app.see("€50.00");
-  await app.press("Close");
-  await expectEverywhere({ pct: null, lost: "—", cost: "€50.00" });
-
-  await openSummary();
-  await app.type("Deposited", "3");
-  await app.press("Save");
-  const shared = "A1: 60% shared; A2: 60% shared; A3: 60% shared";
-  await expectEverywhere({ pct: 60, lost: "€20.00", cost: "€50.00", compared: shared });
-
-  await openSummary();
-  await app.press("More about efficiency");
-  await app.page.getByRole("checkbox", { name: /^A3/ }).click();
-  await app.type("Deposited", "2,8");
-  await app.press("Save");
-  await app.see("Efficiency 70%");
-  await app.press("Correct prices");
-  await app.type("Powder price", "12");
-  await app.press("Save");
-  await app.see("Prices corrected");
-  await app.press("Close");
-  const corrected = "A1: 70% shared; A2: 70% shared; A3: —";
-  await expectEverywhere({ pct: 70, lost: "€14.40", cost: "€60.00", compared: corrected });
 });

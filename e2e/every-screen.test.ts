@@ -1,9 +1,11 @@
 import { describe, expect, it } from "vitest";
-import { type AppOptions, launchApp, VIEWPORTS } from "@/e2e/support/app";
-import { faultsOn } from "@/e2e/support/tour/faults";
-import { looker } from "@/e2e/support/tour/looker";
-import { FULL_BOOTH, NAMES, SHOP } from "@/e2e/support/tour/shop";
-import { firstLaunch, fullBooth, SHOP_LEGS } from "@/e2e/support/tour/stops";
+import { launchApp } from "@/e2e/support/app";
+import { faultsOn } from "@/e2e/support/layout/faults";
+import { looker } from "@/e2e/support/layout/looker";
+import { AREA_NAMES } from "@/e2e/tour/areas";
+import { NAMES } from "@/e2e/tour/shop";
+import { createGuide } from "@/e2e/tour/tour";
+import { VIEWPORTS } from "@/test-support/app/viewports";
 
 const FULL_TOUR = process.env.FULL_TOUR === "1";
 const LARGE = 1.5;
@@ -22,20 +24,17 @@ const EXTREMES = [
 for (const setting of FULL_TOUR ? EVERY_SETTING : EXTREMES) {
   const title = Object.values(setting).join("-");
 
-  async function tour(options: AppOptions, legs: typeof SHOP_LEGS) {
-    const app = await launchApp({ ...options, ...setting } as AppOptions);
-    const { look, faults } = looker(app, FULL_TOUR ? `tour/${title}` : null);
-    try {
-      for (const leg of legs) await leg(app, look);
-    } finally {
-      expect.soft(faults).toEqual([]);
-    }
-  }
-
   describe(`${title}:`, { timeout: TOUR_MS }, () => {
-    it("draws every screen of a shop with long names", () => tour(SHOP, SHOP_LEGS));
-    it("draws a board of sixteen guns", () => tour(FULL_BOOTH, [fullBooth]));
-    it("draws a fresh install", () => tour({ permission: "blocked" }, [firstLaunch]));
+    it.each(AREA_NAMES)("draws %s", async (name) => {
+      const { area } = await import(`./tour/areas/${name}.ts`);
+      const app = await launchApp({ ...area.setup, ...setting });
+      const { look, faults } = looker(app, FULL_TOUR ? `tour/${title}` : null);
+      try {
+        await area.walk(createGuide(app, look));
+      } finally {
+        expect.soft(faults).toEqual([]);
+      }
+    });
   });
 }
 

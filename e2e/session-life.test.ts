@@ -1,6 +1,7 @@
 import { expect, it } from "vitest";
 import { launchApp } from "@/e2e/support/app";
-import { alerts, BOOTH_A, STEADY, startAtGun, storedRun, textOf } from "@/e2e/support/runs";
+import { alerts, storedRun, textOf } from "@/e2e/support/runs";
+import { BOOTH_A, STEADY, startAtGun } from "@/test-support/app/runs";
 
 const PRICES = { powderPerKg: 10, airPerM3: 0, energyPerKWh: 0 };
 

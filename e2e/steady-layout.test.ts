@@ -1,6 +1,6 @@
 import { expect, it } from "vitest";
 import { type App, type AppOptions, launchApp } from "@/e2e/support/app";
-import { STEADY } from "@/e2e/support/runs";
+import { STEADY } from "@/test-support/app/runs";
 
 const BOOTH = {
   holdClock: true,

@@ -1,6 +1,7 @@
 import { expect, it } from "vitest";
 import { type App, launchApp } from "@/e2e/support/app";
-import { BOOTH_A, openFromHistory, STEADY, startAtGun, textOf } from "@/e2e/support/runs";
+import { textOf } from "@/e2e/support/runs";
+import { BOOTH_A, openFromHistory, STEADY, startAtGun } from "@/test-support/app/runs";
 
 const NOW = "2027-01-11T07:00:00Z";
 

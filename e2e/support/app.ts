@@ -2,15 +2,10 @@ import path from "node:path";
 import type { BrowserContext, Locator, Page } from "playwright-core";
 import { expect, onTestFinished } from "vitest";
 import { stage } from "@/e2e/support/browser";
+import { controlsOf } from "@/e2e/support/controls";
 import type { Rig, RigSetup } from "@/rig/rig-types";
 import { ROOT } from "@/scripts/tools.mjs";
-
-export const VIEWPORTS = {
-  small: { width: 360, height: 640 },
-  phone: { width: 390, height: 844 },
-  tabletUpright: { width: 820, height: 1180 },
-  tablet: { width: 1180, height: 820 },
-};
+import { VIEWPORTS } from "@/test-support/app/viewports";
 
 export type AppOptions = RigSetup & {
   viewport?: keyof typeof VIEWPORTS;
@@ -79,6 +74,7 @@ function remote<Target>(call: (method: string, args: unknown[]) => Promise<unkno
 function drive(page: Page) {
   return {
     page,
+    ...controlsOf(page),
     rig: remote<Rig>((method, args) =>
       page.evaluate(([name, values]) => globalThis.gunRig[name](...values), [method, args]),
     ),

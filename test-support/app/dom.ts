@@ -1,14 +1,12 @@
 // Testing Library's role queries compute every element's style, which takes jsdom seconds on a whole app.
 
-export type Name = string | RegExp;
+import { holds, type Name, plain } from "@/test-support/app/names";
 
 const TAGS = {
   textbox: "input:not([type]), input[type=text], textarea",
   combobox: "select",
   date: "input[type=date]",
 };
-
-const plain = (text: string) => text.replace(/\s+/g, " ").trim();
 
 function unseenSelector() {
   const rules = [...document.styleSheets].flatMap((sheet) => [...sheet.cssRules]) as CSSStyleRule[];
@@ -38,11 +36,6 @@ export function shown(selector: string, within: Element = document.body) {
 
 /** The topmost sheet or dialog, which keeps every tap from what lies under it. */
 export const topLayer = () => shown("[aria-modal]").at(-1) ?? document.body;
-
-export const holds = (text: string, wanted: Name) =>
-  typeof wanted === "string"
-    ? text.toLowerCase().includes(plain(wanted).toLowerCase())
-    : wanted.test(text);
 
 /** Those named exactly so or, if there is none, those whose name holds the text. */
 export function controls(role: string, name: Name = "") {

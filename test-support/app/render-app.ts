@@ -1,17 +1,11 @@
-import { cleanup, fireEvent, render } from "@testing-library/react";
+import { createEvent } from "@testing-library/react";
 import { useLocales } from "expo-localization";
+import { createRoot } from "react-dom/client";
 import { expect, onTestFinished, vi } from "vitest";
 import type { RigSetup } from "@/rig/rig-types";
-import {
-  controls,
-  isOnScreen,
-  type Name,
-  nameOf,
-  shown,
-  textOf,
-  topLayer,
-} from "@/test-support/app/dom";
+import { controls, isOnScreen, nameOf, shown, textOf } from "@/test-support/app/dom";
 import { installApp } from "@/test-support/app/install";
+import { holds, type Name } from "@/test-support/app/names";
 import { VIEWPORTS } from "@/test-support/app/viewports";
 
 export type AppOptions = RigSetup & {
@@ -40,13 +34,13 @@ const settle = () => new Promise((resolve) => setTimeout(resolve));
 async function tap(role: string, name: Name) {
   const control = await usable(role, name);
   control.focus();
-  fireEvent.click(control);
+  control.click();
   await settle();
 }
 
 async function fill(control: HTMLElement, value: string) {
   control.focus();
-  fireEvent.change(control, { target: { value } });
+  control.dispatchEvent(createEvent.change(control, { target: { value } }));
   await settle();
 }
 
@@ -66,15 +60,23 @@ const screen = {
   },
   /** Android's back button, on a sheet or dialog. */
   async dismiss() {
-    fireEvent.keyUp(topLayer(), { key: "Escape" });
+    document.dispatchEvent(createEvent.keyUp(document, { key: "Escape" }));
     await settle();
   },
   see: (text: Name) => until(`the text ${text}`, () => isOnScreen(text)),
   miss: (text: Name) => until(`the text ${text} to go`, () => !isOnScreen(text)),
+  /** Waits until the element with this test id shows the text. */
+  seeIn: (testId: string, text: Name) =>
+    until(`${text} in ${testId}`, () =>
+      shown(`[data-testid="${testId}"]`).some((one) => holds(textOf(one), text)),
+    ),
   /** Waits for a control, enabled or not. */
   find: (role: string, name?: Name) => until(`a ${role} ${name}`, () => controls(role, name)[0]),
   /** The names of the controls that are there now. */
   names: (role: string, name?: Name) => controls(role, name).map(nameOf),
+  value: (label: Name) => (controls("textbox", label)[0] as HTMLInputElement)?.value,
+  isChecked: (name: Name) => controls("checkbox", name)[0]?.ariaChecked === "true",
+  currentTab: () => shown('[role=tab][aria-selected="true"]').map(nameOf)[0],
   /** What the element with this test id, or the whole screen, shows now. */
   text(testId?: string) {
     const [element] = testId ? shown(`[data-testid="${testId}"]`) : [document.body];
@@ -91,13 +93,19 @@ export async function renderApp(options: AppOptions = {}) {
   window.dispatchEvent(new Event("resize"));
   const errors = vi.spyOn(console, "error");
   const install = installApp(setup);
+  // Not through `act`, which would hold back what a phone draws at once.
+  const host = document.body.appendChild(document.createElement("div"));
+  const root = createRoot(host);
   onTestFinished(() => {
+    root.unmount();
+    host.remove();
     install.kill();
-    const logged = [...errors.mock.calls];
+    // Victory's charts hand a browser this prop, which only React's development build remarks on.
+    const logged = errors.mock.calls.filter((call) => !call.includes("accessibilityHint"));
     errors.mockRestore();
     expect(logged).toEqual([]);
   });
-  render(await install.launch());
+  root.render(await install.launch());
   await until("the app to start", () => shown("[role=tablist], [role=alert]")[0]);
 
   return {
@@ -111,9 +119,10 @@ export async function renderApp(options: AppOptions = {}) {
     setInFront: (inFront: boolean) => install.inFront.set(inFront),
     /** Kills and restarts the app. The database stays, and the guns carry on. */
     async reload() {
-      cleanup();
+      root.render(null);
+      await settle();
       install.kill();
-      render(await install.launch());
+      root.render(await install.launch());
       await settle();
     },
   };

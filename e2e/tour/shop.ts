@@ -1,5 +1,6 @@
 import { BLANK_WEIGH_IN } from "@/domain/runs/weigh-in";
-import type { App, AppOptions } from "@/e2e/support/app";
+import type { Driver } from "@/e2e/tour/tour";
+import type { RigSetup } from "@/rig/rig-types";
 
 /** Each is as long as a name may be, or nearly. */
 export const NAMES = {
@@ -15,7 +16,7 @@ export const NAMES = {
   setup: "Railings and gates on the long hangers",
 };
 
-export const SHOP: AppOptions = {
+export const SHOP: RigSetup = {
   now: "2027-09-22T08:00:00Z",
   holdClock: true,
   guns: [
@@ -32,10 +33,10 @@ export const SHOP: AppOptions = {
   prices: { powderPerKg: 9.2, airPerM3: 0.025, energyPerKWh: 0.19 },
 };
 
-export const FULL_BOOTH: AppOptions = { ...SHOP, guns: 16, groups: [{ name: NAMES.group }] };
+export const FULL_BOOTH: RigSetup = { ...SHOP, guns: 16, groups: [{ name: NAMES.group }] };
 
 /** Two weighed racks and one that is not, with costs in the thousands. */
-export async function recordRacks(app: App) {
+export async function recordRacks(app: Driver) {
   const rack = { seconds: 300, group: NAMES.group, job: NAMES.job, powder: NAMES.powder };
   const counts = { ...BLANK_WEIGH_IN, parts: 24, areaM2: 0.6, reclaimedKg: 0.5, targetFilmUm: 70 };
   await app.rig.recordRun({ seconds: 60, guns: [NAMES.manual] });

@@ -1,7 +1,7 @@
 import { createRequire } from "node:module";
 import type { Page } from "playwright-core";
 import { SIZE } from "@/design-system/tokens";
-import { type Box, type Measured, measurePage } from "@/e2e/support/tour/measure";
+import { type Box, type Measured, measurePage } from "@/e2e/support/layout/measure";
 import { contrast } from "@/test-support/contrast";
 
 const AXE = createRequire(import.meta.url).resolve("axe-core/axe.min.js");

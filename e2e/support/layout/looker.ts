@@ -1,7 +1,7 @@
 import type { Page } from "playwright-core";
 import type { App } from "@/e2e/support/app";
-import { faultsOn } from "@/e2e/support/tour/faults";
-import { NAMES } from "@/e2e/support/tour/shop";
+import { faultsOn } from "@/e2e/support/layout/faults";
+import { NAMES } from "@/e2e/tour/shop";
 
 const STILL_FRAMES = 4;
 /** A loading state, and a chart that is not drawn yet. */

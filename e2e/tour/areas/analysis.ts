@@ -1,0 +1,17 @@
+import { NAMES, recordRacks, SHOP } from "@/e2e/tour/shop";
+import { type Area, starting } from "@/e2e/tour/tour";
+
+export const area: Area = {
+  setup: SHOP,
+  async walk({ app, look, choose, visit }) {
+    await recordRacks(app);
+    await app.tab("Analysis");
+    await look("usage");
+    await choose(/^Compare/);
+    await look("compare");
+    await choose(/^Efficiency/);
+    await choose(/^Job/);
+    await look("efficiency");
+    await visit(starting(NAMES.job), "run-list");
+  },
+};
