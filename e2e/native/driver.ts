@@ -6,7 +6,9 @@ import { holds, type Name, plain } from "@/test-support/app/names";
 
 function textOf(node): string {
   if (typeof node === "string") return node;
-  return node.props["aria-hidden"] ? "" : node.children.map(textOf).join(node.type === "View" ? " " : "");
+  return node.props["aria-hidden"]
+    ? ""
+    : node.children.map(textOf).join(node.type === "View" ? " " : "");
 }
 
 const nameOf = (node) =>

@@ -23,4 +23,8 @@ const project = (platform) => ({
 });
 
 // React Query keeps what it has read for minutes, on timers that would hold the process.
-module.exports = { forceExit: true, projects: ["ios", "android"].map(project), testTimeout: 300_000 };
+module.exports = {
+  forceExit: true,
+  projects: ["ios", "android"].map(project),
+  testTimeout: 300_000,
+};

@@ -44,10 +44,7 @@ export function createStage(window: { width: number; height: number }) {
       layOut();
       await pause(25);
       const now = hosts(Boolean).length;
-      still =
-        now === before && !isLoading()
-          ? still + 1
-          : 0;
+      still = now === before && !isLoading() ? still + 1 : 0;
       before = now;
     }
   }

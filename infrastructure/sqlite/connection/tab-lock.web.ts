@@ -8,15 +8,14 @@ let holdsLock = false;
 let claimed = false;
 
 /** Takes a lock that the browser releases when the page goes. */
-function takeLock(): Promise<void> {
+function takeLock(options: LockOptions): Promise<boolean> {
   return new Promise((resolve, reject) => {
-    const signal = AbortSignal.timeout(HANDOVER_MS);
     navigator.locks
-      .request("coating-database", { signal }, () => {
-        resolve();
-        return new Promise<never>(() => {});
+      .request("coating-database", options, (lock) => {
+        resolve(lock !== null);
+        return lock && new Promise<never>(() => {});
       })
-      .catch((error: unknown) => reject(signal.aborted ? new DatabaseInUse() : error));
+      .catch((error: unknown) => (options.signal?.aborted ? resolve(false) : reject(error)));
   });
 }
 
@@ -37,8 +36,10 @@ async function touchFiles(): Promise<void> {
 
 /** Resolves once this tab alone may open the database. It may be called again after a failure. */
 export async function claimDatabase(): Promise<void> {
-  if (!holdsLock) await takeLock();
-  holdsLock = true;
+  // First without a deadline, which a busy machine can miss although the lock is free.
+  holdsLock ||= await takeLock({ ifAvailable: true });
+  holdsLock ||= await takeLock({ signal: AbortSignal.timeout(HANDOVER_MS) });
+  if (!holdsLock) throw new DatabaseInUse();
   if (claimed) return;
   await untilFilesAreFree();
   claimed = true;
