@@ -9,6 +9,11 @@ export function quotient(dividend: number | null, divisor: number | null): numbe
   return dividend === null || divisor === null || divisor <= 0 ? null : dividend / divisor;
 }
 
+export function cappedPct(part: number | null, whole: number | null): number | null {
+  const share = quotient(part, whole);
+  return share === null ? null : Math.min(100, share * 100);
+}
+
 export const clamp = (value: number, min: number, max: number): number =>
   Math.min(max, Math.max(min, value));
 

@@ -5,6 +5,7 @@ import {
 } from "@react-navigation/native";
 import type { NativeStackNavigationProp } from "@react-navigation/native-stack";
 import type { Currency } from "@/domain/costs/prices";
+import type { RunFilter } from "@/domain/history/history-filter";
 
 /** Inside the Groups tab, so that the tab bar stays under the board. */
 export type GroupRoutes = {
@@ -33,7 +34,7 @@ export type RootRoutes = {
   Quote: { runId: number };
   Timeline: { runId: number; sessionId: number };
   CorrectPrices: { runId: number };
-  RunList: { title: string; runIds: readonly number[] };
+  RunList: RunFilter & { title: string };
   Prices: { currency?: Currency } | undefined;
   Powders: undefined;
   PowderForm: { powderId?: string } | undefined;

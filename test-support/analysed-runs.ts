@@ -1,7 +1,8 @@
-import { efficiencyReport } from "@/domain/analysis/efficiency-report";
-import { GunComparison } from "@/domain/analysis/gun-report";
+import { expect } from "vitest";
+import { efficiencyReport, readEfficiencyReport } from "@/domain/analysis/efficiency-report";
+import { gunReport, readGunReport } from "@/domain/analysis/gun-report";
 import { periodAt } from "@/domain/analysis/periods";
-import { factsOf } from "@/domain/analysis/run-facts";
+import { factsOf, gunFactsOf } from "@/domain/analysis/run-facts";
 import { sprayingSession, weighedRun } from "@/test-support/weighed-run";
 
 export const recipeNamed = (name) => ({ id: name, name });
@@ -13,16 +14,31 @@ export const runsOn = (recipe, count, depositedKg, changes = {}) =>
   );
 
 /** Both reports on these runs, which are numbered from 1. */
-export function analyse(runs) {
-  const facts = runs.map((run, index) => factsOf({ ...run, id: index + 1 }));
-  const period = periodAt("year", runs[0].endedAt);
-  const comparison = new GunComparison();
-  for (const run of facts) comparison.add(run);
+export function analyse(runs, idOf = (_, index) => index + 1) {
+  const facts = runs.map((run, index) => ({
+    ...factsOf(run),
+    runIds: [idOf(run, index)],
+    endedAt: run.endedAt,
+  }));
   return {
-    ...efficiencyReport(
-      period,
-      facts.map((one) => one.run),
-    ),
-    ...comparison.report(),
+    ...efficiencyReport(periodAt("year", runs[0].endedAt), facts),
+    ...gunReport(runs.flatMap(gunFactsOf), facts),
   };
+}
+
+/** Sums agree to nine places, and a list of runs has no order. */
+const comparable = (report) =>
+  JSON.parse(JSON.stringify(report), (key, value) => {
+    if (key === "runIds" || key === "leftOut") return value.sort((a, b) => a - b);
+    return typeof value === "number" ? Number(value.toPrecision(9)) : value;
+  });
+
+/** Storage's sums must give the reports that these runs, all of one year, give one by one. */
+export async function expectAnalysisOf(source, runs) {
+  const period = periodAt("year", runs[0].endedAt);
+  const stored = {
+    ...(await readEfficiencyReport(source, period)),
+    ...(await readGunReport(source, period)),
+  };
+  expect(comparable(stored)).toEqual(comparable(analyse(runs, (run) => run.id)));
 }

@@ -13,7 +13,7 @@ export type Dimension = (typeof DIMENSIONS)[number];
 const NAMED_IN_CREW = 4;
 
 /** Where a row or a link leads. */
-export type RunsLink = { title: string; runIds: readonly number[] };
+export type RunsLink = { title: string; runIds?: readonly number[]; recordedBy?: string };
 
 export type PoolRowView = {
   key: string;
@@ -101,13 +101,13 @@ function gunRow(gun: GunSummary, wording: Wording): PoolRowView {
   const { t, format } = wording;
   const count = gun.alone.counts.weighed;
   const facts = [
-    t("analysis.runs", { count: gun.runIds.length }),
+    t("analysis.runs", { count: gun.runs }),
     format.amount("mass", gun.powderKg),
     ...gun.costPerHour.map((rate) => costPerHourText(rate, wording)),
     count > 0 ? t("analysis.guns.aloneCount", { count }) : t("analysis.guns.neverAlone"),
   ];
   const row = rowOf(`gun ${gun.id}`, gun.name, gun.alone, facts, wording);
-  return { ...row, link: { title: gun.name, runIds: gun.runIds } };
+  return { ...row, link: { title: gun.name, recordedBy: gun.id } };
 }
 
 function crewRow({ guns, pool }: Crew, wording: Wording): PoolRowView {

@@ -38,7 +38,7 @@ export function WhereToSave({
             <Row wrap gap="s">
               {links.map(({ label, ...link }) => (
                 <Chip
-                  key={link.runIds[0]}
+                  key={link.runIds?.[0]}
                   icon="list"
                   label={label}
                   onPress={() => onOpenRuns(link)}

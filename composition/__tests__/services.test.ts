@@ -172,5 +172,7 @@ it("still says at most after the session with the missing data is deleted", asyn
   const left = runEfficiency(await runs.get(runId));
   expect(left.efficiencyPct).toBeCloseTo(runEfficiency(whole).efficiencyPct, 9);
   expect(left.atMost).toBe(true);
-  expect(await analysis.runs(periodAt("month", whole.endedAt))).toMatchObject([{ atMost: true }]);
+  expect(await analysis.runs([periodAt("month", whole.endedAt)], [])).toMatchObject([
+    { atMost: 1 },
+  ]);
 });

@@ -1,10 +1,18 @@
+import { sumOf } from "@/core/numbers";
 import type { Span } from "@/core/span";
-import { byJob, byPowder, byRecipe, type RunGroup, type Subject } from "@/domain/analysis/grouping";
+import {
+  byJob,
+  byPowder,
+  byRecipe,
+  COMPARED_BY,
+  type ComparedRuns,
+  type RunGroup,
+  type Subject,
+} from "@/domain/analysis/grouping";
 import { bucketsOf, type Period } from "@/domain/analysis/periods";
 import { poolRuns, type RunPool } from "@/domain/analysis/pool";
-import { lacksWeight, type RunFacts } from "@/domain/analysis/run-facts";
 import { type Saving, savingWithin } from "@/domain/analysis/savings";
-import { poolEfficiency } from "@/domain/efficiency/pooled-efficiency";
+import type { AnalysisSource } from "@/domain/ports/analysis-source";
 
 export type BreakdownRow = { subject: Subject; pool: RunPool };
 
@@ -35,22 +43,22 @@ const bestFirst = ({ pool: a }: BreakdownRow, { pool: b }: BreakdownRow): number
 
 const rowOf = ({ subject, runs }: RunGroup): BreakdownRow => ({ subject, pool: poolRuns(runs) });
 
-const recipesOf = (runs: readonly RunFacts[]): RecipeBreakdown => ({
+const recipesOf = (runs: readonly ComparedRuns[]): RecipeBreakdown => ({
   rows: byRecipe(runs).map(rowOf).sort(bestFirst),
-  leftOut: runs.filter((run) => run.recipe === "differs").map((run) => run.id),
+  leftOut: runs.filter((run) => run.recipe === "differs").flatMap((run) => run.runIds),
 });
 
-function trendOf(period: Period, runs: readonly RunFacts[]): EfficiencyReport["trend"] {
+function trendOf(period: Period, runs: readonly ComparedRuns[]): EfficiencyReport["trend"] {
   let next = 0;
   return bucketsOf(period).map((span) => {
     const first = next;
     while ((runs[next]?.endedAt ?? span.toMs) < span.toMs) next += 1;
-    return { ...span, efficiencyPct: poolEfficiency(runs.slice(first, next)).efficiencyPct };
+    return { ...span, efficiencyPct: poolRuns(runs.slice(first, next)).efficiencyPct };
   });
 }
 
-/** `runs` are those that ended in the period, oldest first. */
-export function efficiencyReport(period: Period, runs: readonly RunFacts[]): EfficiencyReport {
+/** `runs` ended in the period, and come oldest first. None is a sum across two buckets. */
+export function efficiencyReport(period: Period, runs: readonly ComparedRuns[]): EfficiencyReport {
   const jobOf = (job: RunGroup): JobReport => ({
     ...rowOf(job),
     recipes: recipesOf(job.runs),
@@ -66,6 +74,13 @@ export function efficiencyReport(period: Period, runs: readonly RunFacts[]): Eff
       .map(jobOf)
       .sort((a, b) => b.pool.powderKg - a.pool.powderKg),
     powders: byPowder(runs).map(rowOf).sort(bestFirst),
-    needingWeight: runs.filter(lacksWeight).length,
+    needingWeight: sumOf(runs, (run) => run.needsWeight),
   };
+}
+
+export async function readEfficiencyReport(
+  source: AnalysisSource,
+  period: Period,
+): Promise<EfficiencyReport> {
+  return efficiencyReport(period, await source.runs(bucketsOf(period), COMPARED_BY));
 }

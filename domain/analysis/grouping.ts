@@ -5,7 +5,10 @@ import { nameKey } from "@/domain/input/text-rule";
 /** What a row of a breakdown stands for. `none` is no recipe, no job or no powder. */
 export type Subject = { kind: "named" | "none" | "mixed"; key: string; name: string };
 
-export type RunGroup = { subject: Subject; runs: RunFacts[] };
+export const COMPARED_BY = ["job", "powder", "recipe", "sound"] as const;
+export type ComparedRuns = RunFacts<(typeof COMPARED_BY)[number]>;
+
+export type RunGroup = { subject: Subject; runs: ComparedRuns[] };
 
 type Label = NamedRef | "mixed" | null;
 
@@ -19,10 +22,10 @@ function subjectOf(label: Label): Subject {
 
 /** Runs come oldest first, so a group goes by its latest name. */
 function groupRuns(
-  runs: readonly RunFacts[],
-  labelOf: (run: RunFacts) => Label | "differs",
+  runs: readonly ComparedRuns[],
+  labelOf: (run: ComparedRuns) => Label | "differs",
 ): RunGroup[] {
-  const groups = new Map<string | Subject, { label: Label; runs: RunFacts[] }>();
+  const groups = new Map<string | Subject, { label: Label; runs: ComparedRuns[] }>();
   for (const run of runs) {
     const label = labelOf(run);
     if (label === "differs") continue;
@@ -40,14 +43,14 @@ function groupRuns(
 }
 
 /** A run whose guns held different recipes is in no group. */
-export const byRecipe = (runs: readonly RunFacts[]): RunGroup[] =>
+export const byRecipe = (runs: readonly ComparedRuns[]): RunGroup[] =>
   groupRuns(runs, (run) => run.recipe);
 
-export const byPowder = (runs: readonly RunFacts[]): RunGroup[] =>
+export const byPowder = (runs: readonly ComparedRuns[]): RunGroup[] =>
   groupRuns(runs, (run) => run.powder);
 
 /** A job's name is typed anew for each rack, so capitals and spacing do not tell jobs apart. */
-export function byJob(runs: readonly RunFacts[]): RunGroup[] {
+export function byJob(runs: readonly ComparedRuns[]): RunGroup[] {
   const jobs = new Map<string, NamedRef>();
   for (const name of new Set(runs.map((run) => run.job))) {
     if (name !== "") jobs.set(name, { id: nameKey(name), name });

@@ -1,7 +1,8 @@
-import type { Span } from "@/core/span";
-import { isWeighed, poolRuns, type RunPool } from "@/domain/analysis/pool";
-import { type Rate, RateSum } from "@/domain/analysis/rates";
-import type { GunFacts, RunFacts, RunWithGuns } from "@/domain/analysis/run-facts";
+import { sumOf } from "@/core/numbers";
+import { bucketsOf, type Period } from "@/domain/analysis/periods";
+import { poolRuns, type RunPool } from "@/domain/analysis/pool";
+import { type Rate, ratesOf } from "@/domain/analysis/rates";
+import type { GunFacts, RunFacts } from "@/domain/analysis/run-facts";
 import type { NamedRef } from "@/domain/catalogue/entries";
 import { byName } from "@/domain/catalogue/name-order";
 import type { AnalysisSource } from "@/domain/ports/analysis-source";
@@ -9,7 +10,7 @@ import type { AnalysisSource } from "@/domain/ports/analysis-source";
 const HOUR_MS = 3_600_000;
 
 export type GunSummary = NamedRef & {
-  runIds: number[];
+  runs: number;
   powderKg: number;
   /** The weighed racks that it coated by itself: the only ones that tell guns apart. */
   alone: RunPool;
@@ -23,84 +24,47 @@ export type Crew = { guns: NamedRef[]; pool: RunPool };
 
 export type GunReport = { guns: GunSummary[]; crews: Crew[] };
 
-/** One gun's sums so far. `crew` is the one list of shared racks that all its crew point to. */
-type GunSum = Pick<GunSummary, "runIds" | "powderKg" | "uncosted"> & {
-  gun: NamedRef;
-  alone: RunFacts[];
-  perHour: RateSum;
-  crew: RunFacts[] | null;
-};
+type Racks = readonly RunFacts<"coaters" | "shared">[];
 
-function emptySum(gun: NamedRef): GunSum {
-  const perHour = new RateSum();
-  return { gun, runIds: [], powderKg: 0, uncosted: 0, alone: [], perHour, crew: null };
-}
-
-/** Runs come oldest first, so a gun goes by its latest name. */
-function addSession(sum: GunSum, run: RunFacts, session: GunFacts): void {
-  sum.gun = session.gun;
-  sum.runIds.push(run.id);
-  sum.powderKg += session.powderKg;
-  if (session.cost === null) sum.uncosted += 1;
-  // The rate is over counted time, so only a missing price lowers it, and not a gap.
-  else sum.perHour.add(run.currency, session.cost, session.countedMs / HOUR_MS, run.unpriced);
-  if (session.coated && !run.shared && isWeighed(run)) sum.alone.push(run);
+function summaryOf(gun: NamedRef, own: readonly GunFacts[], racks: Racks): GunSummary {
+  return {
+    ...gun,
+    runs: sumOf(own, (one) => one.runs),
+    powderKg: sumOf(own, (one) => one.powderKg),
+    alone: poolRuns(racks.filter((rack) => !rack.shared && rack.coaters.includes(gun.id))),
+    // The rate is over counted time, so only a missing price lowers it, and not a gap.
+    costPerHour: ratesOf(own, {
+      cost: (one) => one.cost,
+      amount: (one) => one.costedMs / HOUR_MS,
+      atLeast: (one) => one.unpriced,
+    }),
+    uncosted: sumOf(own, (one) => one.uncosted),
+  };
 }
 
 // Pooling each gun's shared racks by itself would show who missed a good rack as a worse session.
-function addSharedRack(run: RunFacts, coaters: readonly GunSum[], all: Map<string, GunSum>): void {
-  const crew = coaters.find((sum) => sum.crew)?.crew ?? [];
-  for (const coater of coaters) {
-    const former = coater.crew;
-    coater.crew = crew;
-    if (!former || former === crew) continue;
-    for (const earlier of former) crew.push(earlier);
-    for (const mate of all.values()) if (mate.crew === former) mate.crew = crew;
+function crewsOf(guns: readonly NamedRef[], shared: Racks): Crew[] {
+  const crewOf = new Map<string, Set<string>>();
+  for (const { coaters } of shared) {
+    const crew = new Set(coaters.flatMap((serial) => [...(crewOf.get(serial) ?? [serial])]));
+    for (const serial of crew) crewOf.set(serial, crew);
   }
-  crew.push(run);
-}
-
-function crewsOf(sums: readonly GunSum[]): Crew[] {
-  return [...new Set(sums.flatMap(({ crew }) => (crew ? [crew] : [])))].map((crew) => ({
-    guns: sums.filter((sum) => sum.crew === crew).map((sum) => sum.gun),
-    pool: poolRuns(crew),
+  return [...new Set(guns.flatMap(({ id }) => crewOf.get(id) ?? []))].map((crew) => ({
+    guns: guns.filter(({ id }) => crew.has(id)),
+    pool: poolRuns(shared.filter((rack) => rack.coaters.some((serial) => crew.has(serial)))),
   }));
 }
 
-/** Adds up runs, oldest first, and keeps none of their guns' facts. */
-export class GunComparison {
-  private readonly byId = new Map<string, GunSum>();
-
-  add({ run, guns }: RunWithGuns): void {
-    const coaters: GunSum[] = [];
-    for (const session of guns) {
-      let sum = this.byId.get(session.gun.id);
-      if (!sum) {
-        sum = emptySum(session.gun);
-        this.byId.set(session.gun.id, sum);
-      }
-      addSession(sum, run, session);
-      if (session.coated) coaters.push(sum);
-    }
-    if (run.shared) addSharedRack(run, coaters, this.byId);
-  }
-
-  report(): GunReport {
-    const sums = [...this.byId.values()].sort((a, b) => byName(a.gun, b.gun));
-    return {
-      guns: sums.map(({ gun, alone, perHour, crew, ...totals }) => ({
-        ...gun,
-        ...totals,
-        alone: poolRuns(alone),
-        costPerHour: perHour.rates(),
-      })),
-      crews: crewsOf(sums),
-    };
-  }
+export function gunReport(facts: readonly GunFacts[], racks: Racks): GunReport {
+  const recorded = facts.filter((one) => one.runs > 0);
+  const guns = [...new Map(recorded.map(({ gun }) => [gun.id, gun])).values()].sort(byName);
+  const own = ({ id }: NamedRef): GunFacts[] => recorded.filter((one) => one.gun.id === id);
+  const shared = racks.filter((rack) => rack.shared);
+  return { guns: guns.map((gun) => summaryOf(gun, own(gun), racks)), crews: crewsOf(guns, shared) };
 }
 
-export async function readGunReport(source: AnalysisSource, span: Span): Promise<GunReport> {
-  const comparison = new GunComparison();
-  await source.eachRunWithGuns(span, (run) => comparison.add(run));
-  return comparison.report();
+export async function readGunReport(source: AnalysisSource, period: Period): Promise<GunReport> {
+  const racks = await source.runs(bucketsOf(period), ["coaters", "shared"]);
+  const currencies = new Set(racks.map((rack) => rack.currency));
+  return gunReport(await source.guns(period, [...currencies]), racks);
 }

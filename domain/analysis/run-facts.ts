@@ -1,101 +1,113 @@
 import type { NamedRef } from "@/domain/catalogue/entries";
+import { priced } from "@/domain/costs/costs";
 import type { Currency } from "@/domain/costs/prices";
 import { coatedAreaM2 } from "@/domain/efficiency/deposit";
-import { runEfficiency } from "@/domain/efficiency/run-efficiency";
+import { type RunEfficiency, runEfficiency } from "@/domain/efficiency/run-efficiency";
 import { runUsage, sessionUsage } from "@/domain/runs/figures";
 import type { RunRecord, SessionRecord } from "@/domain/runs/run";
 
-/** `differs`: its guns held different recipes, so it stays out of comparisons of recipes. */
-type RunRecipe = SessionRecord["recipe"] | "differs";
-
-/** What analysis needs of a completed run. The figures are those of the run's own summary. */
-export type RunFacts = {
-  id: number;
-  endedAt: number;
-  job: string;
-  powder: NamedRef | null;
-  recipe: RunRecipe;
+/** What Analysis tells runs apart by. */
+export type RunLabels = Pick<RunRecord, "job" | "powder"> & {
+  /** `differs`: its guns held different recipes, so it stays out of comparisons of recipes. */
+  recipe: SessionRecord["recipe"] | "differs";
   currency: Currency;
-  powderPerKg: number | null;
-  /** All its powder, where `sprayedKg` is that of the guns which coated the rack. */
-  powderKg: number;
-  sprayedKg: number;
-  depositedKg: number | null;
-  reclaimedKg: number | null;
-  lostKg: number | null;
-  cost: number | null;
-  /** Blank unless the run has a cost per m². */
-  areaM2: number | null;
-  unpriced: boolean;
-  incomplete: boolean;
-  atMost: boolean;
-  estimate: boolean;
+  /** Complete and plausibly weighed, so fit for a comparison. */
+  sound: boolean;
+  /** The serials of the guns that its weight stands for. */
+  coaters: readonly string[];
   shared: boolean;
-  plausible: boolean;
 };
 
-/** One gun's part of a completed run. */
-export type GunFacts = {
+/** What Analysis adds up, each in a column of this name. A blank adds 0, and a yes 1. */
+export const RUN_SUMS = [
+  ...["powderKg", "cost", "costed", "needsWeight", "areaCost", "areaM2", "areaAtLeast"],
+  // Of weighed runs only.
+  ...["weighedKg", "weighedCost", "onPartsKg", "reclaimedKg", "lostKg", "lostCost"],
+  ...["weighed", "estimate", "atMost", "doubtful", "noReclaim", "unpriced"],
+] as const;
+
+export type RunSums = Record<(typeof RUN_SUMS)[number], number>;
+
+/** One completed run, or the sum of those that agree in these labels. It ends with the last. */
+export type RunFacts<Label extends keyof RunLabels = never> = Pick<RunLabels, Label | "currency"> &
+  RunSums & { runIds: readonly number[]; endedAt: number };
+
+/** `costedMs` is the counted time of the sessions that have a cost. */
+export const GUN_SUMS = ["runs", "powderKg", "cost", "costedMs", "uncosted", "unpriced"] as const;
+
+/** A gun's part of one run, or the sum of those in one currency. */
+export type GunFacts = Record<(typeof GUN_SUMS)[number], number> & {
   gun: NamedRef;
-  powderKg: number;
-  /** It has a share of the rack's weight, or would have. */
-  coated: boolean;
-  countedMs: number;
-  cost: number | null;
+  currency: Currency;
 };
 
-export type RunWithGuns = { run: RunFacts; guns: readonly GunFacts[] };
-
-export const lacksWeight = (run: Pick<RunFacts, "sprayedKg" | "depositedKg">): boolean =>
+export const lacksWeight = (run: Pick<RunEfficiency, "sprayedKg" | "depositedKg">): boolean =>
   run.sprayedKg > 0 && run.depositedKg === null;
 
 const recipeKey = ({ recipe }: SessionRecord): string | null =>
   recipe === null || recipe === "mixed" ? recipe : `id ${recipe.id}`;
 
-function recipeOf(run: RunRecord): RunRecipe {
+function recipeOf(run: RunRecord): RunLabels["recipe"] {
   const spraying = run.sessions.filter((session) => session.tally.powder > 0);
   return new Set(spraying.map(recipeKey)).size > 1 ? "differs" : (spraying[0]?.recipe ?? null);
 }
 
-function gunFactsOf(run: RunRecord, session: SessionRecord): GunFacts {
-  const { powderKg, countedMs, costs } = sessionUsage(run, session);
-  return {
-    gun: session.gun,
-    powderKg,
-    coated: session.coated && powderKg > 0,
-    countedMs,
-    cost: costs.total,
-  };
+export function gunFactsOf(run: RunRecord): GunFacts[] {
+  const { unpriced } = runUsage(run).costs;
+  return run.sessions.map((session) => {
+    const { powderKg, countedMs, costs } = sessionUsage(run, session);
+    const runs = Number(session.samples > 0);
+    return {
+      gun: session.gun,
+      currency: costs.currency,
+      runs,
+      powderKg,
+      cost: costs.total ?? 0,
+      costedMs: costs.total === null ? 0 : countedMs,
+      uncosted: costs.total === null ? runs : 0,
+      unpriced: costs.total === null ? 0 : runs * Number(unpriced),
+    };
+  });
 }
 
-/** Blank while the run is open. */
-export function factsOf(run: RunRecord): RunWithGuns | null {
-  if (run.endedAt === null) return null;
+/** The figures are those of the run's own summary. */
+export function factsOf(run: RunRecord): RunLabels & RunSums {
   const { powderKg, costs, incomplete } = runUsage(run);
-  const efficiency = runEfficiency(run);
+  const rack = runEfficiency(run);
+  const { sprayedKg, reclaimedKg, atMost, plausible } = rack;
+  const onPartsKg = Math.min(rack.depositedKg ?? 0, sprayedKg);
+  const ifWeighed = (value: number | boolean | null): number =>
+    rack.efficiencyPct === null ? 0 : Number(value);
+  const ifArea = (value: number | boolean | null): number =>
+    rack.costPerM2 === null ? 0 : Number(value);
+  const coaters = run.sessions.filter(({ id }) => rack.sessions[id]?.efficiencyPct !== null);
   return {
-    run: {
-      id: run.id,
-      endedAt: run.endedAt,
-      job: run.job,
-      powder: run.powder,
-      recipe: recipeOf(run),
-      currency: run.prices.currency,
-      powderPerKg: run.prices.powderPerKg,
-      powderKg,
-      sprayedKg: efficiency.sprayedKg,
-      depositedKg: efficiency.depositedKg,
-      reclaimedKg: efficiency.reclaimedKg,
-      lostKg: efficiency.lostKg,
-      cost: costs.total,
-      areaM2: efficiency.costPerM2 === null ? null : coatedAreaM2(run.weighIn),
-      unpriced: costs.unpriced,
-      incomplete,
-      atMost: efficiency.atMost,
-      estimate: efficiency.estimate,
-      shared: efficiency.shared,
-      plausible: efficiency.plausible,
-    },
-    guns: run.sessions.filter((one) => one.samples > 0).map((one) => gunFactsOf(run, one)),
+    job: run.job,
+    powder: run.powder,
+    recipe: recipeOf(run),
+    currency: costs.currency,
+    sound: plausible && !incomplete && !atMost,
+    coaters: coaters.map(({ gun }) => gun.id),
+    shared: rack.shared,
+    powderKg,
+    cost: costs.total ?? 0,
+    costed: Number(costs.total !== null),
+    needsWeight: Number(run.endedAt !== null && lacksWeight(rack)),
+    areaCost: ifArea(costs.total),
+    areaM2: ifArea(coatedAreaM2(run.weighIn)),
+    areaAtLeast: ifArea(incomplete || costs.unpriced),
+    weighedKg: ifWeighed(sprayedKg),
+    weighedCost: ifWeighed(priced(sprayedKg, run.prices.powderPerKg)),
+    onPartsKg,
+    // A reclaim that is too large counts only up to the overspray.
+    reclaimedKg: ifWeighed(Math.min(reclaimedKg ?? 0, sprayedKg - onPartsKg)),
+    lostKg: ifWeighed(rack.lostKg),
+    lostCost: ifWeighed(rack.lostCost),
+    weighed: ifWeighed(true),
+    estimate: ifWeighed(rack.estimate),
+    atMost: ifWeighed(atMost),
+    doubtful: ifWeighed(!plausible),
+    noReclaim: ifWeighed(reclaimedKg === null),
+    unpriced: ifWeighed(run.prices.powderPerKg === null),
   };
 }

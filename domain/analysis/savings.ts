@@ -1,9 +1,7 @@
 import { sumOf } from "@/core/numbers";
-import { byRecipe, type Subject } from "@/domain/analysis/grouping";
-import { powderWorth } from "@/domain/analysis/pool";
-import type { RunFacts } from "@/domain/analysis/run-facts";
+import { byRecipe, type ComparedRuns, type Subject } from "@/domain/analysis/grouping";
+import { poolRuns, powderWorth } from "@/domain/analysis/pool";
 import type { MoneyByCurrency } from "@/domain/costs/costs";
-import { poolEfficiency } from "@/domain/efficiency/pooled-efficiency";
 
 export const SOUND_RUNS_NEEDED = 3;
 /** Less than this apart, two efficiencies read the same. */
@@ -19,25 +17,27 @@ export type Saving =
   | { kind: "level"; runIds: number[] }
   | { kind: "found"; best: Contender; others: Spared[]; kg: number; estimates: number };
 
-const isSound = (run: RunFacts): boolean => run.plausible && !run.incomplete && !run.atMost;
-
 /** The best recipe against the others, among the runs of one job. */
-export function savingWithin(jobRuns: readonly RunFacts[]): Saving {
+export function savingWithin(jobRuns: readonly ComparedRuns[]): Saving {
   const recipes = byRecipe(jobRuns)
     .filter(({ subject }) => subject.kind === "named")
-    .map(({ subject, runs }) => ({ recipe: subject, runs: runs.filter(isSound) }));
+    .map(({ subject: recipe, runs: all }) => {
+      const runs = all.filter((run) => run.sound);
+      const { efficiencyPct, weighedKg, runIds, counts } = poolRuns(runs);
+      return {
+        runs,
+        weighedKg,
+        counts,
+        entry: { recipe, efficiencyPct: efficiencyPct ?? 0, runIds },
+      };
+    });
   const ranked = recipes
-    .filter(({ runs }) => runs.length >= SOUND_RUNS_NEEDED)
-    .map(({ recipe, runs }) => {
-      const { efficiencyPct, weighedKg } = poolEfficiency(runs);
-      const runIds = runs.map((run) => run.id);
-      return { runs, weighedKg, entry: { recipe, efficiencyPct: efficiencyPct ?? 0, runIds } };
-    })
+    .filter(({ counts }) => counts.weighed >= SOUND_RUNS_NEEDED)
     .sort((a, b) => b.entry.efficiencyPct - a.entry.efficiencyPct);
 
   const [best, ...rest] = ranked;
   if (!best || rest.length === 0) {
-    const sound = recipes.map(({ recipe, runs }) => ({ recipe, runs: runs.length }));
+    const sound = recipes.map(({ entry }) => ({ recipe: entry.recipe, runs: entry.runIds.length }));
     return { kind: "tooFew", sound: sound.sort((a, b) => b.runs - a.runs) };
   }
   const bestPct = best.entry.efficiencyPct;
@@ -45,13 +45,13 @@ export function savingWithin(jobRuns: readonly RunFacts[]): Saving {
   if (worse.length === 0) {
     return { kind: "level", runIds: ranked.flatMap(({ entry }) => entry.runIds) };
   }
-  const others = worse.map(({ entry, runs, weighedKg }): Spared => {
+  const others = worse.map(({ entry, runs, weighedKg, counts }): Spared => {
     const share = 1 - entry.efficiencyPct / bestPct;
     return {
       ...entry,
       kg: weighedKg * share,
-      cost: powderWorth(runs, (run) => run.sprayedKg * share),
-      unpriced: runs.some((run) => run.powderPerKg === null),
+      cost: powderWorth(runs, (run) => run.weighedCost * share),
+      unpriced: counts.unpriced > 0,
     };
   });
   return {
@@ -59,6 +59,6 @@ export function savingWithin(jobRuns: readonly RunFacts[]): Saving {
     best: best.entry,
     others,
     kg: sumOf(others, (other) => other.kg),
-    estimates: [best, ...worse].flatMap(({ runs }) => runs).filter((run) => run.estimate).length,
+    estimates: sumOf([best, ...worse], ({ counts }) => counts.estimate),
   };
 }

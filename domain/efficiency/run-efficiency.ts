@@ -1,7 +1,6 @@
-import { quotient, sumOf } from "@/core/numbers";
+import { cappedPct, quotient, sumOf } from "@/core/numbers";
 import { priced } from "@/domain/costs/costs";
 import { coatedAreaM2, filmMassKg, meanFilmUm, rackDepositKg } from "@/domain/efficiency/deposit";
-import { cappedPct } from "@/domain/efficiency/pooled-efficiency";
 import { type WeighInProblem, weighInProblems } from "@/domain/efficiency/weigh-in-problems";
 import { isUnaccountedFor, runUsage, sessionUsage } from "@/domain/runs/figures";
 import type { RunRecord, SessionRecord } from "@/domain/runs/run";

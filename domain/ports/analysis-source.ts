@@ -1,6 +1,6 @@
 import type { Span } from "@/core/span";
-import type { RunFacts, RunWithGuns } from "@/domain/analysis/run-facts";
-import type { Prices } from "@/domain/costs/prices";
+import type { GunFacts, RunFacts, RunLabels } from "@/domain/analysis/run-facts";
+import type { Currency, Prices } from "@/domain/costs/prices";
 import type { Quantities } from "@/domain/samples/tally";
 
 /** What was used in one bucket by the runs that have these prices. */
@@ -18,8 +18,11 @@ export type PricedUsage = {
 export type AnalysisSource = {
   /** By the instants of the samples. Buckets begin and end on quarter-hours. */
   usage(buckets: readonly Span[]): Promise<PricedUsage[]>;
-  /** The runs that ended in the span, oldest first. */
-  runs(span: Span): Promise<RunFacts[]>;
-  /** The same runs, handed over one by one: a year of their guns is too much to hold at once. */
-  eachRunWithGuns(span: Span, take: (run: RunWithGuns) => void): Promise<void>;
+  /** The runs that ended in each span, summed by these labels and their currency; oldest first. */
+  runs<Label extends keyof RunLabels>(
+    spans: readonly Span[],
+    by: readonly Label[],
+  ): Promise<RunFacts<Label>[]>;
+  /** Each gun's part of the runs that ended in the span, under the name that it had last. */
+  guns(span: Span, currencies: readonly Currency[]): Promise<GunFacts[]>;
 };

@@ -3,7 +3,6 @@ import { sumOf } from "@/core/numbers";
 import { type Period, periodAt } from "@/domain/analysis/periods";
 import { poolRuns } from "@/domain/analysis/pool";
 import { type PeriodUsage, readUsage } from "@/domain/analysis/usage";
-import { addMoney } from "@/domain/costs/costs";
 import { lastInstantOf } from "@/domain/runs/figures";
 import type { RunRecord } from "@/domain/runs/run";
 import type { Report, ReportPart } from "@/scenarios/reports/part";
@@ -42,13 +41,9 @@ export const totalAndCharts: ReportPart = async ({ shop }, runs) => {
     Promise.all(periodsOf(runs.values(), unit).map((period) => readUsage(analysis, period)));
   const months = await charts("month");
   const years = periodsOf(runs.values(), "year");
-  const ended = (await Promise.all(years.map((year) => analysis.runs(year)))).flat();
+  const { efficiencyPct, cost } = poolRuns(await analysis.runs(years, []));
   return {
-    total: {
-      powderKg: sumOf(months, (month) => month.total.powderKg),
-      efficiencyPct: poolRuns(ended).efficiencyPct,
-      cost: ended.reduce((money, run) => addMoney(money, run.currency, run.cost), {}),
-    },
+    total: { powderKg: sumOf(months, (month) => month.total.powderKg), efficiencyPct, cost },
     powderKgByHour: bucketsWithPowder(await charts("day"), "yyyy-MM-dd'T'HH':00'xxx"),
     powderKgByDay: bucketsWithPowder(months, "yyyy-MM-dd"),
   };

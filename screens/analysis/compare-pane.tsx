@@ -18,7 +18,7 @@ export function ComparePane(props: PeriodProps): ReactNode {
         ) : (
           <GunComparison
             report={report}
-            onOpenRuns={(link) => navigation.navigate("RunList", link)}
+            onOpenRuns={(link) => navigation.navigate("RunList", { ...props.period, ...link })}
             onSetPrices={() => navigation.navigate("Prices")}
           />
         )

@@ -8,7 +8,7 @@ import { Footnotes } from "@/components/runs/footnotes";
 import { useWording } from "@/components/wording";
 import { useStoredQuery } from "@/composition/react";
 import { ListRow, TwoPane } from "@/design-system";
-import { efficiencyReport } from "@/domain/analysis/efficiency-report";
+import { readEfficiencyReport } from "@/domain/analysis/efficiency-report";
 import type { Period } from "@/domain/analysis/periods";
 import { NoSessions } from "@/screens/analysis/no-sessions";
 import { OnceRead } from "@/screens/analysis/once-read";
@@ -51,10 +51,10 @@ export function EfficiencyPane(props: PeriodProps): ReactNode {
   const { period } = props;
   const { t } = useWording();
   const navigation = useAppNavigation();
-  const openRuns = (link: RunsLink): void => navigation.navigate("RunList", link);
+  const openRuns = (link: RunsLink): void => navigation.navigate("RunList", { ...period, ...link });
   const query = useStoredQuery(
     ["analysis", "efficiency", period],
-    async ({ analysis }) => efficiencyReport(period, await analysis.runs(period)),
+    ({ analysis }) => readEfficiencyReport(analysis, period),
     { keepPrevious: true },
   );
   return (

@@ -14,7 +14,7 @@ import {
   SPACE,
   useWindowClass,
 } from "@/design-system";
-import { admitsOpenRun, isFiltered, NO_FILTER } from "@/domain/history/history-filter";
+import { isFiltered, NO_FILTER } from "@/domain/history/history-filter";
 import type { HistoryKey } from "@/domain/ports/run-history";
 import { ExportSheet } from "@/screens/export/export-sheet";
 import { RunPages } from "@/screens/history/run-pages";
@@ -34,14 +34,17 @@ export function HistoryScreen({ route }: ScreenProps<"History">): ReactNode {
   const known = { guns: useSignal(workspace.pairedGuns), groups: useSignal(workspace.groups) };
   const recorded = useStoredQuery(["historyNames"], ({ history }) => history.names());
   const choices = filterChoices(known, recorded.data, wording);
-  const openRuns = useSignal(workspace.recorder.openRuns)
-    .filter((run) => admitsOpenRun(filter, run.live.get().record))
-    .sort((a, b) => b.record.id - a.record.id);
   const query = useStoredPages(
     ["history", filter],
     ({ history }, after: HistoryKey | null) => history.page(filter, after),
     (page) => page.next,
   );
+  // Without a filter, an open run shows even while the disk will not take it.
+  const openRuns = useSignal(workspace.recorder.openRuns)
+    .filter(
+      ({ record }) => !isFiltered(filter) || query.data?.pages[0]?.openIds.includes(record.id),
+    )
+    .sort((a, b) => b.record.id - a.record.id);
   const controls = { filter, choices, onChange: setFilter };
 
   const empty: ReactElement = isFiltered(filter) ? (

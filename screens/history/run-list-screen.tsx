@@ -8,12 +8,12 @@ import { type ScreenProps, useAppNavigation } from "@/screens/routes";
 
 /** The runs that a figure rests on. */
 export function RunListScreen({ route }: ScreenProps<"RunList">): ReactNode {
-  const { title, runIds } = route.params;
+  const { title, ...filter } = route.params;
   const { t } = useWording();
   const navigation = useAppNavigation();
   const query = useStoredPages(
-    ["runList", runIds],
-    ({ history }, after: HistoryKey | null) => history.pageAmong(runIds, after),
+    ["history", filter],
+    ({ history }, after: HistoryKey | null) => history.page(filter, after),
     (page) => page.next,
   );
   return (

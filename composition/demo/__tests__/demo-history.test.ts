@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, it } from "vitest";
 import { planHistory } from "@/composition/demo/history-plan";
-import { efficiencyReport } from "@/domain/analysis/efficiency-report";
+import { readEfficiencyReport } from "@/domain/analysis/efficiency-report";
 import { readGunReport } from "@/domain/analysis/gun-report";
 import { periodAt } from "@/domain/analysis/periods";
 import { readUsage } from "@/domain/analysis/usage";
@@ -21,7 +21,7 @@ const storedRuns = (shop) =>
 async function expectEverythingThisMonth(shop) {
   const period = periodAt("month", shop.clock.now());
   const { analysis } = shop.workspace;
-  const report = efficiencyReport(period, await analysis.runs(period));
+  const report = await readEfficiencyReport(analysis, period);
   const { guns, crews } = await readGunReport(analysis, period);
   const { total } = await readUsage(analysis, period);
 

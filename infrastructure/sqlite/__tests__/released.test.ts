@@ -3,12 +3,12 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { expect, it, onTestFinished } from "vitest";
 import { periodAt } from "@/domain/analysis/periods";
-import { factsOf } from "@/domain/analysis/run-facts";
 import { runEfficiency } from "@/domain/efficiency/run-efficiency";
 import { NO_FILTER } from "@/domain/history/history-filter";
 import { runUsage } from "@/domain/runs/figures";
 import { connectDatabase } from "@/infrastructure/sqlite/migrations/migrate";
 import { MIGRATIONS } from "@/infrastructure/sqlite/migrations/schema";
+import { expectAnalysisOf } from "@/test-support/analysed-runs";
 import { connectNodeSqlite } from "@/test-support/node-sqlite";
 import { storedSums } from "@/test-support/stored-sums";
 import { createVirtualShop } from "@/test-support/virtual-shop";
@@ -30,11 +30,11 @@ async function expectWhole(sql) {
   expect(run).toMatchObject({ job: "Gates", note: "Düse" });
   expect(runUsage(run)).toMatchObject({ powderKg: 1, costs: { powder: 10 } });
   expect(runEfficiency(run).efficiencyPct).toBe(60);
-  const facts = await workspace.analysis.runs(periodAt("month", run.endedAt));
-  expect(facts[0]).toMatchObject({ job: "Gates", depositedKg: 0.6 });
-  // A formula that changes without a migration leaves the stored facts behind.
+  const [facts] = await workspace.analysis.runs([periodAt("month", run.endedAt)], ["job"]);
+  expect(facts).toMatchObject({ job: "Gates", onPartsKg: 0.6 });
+  // A formula that changes without a migration leaves the stored figures behind.
   const completed = (await workspace.history.page(NO_FILTER, null)).runs.reverse();
-  expect(facts).toEqual(completed.map((one) => factsOf(one).run));
+  await expectAnalysisOf(workspace.analysis, completed);
   const ofGun = await workspace.history.page({ ...NO_FILTER, serial: "B" }, null);
   expect(ofGun.runs).toEqual([run]);
   expect(workspace.recorder.runOf("A").record.sessions[0].state).toBe("interrupted");

@@ -1,13 +1,12 @@
-import type { Span } from "@/core/span";
-import type { RunFacts } from "@/domain/analysis/run-facts";
+import { GUN_SUMS, type GunFacts, RUN_SUMS, type RunFacts } from "@/domain/analysis/run-facts";
 import type { Prices } from "@/domain/costs/prices";
 import type { AnalysisSource } from "@/domain/ports/analysis-source";
 import { QUARTER_MS, quantitiesOf, type Tally } from "@/domain/samples/tally";
 import type { WorkspaceTables } from "@/infrastructure/sqlite/connection/database";
-import { type Packed, unpackGun, unpackRun } from "@/infrastructure/sqlite/runs/analysis-facts";
-
-/** A year is read in pieces, so that it holds up neither the recorder's writes nor the screen. */
-const PIECE_MS = 4 * 86_400_000;
+import type { SqlRow } from "@/infrastructure/sqlite/connection/upsert";
+import { readGunNames } from "@/infrastructure/sqlite/history/history-names";
+import { LABEL_COLUMNS } from "@/infrastructure/sqlite/runs/run-columns";
+import { whereRuns } from "@/infrastructure/sqlite/runs/run-filter";
 
 type UsageRow = Prices &
   Pick<Tally, "powder" | "air" | "energy"> & { bucket: number; incomplete: number; open: number };
@@ -23,27 +22,15 @@ const USAGE = `
   CROSS JOIN run ON run.id = used.runId
   GROUP BY bucket.key, currency, powderPerKg, airPerM3, energyPerKWh`;
 
-export function createAnalysisSource({ database, isDemo }: WorkspaceTables): AnalysisSource {
-  /** `json` is an SQL expression. The rows come as one text: each row would be a native object. */
-  async function eachEnded<Stored>(
-    span: Span,
-    json: string,
-    take: (stored: Stored) => void,
-  ): Promise<void> {
-    for (let fromMs = span.fromMs; fromMs < span.toMs; fromMs += PIECE_MS) {
-      const piece = await database.read(async (sql): Promise<Stored[]> => {
-        const [row] = await sql.rows<{ list: string | null }>(
-          `SELECT group_concat(item) AS list FROM (
-             SELECT ${json} AS item FROM run
-             WHERE isDemo = ? AND endedAt >= ? AND endedAt < ? ORDER BY endedAt)`,
-          [isDemo, fromMs, Math.min(span.toMs, fromMs + PIECE_MS)],
-        );
-        return JSON.parse(`[${row?.list ?? ""}]`);
-      });
-      for (const stored of piece) take(stored);
-    }
-  }
+const totals = (names: readonly string[]): string =>
+  names.map((name) => `total(${name}) AS ${name}`).join();
 
+// One range of the key, where grouping by gun or by currency would sort a year's rows.
+const GUN = `SELECT ${totals(GUN_SUMS)} FROM gunFigures
+  WHERE isDemo = ? AND serial = ? AND endedAt >= ? AND endedAt < ? AND currency = ?`;
+
+/** A year is read a span or a gun at a time, so that it does not hold up the recorder's writes. */
+export function createAnalysisSource({ database, isDemo }: WorkspaceTables): AnalysisSource {
   return {
     async usage(buckets) {
       const quarters = buckets.map(({ fromMs, toMs }) => [fromMs / QUARTER_MS, toMs / QUARTER_MS]);
@@ -59,14 +46,36 @@ export function createAnalysisSource({ database, isDemo }: WorkspaceTables): Ana
       }));
     },
 
-    async runs(span) {
-      const runs: RunFacts[] = [];
-      await eachEnded(span, "facts", (packed: Packed) => runs.push(unpackRun(packed)));
-      return runs;
+    async runs(spans, by) {
+      const labels = [...by, "currency" as const];
+      const columns = labels.flatMap((label) =>
+        (LABEL_COLUMNS[label].endings ?? [""]).map((ending) => label + ending),
+      );
+      const found: Record<string, unknown>[] = [];
+      for (const span of spans) {
+        const [completed, values] = whereRuns(isDemo, "completed", span);
+        const query = `SELECT ${columns}, ${totals(RUN_SUMS)}, max(endedAt) AS endedAt, json_group_array(id) AS ids
+          FROM run ${completed} GROUP BY ${columns} ORDER BY max(endedAt)`;
+        for (const row of await database.read((sql) => sql.rows<SqlRow>(query, values))) {
+          const facts: Record<string, unknown> = row;
+          for (const label of labels) facts[label] = LABEL_COLUMNS[label].get(row, label);
+          facts.runIds = JSON.parse(String(row.ids));
+          found.push(facts);
+        }
+      }
+      return found as RunFacts<(typeof by)[number]>[];
     },
-    eachRunWithGuns: (span, take) =>
-      eachEnded(span, "'[' || facts || ',' || gunFacts || ']'", ([run, guns]: [Packed, Packed[]]) =>
-        take({ run: unpackRun(run), guns: guns.map(unpackGun) }),
-      ),
+
+    async guns({ fromMs, toMs }, currencies) {
+      const found: GunFacts[] = [];
+      for (const gun of await database.read((sql) => readGunNames(sql, isDemo, toMs))) {
+        for (const currency of currencies) {
+          const values = [isDemo, gun.id, fromMs, toMs, currency];
+          const [sums] = await database.read((sql) => sql.rows<GunFacts>(GUN, values));
+          if (sums) found.push({ ...sums, gun, currency });
+        }
+      }
+      return found;
+    },
   };
 }

@@ -1,9 +1,10 @@
 import type { ExportCount, ExportScope } from "@/domain/export/export-request";
-import { boundsOf, fallsIn } from "@/domain/history/history-filter";
 import type { ExportSnapshot, ExportSource } from "@/domain/ports/export-source";
+import { lastInstantOf } from "@/domain/runs/figures";
 import type { RunRecord } from "@/domain/runs/run";
 import type { WorkspaceTables } from "@/infrastructure/sqlite/connection/database";
 import type { SqlDriver } from "@/infrastructure/sqlite/connection/driver";
+import { whereRuns } from "@/infrastructure/sqlite/runs/run-filter";
 import { readOpenRuns, readRuns } from "@/infrastructure/sqlite/runs/run-rows";
 import { readSamples } from "@/infrastructure/sqlite/samples/samples";
 
@@ -18,6 +19,7 @@ async function readCount(
   openRuns: readonly RunRecord[],
 ): Promise<ExportCount> {
   const guns = scope.serials && JSON.stringify(scope.serials);
+  const [completed, values] = whereRuns(isDemo, "completed", scope);
   // This visits every session in the range, where a FILTER costs less than a function would.
   const [row] = await sql.rows<Record<"summaries" | "samples" | "open" | "unrecorded", number>>(
     `SELECT count(*) AS summaries,
@@ -25,11 +27,11 @@ async function readCount(
        count(*) FILTER (WHERE isOpen) AS open,
        count(*) FILTER (WHERE state = 'notRecorded' AND NOT didNotSpray) AS unrecorded
      FROM (
-       SELECT id AS taken, FALSE AS isOpen FROM run WHERE isDemo = ? AND endedAt >= ? AND endedAt < ?
+       SELECT id AS taken, FALSE AS isOpen FROM run ${completed}
        UNION ALL SELECT value, TRUE FROM json_each(?)
      ) CROSS JOIN session ON runId = taken
      WHERE ? IS NULL OR serial ${IN_LIST}`,
-    [isDemo, ...boundsOf(scope), JSON.stringify(openRuns.map((run) => run.id)), guns, guns],
+    [...values, JSON.stringify(openRuns.map((run) => run.id)), guns, guns],
   );
   const { summaries = 0, samples = 0, open = 0, unrecorded = 0 } = row ?? {};
   return { rows: { summaries, samples }, openSessions: open, unrecordedSessions: unrecorded };
@@ -39,25 +41,28 @@ export function createExportSource({ database, isDemo }: WorkspaceTables): Expor
   async function takeSnapshot(sql: SqlDriver, scope: ExportScope): Promise<ExportSnapshot> {
     const allOpen = await readOpenRuns(sql, isDemo);
     const openIds = JSON.stringify(allOpen.map((run) => run.id));
-    const openRuns = allOpen.filter((run) => fallsIn(run, scope));
+    const openRuns = await readRuns(sql, ...whereRuns(isDemo, "open", scope));
     const [newest] = await sql.rows<{ id: number | null }>("SELECT max(id) AS id FROM run", []);
-    const [fromMs, toMs] = boundsOf(scope);
-    let after = [fromMs, 0];
+    let after = { fromMs: scope.fromMs ?? Number.MIN_SAFE_INTEGER, id: 0 };
 
     return {
       count: await readCount(sql, isDemo, scope, openRuns),
       async nextRuns() {
+        const [completed, values] = whereRuns(isDemo, "completed", {
+          ...scope,
+          fromMs: after.fromMs,
+        });
         const runs = await database.read((later) =>
           readRuns(
             later,
-            `WHERE isDemo = ? AND (endedAt, id) > (?, ?) AND endedAt < ?
+            `${completed} AND (endedAt, id) > (?, ?)
              AND id <= ? AND id NOT ${IN_LIST} ORDER BY endedAt, id LIMIT ${PAGE_RUNS}`,
-            [isDemo, ...after, toMs, newest?.id ?? 0, openIds],
+            [...values, after.fromMs, after.id, newest?.id ?? 0, openIds],
           ),
         );
         const last = runs[runs.length - 1];
         if (!last) return openRuns.splice(0);
-        after = [last.endedAt ?? toMs, last.id];
+        after = { fromMs: lastInstantOf(last), id: last.id };
         return runs;
       },
     };

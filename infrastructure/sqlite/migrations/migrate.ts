@@ -13,6 +13,7 @@ const RUNS_A_PIECE = 200;
 const AT_CREATION = "PRAGMA auto_vacuum = INCREMENTAL;";
 const AT_EACH_OPEN = `
   PRAGMA journal_mode = WAL;
+  PRAGMA journal_size_limit = 4194304;
   PRAGMA synchronous = FULL;
   PRAGMA foreign_keys = OFF;`;
 

@@ -4,6 +4,7 @@ import { FORMAT_2 } from "@/infrastructure/sqlite/migrations/steps/format-2";
 import { FORMAT_3 } from "@/infrastructure/sqlite/migrations/steps/format-3";
 import { GUN_NAMES } from "@/infrastructure/sqlite/migrations/steps/gun-names";
 import { MIXED_RECIPE } from "@/infrastructure/sqlite/migrations/steps/mixed-recipe";
+import { PLAIN_FIGURES } from "@/infrastructure/sqlite/migrations/steps/plain-figures";
 import { STALE_RUNS } from "@/infrastructure/sqlite/migrations/steps/stale-runs";
 
 /**
@@ -21,6 +22,7 @@ export const MIGRATIONS: readonly Migration[] = [
   GUN_NAMES,
   STALE_RUNS,
   MIXED_RECIPE,
+  PLAIN_FIGURES,
 ];
 
 /** The tables whose rows are real or demo. The others follow `run`. */

@@ -6,6 +6,8 @@ import type { SqlRow } from "@/infrastructure/sqlite/connection/upsert";
 export type Column<Value> = {
   put: (row: SqlRow, value: Value, name: string) => void;
   get: (row: SqlRow, name: string) => Value;
+  /** What is added to `name` to make the names of its columns. */
+  endings?: readonly string[];
 };
 
 const oneColumn = <Value>(
@@ -29,9 +31,12 @@ export const flag = oneColumn<boolean>(Number, Boolean);
 export const json = <Value>(): Column<Value> =>
   oneColumn<Value>(JSON.stringify, (cell) => JSON.parse(String(cell)));
 
-/** A column for each field, so one that is left out fails the type check. `names` renames some. */
+/** A column for each field, so one that is left out fails the type check. */
+export type Columns<Value> = { [Field in keyof Value]-?: Column<Value[Field]> };
+
+/** Keeps an object in the columns of its fields. `names` renames some. */
 export function fields<Value>(
-  columns: NoInfer<{ [Field in keyof Value]-?: Column<Value[Field]> }>,
+  columns: NoInfer<Columns<Value>>,
   names: Record<string, string> = {},
 ): { put(row: SqlRow, value: Value): SqlRow; get(row: SqlRow): Value } {
   const all = Object.keys(columns) as (keyof Value & string)[];
@@ -50,6 +55,7 @@ export function fields<Value>(
 
 /** The field `powder` is kept in `powderId` and `powderName`. A word such as "mixed" has no id. */
 export const ref = <Value extends NamedRef | string | null>(): Column<Value> => ({
+  endings: ["Id", "Name"],
   put(row, value: NamedRef | string | null, name) {
     row[`${name}Id`] = typeof value === "string" ? null : (value?.id ?? null);
     row[`${name}Name`] = typeof value === "string" ? value : (value?.name ?? null);

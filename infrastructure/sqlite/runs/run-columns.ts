@@ -1,5 +1,6 @@
+import type { RunLabels } from "@/domain/analysis/run-facts";
 import type { RunRecord, SessionRecord } from "@/domain/runs/run";
-import { fields, flag, json, plain, ref } from "@/infrastructure/sqlite/runs/columns";
+import { type Columns, fields, flag, json, plain, ref } from "@/infrastructure/sqlite/runs/columns";
 
 export const RUN_COLUMNS = fields<Omit<RunRecord, "sessions">>({
   id: plain(),
@@ -42,3 +43,14 @@ export const SESSION_COLUMNS = fields<SessionRecord>({
   coated: flag,
   didNotSpray: flag,
 });
+
+/** In the run's row too. A label that is one of its fields shares that field's columns. */
+export const LABEL_COLUMNS: Columns<RunLabels> = {
+  job: plain(),
+  powder: ref(),
+  recipe: ref(),
+  currency: plain(),
+  sound: flag,
+  coaters: json(),
+  shared: flag,
+};

@@ -1,8 +1,14 @@
+import { factsOf, gunFactsOf, RUN_SUMS, type RunLabels } from "@/domain/analysis/run-facts";
+import { runUsage } from "@/domain/runs/figures";
 import type { Mark, RunRecord, SessionRecord } from "@/domain/runs/run";
 import type { SqlDriver, SqlValue } from "@/infrastructure/sqlite/connection/driver";
 import { type SqlRow, upsert } from "@/infrastructure/sqlite/connection/upsert";
-import { factColumns } from "@/infrastructure/sqlite/runs/analysis-facts";
-import { RUN_COLUMNS, SESSION_COLUMNS } from "@/infrastructure/sqlite/runs/run-columns";
+import { fields } from "@/infrastructure/sqlite/runs/columns";
+import {
+  LABEL_COLUMNS,
+  RUN_COLUMNS,
+  SESSION_COLUMNS,
+} from "@/infrastructure/sqlite/runs/run-columns";
 
 /** Whole runs with their sessions. `clause` follows `FROM run`. */
 export async function readRuns(
@@ -10,7 +16,7 @@ export async function readRuns(
   clause: string,
   params: readonly SqlValue[],
 ): Promise<RunRecord[]> {
-  const runs = await sql.rows<SqlRow>(`SELECT run.* FROM run ${clause}`, params);
+  const runs = await sql.rows<SqlRow>(`SELECT * FROM run ${clause}`, params);
   if (runs.length === 0) return [];
   const sessions = new Map<unknown, SessionRecord[]>(runs.map((run) => [run.id, []]));
   const rows = await sql.rows<SqlRow>(
@@ -24,14 +30,21 @@ export async function readRuns(
 export const readOpenRuns = (sql: SqlDriver, isDemo: number): Promise<RunRecord[]> =>
   readRuns(sql, "WHERE isDemo = ? AND endedAt IS NULL", [isDemo]);
 
-/** Every change to a run, from the recorder or from the user, is written here. */
+/** Every change to a run is written here, and with it all the figures that follow from the run. */
 export async function writeRun(sql: SqlDriver, isDemo: number, run: RunRecord): Promise<void> {
-  await upsert(sql, "run", [RUN_COLUMNS.put({ isDemo, ...factColumns(run) }, run)]);
-  await upsert(
-    sql,
-    "session",
-    run.sessions.map((session) => SESSION_COLUMNS.put({ runId: run.id }, session)),
-  );
+  const { id: runId, endedAt } = run;
+  const facts = factsOf(run);
+  const row: SqlRow = { isDemo, incomplete: Number(runUsage(run).incomplete) };
+  for (const name of RUN_SUMS) row[name] = facts[name];
+  fields<RunLabels>(LABEL_COLUMNS).put(row, facts);
+  await upsert(sql, "run", [RUN_COLUMNS.put(row, run)]);
+  const sessions = run.sessions.map((session) => SESSION_COLUMNS.put({ runId }, session));
+  await upsert(sql, "session", sessions);
+  await sql.run("DELETE FROM gunFigures WHERE runId = ?", [runId]);
+  if (endedAt === null) return;
+  const key = { isDemo, endedAt, runId };
+  const guns = gunFactsOf(run).map(({ gun, ...sums }) => ({ ...key, serial: gun.id, ...sums }));
+  await upsert(sql, "gunFigures", guns);
 }
 
 export async function readMarks(sql: SqlDriver, sessionId: number): Promise<Mark[]> {

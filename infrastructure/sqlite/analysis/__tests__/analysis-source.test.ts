@@ -1,12 +1,15 @@
 import { describe, expect, it } from "vitest";
+import { createRandom } from "@/core/random";
+import { readEfficiencyReport } from "@/domain/analysis/efficiency-report";
+import { readGunReport } from "@/domain/analysis/gun-report";
 import { PERIOD_UNITS, periodAt } from "@/domain/analysis/periods";
-import { factsOf } from "@/domain/analysis/run-facts";
 import { readUsage } from "@/domain/analysis/usage";
 import { BLANK_WEIGH_IN } from "@/domain/runs/weigh-in";
-import { factColumns } from "@/infrastructure/sqlite/runs/analysis-facts";
+import { writeRun } from "@/infrastructure/sqlite/runs/run-rows";
+import { expectAnalysisOf, recipeNamed } from "@/test-support/analysed-runs";
 import { storeBusyDays } from "@/test-support/busy-booth";
 import { createVirtualShop } from "@/test-support/virtual-shop";
-import { weighedRun } from "@/test-support/weighed-run";
+import { sprayingSession, weighedRun } from "@/test-support/weighed-run";
 
 const STEADY = { kV: 70, mA: 0.06, powderGs: 2, airM3h: 4, powerW: 30 };
 const near = (value) => expect.closeTo(value, 9);
@@ -31,12 +34,6 @@ const usageOf = (shop, grain, steps = 0) =>
 const filled = ({ buckets }) =>
   buckets.flatMap((bucket, index) => (bucket.recorded ? [[index, bucket.powderKg]] : []));
 
-async function runsWithGuns(analysis, period) {
-  const runs = [];
-  await analysis.eachRunWithGuns(period, (run) => runs.push(run));
-  return runs;
-}
-
 describe("stored analysis", () => {
   it.each([
     ["Asia/Kathmandu", "2026-12-31T23:59:00+05:45"],
@@ -48,8 +45,8 @@ describe("stored analysis", () => {
     expect(filled(await usageOf(shop, "day", -1))).toEqual([[30, 0.12]]);
     expect(filled(await usageOf(shop, "month"))).toEqual([[0, 0.24]]);
     const ended = (steps) =>
-      shop.workspace.analysis.runs(periodAt("year", shop.clock.now(), steps));
-    expect([await ended(-1), await ended(0)]).toMatchObject([[], [{ id: runId }]]);
+      shop.workspace.analysis.runs([periodAt("year", shop.clock.now(), steps)], []);
+    expect([await ended(-1), await ended(0)]).toMatchObject([[], [{ runIds: [runId] }]]);
   });
 
   it("goes from 23:59 to 01:00 where midnight is skipped", async () => {
@@ -86,7 +83,9 @@ describe("stored analysis", () => {
     shop.booth.gun("B").set({ silent: true });
     await shop.clock.play(40_000);
     expect((await usageOf(shop, "hour")).total).toMatchObject({ open: true, incomplete: true });
-    expect(await shop.workspace.analysis.runs(periodAt("month", shop.clock.now()))).toEqual([]);
+    expect(await shop.workspace.analysis.runs([periodAt("month", shop.clock.now())], [])).toEqual(
+      [],
+    );
   });
 
   it("keeps the stored facts true through a weigh-in and deletions", async () => {
@@ -95,7 +94,7 @@ describe("stored analysis", () => {
     const runId = await record(shop, 250, ["A", "B"]);
     const period = periodAt("month", shop.clock.now());
     async function expectStored(needsWeight) {
-      expect(await runsWithGuns(analysis, period)).toEqual([factsOf(await runs.get(runId))]);
+      await expectAnalysisOf(analysis, [await runs.get(runId)]);
       expect(shop.sql.connection.prepare("SELECT needsWeight FROM run").get()).toEqual({
         needsWeight,
       });
@@ -105,41 +104,68 @@ describe("stored analysis", () => {
     await expectStored(0);
     await runs.deleteSession(runId, (await runs.get(runId)).sessions[0].id);
     await expectStored(0);
-    expect(await analysis.runs(period)).toMatchObject([{ depositedKg: 0.3, shared: true }]);
+    expect(await analysis.runs([period], ["shared"])).toMatchObject([
+      { onPartsKg: 0.3, shared: true },
+    ]);
     await shop.services.setDemoMode(true);
-    expect(await shop.workspace.analysis.runs(period)).toEqual([]);
+    expect(await shop.workspace.analysis.runs([period], [])).toEqual([]);
     expect((await usageOf(shop, "day")).total.recorded).toBe(false);
   });
 
-  it("keeps the stored order of the facts", () => {
-    const run = weighedRun([2], { depositedKg: 1.25, reclaimedKg: 0.5, parts: 4, areaM2: 2 });
-    expect(factColumns(run)).toMatchObject({
-      facts:
-        '[1,250000,"Garden gates",null,null,"EUR",10,2,2,1.25,0.5,0.25,20,8,false,false,false,false,false,true]',
-      gunFacts: '[[{"id":"gun-1","name":"A1"},2,true,250000,20]]',
+  it("sums any runs to the reports that they give one by one", async () => {
+    const { sql, workspace } = await openShop("UTC", "2027-01-11T08:00:00Z");
+    const random = createRandom(1, "runs");
+    const pick = (...items) => items[random.integer(0, items.length - 1)];
+    const runs = Array.from({ length: 1500 }, (_, id) => {
+      const recipe = pick(null, "mixed", recipeNamed("Usual"), recipeNamed("mixed"));
+      const sessions = pick([1], [2], [1, 2], [3, 4], [4, 5]).map((gun) =>
+        sprayingSession(gun, pick(0, 1, 2, random.integer(1000, 3000) / 1000), {
+          id: id * 8 + gun,
+          gun: { id: `gun-${gun}`, name: `A${gun} ${id}` },
+          recipe: pick(recipe, recipe, recipe, null),
+          coated: pick(true, true, true, false),
+          endedAt: pick(250_000, 250_000, 250_000, 400_000),
+        }),
+      );
+      const weighIn = { depositedKg: pick(null, 0.5, 0.7, 9), reclaimedKg: pick(null, 0.1) };
+      const prices = { currency: pick("EUR", "USD"), powderPerKg: pick(null, 8, 11) };
+      return weighedRun(
+        sessions,
+        { ...weighIn, parts: pick(null, 4), areaM2: 2 },
+        {
+          id,
+          endedAt: Date.UTC(2027, 0, 1, id),
+          job: pick("Gates", "GATES", "Rims", ""),
+          powder: pick(null, { id: "black", name: `Black ${Math.floor(id / 500)}` }),
+          prices: { ...prices, airPerM3: null, energyPerKWh: pick(null, 0.2) },
+        },
+      );
     });
+    for (const run of runs) await writeRun(sql, 0, run);
+    await expectAnalysisOf(workspace.analysis, runs);
   });
 
-  it("reads a year's runs once each, by ranges of an index, and no session", async () => {
+  it("reads a year's runs once each, by ranges of an index", async () => {
     const shop = await openShop("UTC", "2027-01-11T08:00:00Z");
     await storeBusyDays(shop.sql, Date.UTC(2026, 11, 30), 40);
     const { rows, connection } = shop.sql;
     const steps = new Set();
     shop.sql.rows = (text, params) => {
       for (const { detail } of connection.prepare(`EXPLAIN QUERY PLAN ${text}`).all(params)) {
-        if (/^(SCAN|SEARCH) (run|used|session|sample)/.test(detail)) steps.add(detail);
+        if (/^(SCAN|SEARCH) (run|used|session|sample|gunFigures)/.test(detail)) steps.add(detail);
       }
       return rows(text, params);
     };
-    const runs = await runsWithGuns(shop.workspace.analysis, periodAt("year", shop.clock.now()));
+    const { analysis } = shop.workspace;
+    const year = periodAt("year", shop.clock.now());
+    const { runIds } = (await readEfficiencyReport(analysis, year)).whole;
+    expect([runIds.length, new Set(runIds).size]).toEqual([38 * 22, 38 * 22]);
+    expect((await readGunReport(analysis, year)).guns[0].runs).toBe(38 * 22);
     await usageOf(shop, "month");
-    const ends = runs.map(({ run }) => run.endedAt);
-    expect(ends).toHaveLength(38 * 22);
-    expect(ends).toEqual([...new Set(ends)].sort((a, b) => a - b));
-    expect([...steps]).toEqual([
+    expect([...steps]).toContain(
       "SEARCH run USING INDEX runByEnd (isDemo=? AND endedAt>? AND endedAt<?)",
-      "SEARCH used USING PRIMARY KEY (isDemo=? AND quarter>? AND quarter<?)",
-      "SEARCH run USING INTEGER PRIMARY KEY (rowid=?)",
-    ]);
+    );
+    const bounded = /^SEARCH .*(rowid=|runId=|endedAt<|quarter<|serial>|PRIMARY KEY \(isDemo=\?\))/;
+    expect([...steps].filter((step) => !bounded.test(step))).toEqual([]);
   });
 });

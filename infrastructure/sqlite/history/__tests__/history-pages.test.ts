@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { fallsIn, NO_FILTER } from "@/domain/history/history-filter";
+import { NO_FILTER } from "@/domain/history/history-filter";
 import { createRunHistory } from "@/infrastructure/sqlite/history/history-pages";
 import { connectDatabase } from "@/infrastructure/sqlite/migrations/migrate";
 import { writeRun } from "@/infrastructure/sqlite/runs/run-rows";
@@ -83,7 +83,8 @@ describe("a history of 2,500 runs", async () => {
     for (const filter of FILTERS) {
       const admitted = runs.filter(
         (run) =>
-          fallsIn(run, filter) &&
+          run.endedAt >= (filter.fromMs ?? 0) &&
+          run.endedAt < (filter.toMs ?? Infinity) &&
           (!filter.needsWeight || run.weighIn.depositedKg === null) &&
           (!filter.groupId || run.group?.id === filter.groupId) &&
           (!filter.serial || run.sessions.some((one) => one.gun.id === filter.serial)),
@@ -103,14 +104,18 @@ describe("a history of 2,500 runs", async () => {
       { serial: "C", groupId: "booth" },
       { serial: "rare", needsWeight: true },
     ]) {
-      expect(await history.page({ ...NO_FILTER, ...mix }, null)).toEqual({ runs: [], next: null });
+      expect(await history.page({ ...NO_FILTER, ...mix }, null)).toEqual({
+        runs: [],
+        openIds: [],
+        next: null,
+      });
     }
   });
 
   it("pages named runs by their ends, without those that are gone or belong to the demo", async () => {
     const named = runs.filter((run) => run.id % 30 < 2);
     const runIds = [...named.map((run) => run.id), 9999, 1e6];
-    expect(await idsOfAllPages((after) => history.pageAmong(runIds, after))).toEqual(
+    expect(await idsOfAllPages((after) => history.page({ runIds }, after))).toEqual(
       newestFirst(named),
     );
   });
@@ -121,7 +126,7 @@ describe("a history of 2,500 runs", async () => {
     expect(groups).toEqual([{ id: "booth", name: "Booth 1" }]);
   });
 
-  it("reads through an index that holds the filter, and sorts no more than a page", async () => {
+  it("reads through an index that holds a filter, and sorts no more than a page", async () => {
     const plansOf = async (read) => {
       statements.length = 0;
       await read();
@@ -135,17 +140,22 @@ describe("a history of 2,500 runs", async () => {
     };
     for (const filter of FILTERS) {
       const plans = await plansOf(() => history.page(filter, null));
-      for (const plan of plans) {
-        expect(plan).not.toMatch(/SCAN (run|session)/);
-        if (plan.includes("B-TREE")) expect(plan).toMatch(/^SEARCH .*\((rowid|runId)=\?\)/);
-      }
-      expect(plans[0]).toMatch(/^SEARCH .*endedAt.*>.*endedAt.*</i);
-      if (filter.serial) expect(plans[0]).toContain("serial=?");
-      if (filter.groupId) expect(plans[0]).toMatch(/groupId=\?/i);
-      if (filter.needsWeight) expect(plans[0]).toContain("Unweighed");
+      for (const plan of plans) expect(plan).not.toMatch(/SCAN (run|session|gunFigures)/);
+      const [, walk] = plans[0].split("LIST SUBQUERY");
+      const held = [
+        filter.serial && "serial",
+        filter.groupId && "groupId",
+        filter.needsWeight && "needsWeight",
+      ];
+      expect(walk.split("\n")[1]).toMatch(
+        new RegExp(`^SEARCH .*(${held.filter(Boolean).join("|")})=\\?`),
+      );
+      if (filter.fromMs) expect(walk).toContain("endedAt>?");
+      if (filter.toMs) expect(walk).toContain("endedAt<?");
+      expect(plans[0].match(/B-TREE/g)).toHaveLength(1);
     }
     for (const plan of await plansOf(history.names)) {
-      expect(plan).not.toMatch(/SCAN (run|session)|B-TREE|\(isDemo=\?\)/);
+      expect(plan).not.toMatch(/SCAN (run|session|gunFigures)|B-TREE|SEARCH run.*\(isDemo=\?\)/);
     }
   });
 });
@@ -157,4 +167,30 @@ it("takes a run off a gun's list of missing weights once it is weighed", async (
   expect(await listed()).toEqual([7, 14]);
   await database.write((sql) => writeRun(sql, 0, { ...runs[6], weighIn: runs[0].weighIn }));
   expect(await listed()).toEqual([14]);
+});
+
+it("holds an open run by its last sample, and never as needing a weight", async () => {
+  const { database, history } = await openHistory(0);
+  await database.write((sql) => writeRun(sql, 0, weighedRun([1], {}, { endedAt: null })));
+  const pageOf = (filter) => history.page(filter, null);
+  for (const filter of [{}, { fromMs: 250_000 }, { serial: "gun-1" }]) {
+    expect(await pageOf(filter)).toEqual({ runs: [], openIds: [1], next: null });
+  }
+  for (const filter of [
+    { toMs: 250_000 },
+    { needsWeight: true },
+    { serial: "x" },
+    { groupId: "g" },
+  ]) {
+    expect((await pageOf(filter)).openIds).toEqual([]);
+  }
+});
+
+it("lists a gun's unrecorded run in History, but not behind its figures", async () => {
+  const { database, history } = await openHistory(0);
+  const absent = sprayingSession(2, 0, { state: "notRecorded", samples: 0 });
+  await database.write((sql) => writeRun(sql, 0, weighedRun([1, absent])));
+  const count = async (filter) => (await history.page(filter, null)).runs.length;
+  const filters = [{ serial: "gun-2" }, { recordedBy: "gun-2" }, { recordedBy: "gun-1" }];
+  expect(await Promise.all(filters.map(count))).toEqual([1, 0, 1]);
 });
