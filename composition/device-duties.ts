@@ -1,27 +1,30 @@
 import { followWorkspace } from "@/composition/follow-workspace";
 import type { Services } from "@/composition/services";
-import type { DeviceFeatures, Wakefulness } from "@/domain/ports/device-features";
+import type { DeviceFeatures, RecordingNotice } from "@/domain/ports/device-features";
 import type { OpenRun } from "@/domain/recording/recorder";
 import { translator } from "@/i18n/translator";
 
-function stayAwakeFor(runs: readonly OpenRun[], isDemo: boolean, wakefulness: Wakefulness): void {
-  const recording = runs
-    .flatMap((run) => run.record.sessions)
-    .filter((session) => session.state === "recording").length;
-  wakefulness.keepScreenOn(runs.length > 0);
-  // Android grants the service only with the Bluetooth permission, which the demo never asks for.
-  wakefulness.keepRunning(
-    recording > 0 && !isDemo
-      ? { title: translator.t("shell.notice.title"), text: translator.t("shell.notice.text") }
-      : null,
-  );
+/** It stays for as long as a run is open, so that an interruption is seen on a locked phone. */
+function noticeOf(runs: readonly OpenRun[]): RecordingNotice | null {
+  if (runs.length === 0) return null;
+  const sessions = runs.flatMap((run) => run.record.sessions);
+  const count = sessions.filter((session) => session.state === "interrupted").length;
+  const recording = sessions.some((session) => session.state === "recording");
+  const kind = !recording ? "interrupted" : count > 0 ? "partly" : "recording";
+  return {
+    title: translator.t(`shell.notice.${kind}.title`, { count }),
+    text: translator.t(`shell.notice.${kind}.text`),
+  };
 }
 
 /** Ties recording to the device's screen and foreground, whichever screen is shown. */
 export function takeDeviceDuties(services: Services, features: DeviceFeatures): void {
   followWorkspace(services, ({ recorder, isDemo }) => {
-    const apply = (runs: readonly OpenRun[]): void =>
-      stayAwakeFor(runs, isDemo, features.wakefulness);
+    const apply = (runs: readonly OpenRun[]): void => {
+      features.wakefulness.keepScreenOn(runs.length > 0);
+      // Android's service is for connected devices, and the demo has none.
+      features.wakefulness.keepRunning(isDemo ? null : noticeOf(runs));
+    };
     apply(recorder.openRuns.get());
     return recorder.openRuns.watch(apply);
   });
@@ -30,15 +33,13 @@ export function takeDeviceDuties(services: Services, features: DeviceFeatures): 
     batches.onSettled((allApplied) => features.haptics[allApplied ? "confirm" : "fail"]()),
   );
 
-  features.foreground.onChange((inFront) => {
-    const { fleet, recorder } = services.workspace.get();
-    if (inFront) {
-      services.clock.runOverdue();
-      fleet.recheck();
-    } else {
+  followWorkspace(services, ({ fleet, recorder }) => {
+    // iOS can start the app out of sight, for a gun.
+    if (!features.foreground.isInFront()) fleet.setHidden(true);
+    return features.foreground.onChange((inFront) => {
       // A failed write shows as the recorder's fault, and is kept for another try.
-      recorder.flush().catch(() => {});
-      fleet.storeLastSeen();
-    }
+      if (!inFront) recorder.flush().catch(() => {});
+      fleet.setHidden(!inFront);
+    });
   });
 }

@@ -1,4 +1,4 @@
-import { createFleet } from "@/composition/create-fleet";
+import { createFleet, NONE_RELEASED } from "@/composition/create-fleet";
 import type { TimeSource } from "@/core/clock";
 import { type Cancel, createEmitter, createSignal, type WritableSignal } from "@/core/signal";
 import { type BatchSenders, createBatchSenders } from "@/domain/batch/batch-sender";
@@ -79,12 +79,13 @@ export async function loadWorkspace(parts: WorkspaceParts): Promise<Workspace> {
   const prices = await loadPriceList(tables, catalogues.powders);
   const presets = createPresets(catalogues, await loadStored(tables, "presets", {}));
   const usualFlows = await loadStored(tables, "usualFlows", {});
+  const released = await loadStored(tables, "releasedGuns", NONE_RELEASED);
   const archive = createRunArchive(tables, () => stored.emit("runs"));
   const store = createRecordingStore(tables, parts.nextId);
   const leftOpen = await store.loadOpenRuns();
 
   // Nothing below reads the disk, so a failure to open leaves no link or timer behind.
-  const fleet = createFleet({ radio, pairedGuns: catalogues.pairedGuns, clock });
+  const fleet = createFleet({ radio, pairedGuns: catalogues.pairedGuns, released, clock });
   const flow = createFlowJudge({ ...catalogues, clock, fleet, stored: usualFlows });
   const recorder = createRecorder(
     {

@@ -12,6 +12,9 @@ const ICON = "recording_notice";
 const PERMISSIONS = [
   "FOREGROUND_SERVICE",
   "FOREGROUND_SERVICE_CONNECTED_DEVICE",
+  // Android restarts the service after Bluetooth permission is revoked, and from 14 it then throws
+  // unless the app holds another permission of that service type. This one needs no prompt.
+  "CHANGE_NETWORK_STATE",
   "POST_NOTIFICATIONS",
   // React Native's headless task takes a wake lock, and no library declares it.
   "WAKE_LOCK",

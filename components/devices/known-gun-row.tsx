@@ -53,6 +53,11 @@ function LiveLines({ gun, clock, book }: Watched): ReactNode {
       <AppText variant={link.caution ? "status" : "mono"} tone={link.caution ? "powder" : "muted"}>
         {linkWarning(link) || setTo}
       </AppText>
+      {link.hint && (
+        <AppText variant="caption" tone="muted">
+          {link.hint}
+        </AppText>
+      )}
     </>
   );
 }

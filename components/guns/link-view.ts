@@ -15,6 +15,8 @@ export type LinkView = {
   silence: string | null;
   /** "may still be on" */
   caution: string | null;
+  /** What may keep a gun that is not connected away. */
+  hint: string | null;
 };
 
 const LOOKS = {
@@ -49,6 +51,7 @@ export function linkView(
     stale: link !== "live",
     silence: missing && lastSeenAt !== null ? silenceText(lastSeenAt, now, wording) : null,
     caution: missing ? t("devices.link.mayBeOn") : null,
+    hint: link === "offline" ? t("devices.link.whyOffline") : null,
   };
 }
 

@@ -18,14 +18,13 @@ export function LostLinkBanner({ gun, clock }: Props): ReactNode {
   const { t } = useWording();
   const { state, link } = useGunState(gun, clock);
   if (!link.caution) return null;
+  const lastValues = state.reading && t("live.lastValues");
   return (
     <Banner
       tone="powder"
       icon="warning"
       title={linkWarning(link)}
-      message={t(state.reading ? "live.lost.retrying" : "live.lost.neverHeard", {
-        link: link.mark.label,
-      })}
+      message={[`${link.mark.label}.`, link.hint, lastValues].filter(Boolean).join(" ")}
     />
   );
 }

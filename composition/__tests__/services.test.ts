@@ -120,7 +120,7 @@ it("changes the currency and the powders' prices together, or neither", async ()
 it("lets no write of the old records land after Delete all data", async () => {
   const shop = await createSteadyShop(["A", "B", "C", "D", "E", "F"]);
   const before = shop.workspace;
-  before.fleet.storeLastSeen();
+  before.fleet.setHidden(true);
   const erasing = shop.services.deleteAllData();
   await shop.clock.play(0);
   await expect(before.setFavourite("A", true)).rejects.toThrow("closed");

@@ -1,37 +1,39 @@
 import type { TimeSource } from "@/core/clock";
-import { cancelAll } from "@/core/signal";
-import type { Fleet, PairOutcome } from "@/domain/guns/fleet";
+import { type Cancel, cancelAll } from "@/core/signal";
+import { createEnrolment } from "@/domain/guns/enrolment";
+import type { Fleet, ReleasedGuns } from "@/domain/guns/fleet";
 import { createLinkedGun, type LinkedGun } from "@/domain/guns/linked-gun";
 import { createLinkKeeper } from "@/domain/guns/links/link-keeper";
-import {
-  isLinked,
-  LINK_RANK,
-  type LinkSlot,
-  makeDue,
-  newSlot,
-} from "@/domain/guns/links/link-slot";
+import { isLinked, LINK_RANK, type LinkSlot } from "@/domain/guns/links/link-slot";
 import { createNearbyScan } from "@/domain/guns/nearby-scan";
 import type { PairedGun } from "@/domain/guns/paired-gun";
-import type { Catalogue } from "@/domain/ports/catalogue";
-import type { RadioAccess } from "@/domain/ports/gun-link";
-import type { GunChannel, GunPort } from "@/domain/ports/gun-port";
+import type { Catalogue, Stored } from "@/domain/ports/catalogue";
+import { canConnect, type RadioAccess } from "@/domain/ports/gun-link";
+import type { GunPort } from "@/domain/ports/gun-port";
+import { Refusal } from "@/domain/refusal";
+
+/** Outlasts a command and a glance at another app, and ends before iOS suspends this one. */
+const LET_GO_AFTER_MS = 5000;
 
 type FleetParts = {
   port: GunPort;
   access: RadioAccess;
   pairedGuns: Catalogue<PairedGun>;
+  released: Stored<ReleasedGuns>;
   clock: TimeSource;
 };
 
-export function createLinkedFleet({ port, access, pairedGuns, clock }: FleetParts): Fleet {
+export function createLinkedFleet(parts: FleetParts): Fleet {
+  const { port, access, pairedGuns, released, clock } = parts;
   const guns = new Map<string, LinkedGun>();
   const focuses = new Set<readonly string[]>();
   let recording: readonly string[] = [];
-  let slots: readonly LinkSlot[] = [];
+  let sight: "shown" | "justHidden" | "hidden" = "shown";
+  let stopCounting: Cancel = () => {};
   let radioChecked = false;
   let closed = false;
 
-  const keeper = createLinkKeeper({ port, clock, slots: () => slots, onLinkChange: remember });
+  const keeper = createLinkKeeper({ port, clock, onLinkChange: remember });
   const nearby = createNearbyScan({
     port,
     access,
@@ -57,59 +59,59 @@ export function createLinkedFleet({ port, access, pairedGuns, clock }: FleetPart
     return [...focuses].some((ids) => ids.includes(id)) ? LINK_RANK.focused : LINK_RANK.other;
   }
 
-  /** Brings the slots in line with the catalogue, the radio and the priorities. */
+  function deservesLink(id: string): boolean {
+    if (recording.includes(id)) return true;
+    if (released.get().serials.includes(id)) return false;
+    // The system's pairing prompt itself hides the app.
+    const isConfirming = (slot: LinkSlot): boolean =>
+      slot.id === id && slot.state.phase === "confirming";
+    return sight !== "hidden" || keeper.slots().some(isConfirming);
+  }
+
+  /** Brings the links in line with the catalogue, the radio and the priorities. */
   function reconcile(): void {
     const known = closed ? [] : pairedGuns.get();
     for (const { id, lastSeenAt } of known) {
       if (gun(id).state.get().lastSeenAt === null) gun(id).show({ lastSeenAt });
     }
-    // Location is needed to scan, and not to connect.
-    const usable = ["ready", "locationOff"].includes(access.status.get());
-    const before = slots;
-    slots = (usable ? known : []).map(
-      ({ id, bleId }) => before.find((slot) => slot.id === id) ?? newSlot(gun(id), bleId),
+    const wanted = canConnect(access.status.get())
+      ? known.filter(({ id }) => deservesLink(id))
+      : [];
+    keeper.wish(
+      wanted.map(({ id, bleId }) => {
+        const sought = sight === "shown" || recording.includes(id);
+        return { gun: gun(id), bleId, rank: rankOf(id), sought };
+      }),
     );
-    const gone = before.filter((slot) => !slots.includes(slot));
-    for (const slot of gone) void keeper.release(slot);
-    const moved = slots.filter((slot) => slot.rank !== rankOf(slot.id));
-    for (const slot of moved) slot.rank = rankOf(slot.id);
-    if (moved.length + gone.length > 0) keeper.reprioritise();
-    else keeper.review();
+    if (sight !== "shown" && recording.length === 0) access.rest?.();
     if (known.length > 0 && !radioChecked) {
       radioChecked = true;
       void access.check();
     }
   }
 
-  async function enrol(channel: GunChannel, bleId: string, name: string): Promise<PairOutcome> {
-    const { serial: id, firmware } = channel.identity;
-    try {
-      const known = pairedGuns.find(id);
-      const fresh = { id, bleId, name, firmware, favourite: false, lastSeenAt: clock.now() };
-      const pairedGun = known ?? (await pairedGuns.save(fresh));
-      const slot = slots.find((one) => one.id === id && !isLinked(one));
-      if (slot) keeper.adopt(Object.assign(slot, { bleId }), channel);
-      else await channel.close();
-      nearby.unlist(bleId);
-      return { status: known ? "known" : "paired", gun: pairedGun };
-    } catch (failure) {
-      await channel.close();
-      throw failure;
-    }
+  function recheck(): void {
+    clock.runOverdue();
+    if (radioChecked || access.status.get() !== "unknown") void access.check();
+    keeper.tellAll("hurry");
   }
 
-  async function pair(bleId: string, name: string): Promise<PairOutcome> {
-    if (access.status.get() !== "ready") await access.request();
-    return keeper.takeTurn(async (reach) => {
-      const holder = slots.find((slot) => slot.bleId === bleId && isLinked(slot));
-      const pairedGun = holder && pairedGuns.find(holder.id);
-      if (pairedGun) return { status: "known", gun: pairedGun };
-      const channel = closed ? null : await reach(bleId);
-      return channel ? enrol(channel, bleId, name) : { status: "unreachable" };
-    });
+  function see(next: typeof sight): void {
+    stopCounting();
+    sight = next;
+    if (next === "justHidden") stopCounting = clock.after(LET_GO_AFTER_MS, () => see("hidden"));
+    reconcile();
   }
 
-  const subscriptions = [pairedGuns.watch(reconcile), access.status.watch(reconcile)];
+  const releasedBut = (serials: readonly string[]): string[] =>
+    released.get().serials.filter((serial) => !serials.includes(serial));
+
+  async function takeBack(serials: readonly string[]): Promise<void> {
+    const rest = releasedBut(serials);
+    if (rest.length < released.get().serials.length) await released.update({ serials: rest });
+  }
+
+  const subscriptions = [pairedGuns, access.status, released].map((one) => one.watch(reconcile));
   reconcile();
 
   return {
@@ -117,7 +119,13 @@ export function createLinkedFleet({ port, access, pairedGuns, clock }: FleetPart
     radioStatus: access.status,
     scanState: nearby.state,
     scan: nearby.start,
-    pair,
+    pair: createEnrolment({
+      ...parts,
+      keeper,
+      isClosed: () => closed,
+      onReached: (serial) => takeBack([serial]),
+      onPaired: nearby.unlist,
+    }),
     setRecording(ids) {
       recording = ids;
       reconcile();
@@ -132,16 +140,27 @@ export function createLinkedFleet({ port, access, pairedGuns, clock }: FleetPart
       };
     },
     atLinkLimit: keeper.atLimit,
-    recheck() {
-      clock.runOverdue();
-      if (radioChecked || access.status.get() !== "unknown") void access.check();
-      slots.forEach(makeDue);
-      keeper.review();
+    released,
+    async release(serials) {
+      if (serials.some((serial) => recording.includes(serial))) throw new Refusal("openSession");
+      await released.update({ serials: [...releasedBut(serials), ...serials] });
     },
-    storeLastSeen: () => slots.filter(isLinked).forEach(remember),
+    takeBack,
+    unbonded: keeper.unbonded,
+    retryBonds: () => keeper.tellAll("userRetry"),
+    recheck,
+    setHidden(hidden) {
+      if (hidden) {
+        nearby.stop();
+        // The app may be ended out of sight, with its links still up.
+        keeper.slots().filter(isLinked).forEach(remember);
+      }
+      see(hidden ? "justHidden" : "shown");
+      if (!hidden) recheck();
+    },
     close() {
       closed = true;
-      cancelAll(subscriptions);
+      cancelAll([...subscriptions, stopCounting]);
       nearby.stop();
       reconcile();
     },

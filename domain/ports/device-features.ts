@@ -25,7 +25,10 @@ export type Wakefulness = {
   keepRunning(notice: RecordingNotice | null): void;
 };
 
-export type Foreground = { onChange(listener: (inFront: boolean) => void): Cancel };
+export type Foreground = {
+  isInFront(): boolean;
+  onChange(listener: (inFront: boolean) => void): Cancel;
+};
 
 export type SettingsPage = "app" | "bluetooth" | "location";
 

@@ -1,5 +1,5 @@
 import type { Cancel } from "@/core/signal";
-import type { NearbyGun } from "@/domain/guns/fleet";
+import type { BondFault, NearbyGun } from "@/domain/guns/fleet";
 import type { GunIdentity, Reading, Setpoints } from "@/domain/guns/gun";
 
 /** Sequence numbers count up to this and start again from 0. */
@@ -29,11 +29,15 @@ export type GunChannel = {
   close(): Promise<void>;
 };
 
-/** `opened` gives null when the gun could not be reached or the dial was abandoned. */
-export type Dial = { opened: Promise<GunChannel | null>; abandon(): void };
+/** An abandoned dial ends as `unreachable`. */
+export type DialOutcome =
+  { status: "open"; channel: GunChannel } | { status: "unreachable" | BondFault };
+
+export type Dial = { outcome: Promise<DialOutcome>; abandon(): void };
 
 /** Guns as readings and commands, whatever their bytes are. */
 export type GunPort = {
   scan(onFound: (gun: NearbyGun) => void, onFailure: () => void): Cancel;
-  dial(bleId: string): Dial;
+  /** `onPrompt` says that the gun is connected, and seems to wait for the user to confirm a bond. */
+  dial(bleId: string, onPrompt: () => void): Dial;
 };

@@ -15,6 +15,7 @@ export const devices = {
     noDataFor: "No data for {{time}}",
     noDataSince: "No data since {{date}}",
     mayBeOn: "may still be on",
+    whyOffline: "It may be off, out of range, or held by another device.",
   },
   modified: "Modified",
   noRecipe: "No recipe",
@@ -39,7 +40,7 @@ export const devices = {
     },
     blocked: {
       title: "Bluetooth permission is switched off",
-      body: "This device will not ask again. Allow Bluetooth, or Nearby devices, in the app’s settings.",
+      body: "Without it the app cannot find or control guns. Allow Bluetooth, or Nearby devices, in the app’s settings.",
       link: "Open settings",
     },
     off: {
@@ -90,7 +91,7 @@ export const devices = {
     pick: "Tap a gun to pair it.",
     none: "No new guns found",
     noneBody:
-      "Check that the gun is on, near, and not connected to another phone. Guns that you have paired are not listed.",
+      "Check that the gun is on, near, and not held by another device. Guns that you have paired are not listed.",
     failed: "The scan stopped",
     failedBody: "Bluetooth reported a fault. Wait a few seconds, then scan again.",
     unnamed: "Unnamed gun",
@@ -104,9 +105,30 @@ export const devices = {
     confirm: "Pair",
     paired: "{{name}} is paired",
     known: "This gun is already paired as {{name}}",
-    unreachable: "The gun did not answer",
-    unreachableBody:
-      "Move closer, check that it is on and not connected to another phone, then try again.",
+    waiting: "If asked, confirm the pairing on this device and on the gun’s panel.",
+  },
+  unlinked: {
+    unreachable: {
+      title: "The gun did not answer",
+      body: "Move closer, check that it is on and not held by another device, then try again.",
+    },
+    bondRefused: {
+      title: "Pairing was not confirmed",
+      body: "Try again, and confirm both on this device and on the gun’s panel.",
+    },
+    bondLost: {
+      title: "The gun no longer knows this device",
+      body: "Remove the gun from this device’s Bluetooth settings, then try again.",
+    },
+    retry: "Try again",
+  },
+  release: {
+    action: "Release to another device",
+    done: "{{name}} released",
+    title: "Released to another device",
+    body_one: "This device leaves {{names}} alone until you take it back.",
+    body_other: "This device leaves {{names}} alone until you take them back.",
+    takeBack: "Take back",
   },
   safety: {
     title: "This app is not a safety device",

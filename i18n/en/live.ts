@@ -34,10 +34,7 @@ export const live = {
     traceRange: "{{name}} over the last 60 s: {{lowest}} to {{highest}}",
     traceEmpty: "{{name}}: no data in the last 60 s",
   },
-  lost: {
-    retrying: "{{link}}. These are its last values, and the app keeps trying.",
-    neverHeard: "{{link}}. The app keeps trying. Check that the gun is on and near.",
-  },
+  lastValues: "These are its last values.",
   shared: {
     note: "This gun is part of the run of {{name}}, which stops as a whole.",
     open: "Go to the run",

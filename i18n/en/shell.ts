@@ -8,7 +8,18 @@ export const shell = {
   },
   showOpenRuns: "Show the open sessions again",
   demoBand: "Demo · simulated guns and records",
-  notice: { title: "Recording", text: "Open the app to see the guns or to stop the session." },
+  notice: {
+    recording: { title: "Recording", text: "Open the app to see the guns or to stop the run." },
+    partly: {
+      title_one: "Recording, {{count}} gun interrupted",
+      title_other: "Recording, {{count}} guns interrupted",
+      text: "Open the app to resume or to stop the run.",
+    },
+    interrupted: {
+      title: "Recording interrupted",
+      text: "The run is still open. Open the app to resume or to stop it.",
+    },
+  },
   boot: {
     damaged: {
       title: "The records cannot be read",

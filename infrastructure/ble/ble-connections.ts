@@ -3,6 +3,7 @@ import { type BleError, BleErrorCode, type BleManager } from "react-native-ble-p
 import type { TimeSource } from "@/core/clock";
 import { type Cancel, cancelAll } from "@/core/signal";
 import { CONNECT_TIMEOUT_MS, type GunLink } from "@/domain/ports/gun-link";
+import { withBondFault } from "@/infrastructure/ble/bond-errors";
 import { GUN_GATT } from "@/infrastructure/profile/codec";
 import { createFrameListeners } from "@/infrastructure/profile/frame-listeners";
 
@@ -12,11 +13,16 @@ const REDIAL_AFTER_MS = 100;
 
 type Connection = { cleanUps: Cancel[] };
 
+type BleConnections = Omit<GunLink, "scan"> & {
+  /** Ends a link that the system kept from an earlier launch, unless this one has dialled since. */
+  dropInherited(bleId: string): void;
+};
+
 export function createBleConnections(
   manager: () => BleManager,
   clock: TimeSource,
   pauseScan: () => Cancel,
-): Omit<GunLink, "scan"> {
+): BleConnections {
   const connections = new Map<string, Connection>();
   const closing = new Map<string, Promise<unknown>>();
   const framesOf = createFrameListeners();
@@ -41,17 +47,19 @@ export function createBleConnections(
     await closing.get(bleId);
   }
 
-  function connect(bleId: string, onLost: () => void): Promise<void> {
+  function connect(bleId: string, onLost: (cause?: unknown) => void): Promise<void> {
     const earlier = disconnect(bleId);
     const mine: Connection = { cleanUps: [] };
     connections.set(bleId, mine);
     const isCurrent = (): boolean => connections.get(bleId) === mine;
     let established = false;
+    let cause: unknown;
 
-    function lose(): void {
+    function lose(error?: unknown): void {
       if (!isCurrent()) return;
+      cause = withBondFault(error);
       void disconnect(bleId);
-      if (established) onLost();
+      if (established) onLost(cause);
     }
 
     async function dial(): Promise<void> {
@@ -83,7 +91,7 @@ export function createBleConnections(
         GUN_GATT.service,
         GUN_GATT.reports,
         (error, report) => {
-          if (error) lose();
+          if (error) lose(error);
           else if (report?.value && isCurrent()) frames.emit(toByteArray(report.value));
         },
       );
@@ -95,7 +103,7 @@ export function createBleConnections(
       const resumeScan = pauseScan();
       const stopWaiting = clock.after(SET_UP_TIMEOUT_MS, lose);
       mine.cleanUps.push(resumeScan, stopWaiting, () =>
-        reject(new Error(`No connection to ${bleId}`)),
+        reject(cause ?? new Error(`No connection to ${bleId}`)),
       );
       setUp().then(() => {
         resumeScan();
@@ -108,14 +116,19 @@ export function createBleConnections(
   return {
     connect,
     async write(bleId, frame) {
-      await manager().writeCharacteristicWithResponseForDevice(
-        bleId,
-        GUN_GATT.service,
-        GUN_GATT.commands,
-        fromByteArray(frame),
-      );
+      await manager()
+        .writeCharacteristicWithResponseForDevice(
+          bleId,
+          GUN_GATT.service,
+          GUN_GATT.commands,
+          fromByteArray(frame),
+        )
+        .catch((error: unknown) => Promise.reject(withBondFault(error)));
     },
     onNotify: (bleId, listener) => framesOf(bleId).on(listener),
     disconnect,
+    dropInherited(bleId) {
+      if (!connections.has(bleId)) hangUp(bleId);
+    },
   };
 }

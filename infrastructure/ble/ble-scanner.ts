@@ -1,4 +1,5 @@
 import { toByteArray } from "base64-js";
+import { Platform } from "react-native";
 import { type BleError, type BleManager, type Device, ScanMode } from "react-native-ble-plx";
 import type { TimeSource } from "@/core/clock";
 import type { Cancel } from "@/core/signal";
@@ -11,15 +12,18 @@ const STARTS_ALLOWED = 5;
 const START_WINDOW_MS = 31_000;
 // A scan that runs on for its share of the window serves repeated taps without a new start.
 const SHORTEST_SCAN_MS = START_WINDOW_MS / STARTS_ALLOWED;
-const RESUME_AFTER_MS = 200;
+// Long enough for a gun to introduce itself, after which the next dial may follow.
+const RESUME_AFTER_MS = 1000;
 const WEAKEST_RSSI = -100;
 
 type Watcher = { onFound(gun: NearbyGun): void; onFailure(): void };
 
 type BleScanner = {
   scan: GunLink["scan"];
-  /** Keeps the radio from scanning until cancelled, since Android connects badly meanwhile. */
+  /** Keeps Android from scanning until cancelled, since it connects badly meanwhile. */
   pause(): Cancel;
+  /** Stops a scan that runs on without a watcher. */
+  rest(): void;
 };
 
 function nearbyGunOf(device: Device): NearbyGun {
@@ -36,6 +40,7 @@ export function createBleScanner(
   clock: TimeSource,
   explain: (error: BleError) => void,
 ): BleScanner {
+  const android = Platform.OS === "android";
   const watchers = new Set<Watcher>();
   const pauses = new Set<object>();
   let starts: number[] = [];
@@ -87,10 +92,10 @@ export function createBleScanner(
     if (pauses.size > 0) stop();
     else if (running && watchers.size === 0) {
       const leftMs = running.since + SHORTEST_SCAN_MS - now;
-      if (leftMs > 0) adjustIn(leftMs);
+      if (android && leftMs > 0) adjustIn(leftMs);
       else stop();
     } else if (!running && watchers.size > 0) {
-      if (starts.length < STARTS_ALLOWED) start();
+      if (!android || starts.length < STARTS_ALLOWED) start();
       else adjustIn(Math.min(...starts) + START_WINDOW_MS - now);
     }
   }
@@ -99,12 +104,18 @@ export function createBleScanner(
     scan(onFound, onFailure) {
       const watcher = { onFound, onFailure };
       watchers.add(watcher);
+      // Out of sight, iOS reports a gun once in each scan.
+      if (!android) stop();
       adjust();
       return () => {
         if (watchers.delete(watcher)) adjust();
       };
     },
+    rest() {
+      if (watchers.size === 0) stop();
+    },
     pause() {
+      if (!android) return () => {};
       const mine = {};
       pauses.add(mine);
       adjust();

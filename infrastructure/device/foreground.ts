@@ -3,7 +3,7 @@ import { createSignal } from "@/core/signal";
 import type { Foreground } from "@/domain/ports/device-features";
 
 // iOS's "inactive" counts as leaving: from the app switcher, the next thing may be the end.
-const inFront = createSignal(AppState.currentState === "active");
+const inFront = createSignal(AppState.currentState !== "background");
 AppState.addEventListener("change", (state) => inFront.set(state === "active"));
 
-export const foreground: Foreground = { onChange: inFront.watch };
+export const foreground: Foreground = { isInFront: inFront.get, onChange: inFront.watch };

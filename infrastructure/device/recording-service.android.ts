@@ -1,20 +1,11 @@
-import { AppState, PermissionsAndroid, Platform } from "react-native";
+import { PermissionsAndroid, Platform } from "react-native";
 import service from "react-native-background-actions";
 import { createQueue } from "@/core/queue";
 import type { Foreground, RecordingNotice, Wakefulness } from "@/domain/ports/device-features";
 import { bestEffort } from "@/infrastructure/device/best-effort";
 
-const ANDROID_12 = 31;
 const ANDROID_13 = 33;
 const START_LIMIT_MS = 15_000;
-
-/** Without Bluetooth permission the service throws where no JavaScript can catch it. */
-async function mayStart(): Promise<boolean> {
-  const permitted =
-    Number(Platform.Version) < ANDROID_12 ||
-    (await PermissionsAndroid.check("android.permission.BLUETOOTH_CONNECT"));
-  return permitted && AppState.currentState === "active";
-}
 
 function wording(notice: RecordingNotice): { taskTitle: string; taskDesc: string } {
   return { taskTitle: notice.title, taskDesc: notice.text };
@@ -60,7 +51,8 @@ export function createRecordingService(foreground: Foreground): Wakefulness["kee
 
   async function step(): Promise<void> {
     if (!running) {
-      if (!wanted || !(await mayStart()) || !wanted) return;
+      // Android refuses a start from out of sight.
+      if (!wanted || !foreground.isInFront()) return;
       posted = wanted;
       await start(wanted);
       running = true;

@@ -1,22 +1,37 @@
 import { repeatEvery, type TimeSource } from "@/core/clock";
-import type { Cancel } from "@/core/signal";
+import { type Cancel, cancelAll } from "@/core/signal";
 import type { GunIdentity, Setpoints } from "@/domain/guns/gun";
-import type { GunLink } from "@/domain/ports/gun-link";
-import type { ChannelListener, Dial, GunChannel, GunPort } from "@/domain/ports/gun-port";
+import { BondFailure, type GunLink } from "@/domain/ports/gun-link";
+import type {
+  ChannelListener,
+  Dial,
+  DialOutcome,
+  GunChannel,
+  GunPort,
+} from "@/domain/ports/gun-port";
 import { type AppFrame, decodeGunFrame, encodeAppFrame } from "@/infrastructure/profile/codec";
 
 // A monitor gives no sign of being ready, so the first answers can be lost.
 const REQUEST_EVERY_MS = 500;
 const REQUESTS = 6;
+// No library call tells of the system's pairing prompt, except that a write goes unacknowledged.
+const PROMPT_AFTER_MS = 3000;
+// Bluetooth itself ends a pairing after 30 s without progress, and the gun's panel comes on top.
+const PROMPT_LIMIT_MS = 60_000;
 
-function dialGun(link: GunLink, bleId: string, clock: TimeSource): Dial {
+const failureOf = (cause: unknown): DialOutcome => ({
+  status: cause instanceof BondFailure ? cause.fault : "unreachable",
+});
+
+function dialGun(link: GunLink, bleId: string, clock: TimeSource, onPrompt: () => void): Dial {
   let identity: GunIdentity | null = null;
   let setpoints: Setpoints | null = null;
   let listener: ChannelListener | null = null;
   let phase: "dialling" | "open" | "ended" = "dialling";
-  let stopAsking: Cancel = () => {};
-  let settle: (channel: GunChannel | null) => void;
-  const opened = new Promise<GunChannel | null>((resolve) => {
+  const waits: Cancel[] = [];
+  const stopAsking = (): void => cancelAll(waits.splice(0));
+  let settle: (outcome: DialOutcome) => void;
+  const outcome = new Promise<DialOutcome>((resolve) => {
     settle = resolve;
   });
 
@@ -33,17 +48,17 @@ function dialGun(link: GunLink, bleId: string, clock: TimeSource): Dial {
     stopListening();
   }
 
-  async function close(): Promise<void> {
+  async function giveUp(cause?: unknown): Promise<void> {
     if (phase === "ended") return;
     end();
     await link.disconnect(bleId);
-    settle(null);
+    settle(failureOf(cause));
   }
 
-  function onLost(): void {
+  function onLost(cause?: unknown): void {
     if (phase === "ended") return;
     end();
-    settle(null);
+    settle(failureOf(cause));
     listener?.onLost();
   }
 
@@ -58,18 +73,23 @@ function dialGun(link: GunLink, bleId: string, clock: TimeSource): Dial {
     phase = "open";
     stopAsking();
     const command: GunChannel["command"] = (sent) => write({ kind: "command", command: sent });
-    settle({ identity, listen, command, readBack, close });
+    settle({ status: "open", channel: { identity, listen, command, readBack, close: giveUp } });
+  }
+
+  function keepAsking(): void {
+    if (phase !== "dialling") return;
+    stopAsking();
+    let asked = 1;
+    const askAgain = (): void => (++asked > REQUESTS ? void giveUp() : readBack());
+    waits.push(repeatEvery(clock, REQUEST_EVERY_MS, askAgain));
   }
 
   function askWhoItIs(): void {
     if (phase !== "dialling") return;
-    let asked = 1;
-    stopAsking = repeatEvery(clock, REQUEST_EVERY_MS, () => {
-      asked += 1;
-      if (asked > REQUESTS) void close();
-      else readBack();
+    waits.push(clock.after(PROMPT_AFTER_MS, onPrompt), clock.after(PROMPT_LIMIT_MS, giveUp));
+    link.write(bleId, encodeAppFrame({ kind: "request" })).then(keepAsking, (cause) => {
+      if (phase === "dialling") void giveUp(cause);
     });
-    readBack();
   }
 
   const stopListening = link.onNotify(bleId, (bytes) => {
@@ -88,9 +108,9 @@ function dialGun(link: GunLink, bleId: string, clock: TimeSource): Dial {
   link.connect(bleId, onLost).then(askWhoItIs, onLost);
 
   return {
-    opened,
+    outcome,
     abandon() {
-      if (phase === "dialling") void close();
+      if (phase === "dialling") void giveUp();
     },
   };
 }
@@ -99,6 +119,6 @@ function dialGun(link: GunLink, bleId: string, clock: TimeSource): Dial {
 export function createProfilePort(link: GunLink, clock: TimeSource): GunPort {
   return {
     scan: (onFound, onFailure) => link.scan(onFound, onFailure),
-    dial: (bleId) => dialGun(link, bleId, clock),
+    dial: (bleId, onPrompt) => dialGun(link, bleId, clock, onPrompt),
   };
 }

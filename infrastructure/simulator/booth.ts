@@ -1,7 +1,7 @@
 import type { TimeSource } from "@/core/clock";
 import { createEmitter, createSignal } from "@/core/signal";
 import type { RadioStatus } from "@/domain/guns/fleet";
-import type { Radio } from "@/domain/ports/gun-link";
+import { canConnect, type Radio } from "@/domain/ports/gun-link";
 import {
   createSimulatedGun,
   type SimulatedGun,
@@ -45,8 +45,6 @@ export function createSimulatedBooth(options: BoothOptions): SimulatedBooth {
     return permission === "ask" ? "denied" : permission;
   }
 
-  const canConnect = (): boolean => ["ready", "locationOff"].includes(actualStatus());
-
   async function check(): Promise<RadioStatus> {
     status.set(actualStatus());
     return status.get();
@@ -54,7 +52,7 @@ export function createSimulatedBooth(options: BoothOptions): SimulatedBooth {
 
   function onRadioChange(): void {
     if (status.get() !== "unknown") status.set(actualStatus());
-    if (!canConnect()) for (const gun of guns) gun.dropLink();
+    if (!canConnect(actualStatus())) for (const gun of guns) gun.dropLink();
     changes.emit();
   }
 
@@ -64,7 +62,7 @@ export function createSimulatedBooth(options: BoothOptions): SimulatedBooth {
     linkLimit: options.linkLimit ?? Number.POSITIVE_INFINITY,
     guns: () => guns,
     canScan: () => actualStatus() === "ready",
-    canConnect,
+    canConnect: () => canConnect(actualStatus()),
     changes,
   });
 

@@ -111,7 +111,7 @@ export function Board({ group }: { group: GunGroup }): ReactNode {
   );
   const tiles = (above?: ReactNode): ReactNode => (
     <TileGrid {...{ guns, runs, sender, selection, form }}>
-      <RadioNotices />
+      <RadioNotices serials={group.serials} />
       {above}
     </TileGrid>
   );
@@ -123,7 +123,7 @@ export function Board({ group }: { group: GunGroup }): ReactNode {
           <>
             {totals}
             <TileGrid {...{ guns, runs, sender, selection, form }} />
-            <RadioNotices />
+            <RadioNotices serials={group.serials} />
             {run && <InterruptionNotice run={run} />}
           </>
         );

@@ -1,10 +1,10 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import { nearbyGunView } from "@/components/devices/nearby-view";
 import { useWording } from "@/components/wording";
 import { useDeviceFeatures, useServices, useWorkspace } from "@/composition/react";
 import { useSignal } from "@/core/react/use-signal";
 import { ActionButton, AppText, Banner, Sheet, TextField, useToaster } from "@/design-system";
-import type { NearbyGun } from "@/domain/guns/fleet";
+import type { NearbyGun, PairFailure } from "@/domain/guns/fleet";
 import { RadioNotices } from "@/screens/devices/radio-notices";
 import { useNameForm } from "@/screens/devices/use-name-form";
 import { useAttempt } from "@/screens/hooks/use-attempt";
@@ -21,25 +21,28 @@ export function PairSheet({ nearby, onPaired, onClose }: Props): ReactNode {
   const { safetyNoticeSeen } = useSignal(preferences);
   const toast = useToaster();
   const { busy, attempt } = useAttempt();
-  const form = useNameForm(null, onClose);
-  const [unreachable, setUnreachable] = useState(false);
-  // Pairing cannot be called off, so the sheet stays for its answer.
-  const sheet = busy
-    ? { open: true, persistent: true, onClose: () => undefined }
-    : { open: true, onClose: form.close, closeLabel: t("common.close") };
+  const underway = useRef<AbortController>(null);
+  const form = useNameForm(null, () => {
+    underway.current?.abort();
+    onClose();
+  });
+  const [failure, setFailure] = useState<PairFailure | null>(null);
+  const sheet = { open: true, onClose: form.close, closeLabel: t("common.close") };
 
   async function pair(): Promise<void> {
     const name = form.submit();
     if (name === null) return;
-    setUnreachable(false);
-    const outcome = await fleet.pair(nearby.bleId, name);
-    if (outcome.status === "unreachable") {
-      haptics.fail();
-      return setUnreachable(true);
+    const mine = new AbortController();
+    setFailure(null);
+    underway.current = mine;
+    const outcome = await fleet.pair(nearby.bleId, name, mine.signal);
+    if (!("gun" in outcome)) {
+      if (!mine.signal.aborted) haptics.fail();
+      return setFailure(outcome.status);
     }
     haptics.confirm();
     toast(t(`devices.pair.${outcome.status}`, { name: outcome.gun.name }));
-    onPaired();
+    if (!mine.signal.aborted) onPaired();
   }
 
   if (!isDemo && !safetyNoticeSeen) {
@@ -66,20 +69,18 @@ export function PairSheet({ nearby, onPaired, onClose }: Props): ReactNode {
       <TextField
         {...form.input}
         autoFocus
-        hint={t("devices.name.hint")}
+        hint={t(busy ? "devices.pair.waiting" : "devices.name.hint")}
         onSubmit={() => attempt(pair)}
       />
-      {unreachable && (
-        <>
-          <Banner
-            icon="error"
-            tone="loss"
-            title={t("devices.pair.unreachable")}
-            message={t("devices.pair.unreachableBody")}
-          />
-          <RadioNotices />
-        </>
+      {failure && failure !== "noRadio" && (
+        <Banner
+          icon="error"
+          tone="loss"
+          title={t(`devices.unlinked.${failure}.title`)}
+          message={t(`devices.unlinked.${failure}.body`)}
+        />
       )}
+      {failure && <RadioNotices serials={[]} />}
     </Sheet>
   );
 }

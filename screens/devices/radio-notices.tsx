@@ -4,10 +4,11 @@ import { useWording } from "@/components/wording";
 import { useDeviceFeatures, useServices, useWorkspace } from "@/composition/react";
 import { useSignal } from "@/core/react/use-signal";
 import { Banner } from "@/design-system";
+import { LinkNotices } from "@/screens/devices/link-notices";
 import { useAttempt } from "@/screens/hooks/use-attempt";
 
-/** Why guns cannot be reached, on any screen that shows them. It draws nothing while all is well. */
-export function RadioNotices(): ReactNode {
+/** Why these guns, or any, cannot be reached. It draws nothing while all is well. */
+export function RadioNotices({ serials }: { serials?: readonly string[] }): ReactNode {
   const wording = useWording();
   const { t } = wording;
   const { fleet } = useWorkspace();
@@ -26,13 +27,17 @@ export function RadioNotices(): ReactNode {
     };
     return <Banner {...banner} actions={[{ label, busy, onPress }]} />;
   }
-  if (!atLinkLimit) return null;
   return (
-    <Banner
-      icon="link-off"
-      tone="powder"
-      title={t("devices.radio.linkLimit.title")}
-      message={t("devices.radio.linkLimit.body")}
-    />
+    <>
+      {atLinkLimit && (
+        <Banner
+          icon="link-off"
+          tone="powder"
+          title={t("devices.radio.linkLimit.title")}
+          message={t("devices.radio.linkLimit.body")}
+        />
+      )}
+      <LinkNotices serials={serials} />
+    </>
   );
 }

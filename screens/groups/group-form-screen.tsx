@@ -7,6 +7,7 @@ import { ActionButton, AppText, Page, TextField, TwoPane } from "@/design-system
 import type { GunGroup } from "@/domain/catalogue/entries";
 import { nameRule } from "@/domain/input/text-rule";
 import { MemberPicker } from "@/screens/groups/member-picker";
+import { ReleaseButton } from "@/screens/groups/release-button";
 import { useGunNames } from "@/screens/groups/use-members";
 import { useSetupsOf } from "@/screens/groups/use-setups";
 import { useAttempt } from "@/screens/hooks/use-attempt";
@@ -79,6 +80,7 @@ export function GroupFormScreen({ route }: ScreenProps<"GroupForm">): ReactNode 
         second={
           <>
             <MemberOrder ids={serials} nameOf={nameOf} onChange={setSerials} />
+            {stored && stored.serials.length > 0 && <ReleaseButton group={stored} />}
             {stored && (
               <ActionButton
                 variant="danger"

@@ -75,7 +75,7 @@ function GunPage({ serial }: { serial: string }): ReactNode {
         </>
       }
     >
-      <RadioNotices />
+      <RadioNotices serials={[serial]} />
       <LostLinkBanner gun={gun} clock={clock} />
       <SessionStatus serial={serial} />
       <TwoPane

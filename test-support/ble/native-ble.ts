@@ -1,9 +1,11 @@
 import { fromByteArray, toByteArray } from "base64-js";
 import { repeatEvery } from "@/core/clock";
 import { encodeAdvert, GUN_GATT } from "@/infrastructure/profile/codec";
+import { createNativeBonds } from "@/test-support/ble/native-bonds";
 
 const CODE = { cancelled: 2, off: 102, refused: 101, disconnected: 201, connected: 203 };
 const NOT_CONNECTED = 205;
+const WRITE_FAILED = 401;
 const NOT_DISCOVERED = 303;
 const UNKNOWN_DEVICE = 204;
 const ADVERTISE_MS = 200;
@@ -18,17 +20,20 @@ const nativeError = (errorCode, more = {}) => new Error(errorJson(errorCode, mor
  * The native half of react-native-ble-plx, with simulated guns in range. The library's own
  * JavaScript runs on top of it. `phone` is read live, so a test can change it at any time.
  */
-export function createNativeBle({ clock, booth, phone, emit }) {
+export function createNativeBle({ clock, appClock, booth, phone, emit }) {
   const android = phone.os === "android";
   const links = new Map();
   const monitors = new Map();
   const hangingUp = new Set();
   const scans = [];
-  const log = { scanStarts: [], dials: [], dialsWhileScanning: 0, clients: 0 };
+  const log = { scanStarts: [], dials: [], dialsWhileScanning: 0, clients: 0, prompts: 0 };
+  const bonds = createNativeBonds({ clock, phone, log });
   let dials = [];
   let serving = false;
 
-  const inRange = () => booth.guns().filter((gun) => gun.switches.get().powered);
+  // A gun that is connected, here or to another phone, does not advertise.
+  const inRange = () =>
+    booth.guns().filter((gun) => gun.switches.get().powered && !gun.isConnected());
   const monitorsOf = (id) => [...monitors].filter(([, monitor]) => monitor.id === id);
 
   function deliver(id, value) {
@@ -97,14 +102,17 @@ export function createNativeBle({ clock, booth, phone, emit }) {
     if (refusal) return emit("ScanEvent", [errorJson(refusal), null]);
     log.scanStarts.push(clock.elapsed());
     const reported = new Set();
-    const repeats = android || options.allowDuplicates;
-    const tick = () => service === GUN_GATT.service && advertise(reported, repeats);
+    // iOS ignores `allowDuplicates` for an app that is out of sight.
+    const repeats = () => android || (options.allowDuplicates && !phone.hidden);
+    const tick = () => service === GUN_GATT.service && advertise(reported, repeats());
     scans.push(repeatEvery(clock, ADVERTISE_MS, tick));
   }
 
   function tryDial(dial) {
     const gun = inRange().find((one) => one.bleId === dial.id);
     if (!gun) return;
+    const bondFault = bonds.connectFault(gun.serial);
+    if (bondFault) return failDial(dial, nativeError(CODE.disconnected, bondFault));
     const full = links.size >= phone.linkLimit;
     if (full && phone.pastLimit === "hang") return;
     if ((full && phone.pastLimit === "fail") || phone.gatt133[gun.serial]-- > 0) {
@@ -113,12 +121,17 @@ export function createNativeBle({ clock, booth, phone, emit }) {
     if (full) endLink([...links.keys()][0]);
     dials = dials.filter((other) => other !== dial);
     dial.stopTimeout();
-    links.set(dial.id, { gun, discovered: false });
-    gun.connectTo({
-      notify: (frame) => deliver(dial.id, fromByteArray(frame)),
-      onDropped: () => endLink(dial.id),
-    });
+    link(gun);
+    appClock.wake();
     dial.resolve({ id: dial.id });
+  }
+
+  function link(gun) {
+    links.set(gun.bleId, { gun, discovered: false });
+    gun.connectTo({
+      notify: (frame) => deliver(gun.bleId, fromByteArray(frame)),
+      onDropped: () => endLink(gun.bleId),
+    });
   }
 
   // Android's connects share one queue, so only the oldest gets anywhere.
@@ -138,7 +151,7 @@ export function createNativeBle({ clock, booth, phone, emit }) {
 
   function advertise(reported, repeats) {
     for (const { bleId: id, name, serial } of phone.deaf ? [] : inRange()) {
-      if (links.has(id) || (reported.has(id) && !repeats)) continue;
+      if (reported.has(id) && !repeats) continue;
       reported.add(id);
       const manufacturerData = fromByteArray(encodeAdvert(serial));
       emit("ScanEvent", [null, { id, localName: name, rssi: -60, manufacturerData }]);
@@ -153,7 +166,13 @@ export function createNativeBle({ clock, booth, phone, emit }) {
   }
 
   const module = {
-    createClient: () => void log.clients++,
+    createClient(restoreIdentifier) {
+      log.clients += 1;
+      const kept = restoreIdentifier ? phone.restored.map(booth.gun) : [];
+      kept.forEach(link);
+      const connectedPeripherals = kept.map(({ bleId }) => ({ id: bleId }));
+      emit("RestoreStateEvent", kept.length > 0 ? { connectedPeripherals } : null);
+    },
     state: async () => phone.state,
     startDeviceScan([service], options) {
       startScan(service, options);
@@ -175,7 +194,10 @@ export function createNativeBle({ clock, booth, phone, emit }) {
           return reject(nativeError(UNKNOWN_DEVICE));
         }
         const giveUp = () => failDial(dial, nativeError(CODE.cancelled));
-        const stopTimeout = timeout ? clock.after(timeout, giveUp) : () => {};
+        // The timeout is the library's own, so on iOS it sleeps with the app.
+        const stopTimeout = timeout
+          ? (android ? clock : appClock).after(timeout, giveUp)
+          : () => {};
         const dial = { id, resolve, reject, stopTimeout };
         dials.push(dial);
         if (!serving) clock.after(CONNECT_MS, serveDials);
@@ -207,6 +229,9 @@ export function createNativeBle({ clock, booth, phone, emit }) {
     },
     async writeCharacteristicForDevice(id, service, characteristic, value) {
       const { gun } = readyLink(id, service);
+      const fault = await bonds.secure(gun.serial);
+      if (fault) throw nativeError(WRITE_FAILED, fault);
+      readyLink(id, service);
       const frame = toByteArray(value);
       if (characteristic === GUN_GATT.commands) gun.receive(frame.subarray(0, 20));
       return { deviceID: id, value };
@@ -216,6 +241,7 @@ export function createNativeBle({ clock, booth, phone, emit }) {
   return {
     module,
     log,
+    answerPrompt: bonds.answer,
     scans: () => scans.length,
     dials: () => dials.length,
     links: () => links.size,

@@ -43,8 +43,21 @@ describe("pairing", () => {
   it("says when the gun has gone", async () => {
     const { clock, fleet } = await createGunBench();
     const outcome = observed(fleet.pair("nowhere", "B"));
-    await clock.play(16_000);
+    await clock.play(8000);
     expect(outcome.value).toEqual({ status: "unreachable" });
+  });
+
+  it("can be called off, and then pairs nothing", async () => {
+    const { clock, booth, fleet, pairedGuns } = await createGunBench({ guns: [], connectMs: 2000 });
+    const gun = booth.addGun({ serial: "B" });
+    const stop = new AbortController();
+    const outcome = observed(fleet.pair(gun.bleId, "B", stop.signal));
+    await clock.play(1000);
+    stop.abort();
+    await clock.play(0);
+    expect(outcome.value).toBeDefined();
+    await clock.play(10_000);
+    expect([pairedGuns.get(), gun.isConnected()]).toEqual([[], false]);
   });
 
   it("rejects and hangs up when the device cannot be saved", async () => {

@@ -1,4 +1,10 @@
-import { isLinked, isRecording, LINK_RANK, type LinkSlot } from "@/domain/guns/links/link-slot";
+import {
+  isLinked,
+  isRecording,
+  LINK_RANK,
+  type LinkSlot,
+  wasRefused,
+} from "@/domain/guns/links/link-slot";
 
 /** No phone is known to hold fewer links, so below this a failure has another cause. */
 const FEWEST_LINKS = 6;
@@ -50,8 +56,9 @@ export class LinkBudget {
     const groupOpen = this.slots().some((slot) => slot.rank === LINK_RANK.focused);
     const leftOut = (slot: LinkSlot): boolean =>
       !isLinked(slot) &&
+      slot.state.phase !== "unbonded" &&
       !(groupOpen && slot.rank === LINK_RANK.other) &&
-      (slot.refusals > 0 || !this.mayDial(slot.rank));
+      (wasRefused(slot) || !this.mayDial(slot.rank));
     return this.isFull() && this.slots().some(leftOut);
   }
 

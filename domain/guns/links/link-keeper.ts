@@ -1,236 +1,178 @@
 import type { TimeSource } from "@/core/clock";
-import { type Cancel, createSignal, type Signal } from "@/core/signal";
-import { LinkBudget } from "@/domain/guns/links/link-budget";
+import { type Cancel, cancelAll, createSignal, type Signal } from "@/core/signal";
+import type { UnbondedGun } from "@/domain/guns/fleet";
+import { createDialler, type Reach } from "@/domain/guns/links/dialler";
+import { Errands } from "@/domain/guns/links/errands";
+import { isInRange } from "@/domain/guns/links/link-machine";
 import {
+  dueAt,
   isLinked,
   isRecording,
   LINK_RANK,
   type LinkSlot,
-  makeDue,
-  noteLinked,
+  wasRefused,
 } from "@/domain/guns/links/link-slot";
-import {
-  backOff,
-  nextErrand,
-  planAfterSearch,
-  planReturn,
-  standAside,
-} from "@/domain/guns/links/schedule";
-import { searchFor, waitForNextTry } from "@/domain/guns/links/search";
+import { LinkTable, type LinkWish } from "@/domain/guns/links/link-table";
+import { nextErrand } from "@/domain/guns/links/schedule";
+import { searchFor, slotOf } from "@/domain/guns/links/search";
 import type { GunChannel, GunPort } from "@/domain/ports/gun-port";
 
-type Reach = (bleId: string) => Promise<GunChannel | null>;
-
-type LinkKeeper = {
+export type LinkKeeper = {
   atLimit: Signal<boolean>;
-  /** Looks again at who needs a link. */
-  review(): void;
-  /** Like `review` after ranks have changed: nobody's backoff holds any longer. */
-  reprioritise(): void;
-  /** Runs a job ahead of the queue; `reach` dials a gun that has no slot yet. */
-  takeTurn<T>(task: (reach: Reach) => Promise<T>): Promise<T>;
-  adopt(slot: LinkSlot, channel: GunChannel): void;
-  release(slot: LinkSlot): Promise<void>;
-};
-
-type KeeperParts = {
-  port: GunPort;
-  clock: TimeSource;
-  /** The guns that should have a link now. */
+  unbonded: Signal<readonly UnbondedGun[]>;
   slots(): readonly LinkSlot[];
-  onLinkChange(slot: LinkSlot): void;
+  /** Names the guns that should have a link now. All others lose theirs. */
+  wish(wishes: readonly LinkWish[]): void;
+  tellAll(type: "hurry" | "userRetry"): void;
+  /** Looks again at what the radio should be doing. */
+  review(): void;
+  /** Runs a task ahead of the queue. */
+  takeTurn<T>(task: (reach: Reach) => Promise<T>): Promise<T>;
+  adopt(slot: LinkSlot, channel: GunChannel, bleId?: string): void;
 };
 
-type Dialled = { channel: GunChannel | null; abandoned: boolean };
+type KeeperParts = { port: GunPort; clock: TimeSource; onLinkChange(slot: LinkSlot): void };
 
-type Underway = { slot?: LinkSlot; abandon(): void; abandoned?: boolean };
+const ignore = (): void => {};
 
-/** Makes and remakes links, one search or dial at a time, since Android queues them anyway. */
-export function createLinkKeeper({ port, clock, slots, onLinkChange }: KeeperParts): LinkKeeper {
-  const budget = new LinkBudget(slots);
+/** Turns what happens on the radio into each link's inputs, and the links' states into errands. */
+export function createLinkKeeper({ port, clock, onLinkChange }: KeeperParts): LinkKeeper {
+  const table = new LinkTable(clock);
+  const { budget } = table;
   const atLimit = createSignal(false);
-  const turns: (() => Promise<void>)[] = [];
-  let underway: Underway | null = null;
-  let working = false;
+  const unbonded = createSignal<readonly UnbondedGun[]>([]);
+  const errands = new Errands({ next, onPause });
+  const dialler = createDialler({ port, clock, table, errands, listen, adopt, displace });
+  const idleWaits: Cancel[] = [];
+  const stopIdling = (): void => cancelAll(idleWaits.splice(0));
   let searches = 0;
-  let stopWaiting: Cancel = () => {};
-
-  const waiting = (): LinkSlot[] =>
-    slots().filter((slot) => !isLinked(slot) && budget.mayDial(slot.rank));
 
   /** Only a first dial at a gun in range is worth waiting for, and only if it ranks as high. */
   function giveWayTo(rank: number): void {
-    const slot = underway?.slot;
-    const worthWaitingFor = slot?.lead === "seen" && slot.refusals === 0 && slot.rank <= rank;
-    if (!worthWaitingFor) abandonUnderway();
+    const { slot, firm } = errands.underway ?? {};
+    const worthWaitingFor = slot && isInRange(slot.state) && !wasRefused(slot) && slot.rank <= rank;
+    if (!firm && !worthWaitingFor) errands.abandon();
   }
 
-  function abandonUnderway(): void {
-    if (!underway) return;
-    underway.abandoned = true;
-    underway.abandon();
-  }
-
-  function adopt(slot: LinkSlot, channel: GunChannel): void {
-    noteLinked(slot, clock.elapsed());
+  function adopt(slot: LinkSlot, channel: GunChannel, bleId?: string): void {
+    table.apply(slot, { type: "opened" }, bleId);
     slot.gun.attach(channel, () => onLost(slot));
     onLinkChange(slot);
   }
 
-  async function release(slot: LinkSlot): Promise<void> {
-    if (underway?.slot === slot || slots().length === 0) abandonUnderway();
-    if (isLinked(slot)) onLinkChange(slot);
-    slot.linkedAt = null;
-    await slot.gun.release();
-  }
-
-  /** A link has come free, so the guns that found no room need not sit out their backoff. */
-  function offerFreedLink(): void {
-    for (const slot of waiting()) if (slot.refusals > 0) makeDue(slot);
-  }
-
-  /** It may take a link back from a lower gun: one that has a link, or the one being dialled. */
-  function hasClaimToLink(slot: LinkSlot): boolean {
-    const dialledRank = underway?.slot?.rank ?? LINK_RANK.recording;
-    return isRecording(slot) || budget.donorFor(slot.rank) !== undefined || dialledRank > slot.rank;
+  function displace(slot: LinkSlot): Promise<void> {
+    onLinkChange(slot);
+    table.apply(slot, { type: "displaced" });
+    return slot.gun.release();
   }
 
   function onLost(slot: LinkSlot): void {
-    const now = clock.elapsed();
-    const squeezedOut = budget.blameDialFor(slot, now);
-    const heldMs = now - (slot.linkedAt ?? now);
-    slot.linkedAt = null;
+    const squeezedOut = budget.blameDialFor(slot, clock.elapsed());
+    // It may take a link back from a lower gun: one that has a link, or the one being dialled.
+    const dialledRank = errands.underway?.slot?.rank ?? LINK_RANK.recording;
+    const hasClaim = isRecording(slot) || budget.donorFor(slot.rank) || dialledRank > slot.rank;
     onLinkChange(slot);
-    if (!squeezedOut) offerFreedLink();
-    if (squeezedOut && !hasClaimToLink(slot)) standAside(slot, now);
-    else if (planReturn(slot, waiting(), heldMs, now)) giveWayTo(slot.rank);
+    // A link has come free, so the guns that found no room need not sit out their backoff.
+    const offered = squeezedOut ? [] : table.waiting().filter(wasRefused);
+    for (const other of offered) table.apply(other, { type: "hurry" });
+    if (squeezedOut && !hasClaim) table.apply(slot, { type: "displaced" });
+    else planReturn(slot);
     review();
   }
 
-  async function makeRoom(rank: number): Promise<LinkSlot | undefined> {
-    const donor = budget.donorFor(rank);
-    if (!donor) return undefined;
-    await release(donor);
-    standAside(donor, clock.elapsed());
-    return donor;
+  function planReturn(slot: LinkSlot): void {
+    const isFresh = (one: LinkSlot): boolean => !isLinked(one) && one.state.setbacks.misses === 0;
+    const others = table.slots.filter((other) => other.sought && isFresh(other));
+    table.apply(slot, { type: "lost", alone: others.length === 0 });
+    if (!slot.sought || !isFresh(slot)) return;
+    for (const other of others) table.apply(other, { type: "otherLost" });
+    giveWayTo(slot.rank);
   }
 
-  async function dial(bleId: string, slot?: LinkSlot): Promise<Dialled> {
-    budget.dialling(bleId, clock.elapsed());
-    const { opened, abandon } = port.dial(bleId);
-    const mine: Underway = { slot, abandon };
-    // Pairing has no slot, and the user is waiting for it: nothing cuts it short.
-    if (slot) underway = mine;
-    const channel = await opened;
-    underway = null;
-    budget.dialEnded(channel !== null, clock.elapsed());
-    return { channel, abandoned: mine.abandoned === true && !channel };
+  /** A suspended iPhone wakes only for what its radio hears, so it listens for recording guns. */
+  function listen(): Cancel {
+    const missing = (): LinkSlot[] => table.waiting().filter(isRecording);
+    if (missing().length === 0) return ignore;
+    return port.scan((nearby) => {
+      const slot = slotOf(missing(), nearby);
+      if (!slot || !table.apply(slot, { type: "overheard" })) return;
+      giveWayTo(slot.rank);
+      review();
+    }, ignore);
   }
 
-  /** A gun in range would not connect. It is dialled again at once the first time, or to make room. */
-  function planAfterRefusal(slot: LinkSlot, hadDonor: boolean): void {
-    slot.refusals += 1;
-    slot.wastedRoom ||= hadDonor;
-    budget.refused();
-    const roomToMake = !slot.wastedRoom && budget.isFull() && budget.donorFor(slot.rank);
-    if (slot.refusals > 1 && !roomToMake) backOff(slot, clock.elapsed());
-  }
-
-  async function connect(slot: LinkSlot): Promise<void> {
-    // Its Bluetooth id may have passed to another gun, whose link a dial would end.
-    const taken = slots().some((other) => isLinked(other) && other.bleId === slot.bleId);
-    if (taken) return backOff(slot, clock.elapsed());
-    const inRange = slot.lead === "seen";
-    const deservesRoom = (inRange || slot.misses === 0) && !slot.wastedRoom;
-    const donor = deservesRoom && budget.isFull() ? await makeRoom(slot.rank) : undefined;
-    if (!slots().includes(slot)) return;
-    if (budget.isRisky(slot.rank)) return backOff(slot, clock.elapsed());
-
-    if (inRange && slot.refusals === 0) slot.gun.show({ link: "connecting" });
-    const { channel, abandoned } = await dial(slot.bleId, slot);
-    const wanted = slots().includes(slot);
-    if (abandoned) {
-      if (donor) makeDue(donor);
-      if (!inRange) slot.lead = null;
-      return;
+  async function search(slots: LinkSlot[]): Promise<void> {
+    const { done, abandon } = searchFor(slots, port, clock);
+    const isNeeded = (): boolean => table.waiting().some((slot) => slots.includes(slot));
+    const { result: heard, abandoned } = await errands.run({ isNeeded, abandon }, done);
+    for (const slot of slots) {
+      const bleId = heard?.get(slot.id);
+      if (bleId) table.apply(slot, { type: "heard" }, bleId);
+      else if (!abandoned) table.apply(slot, { type: heard ? "unheard" : "tryBlind" });
     }
-    if (wanted && channel?.identity.serial === slot.id) return adopt(slot, channel);
-
-    await channel?.close();
-    if (donor) makeDue(donor);
-    if (!wanted) return;
-    if (inRange && !channel) planAfterRefusal(slot, donor !== undefined);
-    else backOff(slot, clock.elapsed());
+    // A scan can be held back or deaf, so recording guns take turns at a direct try as well.
+    const missing = slots.filter((slot) => isRecording(slot) && slot.state.phase === "waiting");
+    const chosen = missing[++searches % missing.length];
+    if (chosen && !abandoned) table.apply(chosen, { type: "tryBlind" });
   }
 
-  async function search(sought: LinkSlot[]): Promise<void> {
-    const { done, abandon } = searchFor(sought, port, clock);
-    const mine: Underway = { abandon };
-    underway = mine;
-    for (const slot of sought) if (slot.misses === 0) slot.gun.show({ link: "connecting" });
-    const seen = await done;
-    underway = null;
-    searches += 1;
-    const judged = sought.filter(
-      (slot) => slots().includes(slot) && (!mine.abandoned || seen?.has(slot.id)),
+  function next(): Promise<void> | null {
+    stopIdling();
+    const errand = nextErrand(table.waiting(), clock.elapsed());
+    return errand && ("dial" in errand ? dialler.connect(errand.dial) : search(errand.search));
+  }
+
+  function onPause(idle: boolean): void {
+    publish();
+    const nextAt = Math.min(...table.waiting().map(dueAt));
+    if (!idle || !Number.isFinite(nextAt)) return;
+    idleWaits.push(clock.after(nextAt - clock.elapsed(), review), listen());
+  }
+
+  function publish(): void {
+    atLimit.set(budget.atLimit());
+    for (const slot of table.slots) table.show(slot);
+    const faults = table.slots.flatMap(({ id, state }) =>
+      state.phase === "unbonded" ? [{ serial: id, fault: state.fault }] : [],
     );
-    planAfterSearch(judged, seen, searches, clock.elapsed());
-  }
-
-  function nextTask(): Promise<void> | null {
-    const turn = turns.shift();
-    if (turn) return turn();
-    const errand = nextErrand(waiting(), clock.elapsed());
-    return errand && ("dial" in errand ? connect(errand.dial) : search(errand.search));
-  }
-
-  async function work(): Promise<void> {
-    working = true;
-    // Guns that drop together are then planned for together.
-    await Promise.resolve();
-    for (let task = nextTask(); task; task = nextTask()) {
-      await task;
-      atLimit.set(budget.atLimit());
-    }
-    working = false;
-    stopWaiting = waitForNextTry(waiting(), port, clock, review);
+    if (JSON.stringify(faults) !== JSON.stringify(unbonded.get())) unbonded.set(faults);
   }
 
   function review(): void {
     budget.relax();
-    atLimit.set(budget.atLimit());
-    stopWaiting();
-    if (!working) void work();
+    publish();
+    stopIdling();
+    errands.wake();
   }
 
-  async function reach(bleId: string): Promise<GunChannel | null> {
-    const rank = LINK_RANK.focused;
-    for (let tries = 0; tries < 2 && budget.mayDial(rank); tries += 1) {
-      const crowded = budget.isFull() || (tries > 0 && budget.mayBeFull());
-      const donor = crowded ? await makeRoom(rank) : undefined;
-      const { channel } = await dial(bleId);
-      if (channel) return channel;
-      if (donor) makeDue(donor);
-    }
-    return null;
+  function tellAll(type: "hurry" | "userRetry"): void {
+    for (const slot of table.slots) table.apply(slot, { type });
+    review();
   }
 
   return {
     atLimit,
-    review,
-    reprioritise() {
-      slots().forEach(makeDue);
+    unbonded,
+    slots: () => table.slots,
+    wish(wishes) {
+      const { gone, reordered } = table.wish(wishes);
+      for (const slot of gone) {
+        if (isLinked(slot)) onLinkChange(slot);
+        void slot.gun.release();
+      }
+      if (!reordered) return review();
       // A dial past the limit would hang for seconds, while room can now be made for another.
-      if (budget.isFull() && underway?.slot) abandonUnderway();
-      review();
+      if (budget.isFull() && errands.underway?.slot) errands.abandon();
+      tellAll("hurry");
     },
+    tellAll,
+    review,
     adopt,
-    release,
-    takeTurn: (task) =>
-      new Promise((resolve, reject) => {
-        turns.push(() => task(reach).then(resolve, reject));
-        giveWayTo(LINK_RANK.other);
-        review();
-      }),
+    takeTurn(task) {
+      const outcome = errands.takeTurn(() => task(dialler.reach));
+      giveWayTo(LINK_RANK.other);
+      review();
+      return outcome;
+    },
   };
 }

@@ -1,43 +1,30 @@
 import type { LinkedGun } from "@/domain/guns/linked-gun";
+import type { LinkState } from "@/domain/guns/links/link-machine";
 
 /** Lower goes first. */
 export const LINK_RANK = { recording: 0, focused: 1, other: 2 };
 
-/** A known gun's place in the queue for a link. */
+/** A known gun's place in the queue for a link. Only the link table changes it. */
 export type LinkSlot = {
-  id: string;
-  gun: LinkedGun;
-  bleId: string;
-  rank: number;
-  linkedAt: number | null;
-  /** How to reach it now: `seen` advertising, `blind` by its last id, or by a search first. */
-  lead: "seen" | "blind" | null;
-  dueAt: number;
-  /** Searches and dials that failed since its last link. */
-  misses: number;
-  /** Times in a row that it went without a link although it was in range. */
-  refusals: number;
-  /** Links in a row that dropped as soon as they were made. */
-  flaps: number;
-  /** Another gun gave up its link for this one, in vain. */
-  wastedRoom: boolean;
+  readonly id: string;
+  readonly gun: LinkedGun;
+  readonly bleId: string;
+  readonly rank: number;
+  /** False while it may keep a link that it has, and is given no new one. */
+  readonly sought: boolean;
+  readonly state: LinkState;
 };
 
-const CLEAN_RECORD = { lead: null, dueAt: 0, misses: 0, refusals: 0, wastedRoom: false };
+export const isLinked = (slot: LinkSlot): boolean => slot.state.phase === "linked";
 
-export const isLinked = (slot: LinkSlot): boolean => slot.linkedAt !== null;
+/** Its Bluetooth id is in use, so that a dial at it would end a connection. */
+export const isConnected = (slot: LinkSlot): boolean =>
+  isLinked(slot) || slot.state.phase === "confirming";
 
 export const isRecording = (slot: LinkSlot): boolean => slot.rank === LINK_RANK.recording;
 
-export function newSlot(gun: LinkedGun, bleId: string): LinkSlot {
-  const rank = LINK_RANK.other;
-  return { id: gun.id, gun, bleId, rank, linkedAt: null, flaps: 0, ...CLEAN_RECORD };
-}
+export const wasRefused = (slot: LinkSlot): boolean => slot.state.setbacks.refusals > 0;
 
-export function noteLinked(slot: LinkSlot, now: number): void {
-  Object.assign(slot, CLEAN_RECORD, { linkedAt: now });
-}
-
-export function makeDue(slot: LinkSlot): void {
-  slot.dueAt = Number.NEGATIVE_INFINITY;
-}
+/** When it is next to be searched for. */
+export const dueAt = ({ state }: LinkSlot): number =>
+  state.phase === "waiting" ? state.dueAt : Number.POSITIVE_INFINITY;

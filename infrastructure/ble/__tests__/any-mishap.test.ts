@@ -16,6 +16,9 @@ const MISHAPS = {
   scan: ({ fleet }) => fleet.scan(),
   focus: ({ fleet }, id) => fleet.focus([id]),
   record: ({ fleet }, id) => fleet.setRecording(GUNS.slice(GUNS.indexOf(id))),
+  hide: ({ setHidden }) => setHidden(true),
+  show: ({ setHidden }) => setHidden(false),
+  release: ({ fleet }, id) => fleet.release([id]).catch(() => {}),
   forget: ({ pairedGuns }, id) => pairedGuns.remove(id),
   pair: ({ fleet, booth }, id) => void fleet.pair(booth.gun(id).bleId, id),
 };
@@ -37,6 +40,8 @@ it.each(PLATFORMS)("on %s every known gun ends with one link, whatever went befo
     await app.clock.play(10_000);
     // A drop beside a new connection looks like the link limit, which holds until the run ends.
     app.fleet.setRecording([]);
+    await app.fleet.takeBack(GUNS);
+    MISHAPS.show(app);
     MISHAPS.radioOn(app);
     for (const id of GUNS) MISHAPS.powerOn(app, id);
     await app.clock.play(120_000);

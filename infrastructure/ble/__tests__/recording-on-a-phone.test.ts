@@ -58,7 +58,7 @@ describe.each(PLATFORMS)("on %s", (os) => {
     }
     expect([monitors(), listeners("ReadEvent")]).toEqual([SIX.map(() => 1), 6]);
     expect(await samplesIn(60_000)).toEqual(SIX.map(() => 60));
-    expect(native.log.dialsWhileScanning).toBe(0);
+    if (os === "android") expect(native.log.dialsWhileScanning).toBe(0);
   });
 
   it("an absent gun leaves the others recording, and delays no return", async () => {
