@@ -26,6 +26,7 @@ vi.mock("react-native-keyboard-controller", async () => {
   return {
     KeyboardProvider: Through,
     KeyboardAwareScrollView: ScrollView,
+    useKeyboardState: (select) => select({ isVisible: false, height: 0 }),
     KeyboardStickyView: View,
     KeyboardAvoidingView: View,
   };

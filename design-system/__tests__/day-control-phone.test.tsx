@@ -1,9 +1,18 @@
 import { act, fireEvent, render, screen } from "@testing-library/react";
-import { expect, it, vi } from "vitest";
+import { Platform } from "react-native";
+import { expect, it, onTestFinished, vi } from "vitest";
 // The extension picks the phone half over its web twin.
 import { DayControl } from "../molecules/day-control.tsx";
 
-const picker = vi.hoisted(() => ({ props: null }));
+const picker = vi.hoisted(() => ({ props: null, native: null }));
+
+vi.mock("@react-native-community/datetimepicker", () => {
+  function note(native) {
+    picker.native = native;
+    return null;
+  }
+  return { default: note, DateTimePickerAndroid: { open: note } };
+});
 
 vi.mock("react-native-modal-datetime-picker", () => ({
   default(props) {
@@ -46,4 +55,22 @@ it("changes nothing when cancelled", () => {
   act(() => picker.props.onCancel());
   expect(onChange).not.toHaveBeenCalled();
   expect(picker.props.isVisible).toBe(false);
+});
+
+it("passes a turn of the iOS wheel on without the deprecated onChange", () => {
+  openPicker();
+  const [Wheel, turned] = [picker.props.customPickerIOS, vi.fn()];
+  render(<Wheel value={DAY} onChange={turned} />);
+  picker.native.onValueChange({ nativeEvent: {} }, DAY);
+  expect([picker.native.onChange, turned.mock.calls[0][1]]).toEqual([undefined, DAY]);
+});
+
+it("opens Android's own dialog, also without it", () => {
+  const { OS } = Platform;
+  onTestFinished(() => void Object.assign(Platform, { OS }));
+  Platform.OS = "android";
+  const onChange = openPicker();
+  act(() => picker.native.onValueChange({}, new Date(2027, 0, 5, 23, 41)));
+  expect(onChange.mock.calls).toEqual([[new Date(2027, 0, 5).getTime()]]);
+  expect([picker.native.onChange, picker.props.isVisible]).toEqual([undefined, false]);
 });

@@ -1,9 +1,8 @@
 import { type ReactNode, useState } from "react";
-import { Keyboard, StyleSheet, Text } from "react-native";
+import { Keyboard, StyleSheet, Text, TextInput } from "react-native";
 import { ActionButton, IconButton } from "@/design-system/atoms/action-button";
 import { AppText } from "@/design-system/atoms/app-text";
 import { Column, Row } from "@/design-system/atoms/layout";
-import { Entry } from "@/design-system/molecules/entry";
 import { FieldError } from "@/design-system/molecules/field-frame";
 import { Guarded } from "@/design-system/taps/guarded";
 import { useScheme } from "@/design-system/theme/appearance";
@@ -83,7 +82,7 @@ export function Stepper({
       <Row gap="xs">
         {stepButton(-1)}
         <Guarded style={styles.middle}>
-          <Entry
+          <TextInput
             aria-label={label}
             aria-invalid={Boolean(error)}
             accessibilityHint={error ?? unit}

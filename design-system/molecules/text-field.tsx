@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from "react";
-import { StyleSheet, type TextInputProps } from "react-native";
+import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 import { AppText } from "@/design-system/atoms/app-text";
-import { Entry } from "@/design-system/molecules/entry";
 import { FieldFrame, type FieldProps, useWellStyle } from "@/design-system/molecules/field-frame";
 import { Guarded } from "@/design-system/taps/guarded";
 import { useColours, useScheme } from "@/design-system/theme/appearance";
@@ -55,7 +54,7 @@ export function TextField({
           disabled && { opacity: DIM.disabled },
         ]}
       >
-        <Entry
+        <TextInput
           {...input}
           aria-label={accessibilityLabel ?? label}
           aria-invalid={Boolean(error)}

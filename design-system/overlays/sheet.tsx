@@ -2,6 +2,7 @@ import BottomSheet from "@gorhom/bottom-sheet";
 import { type ReactNode, type Ref, useRef } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "@/design-system/atoms/action-button";
 import { AppText } from "@/design-system/atoms/app-text";
@@ -57,6 +58,9 @@ function RisingSheet({
 }: Props): ReactNode {
   const styles = useSheetStyles();
   const insets = useSafeAreaInsets();
+  // The sheet's library hears only the activity's keyboard, and Android's modal has its own window.
+  const keyboard = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const bottomInset = keyboard > 0 ? 0 : insets.bottom;
   const sheet = useRef<BottomSheet>(null);
   const [room, measureRoom] = useSize();
   const [head, measureHead] = useSize();
@@ -77,7 +81,7 @@ function RisingSheet({
         onPress={persistent ? undefined : onClose}
         style={StyleSheet.absoluteFill}
       />
-      <View onLayout={measureRoom} style={styles.room}>
+      <View onLayout={measureRoom} style={[styles.room, { marginBottom: keyboard }]}>
         <BottomSheet
           ref={sheet}
           snapPoints={[height]}
@@ -89,7 +93,6 @@ function RisingSheet({
           enableOverDrag={false}
           enableContentPanningGesture={false}
           enablePanDownToClose={!persistent}
-          keyboardBlurBehavior="restore"
           onClose={() => {
             onClose();
             sheet.current?.expand();
@@ -126,7 +129,7 @@ function RisingSheet({
               gap="s"
               style={[
                 styles.body,
-                { paddingTop: SPACE.l, paddingBottom: insets.bottom + (footer ? SPACE.l : 0) },
+                { paddingTop: SPACE.l, paddingBottom: bottomInset + (footer ? SPACE.l : 0) },
               ]}
             >
               <Pinned>{footer}</Pinned>
