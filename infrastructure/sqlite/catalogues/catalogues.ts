@@ -5,36 +5,23 @@ import { byName } from "@/domain/catalogue/name-order";
 import type { PairedGun } from "@/domain/guns/paired-gun";
 import type { Catalogue, Catalogues } from "@/domain/ports/catalogue";
 import type { Rereadable, WorkspaceTables } from "@/infrastructure/sqlite/connection/database";
-import type { SqlValue } from "@/infrastructure/sqlite/connection/driver";
 import { type SqlRow, upsert } from "@/infrastructure/sqlite/connection/upsert";
-
-type Column = { toSql(value: unknown): SqlValue; fromSql(value: SqlValue): unknown };
-
-const plain: Column = { toSql: (value) => value as SqlValue, fromSql: (value) => value };
-const flag: Column = { toSql: Number, fromSql: Boolean };
-const json: Column = {
-  toSql: (value) => JSON.stringify(value),
-  fromSql: (value) => JSON.parse(String(value)),
-};
+import { type Columns, fields, flag, json, plain } from "@/infrastructure/sqlite/runs/columns";
 
 const newId = (): string => Math.random().toString(36).slice(2);
 
 async function loadCatalogue<Entry extends { id: string; name: string }>(
   { database, isDemo }: WorkspaceTables,
   table: string,
-  ownColumns: Record<Exclude<keyof Entry, "id" | "name">, Column>,
+  ownColumns: Columns<Omit<Entry, "id" | "name">>,
 ): Promise<Catalogue<Entry> & Rereadable> {
-  const columns = Object.entries<Column>({ id: plain, name: plain, ...ownColumns });
-  const fromRow = (row: SqlRow): Entry =>
-    Object.fromEntries(columns.map(([key, as]) => [key, as.fromSql(row[key] ?? null)])) as Entry;
-  const toRow = (entry: Record<string, unknown>): SqlRow =>
-    Object.fromEntries(columns.map(([key, as]) => [key, as.toSql(entry[key])]));
+  const columns = fields<Entry>({ id: plain(), name: plain(), ...ownColumns } as Columns<Entry>);
 
   async function read(): Promise<readonly Entry[]> {
     const rows = await database.read((sql) =>
       sql.rows<SqlRow>(`SELECT * FROM ${table} WHERE isDemo = ?`, [isDemo]),
     );
-    return rows.map(fromRow).sort(byName);
+    return rows.map(columns.get).sort(byName);
   }
   const entries = createSignal(await read());
   const inTurn = createQueue();
@@ -42,7 +29,7 @@ async function loadCatalogue<Entry extends { id: string; name: string }>(
   const allBut = (id: string): Entry[] => entries.get().filter((entry) => entry.id !== id);
 
   async function store(entry: Entry): Promise<Entry> {
-    await database.write((sql) => upsert(sql, table, [{ isDemo, ...toRow(entry) }]));
+    await database.write((sql) => upsert(sql, table, [columns.put({ isDemo }, entry)]));
     entries.set([...allBut(entry.id), entry].sort(byName));
     return entry;
   }
@@ -73,25 +60,25 @@ export async function loadCatalogues(
 ): Promise<Catalogues & { powders: Rereadable }> {
   return {
     pairedGuns: await loadCatalogue<PairedGun>(tables, "gun", {
-      bleId: plain,
-      firmware: plain,
+      bleId: plain(),
+      firmware: plain(),
       favourite: flag,
-      lastSeenAt: plain,
+      lastSeenAt: plain(),
     }),
     recipes: await loadCatalogue<Recipe>(tables, "recipe", {
-      kV: plain,
-      mA: plain,
-      powderFlowPct: plain,
-      airFlowM3h: plain,
+      kV: plain(),
+      mA: plain(),
+      powderFlowPct: plain(),
+      airFlowM3h: plain(),
     }),
-    groups: await loadCatalogue<GunGroup>(tables, "gunGroup", { serials: json }),
+    groups: await loadCatalogue<GunGroup>(tables, "gunGroup", { serials: json() }),
     setups: await loadCatalogue<BoothSetup>(tables, "boothSetup", {
-      groupId: plain,
-      setpoints: json,
+      groupId: plain(),
+      setpoints: json(),
     }),
     powders: await loadCatalogue<Powder>(tables, "powder", {
-      pricePerKg: plain,
-      densityGcm3: plain,
+      pricePerKg: plain(),
+      densityGcm3: plain(),
     }),
   };
 }
