@@ -4,9 +4,10 @@ import { createElement } from "react";
 import { Root } from "@/app/root";
 import { appAdapters } from "@/composition/app-adapters";
 import { bootApp } from "@/composition/react/app-boot";
-import { connectExpoDriver } from "@/infrastructure/sqlite/connection/expo-driver";
+import { expoFolder } from "@/infrastructure/sqlite/files/expo-folder";
+import { loadLiveStorage } from "@/infrastructure/sqlite/files/live-storage";
 
 preventAutoHideAsync();
-const appBoot = bootApp(appAdapters, connectExpoDriver);
+const appBoot = bootApp(appAdapters, () => loadLiveStorage(expoFolder));
 
 registerRootComponent(() => createElement(Root, { appBoot }));

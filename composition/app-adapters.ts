@@ -3,12 +3,12 @@ import { createDeviceClock } from "@/core/clock";
 import type { DeviceFeatures } from "@/domain/ports/device-features";
 import { createBleRadio } from "@/infrastructure/ble/ble-radio";
 import { deviceFeatures } from "@/infrastructure/device/device-features";
-import type { SqlDriver } from "@/infrastructure/sqlite/connection/driver";
+import type { LiveStorage } from "@/infrastructure/sqlite/files/live-storage";
 
 /** What the app runs on. The test rig takes this module's place at build time. */
 export type AppAdapters = {
   features: DeviceFeatures;
-  servicesOn(sql: SqlDriver): Promise<Services>;
+  servicesOn(storage: LiveStorage): Promise<Services>;
 };
 
 const clock = createDeviceClock(deviceFeatures.foreground);
@@ -16,5 +16,5 @@ const radio = createBleRadio(clock);
 
 export const appAdapters: AppAdapters = {
   features: deviceFeatures,
-  servicesOn: (sql) => createServices({ clock, sql, radio, files: deviceFeatures.files }),
+  servicesOn: (storage) => createServices({ clock, storage, radio, files: deviceFeatures.files }),
 };

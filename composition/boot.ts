@@ -1,6 +1,7 @@
 import { causeOf } from "@/core/errors";
 import { createSignal, type Signal } from "@/core/signal";
 import { UnusableDatabase } from "@/domain/ports/storage-errors";
+import { isDamage } from "@/infrastructure/sqlite/connection/database";
 import { DatabaseInUse } from "@/infrastructure/sqlite/connection/database-in-use";
 
 export type BootFailure = { cause: "damaged" | "newer" | "otherTab" | "unknown"; detail: string };
@@ -12,6 +13,7 @@ export type Boot<Ready> = { state: Signal<BootState<Ready>>; retry(): void };
 
 function kindOf(error: unknown): BootFailure["cause"] {
   if (error instanceof UnusableDatabase) return error.reason;
+  if (isDamage(error)) return "damaged";
   return error instanceof DatabaseInUse ? "otherTab" : "unknown";
 }
 

@@ -1,33 +1,35 @@
+import { createBackUp } from "@/composition/backup/back-up";
+import { createRecovery } from "@/composition/backup/recovery";
 import { loadDemoWorkspace } from "@/composition/demo/demo-workspace";
 import { loadWorkspace, type Workspace } from "@/composition/workspace";
 import type { TimeSource } from "@/core/clock";
 import { createQueue } from "@/core/queue";
 import { createSignal, type Signal } from "@/core/signal";
+import type { Backups } from "@/domain/backup/backups";
 import type { Stored } from "@/domain/ports/catalogue";
 import type { OutgoingFiles } from "@/domain/ports/device-features";
 import type { Radio } from "@/domain/ports/gun-link";
 import { FRESH_PREFERENCES, type UserPreferences } from "@/domain/preferences";
 import { Refusal } from "@/domain/refusal";
+import { readBackupStatus } from "@/infrastructure/sqlite/backup/backup-label";
 import { loadStored } from "@/infrastructure/sqlite/catalogues/stored-value";
-import type { SqlDriver } from "@/infrastructure/sqlite/connection/driver";
+import type { LiveStorage } from "@/infrastructure/sqlite/files/live-storage";
 import {
   eraseDemoRecords,
-  eraseEverything,
   holdsRealRecords,
-  storageBytes,
 } from "@/infrastructure/sqlite/housekeeping/housekeeping";
-import { connectDatabase, type OnUpgrade } from "@/infrastructure/sqlite/migrations/migrate";
+import type { OnUpgrade } from "@/infrastructure/sqlite/migrations/migrate";
 import { loadIdSource } from "@/infrastructure/sqlite/recording/recording-store";
 
 type Adapters = {
   clock: TimeSource;
-  sql: SqlDriver;
+  storage: LiveStorage;
   radio: Radio;
   files: OutgoingFiles;
   onUpgrade?: OnUpgrade;
 };
 
-/** The three calls that replace the workspace reject with a `Refusal` while it has an open run. */
+/** The calls that replace the workspace reject with a `Refusal` while it has an open run. */
 export type Services = {
   clock: TimeSource;
   preferences: Stored<UserPreferences>;
@@ -40,6 +42,9 @@ export type Services = {
   checkDeleteAll(): Promise<void>;
   /** Refused in the demo while it hides real records. */
   deleteAllData(): Promise<void>;
+  backups: Backups;
+  /** Whether a read or a write has met damage, which `backups.repair` leaves behind. */
+  damaged: Signal<boolean>;
   storageBytes(): Promise<number>;
   close(): Promise<void>;
 };
@@ -47,13 +52,14 @@ export type Services = {
 /** Wires the whole app below its screens, for the app, the scenario player and the benchmark. */
 export async function createServices({
   clock,
-  sql,
+  storage,
   radio,
   files,
   onUpgrade,
 }: Adapters): Promise<Services> {
-  const database = await connectDatabase(sql, onUpgrade);
-  const nextId = await loadIdSource(database);
+  const { database } = storage;
+  await storage.upgrade(onUpgrade);
+  let nextId = await loadIdSource(database);
   const preferences = await loadStored({ database, isDemo: 0 }, "preferences", FRESH_PREFERENCES);
   const inTurn = createQueue();
   let opened = 0;
@@ -66,6 +72,8 @@ export async function createServices({
   }
 
   const workspace = createSignal(await open());
+
+  const flush = (): Promise<void> => workspace.get().recorder.flush();
 
   function refuseWhileRecording(): void {
     if (workspace.get().recorder.openRuns.get().length > 0) throw new Refusal("openSession");
@@ -80,7 +88,6 @@ export async function createServices({
 
   /** If the next one does not open, the one that the stored preference names is opened again. */
   async function replaceWorkspace(openNext: () => Promise<Workspace>): Promise<void> {
-    refuseWhileRecording();
     workspace.get().close();
     try {
       workspace.set(await openNext());
@@ -92,7 +99,8 @@ export async function createServices({
 
   async function switchDemo(demoMode: boolean): Promise<void> {
     if (demoMode === workspace.get().isDemo) return;
-    await workspace.get().recorder.flush();
+    await flush();
+    refuseWhileRecording();
     await replaceWorkspace(async () => {
       // The choice is stored last: a demo that cannot open must not be what the next launch tries.
       const next = await open(demoMode);
@@ -102,6 +110,41 @@ export async function createServices({
       });
       return next;
     });
+  }
+
+  /** Opens afresh on whatever `change` leaves in the database. */
+  const reopenAfter = (change?: () => Promise<void>): Promise<void> =>
+    replaceWorkspace(async () => {
+      await change?.();
+      nextId = await loadIdSource(database);
+      await preferences.reread();
+      return open();
+    });
+
+  const recovery = createRecovery(
+    { storage, clock, files },
+    {
+      aroundRestore: (change) =>
+        inTurn(async () => {
+          // On a damaged database no run can be stopped, and a restore is a way out.
+          if (!storage.damaged.get()) refuseWhileRecording();
+          await flush().catch(() => undefined);
+          await reopenAfter(change);
+        }),
+      afterRepair: () =>
+        inTurn(async () => {
+          // What the damaged file refused still waits in memory. The demo is made anew.
+          if (!workspace.get().isDemo) await flush().catch(() => undefined);
+          await reopenAfter();
+        }),
+    },
+  );
+
+  /** A fresh file needs no page of the old one to be sound, and keeps no trace of it. */
+  async function deleteAllData(spare: string): Promise<void> {
+    await checkDeleteAll();
+    files.removeAll();
+    await reopenAfter(() => storage.replaceWith(spare, { keep: "none" }));
   }
 
   return {
@@ -115,19 +158,17 @@ export async function createServices({
         await eraseDemoRecords(database);
       }),
     checkDeleteAll,
-    deleteAllData: () =>
-      inTurn(async () => {
-        await checkDeleteAll();
-        await replaceWorkspace(async () => {
-          files.removeAll();
-          await eraseEverything(database).finally(preferences.reread);
-          return open();
-        });
-      }),
-    storageBytes: () => storageBytes(database),
+    deleteAllData: () => storage.withSpare((spare) => inTurn(() => deleteAllData(spare))),
+    backups: {
+      ...recovery,
+      backUp: createBackUp({ storage, clock, files }, flush),
+      status: () => database.read(readBackupStatus),
+    },
+    damaged: storage.damaged,
+    storageBytes: () => database.read(() => storage.folder.bytesOf(storage.slots.roles().live)),
     close: () =>
       inTurn(async () => {
-        await workspace.get().recorder.flush();
+        await flush();
         workspace.get().close();
         await database.close();
       }),

@@ -1,7 +1,8 @@
 import type { AppAdapters } from "@/composition/app-adapters";
 import { createServices, type Services } from "@/composition/services";
 import type { DeviceFeatures } from "@/domain/ports/device-features";
-import type { SqlDriver } from "@/infrastructure/sqlite/connection/driver";
+import type { Database } from "@/infrastructure/sqlite/connection/database";
+import type { LiveStorage } from "@/infrastructure/sqlite/files/live-storage";
 import { fastForward, recordRun } from "@/rig/pass-time";
 import { createRigBooth, type World } from "@/rig/rig-booth";
 import type { Rig, RigSetup } from "@/rig/rig-types";
@@ -40,17 +41,15 @@ export function createRig({ setup, device, world, onReady }: Host): AppAdapters 
     openSystemSettings: (settingsPage) => note(`openSystemSettings.${settingsPage}`),
   };
 
-  function failable(sql: SqlDriver): SqlDriver {
-    return {
-      ...sql,
-      script: (text) =>
-        writesFail && text.startsWith("BEGIN")
-          ? Promise.reject(new Error("database or disk is full"))
-          : sql.script(text),
-    };
+  function failable(storage: LiveStorage): LiveStorage {
+    const write: Database["write"] = (work) =>
+      writesFail
+        ? Promise.reject(new Error("database or disk is full"))
+        : storage.database.write(work);
+    return { ...storage, database: { ...storage.database, write } };
   }
 
-  function rigOver(services: Services, sql: SqlDriver): Rig {
+  function rigOver(services: Services, storage: LiveStorage): Rig {
     const workspace = services.workspace.get;
     return {
       services: () => services,
@@ -68,24 +67,24 @@ export function createRig({ setup, device, world, onReady }: Host): AppAdapters 
       failWrites(failing) {
         writesFail = failing;
       },
-      sql: sql.script,
+      sql: storage.database.maintain,
       deviceCalls: () => deviceCalls,
     };
   }
 
   return {
     features,
-    async servicesOn(sql) {
+    async servicesOn(storage) {
       const { radio } = booth;
       const services = await createServices({
         clock,
-        sql: failable(sql),
+        storage: failable(storage),
         radio,
         files: features.files,
       });
       if (!world) await seed(services, booth, setup);
       await clock.alone(() => clock.play(WARM_UP_MS));
-      onReady(rigOver(services, sql));
+      onReady(rigOver(services, storage));
       return services;
     },
     end() {

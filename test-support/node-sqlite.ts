@@ -5,7 +5,8 @@ export type NodeSqlite = SqlDriver & { connection: Sqlite.Database };
 
 /** Real SQLite behind the app's driver, for tests, scenarios and the benchmark. */
 export function connectNodeSqlite(path = ":memory:"): NodeSqlite {
-  const connection = new Sqlite(path);
+  // better-sqlite3 alone forbids reading past a damaged schema, which a repair needs.
+  const connection = new Sqlite(path).unsafeMode();
   // Each call prepares its statement anew, as expo-sqlite does.
   return {
     connection,

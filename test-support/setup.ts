@@ -1,6 +1,7 @@
 import fc from "fast-check";
 import { setupServer } from "msw/node";
 import { afterAll, afterEach, beforeAll, expect } from "vitest";
+import { removeScratchDirectories } from "@/test-support/node-folder";
 
 fc.configureGlobal({ seed: 20270111 });
 
@@ -12,3 +13,4 @@ network.events.on("request:start", ({ request }) => requests.push(request.url));
 beforeAll(() => network.listen({ onUnhandledRequest: "error" }));
 afterEach(() => expect(requests.splice(0)).toEqual([]));
 afterAll(() => network.close());
+afterAll(removeScratchDirectories);

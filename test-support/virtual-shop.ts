@@ -8,8 +8,8 @@ import {
   type SimulatedBooth,
 } from "@/infrastructure/simulator/booth";
 import type { SimulatedGunOptions } from "@/infrastructure/simulator/simulated-gun";
-import type { SqlDriver } from "@/infrastructure/sqlite/connection/driver";
-import { connectNodeSqlite, type NodeSqlite } from "@/test-support/node-sqlite";
+import type { NodeSqlite } from "@/test-support/node-sqlite";
+import { createTestDevice, type TestDevice } from "@/test-support/test-device";
 
 type ShopOptions = Partial<Omit<BoothOptions, "clock">> & {
   /** Paired and connected at the start. A string is both serial and name. */
@@ -18,6 +18,7 @@ type ShopOptions = Partial<Omit<BoothOptions, "clock">> & {
   autoReport?: boolean;
   startsAt?: number;
   sql?: NodeSqlite;
+  device?: TestDevice;
   files?: OutgoingFiles;
 };
 
@@ -25,11 +26,12 @@ type ShopOptions = Partial<Omit<BoothOptions, "clock">> & {
 export type VirtualShop = {
   clock: VirtualClock;
   booth: SimulatedBooth;
-  sql: NodeSqlite;
+  readonly device: TestDevice;
+  readonly sql: NodeSqlite;
   readonly services: Services;
   readonly workspace: Workspace;
-  /** Kills the app without warning and opens it again on the same database. */
-  restart(): Promise<void>;
+  /** Kills the app without warning and opens it again, on the same device or another. */
+  restart(on?: TestDevice): Promise<void>;
 };
 
 export const NO_FILES: OutgoingFiles = {
@@ -39,32 +41,14 @@ export const NO_FILES: OutgoingFiles = {
   removeAll() {},
 };
 
-/** A dead process finishes none of its statements. */
-function mortal(sql: SqlDriver, isAlive: () => boolean): SqlDriver {
-  const never = new Promise<never>(() => {});
-  return {
-    script: (text) => (isAlive() ? sql.script(text) : never),
-    run: (text, params) => (isAlive() ? sql.run(text, params) : never),
-    rows: (text, params) => (isAlive() ? sql.rows(text, params) : never),
-    close: () => sql.close(),
-  };
-}
-
 export async function createVirtualShop(options: ShopOptions = {}): Promise<VirtualShop> {
-  const { sql = connectNodeSqlite(), files = NO_FILES, autoReport } = options;
+  const { files = NO_FILES, autoReport } = options;
   const clock = createVirtualClock(options.startsAt ?? Date.UTC(2027, 0, 11, 8));
   const booth = createSimulatedBooth({ seed: 1, connectMs: 0, echoMs: 0, ...options, clock });
-  let life = 0;
+  let device = options.device ?? createTestDevice(options.sql);
 
-  function launch(): Promise<Services> {
-    const own = life;
-    return createServices({
-      clock,
-      sql: mortal(sql, () => life === own),
-      radio: booth.radio,
-      files,
-    });
-  }
+  const launch = async (): Promise<Services> =>
+    createServices({ clock, storage: await device.load(), radio: booth.radio, files });
 
   let services = await launch();
   for (const entry of options.guns ?? []) {
@@ -81,18 +65,23 @@ export async function createVirtualShop(options: ShopOptions = {}): Promise<Virt
   return {
     clock,
     booth,
-    sql,
+    get device() {
+      return device;
+    },
+    get sql() {
+      return device.sql;
+    },
     get services() {
       return services;
     },
     get workspace() {
       return services.workspace.get();
     },
-    async restart() {
-      life += 1;
+    async restart(on = device) {
+      device.kill();
+      device = on;
       services.workspace.get().close();
       await clock.play(0);
-      if (sql.connection.inTransaction) await sql.script("ROLLBACK");
       services = await launch();
       await clock.play(0);
     },

@@ -3,6 +3,7 @@ import { periodAt } from "@/domain/analysis/periods";
 import { NO_PRICES } from "@/domain/costs/prices";
 import { runEfficiency } from "@/domain/efficiency/run-efficiency";
 import { BLANK_WEIGH_IN } from "@/domain/runs/weigh-in";
+import { deviceOnDisk } from "@/test-support/backup-shop";
 import { createSteadyShop } from "@/test-support/steady-shop";
 
 const rowCounts = ({ sql: { connection } }) =>
@@ -75,7 +76,7 @@ it("shows demo records or real ones, and deletes the demo's alone", async () => 
 
 it("clears every table, the space and old exports on Delete all data", async () => {
   const files = { removeAll: vi.fn() };
-  const { shop } = await withOneRun(["A", "B"], { files });
+  const { shop } = await withOneRun(["A", "B"], { files, device: deviceOnDisk() });
   const bytesBefore = await shop.services.storageBytes();
   files.removeAll.mockClear();
   await shop.services.deleteAllData();

@@ -2,11 +2,14 @@ import type { Cancel } from "@/core/signal";
 
 export type Haptics = { confirm(): void; fail(): void; alert(): void };
 
+/** Where an iPad's share sheet points. */
+export type ShareAnchor = { x: number; y: number };
+
 /** An export file being written. Nothing is left of it after `discard`, or after a call throws. */
 export type OutgoingFile = {
   append(text: string): void;
-  /** Closes the file and offers it in the share sheet. `anchor` places the sheet on an iPad. */
-  share(anchor?: { x: number; y: number }): Promise<void>;
+  /** Closes the file and offers it in the share sheet. */
+  share(anchor?: ShareAnchor): Promise<void>;
   discard(): void;
 };
 

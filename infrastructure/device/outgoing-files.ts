@@ -16,9 +16,12 @@ function remove(folder: Directory): void {
   if (folder.exists) folder.delete();
 }
 
+/** A folder each, since another app may still be reading an earlier file of the same name. */
+export const newOutgoingFolder = (): Directory =>
+  new Directory(exportsFolder(), `${Date.now()}-${filesCreated++}`);
+
 function create(name: string, mimeType: string): OutgoingFile {
-  // A folder each, since another app may still be reading an earlier export of the same name.
-  const folder = new Directory(exportsFolder(), `${Date.now()}-${filesCreated++}`);
+  const folder = newOutgoingFolder();
   const file = new File(folder, name.replace(/[/\\]/g, "-"));
   const encoder = new TextEncoder();
   let handle: FileHandle | null = null;

@@ -1,6 +1,5 @@
 import type { OutgoingFile, OutgoingFiles } from "@/domain/ports/device-features";
-
-const downloads: string[] = [];
+import { download, releaseDownloads } from "@/infrastructure/device/download";
 
 function create(name: string, mimeType: string): OutgoingFile {
   let parts: Blob[] = [];
@@ -9,11 +8,7 @@ function create(name: string, mimeType: string): OutgoingFile {
       parts.push(new Blob([text]));
     },
     async share() {
-      const link = document.createElement("a");
-      link.href = URL.createObjectURL(new Blob(parts, { type: mimeType }));
-      link.download = name;
-      link.click();
-      downloads.push(link.href);
+      download(new Blob(parts, { type: mimeType }), name);
     },
     discard() {
       parts = [];
@@ -21,9 +16,4 @@ function create(name: string, mimeType: string): OutgoingFile {
   };
 }
 
-export const outgoingFiles: OutgoingFiles = {
-  create,
-  removeAll() {
-    for (const url of downloads.splice(0)) URL.revokeObjectURL(url);
-  },
-};
+export const outgoingFiles: OutgoingFiles = { create, removeAll: releaseDownloads };

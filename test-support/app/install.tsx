@@ -5,17 +5,18 @@ import { createRig } from "@/rig/create-rig";
 import type { World } from "@/rig/rig-booth";
 import type { Rig, RigSetup } from "@/rig/rig-types";
 import { createKeptFiles } from "@/test-support/kept-files";
-import { connectNodeSqlite } from "@/test-support/node-sqlite";
+import { createTestDevice } from "@/test-support/test-device";
 
 /** The app on Node, with a database, files and guns that outlast each launch. */
 export function installApp(setup: RigSetup) {
-  const sql = { ...connectNodeSqlite(), close: async () => {} };
+  const disk = createTestDevice();
   const files = createKeptFiles();
   let world: World | undefined;
   let end = () => {};
 
   const install = {
     files,
+    disk,
     rig: undefined as Rig,
     inFront: createSignal(true),
     /** Kills the app, as the system would. */
@@ -28,8 +29,9 @@ export function installApp(setup: RigSetup) {
       const adapters = createRig({ setup, device, world, onReady });
       end = () => {
         world = adapters.end();
+        disk.kill();
       };
-      const appBoot = bootApp(adapters, async () => sql);
+      const appBoot = bootApp(adapters, disk.load);
       await new Promise((resolve) => appBoot.state.watch(resolve));
       return <Root appBoot={appBoot} />;
     },

@@ -13,6 +13,7 @@ import { createNativeBle } from "@/test-support/ble/native-ble";
 import { createSleepyClock } from "@/test-support/ble/sleepy-clock";
 import { pairedGunOf } from "@/test-support/gun-bench";
 import { connectNodeSqlite } from "@/test-support/node-sqlite";
+import { createTestDevice } from "@/test-support/test-device";
 
 vi.mock("react-native", async () => (await import("./fake-react-native")).fakeReactNative);
 vi.mock("react-native-ble-plx", async () => (await import("./fake-react-native")).fakeBlePlx);
@@ -94,7 +95,8 @@ function attachDevice(services, { phone, appClock }) {
 export async function launchPhoneApp({ known, sql = connectNodeSqlite(), ...options } = {}) {
   const rig = createPhone(options);
   const { appClock: clock, radio, booth } = rig;
-  const services = await createServices({ clock, sql, radio, files: { removeAll() {} } });
+  const storage = await createTestDevice(sql).load();
+  const services = await createServices({ clock, storage, radio, files: { removeAll() {} } });
   const setHidden = attachDevice(services, rig);
   const workspace = services.workspace.get();
   const know = (serial) => workspace.pairedGuns.save(pairedGunOf(booth.gun(serial)));

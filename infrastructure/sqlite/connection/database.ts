@@ -18,16 +18,24 @@ export type WorkspaceTables = { database: Database; isDemo: 0 | 1 };
 /** A value kept in memory, which can catch up with a write made behind it. */
 export type Rereadable = { reread(): Promise<void> };
 
+// SQLite does not check the text in a row, so damage there shows as JSON that does not parse.
+export const isDamage = (error: unknown): boolean =>
+  (error instanceof UnusableDatabase && error.reason === "damaged") ||
+  error instanceof SyntaxError ||
+  /not a database|malformed|corrupt|no such table/i.test(causeOf(error));
+
 function rethrowNamingDamage(error: unknown): never {
-  const cause = causeOf(error);
-  // SQLite does not check the text in a row, so damage there shows as JSON that does not parse.
-  const damaged =
-    error instanceof SyntaxError || /not a database|malformed|corrupt|no such table/i.test(cause);
-  throw damaged ? new UnusableDatabase("damaged", cause) : error;
+  const isNamed = error instanceof UnusableDatabase;
+  throw !isNamed && isDamage(error) ? new UnusableDatabase("damaged", causeOf(error)) : error;
 }
 
-async function inTransaction<T>(sql: SqlDriver, work: (sql: SqlDriver) => Promise<T>): Promise<T> {
-  await sql.script("BEGIN IMMEDIATE");
+/** A deferred one takes no lock on a file that it only reads. */
+export async function inTransaction<T>(
+  sql: SqlDriver,
+  work: (sql: SqlDriver) => Promise<T>,
+  kind: "IMMEDIATE" | "DEFERRED" = "IMMEDIATE",
+): Promise<T> {
+  await sql.script(`BEGIN ${kind}`);
   try {
     const result = await work(sql);
     await sql.script("COMMIT");

@@ -2,12 +2,10 @@ import { openDatabaseAsync } from "expo-sqlite";
 import type { SqlDriver, SqlValue } from "@/infrastructure/sqlite/connection/driver";
 import { claimDatabase } from "@/infrastructure/sqlite/connection/tab-lock";
 
-const DATABASE_FILE = "coating.db";
-
-export async function connectExpoDriver(): Promise<SqlDriver> {
+export async function connectExpoDriver(name: string): Promise<SqlDriver> {
   await claimDatabase();
   // On Android, a connection shared with an earlier open can be closed under us.
-  const database = await openDatabaseAsync(DATABASE_FILE, { useNewConnection: true });
+  const database = await openDatabaseAsync(name, { useNewConnection: true });
   return {
     script: (sql) => database.execAsync(sql),
     async run(sql, params) {

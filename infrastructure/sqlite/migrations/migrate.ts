@@ -49,9 +49,9 @@ async function rewriteStaleRuns(sql: SqlDriver): Promise<number> {
 const takePiece = (sql: SqlDriver, step: Migration): Promise<number> =>
   typeof step === "string" ? sql.script(step).then(() => 0) : step(sql);
 
-/** Today's tables, in a database that has none, within the caller's transaction. */
-export async function createTables(sql: SqlDriver): Promise<void> {
-  for (const step of MIGRATIONS) while ((await takePiece(sql, step)) > 0);
+/** The tables of today's format or an earlier one, in a database that has none, within the caller's transaction. */
+export async function createTables(sql: SqlDriver, format: number): Promise<void> {
+  for (const step of MIGRATIONS.slice(0, format)) while ((await takePiece(sql, step)) > 0);
 }
 
 export async function connectDatabase(driver: SqlDriver, onUpgrade?: OnUpgrade): Promise<Database> {

@@ -24,14 +24,3 @@ export const MIGRATIONS: readonly Migration[] = [
   MIXED_RECIPE,
   PLAIN_FIGURES,
 ];
-
-/** The tables whose rows are real or demo. The others follow `run`. */
-export const FLAGGED_TABLES = [
-  "run",
-  "setting",
-  "gun",
-  "recipe",
-  "gunGroup",
-  "boothSetup",
-  "powder",
-] as const;

@@ -1,0 +1,134 @@
+import { readdirSync, readFileSync } from "node:fs";
+import { dirname } from "node:path";
+import { expect, it } from "vitest";
+import { isBackupDue } from "@/domain/backup/backups";
+import { Cancelled } from "@/domain/backup/effort";
+import {
+  backUp,
+  createStockedShop,
+  deviceOnDisk,
+  restore,
+  rowsOf,
+} from "@/test-support/backup-shop";
+import { connectNodeSqlite } from "@/test-support/node-sqlite";
+import { createSteadyShop } from "@/test-support/steady-shop";
+import { createTestDevice } from "@/test-support/test-device";
+
+const DAY_MS = 86_400_000;
+
+const schemaOf = ({ connection }) =>
+  connection.prepare("SELECT sql FROM sqlite_master ORDER BY name").pluck().all();
+
+it.each([
+  ["with a log, as on a phone", deviceOnDisk],
+  ["without one, as in a browser", () => createTestDevice()],
+])("carries every row to a fresh install, from a database %s", async (_, device) => {
+  const shop = await createStockedShop({ device: device() });
+  const path = await backUp(shop);
+  const next = await createSteadyShop([]);
+  const asked = await restore(next, path);
+
+  expect(rowsOf(next.sql)).toEqual(rowsOf(shop.sql));
+  expect(schemaOf(next.sql)).toEqual(schemaOf(shop.sql));
+  expect(next.workspace.prices.get().powderPerKg).toBe(10);
+  expect(asked).toMatchObject({
+    label: { kind: "full", madeAt: shop.clock.now() },
+    incoming: { counts: { runs: 2, guns: 2, groups: 1, recipes: 1, setups: 0, powders: 1 } },
+    replaced: { counts: { runs: 0, guns: 0 }, lastRunAt: null },
+  });
+  expect(shop.sql.connection.pragma("foreign_keys", { simple: true })).toBe(1);
+});
+
+it("takes one instant of a recording that goes on, with totals equal to its samples", async () => {
+  const shop = await createStockedShop();
+  const runId = shop.record();
+  await shop.seconds(20);
+  const stored = async () => (await shop.workspace.runs.get(runId)).sessions[0].samples;
+  // The guns report and the recorder writes between any two of the backup's statements.
+  const { connect } = shop.device.folder;
+  shop.device.folder.connect = async (name) => {
+    const sql = await connect(name);
+    return { ...sql, run: (...args) => sql.run(...args).then(() => shop.seconds(4)) };
+  };
+  const path = await backUp(shop);
+  expect(shop.states()).toEqual(["recording", "recording"]);
+
+  const next = await createSteadyShop([]);
+  await restore(next, path);
+  next.expectSumsAgree();
+  expect(next.states()).toEqual(["interrupted", "interrupted"]);
+  const { samples } = (await next.workspace.runs.get(runId)).sessions[0];
+  expect(samples).toBeGreaterThanOrEqual(20);
+  expect(await stored()).toBeGreaterThan(samples + 20);
+});
+
+it("holds no byte of the demo, and restores with the demo off", async () => {
+  const shop = await createStockedShop();
+  const plain = await backUp(shop);
+  await shop.services.setDemoMode(true);
+  const { pairedGuns, recipes, groups } = shop.workspace;
+  const traces = [...pairedGuns.get(), ...recipes.get(), ...groups.get()].map(({ name }) => name);
+  const path = await backUp(shop);
+
+  const found = (file) => traces.filter((trace) => readFileSync(file).includes(trace));
+  shop.sql.connection.pragma("wal_checkpoint");
+  expect(found(shop.device.path)).toEqual(traces);
+  expect(found(path)).toEqual([]);
+  expect(readFileSync(path)).toHaveLength(readFileSync(plain).length);
+  expect(rowsOf(connectNodeSqlite(path))).toEqual(rowsOf(connectNodeSqlite(plain)));
+  await restore(shop, path);
+  expect(shop.workspace.isDemo).toBe(false);
+});
+
+it("gives a second tablet the set-up alone, and leaves that tablet's history", async () => {
+  const first = await createStockedShop();
+  await first.workspace.prices.update({ powderPerKg: 12 });
+  const path = await backUp(first, "setup");
+  expect(await first.services.backups.status()).toMatchObject({ madeAt: null });
+
+  const second = await createStockedShop({ racks: 3 });
+  await backUp(second);
+  const before = { rows: rowsOf(second.sql), status: await second.services.backups.status() };
+  const asked = await restore(second, path);
+  expect(asked).toMatchObject({ label: { kind: "setup" }, incoming: { counts: { runs: 0 } } });
+  expect(second.workspace.prices.get().powderPerKg).toBe(12);
+  expect(second.workspace.recipes.get()).toEqual(first.workspace.recipes.get());
+  expect(rowsOf(second.sql)).toMatchObject({ run: before.rows.run, session: before.rows.session });
+  expect(await second.services.backups.status()).toEqual(before.status);
+});
+
+it("leaves no file and no date when it is cancelled at any stage", async () => {
+  const shop = await createStockedShop();
+  for (const stopAt of [0, 0.3, 0.7, 0.8]) {
+    const signal = { aborted: false };
+    const onProgress = (share) => Object.assign(signal, { aborted: share >= stopAt });
+    await expect(backUp(shop, "full", { signal, onProgress })).rejects.toThrow(Cancelled);
+    expect(readdirSync(dirname(shop.device.folder.pathOf("any")))).toEqual(["coating-slots.db"]);
+  }
+  expect(await shop.services.backups.status()).toMatchObject({ madeAt: null });
+});
+
+it("shares nothing that does not read back", async () => {
+  const shop = await createStockedShop();
+  const { folder } = shop.device;
+  shop.device.beforeStep = (step) => {
+    if (!step.startsWith("DETACH")) return;
+    const path = folder.pathOf("coating-2.db");
+    const { connection } = connectNodeSqlite(path);
+    connection.exec(`PRAGMA writable_schema = ON;
+      UPDATE sqlite_master SET rootpage = rootpage + 1 WHERE name = 'session'`);
+    connection.close();
+  };
+  await expect(backUp(shop)).rejects.toThrow("damaged");
+  expect(folder.shared).toEqual([]);
+  expect(shop.services.damaged.get()).toBe(false);
+});
+
+it("is due once a run has been in no backup for a month", async () => {
+  const shop = await createStockedShop();
+  const dueIn = async (days) =>
+    isBackupDue(await shop.services.backups.status(), shop.clock.now() + days * DAY_MS);
+  expect([await dueIn(29), await dueIn(31)]).toEqual([false, true]);
+  await backUp(shop);
+  expect(await dueIn(400)).toBe(false);
+});

@@ -1,0 +1,22 @@
+import type { RecoveryParts } from "@/composition/backup/recovery";
+import type { Backups } from "@/domain/backup/backups";
+import { backupFileName } from "@/domain/backup/file-name";
+import { writeLabel } from "@/infrastructure/sqlite/backup/backup-label";
+import { writeBackup } from "@/infrastructure/sqlite/backup/write-backup";
+
+export function createBackUp(
+  { storage, clock, files }: RecoveryParts,
+  flush: () => Promise<void>,
+): Backups["backUp"] {
+  return (kind, effort = {}) =>
+    storage.withSpare(async (spare) => {
+      // The last backup's copy would take the room that this one needs.
+      files.removeAll();
+      // When storage fails, what it holds can still be saved.
+      await flush().catch(() => undefined);
+      const label = { kind, madeAt: clock.now() };
+      await writeBackup(storage, spare, label, effort);
+      await storage.folder.share(spare, backupFileName(kind, label.madeAt), effort.anchor);
+      if (kind === "full") await storage.database.write((sql) => writeLabel(sql, label));
+    });
+}

@@ -1,0 +1,134 @@
+import type { Pace } from "@/domain/backup/effort";
+import type { SqlDriver, SqlValue } from "@/infrastructure/sqlite/connection/driver";
+import type { DatabaseFolder } from "@/infrastructure/sqlite/files/database-folder";
+import { withDatabase } from "@/infrastructure/sqlite/files/with-database";
+import { readNumber } from "@/infrastructure/sqlite/housekeeping/holdings";
+import { readShapes, type TableShape } from "@/infrastructure/sqlite/housekeeping/table-shapes";
+import { createTables } from "@/infrastructure/sqlite/migrations/migrate";
+import { MIGRATIONS } from "@/infrastructure/sqlite/migrations/schema";
+
+/** A few megabytes at most, so that Cancel is heard soon. */
+export const ROWS_A_PIECE = 4096;
+
+export type Key = SqlValue[];
+
+/** The rows between two keys, without either. A blank key is the table's end. */
+export type Stretch = { after: Key | null; before: Key | null; backwards?: boolean };
+
+export const quoted = (columns: readonly string[]): string =>
+  columns.map((column) => `"${column}"`).join();
+
+export function clausesOf({ key }: TableShape, stretch: Stretch): [clauses: string, params: Key] {
+  const { after, before, backwards } = stretch;
+  const beyond = (bound: Key | null, sign: string): string =>
+    bound ? `(${quoted(key.slice(0, bound.length))}) ${sign} (${bound.map(() => "?")})` : "TRUE";
+  const order = key.map((column) => `"${column}" ${backwards ? "DESC" : "ASC"}`);
+  return [
+    `${beyond(after, ">")} AND ${beyond(before, "<")} ORDER BY ${order}`,
+    [...(after ?? []), ...(before ?? [])],
+  ];
+}
+
+export async function readFirstKey(
+  sql: SqlDriver,
+  schema: "main" | "copy",
+  shape: TableShape,
+  stretch: Stretch,
+): Promise<Key | null> {
+  const [clauses, params] = clausesOf(shape, stretch);
+  const [row] = await sql.rows<Record<string, SqlValue>>(
+    `SELECT ${quoted(shape.key)} FROM ${schema}.${shape.name} NOT INDEXED WHERE ${clauses} LIMIT 1`,
+    params,
+  );
+  return row ? Object.values(row) : null;
+}
+
+/** Copies the first real rows of a stretch, and gives what is left of it. Blank if there were none. */
+export async function copyPiece(
+  sql: SqlDriver,
+  shape: TableShape,
+  stretch: Stretch,
+  { rows = ROWS_A_PIECE, only = [] as string[] } = {},
+): Promise<Stretch | null> {
+  const [clauses, params] = clausesOf(shape, stretch);
+  const columns = quoted(shape.columns);
+  // Owners are looked for in the copy, which has the real ones alone. The + keeps to the key's order.
+  const conditions = [
+    ...(shape.isFlagged ? ["+isDemo = 0"] : []),
+    ...shape.owners.map(
+      ({ column, table, to }) => `(source."${column}" IS NULL OR
+        EXISTS (SELECT 1 FROM copy.${table} AS owner WHERE owner."${to}" = +source."${column}"))`,
+    ),
+    ...only,
+    clauses,
+  ];
+  await sql.run(
+    `INSERT INTO copy.${shape.name} (${columns}) SELECT ${columns}
+     FROM main.${shape.name} AS source NOT INDEXED WHERE ${conditions.join(" AND ")} LIMIT ${rows}`,
+    params,
+  );
+  const { backwards } = stretch;
+  const reached = await readFirstKey(sql, "copy", shape, { ...stretch, backwards: !backwards });
+  return reached && { ...stretch, [backwards ? "before" : "after"]: reached };
+}
+
+/** Gives `work` another file of the folder under the name `copy`, with foreign keys off. */
+export async function withAttached<T>(
+  sql: SqlDriver,
+  path: string,
+  work: () => Promise<T>,
+): Promise<T> {
+  await sql.run("ATTACH ? AS copy", [path]);
+  try {
+    await sql.script("PRAGMA foreign_keys = OFF");
+    return await work();
+  } finally {
+    await sql.script("DETACH copy").finally(() => sql.script("PRAGMA foreign_keys = ON"));
+  }
+}
+
+type Copying<T> = {
+  folder: DatabaseFolder;
+  into: string;
+  /** Today's if blank. */
+  format?: number;
+  pace: Pace;
+  /** Calls `onPiece` after each piece. */
+  fill(shapes: TableShape[], onPiece: () => Promise<void>): Promise<T>;
+};
+
+/**
+ * Makes a new file from the rows that `sql` sees. Going by rows, and not by pages, leaves behind
+ * the demo and all that was ever deleted.
+ */
+export async function copyRows<T>(sql: SqlDriver, copying: Copying<T>): Promise<T> {
+  const { folder, into, format = MIGRATIONS.length, pace, fill } = copying;
+  const { shapes, triggers } = await withDatabase(folder, into, async (database) => {
+    await database.maintain("PRAGMA auto_vacuum = INCREMENTAL; PRAGMA foreign_keys = OFF;");
+    return database.write(async (fresh) => {
+      await createTables(fresh, format);
+      await fresh.script(`PRAGMA user_version = ${format}`);
+      // What triggers would derive is copied too.
+      const triggers = await fresh.rows<{ name: string; sql: string }>(
+        "SELECT name, sql FROM sqlite_master WHERE type = 'trigger'",
+        [],
+      );
+      for (const { name } of triggers) await fresh.script(`DROP TRIGGER ${name}`);
+      return { shapes: await readShapes(fresh), triggers };
+    });
+  });
+
+  const result = await withAttached(sql, folder.pathOf(into), async () => {
+    // An unfinished copy is thrown away, so it needs to be safe only at its end.
+    await sql.script("PRAGMA copy.journal_mode = MEMORY; PRAGMA copy.synchronous = OFF;");
+    const pages = await readNumber(sql, "PRAGMA main.page_count").catch(() => null);
+    return fill(shapes, async () =>
+      pace(((await readNumber(sql, "PRAGMA copy.page_count")) ?? 0) / (pages || 1)),
+    );
+  });
+
+  await withDatabase(folder, into, ({ write }) =>
+    write((copy) => copy.script(triggers.map((trigger) => `${trigger.sql};`).join(""))),
+  );
+  return result;
+}

@@ -1,0 +1,64 @@
+import type { BackupLabel } from "@/domain/backup/backups";
+import { type Effort, paceOf } from "@/domain/backup/effort";
+import { writeLabel } from "@/infrastructure/sqlite/backup/backup-label";
+import { checkTables } from "@/infrastructure/sqlite/backup/read-back";
+import { copyPiece, copyRows, type Stretch } from "@/infrastructure/sqlite/backup/row-copy";
+import { checksumOf, whileOpen } from "@/infrastructure/sqlite/backup/seal";
+import { inTransaction } from "@/infrastructure/sqlite/connection/database";
+import type { SqlDriver } from "@/infrastructure/sqlite/connection/driver";
+import type { LiveStorage } from "@/infrastructure/sqlite/files/live-storage";
+import { withDatabase } from "@/infrastructure/sqlite/files/with-database";
+
+const COPIED = 0.6;
+const CHECKED = 0.8;
+
+/** A log lets a second connection read beside the recorder. A browser has none, so there writes wait. */
+async function besideRecording(
+  { folder, slots, database, noteDamage }: LiveStorage,
+  work: (sql: SqlDriver) => Promise<void>,
+): Promise<void> {
+  const [row] = await database.read((sql) =>
+    sql.rows<{ journal_mode: string }>("PRAGMA journal_mode", []),
+  );
+  if (row?.journal_mode !== "wal") return database.read(work);
+  return noteDamage(withDatabase(folder, slots.roles().live, ({ read }) => read(work)));
+}
+
+/** Writes the real records of one instant into `spare`, reads them back, and seals the file. */
+export async function writeBackup(
+  storage: LiveStorage,
+  spare: string,
+  label: BackupLabel,
+  effort: Effort,
+): Promise<void> {
+  const { folder } = storage;
+  await besideRecording(storage, (sql) =>
+    copyRows(sql, {
+      folder,
+      into: spare,
+      pace: paceOf(effort, 0, COPIED),
+      fill: (shapes, onPiece) =>
+        inTransaction(
+          sql,
+          async () => {
+            for (const shape of shapes) {
+              if (label.kind === "setup" && shape.part !== "setup") continue;
+              let rest: Stretch | null = { after: null, before: null };
+              for (; rest; rest = await copyPiece(sql, shape, rest)) await onPiece();
+            }
+            await sql.script(`DELETE FROM copy.sqlite_sequence;
+              INSERT INTO copy.sqlite_sequence SELECT * FROM main.sqlite_sequence;`);
+          },
+          "DEFERRED",
+        ),
+    }),
+  );
+  await withDatabase(folder, spare, async ({ read, write }) => {
+    await write((sql) => writeLabel(sql, label));
+    await read((sql) => checkTables(sql, "quick_check", paceOf(effort, COPIED, CHECKED)));
+  });
+  const seal = await whileOpen(folder.read(spare), (file) =>
+    checksumOf(file, paceOf(effort, CHECKED)),
+  );
+  await withDatabase(folder, spare, ({ maintain }) => maintain(`PRAGMA application_id = ${seal}`));
+}

@@ -1,0 +1,39 @@
+import type { Countable, Uncounted } from "@/domain/backup/backups";
+
+export type TableRule = {
+  /** A set-up backup holds the first kind alone, so none of them may refer to the second. */
+  part: "setup" | "history";
+  /** What a restore's question and a repair's report call its rows. */
+  told?: { count: Countable } | { some: Uncounted };
+  /** Columns that name a row of another table without a foreign key, and that table. */
+  follows?: Record<string, string>;
+  /** `writeRun` makes its rows, so a repair makes them again. */
+  followsFromRun?: true;
+  /** SQLite does not check these, so a repair does. */
+  json?: readonly string[];
+};
+
+/**
+ * Every table, each after those that it follows. A row is real if its `isDemo` is 0, and the rows
+ * that it follows, by `follows` or by ON DELETE CASCADE, are real. Each table needs one or the other.
+ */
+export const TABLES: Record<string, TableRule> = {
+  setting: { part: "setup", told: { some: "settings" }, json: ["value"] },
+  gun: { part: "setup", told: { count: "guns" } },
+  gunGroup: { part: "setup", told: { count: "groups" }, json: ["serials"] },
+  recipe: { part: "setup", told: { count: "recipes" } },
+  boothSetup: { part: "setup", told: { count: "setups" }, json: ["setpoints"] },
+  powder: { part: "setup", told: { count: "powders" } },
+  run: { part: "history", told: { count: "runs" }, json: ["weighIn", "coaters"] },
+  session: { part: "history" },
+  staleRun: { part: "history", follows: { id: "run" } },
+  gunFigures: { part: "history", followsFromRun: true },
+  quarterUsage: { part: "history", told: { some: "charts" } },
+  mark: { part: "history", told: { some: "marks" }, json: ["detail"] },
+  sample: { part: "history", told: { some: "samples" }, follows: { sessionId: "session" } },
+};
+
+/** A file that damage kept from being upgraded is repaired in its own format, which may have these. */
+export const RETIRED_TABLES: Record<string, TableRule> = {
+  device: { part: "setup", told: { count: "guns" } },
+};
