@@ -1,6 +1,4 @@
-import { setpointsText } from "@/components/guns/setpoints-text";
 import type { Wording } from "@/components/wording";
-import { dotted } from "@/components/wording/dotted";
 import { isTriggered } from "@/domain/flow/flow-flag";
 import type { GunState, Measures } from "@/domain/guns/gun";
 
@@ -10,9 +8,18 @@ const LEVEL_STEPS = 50;
 export const levelOf = (reading: Measures | null, fullScaleGs: number): number | null =>
   reading && Math.ceil((reading.powderGs / fullScaleGs) * LEVEL_STEPS) / LEVEL_STEPS;
 
-/** "68 kV · 0.061 mA" */
-export const readingsText = ({ kV, mA }: Measures, { format }: Wording): string =>
-  dotted(format.amount("voltage", kV, 0), format.amount("current", mA));
+/** Without a dot between the two, for which a phone's tile has no room. */
+function chargeText(
+  { kV, mA }: Pick<Measures, "kV" | "mA">,
+  { format }: Wording,
+  kVDecimals?: number,
+): string {
+  return `${format.amount("voltage", kV, kVDecimals)} ${format.amount("current", mA)}`;
+}
+
+/** "68 kV 0.061 mA" */
+export const readingsText = (reading: Measures, wording: Wording): string =>
+  chargeText(reading, wording, 0);
 
 type LiveText = (state: GunState, wording: Wording) => string;
 
@@ -51,7 +58,7 @@ export const LIVE_TEXTS = {
   readings: textOf((state) => state.reading, readingsText),
   set: textOf(
     (state) => state.setpoints,
-    ({ kV, mA }, wording) =>
-      wording.t("groups.tile.set", { values: setpointsText({ kV, mA }, wording) }),
+    (setpoints, wording) =>
+      wording.t("groups.tile.set", { values: chargeText(setpoints, wording) }),
   ),
 } satisfies Record<string, LiveText>;

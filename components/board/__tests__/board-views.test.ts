@@ -67,7 +67,7 @@ describe("a tile", () => {
 
   it("fills with the flow, over the readings and the setpoints", () => {
     expect(tile()).toEqual({ recording: true, outline: undefined, marks: [badge], noData: null });
-    expect(texts({ reading })).toEqual(["150", "45%", "68 kV · 0.061 mA", "set 70 kV · 0.080 mA"]);
+    expect(texts({ reading })).toEqual(["150", "45%", "68 kV 0.061 mA", "set 70 kV 0.080 mA"]);
     expect(levelOf(reading, 5)).toBe(0.5);
   });
 
@@ -89,7 +89,7 @@ describe("a tile", () => {
       noData: {
         headline: "No data for 12 s",
         caution: "may still be on",
-        last: "last 68 kV · 0.061 mA",
+        last: "last 68 kV 0.061 mA",
       },
     });
     const neverSeen = tile({ link: "offline", lastSeenAt: null }, { reading: null });
