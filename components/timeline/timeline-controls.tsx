@@ -37,7 +37,7 @@ export function MeasureTabs({ readout, chosen, onChoose }: TabsProps): ReactNode
             aria-checked={on}
             aria-label={`${label} ${value} ${unit}`}
             onPress={() => onChoose(measure)}
-            style={[styles.tab, on && styles.chosen]}
+            style={[styles.tab, measure === "mA" && styles.wide, on && styles.chosen]}
           >
             <AppText variant="status" {...small}>
               {label}
@@ -127,6 +127,8 @@ const useControlStyles = themedStyles((colours) => ({
     backgroundColor: colours.track,
   },
   tab: { flex: 1, alignItems: "center", paddingVertical: SPACE.xs, borderRadius: RADIUS.inner },
+  // "0.021" is the longest figure.
+  wide: { flex: 1.3 },
   chosen: { backgroundColor: colours.ink },
   grow: { flexGrow: 1 },
 }));
