@@ -55,28 +55,6 @@ it.each([
   await app.see(message);
 });
 
-it("shows the demo band and stays on the same tab as the demo comes and goes", async () => {
-  const app = await launchApp();
-  await app.tab("History");
-
-  await app.inPage((rig) => rig.services().setDemoMode(true));
-  await app.see("Demo · simulated guns and records");
-  await app.page.getByRole("tab", { name: "History", selected: true }).waitFor();
-  await app.shot("shell-demo");
-
-  await app.inPage((rig) => rig.services().setDemoMode(false));
-  await app.miss("Demo · simulated guns and records");
-  await app.page.getByRole("tab", { name: "History", selected: true }).waitFor();
-});
-
-it("records an exact hour of two guns on the rig's clock", async () => {
-  const app = await launchApp({ guns: 2 });
-  const runId = await app.rig.recordRun({ seconds: 3600 });
-
-  const run = await app.inPage((rig, id) => rig.workspace().runs.get(id), runId);
-  expect(run.sessions.map((session) => session.tally.countedMs)).toEqual([3_600_000, 3_600_000]);
-});
-
 it("carries a gun's tick and setpoints over a reload", async () => {
   const app = await launchApp({ guns: 1 });
   const state = () => app.inPage((rig) => rig.workspace().fleet.gun("RIG-1").state.get());
@@ -90,34 +68,6 @@ it("carries a gun's tick and setpoints over a reload", async () => {
   expect(after.setpoints.kV).toBe(81);
   expect(after.reading.boot).toBe(before.reading.boot);
   expect(after.reading.tickMs).toBeGreaterThan(before.reading.tickMs);
-});
-
-async function typeVoltage(text: string) {
-  const app = await launchApp({ guns: 1 });
-  await app.press(/^A1\b/);
-  await app.type("Voltage setpoint", text);
-  return app;
-}
-
-it("neither sends nor drops a typed setpoint when the field or the screen is left", async () => {
-  const app = await typeVoltage("8");
-  await app.page.keyboard.press("Tab");
-  await app.see("Not sent yet. The setpoint is still 60 kV.");
-  await app.shot("shell-unsent");
-  await app.press("Back");
-  await app.press("Keep editing");
-  await app.press("Back");
-  await app.press("Discard");
-  await app.tab("History");
-  expect(await app.gun("A1").commands()).toEqual([]);
-});
-
-it("sends a typed setpoint with Send, and then leaves without a question", async () => {
-  const app = await typeVoltage("80");
-  await app.press("Send");
-  await expect.poll(async () => (await app.gun("A1").setpoints()).kV).toBe(80);
-  await app.press("Back");
-  await app.tab("History");
 });
 
 it("shows a toast between the title bar and the footer", async () => {

@@ -20,18 +20,14 @@ describe.each(["phone", "tablet"])("%s:", (viewport) => {
     const { setup, walk }: Area = require(`@/e2e/tour/areas/${name}`).area;
     const stage = createStage(VIEWPORTS[viewport]);
     const install = installApp(setup);
-    const app = {
-      ...driveNative(stage.layOut),
-      get rig() {
-        return install.rig;
-      },
+    const app = Object.assign(install, driveNative(stage.layOut), {
       gun: (gun: string) => install.rig.gun(gun),
       async reload() {
         await screen.unmountAsync();
         install.kill();
         await stage.show(await install.launch());
       },
-    };
+    });
     async function look(stop: string) {
       await stage.look(stop);
       routesSeen.add(currentRoute());

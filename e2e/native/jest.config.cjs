@@ -7,7 +7,11 @@ const project = (platform) => ({
   transform: {
     "\\.[jt]sx?$": [
       "babel-jest",
-      { presets: ["babel-preset-expo"], caller: { name: "metro", bundler: "jest", platform } },
+      {
+        presets: ["babel-preset-expo"],
+        plugins: ["@babel/plugin-transform-dynamic-import"],
+        caller: { name: "metro", bundler: "jest", platform },
+      },
     ],
   },
   transformIgnorePatterns: [

@@ -5,6 +5,3 @@ export const storedRun = (app: App, runId = 1) =>
 
 export const textOf = (app: App, testId: string) => () =>
   plainText(app.page.getByTestId(testId).filter({ visible: true }).first());
-
-export const alerts = async (app: App) =>
-  (await app.rig.deviceCalls()).filter((call) => call === "haptics.alert").length;

@@ -3,7 +3,7 @@ import { useLocales } from "expo-localization";
 import { createRoot } from "react-dom/client";
 import { expect, onTestFinished, vi } from "vitest";
 import type { RigSetup } from "@/rig/rig-types";
-import { controls, isOnScreen, nameOf, shown, textOf } from "@/test-support/app/dom";
+import { controls, isOnScreen, nameOf, shown, textOf, topLayer } from "@/test-support/app/dom";
 import { installApp } from "@/test-support/app/install";
 import { holds, type Name } from "@/test-support/app/names";
 import { VIEWPORTS } from "@/test-support/app/viewports";
@@ -19,7 +19,7 @@ async function until<Found>(wanted: string, find: () => Found) {
   try {
     return await vi.waitUntil(find, { timeout: 15_000, interval: 20 });
   } catch (cause) {
-    throw new Error(`Waited for ${wanted}. The screen shows: ${textOf(document.body)}`, { cause });
+    throw new Error(`Waited for ${wanted}. On top is: ${textOf(topLayer())}`, { cause });
   }
 }
 
@@ -32,6 +32,9 @@ const usable = (role: string, name: Name) =>
 const settle = () => new Promise((resolve) => setTimeout(resolve));
 
 async function tap(role: string, name: Name) {
+  await usable(role, name);
+  // A control that has only just been enabled hears nothing until its effects have run.
+  await settle();
   const control = await usable(role, name);
   control.focus();
   control.click();
@@ -50,6 +53,13 @@ const screen = {
   press: (name: Name) => tap("button", name),
   choose: (name: Name) => tap("radio", name),
   type: async (label: Name, text: string) => fill(await usable("textbox", label), text),
+  /** Types, and presses Enter. */
+  async enter(label: Name, text: string) {
+    const field = await usable("textbox", label);
+    await fill(field, text);
+    field.dispatchEvent(createEvent.keyDown(field, { key: "Enter" }));
+    await settle();
+  },
   pickDate: async (label: Name, isoDay: string) => fill(await usable("date", label), isoDay),
   async select(label: Name, option: Name) {
     const list = (await usable("combobox", label)) as HTMLSelectElement;

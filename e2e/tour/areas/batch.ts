@@ -31,7 +31,7 @@ export const area: Area = {
     await look("results");
     await dismiss();
     await tap(/^Select/);
-    await tap(NAMES.gun);
+    await tap(/^A3/);
     await look("board-selecting");
   },
 };
