@@ -69,7 +69,7 @@ export type Backups = Recovery & {
   status(): Promise<BackupStatus>;
 };
 
-export const MONTH_MS = 30 * 24 * 3_600_000;
+const MONTH_MS = 30 * 24 * 3_600_000;
 
 export const isBackupDue = ({ unsavedSince }: BackupStatus, now: number): boolean =>
   unsavedSince !== null && now - unsavedSince >= MONTH_MS;

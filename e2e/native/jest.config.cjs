@@ -3,13 +3,13 @@ const project = (platform) => ({
   rootDir: require("node:path").join(__dirname, "../.."),
   roots: ["<rootDir>/e2e/native"],
   setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/e2e/native/setup.ts"],
-  resolver: "react-native-worklets/jest/resolver",
+  resolver: require.resolve("react-native-worklets/jest/resolver"),
   transform: {
     "\\.[jt]sx?$": [
       "babel-jest",
       {
         presets: ["babel-preset-expo"],
-        plugins: ["@babel/plugin-transform-dynamic-import"],
+        plugins: [require.resolve("@babel/plugin-transform-dynamic-import")],
         caller: { name: "metro", bundler: "jest", platform },
       },
     ],

@@ -4,7 +4,8 @@ import { SIZE } from "@/design-system/tokens";
 import { type Box, type Measured, measurePage } from "@/e2e/support/layout/measure";
 import { contrast } from "@/test-support/contrast";
 
-const AXE = createRequire(import.meta.url).resolve("axe-core/axe.min.js");
+const require = createRequire(import.meta.url);
+const AXE = require.resolve("axe-core/axe.min.js");
 const AXE_TAGS = ["cat.name-role-value", "cat.aria", "cat.forms", "cat.text-alternatives"];
 const SLACK = 0.5;
 /** Pinned bars must leave at least this much height for what scrolls between them. */

@@ -18,7 +18,7 @@ export type Stretch = { after: Key | null; before: Key | null; backwards?: boole
 export const quoted = (columns: readonly string[]): string =>
   columns.map((column) => `"${column}"`).join();
 
-export function clausesOf({ key }: TableShape, stretch: Stretch): [clauses: string, params: Key] {
+function clausesOf({ key }: TableShape, stretch: Stretch): [clauses: string, params: Key] {
   const { after, before, backwards } = stretch;
   const beyond = (bound: Key | null, sign: string): string =>
     bound ? `(${quoted(key.slice(0, bound.length))}) ${sign} (${bound.map(() => "?")})` : "TRUE";
