@@ -92,6 +92,7 @@ export function createBleScanner(
     if (pauses.size > 0) stop();
     else if (running && watchers.size === 0) {
       const leftMs = running.since + SHORTEST_SCAN_MS - now;
+      // Out of sight, iOS reports a gun once in each scan, so the next watcher needs a new one.
       if (android && leftMs > 0) adjustIn(leftMs);
       else stop();
     } else if (!running && watchers.size > 0) {
@@ -104,8 +105,6 @@ export function createBleScanner(
     scan(onFound, onFailure) {
       const watcher = { onFound, onFailure };
       watchers.add(watcher);
-      // Out of sight, iOS reports a gun once in each scan.
-      if (!android) stop();
       adjust();
       return () => {
         if (watchers.delete(watcher)) adjust();
