@@ -15,7 +15,7 @@ export const devices = {
     noDataFor: "No data for {{time}}",
     noDataSince: "No data since {{date}}",
     mayBeOn: "may still be on",
-    whyOffline: "It may be off, out of range, or held by another device.",
+    whyOffline: "Another device may hold this gun.",
   },
   modified: "Modified",
   noRecipe: "No recipe",

@@ -71,7 +71,7 @@ it("releases a group to another device, and takes it back", async () => {
   await app.press("Cancel");
   await app.tab("Devices");
   await app.see(/leaves A1, A2 alone/);
-  await app.see(/held by another device/);
+  await app.see(/Another device may hold/);
   expect(connected()).toEqual(["A3"]);
   await app.press("Take back");
   await app.rig.play(3000);
