@@ -12,6 +12,7 @@ export const batch = {
     manage: "Edit recipes",
   },
   adjust: {
+    title: "Set kV, {{current}}, flow",
     mode: "Kind of change",
     set: "Set all to",
     nudge: "Nudge each by",

@@ -34,7 +34,7 @@ export const groups = {
     noMembers: "This group has no guns",
     addGuns: "Add guns",
     recipe: "Apply recipe",
-    adjust: "Set kV, {{current}}, flow",
+    adjust: "Set kV / flow",
     select: "Select",
     endSelection: "Unselect",
     selected: "{{count, number}} of {{total, number}} selected",

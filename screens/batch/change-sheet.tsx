@@ -99,7 +99,7 @@ export function ChangeSheet({ step, group, serials, onStep, onSend }: Props): Re
       case "adjust":
         return {
           eyebrow: guns,
-          title: t("groups.board.adjust", { current: format.unit("current") }),
+          title: t("batch.adjust.title", { current: format.unit("current") }),
           footer: <SendFooter preview={preview} explains={adjustment.refused} onSend={send} />,
           children: <AdjustFields adjustment={adjustment} plan={preview.plan} />,
         };

@@ -35,7 +35,7 @@ export function SelectButton({ selection, iconOnly, grow }: SelectProps): ReactN
 }
 
 export function BoardFooter({ run, selection, tight, ...on }: Props): ReactNode {
-  const { t, format } = useWording();
+  const { t } = useWording();
   const stacked = useWindowDimensions().width < ONE_ROW_FROM;
   const count = selection.ids?.length;
   const change = { variant: "outline", disabled: count === 0 } as const;
@@ -44,7 +44,7 @@ export function BoardFooter({ run, selection, tight, ...on }: Props): ReactNode 
     {
       ...change,
       icon: "bolt",
-      label: t("groups.board.adjust", { current: format.unit("current") }),
+      label: t("groups.board.adjust"),
       onPress: on.onAdjust,
     },
   ];
