@@ -2,7 +2,8 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import type { PoolRowView, RunsLink } from "@/components/analysis/breakdown-view";
 import { ShowMore } from "@/components/analysis/show-more";
-import { withNoBreakSpaces } from "@/components/wording/unbroken";
+import { useWording } from "@/components/wording";
+import { dotted } from "@/components/wording/dotted";
 import { AppText, Column, Figure, Level, Row, SIZE, SPACE } from "@/design-system";
 
 /** Sixteen guns and the racks that they shared. */
@@ -12,6 +13,7 @@ export type OpensRuns = { onOpenRuns(link: RunsLink): void };
 
 // The facts run under the figure, since beside it a phone leaves them a word a line.
 function PoolRow({ row, onOpenRuns }: OpensRuns & { row: PoolRowView }): ReactNode {
+  const { format } = useWording();
   const { label, facts, figure, ratio, shared, link } = row;
   return (
     <Level
@@ -27,7 +29,7 @@ function PoolRow({ row, onOpenRuns }: OpensRuns & { row: PoolRowView }): ReactNo
         </AppText>
         <Figure size="small" {...figure} />
       </Row>
-      <AppText variant="mono">{facts.map(withNoBreakSpaces).join("\u00a0· ")}</AppText>
+      <AppText variant="mono">{dotted(...facts.map(format.unbroken))}</AppText>
     </Level>
   );
 }

@@ -1,5 +1,6 @@
 import { setpointsText } from "@/components/guns/setpoints-text";
 import type { Wording } from "@/components/wording";
+import { dotted } from "@/components/wording/dotted";
 import type { GunState } from "@/domain/guns/gun";
 import type { PairedGun } from "@/domain/guns/paired-gun";
 
@@ -10,7 +11,7 @@ export function gunValuesView({ link, reading, setpoints }: GunState, wording: W
   const { t, format } = wording;
   const values =
     reading &&
-    `${format.amount("voltage", reading.kV, 0)} · ${format.amount("current", reading.mA)}`;
+    dotted(format.amount("voltage", reading.kV, 0), format.amount("current", reading.mA));
   const held = setpoints && setpointsText({ kV: setpoints.kV, mA: setpoints.mA }, wording);
   return {
     reading: values && link !== "live" ? t("devices.row.last", { values }) : values,

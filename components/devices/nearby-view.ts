@@ -1,4 +1,5 @@
 import type { Wording } from "@/components/wording";
+import { dotted } from "@/components/wording/dotted";
 import type { IconId } from "@/design-system";
 import type { NearbyGun } from "@/domain/guns/fleet";
 
@@ -16,9 +17,9 @@ type NearbyGunView = { title: string; detail: string; icon: IconId };
 export function nearbyGunView({ name, serial, rssi }: NearbyGun, { t }: Wording): NearbyGunView {
   const strength = rssi >= STRONG_FROM_DBM ? "strong" : rssi >= FAIR_FROM_DBM ? "fair" : "weak";
   // Guns of one model may all advertise the same name.
-  const parts = serial && !name.includes(serial) ? [name, serial] : [name];
+  const title = dotted(name, serial && !name.includes(serial) && serial);
   return {
-    title: parts.filter(Boolean).join(" · ") || t("devices.scan.unnamed"),
+    title: title || t("devices.scan.unnamed"),
     detail: t("devices.scan.signal", { strength: t(`devices.scan.${strength}`), rssi }),
     icon: BARS[strength],
   };

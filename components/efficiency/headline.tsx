@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import type { HeadlineView } from "@/components/efficiency/headline-view";
 import { useWording } from "@/components/wording";
+import { dotted } from "@/components/wording/dotted";
 import { Banner, LevelHero } from "@/design-system";
 
 export function FirstPassHero({ headline }: { headline: HeadlineView }): ReactNode {
@@ -8,7 +9,7 @@ export function FirstPassHero({ headline }: { headline: HeadlineView }): ReactNo
   return (
     <LevelHero
       testID="first-pass"
-      label={[t("efficiency.firstPass"), ...headline.markers].join(" · ")}
+      label={dotted(t("efficiency.firstPass"), ...headline.markers)}
       tone={headline.tone}
       ratio={headline.level}
       hatched={headline.level === null}

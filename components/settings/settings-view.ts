@@ -1,5 +1,6 @@
 import { COST_ITEMS } from "@/components/runs/cost-view";
 import type { Wording } from "@/components/wording";
+import { dotted } from "@/components/wording/dotted";
 import type { Powder } from "@/domain/catalogue/entries";
 import type { Currency, Prices } from "@/domain/costs/prices";
 
@@ -19,7 +20,7 @@ export function powderSummary(powder: Powder, currency: Currency, { t, format }:
       ? t("settings.powders.defaultPrice")
       : format.pricePerUnit("powderPrice", powder.pricePerKg, currency);
   if (powder.densityGcm3 === null) return price;
-  return `${price} · ${format.amount("density", powder.densityGcm3)}`;
+  return dotted(price, format.amount("density", powder.densityGcm3));
 }
 
 export const storageSize = (bytes: number, { t, format }: Wording): string =>

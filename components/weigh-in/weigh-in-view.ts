@@ -57,7 +57,7 @@ export function coatingGuns(run: RunRecord, { format }: Wording): CoatingGun[] {
     .filter((session) => session.state !== "notRecorded")
     .map(({ gun, tally, coated }) => ({
       serial: gun.id,
-      label: `${gun.name} · ${format.amount("mass", quantitiesOf(tally).powderKg)}`,
+      label: dotted(gun.name, format.amount("mass", quantitiesOf(tally).powderKg)),
       coated,
     }));
   return guns.length > 1 || guns.some((gun) => !gun.coated) ? guns : [];
@@ -79,7 +79,7 @@ export function recallOffer(
   const figures = values.map(([name, value]) =>
     format.amount(name === "areaM2" ? "area" : "film", value),
   );
-  return { label: t("efficiency.weighIn.recall", { figures: figures.join(" · ") }), values };
+  return { label: t("efficiency.weighIn.recall", { figures: dotted(...figures) }), values };
 }
 
 /** "Garden gates · 11 Jan 2027, 11:02" */

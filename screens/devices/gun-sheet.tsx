@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useWording } from "@/components/wording";
+import { dotted } from "@/components/wording/dotted";
 import { useWorkspace } from "@/composition/react";
 import {
   ActionButton,
@@ -66,8 +67,10 @@ export function GunSheet({ gun, renaming, onClose }: Props): ReactNode {
         onChange={() => toggleFavourite(gun)}
       />
       <AppText variant="mono" tone="muted">
-        {t("devices.actions.serial", { serial })}
-        {firmware && ` · ${t("devices.actions.firmware", { firmware })}`}
+        {dotted(
+          t("devices.actions.serial", { serial }),
+          firmware && t("devices.actions.firmware", { firmware }),
+        )}
       </AppText>
     </Sheet>
   );
