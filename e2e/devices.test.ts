@@ -1,5 +1,6 @@
 import { expect, it } from "vitest";
 import { type App, launchApp } from "@/e2e/support/app";
+import { swipe } from "@/e2e/support/swipe";
 
 const LONG_NAME = 'Düse "A", 1/2 — automatic line, far left';
 const row = (app: App, name: string) =>
@@ -8,14 +9,6 @@ const listed = (app: App) =>
   app.page
     .getByRole("button", { name: /^More for / })
     .evaluateAll((all) => all.map((one) => one.getAttribute("aria-label")?.slice(9)));
-
-async function swipe(app: App, name: string) {
-  const { x, y, width, height } = await row(app, name).boundingBox();
-  await app.page.mouse.move(x + width - 10, y + height / 2);
-  await app.page.mouse.down();
-  await app.page.mouse.move(x, y + height / 2, { steps: 12 });
-  await app.page.mouse.up();
-}
 
 it("1. Fresh install", async () => {
   const app = await launchApp({ permission: "ask" });

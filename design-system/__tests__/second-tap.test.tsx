@@ -1,14 +1,17 @@
-import { fireEvent, render, screen } from "@testing-library/react";
+import { act, fireEvent, render, screen } from "@testing-library/react";
 import { useState } from "react";
 import { afterEach, beforeEach, expect, it, vi } from "vitest";
 import { Touch } from "@/design-system/atoms/touch";
-import { TapLayer } from "@/design-system/taps/guarded";
+import { Guarded, TapLayer } from "@/design-system/taps/guarded";
 
 let pressed: string[];
 beforeEach(() => {
   pressed = [];
 });
-afterEach(() => vi.restoreAllMocks());
+afterEach(() => {
+  vi.restoreAllMocks();
+  vi.useRealTimers();
+});
 
 function Key({ name, onPress = () => {}, ...rest }) {
   const press = () => {
@@ -82,4 +85,23 @@ it("counts every tap on a step, even one that moves, and only the first on anyth
   for (const atMs of [80, 160]) tap("+", atMs);
   for (const atMs of [1000, 1200]) tap("switch", atMs);
   expect(pressed).toEqual(["+", "+", "+", "switch"]);
+});
+
+it("shuts a field or a gesture for as long as a second tap may come", () => {
+  vi.useFakeTimers();
+  render(
+    <Changing
+      after={
+        <Guarded>
+          <input aria-label="field" />
+        </Guarded>
+      }
+    />,
+  );
+  const isShut = () => getComputedStyle(screen.getByLabelText("field")).pointerEvents === "none";
+  tap("first", 0);
+  act(() => vi.advanceTimersByTime(399));
+  expect(isShut()).toBe(true);
+  act(() => vi.advanceTimersByTime(1));
+  expect(isShut()).toBe(false);
 });
