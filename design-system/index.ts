@@ -12,6 +12,7 @@ export { CheckRow, SwitchRow } from "./atoms/toggle-rows";
 export { Touch } from "./atoms/touch";
 export { useSize } from "./atoms/use-size";
 export { Banner } from "./molecules/banner";
+export { CardGrid, FILLS_CELL } from "./molecules/card-grid";
 export { DateField, PeriodStepper } from "./molecules/date-field";
 export { FieldError } from "./molecules/field-frame";
 export { LevelHero } from "./molecules/level-hero";

@@ -1,13 +1,12 @@
 import { type ReactNode, useMemo } from "react";
 import { AnalysisChart } from "@/components/analysis/analysis-chart";
 import { gunRows } from "@/components/analysis/breakdown-view";
-import { CardGrid } from "@/components/analysis/card-grid";
 import { NoPrices, NothingWeighed } from "@/components/analysis/chart-stand-ins";
 import { type Comparison, compareView } from "@/components/analysis/compare-view";
 import { type OpensRuns, PoolRows } from "@/components/analysis/pool-rows";
 import { Footnotes } from "@/components/runs/footnotes";
 import { useWording } from "@/components/wording";
-import { Panel } from "@/design-system";
+import { CardGrid, Panel } from "@/design-system";
 import type { GunReport } from "@/domain/analysis/gun-report";
 
 const CHART_HEIGHT = 210;
@@ -28,7 +27,7 @@ export function GunComparison({ report, onOpenRuns, onSetPrices }: Props): React
   const view = useMemo(() => compareView(report, wording), [report, wording]);
   return (
     <>
-      <CardGrid>
+      <CardGrid large>
         {view.efficiency ? <ComparisonCard {...view.efficiency} /> : <NothingWeighed />}
         {view.costs.map((cost) => (
           <ComparisonCard key={cost.chart.title} {...cost} />

@@ -1,11 +1,10 @@
 import { type ReactNode, useMemo } from "react";
 import { AnalysisChart } from "@/components/analysis/analysis-chart";
-import { CardGrid } from "@/components/analysis/card-grid";
 import { NoPrices } from "@/components/analysis/chart-stand-ins";
 import { usageView } from "@/components/analysis/usage-view";
 import { Footnotes } from "@/components/runs/footnotes";
 import { useWording } from "@/components/wording";
-import { Panel, Stat } from "@/design-system";
+import { CardGrid, Panel, Stat } from "@/design-system";
 import type { PeriodUsage } from "@/domain/analysis/usage";
 
 type Props = { usage: PeriodUsage; onSetPrices(): void };
@@ -15,7 +14,7 @@ export function UsageCharts({ usage, onSetPrices }: Props): ReactNode {
   const view = useMemo(() => usageView(usage, wording), [usage, wording]);
   return (
     <>
-      <CardGrid>
+      <CardGrid large>
         {view.cards.map(({ label, total, detail, chart }) => (
           <Panel key={label} grow gap="s">
             <Stat label={label} detail={detail} {...total} />

@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
 import { gunValuesView } from "@/components/devices/known-gun-view";
-import { FILLS_CELL } from "@/components/guns/card-grid";
 import { linkWarning } from "@/components/guns/link-view";
 import { recipeBadgeView } from "@/components/guns/recipe-badge-view";
 import { useGunState } from "@/components/guns/use-gun-state";
@@ -10,6 +9,7 @@ import type { TimeSource } from "@/core/clock";
 import { useSignalPart } from "@/core/react/use-signal";
 import {
   AppText,
+  FILLS_CELL,
   Icon,
   IconButton,
   ListRow,

@@ -1,8 +1,7 @@
 import type { ReactNode } from "react";
-import { FILLS_CELL } from "@/components/guns/card-grid";
 import { recipeLines } from "@/components/recipes/recipe-view";
 import { useWording } from "@/components/wording";
-import { AppText, ListRow } from "@/design-system";
+import { AppText, FILLS_CELL, ListRow } from "@/design-system";
 import type { Recipe } from "@/domain/catalogue/entries";
 
 export function RecipeRow({ recipe, onPress }: { recipe: Recipe; onPress: () => void }): ReactNode {

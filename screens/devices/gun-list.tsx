@@ -1,11 +1,10 @@
 import { Fragment, type ReactNode, useState } from "react";
 import { KnownGunRow } from "@/components/devices/known-gun-row";
 import { gunSections } from "@/components/devices/known-gun-view";
-import { CardGrid } from "@/components/guns/card-grid";
 import { useWording } from "@/components/wording";
 import { useServices, useWorkspace } from "@/composition/react";
 import { useSignal } from "@/core/react/use-signal";
-import { SectionLabel } from "@/design-system";
+import { CardGrid, SectionLabel } from "@/design-system";
 import type { PairedGun } from "@/domain/guns/paired-gun";
 import { GunSheet } from "@/screens/devices/gun-sheet";
 import { useGunActions } from "@/screens/devices/use-gun-actions";

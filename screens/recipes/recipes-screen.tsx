@@ -1,10 +1,9 @@
 import type { ReactNode } from "react";
-import { CardGrid } from "@/components/guns/card-grid";
 import { RecipeRow } from "@/components/recipes/recipe-row";
 import { useWording } from "@/components/wording";
 import { useWorkspace } from "@/composition/react";
 import { useSignal } from "@/core/react/use-signal";
-import { ActionButton, EmptyState, Page } from "@/design-system";
+import { ActionButton, CardGrid, EmptyState, Page } from "@/design-system";
 import { useAppNavigation } from "@/screens/routes";
 
 export function RecipesScreen(): ReactNode {
