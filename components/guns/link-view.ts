@@ -1,4 +1,5 @@
 import type { Wording } from "@/components/wording";
+import { dotted } from "@/components/wording/dotted";
 import type { IconId, InkTone } from "@/design-system";
 import type { GunState } from "@/domain/guns/gun";
 import { SILENT_AFTER_MS } from "@/domain/guns/linked-gun";
@@ -56,5 +57,4 @@ export function linkView(
 }
 
 /** "No data for 12 s · may still be on"; blank while data flows. */
-export const linkWarning = ({ silence, caution }: LinkView): string =>
-  [silence, caution].filter(Boolean).join(" · ");
+export const linkWarning = ({ silence, caution }: LinkView): string => dotted(silence, caution);
