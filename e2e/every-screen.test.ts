@@ -1,5 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { launchApp } from "@/e2e/support/app";
+import { gloved } from "@/e2e/support/double-tap/gloved";
 import { faultsOn } from "@/e2e/support/layout/faults";
 import { looker } from "@/e2e/support/layout/looker";
 import { AREA_NAMES } from "@/e2e/tour/areas";
@@ -30,7 +31,9 @@ for (const setting of FULL_TOUR ? EVERY_SETTING : EXTREMES) {
       const app = await launchApp({ ...area.setup, ...setting });
       const { look, faults } = looker(app, FULL_TOUR ? `tour/${title}` : null);
       try {
-        await area.walk(createGuide(app, look));
+        // Half of the walks tap twice, which reaches the screens that only a mishap brings up.
+        const hand = setting.colorScheme === "dark" ? gloved(app, faults) : app;
+        await area.walk(createGuide(hand, look));
       } finally {
         expect.soft(faults).toEqual([]);
       }

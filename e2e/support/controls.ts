@@ -8,6 +8,7 @@ export function controlsOf(page: Page) {
   const topLayer = page.locator("body, [aria-modal]").last();
   const control = (role: Role, name: Name) => topLayer.getByRole(role, { name }).first();
   return {
+    control,
     tap: (role: Role, name: Name) => control(role, name).click(),
     find: (role: Role, name: Name) => control(role, name).waitFor(),
     has: (role: Role, name: Name) => control(role, name).isVisible(),

@@ -70,8 +70,9 @@ export function createGlove() {
    * Taps a control, and then the same spots again in every frame until the page is still, each time
    * as if 200 ms after the first. Tells what took a second tap.
    */
-  async function doubleTap(name: string, { guarded = true } = {}) {
-    const control = controls().find((one) => nameOf(one) === name);
+  async function doubleTap(wanted: string | HTMLElement, { guarded = true } = {}) {
+    const control =
+      typeof wanted === "string" ? controls().find((one) => nameOf(one) === wanted) : wanted;
     if (!control) return [];
     control.scrollIntoView({ block: "nearest" });
     const { x, y, width, height } = control.getBoundingClientRect();
