@@ -14,6 +14,6 @@ async function main(): Promise<void> {
 
 main().catch((error: unknown) => {
   console.error(`The gun did not start: ${causeOf(error)}`);
-  console.error("docs/gun-profile.md gives its options, and how to prepare the radio.");
+  console.error("docs/phone-builds.md says how to prepare the radio.");
   process.exit(1);
 });

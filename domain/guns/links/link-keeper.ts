@@ -6,6 +6,7 @@ import { Errands } from "@/domain/guns/links/errands";
 import { isInRange } from "@/domain/guns/links/link-machine";
 import {
   dueAt,
+  isFresh,
   isLinked,
   isRecording,
   LINK_RANK,
@@ -81,7 +82,6 @@ export function createLinkKeeper({ port, clock, onLinkChange }: KeeperParts): Li
   }
 
   function planReturn(slot: LinkSlot): void {
-    const isFresh = (one: LinkSlot): boolean => !isLinked(one) && one.state.setbacks.misses === 0;
     const others = table.slots.filter((other) => other.sought && isFresh(other));
     table.apply(slot, { type: "lost", alone: others.length === 0 });
     if (!slot.sought || !isFresh(slot)) return;

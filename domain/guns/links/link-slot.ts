@@ -23,6 +23,10 @@ export const isConnected = (slot: LinkSlot): boolean =>
 
 export const isRecording = (slot: LinkSlot): boolean => slot.rank === LINK_RANK.recording;
 
+/** It needs a link, and nothing has failed since it last had one. */
+export const isFresh = ({ state }: LinkSlot): boolean =>
+  state.phase !== "linked" && state.phase !== "unbonded" && state.setbacks.misses === 0;
+
 export const wasRefused = (slot: LinkSlot): boolean => slot.state.setbacks.refusals > 0;
 
 /** When it is next to be searched for. */

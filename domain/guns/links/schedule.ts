@@ -1,11 +1,9 @@
 import { isInRange } from "@/domain/guns/links/link-machine";
-import { dueAt, type LinkSlot, wasRefused } from "@/domain/guns/links/link-slot";
+import { dueAt, isFresh, type LinkSlot, wasRefused } from "@/domain/guns/links/link-slot";
 
 const OVERDUE_MS = 8000;
 
 type NextErrand = { dial: LinkSlot } | { search: LinkSlot[] };
-
-const isFresh = (slot: LinkSlot): boolean => slot.state.setbacks.misses === 0;
 
 const isQueued = (slot: LinkSlot): boolean => slot.state.phase === "queued";
 
