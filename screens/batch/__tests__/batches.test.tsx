@@ -88,6 +88,7 @@ it("saves, applies, overwrites and deletes a booth setup", async () => {
   await app.press("Booth setups");
   await app.type("Name", "Gates");
   await app.press("Save as setup");
+  await app.see("Gates saved");
   await app.see("2 guns · 60–72 kV");
   await app.press("Close");
   await app.see("2 on Gates");
