@@ -147,10 +147,7 @@ it("offers the same without a swipe, and refuses a ninth favourite", async () =>
   await app.press("More for A8");
   await app.page.getByRole("switch", { name: "Favourite" }).click();
   await app.see("You can have 8 favourites");
-  await app.page.getByRole("button", { name: "Forget" }).evaluate((button: HTMLElement) => {
-    button.click();
-    button.click();
-  });
+  await app.page.getByRole("button", { name: "Forget" }).dblclick();
   await app.page
     .getByRole("dialog", { name: "Forget A8?" })
     .getByText("Forget", { exact: true })
