@@ -9,6 +9,9 @@ import { createExporter, type Exporter } from "@/domain/export/exporter";
 import { createFlowJudge, type FlowJudge } from "@/domain/flow/flow-judge";
 import type { Fleet } from "@/domain/guns/fleet";
 import type { Practice } from "@/domain/guns/practice";
+import { createUnassigned, type Unassigned } from "@/domain/held/unassigned";
+import { createMender } from "@/domain/mending/create-mender";
+import type { Mender } from "@/domain/mending/mender";
 import { createGunActions, type GunActions } from "@/domain/pairing/gun-actions";
 import type { AnalysisSource } from "@/domain/ports/analysis-source";
 import type { Catalogues, PriceList } from "@/domain/ports/catalogue";
@@ -18,6 +21,7 @@ import type { RunArchive } from "@/domain/ports/run-archive";
 import type { RunHistory } from "@/domain/ports/run-history";
 import { createRecorder } from "@/domain/recording/create-recorder";
 import type { RackPlan, Recorder } from "@/domain/recording/recorder";
+import { RecordingLoop } from "@/domain/recording/recording-loop";
 import type { StoredChange } from "@/domain/recording/recording-writer";
 import { withOpenRuns } from "@/domain/recording/with-open-runs";
 import { Refusal } from "@/domain/refusal";
@@ -31,8 +35,10 @@ import { createRunHistory } from "@/infrastructure/sqlite/history/history-pages"
 import {
   createRecordingStore,
   type IdSource,
+  loadLeftOver,
 } from "@/infrastructure/sqlite/recording/recording-store";
 import { createRunArchive } from "@/infrastructure/sqlite/runs/run-archive";
+import { createHeldSource } from "@/infrastructure/sqlite/stream/held-powder";
 
 /** The real guns and records, or the demo ones. */
 export type Workspace = Catalogues &
@@ -50,6 +56,8 @@ export type Workspace = Catalogues &
     /** Only the demo has it. */
     practice?: Practice;
     recorder: Recorder;
+    mender: Mender;
+    unassigned: Unassigned;
     /** Entered for the next Start, by gun or group. It outlives the screen that it was typed on. */
     plannedRacks: WritableSignal<Record<string, RackPlan | null>>;
     runs: RunArchive;
@@ -82,24 +90,15 @@ export async function loadWorkspace(parts: WorkspaceParts): Promise<Workspace> {
   const released = await loadStored(tables, "releasedGuns", NONE_RELEASED);
   const archive = createRunArchive(tables, () => stored.emit("runs"));
   const store = createRecordingStore(tables, parts.nextId);
-  const leftOpen = await store.loadOpenRuns();
+  const leftOver = await loadLeftOver(tables);
 
   // Nothing below reads the disk, so a failure to open leaves no link or timer behind.
   const fleet = createFleet({ radio, pairedGuns: catalogues.pairedGuns, released, clock });
   const flow = createFlowJudge({ ...catalogues, clock, fleet, stored: usualFlows });
-  const recorder = createRecorder(
-    {
-      ...catalogues,
-      clock,
-      fleet,
-      prices,
-      presets,
-      store,
-      jobDefaults: archive.jobDefaults,
-      onStored: stored.emit,
-    },
-    leftOpen,
-  );
+  const sources = { ...catalogues, prices, store, jobDefaults: archive.jobDefaults };
+  const needs = { ...sources, clock, fleet, presets, flags: flow.flags, onStored: stored.emit };
+  const loop = new RecordingLoop(needs, leftOver);
+  const recorder = createRecorder(needs, loop, leftOver);
   recorder.openRuns.watch((runs) => flow.followRacks(runs.map(rackOf)));
   const batches = createBatchSenders({ groups: catalogues.groups, fleet, presets });
 
@@ -122,6 +121,8 @@ export async function loadWorkspace(parts: WorkspaceParts): Promise<Workspace> {
     fleet,
     flow,
     recorder,
+    mender: createMender({ ...sources, loop, onMended: () => stored.emit("runs") }),
+    unassigned: createUnassigned(createHeldSource(tables), catalogues.groups),
     plannedRacks: createSignal({}),
     runs: withOpenRuns(archive, recorder),
     analysis: createAnalysisSource(tables),

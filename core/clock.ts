@@ -5,6 +5,8 @@ export type TimeSource = {
   now(): number;
   /** Whole milliseconds that only ever rise, also while the device sleeps. */
   elapsed(): number;
+  /** How much of `elapsed` is sleep, which only the wall clock could measure. */
+  slept?(): number;
   after(delayMs: number, run: () => void): Cancel;
   /** Phones stop timers in the background while frames go on, so each frame calls this. */
   runOverdue(): void;
@@ -18,7 +20,7 @@ type Visibility = { onChange(listener: (inFront: boolean) => void): Cancel };
 const SHORTEST_SLEEP_MS = 50;
 
 /** `performance.now()` stops while a phone sleeps, so out of sight the wall clock's lead is added. */
-function countThroughSleep(visibility?: Visibility): () => number {
+function countThroughSleep(visibility?: Visibility): Pick<TimeSource, "elapsed" | "slept"> {
   let inFront = true;
   let sleptMs = 0;
   let lastLead = Date.now() - performance.now();
@@ -33,16 +35,23 @@ function countThroughSleep(visibility?: Visibility): () => number {
     elapsed();
     inFront = next;
   });
-  return elapsed;
+  return {
+    elapsed,
+    slept() {
+      elapsed();
+      return Math.floor(sleptMs);
+    },
+  };
 }
 
 /** `visibility` is left out only where nothing sleeps, such as a script. */
 export function createDeviceClock(visibility?: Visibility): TimeSource {
   const deadlines = new Set<Deadline>();
-  const elapsed = countThroughSleep(visibility);
+  const { elapsed, slept } = countThroughSleep(visibility);
   return {
     now: () => Date.now(),
     elapsed,
+    slept,
     after(delayMs, run) {
       const cancel = (): void => {
         clearTimeout(timer);

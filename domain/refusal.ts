@@ -1,4 +1,12 @@
-type RefusalReason = "openSession" | "favouritesFull" | "runDeleted" | "hiddenRecords";
+type RefusalReason =
+  | "openSession"
+  | "favouritesFull"
+  | "runDeleted"
+  | "hiddenRecords"
+  | "samplesGone"
+  | "takenMeanwhile"
+  | "changedMeanwhile"
+  | "nothingToMend";
 
 /** An action that the rules forbid for now, as opposed to one that failed. */
 export class Refusal extends Error {

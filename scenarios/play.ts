@@ -37,7 +37,8 @@ export async function playStory(story: Story): Promise<Report> {
   const { clock, booth } = shop;
   for (const [name, { echo = "always" }] of scripts) booth.gun(serialOf(name)).set({ echo });
 
-  const played: Played = { shop, serials, runIds: new Map(), commands: {} };
+  const streamAt = shop.workspace.recorder.streamNow();
+  const played: Played = { shop, streamAt, serials, runIds: new Map(), commands: {} };
   await groupThoseThatStartTogether(story, played);
   const { happenings, endsAtMs } = scheduleOf(story);
   for (const happening of happenings) {

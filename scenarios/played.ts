@@ -3,6 +3,8 @@ import type { VirtualShop } from "@/test-support/virtual-shop";
 /** The story's names for things, and what became of its commands. */
 export type Played = {
   shop: VirtualShop;
+  /** Second 0, in stream time. */
+  streamAt: number;
   serials: ReadonlyMap<string, string>;
   /** Blank when none of a run's guns could start. */
   runIds: Map<string, number | null>;
@@ -17,3 +19,6 @@ export function known<T>(names: ReadonlyMap<string, T>, kind: string, name: stri
 
 export const serialsOf = ({ serials }: Played, guns: readonly string[]): string[] =>
   guns.map((name) => known(serials, "gun", name));
+
+export const inStream = ({ streamAt }: Played, second: number): number =>
+  streamAt + Math.round(second * 1000);

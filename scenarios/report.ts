@@ -5,11 +5,13 @@ import { runFigures, sessionFigures } from "@/scenarios/reports/figures";
 import { sessionFlags } from "@/scenarios/reports/flow";
 import { commandsAndSetpoints } from "@/scenarios/reports/guns";
 import type { Report, ReportPart } from "@/scenarios/reports/part";
+import { unassignedPowder } from "@/scenarios/reports/unassigned";
 
 const PARTS: readonly ReportPart[] = [
   sessionFigures,
   sessionFlags,
   runFigures,
+  unassignedPowder,
   commandsAndSetpoints,
   totalAndCharts,
 ];

@@ -2,12 +2,14 @@ import { z } from "zod";
 import { SETPOINT_MAXIMA } from "@/domain/guns/gun";
 import { APPLY_STEP } from "@/scenarios/steps/apply";
 import { DEVICE_STEPS } from "@/scenarios/steps/device";
+import { MEND_STEPS } from "@/scenarios/steps/mends";
 import { RECORDING_STEPS } from "@/scenarios/steps/recording";
 import { amount, second } from "@/scenarios/steps/step";
 import { WEIGH_STEP } from "@/scenarios/steps/weigh";
 
 const stepSchema = z.discriminatedUnion("do", [
   ...RECORDING_STEPS,
+  ...MEND_STEPS,
   ...DEVICE_STEPS,
   WEIGH_STEP,
   APPLY_STEP,

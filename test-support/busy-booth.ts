@@ -1,6 +1,6 @@
 import { sumTallies } from "@/domain/samples/tally";
 import { writeRun } from "@/infrastructure/sqlite/runs/run-rows";
-import { addQuarterUsage } from "@/infrastructure/sqlite/samples/quarter-usage";
+import { putQuarters } from "@/infrastructure/sqlite/samples/quarter-usage";
 import { sprayingSession, weighedRun } from "@/test-support/weighed-run";
 
 const RACKS_A_DAY = 22;
@@ -30,7 +30,7 @@ export async function storeBusyDays(sql, firstDayAt, days) {
       weighedRun(sessions, weighIn, { id, startedAt, endedAt, job: `Job ${rack % 41}` }),
     );
     const tally = sumTallies(sessions.map((session) => session.tally));
-    await addQuarterUsage(sql, 0, id, new Map([[id, tally]]));
+    await putQuarters(sql, 0, id, new Map([[id, tally]]));
   }
   await sql.script("COMMIT");
 }

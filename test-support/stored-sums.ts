@@ -1,4 +1,34 @@
+import { unpack } from "@/domain/stream/block";
 import type { NodeSqlite } from "@/test-support/node-sqlite";
+
+/** Unpacks every block into the temporary table `reading`, and gives the view `sample` of sessions. */
+export function unpackStored({ connection }: NodeSqlite): void {
+  connection.exec(`
+    DROP TABLE IF EXISTS temp.reading;
+    CREATE TEMP TABLE reading (
+      serial TEXT, at INT, offsetMs INT, voltage INT, current INT, powder INT, air INT, power INT,
+      PRIMARY KEY (serial, at)
+    ) WITHOUT ROWID;
+    CREATE TEMP VIEW IF NOT EXISTS sample AS
+    SELECT session.id AS sessionId, offsetMs - zeroMs AS offsetMs,
+      voltage, current, reading.powder, reading.air, power
+    FROM session CROSS JOIN reading ON reading.serial = session.serial AND at BETWEEN fromAt AND toAt`);
+  const insert = connection.prepare("INSERT INTO reading VALUES (?, ?, ?, ?, ?, ?, ?, ?)");
+  const blocks = connection.prepare("SELECT *, hex(packed) AS packed FROM block").all();
+  connection.transaction(() => {
+    for (const block of blocks as Parameters<typeof unpack>[0][]) {
+      for (const { at, offsetMs, voltage, current, powder, air, power } of unpack(block)) {
+        insert.run(block.serial, at, offsetMs, voltage, current, powder, air, power);
+      }
+    }
+  })();
+}
+
+/** How many of its sessions' samples the database holds, counted in their blocks. */
+export function storedSamples(sql: NodeSqlite): number {
+  unpackStored(sql);
+  return Number(sql.connection.prepare("SELECT count(*) FROM sample").pluck().get());
+}
 
 const SUMS = "sum(powder) AS powder, sum(air) AS air, sum(energy) AS energy, sum(countedMs) AS ms";
 
@@ -11,22 +41,23 @@ const INTERVALS = `
   JOIN session ON session.id = sessionId WHERE ms IS NOT NULL`;
 
 /** Each stored total beside a fresh sum of the stored samples. The two halves must be equal. */
-export function storedSums({ connection }: NodeSqlite): { kept: unknown; fresh: unknown } {
+export function storedSums(sql: NodeSqlite): { kept: unknown; fresh: unknown } {
+  const { connection } = sql;
+  const samples = storedSamples(sql);
   const sums = (source: string, by: string): unknown[] =>
     connection
       .prepare(`SELECT ${by}, ${SUMS} FROM ${source} GROUP BY ${by} HAVING ms > 0 ORDER BY ${by}`)
       .all();
-  const value = (query: string): unknown => connection.prepare(query).pluck().get();
   return {
     kept: {
       runs: sums("session", "runId"),
       quarters: sums("quarterUsage", "runId, quarter"),
-      samples: value("SELECT coalesce(sum(samples), 0) FROM session"),
+      samples: connection.prepare("SELECT coalesce(sum(samples), 0) FROM session").pluck().get(),
     },
     fresh: {
       runs: sums(`(${INTERVALS})`, "runId"),
       quarters: sums(`(${INTERVALS})`, "runId, quarter"),
-      samples: value("SELECT count(*) FROM sample"),
+      samples,
     },
   };
 }

@@ -1,6 +1,6 @@
 import type { GunLine } from "@/components/batch/gun-lines";
 import type { NameOf } from "@/components/batch/preview-view";
-import { joinView } from "@/components/recording/join-view";
+import { type JoinState, joinView } from "@/components/recording/join-view";
 import type { Wording } from "@/components/wording";
 import type { JoinResult, OpenRun } from "@/domain/recording/recorder";
 
@@ -8,11 +8,13 @@ type StartedView = { title: string; lines: GunLine[]; canJoin: boolean };
 
 type RunNow = Pick<OpenRun, "record" | "gunsBack">;
 
-function resultNow(serial: string, atStart: JoinResult, run: RunNow | null): JoinResult {
+function resultNow(serial: string, atStart: JoinResult, run: RunNow | null): JoinState {
   if (run?.gunsBack.includes(serial)) return { status: "awaitsResume" };
   const state = run?.record.sessions.find((session) => session.gun.id === serial)?.state;
   if (state === "recording") return { status: "recording" };
-  return state === "interrupted" ? { status: "notConnected" } : atStart;
+  return state === "interrupted" && atStart.status === "recording"
+    ? { status: "notConnected" }
+    : atStart;
 }
 
 /** What became of each gun at Start or Next rack, kept up to date as guns come back and join. */

@@ -3,6 +3,9 @@ import type { Wording } from "@/components/wording";
 import type { JoinResult } from "@/domain/recording/recorder";
 import type { RunRecord } from "@/domain/runs/run";
 
+/** A gun that is back after it missed Start waits for Resume. */
+export type JoinState = JoinResult | { status: "awaitsResume" };
+
 type JoinView = { joined: boolean; label: string; reason: string | undefined };
 
 /** A lone session without a job has the gun's own name as its title. */
@@ -13,7 +16,7 @@ function heldBy(run: RunRecord, wording: Wording): string {
 }
 
 /** What became of one gun at Start, Resume or Next rack. */
-export function joinView(result: JoinResult, wording: Wording): JoinView {
+export function joinView(result: JoinState, wording: Wording): JoinView {
   const { t } = wording;
   if (result.status === "recording") {
     return { joined: true, label: t("runs.join.recording"), reason: undefined };

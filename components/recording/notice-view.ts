@@ -7,8 +7,8 @@ import type { SessionRecord } from "@/domain/runs/run";
 type NoticeView = { title: string; message: string; icon: IconId; tone: Tone };
 
 type InterruptionView = NoticeView & {
-  /** No gun records, so the run can end at its last sample. */
-  canFinish: boolean;
+  /** No gun records, so the notice offers Stop too. */
+  canStop: boolean;
 };
 
 /** With its day unless that is today, as after a night with the app closed. */
@@ -29,23 +29,23 @@ export function interruptionView(
   const { t } = wording;
   const stopped = record.sessions.filter((session) => session.state === "interrupted");
   const back = record.sessions.filter((session) => gunsBack.includes(session.gun.id));
-  const canFinish = record.sessions.every((session) => session.state !== "recording");
+  const canStop = record.sessions.every((session) => session.state !== "recording");
   const time = stopTime(stopped, now, wording);
 
   if (back.length > 0 && !recovered) {
     return {
-      canFinish,
+      canStop,
       title: t("runs.notice.back", { guns: gunNames(back, wording), count: back.length }),
       message:
-        canFinish && time
+        canStop && time
           ? t("runs.notice.stoppedUntilResume", { time })
           : t("runs.notice.untilResume"),
       icon: "link",
       tone: "powder",
     };
   }
-  const paused = { canFinish, icon: "pause-circle", tone: "powder" } as const;
-  if (canFinish) {
+  const paused = { canStop, icon: "pause-circle", tone: "powder" } as const;
+  if (canStop) {
     return {
       ...paused,
       title: time ? t("runs.notice.stoppedAt", { time }) : t("runs.notice.stopped"),

@@ -1,6 +1,7 @@
 import { expect, it, vi } from "vitest";
 import { takeDeviceDuties } from "@/composition/device-duties";
 import { createEmitter } from "@/core/signal";
+import { storedSamples } from "@/test-support/stored-sums";
 import { createVirtualShop } from "@/test-support/virtual-shop";
 
 async function openOnDevice() {
@@ -51,7 +52,7 @@ it("never asks to run in the background for the demo", async () => {
 
 it("stores what is waiting when the app leaves the front", async () => {
   const { shop, start, setInFront } = await openOnDevice();
-  const stored = () => shop.sql.connection.prepare("SELECT count(*) FROM sample").pluck().get();
+  const stored = () => storedSamples(shop.sql);
   start();
   await shop.clock.play(2000);
   expect(stored()).toBeLessThan(4);

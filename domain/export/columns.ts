@@ -113,6 +113,8 @@ export function summariesOf(
         run_sessions_deleted: run.deleted.sessions,
       }),
       note: run.note,
+      run_mended: run.mended,
+      low_flow_s: session.lowFlowMs / 1000,
     };
     return mapCells(cells, tidy);
   };

@@ -1,35 +1,67 @@
-import type { Mark, RunRecord, SessionRecord } from "@/domain/runs/run";
-import type { Sample } from "@/domain/samples/sample";
+import type { Prices } from "@/domain/costs/prices";
+import type { HeldPiece, StreamReader } from "@/domain/ports/stream-reader";
+import type { RunRecord } from "@/domain/runs/run";
 import type { Tally } from "@/domain/samples/tally";
+import type { StreamTail } from "@/domain/stream/gun-stream";
+import type { Block, GunEvent, GunSpan } from "@/domain/stream/stream";
+import type { ClockMark } from "@/domain/stream/stream-clock";
 
-/** A session's new samples, with its totals as they stand after them. */
-export type SessionProgress = {
-  session: SessionRecord;
-  lastWallAt: number;
-  samples: readonly Sample[];
-  marks: readonly Mark[];
-};
-
-/** All that happened to one run since its last batch. */
 export type RunWrite = {
-  runId: number;
-  /** Present when more than its totals changed. */
-  changedRun: RunRecord | null;
-  sessions: readonly SessionProgress[];
+  run: RunRecord;
+  /** Nothing but its sessions' totals has changed. */
+  totalsOnly: boolean;
+  /** Each replaces the run's stored roll-up for that quarter-hour. */
   quarters: ReadonlyMap<number, Tally>;
 };
 
-/** What a session needs in order to go on after a restart. */
-export type SessionTail = { sample: Sample; wallAt: number; marks: readonly Mark[] };
+/** The pieces that overlap `remove` go, and then `add` is stored. */
+export type HeldChange = { remove: readonly GunSpan[]; add: readonly HeldPiece[] };
 
-export type StoredOpenRuns = {
-  runs: readonly RunRecord[];
-  tails: ReadonlyMap<number, SessionTail | null>;
+/** What an open run needs at Stop, beyond its record. */
+export type RunNotes = {
+  /** Stop has been tapped, and what the guns reported meanwhile is still being taken in. */
+  stoppedAt: number | null;
+  formerPrices: readonly { untilAt: number; prices: Prices }[];
+};
+
+/** Where recording had got to. */
+export type StreamHead = {
+  clock: ClockMark;
+  tails: Record<string, StreamTail>;
+  runs: Record<number, RunNotes>;
+};
+
+/** All that happened since the last write. A block that has grown replaces its former self. */
+export type RecordingWrite = {
+  blocks: readonly Block[];
+  events: readonly { serial: string; event: GunEvent }[];
+  held: readonly HeldChange[];
+  runs: readonly RunWrite[];
+  head: StreamHead | null;
+};
+
+export type MendWrite = {
+  before: readonly RunRecord[];
+  after: readonly RunWrite[];
+  held: HeldChange;
+};
+
+/** What the last launch left. */
+export type LeftOver = {
+  head: StreamHead | null;
+  openRuns: readonly RunRecord[];
+  recentlyHeld: readonly HeldPiece[];
 };
 
 export type RecordingStore = {
   nextId(kind: "run" | "session"): number;
-  /** All of it or none, in order. */
-  commit(writes: readonly RunWrite[]): Promise<void>;
-  loadOpenRuns(): Promise<StoredOpenRuns>;
+  reader: StreamReader;
+  /** All of it or none. */
+  commit(write: RecordingWrite): Promise<void>;
+  /** All of it or none. Refused unless the runs are still stored as `before`; gives them as they are now. */
+  mend(write: MendWrite): Promise<RunRecord[]>;
+  /** A run with all of its roll-ups. */
+  loadRun(runId: number): Promise<RunWrite | null>;
+  /** Drops the blocks that touch the spans and hold nothing of a session or of unassigned powder. */
+  sweep(spans: readonly GunSpan[]): Promise<void>;
 };

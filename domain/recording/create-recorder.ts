@@ -1,9 +1,13 @@
-import { cancelAll, type Signal } from "@/core/signal";
-import type { PresetBook } from "@/domain/catalogue/presets";
+import { cancelAll } from "@/core/signal";
 import { hasLink } from "@/domain/guns/gun";
-import type { StoredOpenRuns } from "@/domain/ports/recording-store";
-import type { RunArchive } from "@/domain/ports/run-archive";
-import { currentPrices, newRun, type RunSources, requestAfter } from "@/domain/recording/new-run";
+import type { LeftOver } from "@/domain/ports/recording-store";
+import {
+  currentPrices,
+  newRun,
+  type RunSources,
+  recallJob,
+  requestAfter,
+} from "@/domain/recording/new-run";
 import type {
   JoinResult,
   RackChanges,
@@ -11,20 +15,27 @@ import type {
   StartReport,
   StartRequest,
 } from "@/domain/recording/recorder";
-import { RecordingLoop, type RecordingLoopNeeds } from "@/domain/recording/recording-loop";
+import type { RecordingLoop, RecordingLoopNeeds } from "@/domain/recording/recording-loop";
 import { RunRecorder } from "@/domain/recording/run-recorder";
-import type { RunEdit } from "@/domain/runs/run";
+import { carriesOver, needWholeSamples } from "@/domain/recording/run-spans";
+import { Refusal } from "@/domain/refusal";
+import { isOpenSession, type RunEdit, type RunRecord } from "@/domain/runs/run";
 
-type RecorderNeeds = RecordingLoopNeeds &
-  RunSources & { presets: Signal<PresetBook>; jobDefaults: RunArchive["jobDefaults"] };
+export type RecorderNeeds = RecordingLoopNeeds & RunSources;
 
 const RECORDING: JoinResult = { status: "recording" };
+const WAITING: JoinResult = { status: "waiting" };
+
+const joins = (result?: JoinResult): boolean => result === RECORDING || result === WAITING;
 
 /** Opens with the runs that the last launch left open, interrupted at their last samples. */
-export function createRecorder(needs: RecorderNeeds, left: StoredOpenRuns): Recorder {
-  const { clock, fleet, presets } = needs;
-  const around = { clock, presets, gun: (id: string) => fleet.gun(id) };
-  const open = new RecordingLoop(needs);
+export function createRecorder(
+  needs: RecorderNeeds,
+  loop: RecordingLoop,
+  left: LeftOver,
+): Recorder {
+  const { clock, fleet, store } = needs;
+  const { open, time } = loop;
   const keptOut = new Set<string>();
 
   function edit(run: RunRecorder, change: RunEdit): void {
@@ -33,123 +44,141 @@ export function createRecorder(needs: RecorderNeeds, left: StoredOpenRuns): Reco
   }
 
   function followPrices(): void {
-    for (const run of open.all()) edit(run, {});
-    open.announce();
+    for (const run of open.all) run.reprice(currentPrices(needs, run.snapshot()));
+    loop.announce();
   }
 
   function admission(serial: string, own?: RunRecorder): JoinResult {
-    if (keptOut.has(serial)) return { status: "notConnected" };
     const holder = open.holding(serial);
     if (holder && holder !== own) return { status: "recordingElsewhere", run: holder.snapshot() };
-    if (open.writer.fault.get()) return { status: "storageFault" };
+    if (keptOut.has(serial)) return { status: "notConnected" };
+    if (loop.writer.fault.get()) return { status: "storageFault" };
+    const { link } = fleet.gun(serial).state.get();
+    if (link === "live") return RECORDING;
     // An interrupted session may be resumed ahead of its link, as it is just after a launch.
-    if (holder || hasLink(fleet.gun(serial).state.get().link)) return RECORDING;
-    return { status: "notConnected" };
+    return holder || hasLink(link) ? WAITING : { status: "notConnected" };
   }
 
-  async function recallJob(run: RunRecorder, job: string): Promise<void> {
-    const recalled = await needs.jobDefaults(job).catch(() => null);
-    if (!recalled || open.find(run.id) !== run) return;
-    const { weighIn } = run.snapshot();
-    const areaM2 = weighIn.areaM2 ?? recalled.areaM2;
-    const targetFilmUm = weighIn.targetFilmUm ?? recalled.targetFilmUm;
-    if (areaM2 === weighIn.areaM2 && targetFilmUm === weighIn.targetFilmUm) return;
-    edit(run, { weighIn: { ...weighIn, areaM2, targetFilmUm } });
-    open.announce();
-  }
-
-  function begin(request: StartRequest, recording: readonly string[]): RunRecorder {
-    const record = newRun(needs, request, recording, clock.now());
-    const run = new RunRecorder(around, record);
+  function begin(request: StartRequest, now: number): RunRecorder {
+    const streamAt = Math.min(now, request.fromAt ?? now);
+    const record = newRun(needs, request, { startedAt: clock.now() - (now - streamAt), streamAt });
+    const run = new RunRecorder(loop, record);
+    for (const session of request.fromAt === undefined ? run.sessions : []) {
+      session.earliestAt = Math.max(now, (session.stream.last?.at ?? 0) + 1);
+    }
     open.add(run);
-    if (record.job) void recallJob(run, record.job);
+    void recallJob(needs, record).then((recall) => {
+      if (!recall || open.find(run.id) !== run) return;
+      edit(run, recall(run.snapshot()));
+      loop.announce();
+    });
     return run;
   }
 
-  function end(runId: number, how: (run: RunRecorder) => void): Promise<void> {
-    const run = open.find(runId);
-    if (run) {
-      how(run);
-      open.remove(run);
-      open.announce();
-    }
-    return open.writer.flush();
-  }
-
   function handOver(previous: RunRecorder, changes: RackChanges): StartReport {
+    const now = time.settle();
     const request = requestAfter(previous.snapshot(), changes);
-    const carried = previous.sessions.filter((session) => session.isRecording);
-    // A gun of the last rack goes on only if it was recording; a new one starts if it can.
-    const recording = request.serials.filter(
-      (id) => previous.sessionOf(id)?.isRecording ?? admission(id) === RECORDING,
-    );
-    previous.endNow();
-    open.remove(previous);
-
-    const run = begin(request, recording);
-    for (const session of carried) {
-      if (run.sessionOf(session.gun.id)?.takeOver(session)) open.writer.noteSample();
+    const goingOn = previous.sessions.filter(isOpenSession).map((session) => session.serial);
+    loop.stop(previous, now);
+    const run = begin(request, now);
+    const guns: Record<string, JoinResult> = {};
+    for (const session of run.sessions) {
+      const { serial, stream } = session;
+      if (goingOn.includes(serial)) session.change({ state: "interrupted" });
+      const result = admission(serial, run);
+      guns[serial] = result;
+      const free = result.status !== "recordingElsewhere" && previous.sessionOf(serial);
+      const carried = free && stream.last && carriesOver(stream.last.at, now) ? stream.last : null;
+      if (carried) session.openWith(carried);
+      if (joins(result)) loop.feed(run, session, result === RECORDING || carried !== null);
     }
-    open.announce();
-
-    const guns = request.serials.map((id) => [
-      id,
-      recording.includes(id) ? RECORDING : whyLeftOut(id),
-    ]);
-    return { runId: run.id, guns: Object.fromEntries(guns) };
+    loop.announce();
+    return { runId: run.id, guns };
   }
 
-  function whyLeftOut(serial: string): JoinResult {
-    const result = admission(serial);
-    return result === RECORDING ? { status: "awaitsResume" } : result;
+  function resume(run: RunRecorder, serials?: readonly string[]): Record<string, JoinResult> {
+    const guns: Record<string, JoinResult> = {};
+    for (const session of run.sessions) {
+      const { serial } = session;
+      if (!(serials?.includes(serial) ?? session.waitsForResume)) continue;
+      guns[serial] = admission(serial, run);
+      if (!joins(guns[serial]) || session.isRecording) continue;
+      loop.feed(run, session, guns[serial] === RECORDING);
+    }
+    loop.announce();
+    return guns;
   }
 
-  for (const record of left.runs) {
-    const run = new RunRecorder(around, record, left.tails);
-    for (const session of run.sessions) session.interrupt();
+  /** Takes over a stored run, with none of its guns recording. */
+  function adopt(record: RunRecord): RunRecorder {
+    const sessions = record.sessions.map((one) => ({
+      ...one,
+      state: one.state === "notRecorded" ? one.state : ("interrupted" as const),
+      endedAt: null,
+    }));
+    const reopened = { ...record, endedAt: null, cutOff: false, sessions };
+    const run = new RunRecorder(loop, reopened, left.head?.runs[record.id]);
+    delete left.head?.runs[record.id];
     open.add(run);
+    return run;
+  }
+
+  for (const run of left.openRuns.map(adopt)) {
+    run.recovered = true;
+    if (run.notes.stoppedAt !== null) loop.stop(run, run.notes.stoppedAt);
   }
   followPrices();
   const stopFollowing = [needs.prices.watch(followPrices), needs.powders.watch(followPrices)];
 
   return {
     openRuns: open.shown,
-    fault: open.writer.fault,
+    fault: loop.writer.fault,
+    sprayingUnrecorded: loop.ledger.spraying,
+    spellOf: (serial) => loop.ledger.spellOf(serial),
+    streamNow: () => time.now(),
 
     start(request) {
       const guns = Object.fromEntries(request.serials.map((id) => [id, admission(id)]));
-      const recording = request.serials.filter((id) => guns[id] === RECORDING);
-      if (recording.length === 0) return { runId: null, guns };
-      const run = begin(request, recording);
-      open.announce();
+      if (!Object.values(guns).some(joins)) return { runId: null, guns };
+      const run = begin(request, time.settle());
+      for (const one of run.sessions) if (joins(guns[one.serial])) loop.feed(run, one, true);
+      loop.announce();
       return { runId: run.id, guns };
     },
 
     resume(runId, serials) {
-      open.interruptLost();
+      loop.interruptLost();
       const run = open.find(runId);
-      const guns: Record<string, JoinResult> = {};
-      if (!run) return guns;
-      for (const session of run.sessions) {
-        const { id } = session.gun;
-        if (!(serials?.includes(id) ?? session.waitsForResume)) continue;
-        guns[id] = admission(id, run);
-        if (guns[id] !== RECORDING || session.isRecording) continue;
-        session.resume();
-        run.changed = true;
-        run.recovered = false;
-      }
-      open.announce();
+      if (!run) return {};
+      const idle = run.sessions.filter((session) => !session.isRecording && !session.awaited);
+      const guns = resume(run, serials);
+      for (const one of idle) if (joins(guns[one.serial])) one.stream.note({ kind: "resume" });
       return guns;
     },
 
-    stop: (runId) => end(runId, (run) => run.endNow()),
+    stop(runId) {
+      const run = open.find(runId);
+      if (run) loop.stop(run, time.settle());
+      loop.announce();
+      return loop.flush();
+    },
 
-    finish: (runId) =>
-      end(runId, (run) => (run.isRecording ? run.endNow() : run.endAtLastSample())),
+    reopen: (runId) =>
+      loop
+        .whenStored(async () => {
+          const { run } = (await store.loadRun(runId)) ?? {};
+          if (!run) throw new Refusal("runDeleted");
+          if (run.endedAt === null) return;
+          await needWholeSamples(store.reader, run);
+          if (!(await loop.canReopen(run))) throw new Refusal("takenMeanwhile");
+          const reopened = adopt(run);
+          edit(reopened, {});
+          resume(reopened);
+        })
+        .then(() => loop.flush()),
 
     nextRack(runId, changes = {}) {
-      open.interruptLost();
+      loop.interruptLost();
       const previous = open.find(runId);
       return previous ? handOver(previous, changes) : { runId: null, guns: {} };
     },
@@ -157,21 +186,21 @@ export function createRecorder(needs: RecorderNeeds, left: StoredOpenRuns): Reco
     amend(runId, change) {
       const run = open.find(runId);
       if (run) edit(run, change);
-      open.announce();
+      loop.announce();
     },
-
-    flush: open.writer.flush,
-
-    runOf: (serial) => open.shown.get().find((run) => run.record.id === open.holding(serial)?.id),
 
     keepOut(serial) {
       keptOut.add(serial);
       return () => void keptOut.delete(serial);
     },
 
+    flush: () => loop.flush(),
+
+    runOf: (serial) => open.shown.get().find((run) => run.record.id === open.holding(serial)?.id),
+
     close() {
       cancelAll(stopFollowing);
-      open.close();
+      loop.close();
     },
   };
 }

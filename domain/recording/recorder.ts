@@ -1,20 +1,26 @@
 import type { Cancel, Signal } from "@/core/signal";
 import type { NamedRef } from "@/domain/catalogue/entries";
+import type { Spell } from "@/domain/held/held-ledger";
 import type { RunEdit, RunRecord } from "@/domain/runs/run";
 
 /** What the operator may say about a rack before it starts. */
 export type RackPlan = { job: string; powderId: string | null; beforeKg: number | null };
 
-export type StartRequest = Partial<RackPlan> & { serials: readonly string[]; group?: NamedRef };
+export type StartRequest = Partial<RackPlan> & {
+  serials: readonly string[];
+  group?: NamedRef;
+  /** Back-dates the Start to this stream time, such as a spell's `fromAt`. */
+  fromAt?: number;
+};
 
 /** What differs on the next rack. What is left out carries over. */
-export type RackChanges = Partial<Omit<StartRequest, "group">>;
+export type RackChanges = Partial<Omit<StartRequest, "group" | "fromAt">>;
 
 export type JoinResult =
   | { status: "recording" }
   | { status: "notConnected" }
-  /** Next rack resumes no gun by itself; this one is connected and can join. */
-  | { status: "awaitsResume" }
+  /** It is in the run and not reporting. It records if it reports within 30 s. */
+  | { status: "waiting" }
   | { status: "storageFault" }
   | { status: "recordingElsewhere"; run: RunRecord };
 
@@ -26,7 +32,7 @@ export type OpenRun = {
   record: RunRecord;
   /** The same signal for the life of the run; it changes about once a second. */
   live: Signal<{ record: RunRecord; elapsedMs: number }>;
-  /** Interrupted guns that report again, and record nothing until Resume. */
+  /** Interrupted guns that report again, and whose readings are held until Resume. */
   gunsBack: readonly string[];
   /** The app closed while it was recording, and nothing has been resumed since. */
   recovered: boolean;
@@ -39,13 +45,19 @@ export type StorageFault = { kind: "writeFailed"; message: string } | { kind: "b
 export type Recorder = {
   openRuns: Signal<readonly OpenRun[]>;
   fault: Signal<StorageFault | null>;
+  /** The guns that are spraying outside any session. It changes only as one begins or ends. */
+  sprayingUnrecorded: Signal<readonly string[]>;
+  /** The same signal for the same gun; it changes with each reading that has powder. */
+  spellOf(serial: string): Signal<Spell | null>;
+  /** The present in stream time. */
+  streamNow(): number;
   start(request: StartRequest): StartReport;
-  /** Resumes interrupted guns and lets unrecorded ones join: all of the run's, or those named. */
+  /** Resumes all of the run's guns that are not recording, or those named, with what they reported meanwhile. */
   resume(runId: number, serials?: readonly string[]): Record<string, JoinResult>;
-  /** Ends the run now. It resolves once the run is stored, and rejects if that failed. */
+  /** Ends the run now, or cuts it off at a long silence. It resolves once the run is stored. */
   stop(runId: number): Promise<void>;
-  /** Like `stop`, but ends a wholly interrupted run at its last sample. */
-  finish(runId: number): Promise<void>;
+  /** Opens a stopped run again, as if Stop had not been tapped. */
+  reopen(runId: number): Promise<void>;
   /** Stops the run and starts the next without losing a second. */
   nextRack(runId: number, changes?: RackChanges): StartReport;
   amend(runId: number, edit: RunEdit): void;

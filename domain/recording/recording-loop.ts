@@ -1,79 +1,98 @@
 import type { TimeSource } from "@/core/clock";
-import { type Cancel, cancelAll, createSignal } from "@/core/signal";
+import { createQueue } from "@/core/queue";
 import type { Fleet } from "@/domain/guns/fleet";
-import type { RecordingStore } from "@/domain/ports/recording-store";
-import type { OpenRun } from "@/domain/recording/recorder";
+import { HeldLedger } from "@/domain/held/held-ledger";
+import type {
+  LeftOver,
+  RecordingStore,
+  RecordingWrite,
+  RunWrite,
+} from "@/domain/ports/recording-store";
+import { OpenRuns } from "@/domain/recording/open-runs";
 import {
   createRecordingWriter,
   type RecordingWriter,
   type StoredChange,
 } from "@/domain/recording/recording-writer";
 import type { RunRecorder } from "@/domain/recording/run-recorder";
+import {
+  endAfter,
+  isLatestOfItsGuns,
+  lastRecordedAt,
+  type RunEnd,
+} from "@/domain/recording/run-spans";
 import type { SessionRecorder } from "@/domain/recording/session-recorder";
-import { isOpenSession } from "@/domain/runs/run";
+import { Streams, type StreamsNeeds } from "@/domain/recording/streams";
+import { planTakeIn, sessionsBehind } from "@/domain/recording/take-in";
+import { isOpenSession, type RunRecord } from "@/domain/runs/run";
+import type { GunStream } from "@/domain/stream/gun-stream";
+import type { StreamSample } from "@/domain/stream/stream";
+import { StreamClock } from "@/domain/stream/stream-clock";
 
-const BEAT_MS = 1000;
-/** A beat this late means that the app stood still, and the guns' frames may be queued behind it. */
-const STALL_MS = 5000;
-
-export type RecordingLoopNeeds = {
-  clock: TimeSource;
-  fleet: Pick<Fleet, "gun" | "setRecording">;
+export type RecordingLoopNeeds = StreamsNeeds & {
+  fleet: Pick<Fleet, "setRecording">;
   store: RecordingStore;
   onStored(change: StoredChange): void;
 };
 
-/** Feeds the open runs with readings, watches for lost guns, and tells screens and storage. */
+/** Gives each reading to its gun's session, or else holds it, and tells screens and storage. */
 export class RecordingLoop {
-  readonly shown = createSignal<readonly OpenRun[]>([]);
+  readonly clock: TimeSource;
+  readonly time: StreamClock;
+  readonly open: OpenRuns;
+  readonly ledger: HeldLedger;
   readonly writer: RecordingWriter;
   private readonly needs: RecordingLoopNeeds;
-  private readonly listening = new Map<RunRecorder, Cancel[]>();
-  private stopBeat: Cancel | null = null;
+  private readonly streams: Streams;
+  private readonly inTurn = createQueue();
+  /** By serial, the session that was last started or resumed. */
+  private readonly fed = new Map<string, { run: RunRecorder; session: SessionRecorder }>();
+  /** Stopped, and still taking in what their guns reported. */
+  private stopping: readonly RunRecorder[] = [];
+  private readonly ended: RunWrite[] = [];
 
-  constructor(needs: RecordingLoopNeeds) {
+  constructor(needs: RecordingLoopNeeds, { head, recentlyHeld }: LeftOver) {
+    const { clock } = needs;
     this.needs = needs;
-    this.writer = createRecordingWriter({
-      ...needs,
-      takeWrites: () => this.all().flatMap((run) => run.takeWrite() ?? []),
+    this.clock = clock;
+    this.time = new StreamClock(clock, head?.clock ?? null);
+    this.ledger = new HeldLedger(clock, this.time, recentlyHeld);
+    this.writer = createRecordingWriter({ ...needs, takeWrite: () => this.takeWrite() });
+    this.open = new OpenRuns({
+      clock,
+      canResume: () => !this.writer.fault.get(),
+      interruptLost: () => this.interruptLost(),
     });
-    this.writer.fault.watch((fault) => {
-      if (fault) this.interrupt((session) => session.isRecording);
-    });
+    this.streams = new Streams({ ...needs, time: this.time, onSample: this.hear.bind(this) }, head);
+    this.writer.fault.watch((fault) => (fault ? this.interrupt(() => true) : this.announce()));
   }
 
-  all(): RunRecorder[] {
-    return [...this.listening.keys()];
+  streamOf(serial: string): GunStream {
+    return this.streams.of(serial);
   }
 
-  find(runId: number): RunRecorder | undefined {
-    return this.all().find((run) => run.id === runId);
+  /** The session records now if `atOnce`, and otherwise as soon as its gun reports. */
+  feed(run: RunRecorder, session: SessionRecorder, atOnce: boolean): void {
+    const former = this.fed.get(session.serial)?.session;
+    if (former && former !== session) former.interrupt();
+    this.fed.set(session.serial, { run, session });
+    session.expect();
+    run.changed = true;
+    if (atOnce) this.follow(run, session, session.stream.last);
   }
 
-  /** The run in which this gun records or is interrupted. */
-  holding(serial: string): RunRecorder | undefined {
-    return this.all().find((run) => {
-      const session = run.sessionOf(serial);
-      return session !== undefined && isOpenSession(session);
-    });
+  stop(run: RunRecorder, stoppedAt: number): void {
+    for (const [serial, fed] of this.fed) if (fed.run === run) this.fed.delete(serial);
+    run.notes = { ...run.notes, stoppedAt };
+    run.changed = true;
+    this.open.remove(run);
+    this.stopping = [...this.stopping, run];
+    if (sessionsBehind(run).length === 0) this.end(run, null);
   }
 
-  add(run: RunRecorder): void {
-    const listen = (session: SessionRecorder): Cancel =>
-      session.gun.onReading((reading) => {
-        const fate = session.offer(reading);
-        if (fate === "kept") this.writer.noteSample();
-        if (fate === "lost") this.interrupt((other) => other === session);
-      });
-    this.listening.set(run, run.sessions.map(listen));
-    if (!this.stopBeat) this.awaitBeat();
-  }
-
-  /** Call once the run has ended. */
-  remove(run: RunRecorder): void {
-    run.publish();
-    this.writer.add(run.takeWrite());
-    this.stopListening(run);
+  async canReopen(run: RunRecord): Promise<boolean> {
+    const latest = await isLatestOfItsGuns(this.needs.store.reader, run);
+    return latest && !run.sessions.some(({ gun, span }) => span && this.open.holding(gun.id));
   }
 
   interruptLost(): void {
@@ -82,64 +101,104 @@ export class RecordingLoop {
 
   /** Shows and stores a change of state. */
   announce(): void {
-    const open = this.all().flatMap((run) => run.sessions.filter(isOpenSession));
-    this.needs.fleet.setRecording(open.map((session) => session.gun.id));
-    this.show();
+    const sessions = this.open.all.flatMap((run) => run.sessions.filter(isOpenSession));
+    this.needs.fleet.setRecording(sessions.map((session) => session.serial));
+    this.open.show();
     this.writer.flushInBackground();
+    this.flush().catch(() => undefined);
+  }
+
+  /** Runs `work` once all so far has been taken in and stored. No other such work runs meanwhile. */
+  whenStored<Result>(work: () => Promise<Result>): Promise<Result> {
+    return this.inTurn(async () => {
+      for (let run = this.nextBehind(); run; run = this.nextBehind()) await this.takeIn(run);
+      await this.writer.flush();
+      return work();
+    });
+  }
+
+  flush(): Promise<void> {
+    return this.whenStored(async () => {});
   }
 
   close(): void {
-    for (const run of this.all()) this.stopListening(run);
+    for (const run of this.open.all) this.open.remove(run);
+    this.stopping = [];
+    this.streams.close();
+    this.ledger.close();
     this.writer.close();
   }
 
-  private stopListening(run: RunRecorder): void {
-    cancelAll(this.listening.get(run) ?? []);
-    this.listening.delete(run);
-    if (this.listening.size > 0) return;
-    this.stopBeat?.();
-    this.stopBeat = null;
+  private follow(run: RunRecorder, session: SessionRecorder, held: StreamSample | null): void {
+    session.follow(!run.isCounted || session.lacks(held));
+    if (session.backlog) this.ledger.seal(session.serial);
+    run.recovered = false;
+    run.changed = true;
+  }
+
+  private hear({ gun }: GunStream, sample: StreamSample, earlier: StreamSample | null): void {
+    const { run, session } = this.fed.get(gun.id) ?? {};
+    const state = session?.state;
+    if (run && session) {
+      const silentMs = earlier ? sample.offsetMs - earlier.offsetMs : 0;
+      if (session.graceLeftMs(silentMs) <= 0) session.interrupt();
+      else if (session.awaited) this.follow(run, session, earlier);
+    }
+    if (session?.take(sample)) this.ledger.endSpell(gun.id);
+    else if (earlier) this.ledger.hold(gun.id, earlier, sample);
+    // A piece that reached across the start of what is being taken in could not be taken out whole.
+    if (session?.backlog) this.ledger.seal(gun.id);
+    this.writer.noteReading(session?.isRecording ?? false);
+    if (!run || session?.state === state) return;
+    run.changed = true;
+    this.announce();
   }
 
   private interrupt(affects: (session: SessionRecorder) => boolean): void {
-    const runs = this.all().filter((run) => run.sessions.some(affects));
-    for (const run of runs) {
-      for (const session of run.sessions.filter(affects)) session.interrupt();
-      run.changed = true;
+    let changed = false;
+    for (const { run, session } of this.fed.values()) {
+      if (!(session.isRecording || session.awaited) || !affects(session)) continue;
+      session.interrupt();
+      run.changed = changed = true;
     }
-    if (runs.length > 0) this.announce();
+    if (changed) this.announce();
   }
 
-  private gunsBack(run: RunRecorder): string[] {
-    if (this.writer.fault.get()) return [];
-    return run.sessions
-      .filter(({ waitsForResume, gun }) => waitsForResume && gun.state.get().link === "live")
-      .map((session) => session.gun.id)
-      .filter((id) => (this.holding(id) ?? run) === run);
+  private nextBehind(): RunRecorder | undefined {
+    return this.stopping[0] ?? this.open.all.find((run) => sessionsBehind(run).length > 0);
   }
 
-  private show(): void {
-    this.shown.set(
-      this.all().map((run) => {
-        run.publish();
-        const { live, recovered } = run;
-        return { record: live.get().record, live, recovered, gunsBack: this.gunsBack(run) };
-      }),
-    );
-  }
-
-  /** Comes once a second, and at the moment that a gun's grace runs out. */
-  private awaitBeat(): void {
-    const { clock } = this.needs;
-    const since = clock.elapsed();
-    const graces = this.all().flatMap((run) => run.sessions.map((one) => one.graceLeftMs()));
-    this.stopBeat = clock.after(Math.min(BEAT_MS, ...graces.filter((ms) => ms > 0)), () => {
-      this.awaitBeat();
-      if (clock.elapsed() - since < STALL_MS) this.interruptLost();
-      const backShown = this.shown.get().map((run) => run.gunsBack.join());
-      const runs = this.all();
-      if (runs.some((run, index) => this.gunsBack(run).join() !== backShown[index])) this.show();
-      else for (const run of runs) run.publish();
+  private async takeIn(run: RunRecorder): Promise<void> {
+    const read = planTakeIn(run, this.needs.store.reader);
+    this.ledger.seal();
+    await this.writer.flush();
+    const { apply, end } = await read().catch((error: unknown) => {
+      // The run goes on, or ends, with what it has. The rest stays held.
+      for (const session of sessionsBehind(run)) session.interrupt();
+      if (run.notes.stoppedAt !== null) this.end(run, null);
+      this.announce();
+      throw error;
     });
+    this.ledger.change(apply());
+    if (end) this.end(run, end);
+    else this.open.show();
+  }
+
+  /** `found` is blank if the run has taken in nothing. */
+  private end(run: RunRecorder, found: RunEnd | null): void {
+    const recordedAt = lastRecordedAt(run.snapshot());
+    const end = found ?? endAfter(recordedAt, [], run.notes.stoppedAt ?? recordedAt);
+    const unknown = run.recovered && this.time.lostTrackSince(recordedAt);
+    this.ended.push(run.end(unknown ? { at: recordedAt, cutOff: true } : end));
+    this.stopping = this.stopping.filter((other) => other !== run);
+  }
+
+  private takeWrite(): RecordingWrite {
+    const { blocks, events, tails } = this.streams.takeWrite();
+    const inMemory = [...this.stopping, ...this.open.all];
+    const runs = [...this.ended.splice(0), ...inMemory.flatMap((run) => run.takeWrite() ?? [])];
+    const notes = Object.fromEntries(inMemory.map((run) => [run.id, run.notes]));
+    const head = { clock: this.time.mark(), tails, runs: notes };
+    return { blocks, events, held: this.ledger.takeChanges(), runs, head };
   }
 }

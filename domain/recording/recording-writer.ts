@@ -1,9 +1,8 @@
 import type { TimeSource } from "@/core/clock";
 import { causeOf } from "@/core/errors";
-import { sumOf } from "@/core/numbers";
 import { createQueue } from "@/core/queue";
 import { type Cancel, createSignal, type Signal } from "@/core/signal";
-import type { RecordingStore, RunWrite } from "@/domain/ports/recording-store";
+import type { RecordingStore, RecordingWrite, RunWrite } from "@/domain/ports/recording-store";
 import type { StorageFault } from "@/domain/recording/recorder";
 
 /** With the second between two samples and the write itself, this stays within 5 s. */
@@ -16,10 +15,8 @@ export type StoredChange = "samples" | "runs";
 
 export type RecordingWriter = {
   fault: Signal<StorageFault | null>;
-  /** One more sample waits in a run. */
-  noteSample(): void;
-  /** Keeps the last batch of a run that is no longer open. */
-  add(write: RunWrite | null): void;
+  /** One more reading waits; only those of sessions can fill the backlog. */
+  noteReading(recorded: boolean): void;
   flush(): Promise<void>;
   /** A failure shows in `fault`. */
   flushInBackground(): void;
@@ -28,44 +25,66 @@ export type RecordingWriter = {
 
 type Needs = {
   clock: TimeSource;
-  store: RecordingStore;
-  takeWrites(): RunWrite[];
+  store: Pick<RecordingStore, "commit">;
+  takeWrite(): RecordingWrite;
   onStored(change: StoredChange): void;
 };
 
-const samplesIn = (write: RunWrite): number =>
-  sumOf(write.sessions, (session) => session.samples.length);
+const lastOfEach = <Item>(items: readonly Item[], keyOf: (item: Item) => string): Item[] => [
+  ...new Map(items.map((item) => [keyOf(item), item])).values(),
+];
 
-/** Writes all guns' samples together, one transaction at a time, and drops nothing on failure. */
-export function createRecordingWriter({
-  clock,
-  store,
-  takeWrites,
-  onStored,
-}: Needs): RecordingWriter {
+/** Two writes as one, which holds each block and each run once. */
+export function mergeWrites(first: RecordingWrite, later: RecordingWrite): RecordingWrite {
+  const runs = new Map<number, RunWrite>();
+  for (const { run, totalsOnly, quarters } of [...first.runs, ...later.runs]) {
+    const before = runs.get(run.id);
+    runs.set(run.id, {
+      run,
+      totalsOnly: totalsOnly && (before?.totalsOnly ?? true),
+      quarters: new Map([...(before?.quarters ?? []), ...quarters]),
+    });
+  }
+  return {
+    blocks: lastOfEach([...first.blocks, ...later.blocks], (one) => `${one.fromAt} ${one.serial}`),
+    events: [...first.events, ...later.events],
+    held: [...first.held, ...later.held],
+    runs: [...runs.values()],
+    head: later.head,
+  };
+}
+
+const isEmpty = ({ blocks, events, held, runs }: RecordingWrite): boolean =>
+  blocks.length + events.length + held.length + runs.length === 0;
+
+/** Writes all guns' readings together, one transaction at a time, and drops nothing on failure. */
+export function createRecordingWriter(needs: Needs): RecordingWriter {
+  const { clock, store, takeWrite, onStored } = needs;
   const fault = createSignal<StorageFault | null>(null);
   const inTurn = createQueue();
-  const waiting: RunWrite[] = [];
+  let failed: RecordingWrite | null = null;
   let unwrittenSamples = 0;
   let cancelTimer: Cancel | null = null;
   let closed = false;
 
   async function writeWaiting(): Promise<void> {
     if (closed) return;
-    waiting.push(...takeWrites());
-    const writes = [...waiting];
-    if (writes.length === 0) return;
+    const write = failed ? mergeWrites(failed, takeWrite()) : takeWrite();
+    if (isEmpty(write)) return;
+    const samples = unwrittenSamples;
     try {
-      await store.commit(writes);
+      await store.commit(write);
     } catch (error) {
+      failed = write;
       fault.set({ kind: "writeFailed", message: causeOf(error) });
       flushAfter(RETRY_AFTER_MS);
       throw error;
     }
-    waiting.splice(0, writes.length);
-    unwrittenSamples -= sumOf(writes, samplesIn);
+    failed = null;
+    unwrittenSamples -= samples;
     if (unwrittenSamples < BACKLOG_MAX_SAMPLES / 2) fault.set(null);
-    onStored(writes.some((write) => write.changedRun) ? "runs" : "samples");
+    if (write.runs.some((run) => !run.totalsOnly)) onStored("runs");
+    else if (write.runs.length + write.held.length > 0) onStored("samples");
   }
 
   function flush(): Promise<void> {
@@ -82,13 +101,10 @@ export function createRecordingWriter({
 
   return {
     fault,
-    noteSample() {
-      unwrittenSamples += 1;
+    noteReading(recorded) {
       flushAfter(WRITE_AFTER_MS);
+      if (recorded) unwrittenSamples += 1;
       if (unwrittenSamples >= BACKLOG_MAX_SAMPLES && !fault.get()) fault.set({ kind: "backlog" });
-    },
-    add(write) {
-      if (write) waiting.push(write);
     },
     flush,
     flushInBackground,

@@ -1,55 +1,51 @@
-import type { TimeSource } from "@/core/clock";
-import { createSignal, type Signal, type WritableSignal } from "@/core/signal";
-import type { PresetBook } from "@/domain/catalogue/presets";
-import type { Gun } from "@/domain/guns/gun";
-import type { RunWrite, StoredOpenRuns } from "@/domain/ports/recording-store";
-import { type SessionHost, SessionRecorder } from "@/domain/recording/session-recorder";
+import { createSignal, type WritableSignal } from "@/core/signal";
+import type { Prices } from "@/domain/costs/prices";
+import type { RunNotes, RunWrite } from "@/domain/ports/recording-store";
+import { endRun, type RunEnd } from "@/domain/recording/run-spans";
+import { quartersOf } from "@/domain/recording/session-fold";
+import { type Clocks, SessionRecorder } from "@/domain/recording/session-recorder";
 import { lastInstantOf, runUsage } from "@/domain/runs/figures";
 import { editRun, type RunEdit, type RunRecord } from "@/domain/runs/run";
+import { quarterOf } from "@/domain/samples/tally";
+import type { GunStream } from "@/domain/stream/gun-stream";
 
-type RunSurroundings = {
-  clock: TimeSource;
-  presets: Signal<PresetBook>;
-  gun(id: string): Gun;
-};
+type RunSurroundings = Clocks & { streamOf(serial: string): GunStream };
 
-/** An open run in memory, with all that has not been handed to storage yet. */
+const NO_NOTES: RunNotes = { stoppedAt: null, formerPrices: [] };
+
+/** A run in memory, from Start until it has been stored as ended. */
 export class RunRecorder {
   readonly id: number;
   readonly sessions: readonly SessionRecorder[];
   readonly live: WritableSignal<{ record: RunRecord; elapsedMs: number }>;
-  /** More than its totals changed since the last batch. */
+  notes: RunNotes;
+  /** More than its totals changed since the last write. */
   changed = true;
-  recovered: boolean;
+  recovered = false;
+  private readonly clocks: Clocks;
   private record: RunRecord;
-  /** As of the last batch. The run's row holds it too, for the charts. */
-  private incomplete = false;
-  private readonly host: SessionHost;
+  /** As of the last write. The run's row holds `incomplete` too, for the charts. */
+  private written: { sessions: RunRecord["sessions"]; incomplete: boolean };
 
-  constructor(around: RunSurroundings, record: RunRecord, tails?: StoredOpenRuns["tails"]) {
-    const { clock, presets } = around;
-    const openedElapsed = clock.elapsed();
+  constructor(around: RunSurroundings, record: RunRecord, notes = NO_NOTES) {
     this.id = record.id;
+    this.clocks = around;
     this.record = record;
-    this.recovered = tails !== undefined;
-    this.host = {
-      clock,
-      presets,
-      quarters: new Map(),
-      instant: () => openedAt + clock.elapsed() - openedElapsed,
-    };
+    this.notes = notes;
+    this.written = { sessions: record.sessions, incomplete: false };
     this.sessions = record.sessions.map(
-      (one) => new SessionRecorder(this.host, around.gun(one.gun.id), one, tails?.get(one.id)),
+      (one) => new SessionRecorder(around, around.streamOf(one.gun.id), one, record),
     );
-    // A recovered run's timeline goes on from its samples, and from the wall clock if it has none.
-    const openedAt = this.recovered
-      ? (this.sessionsInstant() ?? Math.max(record.startedAt, clock.now()))
-      : record.startedAt;
-    this.live = createSignal({ record, elapsedMs: openedAt - record.startedAt });
+    this.live = createSignal({ record, elapsedMs: 0 });
   }
 
   get isRecording(): boolean {
     return this.sessions.some((session) => session.isRecording);
+  }
+
+  /** Its sessions are counted in memory, and not only known by their stored totals. */
+  get isCounted(): boolean {
+    return this.sessions.every((session) => session.fold);
   }
 
   snapshot(): RunRecord {
@@ -58,52 +54,61 @@ export class RunRecorder {
 
   publish(): void {
     const record = this.snapshot();
-    const until = this.isRecording ? this.host.instant() : lastInstantOf(record);
-    this.live.set({ record, elapsedMs: until - record.startedAt });
+    const elapsedMs = this.isRecording
+      ? this.clocks.time.now() - record.streamAt
+      : lastInstantOf(record) - record.startedAt;
+    this.live.set({ record, elapsedMs });
   }
 
   sessionOf(serial: string): SessionRecorder | undefined {
-    return this.sessions.find((session) => session.gun.id === serial);
+    return this.sessions.find((session) => session.serial === serial);
   }
 
   edit(edit: RunEdit): void {
+    const before = this.record;
     this.record = editRun(this.snapshot(), edit);
-    for (const session of this.record.sessions) this.sessionOf(session.gun.id)?.declare(session);
+    for (const { gun, coated, didNotSpray } of this.record.sessions) {
+      this.sessionOf(gun.id)?.change({ coated, didNotSpray });
+    }
+    // The former prices were those of another powder.
+    if (this.record.powder?.id !== before.powder?.id) {
+      this.notes = { ...this.notes, formerPrices: [] };
+    }
     this.changed = true;
   }
 
-  /** Each session ends on its own timeline, so a gun's drifting tick makes no missing time. */
-  endNow(): void {
-    const endedAt = Math.max(this.record.startedAt, this.sessionsInstant() ?? this.host.instant());
-    this.end(endedAt, (session) => session.instant() ?? endedAt);
-  }
-
-  endAtLastSample(): void {
-    const endedAt = lastInstantOf(this.snapshot());
-    this.end(endedAt, () => endedAt);
+  /** Follows Settings, and remembers the prices so far in case the run is cut off before now. */
+  reprice(prices: Prices): void {
+    if (JSON.stringify(prices) === JSON.stringify(this.record.prices)) return;
+    const former = { untilAt: this.clocks.time.now(), prices: this.record.prices };
+    this.notes = { ...this.notes, formerPrices: [...this.notes.formerPrices, former] };
+    this.edit({ prices });
   }
 
   takeWrite(): RunWrite | null {
-    const sessions = this.sessions.flatMap((session) => session.takeProgress() ?? []);
-    if (sessions.length === 0 && !this.changed) return null;
-    const { quarters } = this.host;
-    const record = this.snapshot();
-    const { incomplete } = runUsage(record);
-    const changedRun = this.changed || incomplete !== this.incomplete ? record : null;
-    this.incomplete = incomplete;
-    this.host.quarters = new Map();
+    const run = this.snapshot();
+    const { sessions: before } = this.written;
+    const grown = before.filter((one, index) => one.samples !== run.sessions[index]?.samples);
+    if (grown.length === 0 && !this.changed) return null;
+    const since = Math.min(...grown.map((one) => quarterOf(one.lastSampleAt ?? 0)));
+    const { incomplete } = runUsage(run);
+    const totalsOnly = !this.changed && incomplete === this.written.incomplete;
+    this.written = { sessions: run.sessions, incomplete };
     this.changed = false;
-    return { runId: this.id, changedRun, sessions, quarters };
+    return { run, totalsOnly, quarters: this.quartersSince(since) };
   }
 
-  private end(endedAt: number, endOf: (session: SessionRecorder) => number): void {
-    for (const session of this.sessions) session.end(endOf(session));
-    this.record = { ...this.record, endedAt };
-    this.changed = true;
+  /** Its last write. */
+  end(end: RunEnd): RunWrite {
+    const then = end.cutOff ? this.notes.formerPrices.find((one) => one.untilAt > end.at) : null;
+    const sessions = this.sessions.map((session) => session.settled());
+    const run = endRun({ ...this.record, prices: (then ?? this.record).prices, sessions }, end);
+    this.live.set({ record: run, elapsedMs: lastInstantOf(run) - run.startedAt });
+    return { run, totalsOnly: false, quarters: this.quartersSince(-Infinity) };
   }
 
-  private sessionsInstant(): number | null {
-    const instants = this.sessions.flatMap((session) => session.instant() ?? []);
-    return instants.length === 0 ? null : Math.max(...instants);
+  private quartersSince(quarter: number): RunWrite["quarters"] {
+    const folds = this.sessions.flatMap((session) => session.fold ?? []);
+    return quartersOf(this.isCounted ? folds : [], quarter);
   }
 }

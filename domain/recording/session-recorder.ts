@@ -1,48 +1,41 @@
 import type { TimeSource } from "@/core/clock";
-import type { Signal } from "@/core/signal";
-import type { PresetBook } from "@/domain/catalogue/presets";
-import type { Gun, Reading } from "@/domain/guns/gun";
-import type { SessionProgress, SessionTail } from "@/domain/ports/recording-store";
-import { Cadence } from "@/domain/recording/cadence";
-import { RecipeTrail } from "@/domain/recording/recipe-trail";
-import type { Mark, SessionRecord, SessionState } from "@/domain/runs/run";
-import { type Sample, toSample } from "@/domain/samples/sample";
-import {
-  countInterval,
-  countIntoQuarter,
-  INTERVAL_CAP_MS,
-  type Tally,
-} from "@/domain/samples/tally";
+import { type RunStart, SessionFold } from "@/domain/recording/session-fold";
+import type { SessionRecord, SessionState } from "@/domain/runs/run";
+import type { GunStream } from "@/domain/stream/gun-stream";
+import type { StreamSample } from "@/domain/stream/stream";
+import type { StreamClock } from "@/domain/stream/stream-clock";
 
-/** What a session needs from its run. */
-export type SessionHost = {
-  clock: TimeSource;
-  presets: Signal<PresetBook>;
-  /** The present on the run's own timeline, which a change of the wall clock does not move. */
-  instant(): number;
-  /** The run's roll-ups that are not stored yet. */
-  quarters: Map<number, Tally>;
-};
+/** A gun lost for longer than this interrupts its session. */
+const LOST_AFTER_MS = 30_000;
 
-/** One gun's recording while its run is open: readings in, samples, marks and totals out. */
+export type Clocks = { clock: TimeSource; time: StreamClock };
+
+/** One gun's session while its run is open: whether it follows the stream, and how far it has got. */
 export class SessionRecorder {
-  readonly gun: Gun;
-  private readonly host: SessionHost;
-  private readonly record: SessionRecord;
-  private readonly trail: RecipeTrail;
-  private cadence: Cadence;
-  private last: Sample | null;
-  private resumed = false;
-  private newSamples: Sample[] = [];
-  private newMarks: Mark[] = [];
+  readonly stream: GunStream;
+  /** Blank for a session read from storage, until its samples have been counted again. */
+  fold: SessionFold | null;
+  /** Its first sample is at this stream time or later. */
+  earliestAt: number;
+  /** Live readings, which wait here while the held ones before them are taken in. */
+  backlog: StreamSample[] | null = null;
+  /** It records as soon as its gun reports. */
+  awaited = false;
+  private readonly clocks: Clocks;
+  private record: SessionRecord;
+  /** When it was last started or resumed, by the steady clock. */
+  private expectedSince = 0;
 
-  constructor(host: SessionHost, gun: Gun, record: SessionRecord, tail?: SessionTail | null) {
-    this.host = host;
-    this.gun = gun;
-    this.record = { ...record, tally: { ...record.tally } };
-    this.trail = new RecipeTrail(gun.id, tail?.marks ?? []);
-    this.cadence = new Cadence(host.clock, tail?.wallAt);
-    this.last = tail?.sample ?? null;
+  constructor(clocks: Clocks, stream: GunStream, record: SessionRecord, start: RunStart) {
+    this.clocks = clocks;
+    this.stream = stream;
+    this.record = record;
+    this.fold = record.span ? null : new SessionFold(start);
+    this.earliestAt = record.span?.fromAt ?? start.streamAt;
+  }
+
+  get serial(): string {
+    return this.record.gun.id;
   }
 
   get state(): SessionState {
@@ -58,91 +51,67 @@ export class SessionRecorder {
     return !this.isRecording && !this.record.didNotSpray;
   }
 
+  /** Whether its gun, up to this reading, has reported more than the session has counted. */
+  lacks(reading: StreamSample | null): boolean {
+    if (!this.fold) return true;
+    const { last } = this.fold;
+    return reading !== null && (last ? reading.at > last.at : reading.at >= this.earliestAt);
+  }
+
   snapshot(): SessionRecord {
-    return { ...this.record, tally: { ...this.record.tally } };
+    return { ...this.record, ...this.fold?.totals() };
   }
 
-  /** The present on this session's timeline; blank before its first sample. */
-  instant(): number | null {
-    const { lastSampleAt } = this.record;
-    return lastSampleAt === null ? null : lastSampleAt + this.cadence.sinceLastSampleMs();
+  settled(): SessionRecord {
+    return { ...this.record, ...this.fold?.settled() };
   }
 
-  offer(reading: Reading): "kept" | "skip" | "lost" {
-    if (!this.isRecording) return "skip";
-    const gapMs = this.cadence.admit(reading);
-    if (typeof gapMs === "string") return gapMs;
-    const offsetMs = this.last
-      ? this.last.offsetMs + gapMs
-      : Math.max(0, this.host.instant() - this.record.startedAt);
-    this.keep(toSample(offsetMs, reading));
-    return "kept";
+  change(fields: Partial<Pick<SessionRecord, "state" | "coated" | "didNotSpray">>): void {
+    this.record = { ...this.record, ...fields };
   }
 
-  /** Opens with the previous rack's last sample if that is fresh, so that no second is lost. */
-  takeOver(previous: SessionRecorder): boolean {
-    const ageMs = previous.cadence.sinceLastSampleMs();
-    if (!previous.last || ageMs >= INTERVAL_CAP_MS) return false;
-    this.cadence = previous.cadence;
-    this.record.startedAt -= ageMs;
-    this.keep({ ...previous.last, offsetMs: 0 });
-    return true;
+  /** Begins with the previous rack's last sample, so that no second is lost between them. */
+  openWith(sample: StreamSample): void {
+    this.earliestAt = sample.at;
+    this.fold?.add(sample);
+    this.change({ state: "interrupted" });
   }
 
-  graceLeftMs(): number {
-    return this.isRecording ? this.cadence.graceLeftMs() : Infinity;
+  /** Gives the gun its full time again before it counts as lost. */
+  expect(): void {
+    this.expectedSince = this.clocks.clock.elapsed();
+    this.awaited = !this.isRecording;
+    this.change({ didNotSpray: false });
+  }
+
+  /** Records from here on. With `behind`, what was held until now must be taken in first. */
+  follow(behind: boolean): void {
+    this.awaited = false;
+    this.change({ state: "recording" });
+    if (behind) this.backlog ??= [];
+  }
+
+  /** True if it counted the interval that this reading ends. */
+  take(sample: StreamSample): boolean {
+    if (this.backlog) this.backlog.push(sample);
+    else if (this.isRecording && this.fold && sample.at >= this.earliestAt) {
+      const counted = this.fold.last !== null;
+      this.fold.add(sample);
+      return counted;
+    }
+    return false;
+  }
+
+  /** How much more silence makes the gun lost. */
+  graceLeftMs(silentMs = this.clocks.time.now() - this.stream.heardAt): number {
+    if (!this.isRecording && !this.awaited) return Infinity;
+    const expectedMs = this.clocks.clock.elapsed() - this.expectedSince;
+    return LOST_AFTER_MS + 1 - (this.awaited ? expectedMs : Math.min(expectedMs, silentMs));
   }
 
   interrupt(): void {
-    if (this.isRecording) this.record.state = "interrupted";
-  }
-
-  resume(): void {
-    this.record.state = "recording";
-    this.record.didNotSpray = false;
-    this.resumed = true;
-    this.cadence.expectFromNow();
-  }
-
-  declare({ coated, didNotSpray }: Pick<SessionRecord, "coated" | "didNotSpray">): void {
-    Object.assign(this.record, { coated, didNotSpray });
-  }
-
-  end(endedAt: number): void {
-    this.record.state = this.last ? "completed" : "notRecorded";
-    this.record.endedAt = endedAt;
-    this.record.recipe = this.trail.dominantRecipe(this.record.tally.powder);
-  }
-
-  /** Hands over what is new since the last call. */
-  takeProgress(): SessionProgress | null {
-    const { newSamples: samples, newMarks: marks } = this;
-    if (samples.length === 0) return null;
-    this.newSamples = [];
-    this.newMarks = [];
-    return { session: this.snapshot(), lastWallAt: this.cadence.lastWallAt, samples, marks };
-  }
-
-  private keep(sample: Sample): void {
-    const { record, last, host } = this;
-    const { offsetMs } = sample;
-    if (last) {
-      countInterval(record.tally, last, offsetMs);
-      countIntoQuarter(host.quarters, record.startedAt, last, offsetMs);
-      if (offsetMs - last.offsetMs > INTERVAL_CAP_MS) {
-        this.newMarks.push({ kind: "dropout", offsetMs: last.offsetMs, untilMs: offsetMs });
-      }
-      if (this.resumed) this.newMarks.push({ kind: "resume", offsetMs });
-    }
-    const { setpoints } = this.gun.state.get();
-    const change = this.trail.observe(setpoints, host.presets.get(), offsetMs, record.tally.powder);
-    if (change) this.newMarks.push(change);
-
-    record.lastSampleAt = record.startedAt + offsetMs;
-    record.firstSampleAt ??= record.lastSampleAt;
-    record.samples += 1;
-    this.newSamples.push(sample);
-    this.last = sample;
-    this.resumed = false;
+    if (this.isRecording) this.change({ state: "interrupted" });
+    this.awaited = false;
+    this.backlog = null;
   }
 }

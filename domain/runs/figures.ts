@@ -70,7 +70,9 @@ export function sessionUsage(run: RunRecord, session: SessionRecord): UsageFigur
   const endsAt = session.endedAt ?? lastInstantOf(run);
   const spanMs = Math.max(0, endsAt - session.startedAt);
   const missingMs = missingMsOf(run, session, endsAt);
-  const incomplete = isUnaccountedFor(session) || missingMs > spanMs * TOLERATED_MISSING_SHARE;
+  const unmeasured = session.unknownGap || (run.cutOff && !session.didNotSpray);
+  const incomplete =
+    unmeasured || isUnaccountedFor(session) || missingMs > spanMs * TOLERATED_MISSING_SHARE;
   return figuresOf(run, session.tally, { spanMs, missingMs, incomplete }, session.tally.countedMs);
 }
 

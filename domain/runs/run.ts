@@ -22,6 +22,14 @@ export type SessionRecord = {
   lastSampleAt: number | null;
   samples: number;
   tally: Tally;
+  /** Its first and last sample in its gun's stream, and the stream's offset at `startedAt`. */
+  span: { fromAt: number; toAt: number; zeroMs: number } | null;
+  /** Counted time in which its flow was flagged low. */
+  lowFlowMs: number;
+  /** It has a gap that nothing could measure. */
+  unknownGap: boolean;
+  /** Those held for 90 % of its powder, if any were; settled at Stop. */
+  setpoints: Setpoints | null;
   /** The recipe or booth setup held for 90 % of its powder; settled at Stop. */
   recipe: NamedRef | "mixed" | null;
   /** It shares in the rack's weight. */
@@ -37,8 +45,14 @@ export type RunRecord = {
   job: string;
   powder: NamedRef | null;
   startedAt: number;
+  /** `startedAt` in stream time, which gives the order of recording whatever the clock said. */
+  streamAt: number;
   /** Blank while the run is open. */
   endedAt: number | null;
+  /** It ends where its guns fell silent, long before Stop; they may have sprayed on. */
+  cutOff: boolean;
+  /** Its span was changed after Stop. */
+  mended: boolean;
   /** They follow Settings while the run is open, and freeze at Stop. */
   prices: Prices;
   weighIn: WeighIn;
@@ -57,7 +71,7 @@ export type RunEdit = Partial<Pick<RunRecord, "job" | "powder" | "prices" | "wei
 
 /** A moment on a session's timeline. */
 export type Mark = { offsetMs: number } & (
-  | { kind: "setpoints"; setpoints: Setpoints; recipe: NamedRef | null; powderSoFar: number }
+  | { kind: "setpoints"; setpoints: Setpoints; recipe: NamedRef | null }
   /** No sample came from `offsetMs` until `untilMs`, which is longer than an interval counts. */
   | { kind: "dropout"; untilMs: number }
   | { kind: "resume" }

@@ -1,12 +1,12 @@
 import type { NamedRef } from "@/domain/catalogue/entries";
 import { sameSetpoints } from "@/domain/catalogue/presets";
 import type { Setpoints } from "@/domain/guns/gun";
-import type { Mark } from "@/domain/runs/run";
 
 const DOMINANT_TENTHS = 9;
 
 /** The recipe or booth setup is only a label: naming setpoints changes none. */
-type Settings = { setpoints: Setpoints; recipe: NamedRef | null };
+export type Settings = { setpoints: Setpoints; recipe: NamedRef | null };
+export type SettingsChange = Settings & { powderSoFar: number };
 type Stretch = Settings & { powder: number };
 
 const powderOf = (stretches: readonly Stretch[]): number =>
@@ -22,16 +22,14 @@ function labelOf(stretches: readonly Stretch[]): NamedRef | null {
 
 /** The setpoints that a session held for 90 % of its powder; blank when the gun never told any. */
 export function settingsHeld(
-  marks: readonly Mark[],
+  changes: readonly SettingsChange[],
   totalPowder: number,
 ): Settings | "mixed" | null {
-  const stretches = marks
-    .filter((mark) => mark.kind === "setpoints")
-    .map(({ setpoints, recipe, powderSoFar }, index, changes) => ({
-      setpoints,
-      recipe,
-      powder: (changes[index + 1]?.powderSoFar ?? totalPowder) - powderSoFar,
-    }));
+  const stretches = changes.map(({ setpoints, recipe, powderSoFar }, index) => ({
+    setpoints,
+    recipe,
+    powder: (changes[index + 1]?.powderSoFar ?? totalPowder) - powderSoFar,
+  }));
   for (const { setpoints } of stretches) {
     const alike = stretches.filter((other) => sameSetpoints(other.setpoints, setpoints));
     if (powderOf(alike) * 10 >= totalPowder * DOMINANT_TENTHS) {
@@ -40,3 +38,9 @@ export function settingsHeld(
   }
   return stretches.length === 0 ? null : "mixed";
 }
+
+/** Editing or deleting a recipe changes no gun, so it is still on what it was recorded with. */
+export const isChange = (before: Settings | undefined, { setpoints, recipe }: Settings): boolean =>
+  !before ||
+  !sameSetpoints(before.setpoints, setpoints) ||
+  (recipe !== null && recipe.id !== before.recipe?.id);

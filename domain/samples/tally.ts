@@ -24,27 +24,19 @@ export const emptyTally = (): Tally => ({
   sprayingMs: 0,
 });
 
+export const quarterOf = (instant: number): number => Math.floor(instant / QUARTER_MS);
+
+export const countedMsOf = (earlier: Sample, laterOffsetMs: number): number =>
+  Math.min(laterOffsetMs - earlier.offsetMs, INTERVAL_CAP_MS);
+
 /** The one integrator: an interval counts the earlier sample's rates. */
 export function countInterval(tally: Tally, earlier: Sample, laterOffsetMs: number): void {
-  const ms = Math.min(laterOffsetMs - earlier.offsetMs, INTERVAL_CAP_MS);
+  const ms = countedMsOf(earlier, laterOffsetMs);
   tally.powder += earlier.powder * ms;
   tally.air += earlier.air * ms;
   tally.energy += earlier.power * ms;
   tally.countedMs += ms;
   if (earlier.powder > 0) tally.sprayingMs += ms;
-}
-
-/** An interval belongs to the quarter-hour of its earlier sample. */
-export function countIntoQuarter(
-  quarters: Map<number, Tally>,
-  sessionStartedAt: number,
-  earlier: Sample,
-  laterOffsetMs: number,
-): void {
-  const quarter = Math.floor((sessionStartedAt + earlier.offsetMs) / QUARTER_MS);
-  const tally = quarters.get(quarter) ?? emptyTally();
-  quarters.set(quarter, tally);
-  countInterval(tally, earlier, laterOffsetMs);
 }
 
 export function sumTallies(tallies: Iterable<Tally>): Tally {

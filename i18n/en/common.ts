@@ -9,9 +9,13 @@ export const common = {
   saveFailed: "Not saved: {{cause}}",
   deleteFailed: "Not deleted: {{cause}}",
   refused: {
-    openSession: "A session is still open. Stop or finish it first.",
+    openSession: "A session is still open. Stop it first.",
     favouritesFull: "You can have {{max}} favourites. Remove one first.",
     runDeleted: "This recording has been deleted.",
+    samplesGone: "Its samples are no longer stored, so it cannot be counted again.",
+    takenMeanwhile: "These guns have been in another run in between.",
+    changedMeanwhile: "It has been changed since. Look at it again.",
+    nothingToMend: "There is nothing to change there.",
     hiddenRecords: "This would also delete your real records. Switch the demo off first.",
   },
 } as const;

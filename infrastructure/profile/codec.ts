@@ -50,7 +50,7 @@ const COMMAND = { type: 0x11, length: 12, sequence: 1, mask: 3, block: 4 };
 const BLOCK = { kV: 0, mA: 2, powderFlowPct: 4, airFlowM3h: 6 };
 /** How many counts on the wire make one unit. */
 const PER = { kV: 10, mA: 1000, powderGs: 100, airM3h: 100, powerW: 10 };
-const HIGHEST_READING: Measures = { kV: 120, mA: 0.5, powderGs: 100, airM3h: 200, powerW: 5000 };
+const HIGHEST_READING: Measures = { kV: 120, mA: 0.5, powderGs: 25, airM3h: 200, powerW: 5000 };
 const TAKEN = 0x00;
 const REFUSED = 0x01;
 const COMPANY_ID = 0xffff;

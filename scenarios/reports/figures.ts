@@ -23,7 +23,7 @@ export const sessionFigures = forEachSession((run, session) => {
 });
 
 export const runFigures = forEachRun((run) => {
-  const { powderKg, costs } = runUsage(run);
+  const { powderKg, costs, spanMs, incomplete } = runUsage(run);
   const { depositedKg, efficiencyPct, utilisationPct, lostKg, costPerPart, costPerM2, filmUm } =
     runEfficiency(run);
   return {
@@ -36,5 +36,7 @@ export const runFigures = forEachRun((run) => {
     costPerPart,
     costPerM2,
     filmUm,
+    durationS: spanMs / 1000,
+    incomplete,
   };
 });

@@ -1,11 +1,12 @@
 import { z } from "zod";
-import { serialsOf } from "@/scenarios/played";
-import { names, runStep, step } from "@/scenarios/steps/step";
+import { inStream, serialsOf } from "@/scenarios/played";
+import { names, runStep, second, step } from "@/scenarios/steps/step";
 
 export const RECORDING_STEPS = [
-  step("start", { run: z.string(), guns: names }, ({ run, guns }, played) => {
-    const { runId } = played.shop.workspace.recorder.start({ serials: serialsOf(played, guns) });
-    played.runIds.set(run, runId);
+  step("start", { run: z.string(), guns: names, from: second.optional() }, (given, played) => {
+    const fromAt = given.from === undefined ? undefined : inStream(played, given.from);
+    const serials = serialsOf(played, given.guns);
+    played.runIds.set(given.run, played.shop.workspace.recorder.start({ serials, fromAt }).runId);
   }),
   runStep("stop", {}, (runId, _, { shop }) => shop.workspace.recorder.stop(runId)),
   runStep("resume", {}, (runId, _, { shop }) => shop.workspace.recorder.resume(runId)),

@@ -38,7 +38,7 @@ type Props = {
   style?: StyleProp<ViewStyle>;
 };
 
-/** One open run: its figures, the way back to it, and Resume or Finish when it waits for them. */
+/** One open run: its figures, the way back to it, and Resume or Stop when it waits for them. */
 export function OpenRunCard({ run, onLeave, onPress, textScale = 1, style }: Props): ReactNode {
   const wording = useWording();
   const { t } = wording;
@@ -64,9 +64,9 @@ export function OpenRunCard({ run, onLeave, onPress, textScale = 1, style }: Pro
     else navigation.navigate("LiveControl", { serial: home.serial });
   }
 
-  function finish(): void {
+  function stop(): void {
     onLeave?.();
-    controls.finish(record.id);
+    controls.stop(record.id);
   }
 
   return (
@@ -106,8 +106,8 @@ export function OpenRunCard({ run, onLeave, onPress, textScale = 1, style }: Pro
       </Touch>
       {notice && (
         <Row gap="s" style={styles.actions}>
-          {notice.canFinish && (
-            <ActionButton grow variant="outline" label={t("runs.finish")} onPress={finish} />
+          {notice.canStop && (
+            <ActionButton grow variant="outline" label={t("runs.stopShort")} onPress={stop} />
           )}
           <ActionButton grow label={t("runs.resume")} onPress={() => controls.resume(record.id)} />
         </Row>

@@ -30,15 +30,15 @@ export function InterruptionNotice({ run }: { run: OpenRun }): ReactNode {
   const fault = useSignal(useWorkspace().recorder.fault);
   const view = interruptionView(run, useServices().clock.now(), wording);
   if (!view || fault) return null;
-  const { canFinish, ...notice } = view;
+  const { canStop, ...notice } = view;
   const { id } = run.record;
-  const finish = { label: wording.t("runs.finish"), onPress: () => controls.finish(id) };
+  const stop = { label: wording.t("runs.stopShort"), onPress: () => controls.stop(id) };
   const resume: ActionButtonProps = {
     label: wording.t("runs.resume"),
     variant: "primary",
     onPress: () => controls.resume(id),
   };
-  const actions = (canFinish ? [finish, resume] : [resume]).map((action) => ({
+  const actions = (canStop ? [stop, resume] : [resume]).map((action) => ({
     ...action,
     compact: false,
   }));

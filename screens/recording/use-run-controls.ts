@@ -11,9 +11,8 @@ import { useAppNavigation } from "@/screens/routes";
 type RunControls = {
   start(request: StartRequest, rack?: NextRack): StartReport;
   resume(runId: number, serials?: readonly string[]): Record<string, JoinResult>;
-  /** Both open the summary at once, which waits for storage by itself. */
+  /** Opens the summary at once, which waits for storage by itself. */
   stop(runId: number): void;
-  finish(runId: number): void;
 };
 
 export function useRunControls(): RunControls {
@@ -34,11 +33,6 @@ export function useRunControls(): RunControls {
     else haptics.confirm();
   }
 
-  function end(how: "stop" | "finish", runId: number): void {
-    recorder[how](runId).catch((error) => fail(failureText(error, wording.t)));
-    navigation.navigate("Run", { runId });
-  }
-
   return {
     start(request, rack) {
       const report = recorder.start({ ...rack?.plan, ...request });
@@ -52,7 +46,9 @@ export function useRunControls(): RunControls {
       if (Object.keys(guns).length > 0) tell(guns);
       return guns;
     },
-    stop: (runId) => end("stop", runId),
-    finish: (runId) => end("finish", runId),
+    stop(runId) {
+      recorder.stop(runId).catch((error) => fail(failureText(error, wording.t)));
+      navigation.navigate("Run", { runId });
+    },
   };
 }

@@ -130,7 +130,7 @@ export async function renderApp(options: AppOptions = {}) {
     /** Kills and restarts the app. The database stays, and the guns carry on. */
     async reload() {
       root.render(null);
-      await settle();
+      await until("the app to close", () => host.childElementCount === 0);
       install.kill();
       root.render(await install.launch());
       await settle();

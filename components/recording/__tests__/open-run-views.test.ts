@@ -41,15 +41,15 @@ describe("the notice of an open run", () => {
 
   it("says when a recovered run stopped, with the day once that has passed", () => {
     const run = openRun(["interrupted"], { recovered: true, gunsBack: ["gun-1"] });
-    expect(notice(run)).toMatchObject({ title: "Recording stopped at 13:20", canFinish: true });
+    expect(notice(run)).toMatchObject({ title: "Recording stopped at 13:20", canStop: true });
     expect(notice(run, STOPPED_AT + 86_400_000).title).toContain("11 Jan 2027");
   });
 
-  it("offers no Finish while another gun records, and names the gun that is back", () => {
+  it("offers no Stop while another gun records, and names the gun that is back", () => {
     const states = ["recording", "interrupted"];
     expect(notice(openRun(states))).toMatchObject({
       title: "A2 stopped recording at 13:20",
-      canFinish: false,
+      canStop: false,
     });
     expect(notice(openRun(states, { gunsBack: ["gun-2"] })).title).toBe("A2 is back");
   });

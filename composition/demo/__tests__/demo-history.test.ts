@@ -4,6 +4,7 @@ import { readEfficiencyReport } from "@/domain/analysis/efficiency-report";
 import { readGunReport } from "@/domain/analysis/gun-report";
 import { periodAt } from "@/domain/analysis/periods";
 import { readUsage } from "@/domain/analysis/usage";
+import { storedSums } from "@/test-support/stored-sums";
 import { createVirtualShop } from "@/test-support/virtual-shop";
 
 const FILLED_MS = 5000;
@@ -98,15 +99,16 @@ describe("the demo's history", () => {
     const shop = await openDemo();
     await shop.clock.play(FILLED_MS);
     const count = (query) => shop.sql.connection.prepare(query).pluck().get();
-    expect(count("SELECT count(*) FROM sample")).toBe(count("SELECT sum(samples) FROM session"));
-    expect(count("SELECT count(*) FROM mark WHERE detail ->> 'kind' = 'dropout'")).toBe(1);
+    const { kept, fresh } = storedSums(shop.sql);
+    expect(kept).toEqual(fresh);
+    expect(count("SELECT count(*) FROM run WHERE incomplete")).toBe(1);
   });
 
   it("starts after the switch has returned, and tells the screens as it grows", async () => {
     const shop = await openDemo();
     expect(storedRuns(shop)).toEqual([]);
     const told = [];
-    shop.workspace.onStored(() => told.push(storedRuns(shop).length));
+    shop.workspace.onStored((change) => change === "runs" && told.push(storedRuns(shop).length));
     await shop.clock.play(FILLED_MS);
     expect(told).toEqual([1, 7, 13, 19, 25, 31, 37, RACKS]);
   });
@@ -139,7 +141,7 @@ describe("the demo's history", () => {
     await shop.services[erase]();
     await shop.clock.play(FILLED_MS);
     const left =
-      "SELECT (SELECT count(*) FROM sample) + (SELECT count(*) FROM setting WHERE isDemo)";
+      "SELECT (SELECT count(*) FROM block) + (SELECT count(*) FROM setting WHERE isDemo)";
     expect(shop.sql.connection.prepare(left).pluck().get()).toBe(0);
     expect(storedRuns(shop)).toEqual([]);
   });

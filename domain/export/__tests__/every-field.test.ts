@@ -39,7 +39,8 @@ it("shows every field of a run and of a session in the export", async () => {
   const unrecorded = { ...session, state: "notRecorded" };
   const withSession = (one) => ({ ...run, sessions: [one] });
 
-  // Each row gives its session's own end.
-  expect(unexported(run, (one) => one)).toEqual(["endedAt"]);
-  expect(unexported(unrecorded, withSession)).toEqual([]);
+  // Each row gives its session's own end, and places in the streams mean nothing outside the app.
+  expect(unexported(run, (one) => one)).toEqual(["streamAt", "endedAt"]);
+  // A gap of unknown length shows as `incomplete`, and the setpoints by their recipe.
+  expect(unexported(unrecorded, withSession)).toEqual(["span", "unknownGap", "setpoints"]);
 });

@@ -86,7 +86,7 @@ describe("the codec", () => {
   it.each([
     ["kV", 120, 120.1],
     ["mA", 0.5, 0.501],
-    ["powderGs", 100, 100.01],
+    ["powderGs", 25, 25.01],
     ["airM3h", 200, 200.01],
     ["powerW", 5000, 5000.1],
   ])("takes a reading with %s of %d and drops one of %d", (field, highest, above) => {

@@ -29,11 +29,15 @@ export const TABLES: Record<string, TableRule> = {
   staleRun: { part: "history", follows: { id: "run" } },
   gunFigures: { part: "history", followsFromRun: true },
   quarterUsage: { part: "history", told: { some: "charts" } },
-  mark: { part: "history", told: { some: "marks" }, json: ["detail"] },
-  sample: { part: "history", told: { some: "samples" }, follows: { sessionId: "session" } },
+  block: { part: "history", told: { some: "samples" } },
+  gunEvent: { part: "history", told: { some: "marks" }, json: ["detail"] },
+  heldPowder: { part: "history", told: { some: "unassigned" } },
+  streamHead: { part: "history", told: { some: "samples" }, json: ["head"] },
 };
 
 /** A file that damage kept from being upgraded is repaired in its own format, which may have these. */
 export const RETIRED_TABLES: Record<string, TableRule> = {
   device: { part: "setup", told: { count: "guns" } },
+  mark: { part: "history", told: { some: "marks" }, json: ["detail"] },
+  sample: { part: "history", told: { some: "samples" }, follows: { sessionId: "session" } },
 };

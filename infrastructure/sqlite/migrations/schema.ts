@@ -4,8 +4,10 @@ import { FORMAT_2 } from "@/infrastructure/sqlite/migrations/steps/format-2";
 import { FORMAT_3 } from "@/infrastructure/sqlite/migrations/steps/format-3";
 import { GUN_NAMES } from "@/infrastructure/sqlite/migrations/steps/gun-names";
 import { MIXED_RECIPE } from "@/infrastructure/sqlite/migrations/steps/mixed-recipe";
+import { packSamples, shrinkFile } from "@/infrastructure/sqlite/migrations/steps/packed-samples";
 import { PLAIN_FIGURES } from "@/infrastructure/sqlite/migrations/steps/plain-figures";
 import { STALE_RUNS } from "@/infrastructure/sqlite/migrations/steps/stale-runs";
+import { STREAMS } from "@/infrastructure/sqlite/migrations/steps/streams";
 
 /**
  * SQL, or code that does one piece of a long task and returns how much is left, in any unit.
@@ -23,4 +25,7 @@ export const MIGRATIONS: readonly Migration[] = [
   STALE_RUNS,
   MIXED_RECIPE,
   PLAIN_FIGURES,
+  STREAMS,
+  packSamples,
+  shrinkFile,
 ];

@@ -1,11 +1,28 @@
-import type { RecordingStore, RunWrite, SessionTail } from "@/domain/ports/recording-store";
+import type {
+  LeftOver,
+  RecordingStore,
+  RunWrite,
+  StreamHead,
+} from "@/domain/ports/recording-store";
+import { Refusal } from "@/domain/refusal";
+import type { RunRecord } from "@/domain/runs/run";
 import type { Database, WorkspaceTables } from "@/infrastructure/sqlite/connection/database";
 import type { SqlDriver } from "@/infrastructure/sqlite/connection/driver";
-import { readMarks, readOpenRuns, writeRun } from "@/infrastructure/sqlite/runs/run-rows";
-import { addQuarterUsage } from "@/infrastructure/sqlite/samples/quarter-usage";
-import { readSampleAt } from "@/infrastructure/sqlite/samples/samples";
+import { readOpenRuns, readRuns, writeRun } from "@/infrastructure/sqlite/runs/run-rows";
+import { putQuarters, readQuarters } from "@/infrastructure/sqlite/samples/quarter-usage";
+import { readHeld } from "@/infrastructure/sqlite/stream/held-powder";
+import { createStreamReader } from "@/infrastructure/sqlite/stream/stream-reader";
+import {
+  changeHeld,
+  putBlocks,
+  putEvents,
+  sweepBlocks,
+} from "@/infrastructure/sqlite/stream/stream-writes";
 
 export type IdSource = RecordingStore["nextId"];
+
+/** No spell of unrecorded spraying is shown as longer than this after a restart. */
+const LONGEST_SPELL_MS = 24 * 3_600_000;
 
 /** Ids are handed out in memory so that Start need not wait for the disk; one source per database. */
 export async function loadIdSource(database: Database): Promise<IdSource> {
@@ -17,78 +34,99 @@ export async function loadIdSource(database: Database): Promise<IdSource> {
   return (kind) => ++last[kind];
 }
 
-// Rows travel as one JSON parameter: each bound value and each statement is a call into native code.
-const INSERT_SAMPLES = `
-  INSERT INTO sample
-  SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6
-  FROM json_each(?)`;
-const INSERT_MARKS = "INSERT INTO mark SELECT value ->> 0, value -> 1 FROM json_each(?)";
 const UPDATE_TOTALS = `
   UPDATE session SET
-    firstSampleAt = value ->> 1, lastSampleAt = value ->> 2, lastWallAt = value ->> 3,
-    samples = value ->> 4, powder = value ->> 5, air = value ->> 6, energy = value ->> 7,
-    countedMs = value ->> 8, sprayingMs = value ->> 9
+    firstSampleAt = value ->> 1, lastSampleAt = value ->> 2, samples = value ->> 3,
+    powder = value ->> 4, air = value ->> 5, energy = value ->> 6,
+    countedMs = value ->> 7, sprayingMs = value ->> 8, lowFlowMs = value ->> 9,
+    unknownGap = value ->> 10, fromAt = value ->> 11, toAt = value ->> 12, zeroMs = value ->> 13
   FROM json_each(?) WHERE session.id = value ->> 0`;
 
-async function storeWrite(sql: SqlDriver, isDemo: number, write: RunWrite): Promise<void> {
-  const samples: number[][] = [];
-  const marks: unknown[][] = [];
-  const totals: unknown[][] = [];
-  for (const progress of write.sessions) {
-    const { id, firstSampleAt, lastSampleAt, tally } = progress.session;
-    for (const { offsetMs, voltage, current, powder, air, power } of progress.samples) {
-      samples.push([id, offsetMs, voltage, current, powder, air, power]);
-    }
-    for (const mark of progress.marks) marks.push([id, mark]);
-    totals.push([
-      id,
-      firstSampleAt,
-      lastSampleAt,
-      progress.lastWallAt,
-      progress.session.samples,
-      tally.powder,
-      tally.air,
-      tally.energy,
-      tally.countedMs,
-      tally.sprayingMs,
-    ]);
-  }
-  if (write.changedRun) await writeRun(sql, isDemo, write.changedRun);
-  if (samples.length === 0) return;
-  await sql.run(INSERT_SAMPLES, [JSON.stringify(samples)]);
-  await sql.run(UPDATE_TOTALS, [JSON.stringify(totals)]);
-  if (marks.length > 0) await sql.run(INSERT_MARKS, [JSON.stringify(marks)]);
-  await addQuarterUsage(sql, isDemo, write.runId, write.quarters);
+function writeTotals(sql: SqlDriver, { sessions }: RunRecord): Promise<void> {
+  const rows = sessions.map(({ tally, span, ...session }) => [
+    session.id,
+    session.firstSampleAt,
+    session.lastSampleAt,
+    session.samples,
+    tally.powder,
+    tally.air,
+    tally.energy,
+    tally.countedMs,
+    tally.sprayingMs,
+    session.lowFlowMs,
+    session.unknownGap,
+    span?.fromAt,
+    span?.toAt,
+    span?.zeroMs,
+  ]);
+  return sql.run(UPDATE_TOTALS, [JSON.stringify(rows)]);
 }
 
-async function readTail(sql: SqlDriver, sessionId: number): Promise<SessionTail | null> {
-  const sample = await readSampleAt(sql, sessionId, Number.MAX_SAFE_INTEGER);
-  const [row] = await sql.rows<{ wallAt: number }>(
-    "SELECT lastWallAt AS wallAt FROM session WHERE id = ?",
-    [sessionId],
-  );
-  if (!sample || !row) return null;
-  return { sample, wallAt: row.wallAt, marks: await readMarks(sql, sessionId) };
+async function putRun(sql: SqlDriver, isDemo: number, write: RunWrite): Promise<void> {
+  await (write.totalsOnly ? writeTotals(sql, write.run) : writeRun(sql, isDemo, write.run));
+  await putQuarters(sql, isDemo, write.run.id, write.quarters);
 }
+
+async function readHead(sql: SqlDriver, isDemo: number): Promise<StreamHead | null> {
+  const query = "SELECT head FROM streamHead WHERE isDemo = ?";
+  const [row] = await sql.rows<{ head: string }>(query, [isDemo]);
+  if (row) return JSON.parse(row.head);
+  // After an upgrade or a repair, the streams go on from their last readings, taken as wall-clock time.
+  const last = "SELECT max(toAt) AS at FROM block WHERE isDemo = ?";
+  const at = (await sql.rows<{ at: number | null }>(last, [isDemo]))[0]?.at;
+  return at ? { clock: { at, wallAt: at }, tails: {}, runs: {} } : null;
+}
+
+const putHead = (sql: SqlDriver, isDemo: number, head: StreamHead): Promise<void> =>
+  sql.run("INSERT OR REPLACE INTO streamHead VALUES (?, ?)", [isDemo, JSON.stringify(head)]);
+
+export const loadLeftOver = ({ database, isDemo }: WorkspaceTables): Promise<LeftOver> =>
+  database.read(async (sql) => {
+    const head = await readHead(sql, isDemo);
+    const toMs = head?.clock.wallAt ?? 0;
+    const recently = { fromMs: toMs - LONGEST_SPELL_MS, toMs: toMs + LONGEST_SPELL_MS };
+    const recentlyHeld = await readHeld(sql, isDemo, recently);
+    return { head, openRuns: await readOpenRuns(sql, isDemo), recentlyHeld };
+  });
 
 export function createRecordingStore(
   { database, isDemo }: WorkspaceTables,
   nextId: IdSource,
 ): RecordingStore {
+  const readRun = async (sql: SqlDriver, id: number): Promise<RunRecord | undefined> =>
+    (await readRuns(sql, "WHERE id = ? AND isDemo = ?", [id, isDemo]))[0];
+
   return {
     nextId,
-    commit: (writes) =>
+    reader: createStreamReader(database.read, isDemo),
+    commit: ({ blocks, events, held, runs, head }) =>
       database.write(async (sql) => {
-        for (const write of writes) await storeWrite(sql, isDemo, write);
+        await putBlocks(sql, isDemo, blocks);
+        await putEvents(sql, isDemo, events);
+        for (const change of held) await changeHeld(sql, isDemo, change);
+        for (const run of runs) await putRun(sql, isDemo, run);
+        if (head) await putHead(sql, isDemo, head);
       }),
-    loadOpenRuns: () =>
-      database.read(async (sql) => {
-        const runs = await readOpenRuns(sql, isDemo);
-        const tails = new Map<number, SessionTail | null>();
-        for (const { id } of runs.flatMap((run) => run.sessions)) {
-          tails.set(id, await readTail(sql, id));
+    mend: ({ before, after, held }) =>
+      database.write(async (sql) => {
+        for (const run of before) {
+          const stored = await readRun(sql, run.id);
+          if (JSON.stringify(stored) !== JSON.stringify(run)) throw new Refusal("changedMeanwhile");
+          await sql.run("DELETE FROM run WHERE id = ?", [run.id]);
         }
-        return { runs, tails };
+        await changeHeld(sql, isDemo, held);
+        const stored: RunRecord[] = [];
+        for (const write of after) {
+          await putRun(sql, isDemo, write);
+          stored.push((await readRun(sql, write.run.id)) ?? write.run);
+        }
+        return stored;
       }),
+    loadRun: (runId) =>
+      database.read(async (sql) => {
+        const run = await readRun(sql, runId);
+        return run ? { run, totalsOnly: false, quarters: await readQuarters(sql, runId) } : null;
+      }),
+    sweep: (spans) => database.write((sql) => sweepBlocks(sql, isDemo, spans)),
   };
 }

@@ -1,5 +1,6 @@
 import { withoutSession } from "@/domain/efficiency/run-efficiency";
 import type { RunArchive } from "@/domain/ports/run-archive";
+import { spansOf } from "@/domain/recording/run-spans";
 import { Refusal } from "@/domain/refusal";
 import { editRun, type RunRecord } from "@/domain/runs/run";
 import { measuresOf } from "@/domain/samples/sample";
@@ -9,9 +10,10 @@ import {
 } from "@/infrastructure/sqlite/connection/database";
 import type { SqlDriver } from "@/infrastructure/sqlite/connection/driver";
 import { readJobDefaults, readRecentJobs } from "@/infrastructure/sqlite/runs/jobs";
-import { readMarks, readRuns, writeRun } from "@/infrastructure/sqlite/runs/run-rows";
+import { readRuns, writeRun } from "@/infrastructure/sqlite/runs/run-rows";
 import { subtractSessionUsage } from "@/infrastructure/sqlite/samples/quarter-usage";
-import { readSampleAt, readTrace } from "@/infrastructure/sqlite/samples/samples";
+import { readMarks, readSampleAt, readTrace } from "@/infrastructure/sqlite/samples/samples";
+import { sweepBlocks } from "@/infrastructure/sqlite/stream/stream-writes";
 
 export function createRunArchive(
   { database, isDemo }: WorkspaceTables,
@@ -35,6 +37,7 @@ export function createRunArchive(
 
   async function dropRun(sql: SqlDriver, run: RunRecord): Promise<void> {
     await sql.run("DELETE FROM run WHERE id = ?", [run.id]);
+    await sweepBlocks(sql, isDemo, spansOf(run));
     await releaseFreePages(sql);
   }
 
@@ -61,9 +64,10 @@ export function createRunArchive(
         const session = run.sessions.find((one) => one.id === sessionId);
         if (!session) return;
         if (run.sessions.length === 1) return dropRun(sql, run);
-        await subtractSessionUsage(sql, isDemo, runId, session);
+        await subtractSessionUsage(sql, isDemo, run, session);
         await sql.run("DELETE FROM session WHERE id = ?", [sessionId]);
         await writeRun(sql, isDemo, withoutSession(run, session));
+        await sweepBlocks(sql, isDemo, spansOf({ ...run, sessions: [session] }));
         await releaseFreePages(sql);
       }),
 

@@ -1,6 +1,36 @@
 import type { RunLabels } from "@/domain/analysis/run-facts";
+import { SETPOINT_FIELDS, type Setpoints } from "@/domain/guns/gun";
 import type { RunRecord, SessionRecord } from "@/domain/runs/run";
-import { type Columns, fields, flag, json, plain, ref } from "@/infrastructure/sqlite/runs/columns";
+import {
+  type Column,
+  type Columns,
+  fields,
+  flag,
+  json,
+  plain,
+  ref,
+} from "@/infrastructure/sqlite/runs/columns";
+
+const SPAN: Column<SessionRecord["span"]> = {
+  put: (row, span) => Object.assign(row, span ?? { fromAt: null, toAt: null, zeroMs: null }),
+  get: ({ fromAt, toAt, zeroMs }) =>
+    fromAt === null ? null : { fromAt: Number(fromAt), toAt: Number(toAt), zeroMs: Number(zeroMs) },
+};
+
+/** Equal setpoints give equal text, so SQL can group by it. */
+export const setpointsCell = (setpoints: Setpoints | null): string | null =>
+  setpoints && SETPOINT_FIELDS.map((field) => setpoints[field]).join();
+
+const SETPOINTS: Column<Setpoints | null> = {
+  put: (row, setpoints) => Object.assign(row, { setpoints: setpointsCell(setpoints) }),
+  get({ setpoints }) {
+    if (setpoints === null) return null;
+    const [kV = 0, mA = 0, powderFlowPct = 0, airFlowM3h = 0] = String(setpoints)
+      .split(",")
+      .map(Number);
+    return { kV, mA, powderFlowPct, airFlowM3h };
+  },
+};
 
 export const RUN_COLUMNS = fields<Omit<RunRecord, "sessions">>({
   id: plain(),
@@ -8,7 +38,10 @@ export const RUN_COLUMNS = fields<Omit<RunRecord, "sessions">>({
   job: plain(),
   powder: ref(),
   startedAt: plain(),
+  streamAt: plain(),
   endedAt: plain(),
+  cutOff: flag,
+  mended: flag,
   prices: fields({
     currency: plain(),
     powderPerKg: plain(),
@@ -39,6 +72,10 @@ export const SESSION_COLUMNS = fields<SessionRecord>({
     countedMs: plain(),
     sprayingMs: plain(),
   }),
+  span: SPAN,
+  lowFlowMs: plain(),
+  unknownGap: flag,
+  setpoints: SETPOINTS,
   recipe: ref(),
   coated: flag,
   didNotSpray: flag,

@@ -1,6 +1,6 @@
 import { factsOf, gunFactsOf, RUN_SUMS, type RunLabels } from "@/domain/analysis/run-facts";
 import { runUsage } from "@/domain/runs/figures";
-import type { Mark, RunRecord, SessionRecord } from "@/domain/runs/run";
+import type { RunRecord, SessionRecord } from "@/domain/runs/run";
 import type { SqlDriver, SqlValue } from "@/infrastructure/sqlite/connection/driver";
 import { type SqlRow, upsert } from "@/infrastructure/sqlite/connection/upsert";
 import { fields } from "@/infrastructure/sqlite/runs/columns";
@@ -45,12 +45,4 @@ export async function writeRun(sql: SqlDriver, isDemo: number, run: RunRecord): 
   const key = { isDemo, endedAt, runId };
   const guns = gunFactsOf(run).map(({ gun, ...sums }) => ({ ...key, serial: gun.id, ...sums }));
   await upsert(sql, "gunFigures", guns);
-}
-
-export async function readMarks(sql: SqlDriver, sessionId: number): Promise<Mark[]> {
-  const rows = await sql.rows<{ detail: string }>(
-    "SELECT detail FROM mark WHERE sessionId = ? ORDER BY rowid",
-    [sessionId],
-  );
-  return rows.map((row) => JSON.parse(row.detail));
 }

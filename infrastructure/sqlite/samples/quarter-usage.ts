@@ -1,44 +1,62 @@
-import type { Sample } from "@/domain/samples/sample";
-import { countIntoQuarter, type Tally } from "@/domain/samples/tally";
+import { needWholeSamples, spanOf } from "@/domain/recording/run-spans";
+import { SessionFold } from "@/domain/recording/session-fold";
+import type { RunRecord, SessionRecord } from "@/domain/runs/run";
+import type { Tally } from "@/domain/samples/tally";
 import type { SqlDriver } from "@/infrastructure/sqlite/connection/driver";
-import { readSamples } from "@/infrastructure/sqlite/samples/samples";
+import { createStreamReader } from "@/infrastructure/sqlite/stream/stream-reader";
+import { runOnList } from "@/infrastructure/sqlite/stream/stream-writes";
 
-const PAGE = 5000;
+type Quarters = ReadonlyMap<number, Tally>;
 
-export async function addQuarterUsage(
+const ROWS = `SELECT ? AS isDemo, value ->> 0 AS quarter, value ->> 1 AS runId, value ->> 2 AS powder,
+  value ->> 3 AS air, value ->> 4 AS energy, value ->> 5 AS countedMs FROM json_each(?)`;
+const PUT = `INSERT INTO quarterUsage ${ROWS} WHERE TRUE ON CONFLICT DO UPDATE SET
+  powder = excluded.powder, air = excluded.air, energy = excluded.energy, countedMs = excluded.countedMs`;
+const SUBTRACT = `UPDATE quarterUsage AS used SET
+    powder = used.powder - part.powder, air = used.air - part.air,
+    energy = used.energy - part.energy, countedMs = used.countedMs - part.countedMs
+  FROM (${ROWS}) AS part
+  WHERE (used.isDemo, used.quarter, used.runId) = (part.isDemo, part.quarter, part.runId)`;
+
+const rowsOf = (runId: number, quarters: Quarters): number[][] =>
+  [...quarters].map(([at, used]) => [
+    at,
+    runId,
+    used.powder,
+    used.air,
+    used.energy,
+    used.countedMs,
+  ]);
+
+export const putQuarters = (
   sql: SqlDriver,
   isDemo: number,
   runId: number,
-  quarters: ReadonlyMap<number, Tally>,
-  sign: 1 | -1 = 1,
-): Promise<void> {
-  for (const [quarter, { powder, air, energy, countedMs }] of quarters) {
-    await sql.run(
-      `INSERT INTO quarterUsage VALUES (?, ?, ?, ?, ?, ?, ?) ON CONFLICT DO UPDATE SET
-         powder = powder + excluded.powder, air = air + excluded.air,
-         energy = energy + excluded.energy, countedMs = countedMs + excluded.countedMs`,
-      [isDemo, quarter, runId, sign * powder, sign * air, sign * energy, sign * countedMs],
-    );
-  }
+  quarters: Quarters,
+): Promise<void> => runOnList(sql, PUT, isDemo, rowsOf(runId, quarters));
+
+export async function readQuarters(sql: SqlDriver, runId: number): Promise<Quarters> {
+  const rows = await sql.rows<Tally & { quarter: number }>(
+    "SELECT quarter, powder, air, energy, countedMs, 0 AS sprayingMs FROM quarterUsage WHERE runId = ?",
+    [runId],
+  );
+  return new Map(rows.map(({ quarter, ...used }) => [quarter, used]));
 }
 
 /** Roll-ups are kept per run, so a session's part of them is counted again from its samples. */
 export async function subtractSessionUsage(
   sql: SqlDriver,
   isDemo: number,
-  runId: number,
-  session: { id: number; startedAt: number },
+  run: RunRecord,
+  session: SessionRecord,
 ): Promise<void> {
-  const quarters = new Map<number, Tally>();
-  let earlier: Sample | undefined;
-  let page: Sample[];
-  do {
-    page = await readSamples(sql, session.id, earlier?.offsetMs ?? -1, PAGE);
-    for (const sample of page) {
-      if (earlier) countIntoQuarter(quarters, session.startedAt, earlier, sample.offsetMs);
-      earlier = sample;
-    }
-  } while (page.length === PAGE);
-  await addQuarterUsage(sql, isDemo, runId, quarters, -1);
-  await sql.run("DELETE FROM quarterUsage WHERE runId = ? AND countedMs = 0", [runId]);
+  const span = spanOf(session);
+  if (!span) return;
+  const reader = createStreamReader((work) => work(sql), isDemo);
+  await needWholeSamples(reader, { ...run, sessions: [session] });
+  // From its own first sample, so that each interval falls in the quarter-hour that it was booked to.
+  const start = { startedAt: session.firstSampleAt ?? 0, streamAt: span.fromAt };
+  const { quarters } = await new SessionFold(start).addStored(reader, span);
+  await runOnList(sql, SUBTRACT, isDemo, rowsOf(run.id, quarters));
+  await sql.run("DELETE FROM quarterUsage WHERE runId = ? AND countedMs = 0", [run.id]);
 }

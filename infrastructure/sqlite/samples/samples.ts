@@ -1,22 +1,71 @@
 import type { TracePoint, TraceRequest } from "@/domain/ports/run-archive";
+import { marksOf } from "@/domain/recording/marks";
+import type { Mark } from "@/domain/runs/run";
 import { SAMPLE_CHANNELS, type Sample } from "@/domain/samples/sample";
+import { columnsOf, unpack } from "@/domain/stream/block";
+import type { Block, GunSpan } from "@/domain/stream/stream";
 import type { SqlDriver } from "@/infrastructure/sqlite/connection/driver";
+import { createStreamReader, readBlocks } from "@/infrastructure/sqlite/stream/stream-reader";
 
-const SAMPLES_OF_SESSION =
-  "SELECT offsetMs, voltage, current, powder, air, power FROM sample WHERE sessionId = ?";
+const PAGE_BLOCKS = 5;
+const ALL = -1;
+
+/** A session's span, with the offsets of its first and last sample. */
+type Place = GunSpan & { isDemo: number; zeroMs: number; firstMs: number; lastMs: number };
+
+async function placeOf(sql: SqlDriver, sessionId: number): Promise<Place | undefined> {
+  const [place] = await sql.rows<Place>(
+    `SELECT (SELECT isDemo FROM run WHERE run.id = runId) AS isDemo, serial, fromAt, toAt, zeroMs,
+       firstSampleAt - startedAt AS firstMs, lastSampleAt - startedAt AS lastMs
+     FROM session WHERE id = ? AND fromAt NOT NULL`,
+    [sessionId],
+  );
+  return place;
+}
+
+/** The blocks that touch a range of the session's offsets. */
+function blocksOf(
+  sql: SqlDriver,
+  place: Place,
+  from: number,
+  to: number,
+  limit: number,
+): Promise<Block[]> {
+  const offsets = { fromMs: place.zeroMs + from, toMs: place.zeroMs + to };
+  return readBlocks(sql, place.isDemo, place, limit, offsets);
+}
+
+const samplesOf = (block: Block, { fromAt, toAt, zeroMs }: Place): Sample[] =>
+  unpack(block)
+    .filter(({ at }) => at >= fromAt && at <= toAt)
+    .map(({ offsetMs, voltage, current, powder, air, power }) => ({
+      offsetMs: offsetMs - zeroMs,
+      voltage,
+      current,
+      powder,
+      air,
+      power,
+    }));
 
 /** One page of a session's samples, in order. */
-export function readSamples(
+export async function readSamples(
   sql: SqlDriver,
   sessionId: number,
   afterOffsetMs: number,
   limit: number,
 ): Promise<Sample[]> {
-  return sql.rows<Sample>(`${SAMPLES_OF_SESSION} AND offsetMs > ? ORDER BY offsetMs LIMIT ?`, [
-    sessionId,
-    afterOffsetMs,
-    limit,
-  ]);
+  const place = await placeOf(sql, sessionId);
+  const samples: Sample[] = [];
+  let fromMs = Math.max(0, afterOffsetMs + 1);
+  while (place && fromMs <= place.lastMs && samples.length < limit) {
+    const blocks = await blocksOf(sql, place, fromMs, place.lastMs, PAGE_BLOCKS);
+    for (const block of blocks) {
+      if (samples.length >= limit) break;
+      samples.push(...samplesOf(block, place).filter(({ offsetMs }) => offsetMs >= fromMs));
+    }
+    fromMs = (blocks[PAGE_BLOCKS - 1]?.toMs ?? Infinity) - place.zeroMs + 1;
+  }
+  return samples.slice(0, limit);
 }
 
 export async function readSampleAt(
@@ -24,31 +73,49 @@ export async function readSampleAt(
   sessionId: number,
   offsetMs: number,
 ): Promise<Sample | null> {
-  const [sample] = await sql.rows<Sample>(
-    `${SAMPLES_OF_SESSION} AND offsetMs <= ? ORDER BY offsetMs DESC LIMIT 1`,
-    [sessionId, offsetMs],
-  );
-  return sample ?? null;
+  const place = await placeOf(sql, sessionId);
+  if (!place) return null;
+  const heads = await createStreamReader((work) => work(sql), place.isDemo).heads(place);
+  const head = heads.filter(({ fromMs }) => fromMs - place.zeroMs <= offsetMs).pop();
+  const [block] = head ? await readBlocks(sql, place.isDemo, head, 1) : [];
+  const samples = block ? samplesOf(block, place) : [];
+  return samples.filter((sample) => sample.offsetMs <= offsetMs).pop() ?? null;
 }
 
 export async function readTrace(sql: SqlDriver, request: TraceRequest): Promise<TracePoint[]> {
+  const place = await placeOf(sql, request.sessionId);
+  if (!place) return [];
   const { column, scale } = SAMPLE_CHANNELS[request.measure];
-  const [fromMs, toMs] = [Math.ceil(request.fromMs), Math.floor(request.toMs)];
-  const stepMs = Math.max(1, Math.ceil((toMs - fromMs + 1) / request.points));
-  // A range of the key for each point: grouping by an expression would sort every sample first.
-  const [row] = await sql.rows<{ slots: string }>(
-    `WITH RECURSIVE slot (startMs) AS (
-       SELECT ${fromMs} UNION ALL SELECT startMs + ${stepMs} FROM slot WHERE startMs + ${stepMs} <= ${toMs}
-     )
-     SELECT json_group_array(json((
-       SELECT json_array(min(offsetMs), max(offsetMs), min(${column}), max(${column}))
-       FROM sample
-       WHERE sessionId = ? AND offsetMs BETWEEN startMs AND min(startMs + ${stepMs - 1}, ${toMs})
-     ))) AS slots FROM slot`,
-    [request.sessionId],
-  );
-  const slots: [number | null, number, number, number][] = JSON.parse(row?.slots ?? "[]");
-  return slots.flatMap(([first, last, min, max]) =>
-    first === null ? [] : { fromMs: first, toMs: last, min: min / scale, max: max / scale },
-  );
+  const [startMs, endMs] = [Math.ceil(request.fromMs), Math.floor(request.toMs)];
+  const stepMs = Math.max(1, Math.ceil((endMs - startMs + 1) / request.points));
+  const [fromMs, toMs] = [Math.max(startMs, place.firstMs), Math.min(endMs, place.lastMs)];
+  const points: TracePoint[] = [];
+  let point: TracePoint | undefined;
+  let slotEndsMs = -Infinity;
+  for (const block of await blocksOf(sql, place, fromMs, toMs, ALL)) {
+    const unpacked = columnsOf(block);
+    const [gaps, values] = [unpacked("gap"), unpacked(column)];
+    let offsetMs = block.fromMs - place.zeroMs;
+    for (let index = 0; index < block.readings; index += 1) {
+      offsetMs += gaps[index] ?? 0;
+      if (offsetMs < fromMs || offsetMs > toMs) continue;
+      const value = values[index] ?? 0;
+      if (!point || offsetMs >= slotEndsMs) {
+        point = { fromMs: offsetMs, toMs: offsetMs, min: value, max: value };
+        points.push(point);
+        slotEndsMs = offsetMs - ((offsetMs - startMs) % stepMs) + stepMs;
+      }
+      point.toMs = offsetMs;
+      if (value < point.min) point.min = value;
+      else if (value > point.max) point.max = value;
+    }
+  }
+  return points.map((one) => ({ ...one, min: one.min / scale, max: one.max / scale }));
+}
+
+export async function readMarks(sql: SqlDriver, sessionId: number): Promise<Mark[]> {
+  const place = await placeOf(sql, sessionId);
+  if (!place) return [];
+  const reader = createStreamReader((work) => work(sql), place.isDemo);
+  return marksOf(place, place.firstMs, await reader.events(place), await reader.heads(place));
 }

@@ -68,11 +68,13 @@ it("counts raw samples first, and writes as many for the chosen gun and days", a
 
 it("shows a long export's progress, and offers no file once it is cancelled", async () => {
   const app = await renderApp({ ...SHOP, guns: 1 });
-  await app.rig.recordRun({ seconds: 5 });
+  await app.rig.recordRun({ seconds: 600 });
   await app.rig.sql(`
-    WITH RECURSIVE second (n) AS (SELECT 100 UNION ALL SELECT n + 1 FROM second WHERE n < 400000)
-    INSERT INTO sample SELECT 1, n * 1000, 700, 60, 200, 400, 300 FROM second;
-    UPDATE session SET samples = (SELECT count(*) FROM sample);`);
+    WITH RECURSIVE copy (ms) AS (SELECT 1000000 UNION ALL SELECT ms + 300000 FROM copy LIMIT 1400)
+    INSERT INTO block
+    SELECT isDemo, serial, fromAt + ms, toAt + ms, fromMs + ms, toMs + ms, 0, readings, sprays, packed
+    FROM (SELECT * FROM block ORDER BY fromAt LIMIT 1), copy;
+    UPDATE session SET samples = 399907, toAt = toAt + 5e8, lastSampleAt = lastSampleAt + 5e8;`);
   await openSheet(app);
   await app.choose("Raw samples");
   await app.see("399,907 rows of samples");

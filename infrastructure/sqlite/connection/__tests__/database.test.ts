@@ -71,7 +71,7 @@ it("keeps overlapping transactions apart, and rolls back only the one that faile
 describe("damage that only a later read or write meets", () => {
   function overwriteSamples() {
     const { connection } = connectNodeSqlite(path);
-    const page = connection.prepare("SELECT rootpage FROM sqlite_master WHERE name = 'sample'");
+    const page = connection.prepare("SELECT rootpage FROM sqlite_master WHERE name = 'blockByGun'");
     const size = connection.pragma("page_size", { simple: true });
     const from = (page.pluck().get() - 1) * size;
     connection.close();

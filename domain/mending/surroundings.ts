@@ -1,0 +1,57 @@
+import { burstsOf, piecesIn } from "@/domain/held/pieces";
+import type { Pause } from "@/domain/mending/mender";
+import type { HeldPiece, OwnedSpan, StreamReader } from "@/domain/ports/stream-reader";
+import { spansOf } from "@/domain/recording/run-spans";
+import type { RunRecord } from "@/domain/runs/run";
+import { common } from "@/domain/stream/gun-spans";
+import type { GunSpan } from "@/domain/stream/stream";
+
+/** Runs further apart than this are not offered as neighbours. */
+const NEIGHBOURHOOD_MS = 4 * 3_600_000;
+
+const onTimeline = (run: RunRecord, at: number): number => run.startedAt + at - run.streamAt;
+
+export async function pausesOf(reader: StreamReader, run: RunRecord): Promise<Pause[]> {
+  const pieces: HeldPiece[] = [];
+  for (const span of spansOf(run)) pieces.push(...(await piecesIn(reader, span)));
+  return burstsOf(pieces).flatMap((burst, index, bursts) => {
+    const next = bursts[index + 1];
+    if (!next) return [];
+    const [fromAt, toAt] = [onTimeline(run, burst.toAt), onTimeline(run, next.fromAt)];
+    return { fromAt, toAt, splitAt: Math.round((fromAt + toAt) / 2) };
+  });
+}
+
+/** Reads from the end, and only blocks with powder. Blank for a run that sprayed nothing. */
+export async function sprayingEndOf(reader: StreamReader, run: RunRecord): Promise<number | null> {
+  let endAt = -Infinity;
+  for (const span of spansOf(run)) {
+    const heads = (await reader.heads(span)).filter((head) => head.sprays);
+    for (const head of heads.reverse()) {
+      const pieces = await piecesIn(reader, common(span, { ...head, toAt: head.toAt + 1 }));
+      endAt = Math.max(endAt, ...pieces.map((piece) => piece.toAt));
+      if (pieces.length > 0) break;
+    }
+  }
+  return endAt === -Infinity ? null : onTimeline(run, endAt);
+}
+
+/** The ids of the nearest runs, of any of these guns, before and after a part of their streams. */
+export async function nearestRuns(
+  reader: StreamReader,
+  spans: readonly GunSpan[],
+  ownId?: number,
+): Promise<{ earlier?: number; later?: number }> {
+  const before: OwnedSpan[] = [];
+  const after: OwnedSpan[] = [];
+  for (const { serial, fromAt, toAt } of spans) {
+    const around = { serial, fromAt: fromAt - NEIGHBOURHOOD_MS, toAt: toAt + NEIGHBOURHOOD_MS };
+    for (const owner of await reader.owned(around)) {
+      if (owner.runId !== ownId) (owner.fromAt < fromAt ? before : after).push(owner);
+    }
+  }
+  return {
+    earlier: before.sort((a, b) => b.toAt - a.toAt)[0]?.runId,
+    later: after.sort((a, b) => a.fromAt - b.fromAt)[0]?.runId,
+  };
+}

@@ -1,0 +1,79 @@
+import type { TimeSource } from "@/core/clock";
+import { type Cancel, createSignal } from "@/core/signal";
+import type { OpenRun } from "@/domain/recording/recorder";
+import type { RunRecorder } from "@/domain/recording/run-recorder";
+import { isOpenSession } from "@/domain/runs/run";
+
+const BEAT_MS = 1000;
+/** A beat this late means that the app stood still, and the guns' frames may be queued behind it. */
+const STALL_MS = 5000;
+
+type Needs = { clock: TimeSource; canResume(): boolean; interruptLost(): void };
+
+/** The open runs as screens see them, kept fresh by a beat that also watches for lost guns. */
+export class OpenRuns {
+  readonly shown = createSignal<readonly OpenRun[]>([]);
+  all: readonly RunRecorder[] = [];
+  private readonly needs: Needs;
+  private stopBeat: Cancel | null = null;
+
+  constructor(needs: Needs) {
+    this.needs = needs;
+  }
+
+  find(runId: number): RunRecorder | undefined {
+    return this.all.find((run) => run.id === runId);
+  }
+
+  /** The run in which this gun records or is interrupted. */
+  holding(serial: string): RunRecorder | undefined {
+    return this.all.find((run) => {
+      const session = run.sessionOf(serial);
+      return session !== undefined && isOpenSession(session);
+    });
+  }
+
+  add(run: RunRecorder): void {
+    this.all = [...this.all, run];
+    if (!this.stopBeat) this.awaitBeat();
+  }
+
+  remove(run: RunRecorder): void {
+    this.all = this.all.filter((other) => other !== run);
+    if (this.all.length > 0) return;
+    this.stopBeat?.();
+    this.stopBeat = null;
+  }
+
+  show(): void {
+    this.shown.set(
+      this.all.map((run) => {
+        run.publish();
+        const { live, recovered } = run;
+        return { record: live.get().record, live, recovered, gunsBack: this.gunsBack(run) };
+      }),
+    );
+  }
+
+  private gunsBack(run: RunRecorder): string[] {
+    if (!this.needs.canResume()) return [];
+    return run.sessions
+      .filter((one) => one.waitsForResume && one.stream.gun.state.get().link === "live")
+      .map((session) => session.serial)
+      .filter((id) => (this.holding(id) ?? run) === run);
+  }
+
+  /** Comes once a second, and at the moment that a gun's grace runs out. */
+  private awaitBeat(): void {
+    const { clock } = this.needs;
+    const since = clock.elapsed();
+    const graces = this.all.flatMap((run) => run.sessions.map((one) => one.graceLeftMs()));
+    this.stopBeat = clock.after(Math.min(BEAT_MS, ...graces.filter((ms) => ms > 0)), () => {
+      this.awaitBeat();
+      if (clock.elapsed() - since < STALL_MS) this.needs.interruptLost();
+      const backShown = this.shown.get().map((run) => run.gunsBack.join());
+      if (this.all.some((run, at) => this.gunsBack(run).join() !== backShown[at])) this.show();
+      else for (const run of this.all) run.publish();
+    });
+  }
+}

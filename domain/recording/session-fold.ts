@@ -1,0 +1,143 @@
+import type { StreamReader } from "@/domain/ports/stream-reader";
+import type { RunRecord, SessionRecord } from "@/domain/runs/run";
+import { isChange, type SettingsChange, settingsHeld } from "@/domain/runs/settings-held";
+import {
+  countedMsOf,
+  countInterval,
+  emptyTally,
+  quarterOf,
+  sumTallies,
+  type Tally,
+} from "@/domain/samples/tally";
+import { replay } from "@/domain/stream/replay";
+import { ConditionTrack, type GunSpan, type StreamSample } from "@/domain/stream/stream";
+
+export type RunStart = Pick<RunRecord, "startedAt" | "streamAt">;
+
+/** All of a session that follows from its readings. */
+type Recorded = Omit<SessionRecord, "id" | "gun" | "state" | "endedAt" | "coated" | "didNotSpray">;
+
+export const nothingRecorded = (startedAt: number): Recorded => ({
+  startedAt,
+  firstSampleAt: null,
+  lastSampleAt: null,
+  samples: 0,
+  tally: emptyTally(),
+  span: null,
+  lowFlowMs: 0,
+  unknownGap: false,
+  setpoints: null,
+  recipe: null,
+});
+
+/** Makes a session of a span of readings. Live recording and every mend go through it. */
+export class SessionFold {
+  /** An interval belongs to the quarter-hour of its earlier sample. */
+  quarters = new Map<number, Tally>();
+  last: StreamSample | null = null;
+  private readonly start: RunStart;
+  private first: StreamSample | null = null;
+  /** Added to a sample's offset in the stream, it gives its instant. */
+  private originAt = 0;
+  private samples = 0;
+  private lowFlowMs = 0;
+  private unknownGap = false;
+  private changes: readonly SettingsChange[] = [];
+  private quarter = Number.NaN;
+  private inQuarter = emptyTally();
+
+  constructor({ startedAt, streamAt }: RunStart) {
+    this.start = { startedAt, streamAt };
+  }
+
+  /** It can go on while this one is still shown and stored. */
+  copy(): SessionFold {
+    const quarters = new Map([...this.quarters].map(([key, tally]) => [key, { ...tally }]));
+    return Object.assign(new SessionFold(this.start), this, { quarters, quarter: Number.NaN });
+  }
+
+  add(sample: StreamSample): void {
+    const { last } = this;
+    if (last) this.count(last, sample);
+    else {
+      this.first = sample;
+      this.originAt = this.start.startedAt + sample.at - this.start.streamAt - sample.offsetMs;
+    }
+    if (sample.condition !== last?.condition) this.follow(sample);
+    this.samples += 1;
+    this.last = sample;
+  }
+
+  /** Adds the span's stored readings that come after those it has. */
+  async addStored(reader: StreamReader, whole: GunSpan): Promise<this> {
+    const span = this.last ? { ...whole, fromAt: this.last.at + 1 } : whole;
+    if (span.fromAt > span.toAt) return this;
+    const track = new ConditionTrack(await reader.events(span));
+    await replay(reader, span, (sample) => {
+      sample.condition = track.advanceTo(sample.at);
+      this.add(sample);
+    });
+    return this;
+  }
+
+  /** As it stands while it is open. */
+  totals(): Recorded {
+    const { first, last, originAt, samples, lowFlowMs, unknownGap } = this;
+    if (!first || !last) return nothingRecorded(this.start.startedAt);
+    const firstSampleAt = originAt + first.offsetMs;
+    // The sample that Next rack carries over is a little older than its run.
+    const startedAt = Math.min(this.start.startedAt, firstSampleAt);
+    return {
+      startedAt,
+      firstSampleAt,
+      lastSampleAt: originAt + last.offsetMs,
+      samples,
+      tally: sumTallies(this.quarters.values()),
+      span: { fromAt: first.at, toAt: last.at, zeroMs: startedAt - originAt },
+      lowFlowMs,
+      unknownGap,
+      setpoints: null,
+      recipe: null,
+    };
+  }
+
+  /** As it stands at Stop. */
+  settled(): Recorded {
+    const totals = this.totals();
+    const held = settingsHeld(this.changes, totals.tally.powder);
+    return held === "mixed" ? { ...totals, recipe: held } : { ...totals, ...held };
+  }
+
+  private count(earlier: StreamSample, later: StreamSample): void {
+    const quarter = quarterOf(this.originAt + earlier.offsetMs);
+    if (quarter !== this.quarter) {
+      this.quarter = quarter;
+      this.inQuarter = this.quarters.get(quarter) ?? emptyTally();
+      this.quarters.set(quarter, this.inQuarter);
+    }
+    countInterval(this.inQuarter, earlier, later.offsetMs);
+    if (earlier.condition.flow?.flag === "low") {
+      this.lowFlowMs += countedMsOf(earlier, later.offsetMs);
+    }
+  }
+
+  private follow({ condition: { setpoints: told, unknownGap } }: StreamSample): void {
+    const { changes, last } = this;
+    if (last && unknownGap && unknownGap.at > last.at) this.unknownGap = true;
+    if (!told || !isChange(changes[changes.length - 1], told)) return;
+    const powderSoFar = changes.length === 0 ? 0 : sumTallies(this.quarters.values()).powder;
+    this.changes = [...changes, { setpoints: told.setpoints, recipe: told.recipe, powderSoFar }];
+  }
+}
+
+/** A run's roll-ups, from the quarter-hour `since` on. */
+export function quartersOf(folds: Iterable<SessionFold>, since = -Infinity): Map<number, Tally> {
+  const parts = new Map<number, Tally[]>();
+  for (const fold of folds) {
+    for (const [quarter, tally] of fold.quarters) {
+      if (quarter < since) continue;
+      if (!parts.get(quarter)?.push(tally)) parts.set(quarter, [tally]);
+    }
+  }
+  return new Map([...parts].map(([quarter, tallies]) => [quarter, sumTallies(tallies)]));
+}

@@ -1,0 +1,78 @@
+import { UnusableDatabase } from "@/domain/ports/storage-errors";
+
+// Whole numbers as hexadecimal digits. Each digit holds three bits, the lowest first, and 8 to F say
+// that more follow. A column holds each value's change, with its sign in the lowest bit; 0 is
+// followed by how many times more the value stays.
+
+const DIGITS = "0123456789ABCDEF";
+
+const spell = (number: number): string =>
+  number < 8 ? DIGITS.charAt(number) : DIGITS.charAt(8 | (number & 7)) + spell(number >>> 3);
+
+const SHORT = Array.from({ length: 512 }, (_, number) => spell(number));
+
+export const digitsOf = (number: number): string => SHORT[number] ?? spell(number);
+
+export class ColumnPacker {
+  private digits = "";
+  private last = 0;
+  private stays = 0;
+
+  add(value: number): void {
+    const change = value - this.last;
+    if (change === 0) {
+      this.stays += 1;
+      return;
+    }
+    if (this.stays > 0) this.digits = this.packed();
+    const signed = change > 0 ? change * 2 - 1 : change * -2;
+    this.digits += SHORT[signed] ?? spell(signed);
+    this.last = value;
+    this.stays = 0;
+  }
+
+  packed(): string {
+    return this.stays === 0 ? this.digits : `${this.digits}0${digitsOf(this.stays - 1)}`;
+  }
+}
+
+const damaged = (): Error => new UnusableDatabase("damaged", "readings that do not unpack");
+
+export class DigitReader {
+  place = 0;
+  private readonly digits: string;
+
+  constructor(digits: string) {
+    this.digits = digits;
+  }
+
+  number(): number {
+    let number = 0;
+    for (let shift = 0; ; shift += 3) {
+      const code = this.digits.charCodeAt(this.place++);
+      const digit = code > 57 ? code - 55 : code - 48;
+      number |= (digit & 7) << shift;
+      if (!(digit >= 8)) return number;
+    }
+  }
+
+  /** The `count` values that the digits from `from` up to `to` must hold. */
+  column(from: number, to: number, count: number): Int32Array {
+    const values = new Int32Array(count);
+    let value = 0;
+    let filled = 0;
+    for (this.place = from; filled < count && this.place < to; ) {
+      const signed = this.number();
+      if (signed === 0) {
+        const until = filled + this.number() + 1;
+        values.fill(value, filled, until);
+        filled = until;
+      } else {
+        value += signed & 1 ? (signed + 1) >> 1 : -(signed >> 1);
+        values[filled++] = value;
+      }
+    }
+    if (filled !== count || this.place !== to || to > this.digits.length) throw damaged();
+    return values;
+  }
+}
