@@ -234,3 +234,30 @@ describe("sixteen simulated guns", () => {
     expect(ever()).toEqual(["G7 low"]);
   });
 });
+
+it("gives a session its time of low flow, also after a late Start, a split and a join", async () => {
+  const { shop, spray } = await booth(["A", "B"]);
+  const { recorder, mender, runs } = shop.workspace;
+  const lowSeconds = async ({ id }) =>
+    (await runs.get(id)).sessions.map((session) => session.lowFlowMs / 1000);
+  await spray(40, 2, 2);
+  await spray(29, 2, 1);
+  const { fromAt } = recorder.spellOf("A").get();
+  const { runId } = recorder.start({ serials: ["A", "B"], fromAt });
+  await spray(40, 2, 1);
+  await spray(20, IDLE, IDLE);
+  await spray(20, 2, 2);
+  await recorder.stop(runId);
+  const run = await runs.get(runId);
+  expect(await lowSeconds(run)).toEqual([0, 60]);
+
+  const split = await mender.split(runId, [{ at: run.startedAt + 74_000 }]);
+  await split.apply();
+  const [earlier, later] = split.after;
+  expect([await lowSeconds(earlier), await lowSeconds(later)]).toEqual([
+    [0, 25],
+    [0, 35],
+  ]);
+  await (await mender.join(earlier.id, later.id)).apply();
+  expect(await lowSeconds(earlier)).toEqual([0, 60]);
+});
