@@ -3,7 +3,7 @@ import { withGunToggled } from "@/components/export/export-view";
 import { RangeFields } from "@/components/history/range-fields";
 import { useWording } from "@/components/wording";
 import { AppText, Chip, type Choice, Column, Row, Segments, SelectField } from "@/design-system";
-import type { ExportRequest } from "@/domain/export/export-request";
+import { EXPORT_CONTENTS, type ExportRequest } from "@/domain/export/export-request";
 
 type Props = {
   request: ExportRequest;
@@ -17,7 +17,7 @@ export function ExportFields({ request, guns, onChange }: Props): ReactNode {
     <>
       <Segments
         label={t("exporting.content.label")}
-        options={(["summaries", "samples"] as const).map((value) => ({
+        options={EXPORT_CONTENTS.map((value) => ({
           value,
           label: t(`exporting.content.${value}`),
         }))}
@@ -33,6 +33,9 @@ export function ExportFields({ request, guns, onChange }: Props): ReactNode {
         value={request.format}
         onChange={(format) => onChange({ format })}
       />
+      <AppText variant="caption" tone="muted">
+        {t("exporting.metric")}
+      </AppText>
       <RangeFields range={request} onChange={onChange} />
       <Column gap="xs">
         <AppText variant="monoLabel" tone="muted">

@@ -36,13 +36,15 @@ export function countView(
   const rows = count.rows[request.content];
   if (rows === 0) return { rows, headline: t("exporting.nothing"), notes: [] };
   const { openSessions, unrecordedSessions } = count;
+  const ofRuns = request.content === "runs";
   const overflows = request.format === "csv" && rows > SPREADSHEET_ROWS;
   return {
     rows,
     headline: t(`exporting.rows.${request.content}`, { count: rows }),
     notes: [
       openSessions > 0 && t("exporting.open", { count: openSessions }),
-      unrecordedSessions > 0 && t("exporting.unrecorded", { count: unrecordedSessions }),
+      ofRuns && request.serials !== null && t("exporting.wholeRuns"),
+      !ofRuns && unrecordedSessions > 0 && t("exporting.unrecorded", { count: unrecordedSessions }),
       overflows && t("exporting.tooLong", { max: SPREADSHEET_ROWS }),
     ].filter((note) => note !== false),
   };

@@ -1,12 +1,16 @@
-import { runEfficiency } from "@/domain/efficiency/run-efficiency";
-import type { Timestamps } from "@/domain/export/timestamps";
-import { runUsage, sessionUsage } from "@/domain/runs/figures";
-import type { RunRecord, SessionRecord } from "@/domain/runs/run";
-import { denoised } from "@/domain/units/rounding";
+import { sumOf } from "@/core/numbers";
+import { coatedAreaM2 } from "@/domain/efficiency/deposit";
+import type { ExportRow } from "@/domain/export/export-rows";
+import type { SessionRecord } from "@/domain/runs/run";
 
 export type Cell = string | number | boolean | null;
-/** A CSV's headers and a JSON object's keys, in order. */
-export type Cells = Record<string, Cell>;
+
+type Read = (row: ExportRow) => Cell;
+/** A column that is only in the rows of sessions, or only in those of runs. */
+type Narrow = { of: "session" | "run"; read: Read };
+
+/** A CSV's headers or a JSON object's keys, and how to read each. */
+export type Columns = readonly (readonly [name: string, read: Read])[];
 
 export const SAMPLE_COLUMNS = [
   "time_local",
@@ -26,96 +30,104 @@ const STATES = {
   notRecorded: "not_recorded",
 } as const;
 
-const stateOf = ({ state, didNotSpray }: SessionRecord): string =>
-  state === "notRecorded" && didNotSpray ? "did_not_spray" : STATES[state];
+const ofRun = (read: Read): Narrow => ({ of: "run", read });
+
+const ofSession = (read: (session: SessionRecord, row: ExportRow) => Cell): Narrow => ({
+  of: "session",
+  read: (row) => row.session && read(row.session, row),
+});
+
+const blankUnless =
+  (applies: (row: ExportRow) => boolean) =>
+  (read: Read): Read =>
+  (row) =>
+    applies(row) ? read(row) : null;
+
+const ifSampled = blankUnless((row) => row.samples > 0);
+const ifWeighed = blankUnless((row) => row.share.efficiencyPct !== null);
+/** So that the column can be summed. */
+const oncePerRun = blankUnless((row) => row.first);
 
 /** What each of a session's rows in a CSV of samples starts with. */
-export function identityOf(run: RunRecord, session: SessionRecord): Cells {
-  return {
-    run_id: run.id,
-    session_id: session.id,
-    device: session.gun.name,
-    device_serial: session.gun.id,
-    state: stateOf(session),
-    incomplete: run.endedAt === null || sessionUsage(run, session).incomplete,
-  };
-}
+const IDENTITY: Record<string, Read | Narrow> = {
+  run_id: ({ run }) => run.id,
+  session_id: ofSession(({ id }) => id),
+  device: ofSession(({ gun }) => gun.name),
+  device_serial: ofSession(({ gun }) => gun.id),
+  state: ofSession(({ state, didNotSpray }) =>
+    state === "notRecorded" && didNotSpray ? "did_not_spray" : STATES[state],
+  ),
+  incomplete: ({ run, usage }) => run.endedAt === null || usage.incomplete,
+};
 
-const tidy = (cell: Cell): Cell =>
-  typeof cell === "number" ? denoised(cell) : cell === "" ? null : cell;
+/** Released columns keep their names and places, so a new one goes at the end. */
+const SUMMARY: Record<string, Read | Narrow> = {
+  ...IDENTITY,
+  run_incomplete: ofSession((_, row) => row.runIncomplete),
+  group: ({ run }) => run.group?.name ?? null,
+  job: ({ run }) => run.job,
+  powder_name: ({ run }) => run.powder?.name ?? null,
+  recipe: ofSession(({ recipe }) => (recipe === "mixed" ? "Mixed" : (recipe?.name ?? null))),
+  start_local: ({ start }) => start.local,
+  end_local: ({ end }) => end.local,
+  start_utc: ({ start }) => start.utc,
+  end_utc: ({ end }) => end.utc,
+  samples_count: ({ samples }) => samples,
+  missing_s: ({ usage }) => usage.missingMs / 1000,
+  duration_s: ifSampled(({ usage }) => usage.spanMs / 1000),
+  counted_s: ifSampled(({ usage }) => usage.countedMs / 1000),
+  spraying_s: ifSampled(({ usage }) => usage.sprayingMs / 1000),
+  powder_kg: ifSampled(({ usage }) => usage.powderKg),
+  air_m3: ifSampled(({ usage }) => usage.airM3),
+  energy_kWh: ifSampled(({ usage }) => usage.energyKWh),
+  powder_cost: ifSampled(({ usage }) => usage.costs.powder),
+  air_cost: ifSampled(({ usage }) => usage.costs.air),
+  energy_cost: ifSampled(({ usage }) => usage.costs.energy),
+  total_cost: ifSampled(({ usage }) => usage.costs.total),
+  price_missing: ifSampled(({ usage }) => usage.costs.unpriced),
+  currency: ({ run }) => run.prices.currency,
+  powder_price_per_kg: ({ run }) => run.prices.powderPerKg,
+  air_price_per_m3: ({ run }) => run.prices.airPerM3,
+  energy_price_per_kWh: ({ run }) => run.prices.energyPerKWh,
+  coated_rack: ofSession(({ coated }) => coated),
+  deposited_kg: ({ share }) => share.depositedKg,
+  reclaimed_kg: ({ share }) => share.reclaimedKg,
+  efficiency_pct: ({ share }) => share.efficiencyPct,
+  efficiency_shared: ifWeighed(({ share }) => share.shared),
+  efficiency_estimate: ifWeighed(({ rack }) => rack.estimate),
+  efficiency_at_most: ifWeighed(({ run, rack }) => run.endedAt === null || rack.atMost),
+  efficiency_capped: ifWeighed(({ rack }) => rack.over100),
+  parts: oncePerRun(({ run }) => run.weighIn.parts),
+  rejects: oncePerRun(({ run }) => run.weighIn.rejects),
+  run_sessions: oncePerRun(({ run }) => run.sessions.length),
+  run_sessions_deleted: oncePerRun(({ run }) => run.deleted.sessions),
+  note: ({ run }) => run.note,
+  run_mended: ({ run }) => run.mended,
+  low_flow_s: ifSampled(
+    ({ run, session }) =>
+      (session?.lowFlowMs ?? sumOf(run.sessions, (one) => one.lowFlowMs)) / 1000,
+  ),
+  set_voltage_kV: ({ setpoints }) => setpoints?.kV ?? null,
+  set_current_mA: ({ setpoints }) => setpoints?.mA ?? null,
+  set_powder_pct: ({ setpoints }) => setpoints?.powderFlowPct ?? null,
+  set_air_m3_per_h: ({ setpoints }) => setpoints?.airFlowM3h ?? null,
+  part_area_m2: ({ run }) => run.weighIn.areaM2,
+  coated_area_m2: oncePerRun(({ run }) => coatedAreaM2(run.weighIn)),
+  target_film_um: ({ run }) => run.weighIn.targetFilmUm,
+  film_um: ({ rack }) => rack.filmUm,
+  devices: ofRun(({ run }) => run.sessions.map(({ gun }) => gun.name).join(", ")),
+  cost_per_part: ofRun(({ rack }) => rack.costPerPart),
+  cost_per_m2: ofRun(({ rack }) => rack.costPerM2),
+};
 
-const mapCells = (cells: Cells, change: (cell: Cell) => Cell): Cells =>
-  Object.fromEntries(Object.entries(cells).map(([name, cell]) => [name, change(cell)]));
+const columnsOf = (all: typeof SUMMARY, of: Narrow["of"]): Columns =>
+  Object.entries(all).flatMap(([name, column]): Columns => {
+    if (typeof column === "function") return [[name, column]];
+    return column.of === of ? [[name, column.read]] : [];
+  });
 
-/** The columns stay where their values do not apply. */
-const only = (applies: boolean, cells: Cells): Cells =>
-  applies ? cells : mapCells(cells, () => null);
-
-/** Gives the summary of any of this run's sessions. The run's own counts go on the `first` alone. */
-export function summariesOf(
-  run: RunRecord,
-  times: Timestamps,
-): (session: SessionRecord, first: boolean) => Cells {
-  const { prices, weighIn } = run;
-  const rack = runEfficiency(run);
-  const open = run.endedAt === null;
-  const runIncomplete = open || runUsage(run).incomplete;
-
-  return (session, first) => {
-    const { startedAt, endedAt, recipe } = session;
-    const usage = sessionUsage(run, session);
-    const share = rack.sessions[session.id];
-    const efficiencyPct = share?.efficiencyPct ?? null;
-    const cells: Cells = {
-      ...identityOf(run, session),
-      run_incomplete: runIncomplete,
-      group: run.group?.name ?? null,
-      job: run.job,
-      powder_name: run.powder?.name ?? null,
-      recipe: recipe === "mixed" ? "Mixed" : (recipe?.name ?? null),
-      start_local: times.local(startedAt),
-      end_local: endedAt === null ? null : times.local(endedAt),
-      start_utc: times.utc(startedAt),
-      end_utc: endedAt === null ? null : times.utc(endedAt),
-      samples_count: session.samples,
-      missing_s: usage.missingMs / 1000,
-      ...only(session.samples > 0, {
-        duration_s: usage.spanMs / 1000,
-        counted_s: usage.countedMs / 1000,
-        spraying_s: usage.sprayingMs / 1000,
-        powder_kg: usage.powderKg,
-        air_m3: usage.airM3,
-        energy_kWh: usage.energyKWh,
-        powder_cost: usage.costs.powder,
-        air_cost: usage.costs.air,
-        energy_cost: usage.costs.energy,
-        total_cost: usage.costs.total,
-        price_missing: usage.costs.unpriced,
-      }),
-      currency: prices.currency,
-      powder_price_per_kg: prices.powderPerKg,
-      air_price_per_m3: prices.airPerM3,
-      energy_price_per_kWh: prices.energyPerKWh,
-      coated_rack: session.coated,
-      deposited_kg: share?.depositedKg ?? null,
-      reclaimed_kg: share?.reclaimedKg ?? null,
-      efficiency_pct: efficiencyPct,
-      ...only(efficiencyPct !== null, {
-        efficiency_shared: share?.shared ?? null,
-        efficiency_estimate: rack.estimate,
-        efficiency_at_most: open || rack.atMost,
-        efficiency_capped: rack.over100,
-      }),
-      ...only(first, {
-        parts: weighIn.parts,
-        rejects: weighIn.rejects,
-        run_sessions: run.sessions.length,
-        run_sessions_deleted: run.deleted.sessions,
-      }),
-      note: run.note,
-      run_mended: run.mended,
-      low_flow_s: session.lowFlowMs / 1000,
-    };
-    return mapCells(cells, tidy);
-  };
-}
+export const COLUMNS = {
+  identity: columnsOf(IDENTITY, "session"),
+  session: columnsOf(SUMMARY, "session"),
+  run: columnsOf(SUMMARY, "run"),
+};

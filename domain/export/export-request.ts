@@ -6,7 +6,8 @@ export type ExportScope = SpanBounds & {
   serials: readonly string[] | null;
 };
 
-export type ExportContent = "summaries" | "samples";
+export const EXPORT_CONTENTS = ["runs", "summaries", "samples"] as const;
+export type ExportContent = (typeof EXPORT_CONTENTS)[number];
 type ExportFormat = "csv" | "json";
 /** Named for the separator. Semicolons go with decimal commas. */
 export type CsvDialect = "comma" | "semicolon";
@@ -18,7 +19,7 @@ export type ExportRequest = ExportScope & {
 };
 
 export type ExportCount = {
-  /** The rows of each kind of file. A session without samples takes one row in both. */
+  /** The rows of each kind of file. A session without samples takes a row among them too. */
   rows: Record<ExportContent, number>;
   openSessions: number;
   unrecordedSessions: number;

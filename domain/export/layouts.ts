@@ -1,28 +1,39 @@
 import { unparse } from "papaparse";
-import { type Cell, type Cells, SAMPLE_COLUMNS } from "@/domain/export/columns";
+import { type Cell, COLUMNS, type Columns, SAMPLE_COLUMNS } from "@/domain/export/columns";
 import type { CsvDialect, ExportContent } from "@/domain/export/export-request";
+import type { ExportRow } from "@/domain/export/export-rows";
 import type { Timestamps } from "@/domain/export/timestamps";
 import { measuresOf, type Sample } from "@/domain/samples/sample";
+import { denoised } from "@/domain/units/rounding";
 
-type SessionCells = { identity: Cells; summary: Cells; startedAt: number };
+/** One row's text: `opening`, then its pages of samples if the file has them, then `closing`. */
+type RowText = { opening: string; page(samples: Sample[]): string; closing(): string };
 
-/** One session's text: `opening`, then its pages of samples if the file has them, then `closing`. */
-type SessionText = { opening: string; page(samples: Sample[]): string; closing(): string };
-
-/** Turns sessions into the text of one file. */
-export type FileLayout = { session(cells: SessionCells): SessionText; closing: string };
+/** Turns rows into the text of one file. */
+export type FileLayout = { row(row: ExportRow): RowText; closing: string };
 
 const BOM = "\uFEFF";
 const NEWLINE = "\r\n";
 /** papaparse's own pattern misses a formula that has a second line, or spaces before it. */
 const FORMULA = /^(?:[\t\r\n]|\s*[=+\-@＝＋－＠])/;
+/** Text that needs nothing but its quotes. */
+const HARMLESS = /^\w[^"]*$/;
+
+const COLUMNS_OF = { summaries: COLUMNS.session, samples: COLUMNS.session, runs: COLUMNS.run };
+
+function tidy(cell: Cell): Cell {
+  if (typeof cell === "number") return Number.isInteger(cell) ? cell : denoised(cell);
+  return cell === "" ? null : cell;
+}
 
 function plainDigits(value: number): string {
   const text = String(value);
   return text.includes("e-") ? value.toFixed(20).replace(/\.?0+$/, "") : text;
 }
 
-const whole = (text: string): SessionText => ({ opening: text, page: () => "", closing: () => "" });
+const startOf = ({ run, session }: ExportRow): number => (session ?? run).startedAt;
+
+const whole = (text: string): RowText => ({ opening: text, page: () => "", closing: () => "" });
 
 export function csvLayout(
   content: ExportContent,
@@ -36,24 +47,34 @@ export function csvLayout(
   function cellText(cell: Cell): string {
     if (typeof cell === "number") return marked(plainDigits(cell));
     if (typeof cell !== "string") return cell === null ? "" : String(Number(cell));
+    if (HARMLESS.test(cell)) return `"${cell}"`;
     return unparse([[cell]], { quotes: true, escapeFormulae: FORMULA });
   }
 
-  const row = (cells: Cells): string => Object.values(cells).map(cellText).join(delimiter);
-  let headed = false;
+  const columns: Columns = content === "samples" ? COLUMNS.identity : COLUMNS_OF[content];
+  const names = [
+    ...columns.map(([name]) => name),
+    ...(content === "samples" ? SAMPLE_COLUMNS : []),
+  ];
+  let header = BOM + names.join(delimiter) + NEWLINE;
+  // Most cells repeat the one above them, whose text is kept.
+  const above = columns.map(([, read]) => ({ read, cell: null as Cell, text: "" }));
 
-  function header(names: readonly string[]): string {
-    const text = headed ? "" : BOM + names.join(delimiter) + NEWLINE;
-    headed = true;
-    return text;
+  function line(row: ExportRow): string {
+    const texts = above.map((column) => {
+      const cell = column.read(row);
+      if (cell !== column.cell) column.text = cellText(tidy(cell));
+      column.cell = cell;
+      return column.text;
+    });
+    return texts.join(delimiter);
   }
 
-  function sampleRows({ identity, startedAt }: SessionCells): SessionText {
-    const lead = row(identity);
+  function sampleRows(opening: string, lead: string, startedAt: number): RowText {
     const d = delimiter;
     let empty = true;
     return {
-      opening: header([...Object.keys(identity), ...SAMPLE_COLUMNS]),
+      opening,
       page(samples) {
         let text = "";
         for (const sample of samples) {
@@ -71,20 +92,23 @@ export function csvLayout(
   }
 
   return {
-    session: (cells) =>
-      content === "samples"
-        ? sampleRows(cells)
-        : whole(header(Object.keys(cells.summary)) + row(cells.summary) + NEWLINE),
+    row(row) {
+      const opening = header;
+      header = "";
+      return content === "samples"
+        ? sampleRows(opening, line(row), startOf(row))
+        : whole(opening + line(row) + NEWLINE);
+    },
     closing: "",
   };
 }
 
-/** `about` holds the keys that stand before the list of sessions. */
+/** `about` holds the keys that stand before the list of sessions or runs. */
 export function jsonLayout(content: ExportContent, about: object, times: Timestamps): FileLayout {
   const unclosed = (object: object): string => JSON.stringify(object).slice(0, -1);
-  let beforeSession = `${unclosed(about)},"sessions":[\n`;
+  let beforeRow = `${unclosed(about)},"${content === "runs" ? "runs" : "sessions"}":[\n`;
 
-  function sampleObjects(lead: string, startedAt: number): SessionText {
+  function sampleObjects(lead: string, startedAt: number): RowText {
     let beforeSample = "\n";
     return {
       opening: `${lead},"samples":[`,
@@ -105,10 +129,12 @@ export function jsonLayout(content: ExportContent, about: object, times: Timesta
   }
 
   return {
-    session({ summary, startedAt }) {
-      const lead = beforeSession + unclosed(summary);
-      beforeSession = ",\n";
-      return content === "samples" ? sampleObjects(lead, startedAt) : whole(`${lead}}`);
+    row(row) {
+      const summary: Record<string, Cell> = {};
+      for (const [name, read] of COLUMNS_OF[content]) summary[name] = tidy(read(row));
+      const lead = beforeRow + unclosed(summary);
+      beforeRow = ",\n";
+      return content === "samples" ? sampleObjects(lead, startOf(row)) : whole(`${lead}}`);
     },
     closing: "\n]}\n",
   };

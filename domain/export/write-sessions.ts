@@ -1,5 +1,5 @@
-import { identityOf, summariesOf } from "@/domain/export/columns";
 import { type ExportRequest, takesGun } from "@/domain/export/export-request";
+import { runRow, sessionRows } from "@/domain/export/export-rows";
 import type { FileLayout } from "@/domain/export/layouts";
 import type { Timestamps } from "@/domain/export/timestamps";
 import type { OutgoingFile } from "@/domain/ports/device-features";
@@ -9,7 +9,7 @@ import type { Sample } from "@/domain/samples/sample";
 
 const PAGE_SAMPLES = 1000;
 /** This much text is written at once, and then the screen and the recorder get their turn. */
-const CHUNK_CHARACTERS = { summaries: 12_000, samples: 64_000 };
+const CHUNK_CHARACTERS = 64_000;
 
 /** Stops the writing from any depth. */
 export class Halt {
@@ -62,7 +62,7 @@ export async function writeSessions(writing: Writing): Promise<number> {
   async function add(text: string, newRows: number): Promise<void> {
     unwritten += text;
     rows += newRows;
-    if (unwritten.length >= CHUNK_CHARACTERS[request.content]) {
+    if (unwritten.length >= CHUNK_CHARACTERS) {
       file.append(unwritten);
       unwritten = "";
       writing.onChunk(rows);
@@ -74,16 +74,16 @@ export async function writeSessions(writing: Writing): Promise<number> {
   async function addRun(run: RunRecord): Promise<void> {
     const sessions = run.sessions.filter(({ gun }) => takesGun(request, gun.id));
     if (sessions.length === 0) return;
-    const summaryOf = summariesOf(run, times);
-    for (const session of sessions) {
-      const text = layout.session({
-        identity: identityOf(run, session),
-        summary: summaryOf(session, session === sessions[0]),
-        startedAt: session.startedAt,
-      });
-      const sampled = request.content === "samples" && session.samples > 0;
-      await add(text.opening, sampled ? 0 : 1);
-      if (sampled) await eachPage(source, session, (page) => add(text.page(page), page.length));
+    const taken =
+      request.content === "runs" ? [runRow(run, times)] : sessionRows(run, sessions, times);
+    if (request.content !== "samples") {
+      return add(taken.map((row) => layout.row(row).opening).join(""), taken.length);
+    }
+    for (const row of taken) {
+      const text = layout.row(row);
+      await add(text.opening, row.samples > 0 ? 0 : 1);
+      if (row.session)
+        await eachPage(source, row.session, (page) => add(text.page(page), page.length));
       await add(text.closing(), 0);
     }
   }

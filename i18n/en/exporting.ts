@@ -1,6 +1,6 @@
 export const exporting = {
   title: "Export",
-  content: { label: "Content", summaries: "Summaries", samples: "Raw samples" },
+  content: { label: "Content", runs: "Runs", summaries: "Summaries", samples: "Raw samples" },
   format: { label: "Format", csv: "CSV", json: "JSON" },
   dialect: { label: "Separators", comma: "Commas: 1.5, 2.5", semicolon: "Semicolons: 1,5; 2,5" },
   devices: "Devices",
@@ -8,7 +8,11 @@ export const exporting = {
   counting: "Counting rows…",
   uncounted: "The rows could not be counted: {{cause}}",
   nothing: "No sessions for these dates and devices.",
+  metric: "Files are metric: kg, m³, m², µm.",
+  wholeRuns: "A run’s row holds all of its guns.",
   rows: {
+    runs_one: "{{count, number}} row, one for each run",
+    runs_other: "{{count, number}} rows, one for each run",
     summaries_one: "{{count, number}} row, one for each session",
     summaries_other: "{{count, number}} rows, one for each session",
     samples_one: "{{count, number}} row of samples",

@@ -1,5 +1,6 @@
 import { expect, it } from "vitest";
-import { summariesOf } from "@/domain/export/columns";
+import { COLUMNS } from "@/domain/export/columns";
+import { sessionRows } from "@/domain/export/export-rows";
 import { createSteadyShop } from "@/test-support/steady-shop";
 
 const TIMES = { local: String, utc: String };
@@ -17,7 +18,11 @@ function altered(value, by) {
 }
 
 const rowsOf = (run) =>
-  JSON.stringify(run.sessions.map((session) => summariesOf(run, TIMES)(session, true)));
+  JSON.stringify(
+    sessionRows(run, run.sessions, TIMES).map((row) =>
+      COLUMNS.session.map(([, read]) => read(row)),
+    ),
+  );
 
 /** The fields of `record` that can change while the rows stay the same. */
 const unexported = (record, runWith) =>
@@ -41,6 +46,6 @@ it("shows every field of a run and of a session in the export", async () => {
 
   // Each row gives its session's own end, and places in the streams mean nothing outside the app.
   expect(unexported(run, (one) => one)).toEqual(["streamAt", "endedAt"]);
-  // A gap of unknown length shows as `incomplete`, and the setpoints by their recipe.
-  expect(unexported(unrecorded, withSession)).toEqual(["span", "unknownGap", "setpoints"]);
+  // A gap of unknown length shows as `incomplete`.
+  expect(unexported(unrecorded, withSession)).toEqual(["span", "unknownGap"]);
 });

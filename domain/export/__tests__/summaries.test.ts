@@ -140,7 +140,7 @@ it("marks open runs and unrecorded guns, and gives those guns no figures", async
   expect(rows[1]).toMatchObject({ powder_kg: "", total_cost: "", duration_s: "" });
   expect(rows[4]).toMatchObject({ end_local: "", end_utc: "" });
   expect(await shop.workspace.exports.count(EVERYTHING)).toEqual({
-    rows: { summaries: 5, samples: 44 },
+    rows: { runs: 3, summaries: 5, samples: 44 },
     openSessions: 1,
     unrecordedSessions: 1,
   });
@@ -181,7 +181,28 @@ it("has no column or key that the manual leaves out", async () => {
   const [summary] = await shop.csv();
   const [sample] = await shop.csv({ content: "samples" });
   const manual = readFileSync("docs/exports.md", "utf8");
-  const names = [file, file.sessions[0], summary, sample].flatMap(Object.keys);
+  const [run] = await shop.csv({ content: "runs" });
+  const names = [run, file, file.sessions[0], summary, sample].flatMap(Object.keys);
   expect(names.filter((name) => !manual.includes(`\`${name}\``))).toEqual([]);
   expect(Object.keys(sample).slice(6)).toEqual(Object.keys(file.sessions[0].samples[0]));
+});
+
+it("writes a row for each run, which adds up to its sessions' rows", async () => {
+  const shop = await createExportShop();
+  const weighIn = { depositedKg: 0.01, parts: 4, rejects: 1, areaM2: 0.5, densityGcm3: 1.25 };
+  await shop.rack(20, { job: "Gates" }, { weighIn, note: "=1+1" });
+  await shop.rack(10, { serials: ["B"] });
+  const [runs, sessions] = [await shop.csv({ content: "runs" }), await shop.csv()];
+
+  expect(runs.map((run) => run.devices)).toEqual(["A, B, C", "B"]);
+  expect(runs[0]).toMatchObject({ note: "'=1+1", coated_area_m2: "2", film_um: "4" });
+  expect(runs[0].set_voltage_kV).toBe(
+    String((await shop.workspace.runs.get(1)).sessions[0].setpoints.kV),
+  );
+  expect(Number(runs[0].cost_per_part)).toBeCloseTo(runs[0].total_cost / 3, 10);
+  for (const column of ["powder_kg", "total_cost", "deposited_kg", "parts", "coated_area_m2"]) {
+    const total = (rows) => rows.reduce((sum, row) => sum + Number(row[column]), 0);
+    expect(total(runs)).toBeCloseTo(total(sessions), 10);
+  }
+  expect((await shop.json({ content: "runs", serials: ["A"] })).runs).toHaveLength(1);
 });

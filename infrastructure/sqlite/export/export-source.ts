@@ -1,4 +1,4 @@
-import type { ExportCount, ExportScope } from "@/domain/export/export-request";
+import type { ExportContent, ExportCount, ExportScope } from "@/domain/export/export-request";
 import type { ExportSnapshot, ExportSource } from "@/domain/ports/export-source";
 import { lastInstantOf } from "@/domain/runs/figures";
 import type { RunRecord } from "@/domain/runs/run";
@@ -21,8 +21,8 @@ async function readCount(
   const guns = scope.serials && JSON.stringify(scope.serials);
   const [completed, values] = whereRuns(isDemo, "completed", scope);
   // This visits every session in the range, where a FILTER costs less than a function would.
-  const [row] = await sql.rows<Record<"summaries" | "samples" | "open" | "unrecorded", number>>(
-    `SELECT count(*) AS summaries,
+  const [row] = await sql.rows<Record<ExportContent | "open" | "unrecorded", number>>(
+    `SELECT count(DISTINCT runId) AS runs, count(*) AS summaries,
        total(samples) + count(*) FILTER (WHERE samples = 0) AS samples,
        count(*) FILTER (WHERE isOpen) AS open,
        count(*) FILTER (WHERE state = 'notRecorded' AND NOT didNotSpray) AS unrecorded
@@ -33,8 +33,8 @@ async function readCount(
      WHERE ? IS NULL OR serial ${IN_LIST}`,
     [...values, JSON.stringify(openRuns.map((run) => run.id)), guns, guns],
   );
-  const { summaries = 0, samples = 0, open = 0, unrecorded = 0 } = row ?? {};
-  return { rows: { summaries, samples }, openSessions: open, unrecordedSessions: unrecorded };
+  const { runs = 0, summaries = 0, samples = 0, open = 0, unrecorded = 0 } = row ?? {};
+  return { rows: { runs, summaries, samples }, openSessions: open, unrecordedSessions: unrecorded };
 }
 
 export function createExportSource({ database, isDemo }: WorkspaceTables): ExportSource {
