@@ -10,7 +10,7 @@ const FLAG_AFTER_MS = 10_000;
 const RECOVERED_SHARE = 0.1;
 /** The flow takes this long to follow a new setpoint. */
 const SETTLE_MS = 3000;
-/** Fewer seconds than this say nothing of a gun that has no usual yet. */
+/** A gun is not held to fewer of its own seconds than this, which may be one spurt. */
 const FIRST_IMPRESSION_S = 5;
 
 const secondOf = (reading: Reading): number => Math.floor(reading.tickMs / 1000);
@@ -46,9 +46,7 @@ export class FlowTrack {
 
   /** Grams a second for each percent that this gun is known to give, by which peers are judged. */
   get knownRate(): number | null {
-    const usual = this.memory.usualOf(this.serial);
-    if (usual) return usual.gsPerPct;
-    return this.lesson.length >= FIRST_IMPRESSION_S ? median(this.lesson) : null;
+    return this.memory.usualOf(this.serial)?.gsPerPct ?? median(this.lesson);
   }
 
   hear(reading: Reading, setpointPct: number): void {
@@ -88,8 +86,8 @@ export class FlowTrack {
   }
 
   private expectedRate(): number | null {
-    const own = this.knownRate;
-    if (this.memory.usualOf(this.serial)) return own;
+    if (this.memory.usualOf(this.serial)) return this.knownRate;
+    const own = this.lesson.length >= FIRST_IMPRESSION_S ? this.knownRate : null;
     const peers = this.peersRate();
     return own === null || peers === null ? (own ?? peers) : Math.max(own, peers);
   }

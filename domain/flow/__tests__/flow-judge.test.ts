@@ -137,6 +137,11 @@ describe("before it has a usual", () => {
     expect(Object.keys(warnings)).toHaveLength(flagged.length);
   });
 
+  it("needs hardly longer than ten seconds", async () => {
+    const { spray } = await booth(["A", "B"]);
+    expect(await spray(12, 1.1, 2)).toEqual({ A: "low" });
+  });
+
   it("compares guns at different setpoints for each percent", async () => {
     const { spray, setPct, ever } = await booth(["A", "B", "C"]);
     setPct("B", 90);
