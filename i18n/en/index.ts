@@ -10,6 +10,7 @@ import { format } from "@/i18n/en/format";
 import { groups } from "@/i18n/en/groups";
 import { history } from "@/i18n/en/history";
 import { live } from "@/i18n/en/live";
+import { mending } from "@/i18n/en/mending";
 import { recipes } from "@/i18n/en/recipes";
 import { runs } from "@/i18n/en/runs";
 import { settings } from "@/i18n/en/settings";
@@ -29,6 +30,7 @@ export const english = {
   groups,
   history,
   live,
+  mending,
   recipes,
   runs,
   settings,
