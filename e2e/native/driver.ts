@@ -1,6 +1,6 @@
-import { fireEventAsync, isHiddenFromAccessibility, screen } from "@testing-library/react-native";
+import { isHiddenFromAccessibility, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
-import { hosts, pause } from "@/e2e/native/stage";
+import { hosts, isOpening, pause } from "@/e2e/native/stage";
 import type { Driver } from "@/e2e/tour/tour";
 import { holds, type Name, plain } from "@/test-support/app/names";
 
@@ -31,6 +31,13 @@ const texts = () =>
     .filter(isShown)
     .map((node) => plain(textOf(node)));
 
+/** Unlike Testing Library's, it does not await the handler, which may be waiting for a dialog's answer. */
+async function fire(node, handler: string, ...args: unknown[]) {
+  if (!node.props[handler]) return fire(node.parent, handler, ...args);
+  node.props[handler](...args);
+  await pause(0);
+}
+
 /** The route of the screen in front. */
 export const currentRoute = () =>
   screen.UNSAFE_root.findAll(
@@ -41,7 +48,7 @@ export function driveNative(layOut: () => void): Omit<Driver, "rig" | "gun" | "r
   async function until<Found>(wanted: string, find: () => Found) {
     for (const deadline = Date.now() + 15_000; Date.now() < deadline; await pause(25)) {
       layOut();
-      const found = find();
+      const found = !isOpening() && find();
       if (found) return found;
     }
     throw new Error(`Waited for ${wanted}. The screen shows: ${texts().join(" | ")}`);
@@ -50,7 +57,7 @@ export function driveNative(layOut: () => void): Omit<Driver, "rig" | "gun" | "r
   async function tap(role: string, name: Name) {
     const enabled = () =>
       [control(role, name)].find((one) => one && !one.props.accessibilityState?.disabled);
-    await fireEventAsync.press(await until(`an enabled ${role} ${name}`, enabled));
+    await fire(await until(`an enabled ${role} ${name}`, enabled), "onPress");
   }
 
   const find = (role: string, name: Name) => until(`a ${role} ${name}`, () => control(role, name));
@@ -63,8 +70,8 @@ export function driveNative(layOut: () => void): Omit<Driver, "rig" | "gun" | "r
     has: async (role, name) => control(role, name) !== undefined,
     async type(label, text) {
       const field = await find("textbox", label);
-      await fireEventAsync(field, "focus", { nativeEvent: {} });
-      await fireEventAsync.changeText(field, text);
+      await fire(field, "onFocus", { nativeEvent: {} });
+      await fire(field, "onChangeText", text);
     },
     async select(label, option) {
       if (Platform.OS === "ios") await tap("button", new RegExp(`^${label}$`));
@@ -74,20 +81,22 @@ export function driveNative(layOut: () => void): Omit<Driver, "rig" | "gun" | "r
         ).find(isShown),
       );
       const items = [picker.props.children].flat(2);
-      await fireEventAsync(
+      await fire(
         picker,
-        "valueChange",
+        "onValueChange",
         items.find((item) => item?.props?.label === option).props.value,
       );
-      if (Platform.OS === "ios") await tap("button", "Done");
+      if (Platform.OS === "ios") {
+        await fire(hosts((node) => roleOf(node) === "button", layers().at(-1)).at(-1), "onPress");
+      }
     },
     async dismiss() {
       const top = layers().at(-1);
-      if (top?.type === "Modal") await fireEventAsync(top, "requestClose");
+      if (top?.type === "Modal") await fire(top, "onRequestClose");
       else if (top)
-        await fireEventAsync(
+        await fire(
           hosts((node) => node.props.onAccessibilityEscape, top)[0],
-          "accessibilityEscape",
+          "onAccessibilityEscape",
         );
     },
     layers: async () => layers().length,

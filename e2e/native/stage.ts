@@ -2,6 +2,7 @@ import { format } from "node:util";
 import { isHiddenFromAccessibility, renderAsync, screen } from "@testing-library/react-native";
 import type { ReactElement } from "react";
 import { Dimensions } from "react-native";
+import { FullScreenModal } from "@/design-system/overlays/full-screen-modal";
 import { faultsIn } from "@/e2e/native/faults";
 
 const STILL_TURNS = 3;
@@ -11,7 +12,12 @@ export const pause = (ms: number) => new Promise((resolve) => setTimeout(resolve
 export const hosts = (holds: (node) => unknown, within = screen.UNSAFE_root) =>
   within.findAll((node) => typeof node.type === "string" && Boolean(holds(node)));
 
+/** On iOS a sheet waits a moment before it shows. */
+export const isOpening = () =>
+  screen.UNSAFE_queryAllByType(FullScreenModal).some((modal) => hosts(Boolean, modal).length === 0);
+
 const isLoading = () =>
+  isOpening() ||
   hosts((node) => node.props.role === "status" && !isHiddenFromAccessibility(node)).some(
     (status) => hosts((node) => node.type === "ActivityIndicator", status).length > 0,
   );
