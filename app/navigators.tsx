@@ -1,10 +1,16 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { FunctionComponent, ReactElement, ReactNode } from "react";
-import { IN_TABS, OVER_TABS } from "@/app/screens";
+import * as screens from "@/app/screens";
+import { AnalysisScreen } from "@/screens/analysis/analysis-screen";
+import { BoardScreen } from "@/screens/board/board-screen";
+import { DevicesScreen } from "@/screens/devices/devices-screen";
 import { BottomBar } from "@/screens/frame/bottom-bar";
 import { NATIVE_FREEZE, ScreenFrame } from "@/screens/frame/screen-frame";
-import type { GroupRoutes, RootRoutes, TabRoutes } from "@/screens/routes";
+import { GroupListScreen } from "@/screens/groups/group-list-screen";
+import { HistoryScreen } from "@/screens/history/history-screen";
+import type { GroupRoutes, RootRoutes, ScreenProps, TabRoutes } from "@/screens/routes";
+import { SettingsScreen } from "@/screens/settings/settings-screen";
 
 const Stack = createNativeStackNavigator<RootRoutes>();
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -34,8 +40,8 @@ const bare: Layout = ({ children }) => children;
 function Groups(): ReactNode {
   return (
     <GroupStack.Navigator screenOptions={OPTIONS} screenLayout={framed}>
-      <GroupStack.Screen name="GroupList" getComponent={IN_TABS.GroupList} />
-      <GroupStack.Screen name="Board" getComponent={IN_TABS.Board} />
+      <GroupStack.Screen name="GroupList" getComponent={() => GroupListScreen} />
+      <GroupStack.Screen name="Board" getComponent={() => BoardScreen} />
     </GroupStack.Navigator>
   );
 }
@@ -47,25 +53,24 @@ function Tabs(): ReactNode {
       screenLayout={framed}
       tabBar={(props) => <BottomBar {...props} />}
     >
-      <Tab.Screen name="Devices" getComponent={IN_TABS.Devices} />
+      <Tab.Screen name="Devices" getComponent={() => DevicesScreen} />
       <Tab.Screen name="Groups" component={Groups} layout={bare} />
-      <Tab.Screen name="Analysis" getComponent={IN_TABS.Analysis} />
-      <Tab.Screen name="History" getComponent={IN_TABS.History} />
-      <Tab.Screen name="Settings" getComponent={IN_TABS.Settings} />
+      <Tab.Screen name="Analysis" getComponent={() => AnalysisScreen} />
+      <Tab.Screen name="History" getComponent={() => HistoryScreen} />
+      <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
     </Tab.Navigator>
   );
 }
+
+type Route = Exclude<keyof RootRoutes, "Tabs">;
+const OVER_TABS: { [Name in Route]: FunctionComponent<ScreenProps<Name>> } = screens;
 
 export function RootStack(): ReactNode {
   return (
     <Stack.Navigator screenOptions={OPTIONS} screenLayout={framed}>
       <Stack.Screen name="Tabs" component={Tabs} layout={bare} />
-      {Object.entries(OVER_TABS).map(([name, getScreen]) => (
-        <Stack.Screen
-          key={name}
-          name={name as keyof RootRoutes}
-          getComponent={getScreen as () => FunctionComponent}
-        />
+      {(Object.keys(OVER_TABS) as Route[]).map((name) => (
+        <Stack.Screen key={name} name={name} getComponent={() => OVER_TABS[name] as never} />
       ))}
     </Stack.Navigator>
   );

@@ -38,11 +38,11 @@ async function fire(node, handler: string, ...args: unknown[]) {
   await pause(0);
 }
 
-/** The route of the screen in front. */
-export const currentRoute = () =>
-  screen.UNSAFE_root.findAll(
-    ({ props }) => props.screen && props.route && props.navigation?.isFocused(),
-  ).at(-1)?.props.route.name;
+/** The routes in front, from the outermost navigator inwards, each with all its navigator's. */
+export const routesInFront = () =>
+  screen.UNSAFE_root.findAll(({ props }) => props.screen && props.navigation?.isFocused()).map(
+    ({ props }) => ({ name: props.route.name, among: props.navigation.getState().routeNames }),
+  );
 
 export function driveNative(layOut: () => void): Omit<Driver, "rig" | "gun" | "reload"> {
   async function until<Found>(wanted: string, find: () => Found) {
@@ -70,7 +70,7 @@ export function driveNative(layOut: () => void): Omit<Driver, "rig" | "gun" | "r
     has: async (role, name) => control(role, name) !== undefined,
     async type(label, text) {
       const field = await find("textbox", label);
-      await fire(field, "onFocus", { nativeEvent: {} });
+      field.props.onFocus?.({ nativeEvent: {} });
       await fire(field, "onChangeText", text);
     },
     async select(label, option) {

@@ -1,7 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { Text, View } from "react-native";
-import { IN_TABS, OVER_TABS } from "@/app/screens";
-import { currentRoute, driveNative } from "@/e2e/native/driver";
+import { driveNative, routesInFront } from "@/e2e/native/driver";
 import { createStage } from "@/e2e/native/stage";
 import { AREA_NAMES } from "@/e2e/tour/areas";
 import { type Area, createGuide } from "@/e2e/tour/tour";
@@ -9,6 +8,7 @@ import { ErrorFence } from "@/screens/frame/error-fence";
 import { installApp } from "@/test-support/app/install";
 import { VIEWPORTS } from "@/test-support/app/viewports";
 
+const routes = new Set<string>();
 const routesSeen = new Set<string>();
 
 // The app's own clock redraws it, as on a phone, with no test to wrap that in `act`.
@@ -30,7 +30,10 @@ describe.each(["phone", "tablet"])("%s:", (viewport) => {
     });
     async function look(stop: string) {
       await stage.look(stop);
-      routesSeen.add(currentRoute());
+      for (const front of routesInFront()) {
+        routesSeen.add(front.name);
+        for (const route of front.among) routes.add(route);
+      }
     }
     try {
       await stage.show(await install.launch());
@@ -43,8 +46,8 @@ describe.each(["phone", "tablet"])("%s:", (viewport) => {
 });
 
 it("has stopped at every route", () => {
-  const routes = Object.keys({ ...IN_TABS, ...OVER_TABS });
-  expect(routes.filter((route) => !routesSeen.has(route))).toEqual([]);
+  expect(routes).toContain("Board");
+  expect([...routes].filter((route) => !routesSeen.has(route))).toEqual([]);
 });
 
 function Broken(): never {

@@ -12,3 +12,6 @@ jest.mock("expo-font", () => ({
   isLoaded: () => true,
 }));
 jest.mock("expo-localization", () => ({ useLocales: () => [{ languageTag: "en-GB" }] }));
+for (const picker of ["DatePicker", "TimePicker", "MaterialDatePicker", "MaterialTimePicker"]) {
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${picker}`, () => ({}));
+}
