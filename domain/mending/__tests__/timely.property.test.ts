@@ -1,0 +1,154 @@
+import fc from "fast-check";
+import { expect, it } from "vitest";
+import { sumOf } from "@/core/numbers";
+import { NO_FILTER } from "@/domain/history/history-filter";
+import { runUsage } from "@/domain/runs/figures";
+import { createSteadyShop, STEADY } from "@/test-support/steady-shop";
+
+const GUNS = ["A", "B"];
+const ALL_TIME = { fromMs: 0, toMs: Number.MAX_SAFE_INTEGER };
+const END_MS = 420_000;
+
+/** A few seconds of one flow, then a gap: mostly none, sometimes one that interrupts. */
+const spell = fc.record({
+  seconds: fc.integer({ min: 1, max: 60 }),
+  powderGs: fc.constantFrom(0, 0, 0.37, 2, 9.99),
+  kV: fc.constantFrom(60, 60, 60, 80),
+  gapMs: fc.constantFrom(1000, 1000, 1500, 5000, 7500, 29_000, 45_000),
+});
+const halfSecond = (min, max) => fc.integer({ min: min * 2, max: max * 2 }).map((n) => n * 500);
+const story = fc.record({
+  guns: fc.tuple(...GUNS.map(() => fc.array(spell, { minLength: 4, maxLength: 12, size: "max" }))),
+  restarts: fc.uniqueArray(halfSecond(1, 400), { maxLength: 2 }),
+  start: halfSecond(0, 60),
+  nextRacks: fc.uniqueArray(halfSecond(100, 280), { maxLength: 3 }),
+  stop: halfSecond(300, 350),
+  lateMs: halfSecond(1, 30),
+  slip: halfSecond(95, 260),
+  opening: fc.constantFrom("backDated", "never", "extended"),
+  mistake: fc.constantFrom("none", "joined", "continued"),
+  forgotStop: fc.boolean(),
+});
+
+function readingsOf(spells) {
+  let at = 0;
+  return spells
+    .flatMap(({ seconds, gapMs, ...measures }) =>
+      Array.from({ length: seconds }, (_, n) => {
+        const reading = { at, ...measures };
+        at += n === seconds - 1 ? gapMs : 1000;
+        return reading;
+      }),
+    )
+    .filter((reading) => reading.at < END_MS);
+}
+
+/** Plays the guns and the restarts with these taps. Start comes before the readings of its instant. */
+async function play({ guns, restarts }, taps) {
+  // Half a minute before a quarter-hour, so that the roll-ups are tried too.
+  const startsAt = Date.UTC(2027, 0, 11, 8, 12, 30);
+  const shop = await createSteadyShop(GUNS, { autoReport: false, startsAt });
+  const report = (serial, { kV, powderGs }) => {
+    const gun = shop.booth.gun(serial);
+    if (gun.setpoints().kV !== kV) gun.changeAtGun({ kV });
+    gun.report({ ...STEADY, powderGs });
+  };
+  const restart = () => shop.workspace.recorder.flush().then(shop.restart);
+  const happenings = [
+    ...taps.filter((tap) => tap.early),
+    ...GUNS.flatMap((serial, index) =>
+      readingsOf(guns[index]).map((one) => ({ at: one.at, take: () => report(serial, one) })),
+    ),
+    ...taps.filter((tap) => !tap.early),
+    ...restarts.map((at) => ({ at: at + 250, take: restart })),
+    { at: END_MS, take() {} },
+  ];
+  for (const { at, take } of happenings.sort((a, b) => a.at - b.at)) {
+    await shop.clock.play(at - shop.clock.elapsed());
+    await take(shop.workspace, startsAt);
+  }
+  await shop.workspace.recorder.flush();
+  return Object.assign(shop, { startsAt });
+}
+
+const openId = ({ recorder }) => recorder.openRuns.get()[0].record.id;
+const start = (at, from) => ({
+  at,
+  early: true,
+  take: ({ recorder }, zero) =>
+    recorder.start({ serials: GUNS, fromAt: from === undefined ? from : zero + from }),
+});
+const stop = (at) => ({ at, take: (space) => space.recorder.stop(openId(space)) });
+const nextRack = (at) => ({ at, take: (space) => space.recorder.nextRack(openId(space)) });
+const runsOf = async ({ workspace }) =>
+  (await workspace.history.page(NO_FILTER, null)).runs.sort((a, b) => a.streamAt - b.streamAt);
+
+async function historyOf(shop) {
+  shop.expectSumsAgree();
+  const runs = (await runsOf(shop)).map(({ id, mended, sessions, ...run }) => ({
+    ...run,
+    // Flow is judged as it happens, with what was then known of the rack.
+    sessions: sessions.map(({ id: _, lowFlowMs, ...session }) => session),
+  }));
+  const unassigned = [];
+  for (const serial of GUNS) unassigned.push(await shop.workspace.unassigned.days(ALL_TIME, [serial]));
+  const charted = shop.sql.connection
+    .prepare("SELECT quarter, sum(powder), sum(energy) FROM quarterUsage GROUP BY quarter")
+    .all();
+  return { runs, unassigned, charted };
+}
+
+/** Sessions and unassigned powder together, against the readings as they were scripted. */
+async function expectAllCounted(shop, { guns }) {
+  const reported = guns.map(readingsOf).flatMap((readings) =>
+    readings.slice(1).map(({ at }, n) => readings[n].powderGs * Math.min(5000, at - readings[n].at)),
+  );
+  const held = sumOf(await shop.workspace.unassigned.days(ALL_TIME), (day) => day.powderKg);
+  const booked = sumOf(await runsOf(shop), (run) => runUsage(run).powderKg);
+  expect(booked + held).toBeCloseTo(sumOf(reported, (milligrams) => milligrams / 1e6), 9);
+}
+
+it("mends late, missed and mistaken taps into the history that timely ones give", async () => {
+  await fc.assert(
+    fc.asyncProperty(story, async (given) => {
+      const { opening, mistake, slip, lateMs } = given;
+      const timely = await play(given, [start(given.start), ...given.nextRacks.map(nextRack), stop(given.stop)]);
+      await expectAllCounted(timely, given);
+
+      const reopen = { at: slip + lateMs, take: ({ recorder }) => recorder.reopen(1) };
+      const slips = { none: [], joined: [stop(slip), start(slip + lateMs)], continued: [stop(slip), reopen] };
+      const taps = [
+        start(given.start + lateMs, opening === "backDated" ? given.start : undefined),
+        ...slips[mistake],
+        stop(given.stop + (given.forgotStop ? lateMs : 0)),
+      ];
+      const late = await play(given, opening === "never" ? [] : taps);
+      const { mender } = late.workspace;
+      const [fromAt, toAt] = [late.startsAt + given.start, late.startsAt + given.stop];
+      const recorded = (await runsOf(timely)).some((run) => run.sessions.some((one) => one.samples > 1));
+      fc.pre(recorded);
+
+      const first = await historyOf(late);
+      const undos = [];
+      async function mend(preview) {
+        undos.unshift(await (await preview).apply());
+        await expectAllCounted(late, given);
+        return (await runsOf(late))[0].id;
+      }
+      let [id, otherId] = (await runsOf(late)).map((run) => run.id);
+      if (opening === "never") id = await mend(mender.claim({ serials: GUNS, fromAt, toAt }));
+      else {
+        if (otherId) await mend(mender.join(id, otherId));
+        if (opening === "extended") await mend(mender.extend(id, { serials: GUNS, fromAt, toAt }));
+        if (given.forgotStop) await mend(mender.endAt(id, toAt));
+      }
+      const cuts = given.nextRacks.map((at) => ({ at: late.startsAt + at }));
+      if (cuts.length > 0) await mend(mender.split(id, cuts));
+      expect(await historyOf(late)).toEqual(await historyOf(timely));
+
+      for (const undo of undos) await undo.apply();
+      expect(await historyOf(late)).toEqual(first);
+    }),
+    { numRuns: Number(process.env.RUNS ?? 25), seed: 14, endOnFailure: true },
+  );
+}, 600_000);
