@@ -7,6 +7,8 @@ import { isOpenSession } from "@/domain/runs/run";
 const BEAT_MS = 1000;
 /** A beat this late means that the app stood still, and the guns' frames may be queued behind it. */
 const STALL_MS = 5000;
+/** After a stall, every gun has this long to be heard. */
+const CATCH_UP_MS = 2000;
 
 type Needs = { clock: TimeSource; canResume(): boolean; interruptLost(): void };
 
@@ -15,6 +17,7 @@ export class OpenRuns {
   readonly shown = createSignal<readonly OpenRun[]>([]);
   all: readonly RunRecorder[] = [];
   private readonly needs: Needs;
+  private stalledAt = -Infinity;
   private stopBeat: Cancel | null = null;
 
   constructor(needs: Needs) {
@@ -70,7 +73,8 @@ export class OpenRuns {
     const graces = this.all.flatMap((run) => run.sessions.map((one) => one.graceLeftMs()));
     this.stopBeat = clock.after(Math.min(BEAT_MS, ...graces.filter((ms) => ms > 0)), () => {
       this.awaitBeat();
-      if (clock.elapsed() - since < STALL_MS) this.needs.interruptLost();
+      if (clock.elapsed() - since >= STALL_MS) this.stalledAt = clock.elapsed();
+      if (clock.elapsed() - this.stalledAt >= CATCH_UP_MS) this.needs.interruptLost();
       const backShown = this.shown.get().map((run) => run.gunsBack.join());
       if (this.all.some((run, at) => this.gunsBack(run).join() !== backShown[at])) this.show();
       else for (const run of this.all) run.publish();

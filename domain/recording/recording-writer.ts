@@ -5,8 +5,8 @@ import { type Cancel, createSignal, type Signal } from "@/core/signal";
 import type { RecordingStore, RecordingWrite, RunWrite } from "@/domain/ports/recording-store";
 import type { StorageFault } from "@/domain/recording/recorder";
 
-/** With the second between two samples and the write itself, this stays within 5 s. */
-const WRITE_AFTER_MS = 3000;
+/** With the second until a frame fires an overdue timer, and the write itself, this stays within 5 s. */
+const WRITE_AFTER_MS = 3500;
 const RETRY_AFTER_MS = 5000;
 /** Ten minutes of sixteen guns. */
 export const BACKLOG_MAX_SAMPLES = 9600;

@@ -4,7 +4,7 @@ import type { RunNotes, RunWrite } from "@/domain/ports/recording-store";
 import { endRun, type RunEnd } from "@/domain/recording/run-spans";
 import { quartersOf } from "@/domain/recording/session-fold";
 import { type Clocks, SessionRecorder } from "@/domain/recording/session-recorder";
-import { lastInstantOf, runUsage } from "@/domain/runs/figures";
+import { lastInstantOf, runCoverage } from "@/domain/runs/figures";
 import { editRun, type RunEdit, type RunRecord } from "@/domain/runs/run";
 import { quarterOf } from "@/domain/samples/tally";
 import type { GunStream } from "@/domain/stream/gun-stream";
@@ -91,7 +91,7 @@ export class RunRecorder {
     const grown = before.filter((one, index) => one.samples !== run.sessions[index]?.samples);
     if (grown.length === 0 && !this.changed) return null;
     const since = Math.min(...grown.map((one) => quarterOf(one.lastSampleAt ?? 0)));
-    const { incomplete } = runUsage(run);
+    const { incomplete } = runCoverage(run);
     const totalsOnly = !this.changed && incomplete === this.written.incomplete;
     this.written = { sessions: run.sessions, incomplete };
     this.changed = false;

@@ -45,6 +45,7 @@ export class SessionFold {
   private changes: readonly SettingsChange[] = [];
   private quarter = Number.NaN;
   private inQuarter = emptyTally();
+  private tally = emptyTally();
 
   constructor({ startedAt, streamAt }: RunStart) {
     this.start = { startedAt, streamAt };
@@ -53,7 +54,8 @@ export class SessionFold {
   /** It can go on while this one is still shown and stored. */
   copy(): SessionFold {
     const quarters = new Map([...this.quarters].map(([key, tally]) => [key, { ...tally }]));
-    return Object.assign(new SessionFold(this.start), this, { quarters, quarter: Number.NaN });
+    const own = { quarters, quarter: Number.NaN, tally: { ...this.tally } };
+    return Object.assign(new SessionFold(this.start), this, own);
   }
 
   add(sample: StreamSample): void {
@@ -92,7 +94,7 @@ export class SessionFold {
       firstSampleAt,
       lastSampleAt: originAt + last.offsetMs,
       samples,
-      tally: sumTallies(this.quarters.values()),
+      tally: { ...this.tally },
       span: { fromAt: first.at, toAt: last.at, zeroMs: startedAt - originAt },
       lowFlowMs,
       unknownGap,
@@ -115,6 +117,7 @@ export class SessionFold {
       this.inQuarter = this.quarters.get(quarter) ?? emptyTally();
       this.quarters.set(quarter, this.inQuarter);
     }
+    countInterval(this.tally, earlier, later.offsetMs);
     countInterval(this.inQuarter, earlier, later.offsetMs);
     if (earlier.condition.flow?.flag === "low") {
       this.lowFlowMs += countedMsOf(earlier, later.offsetMs);
@@ -125,7 +128,7 @@ export class SessionFold {
     const { changes, last } = this;
     if (last && unknownGap && unknownGap.at > last.at) this.unknownGap = true;
     if (!told || !isChange(changes[changes.length - 1], told)) return;
-    const powderSoFar = changes.length === 0 ? 0 : sumTallies(this.quarters.values()).powder;
+    const powderSoFar = changes.length === 0 ? 0 : this.tally.powder;
     this.changes = [...changes, { setpoints: told.setpoints, recipe: told.recipe, powderSoFar }];
   }
 }

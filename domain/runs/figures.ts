@@ -50,7 +50,7 @@ function missingMsOf(run: RunRecord, session: SessionRecord, endsAt: number): nu
 function figuresOf(
   run: RunRecord,
   tally: Tally,
-  time: Pick<UsageFigures, "spanMs" | "missingMs" | "incomplete">,
+  time: Coverage,
   costedOverMs: number,
 ): UsageFigures {
   const used = quantitiesOf(tally);
@@ -66,29 +66,39 @@ function figuresOf(
   };
 }
 
-export function sessionUsage(run: RunRecord, session: SessionRecord): UsageFigures {
-  const endsAt = session.endedAt ?? lastInstantOf(run);
+type Coverage = Pick<UsageFigures, "spanMs" | "missingMs" | "incomplete">;
+
+function coverageOf(run: RunRecord, session: SessionRecord, runEndsAt: number): Coverage {
+  const endsAt = session.endedAt ?? runEndsAt;
   const spanMs = Math.max(0, endsAt - session.startedAt);
   const missingMs = missingMsOf(run, session, endsAt);
   const unmeasured = session.unknownGap || (run.cutOff && !session.didNotSpray);
   const incomplete =
     unmeasured || isUnaccountedFor(session) || missingMs > spanMs * TOLERATED_MISSING_SHARE;
-  return figuresOf(run, session.tally, { spanMs, missingMs, incomplete }, session.tally.countedMs);
+  return { spanMs, missingMs, incomplete };
 }
 
-export function runUsage(run: RunRecord): UsageFigures {
-  const sessions = run.sessions.map((session) => sessionUsage(run, session));
-  const spanMs = lastInstantOf(run) - run.startedAt;
-  const time = {
-    spanMs,
+export function runCoverage(run: RunRecord): Coverage {
+  const endsAt = lastInstantOf(run);
+  const sessions = run.sessions.map((session) => coverageOf(run, session, endsAt));
+  return {
+    spanMs: endsAt - run.startedAt,
     missingMs: sumOf(sessions, (session) => session.missingMs),
     incomplete: sessions.some((session) => session.incomplete),
   };
+}
+
+export function sessionUsage(run: RunRecord, session: SessionRecord): UsageFigures {
+  const coverage = coverageOf(run, session, lastInstantOf(run));
+  return figuresOf(run, session.tally, coverage, session.tally.countedMs);
+}
+
+export function runUsage(run: RunRecord): UsageFigures {
   // Next rack carries a sample over, whose powder was sprayed just before the run began.
   const costedFrom = Math.min(
     run.startedAt,
     ...run.sessions.map((one) => one.firstSampleAt ?? Infinity),
   );
   const tally = sumTallies(run.sessions.map((session) => session.tally));
-  return figuresOf(run, tally, time, lastInstantOf(run) - costedFrom);
+  return figuresOf(run, tally, runCoverage(run), lastInstantOf(run) - costedFrom);
 }

@@ -35,7 +35,7 @@ export class Cadence {
     const now = this.time.settle(last && tickedMs > 0 ? last.at + tickedMs : undefined);
     this.gapUnknown = false;
     const place = last ? this.after(last, tickedMs, now) : { at: now, offsetMs: now };
-    this.tick = reading;
+    this.tick = { boot: reading.boot, tickMs: reading.tickMs };
     this.lateMs = now - place.at;
     return place;
   }
@@ -53,7 +53,8 @@ export class Cadence {
     if (tickedMs <= 0 || stoodStill || this.gapUnknown) {
       return { at: at + sinceMs, offsetMs: offsetMs + sinceMs };
     }
-    const slewMs = lateMs > USUAL_DELAY_MS ? Math.floor(tickedMs * SLEW) : 0;
+    const mostMs = Math.floor(tickedMs * SLEW);
+    const slewMs = lateMs > USUAL_DELAY_MS && lateMs - mostMs <= IN_STEP_MS ? mostMs : 0;
     return { at: at + Math.min(sinceMs, tickedMs + slewMs), offsetMs: offsetMs + tickedMs };
   }
 }

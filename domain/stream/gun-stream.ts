@@ -17,7 +17,7 @@ import {
 import type { StreamClock } from "@/domain/stream/stream-clock";
 
 /** What a stream needs in order to go on after a restart. */
-export type StreamTail = { last: Omit<StreamSample, "condition">; tick: Tick | null };
+export type StreamTail = { last: StreamSample; tick: Tick | null };
 
 export type StreamSurroundings = {
   clock: TimeSource;
@@ -49,7 +49,7 @@ export class GunStream {
   constructor(around: StreamSurroundings, gun: Gun, tail?: StreamTail) {
     this.around = around;
     this.gun = gun;
-    this.last = tail ? { ...tail.last, condition: NO_CONDITION } : null;
+    this.last = tail?.last ?? null;
     this.cadence = new Cadence(around.time, tail?.tick ?? null);
     this.blocks = new BlockWriter(gun.id);
     this.listening = [
@@ -83,10 +83,8 @@ export class GunStream {
   }
 
   tail(): StreamTail | null {
-    if (!this.last) return null;
-    const { condition: _, ...last } = this.last;
-    const { tick } = this.cadence;
-    return { last, tick: tick && { boot: tick.boot, tickMs: tick.tickMs } };
+    const { last, cadence } = this;
+    return last && { last: { ...last, condition: NO_CONDITION }, tick: cadence.tick };
   }
 
   close(): void {
@@ -121,10 +119,11 @@ export class GunStream {
       for (const news of this.unplaced.splice(0)) this.keep({ ...news, ...place });
     }
 
-    const sample = toSample(place.offsetMs, reading) as StreamSample;
-    sample.at = place.at;
-    sample.wallShiftMs = steadyShift(around.clock.now() - this.heardAt, last?.wallShiftMs);
-    sample.condition = this.track.advanceTo(place.at);
+    const { offsetMs, voltage, current, powder, air, power } = toSample(place.offsetMs, reading);
+    const { at } = place;
+    const wallShiftMs = steadyShift(around.clock.now() - this.heardAt, last?.wallShiftMs);
+    const condition = this.track.advanceTo(at);
+    const sample = { offsetMs, voltage, current, powder, air, power, at, wallShiftMs, condition };
     this.blocks.add(sample);
     this.last = sample;
     around.onSample(this, sample, last);

@@ -15,6 +15,7 @@ export const digitsOf = (number: number): string => SHORT[number] ?? spell(numbe
 
 export class ColumnPacker {
   private digits = "";
+  private added = "";
   private last = 0;
   private stays = 0;
 
@@ -24,15 +25,22 @@ export class ColumnPacker {
       this.stays += 1;
       return;
     }
-    if (this.stays > 0) this.digits = this.packed();
+    if (this.stays > 0) this.added += this.staying();
     const signed = change > 0 ? change * 2 - 1 : change * -2;
-    this.digits += SHORT[signed] ?? spell(signed);
+    this.added += SHORT[signed] ?? spell(signed);
     this.last = value;
     this.stays = 0;
   }
 
   packed(): string {
-    return this.stays === 0 ? this.digits : `${this.digits}0${digitsOf(this.stays - 1)}`;
+    // `join` makes one flat string, where `+` would leave a chain that each write walks again.
+    this.digits = [this.digits, this.added].join("");
+    this.added = "";
+    return this.stays === 0 ? this.digits : this.digits + this.staying();
+  }
+
+  private staying(): string {
+    return `0${digitsOf(this.stays - 1)}`;
   }
 }
 

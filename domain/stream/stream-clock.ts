@@ -55,7 +55,7 @@ export class StreamClock {
     const now = this.now();
     const errorMs = (byTick ?? now) - now;
     let correctionMs = 0;
-    if (errorMs < -IN_STEP_MS) {
+    if (errorMs < (this.downtimeMs === null ? -IN_STEP_MS : 0)) {
       correctionMs = Math.max(errorMs, this.settledSleepMs - sleptMs - (this.downtimeMs ?? 0));
     } else if (errorMs > 0) {
       correctionMs = this.downtimeMs === null ? Math.min(errorMs, this.rewoundMs) : errorMs;

@@ -91,7 +91,8 @@ async function historyOf(shop) {
     sessions: sessions.map(({ id: _, lowFlowMs, ...session }) => session),
   }));
   const unassigned = [];
-  for (const serial of GUNS) unassigned.push(await shop.workspace.unassigned.days(ALL_TIME, [serial]));
+  for (const serial of GUNS)
+    unassigned.push(await shop.workspace.unassigned.days(ALL_TIME, [serial]));
   const charted = shop.sql.connection
     .prepare("SELECT quarter, sum(powder), sum(energy) FROM quarterUsage GROUP BY quarter")
     .all();
@@ -100,23 +101,38 @@ async function historyOf(shop) {
 
 /** Sessions and unassigned powder together, against the readings as they were scripted. */
 async function expectAllCounted(shop, { guns }) {
-  const reported = guns.map(readingsOf).flatMap((readings) =>
-    readings.slice(1).map(({ at }, n) => readings[n].powderGs * Math.min(5000, at - readings[n].at)),
-  );
+  const reported = guns
+    .map(readingsOf)
+    .flatMap((readings) =>
+      readings
+        .slice(1)
+        .map(({ at }, n) => readings[n].powderGs * Math.min(5000, at - readings[n].at)),
+    );
   const held = sumOf(await shop.workspace.unassigned.days(ALL_TIME), (day) => day.powderKg);
   const booked = sumOf(await runsOf(shop), (run) => runUsage(run).powderKg);
-  expect(booked + held).toBeCloseTo(sumOf(reported, (milligrams) => milligrams / 1e6), 9);
+  expect(booked + held).toBeCloseTo(
+    sumOf(reported, (milligrams) => milligrams / 1e6),
+    9,
+  );
 }
 
 it("mends late, missed and mistaken taps into the history that timely ones give", async () => {
   await fc.assert(
     fc.asyncProperty(story, async (given) => {
       const { opening, mistake, slip, lateMs } = given;
-      const timely = await play(given, [start(given.start), ...given.nextRacks.map(nextRack), stop(given.stop)]);
+      const timely = await play(given, [
+        start(given.start),
+        ...given.nextRacks.map(nextRack),
+        stop(given.stop),
+      ]);
       await expectAllCounted(timely, given);
 
       const reopen = { at: slip + lateMs, take: ({ recorder }) => recorder.reopen(1) };
-      const slips = { none: [], joined: [stop(slip), start(slip + lateMs)], continued: [stop(slip), reopen] };
+      const slips = {
+        none: [],
+        joined: [stop(slip), start(slip + lateMs)],
+        continued: [stop(slip), reopen],
+      };
       const taps = [
         start(given.start + lateMs, opening === "backDated" ? given.start : undefined),
         ...slips[mistake],
@@ -125,7 +141,9 @@ it("mends late, missed and mistaken taps into the history that timely ones give"
       const late = await play(given, opening === "never" ? [] : taps);
       const { mender } = late.workspace;
       const [fromAt, toAt] = [late.startsAt + given.start, late.startsAt + given.stop];
-      const recorded = (await runsOf(timely)).some((run) => run.sessions.some((one) => one.samples > 1));
+      const recorded = (await runsOf(timely)).some((run) =>
+        run.sessions.some((one) => one.samples > 1),
+      );
       fc.pre(recorded);
 
       const first = await historyOf(late);
