@@ -1,8 +1,10 @@
 import { DefaultTheme, NavigationContainer, type Theme } from "@react-navigation/native";
 import { type ReactNode, useMemo, useRef } from "react";
 import { RootStack } from "@/app/navigators";
-import { useWorkspace } from "@/composition/react";
+import { useServices, useWorkspace } from "@/composition/react";
+import { useSignal } from "@/core/react/use-signal";
 import { TopInsetTaken, useColours, useScheme } from "@/design-system";
+import { DamageBand } from "@/screens/backup/damage-band";
 import { DemoBand } from "@/screens/frame/demo-band";
 import { GunReturnAlert } from "@/screens/recording/gun-return-alert";
 
@@ -22,11 +24,13 @@ function useNavigationTheme(): Theme {
 /** Starts afresh, on the same tab, when the workspace changes: no screen keeps an old record. */
 export function AppNavigator(): ReactNode {
   const workspace = useWorkspace();
+  const isDamaged = useSignal(useServices().damaged);
   const tab = useRef("Devices");
   return (
     <>
       {workspace.isDemo && <DemoBand />}
-      <TopInsetTaken key={workspace.key} value={workspace.isDemo}>
+      <DamageBand />
+      <TopInsetTaken key={workspace.key} value={workspace.isDemo || isDamaged}>
         <NavigationContainer
           theme={useNavigationTheme()}
           documentTitle={{ enabled: false }}

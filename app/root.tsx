@@ -5,14 +5,14 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { AppNavigator } from "@/app/app-navigator";
-import type { Boot } from "@/composition/boot";
-import { type RunningApp, ServicesProvider } from "@/composition/react/services-context";
+import type { AppBoot } from "@/composition/react/app-boot";
+import { ServicesProvider } from "@/composition/react/services-context";
 import { useSignal } from "@/core/react/use-signal";
 import { FONT_FILES } from "@/design-system";
 import { AppFrame, PreferredFrame } from "@/screens/frame/app-frame";
 import { BootFailureScreen } from "@/screens/frame/boot-failure-screen";
 
-type Props = { appBoot: Boot<RunningApp> };
+type Props = { appBoot: AppBoot };
 
 function BootGate({ appBoot }: Props): ReactNode {
   const boot = useSignal(appBoot.state);
@@ -28,7 +28,7 @@ function BootGate({ appBoot }: Props): ReactNode {
   if (boot.status === "failed") {
     return (
       <AppFrame theme="auto" unitSystem="metric">
-        <BootFailureScreen failure={boot} onRetry={appBoot.retry} />
+        <BootFailureScreen failure={boot} recovery={appBoot.recovery()} onRetry={appBoot.retry} />
       </AppFrame>
     );
   }

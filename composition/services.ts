@@ -1,11 +1,13 @@
 import { createBackUp } from "@/composition/backup/back-up";
 import { createRecovery } from "@/composition/backup/recovery";
+import { createSpace } from "@/composition/backup/space";
 import { loadDemoWorkspace } from "@/composition/demo/demo-workspace";
 import { loadWorkspace, type Workspace } from "@/composition/workspace";
 import type { TimeSource } from "@/core/clock";
 import { createQueue } from "@/core/queue";
 import { createSignal, type Signal } from "@/core/signal";
 import type { Backups } from "@/domain/backup/backups";
+import type { Space } from "@/domain/backup/space";
 import type { Stored } from "@/domain/ports/catalogue";
 import type { OutgoingFiles } from "@/domain/ports/device-features";
 import type { Radio } from "@/domain/ports/gun-link";
@@ -18,6 +20,7 @@ import {
   eraseDemoRecords,
   holdsRealRecords,
 } from "@/infrastructure/sqlite/housekeeping/housekeeping";
+import { giveBackRoom } from "@/infrastructure/sqlite/housekeeping/room";
 import type { OnUpgrade } from "@/infrastructure/sqlite/migrations/migrate";
 import { loadIdSource } from "@/infrastructure/sqlite/recording/recording-store";
 
@@ -45,7 +48,7 @@ export type Services = {
   backups: Backups;
   /** Whether a read or a write has met damage, which `backups.repair` leaves behind. */
   damaged: Signal<boolean>;
-  storageBytes(): Promise<number>;
+  space: Space;
   close(): Promise<void>;
 };
 
@@ -72,6 +75,8 @@ export async function createServices({
   }
 
   const workspace = createSignal(await open());
+  // A kill may have come between a deletion and the shrinking of the file.
+  giveBackRoom(database).catch(() => undefined);
 
   const flush = (): Promise<void> => workspace.get().recorder.flush();
 
@@ -162,10 +167,10 @@ export async function createServices({
     backups: {
       ...recovery,
       backUp: createBackUp({ storage, clock, files }, flush),
-      status: () => database.read(readBackupStatus),
+      status: () => database.read((sql) => readBackupStatus(sql, clock.now())),
     },
     damaged: storage.damaged,
-    storageBytes: () => database.read(() => storage.folder.bytesOf(storage.slots.roles().live)),
+    space: createSpace({ storage, clock, files }),
     close: () =>
       inTurn(async () => {
         await flush();

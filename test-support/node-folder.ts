@@ -24,6 +24,7 @@ import { connectNodeSqlite, type NodeSqlite } from "@/test-support/node-sqlite";
 
 export type NodeFolder = Omit<DatabaseFolder, "connect"> & {
   connect(name: string): Promise<NodeSqlite>;
+  fileAt(path: string): PickedFile;
   /** The paths of the files that were shared, in order. */
   shared: string[];
   /** The path of the file that the user picks next. */
@@ -73,7 +74,7 @@ export function createNodeFolder(
       ? FILE_ENDINGS.map((ending) => pathOf(name) + ending).filter(existsSync)
       : [];
 
-  const picked = (path: string): PickedFile => ({
+  const fileAt = (path: string): PickedFile => ({
     read: async () => readable(path),
     async placeAs(name) {
       // A database that was copied off a device may have its latest writes in the log beside it.
@@ -89,17 +90,18 @@ export function createNodeFolder(
     shared: [],
     toPick: null,
     pathOf,
+    fileAt,
     connect: async (name) => connectNodeSqlite(pathOf(name)),
     bytesOf: async (name) => sumOf(filesOf(name), (path) => statSync(path).size),
     read: async (name) => readable(pathOf(name)),
     async remove(name) {
       for (const path of filesOf(name)) rmSync(path);
     },
-    async share(name, fileName) {
-      renameSync(pathOf(name), pathOf(fileName));
+    async share(name, { fileName, keep }) {
+      (keep ? copyFileSync : renameSync)(pathOf(name), pathOf(fileName));
       folder.shared.push(pathOf(fileName));
     },
-    pick: async () => (folder.toPick === null ? null : picked(folder.toPick)),
+    pick: async () => (folder.toPick === null ? null : fileAt(folder.toPick)),
   };
   return folder;
 }

@@ -32,6 +32,8 @@ export type VirtualShop = {
   readonly workspace: Workspace;
   /** Kills the app without warning and opens it again, on the same device or another. */
   restart(on?: TestDevice): Promise<void>;
+  /** Backs up, and restores into a fresh install, which takes over the guns. */
+  moveToNewDevice(): Promise<void>;
 };
 
 export const NO_FILES: OutgoingFiles = {
@@ -62,7 +64,7 @@ export async function createVirtualShop(options: ShopOptions = {}): Promise<Virt
   }
   await clock.play((options.connectMs ?? 0) * (options.guns?.length ?? 0));
 
-  return {
+  const shop: VirtualShop = {
     clock,
     booth,
     get device() {
@@ -85,5 +87,14 @@ export async function createVirtualShop(options: ShopOptions = {}): Promise<Virt
       services = await launch();
       await clock.play(0);
     },
+    async moveToNewDevice() {
+      await services.backups.backUp("full");
+      const next = createTestDevice();
+      next.folder.toPick = device.folder.shared.at(-1) ?? null;
+      await shop.restart(next);
+      await services.backups.restore({ confirm: async () => true });
+      await clock.play(0);
+    },
   };
+  return shop;
 }

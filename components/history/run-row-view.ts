@@ -1,10 +1,9 @@
 import { isSameDay } from "date-fns/isSameDay";
 import { efficiencyHeadline } from "@/components/efficiency/headline-view";
-import { gunNames, openSince, runSubtitle, runTitle } from "@/components/runs/run-title-view";
+import { gunNames, openSince, runTitle } from "@/components/runs/run-title-view";
 import { openRunState, type StateMark } from "@/components/runs/totals-view";
 import type { Wording } from "@/components/wording";
 import { dotted } from "@/components/wording/dotted";
-import type { Question } from "@/design-system";
 import { lacksWeight } from "@/domain/analysis/run-facts";
 import { runEfficiency } from "@/domain/efficiency/run-efficiency";
 import { runUsage } from "@/domain/runs/figures";
@@ -19,7 +18,7 @@ type RunRowView = {
   outcome: StateMark | null;
   spoken: string;
   /** Blank while the run is open. */
-  deleteLabel: string | null;
+  menuLabel: string | null;
 };
 
 function outcomeOf(run: RunRecord, wording: Wording): StateMark | null {
@@ -79,7 +78,7 @@ export function runRowView(run: RunRecord, wording: Wording): RunRowView {
     cost,
     outcome,
     spoken: dotted(title, detail, powder, cost, outcome?.label),
-    deleteLabel: run.endedAt === null ? null : t("history.remove.button", { title, time }),
+    menuLabel: run.endedAt === null ? null : t("history.menu", { title, time }),
   };
 }
 
@@ -92,18 +91,4 @@ export function headingAbove(
   const dayOf = ({ endedAt }: RunRecord): string =>
     endedAt === null ? t("history.stillOpen") : format.instant("weekdayDate", endedAt);
   return above && dayOf(above) === dayOf(run) ? null : dayOf(run);
-}
-
-export function deleteQuestion(
-  run: RunRecord,
-  wording: Wording,
-): Pick<Question, "title" | "message"> {
-  const { t } = wording;
-  return {
-    title: t("history.remove.title", { title: runTitle(run, wording) }),
-    message: t("history.remove.body", {
-      count: run.sessions.length,
-      detail: runSubtitle(run, wording, { dated: true }),
-    }),
-  };
 }

@@ -20,19 +20,14 @@ type Props = {
   /** The figures stand beside the title, not under it. */
   inColumns: boolean;
   onOpen: () => void;
-  onDelete: () => void;
+  onMenu: () => void;
 };
 
 /** The narrowest list in which the columns leave room for a title. */
 export const COLUMNS_FROM_WIDTH = 740;
 
 /** Plain views and not a `ListRow`, since a screenful of these is drawn on a tap of the tab. */
-export function RunRow({
-  run,
-  inColumns,
-  onOpen,
-  onDelete,
-}: Props & { run: RunRecord }): ReactNode {
+export function RunRow({ run, inColumns, onOpen, onMenu }: Props & { run: RunRecord }): ReactNode {
   const styles = useRowStyles();
   const view = runRowView(run, useWording());
   const title = (
@@ -63,15 +58,10 @@ export function RunRow({
         </AppText>
         {!inColumns && figures}
       </Touch>
-      {view.deleteLabel === null ? (
+      {view.menuLabel === null ? (
         <View style={styles.noButton} />
       ) : (
-        <IconButton
-          icon="delete-outline"
-          tone="muted"
-          label={view.deleteLabel}
-          onPress={onDelete}
-        />
+        <IconButton icon="more-vert" tone="muted" label={view.menuLabel} onPress={onMenu} />
       )}
     </View>
   );

@@ -22,6 +22,3 @@ export function powderSummary(powder: Powder, currency: Currency, { t, format }:
   if (powder.densityGcm3 === null) return price;
   return dotted(price, format.amount("density", powder.densityGcm3));
 }
-
-export const storageSize = (bytes: number, { t, format }: Wording): string =>
-  t("settings.data.size", { megabytes: format.number(bytes / 1e6, bytes < 1e7 ? 1 : 0) });

@@ -77,12 +77,12 @@ it("shows demo records or real ones, and deletes the demo's alone", async () => 
 it("clears every table, the space and old exports on Delete all data", async () => {
   const files = { removeAll: vi.fn() };
   const { shop } = await withOneRun(["A", "B"], { files, device: deviceOnDisk() });
-  const bytesBefore = await shop.services.storageBytes();
+  const bytesBefore = (await shop.services.space.read()).bytes;
   files.removeAll.mockClear();
   await shop.services.deleteAllData();
   expect(rowCounts(shop)).toEqual([]);
   expect(shop.workspace.prices.get()).toEqual(NO_PRICES);
-  expect(await shop.services.storageBytes()).toBeLessThan(bytesBefore);
+  expect((await shop.services.space.read()).bytes).toBeLessThan(bytesBefore);
   expect(files.removeAll).toHaveBeenCalledOnce();
 });
 

@@ -16,7 +16,8 @@ export function createBackUp(
       await flush().catch(() => undefined);
       const label = { kind, madeAt: clock.now() };
       await writeBackup(storage, spare, label, effort);
-      await storage.folder.share(spare, backupFileName(kind, label.madeAt), effort.anchor);
+      const fileName = backupFileName(kind, label.madeAt);
+      await storage.folder.share(spare, { fileName, anchor: effort.anchor });
       if (kind === "full") await storage.database.write((sql) => writeLabel(sql, label));
     });
 }

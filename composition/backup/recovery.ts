@@ -30,6 +30,7 @@ export function createRecovery({ storage, ...parts }: RecoveryParts, app?: Runni
     controls.onProgress?.(0);
     const admitted = await admitFile(folder, picked, spare, controls);
     await withIdleWorkspace({ ...parts, folder, name: spare }, async () => {});
+    controls.onProgress?.(1);
     const replaced = app ? await database.read(readHoldings).catch(() => null) : null;
     if (!(await controls.confirm({ ...admitted, replaced }))) throw new Cancelled();
     const change = (): Promise<void> =>

@@ -61,6 +61,8 @@ export type BackupStatus = {
   madeAt: number | null;
   /** When the oldest run that is in no backup ended. */
   unsavedSince: number | null;
+  /** That was a month ago or more. */
+  isDue: boolean;
 };
 
 export type Backups = Recovery & {
@@ -69,7 +71,4 @@ export type Backups = Recovery & {
   status(): Promise<BackupStatus>;
 };
 
-const MONTH_MS = 30 * 24 * 3_600_000;
-
-export const isBackupDue = ({ unsavedSince }: BackupStatus, now: number): boolean =>
-  unsavedSince !== null && now - unsavedSince >= MONTH_MS;
+export const MONTH_MS = 30 * 24 * 3_600_000;

@@ -1,3 +1,4 @@
+import type { Effort } from "@/domain/backup/effort";
 import type { Measures } from "@/domain/guns/gun";
 import type { Mark, RunEdit, RunRecord } from "@/domain/runs/run";
 import type { WeighIn } from "@/domain/runs/weigh-in";
@@ -27,6 +28,8 @@ export type RunArchive = {
   /** Only completed runs can be deleted; deleting a run's last session deletes the run. */
   deleteRun(runId: number): Promise<void>;
   deleteSession(runId: number, sessionId: number): Promise<void>;
+  /** Of the runs that ended before this instant. Their totals and usage stay. */
+  removeSamples(before: number, effort: Effort): Promise<void>;
   marks(sessionId: number): Promise<Mark[]>;
   trace(request: TraceRequest): Promise<TracePoint[]>;
   /** The sample at or before this offset. */

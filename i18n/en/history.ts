@@ -34,12 +34,6 @@ export const history = {
     remove: "Remove the filter {{name}}",
     clear: "Clear filters",
   },
-  remove: {
-    button: "Delete {{title}}, {{time}}",
-    title: "Delete “{{title}}”?",
-    body_one: "{{detail}}\n\nThe session goes for good, with its samples and costs.",
-    body_other:
-      "{{detail}}\n\nThe {{count, number}} sessions of this run go for good, with their samples and costs.",
-    done: "Deleted",
-  },
+  menu: "More for {{title}}, {{time}}",
+  remove: { done: "Deleted “{{title}}”", undo: "Undo" },
 } as const;

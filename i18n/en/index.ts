@@ -1,4 +1,5 @@
 import { analysis } from "@/i18n/en/analysis";
+import { backup } from "@/i18n/en/backup";
 import { batch } from "@/i18n/en/batch";
 import { common } from "@/i18n/en/common";
 import { demo } from "@/i18n/en/demo";
@@ -19,6 +20,7 @@ import { timeline } from "@/i18n/en/timeline";
 
 export const english = {
   analysis,
+  backup,
   batch,
   common,
   demo,

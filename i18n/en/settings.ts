@@ -35,15 +35,11 @@ export const settings = {
   },
   data: {
     label: "Data",
-    storage: "Storage used",
-    size: "{{megabytes}}\u00a0MB",
-    onlyHere:
-      "History lives only on this device: it is in no backup, and nothing is deleted by itself. Export is the way to keep a copy.",
-    export: "Export from History",
+    onlyHere: "Your records live only on this device. A backup is the way to keep them.",
     erase: "Delete all data",
     eraseTitle: "Delete all data?",
     eraseBody:
-      "Every gun, recipe, group, price, session and export file goes, real and demo. Units and theme go back to their defaults. This cannot be undone.",
+      "Every gun, recipe, group, price, run and file kept here goes, real and demo. Units and theme go back to their defaults. This cannot be undone.",
     eraseConfirm: "Delete everything",
     erased: "All data deleted",
   },

@@ -23,7 +23,7 @@ export const shell = {
   boot: {
     damaged: {
       title: "The records cannot be read",
-      body: "The database on this device is damaged. The app has not changed it. Restart the device and try again. Reinstalling the app or clearing its data starts afresh, and deletes all history for good.",
+      body: "The database on this device is damaged. The app has not changed it. Repair saves all that can still be read.",
     },
     newer: {
       title: "This app is older than its records",

@@ -6,6 +6,7 @@ import { useServices, useWorkspace } from "@/composition/react";
 import { useSignal } from "@/core/react/use-signal";
 import { ActionButton, Banner, EmptyState, Page, SPACE } from "@/design-system";
 import type { NearbyGun } from "@/domain/guns/fleet";
+import { useRestore } from "@/screens/backup/use-recovery";
 import { GunList } from "@/screens/devices/gun-list";
 import { PairSheet } from "@/screens/devices/pair-sheet";
 import { RadioNotices } from "@/screens/devices/radio-notices";
@@ -15,7 +16,8 @@ import { useAttempt } from "@/screens/hooks/use-attempt";
 export function DevicesScreen(): ReactNode {
   const { t } = useWording();
   const { fleet, isDemo, pairedGuns: catalogue } = useWorkspace();
-  const { setDemoMode } = useServices();
+  const { setDemoMode, backups } = useServices();
+  const restore = useRestore(backups);
   const pairedGuns = useSignal(catalogue);
   const radio = useSignal(fleet.radioStatus);
   const scan = useScan();
@@ -76,12 +78,17 @@ export function DevicesScreen(): ReactNode {
             icon="bluetooth"
             title={t("devices.empty.title")}
             message={t("devices.empty.body")}
-            actions={radio === "unsupported" ? [scanAction] : [scanAction, demoSwitch]}
+            actions={[
+              scanAction,
+              ...(radio === "unsupported" ? [] : [demoSwitch]),
+              { label: t("backup.restore.action"), variant: "quiet", onPress: restore.start },
+            ]}
           />
         )}
         <GunList pairedGuns={pairedGuns} />
       </ScrollView>
       {picked && <PairSheet nearby={picked} onPaired={onPaired} onClose={() => setPicked(null)} />}
+      {restore.sheet}
     </Page>
   );
 }

@@ -1,9 +1,9 @@
 import { useEffect, useRef, useState } from "react";
-import { useWindowDimensions } from "react-native";
 import { useWorkspace } from "@/composition/react";
 import { causeOf } from "@/core/errors";
 import type { ExportRequest } from "@/domain/export/export-request";
 import type { ExportOutcome, ExportProgress } from "@/domain/export/exporter";
+import { useShareAnchor } from "@/screens/hooks/use-share-anchor";
 
 type Exporting = {
   /** Blank unless a file is being written. */
@@ -19,7 +19,7 @@ const wholePercent = ({ rows, of }: ExportProgress): number => Math.floor((100 *
 /** One export at a time, which ends with the component that started it. */
 export function useExporting(): Exporting {
   const exporter = useWorkspace().exports;
-  const { width, height } = useWindowDimensions();
+  const anchor = useShareAnchor();
   const [progress, setProgress] = useState<ExportProgress | null>(null);
   const [failure, setFailure] = useState<string | null>(null);
   const running = useRef<AbortController | null>(null);
@@ -34,7 +34,7 @@ export function useExporting(): Exporting {
     try {
       return await exporter.share(request, {
         signal: running.current.signal,
-        anchor: { x: width / 2, y: height / 2 },
+        anchor,
         onProgress(next) {
           // Drawing each chunk would take longer than writing it.
           if (wholePercent(next) !== shownPercent) setProgress(next);

@@ -2,6 +2,8 @@ import type { ReactNode } from "react";
 import { useWording } from "@/components/wording";
 import type { BootFailure } from "@/composition/boot";
 import { ActionButton, type IconId } from "@/design-system";
+import type { Recovery } from "@/domain/backup/backups";
+import { RescueActions } from "@/screens/backup/rescue-actions";
 import { TroublePage } from "@/screens/frame/trouble-page";
 
 const ICONS: Record<BootFailure["cause"], IconId> = {
@@ -11,10 +13,15 @@ const ICONS: Record<BootFailure["cause"], IconId> = {
   unknown: "error",
 };
 
-type Props = { failure: BootFailure; onRetry: () => void };
+type Props = { failure: BootFailure; recovery?: Recovery; onRetry: () => void };
 
-export function BootFailureScreen({ failure: { cause, detail }, onRetry }: Props): ReactNode {
+export function BootFailureScreen({
+  failure: { cause, detail },
+  recovery,
+  onRetry,
+}: Props): ReactNode {
   const { t } = useWording();
+  const canRescue = cause === "damaged" && recovery !== undefined;
   return (
     <TroublePage
       icon={ICONS[cause]}
@@ -22,7 +29,12 @@ export function BootFailureScreen({ failure: { cause, detail }, onRetry }: Props
       body={t(`shell.boot.${cause}.body`)}
       detail={detail}
     >
-      <ActionButton label={t("common.tryAgain")} onPress={onRetry} />
+      {canRescue && <RescueActions recovery={recovery} onRescued={onRetry} />}
+      <ActionButton
+        variant={canRescue ? "quiet" : "primary"}
+        label={t("common.tryAgain")}
+        onPress={onRetry}
+      />
     </TroublePage>
   );
 }

@@ -16,6 +16,7 @@ import {
 } from "@/design-system";
 import { isFiltered, NO_FILTER } from "@/domain/history/history-filter";
 import type { HistoryKey } from "@/domain/ports/run-history";
+import { BackupReminder } from "@/screens/backup/backup-reminder";
 import { ExportSheet } from "@/screens/export/export-sheet";
 import { RunPages } from "@/screens/history/run-pages";
 import { useHistoryFilter } from "@/screens/history/use-history-filter";
@@ -79,6 +80,7 @@ export function HistoryScreen({ route }: ScreenProps<"History">): ReactNode {
         />
       }
     >
+      <BackupReminder />
       {!wide && <FilterBar {...controls} />}
       <Row grow gap="l" align="stretch">
         {wide && (

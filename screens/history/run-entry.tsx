@@ -1,13 +1,13 @@
-import { memo, type ReactNode } from "react";
+import { memo, type ReactNode, useCallback, useState } from "react";
 import { StyleSheet } from "react-native";
 import { OpenRunRow, RunRow } from "@/components/history/run-row";
-import { deleteQuestion } from "@/components/history/run-row-view";
+import { runTitle } from "@/components/runs/run-title-view";
 import { useWording } from "@/components/wording";
-import { useWorkspace } from "@/composition/react";
-import { Column, SectionLabel, SPACE, useToaster } from "@/design-system";
+import { Column, SectionLabel, SPACE } from "@/design-system";
 import type { OpenRun } from "@/domain/recording/recorder";
 import type { RunRecord } from "@/domain/runs/run";
-import { useDeletion } from "@/screens/hooks/use-deletion";
+import { DeletedRow } from "@/screens/history/deleted-row";
+import { RunMenu } from "@/screens/history/run-menu";
 import { useAppNavigation } from "@/screens/routes";
 
 type Props = { run: RunRecord; live?: OpenRun["live"]; heading: string | null; inColumns: boolean };
@@ -16,19 +16,14 @@ type Props = { run: RunRecord; live?: OpenRun["live"]; heading: string | null; i
 export const RunEntry = memo(({ run, live, heading, inColumns }: Props): ReactNode => {
   const wording = useWording();
   const navigation = useAppNavigation();
-  const { runs } = useWorkspace();
-  const { askAndDelete } = useDeletion();
-  const toast = useToaster();
+  const [stage, setStage] = useState<"listed" | "menu" | "deleted">("listed");
+  const list = useCallback(() => setStage("listed"), []);
   const row = {
     inColumns,
     onOpen: () => navigation.navigate("Run", { runId: run.id }),
-    async onDelete(): Promise<void> {
-      const deleted = await askAndDelete(deleteQuestion(run, wording), () =>
-        runs.deleteRun(run.id),
-      );
-      if (deleted) toast(wording.t("history.remove.done"));
-    },
+    onMenu: () => setStage("menu"),
   };
+  const listed = live ? <OpenRunRow live={live} {...row} /> : <RunRow run={run} {...row} />;
   return (
     <>
       {heading && (
@@ -36,7 +31,14 @@ export const RunEntry = memo(({ run, live, heading, inColumns }: Props): ReactNo
           <SectionLabel>{heading}</SectionLabel>
         </Column>
       )}
-      {live ? <OpenRunRow live={live} {...row} /> : <RunRow run={run} {...row} />}
+      {stage === "deleted" ? (
+        <DeletedRow runId={run.id} title={runTitle(run, wording)} onKept={list} />
+      ) : (
+        listed
+      )}
+      {stage === "menu" && (
+        <RunMenu run={run} onDelete={() => setStage("deleted")} onClose={list} />
+      )}
     </>
   );
 });

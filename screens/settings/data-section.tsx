@@ -1,22 +1,32 @@
-import type { ReactNode } from "react";
-import { storageSize } from "@/components/settings/settings-view";
+import { type ReactNode, useState } from "react";
+import { lastBackupText, storageSize } from "@/components/backup/backup-view";
 import { useWording } from "@/components/wording";
-import { useServices } from "@/composition/react";
+import { useServices, useStoredQuery, useWorkspace } from "@/composition/react";
 import { ActionButton, AppText, ListRow, Panel, useToaster } from "@/design-system";
+import { BackupSheet } from "@/screens/backup/backup-sheet";
+import { DamagedFileRow } from "@/screens/backup/damaged-file-row";
+import { FreeSpaceSheet } from "@/screens/backup/free-space-sheet";
+import { useBackupStatus } from "@/screens/backup/use-back-up";
+import { useRestore } from "@/screens/backup/use-recovery";
 import { useAttempt } from "@/screens/hooks/use-attempt";
 import { useDeletion } from "@/screens/hooks/use-deletion";
-import { showTab, useAppNavigation } from "@/screens/routes";
 import { useStorageUsed } from "@/screens/settings/use-storage-used";
 
 export function DataSection(): ReactNode {
   const wording = useWording();
   const { t } = wording;
   const services = useServices();
-  const navigation = useAppNavigation();
+  const { isDemo } = useWorkspace();
   const toast = useToaster();
   const { attempt } = useAttempt();
   const { busy, askAndDelete } = useDeletion();
-  const storage = useStorageUsed();
+  const { data: used, refetch } = useStorageUsed();
+  const growth = useStoredQuery(["growth"], services.space.bytesAMonth).data;
+  const status = useBackupStatus().data;
+  const restore = useRestore(services.backups);
+  const [sheet, setSheet] = useState<"backup" | "space" | null>(null);
+  const close = (): void => setSheet(null);
+  const size = (bytes: number): string => storageSize(bytes, wording);
 
   async function erase(): Promise<void> {
     if (!(await attempt(services.checkDeleteAll))) return;
@@ -32,16 +42,34 @@ export function DataSection(): ReactNode {
     <Panel label={t("settings.data.label")}>
       <AppText variant="caption">{t("settings.data.onlyHere")}</AppText>
       <ListRow
-        icon="storage"
-        title={t("settings.data.storage")}
-        value={storage.data === undefined ? undefined : storageSize(storage.data, wording)}
+        icon="save-alt"
+        title={t("backup.backUp")}
+        detail={status && lastBackupText(status, wording)}
+        onPress={() => setSheet("backup")}
       />
       <ListRow
-        icon="ios-share"
-        title={t("settings.data.export")}
-        onPress={() => showTab(navigation, "History")}
+        icon="settings-backup-restore"
+        title={t("backup.restore.row")}
+        onPress={restore.start}
       />
+      <ListRow
+        icon="storage"
+        title={t("backup.space.used")}
+        detail={growth ? t("backup.space.growth", { size: size(growth) }) : undefined}
+        value={used && size(used.bytes)}
+      />
+      {!isDemo && (
+        <ListRow
+          icon="cleaning-services"
+          title={t("backup.space.free")}
+          onPress={() => setSheet("space")}
+        />
+      )}
+      {used?.damagedBytes ? <DamagedFileRow bytes={used.damagedBytes} onDeleted={refetch} /> : null}
       <ActionButton variant="danger" label={t("settings.data.erase")} busy={busy} onPress={erase} />
+      {sheet === "backup" && <BackupSheet onClose={close} />}
+      {sheet === "space" && <FreeSpaceSheet onClose={close} />}
+      {restore.sheet}
     </Panel>
   );
 }

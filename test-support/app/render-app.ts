@@ -126,6 +126,8 @@ export async function renderApp(options: AppOptions = {}) {
     gun: (name: string) => install.rig.gun(name),
     /** What the app has written to share. */
     files: install.files,
+    /** Its database files, with the backups that it shared and the file to pick. */
+    disk: install.disk,
     setInFront: (inFront: boolean) => install.inFront.set(inFront),
     /** Kills and restarts the app. The database stays, and the guns carry on. */
     async reload() {

@@ -1,5 +1,6 @@
 import { expect, it } from "vitest";
-import { powderSummary, pricesSummary, storageSize } from "@/components/settings/settings-view";
+import { storageSize } from "@/components/backup/backup-view";
+import { powderSummary, pricesSummary } from "@/components/settings/settings-view";
 import { createWording } from "@/components/wording/wording";
 
 const metric = createWording({ locale: "en-GB", unitSystem: "metric" });

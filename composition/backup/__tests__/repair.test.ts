@@ -120,6 +120,12 @@ it("names damage that a write meets, and after a repair stores the run that was 
   expect(shop.states()).toEqual(["recording", "recording"]);
   await shop.workspace.recorder.stop(runId);
   shop.expectSumsAgree();
+
+  const { space } = shop.services;
+  await space.shareDamagedFile();
+  expect((await space.read()).damagedBytes).toBe(readFileSync(shop.device.folder.shared[0]).length);
+  await space.deleteDamagedFile();
+  expect(() => readFileSync(shop.device.path)).toThrow("ENOENT");
 });
 
 it("repairs an earlier release's file that cannot be upgraded", async () => {

@@ -1,4 +1,4 @@
-import type { BackupLabel, BackupStatus } from "@/domain/backup/backups";
+import { type BackupLabel, type BackupStatus, MONTH_MS } from "@/domain/backup/backups";
 import { writeStored } from "@/infrastructure/sqlite/catalogues/stored-value";
 import type { SqlDriver } from "@/infrastructure/sqlite/connection/driver";
 import { readNumber } from "@/infrastructure/sqlite/housekeeping/holdings";
@@ -17,12 +17,12 @@ export async function readLabel(sql: SqlDriver): Promise<BackupLabel | null> {
   return row ? JSON.parse(row.value) : null;
 }
 
-export async function readBackupStatus(sql: SqlDriver): Promise<BackupStatus> {
+export async function readBackupStatus(sql: SqlDriver, now: number): Promise<BackupStatus> {
   const label = await readLabel(sql);
   const madeAt = label?.kind === "full" ? label.madeAt : null;
   const unsavedSince = await readNumber(
     sql,
     `SELECT min(endedAt) FROM run WHERE isDemo = 0 AND endedAt > ${Number(madeAt)}`,
   );
-  return { madeAt, unsavedSince };
+  return { madeAt, unsavedSince, isDue: now - (unsavedSince ?? now) >= MONTH_MS };
 }

@@ -69,6 +69,3 @@ export function borrow(database: Database): { database: Database; giveBack(): vo
     },
   };
 }
-
-export const releaseFreePages = (sql: SqlDriver): Promise<void> =>
-  sql.script("PRAGMA incremental_vacuum");

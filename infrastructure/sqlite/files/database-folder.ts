@@ -27,8 +27,11 @@ export type DatabaseFolder = {
   read(name: string): Promise<ReadableFile>;
   /** With its log. A missing file is no fault. */
   remove(name: string): Promise<void>;
-  /** Hands a closed file to the user as `fileName`, after which the folder may no longer have it. */
-  share(name: string, fileName: string, anchor?: ShareAnchor): Promise<void>;
+  /** Hands a closed file to the user. Without `keep`, the folder may no longer have it afterwards. */
+  share(
+    name: string,
+    as: { fileName: string; anchor?: ShareAnchor; keep?: boolean },
+  ): Promise<void>;
   /** Blank if the user chose none. */
   pick(): Promise<PickedFile | null>;
 };

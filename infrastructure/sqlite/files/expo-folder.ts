@@ -57,11 +57,11 @@ export const expoFolder: DatabaseFolder = {
   async remove(name) {
     for (const file of filesOf(name)) file.delete();
   },
-  async share(name, fileName, anchor) {
+  async share(name, { fileName, anchor, keep }) {
     const folder = newOutgoingFolder();
     folder.create({ intermediates: true });
     const outgoing = new File(folder, fileName);
-    await fileOf(name).move(outgoing);
+    await fileOf(name)[keep ? "copy" : "move"](outgoing);
     await shareAsync(outgoing.uri, { mimeType: DATABASE_MIME_TYPE, UTI: "public.data", anchor });
   },
   async pick() {

@@ -70,7 +70,7 @@ export const expoFolder: DatabaseFolder = {
   async remove(name) {
     for (const ending of FILE_ENDINGS) await deleteDatabaseAsync(name + ending);
   },
-  async share(name, fileName) {
+  async share(name, { fileName }) {
     // A download reads its bytes later, when the file is gone, so they are copied out.
     const content = await contentOf(name);
     const pieces: Blob[] = [];

@@ -8,6 +8,7 @@ import {
 import type { SqlDriver } from "@/infrastructure/sqlite/connection/driver";
 import type { DatabaseFolder } from "@/infrastructure/sqlite/files/database-folder";
 import { loadSlots, type Slots } from "@/infrastructure/sqlite/files/slots";
+import { emptyLog } from "@/infrastructure/sqlite/housekeeping/room";
 import { connectDatabase, type OnUpgrade } from "@/infrastructure/sqlite/migrations/migrate";
 
 type Succession = {
@@ -47,10 +48,6 @@ async function carryCounters(former: SqlDriver, next: Database): Promise<void> {
       SELECT rowid FROM (SELECT rowid, max(seq) FROM sqlite_sequence GROUP BY name))`);
   });
 }
-
-/** An upgrade leaves a long log, and so did earlier releases. On a full disk, it stays for now. */
-const emptyLog = (database: Database): Promise<void> =>
-  database.maintain("PRAGMA wal_checkpoint(TRUNCATE)").catch(() => undefined);
 
 export async function loadLiveStorage(folder: DatabaseFolder): Promise<LiveStorage> {
   const slots = await loadSlots(folder);

@@ -1,18 +1,19 @@
-import { type Database, releaseFreePages } from "@/infrastructure/sqlite/connection/database";
+import type { Database } from "@/infrastructure/sqlite/connection/database";
 import type { SqlDriver } from "@/infrastructure/sqlite/connection/driver";
+import { giveBackRoom } from "@/infrastructure/sqlite/housekeeping/room";
 import { readShapes } from "@/infrastructure/sqlite/housekeeping/table-shapes";
 
 const readFlaggedTables = async (sql: SqlDriver): Promise<string[]> =>
   (await readShapes(sql)).filter(({ isFlagged }) => isFlagged).map(({ name }) => name);
 
-export function eraseDemoRecords(database: Database): Promise<void> {
-  return database.write(async (sql) => {
+export async function eraseDemoRecords(database: Database): Promise<void> {
+  await database.write(async (sql) => {
     // Last first, so that no row is left referring to one that has gone.
     for (const table of (await readFlaggedTables(sql)).reverse()) {
       await sql.script(`DELETE FROM ${table} WHERE isDemo`);
     }
-    await releaseFreePages(sql);
   });
+  await giveBackRoom(database);
 }
 
 /** Settings are left out: the demo switch itself is one. */

@@ -4,21 +4,17 @@ import { spansOf } from "@/domain/recording/run-spans";
 import { Refusal } from "@/domain/refusal";
 import { editRun, type RunRecord } from "@/domain/runs/run";
 import { measuresOf } from "@/domain/samples/sample";
-import {
-  releaseFreePages,
-  type WorkspaceTables,
-} from "@/infrastructure/sqlite/connection/database";
+import type { GunSpan } from "@/domain/stream/stream";
+import type { WorkspaceTables } from "@/infrastructure/sqlite/connection/database";
 import type { SqlDriver } from "@/infrastructure/sqlite/connection/driver";
+import { removeOrphans, removeSamples } from "@/infrastructure/sqlite/housekeeping/remove-samples";
 import { readJobDefaults, readRecentJobs } from "@/infrastructure/sqlite/runs/jobs";
 import { readRuns, writeRun } from "@/infrastructure/sqlite/runs/run-rows";
 import { subtractSessionUsage } from "@/infrastructure/sqlite/samples/quarter-usage";
 import { readMarks, readSampleAt, readTrace } from "@/infrastructure/sqlite/samples/samples";
-import { sweepBlocks } from "@/infrastructure/sqlite/stream/stream-writes";
 
-export function createRunArchive(
-  { database, isDemo }: WorkspaceTables,
-  onChange: () => void,
-): RunArchive {
+export function createRunArchive(tables: WorkspaceTables, onChange: () => void): RunArchive {
+  const { database, isDemo } = tables;
   const readRun = async (sql: SqlDriver, id: number): Promise<RunRecord | null> =>
     (await readRuns(sql, "WHERE id = ? AND isDemo = ?", [id, isDemo]))[0] ?? null;
 
@@ -35,10 +31,19 @@ export function createRunArchive(
     onChange();
   }
 
-  async function dropRun(sql: SqlDriver, run: RunRecord): Promise<void> {
+  async function dropRun(sql: SqlDriver, run: RunRecord): Promise<GunSpan[]> {
     await sql.run("DELETE FROM run WHERE id = ?", [run.id]);
-    await sweepBlocks(sql, isDemo, spansOf(run));
-    await releaseFreePages(sql);
+    return spansOf(run);
+  }
+
+  /** `drop` gives the spans whose readings nobody needs any more. These go afterwards, in pieces. */
+  async function deleteFrom(runId: number, drop: typeof dropRun): Promise<void> {
+    let spans: GunSpan[] = [];
+    await changeCompleted(runId, async (sql, run) => {
+      spans = await drop(sql, run);
+    });
+    // The deletion stands if this fails, and Free space takes what it leaves.
+    await removeOrphans(tables, spans).then(onChange, () => undefined);
   }
 
   return {
@@ -57,19 +62,20 @@ export function createRunArchive(
     edit: (runId, edit) =>
       changeCompleted(runId, (sql, run) => writeRun(sql, isDemo, editRun(run, edit))),
 
-    deleteRun: (runId) => changeCompleted(runId, dropRun),
+    deleteRun: (runId) => deleteFrom(runId, dropRun),
 
     deleteSession: (runId, sessionId) =>
-      changeCompleted(runId, async (sql, run) => {
+      deleteFrom(runId, async (sql, run) => {
         const session = run.sessions.find((one) => one.id === sessionId);
-        if (!session) return;
+        if (!session) return [];
         if (run.sessions.length === 1) return dropRun(sql, run);
         await subtractSessionUsage(sql, isDemo, run, session);
         await sql.run("DELETE FROM session WHERE id = ?", [sessionId]);
         await writeRun(sql, isDemo, withoutSession(run, session));
-        await sweepBlocks(sql, isDemo, spansOf({ ...run, sessions: [session] }));
-        await releaseFreePages(sql);
+        return spansOf({ ...run, sessions: [session] });
       }),
+
+    removeSamples: (before, effort) => removeSamples(tables, before, effort).finally(onChange),
 
     marks: (sessionId) => database.read((sql) => readMarks(sql, sessionId)),
 

@@ -80,22 +80,37 @@ it("keeps a phone's filters in sight, each with a way to remove it", async () =>
   await expectTitles(app, [LONG_JOB, "Brackets"]);
 });
 
-it("deletes a run only after a confirmation, and says so when that fails", async () => {
+async function deleteFromMenu(app, job) {
+  await app.press(new RegExp(`^More for ${job}`));
+  await app.press("Delete run");
+  await app.see(`Deleted “${job}”`);
+}
+
+it("deletes a run from its menu, which can be undone for a moment", async () => {
   const app = await renderApp(SHOP);
   await recordThreeRuns(app);
-  await app.press(/^Delete Gates/);
-  await app.see("The 2 sessions of this run");
-  await app.press("Cancel");
+  await deleteFromMenu(app, "Gates");
+  await app.rig.play(5000);
+  await app.press("Undo");
+  await app.rig.play(10_000);
+  await expectTitles(app, [LONG_JOB, "Brackets", "Gates"]);
+
   app.rig.failWrites(true);
-  await app.press(/^Delete Gates/);
-  await app.press("Delete");
+  await deleteFromMenu(app, "Gates");
+  await app.rig.play(8000);
   await app.see("Not deleted");
   await expectTitles(app, [LONG_JOB, "Brackets", "Gates"]);
 
   app.rig.failWrites(false);
-  await app.press(/^Delete Gates/);
-  await app.press("Delete");
-  await expectTitles(app, [LONG_JOB, "Brackets"]);
+  await deleteFromMenu(app, "Gates");
+  await app.rig.play(8000);
+  await app.miss("Deleted");
+  // Leaving ends the moment, so that no other screen counts the run.
+  await deleteFromMenu(app, "Brackets");
+  await app.tab("Settings");
+  await app.reload();
+  await app.tab("History");
+  await expectTitles(app, [LONG_JOB]);
 });
 
 it("marks an open run, follows its powder and offers no way to delete it", async () => {
@@ -110,7 +125,7 @@ it("marks an open run, follows its powder and offers no way to delete it", async
   const open = () => entryText(app, /^Frames.* kg/);
   await app.see("Still open");
   await expect.poll(open).toMatch(/Frames.*0\.20 kg.*at least €2\.00.*1 of 2 recording/s);
-  expect(app.names("button", /^Delete Frames/)).toEqual([]);
+  expect(app.names("button", /^More for Frames/)).toEqual([]);
 
   await app.rig.workspace().recorder.stop(runId);
   await app.miss("Still open");

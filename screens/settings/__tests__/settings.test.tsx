@@ -96,7 +96,7 @@ it("keeps real records out of the demo's reach, and shows the space that its dat
   await app.see("Switch the demo off first");
   expect(app.names("button", "Delete everything")).toEqual([]);
   await expect
-    .poll(() => app.rig.services().storageBytes(), { timeout: 60_000 })
+    .poll(async () => (await app.rig.services().space.read()).bytes, { timeout: 60_000 })
     .toBeGreaterThan(300_000);
 
   await switchDemo();

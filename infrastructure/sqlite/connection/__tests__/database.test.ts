@@ -69,9 +69,9 @@ it("keeps overlapping transactions apart, and rolls back only the one that faile
 });
 
 describe("damage that only a later read or write meets", () => {
-  function overwriteSamples() {
+  function overwriteSessions() {
     const { connection } = connectNodeSqlite(path);
-    const page = connection.prepare("SELECT rootpage FROM sqlite_master WHERE name = 'blockByGun'");
+    const page = connection.prepare("SELECT rootpage FROM sqlite_master WHERE name = 'session'");
     const size = connection.pragma("page_size", { simple: true });
     const from = (page.pluck().get() - 1) * size;
     connection.close();
@@ -79,7 +79,7 @@ describe("damage that only a later read or write meets", () => {
   }
 
   it.each([
-    ["an old page", overwriteSamples],
+    ["an old page", overwriteSessions],
     ["a row's text", () => alter("UPDATE run SET weighIn = '{\"meth'")],
   ])("in %s is named, and the deletion that met it changes nothing", async (_, harm) => {
     alter("UPDATE run SET endedAt = startedAt + 20000");

@@ -1,0 +1,35 @@
+import { recordRacks, SHOP } from "@/e2e/tour/shop";
+import type { Area } from "@/e2e/tour/tour";
+
+const MONTH_AGO = `UPDATE run SET endedAt = endedAt - ${31 * 86_400_000}`;
+
+export const area: Area = {
+  setup: SHOP,
+  async walk({ app, look, peek, tap }) {
+    await recordRacks(app);
+    await app.rig.sql(MONTH_AGO);
+    await app.tab("History");
+    await app.see(/in no backup/);
+    await look("backup-reminder");
+    await app.tab("Settings");
+    await peek(/^Back up/, "back-up");
+    await peek(/^Free space/, "free-space");
+
+    await app.rig.sql("UPDATE run SET weighIn = '{' WHERE id = 1");
+    await app.reload();
+    await app.tab("History");
+    await app.see("The database is damaged");
+    await look("damaged");
+    await app.rig.sql("UPDATE gunGroup SET serials = '['");
+    await app.reload();
+    await look("boot-damaged");
+    await tap("Repair");
+    await tap("Save and go on");
+    await app.see(/Lost: 1 run/);
+    await look("repaired");
+    await tap("Done");
+    await app.tab("Settings");
+    await app.see("Damaged file");
+    await look("damaged-file");
+  },
+};

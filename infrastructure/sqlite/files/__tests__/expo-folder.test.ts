@@ -1,0 +1,93 @@
+import * as fs from "node:fs";
+import { dirname } from "node:path";
+import { expect, it, vi } from "vitest";
+import { createServices } from "@/composition/services";
+import { createVirtualClock } from "@/core/virtual-clock";
+import { outgoingFiles } from "@/infrastructure/device/outgoing-files";
+import { createSimulatedBooth } from "@/infrastructure/simulator/booth";
+import { connectNodeSqlite } from "@/test-support/node-sqlite";
+import { expoFolder } from "../expo-folder";
+import { loadLiveStorage } from "../live-storage";
+
+const phone = await vi.hoisted(async () => {
+  const root = (await import("@/test-support/node-folder")).scratchDirectory();
+  return { root, picked: null, shared: [], handles: 0 };
+});
+
+// expo-file-system's rules, on real files: URIs only, no overwriting unasked, and no folder made unasked.
+vi.mock("expo-file-system", () => {
+  class Entry {
+    constructor(...parts) {
+      this.uri = parts.map((part) => part.uri ?? part).join("/");
+      if (!/^(file|content):\/\//.test(this.uri)) throw new Error("URI is not absolute");
+    }
+    get path() {
+      return this.uri.replace(/^\w+:\/\//, "");
+    }
+    get exists() {
+      return fs.existsSync(this.path);
+    }
+    get size() {
+      return fs.statSync(this.path).size;
+    }
+    create = ({ intermediates }) => fs.mkdirSync(this.path, { recursive: intermediates });
+    delete = () => fs.rmSync(this.path, { recursive: true });
+    async copy(to, { overwrite } = {}) {
+      fs.copyFileSync(this.path, to.path, overwrite ? 0 : fs.constants.COPYFILE_EXCL);
+    }
+    async move(to, options) {
+      await this.copy(to, options);
+      this.delete();
+    }
+    open() {
+      const bytes = fs.readFileSync(this.path);
+      phone.handles += 1;
+      return {
+        offset: 0,
+        readBytes(length) {
+          return new Uint8Array(bytes.subarray(this.offset, this.offset + length));
+        },
+        close: () => (phone.handles -= 1),
+      };
+    }
+    static pickFileAsync = async () => ({ result: phone.picked && new Entry(phone.picked) });
+  }
+  fs.mkdirSync(`${phone.root}/cache`);
+  const Paths = { cache: new Entry(`file://${phone.root}/cache`) };
+  return { File: Entry, Directory: Entry, Paths, FileMode: {} };
+});
+vi.mock("expo-sharing", () => ({ shareAsync: async (uri) => phone.shared.push(uri) }));
+vi.mock("expo-sqlite", () => ({ defaultDatabaseDirectory: `${phone.root}/SQLite` }));
+vi.mock("@/infrastructure/sqlite/connection/expo-driver", () => ({
+  async connectExpoDriver(name) {
+    const path = `${phone.root}/SQLite/${name}`;
+    fs.mkdirSync(dirname(path), { recursive: true });
+    return connectNodeSqlite(path);
+  },
+}));
+
+it.each([
+  ["Android lends the user's own file", "content", true],
+  ["iOS hands over a copy", "file", false],
+])("backs up and restores on a phone, where %s", async (_, scheme, originalStays) => {
+  const clock = createVirtualClock(Date.UTC(2027, 0, 11));
+  const { radio } = createSimulatedBooth({ clock, seed: 1 });
+  const storage = await loadLiveStorage(expoFolder);
+  const services = await createServices({ clock, storage, radio, files: outgoingFiles });
+  await services.workspace.get().prices.update({ powderPerKg: 9 });
+  await services.backups.backUp("full");
+  expect(phone.shared.at(-1)).toMatch(/cache\/exports\/.*\/coating-backup-.*\.db$/);
+
+  const saved = `${phone.root}/saved.db`;
+  fs.copyFileSync(new URL(phone.shared.at(-1)), saved);
+  await services.deleteAllData();
+  phone.picked = `${scheme}://${saved}`;
+  await services.backups.restore({ confirm: async () => true });
+  expect(services.workspace.get().prices.get().powderPerKg).toBe(9);
+
+  await services.close();
+  expect(fs.existsSync(saved)).toBe(originalStays);
+  expect(fs.readdirSync(`${phone.root}/cache`)).toEqual([]);
+  expect(fs.readdirSync(`${phone.root}/SQLite`)).toHaveLength(2);
+  expect(phone.handles).toBe(0);
+});
