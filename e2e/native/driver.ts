@@ -1,4 +1,4 @@
-import { isHiddenFromAccessibility, screen } from "@testing-library/react-native";
+import { act, isHiddenFromAccessibility, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { hosts, isOpening, pause } from "@/e2e/native/stage";
 import type { Driver } from "@/e2e/tour/tour";
@@ -34,8 +34,7 @@ const texts = () =>
 /** Unlike Testing Library's, it does not await the handler, which may be waiting for a dialog's answer. */
 async function fire(node, handler: string, ...args: unknown[]) {
   if (!node.props[handler]) return fire(node.parent, handler, ...args);
-  node.props[handler](...args);
-  await pause(0);
+  await act(async () => void node.props[handler](...args));
 }
 
 /** The routes in front, from the outermost navigator inwards, each with all its navigator's. */
