@@ -1,3 +1,4 @@
+import path from "node:path";
 import { screen } from "@testing-library/react-native";
 import { Text, View } from "react-native";
 import { driveNative, routesInFront } from "@/e2e/native/driver";
@@ -7,19 +8,25 @@ import { type Area, createGuide } from "@/e2e/tour/tour";
 import { ErrorFence } from "@/screens/frame/error-fence";
 import { installApp } from "@/test-support/app/install";
 import { VIEWPORTS } from "@/test-support/app/viewports";
+import { removeScratchDirectories, scratchDirectory } from "@/test-support/node-folder";
+import { connectNodeSqlite } from "@/test-support/node-sqlite";
+import { createTestDevice } from "@/test-support/test-device";
 
 const routes = new Set<string>();
 const routesSeen = new Set<string>();
 
 // The app's own clock redraws it, as on a phone, with no test to wrap that in `act`.
 beforeAll(() => Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false }));
+afterAll(removeScratchDirectories);
 afterEach(() => jest.restoreAllMocks());
 
 describe.each(["phone", "tablet"])("%s:", (viewport) => {
   it.each(AREA_NAMES)("draws %s", async (name) => {
     const { setup, walk }: Area = require(`@/e2e/tour/areas/${name}`).area;
     const stage = createStage(VIEWPORTS[viewport]);
-    const install = installApp(setup);
+    // On disk, since a repair keeps the damaged file.
+    const file = path.join(scratchDirectory(), "first.db");
+    const install = installApp(setup, createTestDevice(connectNodeSqlite(file)));
     const app = Object.assign(install, driveNative(stage.layOut), {
       gun: (gun: string) => install.rig.gun(gun),
       async reload() {

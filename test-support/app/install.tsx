@@ -8,8 +8,7 @@ import { createKeptFiles } from "@/test-support/kept-files";
 import { createTestDevice } from "@/test-support/test-device";
 
 /** The app on Node, with a database, files and guns that outlast each launch. */
-export function installApp(setup: RigSetup) {
-  const disk = createTestDevice();
+export function installApp(setup: RigSetup, disk = createTestDevice()) {
   const files = createKeptFiles();
   let world: World | undefined;
   let end = () => {};
