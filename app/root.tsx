@@ -11,6 +11,7 @@ import { useSignal } from "@/core/react/use-signal";
 import { FONT_FILES } from "@/design-system";
 import { AppFrame, PreferredFrame } from "@/screens/frame/app-frame";
 import { BootFailureScreen } from "@/screens/frame/boot-failure-screen";
+import { UpgradeScreen } from "@/screens/frame/upgrade-screen";
 
 type Props = { appBoot: AppBoot };
 
@@ -18,17 +19,22 @@ function BootGate({ appBoot }: Props): ReactNode {
   const boot = useSignal(appBoot.state);
   // Without its fonts the app still works, in the system's.
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
-  const settled = boot.status !== "opening" && (fontsLoaded || fontError !== null);
+  const told = boot.status !== "opening" || boot.upgrade !== undefined;
+  const settled = told && (fontsLoaded || fontError !== null);
 
   useEffect(() => {
     if (settled) SplashScreen.hide();
   }, [settled]);
 
   if (!settled) return null;
-  if (boot.status === "failed") {
+  if (boot.status !== "ready") {
     return (
       <AppFrame theme="auto" unitSystem="metric">
-        <BootFailureScreen failure={boot} recovery={appBoot.recovery()} onRetry={appBoot.retry} />
+        {boot.status === "failed" ? (
+          <BootFailureScreen failure={boot} recovery={appBoot.recovery()} onRetry={appBoot.retry} />
+        ) : (
+          boot.upgrade && <UpgradeScreen progress={boot.upgrade} />
+        )}
       </AppFrame>
     );
   }

@@ -3,11 +3,16 @@ import { createSignal, type Signal } from "@/core/signal";
 import { UnusableDatabase } from "@/domain/ports/storage-errors";
 import { isDamage } from "@/infrastructure/sqlite/connection/database";
 import { DatabaseInUse } from "@/infrastructure/sqlite/connection/database-in-use";
+import type { OnUpgrade } from "@/infrastructure/sqlite/migrations/migrate";
 
 export type BootFailure = { cause: "damaged" | "newer" | "otherTab" | "unknown"; detail: string };
 
+export type UpgradeProgress = Parameters<OnUpgrade>[0];
+
 type BootState<Ready> =
-  { status: "opening" } | { status: "ready"; app: Ready } | ({ status: "failed" } & BootFailure);
+  | { status: "opening"; upgrade?: UpgradeProgress }
+  | { status: "ready"; app: Ready }
+  | ({ status: "failed" } & BootFailure);
 
 export type Boot<Ready> = { state: Signal<BootState<Ready>>; retry(): void };
 
@@ -18,12 +23,12 @@ function kindOf(error: unknown): BootFailure["cause"] {
 }
 
 /** Starts at once. Only a failed start can be tried again, so the app is never open twice. */
-export function startBoot<Ready>(open: () => Promise<Ready>): Boot<Ready> {
+export function startBoot<Ready>(open: (onUpgrade: OnUpgrade) => Promise<Ready>): Boot<Ready> {
   const state = createSignal<BootState<Ready>>({ status: "opening" });
 
   function attempt(): void {
     state.set({ status: "opening" });
-    open().then(
+    open((upgrade) => state.set({ status: "opening", upgrade })).then(
       (app) => state.set({ status: "ready", app }),
       (error: unknown) => {
         state.set({ status: "failed", cause: kindOf(error), detail: causeOf(error) });

@@ -21,7 +21,6 @@ import {
   holdsRealRecords,
 } from "@/infrastructure/sqlite/housekeeping/housekeeping";
 import { giveBackRoom } from "@/infrastructure/sqlite/housekeeping/room";
-import type { OnUpgrade } from "@/infrastructure/sqlite/migrations/migrate";
 import { loadIdSource } from "@/infrastructure/sqlite/recording/recording-store";
 
 type Adapters = {
@@ -29,7 +28,6 @@ type Adapters = {
   storage: LiveStorage;
   radio: Radio;
   files: OutgoingFiles;
-  onUpgrade?: OnUpgrade;
 };
 
 /** The calls that replace the workspace reject with a `Refusal` while it has an open run. */
@@ -58,10 +56,9 @@ export async function createServices({
   storage,
   radio,
   files,
-  onUpgrade,
 }: Adapters): Promise<Services> {
   const { database } = storage;
-  await storage.upgrade(onUpgrade);
+  await storage.upgrade();
   let nextId = await loadIdSource(database);
   const preferences = await loadStored({ database, isDemo: 0 }, "preferences", FRESH_PREFERENCES);
   const inTurn = createQueue();

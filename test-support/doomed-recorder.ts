@@ -6,7 +6,11 @@ import { createVirtualShop } from "@/test-support/virtual-shop";
 const guns = ["A", "B", "C"];
 
 async function record(path, startsAt) {
-  const shop = await createVirtualShop({ guns, startsAt, sql: connectNodeSqlite(path) });
+  const shop = await createVirtualShop({
+    guns: [...guns, "HELD"],
+    startsAt,
+    sql: connectNodeSqlite(path),
+  });
   const { recorder } = shop.workspace;
   const left = recorder.openRuns.get()[0];
   let runId = left?.record.id ?? recorder.start({ serials: guns }).runId;

@@ -9,6 +9,13 @@ import { connectNodeSqlite } from "@/test-support/node-sqlite";
 import { storedSums } from "@/test-support/stored-sums";
 import { createVirtualShop } from "@/test-support/virtual-shop";
 
+const ALL_READINGS = `SELECT
+  (SELECT max(toAt + wallShiftMs) FROM block WHERE serial = 'HELD') AS heldUntil,
+  (SELECT total(powder) FROM session) + (SELECT total(powder) FROM heldPowder) AS counted,
+  (SELECT total(powder) FROM (
+    SELECT powder * min(5000, lead(offsetMs) OVER (PARTITION BY serial ORDER BY at) - offsetMs) AS powder
+    FROM reading)) AS reported`;
+
 /** Kills a real recording process a little after its Nth second; returns the last one it reached. */
 async function recordUntilKilled(path, startsAt, seconds) {
   const script = ["--import", "tsx", "test-support/doomed-recorder.ts", path, String(startsAt)];
@@ -24,7 +31,7 @@ async function recordUntilKilled(path, startsAt, seconds) {
   return reached().at(-1);
 }
 
-it("reopens after each of 50 kills with at most 5 s lost and totals equal to its samples", async () => {
+it("reopens after each of 50 kills with at most 5 s lost and each reading counted once", async () => {
   const folder = mkdtempSync(join(tmpdir(), "killed-"));
   onTestFinished(() => rmSync(folder, { recursive: true }));
   const path = join(folder, "shop.db");
@@ -43,6 +50,9 @@ it("reopens after each of 50 kills with at most 5 s lost and totals equal to its
     }
     const { kept, fresh } = storedSums(shop.sql);
     expect(kept).toEqual(fresh);
+    const { heldUntil, reported, counted } = shop.sql.connection.prepare(ALL_READINGS).get();
+    expect(diedAt - heldUntil).toBeLessThanOrEqual(5000);
+    expect(counted).toBe(reported);
     expect(shop.sql.connection.pragma("integrity_check", { simple: true })).toBe("ok");
     await shop.services.close();
   }

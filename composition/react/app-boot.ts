@@ -19,8 +19,13 @@ export function bootApp(
 ): AppBoot {
   // Every try, and a repair between two of them, goes through the one connection.
   let storage: LiveStorage | undefined;
-  const boot = startBoot(async () => {
+  const boot = startBoot(async (onUpgrade) => {
     storage ??= await loadStorage();
+    await storage.upgrade((progress) => {
+      // A sleeping device would halt a long upgrade. The app's duties let it sleep again.
+      features.wakefulness.keepScreenOn(true);
+      onUpgrade(progress);
+    });
     const services = await servicesOn(storage);
     takeDeviceDuties(services, features);
     return { services, features, cache: createStoredCache(services) };

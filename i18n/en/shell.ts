@@ -20,6 +20,11 @@ export const shell = {
       text: "The run is still open. Open the app to resume or to stop it.",
     },
   },
+  upgrade: {
+    title: "Updating the records",
+    body: "This happens once, and can take some minutes. Nothing is recorded meanwhile. If the app is closed, it goes on at the next launch.",
+    step: "Step {{step, number}} of {{steps, number}}",
+  },
   boot: {
     damaged: {
       title: "The records cannot be read",
