@@ -10,6 +10,8 @@ import { createFlowJudge, type FlowJudge } from "@/domain/flow/flow-judge";
 import type { Fleet } from "@/domain/guns/fleet";
 import type { Practice } from "@/domain/guns/practice";
 import { createUnassigned, type Unassigned } from "@/domain/held/unassigned";
+import type { Jobs } from "@/domain/jobs/job";
+import type { RackPlan } from "@/domain/jobs/rack-plan";
 import { createMender } from "@/domain/mending/create-mender";
 import type { Mender } from "@/domain/mending/mender";
 import { createGunActions, type GunActions } from "@/domain/pairing/gun-actions";
@@ -17,10 +19,12 @@ import type { AnalysisSource } from "@/domain/ports/analysis-source";
 import type { Catalogues, PriceList } from "@/domain/ports/catalogue";
 import type { OutgoingFiles } from "@/domain/ports/device-features";
 import type { Radio } from "@/domain/ports/gun-link";
+import type { RackSource } from "@/domain/ports/rack-source";
 import type { RunArchive } from "@/domain/ports/run-archive";
 import type { RunHistory } from "@/domain/ports/run-history";
 import { createRecorder } from "@/domain/recording/create-recorder";
-import type { RackPlan, Recorder } from "@/domain/recording/recorder";
+import { createJobs, numberOpenRacks } from "@/domain/recording/open-run-jobs";
+import type { Recorder } from "@/domain/recording/recorder";
 import { RecordingLoop } from "@/domain/recording/recording-loop";
 import type { StoredChange } from "@/domain/recording/recording-writer";
 import { withOpenRuns } from "@/domain/recording/with-open-runs";
@@ -32,6 +36,8 @@ import { loadStored } from "@/infrastructure/sqlite/catalogues/stored-value";
 import { borrow, type WorkspaceTables } from "@/infrastructure/sqlite/connection/database";
 import { createExportSource } from "@/infrastructure/sqlite/export/export-source";
 import { createRunHistory } from "@/infrastructure/sqlite/history/history-pages";
+import { loadJobStore } from "@/infrastructure/sqlite/jobs/job-store";
+import { createRackSource } from "@/infrastructure/sqlite/jobs/rack-source";
 import {
   createRecordingStore,
   type IdSource,
@@ -50,6 +56,8 @@ export type Workspace = Catalogues &
     /** A change of currency is refused while a run is open. */
     prices: PriceList;
     presets: Presets;
+    jobs: Jobs;
+    racks: RackSource;
     fleet: Fleet;
     flow: FlowJudge;
     batches: BatchSenders;
@@ -88,18 +96,24 @@ export async function loadWorkspace(parts: WorkspaceParts): Promise<Workspace> {
   const presets = createPresets(catalogues, await loadStored(tables, "presets", {}));
   const usualFlows = await loadStored(tables, "usualFlows", {});
   const released = await loadStored(tables, "releasedGuns", NONE_RELEASED);
-  const archive = createRunArchive(tables, () => stored.emit("runs"));
+  const jobs = await loadJobStore(tables, () => stored.emit("runs"));
+  // A read that fails is made up for by the next.
+  const catchUp = (): Promise<void> => jobs.catchUp().catch(() => undefined);
+  stored.on((change) => change === "runs" && catchUp());
+  const archive = createRunArchive(tables, () => catchUp().then(() => stored.emit("runs")));
   const store = createRecordingStore(tables, parts.nextId);
   const leftOver = await loadLeftOver(tables);
 
   // Nothing below reads the disk, so a failure to open leaves no link or timer behind.
   const fleet = createFleet({ radio, pairedGuns: catalogues.pairedGuns, released, clock });
   const flow = createFlowJudge({ ...catalogues, clock, fleet, stored: usualFlows });
-  const sources = { ...catalogues, prices, store, jobDefaults: archive.jobDefaults };
+  const sources = { ...catalogues, prices, store, jobs };
   const needs = { ...sources, clock, fleet, presets, flags: flow.flags, onStored: stored.emit };
   const loop = new RecordingLoop(needs, leftOver);
   const recorder = createRecorder(needs, loop, leftOver);
   recorder.openRuns.watch((runs) => flow.followRacks(runs.map(rackOf)));
+  const racks = createRackSource(tables);
+  stored.on((change) => change === "runs" && numberOpenRacks(recorder, racks));
   const batches = createBatchSenders({ groups: catalogues.groups, fleet, presets });
 
   return {
@@ -118,6 +132,8 @@ export async function loadWorkspace(parts: WorkspaceParts): Promise<Workspace> {
       },
     },
     presets,
+    jobs: createJobs(jobs, recorder),
+    racks,
     fleet,
     flow,
     recorder,

@@ -17,6 +17,7 @@ export { DateField, PeriodStepper } from "./molecules/date-field";
 export { FieldError } from "./molecules/field-frame";
 export { LevelHero } from "./molecules/level-hero";
 export { ListRow } from "./molecules/list-row";
+export { OpenerField } from "./molecules/opener-field";
 export { Page } from "./molecules/page";
 export { Panel, SectionLabel } from "./molecules/panel";
 export { type Choice, Segments } from "./molecules/segments";

@@ -1,6 +1,7 @@
 type RefusalReason =
   | "openSession"
   | "favouritesFull"
+  | "jobHasRuns"
   | "runDeleted"
   | "hiddenRecords"
   | "samplesGone"

@@ -4,6 +4,7 @@ import { totalAndCharts } from "@/scenarios/reports/analysis";
 import { runFigures, sessionFigures } from "@/scenarios/reports/figures";
 import { sessionFlags } from "@/scenarios/reports/flow";
 import { commandsAndSetpoints } from "@/scenarios/reports/guns";
+import { jobFigures } from "@/scenarios/reports/jobs";
 import type { Report, ReportPart } from "@/scenarios/reports/part";
 import { unassignedPowder } from "@/scenarios/reports/unassigned";
 
@@ -14,6 +15,7 @@ const PARTS: readonly ReportPart[] = [
   unassignedPowder,
   commandsAndSetpoints,
   totalAndCharts,
+  jobFigures,
 ];
 
 const isGroup = (value: Report[string] | undefined): value is Report =>

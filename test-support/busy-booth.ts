@@ -1,7 +1,7 @@
 import { sumTallies } from "@/domain/samples/tally";
 import { writeRun } from "@/infrastructure/sqlite/runs/run-rows";
 import { putQuarters } from "@/infrastructure/sqlite/samples/quarter-usage";
-import { sprayingSession, weighedRun } from "@/test-support/weighed-run";
+import { jobRef, sprayingSession, weighedRun } from "@/test-support/weighed-run";
 
 const RACKS_A_DAY = 22;
 const QUARTER_MS = 900_000;
@@ -27,7 +27,7 @@ export async function storeBusyDays(sql, firstDayAt, days) {
     await writeRun(
       sql,
       0,
-      weighedRun(sessions, weighIn, { id, startedAt, endedAt, job: `Job ${rack % 41}` }),
+      weighedRun(sessions, weighIn, { id, startedAt, endedAt, job: jobRef(`Job ${rack % 41}`) }),
     );
     const tally = sumTallies(sessions.map((session) => session.tally));
     await putQuarters(sql, 0, id, new Map([[id, tally]]));

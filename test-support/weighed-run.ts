@@ -1,6 +1,10 @@
+import { nameKey } from "@/domain/input/text-rule";
+import { UNLABELLED } from "@/domain/jobs/relabel";
 import { BLANK_WEIGH_IN } from "@/domain/runs/weigh-in";
 
 const SPAN_MS = 250_000;
+
+export const jobRef = (name) => (name ? { id: nameKey(name), name } : null);
 
 /** A 250 s session that sprayed this much, at 4.5 m³/h and 40 W. */
 export function sprayingSession(id, powderKg, changes = {}) {
@@ -36,8 +40,9 @@ export function weighedRun(guns, weighIn = {}, changes = {}) {
   return {
     id: 1,
     group: null,
-    job: "Garden gates",
-    powder: null,
+    ...UNLABELLED,
+    job: jobRef("Garden gates"),
+    rack: null,
     startedAt: 0,
     streamAt: 0,
     endedAt: SPAN_MS,

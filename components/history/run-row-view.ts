@@ -1,6 +1,6 @@
 import { isSameDay } from "date-fns/isSameDay";
 import { efficiencyHeadline } from "@/components/efficiency/headline-view";
-import { gunNames, openSince, runTitle } from "@/components/runs/run-title-view";
+import { gunNames, openSince, placeInJob, runTitle } from "@/components/runs/run-title-view";
 import { openRunState, type StateMark } from "@/components/runs/totals-view";
 import type { Wording } from "@/components/wording";
 import { dotted } from "@/components/wording/dotted";
@@ -52,11 +52,12 @@ function spanOf(run: RunRecord, wording: Wording): string {
 
 /** The time leads, since that is what the eye runs down. The title is not repeated. */
 function detailOf(run: RunRecord, wording: Wording): string {
-  const { job, group } = run;
+  const named = run.job || run.colourChange;
   return dotted(
     spanOf(run, wording),
-    job && group?.name,
-    (job || group) && gunNames(run.sessions, wording),
+    placeInJob(run, wording),
+    named && run.group?.name,
+    (named || run.group) && gunNames(run.sessions, wording),
     run.powder?.name,
   );
 }

@@ -1,37 +1,20 @@
 import type { Wording } from "@/components/wording";
 import { dotted } from "@/components/wording/dotted";
-import type { Choice } from "@/design-system";
-import type { NamedRef, Powder } from "@/domain/catalogue/entries";
-import { nameKey } from "@/domain/input/text-rule";
-import type { RackPlan } from "@/domain/recording/recorder";
+import type { RackPlan } from "@/domain/jobs/rack-plan";
 
-/** Stands for "no powder" in a picker, whose values are strings. */
-export const NO_POWDER = "none";
-
-const SUGGESTED_JOBS = 4;
-
-/** "Garden gates · RAL 9005 matte · 148.20 kg before"; empty for an empty plan. */
-export function planText(plan: RackPlan, powders: readonly Powder[], wording: Wording): string {
-  const { t, format } = wording;
+/** "Garden gates · RAL 9005 matte · lot 2291 · Ana · 148.20 kg before"; empty for an empty plan. */
+export function planText(
+  plan: RackPlan,
+  powderName: string | undefined,
+  { t, format }: Wording,
+): string {
   return dotted(
+    plan.colourChange && t("jobs.colourChange.title"),
     plan.job,
-    powders.find((powder) => powder.id === plan.powderId)?.name,
+    powderName,
+    plan.lot && t("jobs.field.lotShort", { lot: plan.lot }),
+    plan.operator,
     plan.beforeKg !== null &&
       t("runs.plan.beforeShort", { weight: format.amount("mass", plan.beforeKg) }),
   );
-}
-
-export function powderChoices(powders: readonly NamedRef[], { t }: Wording): Choice<string>[] {
-  return [
-    { value: NO_POWDER, label: t("runs.plan.defaultPowder") },
-    ...powders.map(({ id, name }) => ({ value: id, label: name })),
-  ];
-}
-
-/** Recent jobs other than the typed one, those that match it first. */
-export function suggestedJobs(recent: readonly string[], typed: string): string[] {
-  const key = nameKey(typed);
-  const others = recent.filter((job) => job !== typed);
-  const matching = others.filter((job) => nameKey(job).includes(key));
-  return [...new Set([...matching, ...others])].slice(0, SUGGESTED_JOBS);
 }

@@ -1,35 +1,45 @@
 import { useState } from "react";
-import { type Form, numberField, textField, useForm } from "@/components/forms";
-import type { FormField } from "@/components/forms/fields";
+import { type Form, type FormField, numberField, textField, useForm } from "@/components/forms";
 import { WEIGH_IN_RULES } from "@/domain/input/field-rules";
-import { JOB_RULE } from "@/domain/input/text-rule";
-import type { RackPlan } from "@/domain/recording/recorder";
+import { LABEL_RULE } from "@/domain/input/text-rule";
+import type { JobList } from "@/domain/jobs/job";
+import { changePlan, type RackPlan } from "@/domain/jobs/rack-plan";
+
+type Choices = Partial<Pick<RackPlan, "powderId" | "colourChange" | "chargedToNext">>;
 
 export type RackDraft = {
-  form: Form<{ job: FormField<string>; beforeKg: FormField<number | null> }>;
-  powderId: string | null;
-  choosePowder(powderId: string | null): void;
+  job: Form<{ job: FormField<string> }>;
+  form: Form<{
+    lot: FormField<string>;
+    operator: FormField<string>;
+    beforeKg: FormField<number | null>;
+  }>;
+  /** As it stands, with what the job has brought. */
+  plan: RackPlan;
+  choose(choices: Choices): void;
   dirty: boolean;
   /** The plan as typed; or null, and from then on refusals show. */
   submit(): RackPlan | null;
 };
 
-/** A rack plan while it is being typed. */
-export function useRackDraft(plan: RackPlan): RackDraft {
-  const [chosen, choosePowder] = useState<string | null>();
+/** A rack plan while it is being typed. What is not typed or chosen follows the job. */
+export function useRackDraft(start: RackPlan, jobs: Pick<JobList, "named">): RackDraft {
+  const [chosen, setChosen] = useState<Choices>({});
+  const job = useForm({ job: textField(LABEL_RULE, start.job) });
+  const brought = changePlan(start, { ...job.values, ...chosen }, jobs);
   const form = useForm({
-    job: textField(JOB_RULE, plan.job),
-    beforeKg: numberField(WEIGH_IN_RULES.beforeKg, plan.beforeKg),
+    lot: textField(LABEL_RULE, brought.lot),
+    operator: textField(LABEL_RULE, start.operator),
+    beforeKg: numberField(WEIGH_IN_RULES.beforeKg, start.beforeKg),
   });
-  const powderId = chosen === undefined ? plan.powderId : chosen;
+  const plan = { ...brought, ...form.values };
+  const choices = Object.keys(chosen) as (keyof Choices)[];
   return {
+    job,
     form,
-    powderId,
-    choosePowder,
-    dirty: form.dirty || powderId !== plan.powderId,
-    submit() {
-      const values = form.submit();
-      return values && { ...values, powderId };
-    },
+    plan,
+    choose: (more) => setChosen({ ...chosen, ...more }),
+    dirty: job.dirty || form.dirty || choices.some((name) => plan[name] !== start[name]),
+    submit: () => ([job.submit(), form.submit()].every(Boolean) ? plan : null),
   };
 }

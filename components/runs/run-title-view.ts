@@ -16,7 +16,15 @@ const placeOf = (run: RunRecord, wording: Wording): string =>
 
 /** The job; without one, the group or the gun. */
 export const runTitle = (run: RunRecord, wording: Wording): string =>
-  run.job || placeOf(run, wording);
+  run.colourChange
+    ? wording.t("jobs.colourChange.title")
+    : (run.job?.name ?? placeOf(run, wording));
+
+/** "Rack 3", or for a colour change "for Doors"; empty without a job. */
+export function placeInJob({ job, rack, colourChange }: RunRecord, { t, format }: Wording): string {
+  if (colourChange) return job ? t("jobs.colourChange.forJob", { job: job.name }) : "";
+  return rack === null ? "" : format.unbroken(t("jobs.rack", { number: String(rack) }));
+}
 
 /** With its day, since an interrupted run stays open until someone finishes it. */
 export const openSince = ({ startedAt }: RunRecord, { t, format }: Wording): string =>
@@ -34,7 +42,8 @@ export function runSubtitle(
   const { t, format } = wording;
   const { startedAt, endedAt } = run;
   return dotted(
-    run.job && placeOf(run, wording),
+    placeInJob(run, wording),
+    (run.job || run.colourChange) && placeOf(run, wording),
     run.group && t("runs.guns", { count: run.sessions.length }),
     dated && format.instant("date", startedAt),
     endedAt === null

@@ -1,3 +1,4 @@
+import { placeInJob, runTitle } from "@/components/runs/run-title-view";
 import type { Wording } from "@/components/wording";
 import { dotted } from "@/components/wording/dotted";
 import type { IconId, InkTone } from "@/design-system";
@@ -14,7 +15,7 @@ export type Total = CostFigure & { label: string; unit?: string };
 
 export type TotalsView = {
   state: StateMark;
-  /** "Recording · Garden gates" */
+  /** "Recording · Rack 3 · Garden gates" */
   heading: string;
   powder: string | undefined;
   /** "€9.20/kg" */
@@ -69,7 +70,9 @@ export function totalsView(run: RunRecord, elapsedMs: number, wording: Wording):
       : costFigure(usage.costs.total, usage, wording);
   return {
     state,
-    heading: dotted(state.label, run.job),
+    heading: run.colourChange
+      ? dotted(runTitle(run, wording), state.label)
+      : dotted(state.label, placeInJob(run, wording), run.job?.name),
     powder: run.powder?.name,
     powderPrice: format.pricePerUnit("powderPrice", powderPerKg, currency),
     totals: {

@@ -1,4 +1,4 @@
-import { runTitle } from "@/components/runs/run-title-view";
+import { placeInJob, runTitle } from "@/components/runs/run-title-view";
 import type { Wording } from "@/components/wording";
 import { dotted } from "@/components/wording/dotted";
 import type { RunRecord } from "@/domain/runs/run";
@@ -84,4 +84,8 @@ export function recallOffer(
 
 /** "Garden gates · 11 Jan 2027, 11:02" */
 export const runCaption = (run: RunRecord, wording: Wording): string =>
-  dotted(runTitle(run, wording), wording.format.instant("dateTime", run.startedAt));
+  dotted(
+    runTitle(run, wording),
+    placeInJob(run, wording),
+    wording.format.instant("dateTime", run.startedAt),
+  );

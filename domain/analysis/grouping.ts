@@ -1,6 +1,5 @@
 import type { RunFacts } from "@/domain/analysis/run-facts";
 import type { NamedRef } from "@/domain/catalogue/entries";
-import { nameKey } from "@/domain/input/text-rule";
 
 /** What a row of a breakdown stands for. `none` is no recipe, no job or no powder. */
 export type Subject = { kind: "named" | "none" | "mixed"; key: string; name: string };
@@ -49,11 +48,5 @@ export const byRecipe = (runs: readonly ComparedRuns[]): RunGroup[] =>
 export const byPowder = (runs: readonly ComparedRuns[]): RunGroup[] =>
   groupRuns(runs, (run) => run.powder);
 
-/** A job's name is typed anew for each rack, so capitals and spacing do not tell jobs apart. */
-export function byJob(runs: readonly ComparedRuns[]): RunGroup[] {
-  const jobs = new Map<string, NamedRef>();
-  for (const name of new Set(runs.map((run) => run.job))) {
-    if (name !== "") jobs.set(name, { id: nameKey(name), name });
-  }
-  return groupRuns(runs, ({ job }) => jobs.get(job) ?? null);
-}
+export const byJob = (runs: readonly ComparedRuns[]): RunGroup[] =>
+  groupRuns(runs, (run) => run.job);

@@ -21,7 +21,10 @@ export type RunPool = Pick<RunSums, "powderKg" | "weighedKg" | "onPartsKg" | "lo
   counts: Pick<RunSums, "weighed" | (typeof CAUTIONS)[number]>;
 };
 
-function moneyOf(runs: readonly RunFacts[], amount: (run: RunFacts) => number): MoneyByCurrency {
+export function moneyOf(
+  runs: readonly RunFacts[],
+  amount: (run: RunFacts) => number,
+): MoneyByCurrency {
   const money: MoneyByCurrency = {};
   for (const run of runs) money[run.currency] = (money[run.currency] ?? 0) + amount(run);
   return money;
@@ -50,7 +53,7 @@ export function poolRuns(runs: readonly RunFacts[]): RunPool {
       (run) => run.cost,
     ),
     efficiencyPct: cappedPct(onPartsKg, weighedKg),
-    weighedPct: cappedPct(weighedKg, powderKg),
+    weighedPct: cappedPct(weighedKg, powderKg - sum("colourChangeKg")),
     reclaimedKg,
     utilisationPct: reclaimedKg === null ? null : cappedPct(onPartsKg, weighedKg - reclaimedKg),
     lostKg: sum("lostKg"),

@@ -21,6 +21,9 @@ export type RunLabels = Pick<RunRecord, "job" | "powder"> & {
 /** What Analysis adds up, each in a column of this name. A blank adds 0, and a yes 1. */
 export const RUN_SUMS = [
   ...["powderKg", "cost", "costed", "needsWeight", "areaCost", "areaM2", "areaAtLeast"],
+  ...["colourChange", "colourChangeMs", "colourChangeKg", "colourChangeCost"],
+  // Of racks with a part count; `costedParts` are the good parts of those that have a cost.
+  ...["goodParts", "costedParts", "partsCost", "partsAtLeast"],
   // Of weighed runs only.
   ...["weighedKg", "weighedCost", "onPartsKg", "reclaimedKg", "lostKg", "lostCost"],
   ...["weighed", "estimate", "atMost", "doubtful", "noReclaim", "unpriced"],
@@ -72,7 +75,7 @@ export function gunFactsOf(run: RunRecord): GunFacts[] {
 
 /** The figures are those of the run's own summary. */
 export function factsOf(run: RunRecord): RunLabels & RunSums {
-  const { powderKg, costs, incomplete } = runUsage(run);
+  const { powderKg, costs, incomplete, spanMs } = runUsage(run);
   const rack = runEfficiency(run);
   const { sprayedKg, reclaimedKg, atMost, plausible } = rack;
   const onPartsKg = Math.min(rack.depositedKg ?? 0, sprayedKg);
@@ -80,6 +83,10 @@ export function factsOf(run: RunRecord): RunLabels & RunSums {
     rack.efficiencyPct === null ? 0 : Number(value);
   const ifArea = (value: number | boolean | null): number =>
     rack.costPerM2 === null ? 0 : Number(value);
+  const ifColourChange = (value: number | null): number => (run.colourChange ? Number(value) : 0);
+  const counted = !run.colourChange && run.weighIn.parts !== null && run.deleted.sessions === 0;
+  const ifCounted = (value: number | boolean | null): number =>
+    counted && costs.total !== null ? Number(value) : 0;
   const coaters = run.sessions.filter(({ id }) => rack.sessions[id]?.efficiencyPct !== null);
   return {
     job: run.job,
@@ -96,6 +103,14 @@ export function factsOf(run: RunRecord): RunLabels & RunSums {
     areaCost: ifArea(costs.total),
     areaM2: ifArea(coatedAreaM2(run.weighIn)),
     areaAtLeast: ifArea(incomplete || costs.unpriced),
+    colourChange: ifColourChange(1),
+    colourChangeMs: ifColourChange(spanMs),
+    colourChangeKg: ifColourChange(powderKg),
+    colourChangeCost: ifColourChange(costs.total),
+    goodParts: rack.goodParts ?? 0,
+    costedParts: ifCounted(rack.goodParts),
+    partsCost: ifCounted(costs.total),
+    partsAtLeast: Number(counted && (incomplete || costs.unpriced)),
     weighedKg: ifWeighed(sprayedKg),
     weighedCost: ifWeighed(priced(sprayedKg, run.prices.powderPerKg)),
     onPartsKg,

@@ -6,7 +6,7 @@ export type BackupKind = "full" | "setup";
 export type BackupLabel = { kind: BackupKind; madeAt: number };
 
 /** What users count their records in. */
-export type Countable = "runs" | "guns" | "groups" | "recipes" | "setups" | "powders";
+export type Countable = "runs" | "guns" | "groups" | "recipes" | "setups" | "powders" | "jobs";
 
 /** What is told only as damaged or whole. */
 export type Uncounted = "settings" | "samples" | "marks" | "charts" | "unassigned";

@@ -4,6 +4,7 @@ import { coatedAreaM2, filmMassKg, meanFilmUm, rackDepositKg } from "@/domain/ef
 import { type WeighInProblem, weighInProblems } from "@/domain/efficiency/weigh-in-problems";
 import { isUnaccountedFor, runUsage, sessionUsage } from "@/domain/runs/figures";
 import type { RunRecord, SessionRecord } from "@/domain/runs/run";
+import { BLANK_WEIGH_IN } from "@/domain/runs/weigh-in";
 import { quantitiesOf } from "@/domain/samples/tally";
 
 /** One gun's part of the rack. All blank for an unticked gun, or one without powder. */
@@ -86,7 +87,15 @@ function perPartFigures(run: RunRecord, totalCost: number | null): PerPartFigure
   };
 }
 
-export function runEfficiency(run: RunRecord): RunEfficiency {
+/** A colour change coats nothing. What was typed on it stays stored, in case it is a rack after all. */
+const coatingNothing = (run: RunRecord): RunRecord => ({
+  ...run,
+  weighIn: BLANK_WEIGH_IN,
+  sessions: run.sessions.map((session) => ({ ...session, coated: false })),
+});
+
+export function runEfficiency(recorded: RunRecord): RunEfficiency {
+  const run = recorded.colourChange ? coatingNothing(recorded) : recorded;
   const { weighIn, deleted, prices } = run;
   const usage = runUsage(run);
   const sprayedKg = sumOf(run.sessions, aimedKg);

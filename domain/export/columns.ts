@@ -65,7 +65,7 @@ const SUMMARY: Record<string, Read | Narrow> = {
   ...IDENTITY,
   run_incomplete: ofSession((_, row) => row.runIncomplete),
   group: ({ run }) => run.group?.name ?? null,
-  job: ({ run }) => run.job,
+  job: ({ run }) => run.job?.name ?? null,
   powder_name: ({ run }) => run.powder?.name ?? null,
   recipe: ofSession(({ recipe }) => (recipe === "mixed" ? "Mixed" : (recipe?.name ?? null))),
   start_local: ({ start }) => start.local,

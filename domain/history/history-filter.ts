@@ -8,7 +8,9 @@ export type HistoryFilter = SpanBounds & {
 };
 
 /** Any of History's filters, or the runs behind a figure. A blank or false one admits all. */
-export type RunFilter = Partial<HistoryFilter & { runIds: readonly number[]; recordedBy: string }>;
+export type RunFilter = Partial<
+  HistoryFilter & { runIds: readonly number[]; recordedBy: string; jobId: string }
+>;
 
 export const ALL_DATES: SpanBounds = { fromMs: null, toMs: null };
 

@@ -6,7 +6,7 @@ import { recut, stretchOver } from "@/domain/mending/recut";
 import { splitRun } from "@/domain/mending/split";
 import { nearestRuns, pausesOf, sprayingEndOf } from "@/domain/mending/surroundings";
 import type { RunWrite } from "@/domain/ports/recording-store";
-import { newRun, newSession, type RunSources, recallJob } from "@/domain/recording/new-run";
+import { newRun, newSession, type RunSources } from "@/domain/recording/new-run";
 import {
   endAfter,
   inStreamTime,
@@ -19,7 +19,7 @@ import {
 } from "@/domain/recording/run-spans";
 import { Refusal } from "@/domain/refusal";
 import { lastInstantOf } from "@/domain/runs/figures";
-import { editRun, type RunRecord } from "@/domain/runs/run";
+import type { RunRecord } from "@/domain/runs/run";
 import { INTERVAL_CAP_MS } from "@/domain/samples/tally";
 import { common, overlap } from "@/domain/stream/gun-spans";
 import type { GunSpan } from "@/domain/stream/stream";
@@ -69,8 +69,7 @@ export function createMender(needs: MendNeeds & RunSources): Mender {
     const [first] = heard.flat().sort((a, b) => a.fromAt - b.fromAt);
     if (!first || toAt <= given.fromAt) throw new Refusal("nothingToMend");
     const start = { startedAt: given.fromAt + first.wallShiftMs, streamAt: given.fromAt };
-    const fresh = newRun(needs, { ...given, group: given.group ?? undefined }, start);
-    const outline = editRun(fresh, (await recallJob(needs, fresh))?.(fresh) ?? {});
+    const outline = newRun(needs, { ...given, group: given.group ?? undefined }, start);
     const within = heard.flat().map((head) => common(head, { ...head, toAt }));
     const made = await stretchOver(reader, outline, [], endAfter(given.fromAt, within, toAt));
     if (made.run.sessions.every((one) => one.samples < 2)) throw new Refusal("nothingToMend");

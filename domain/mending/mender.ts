@@ -1,5 +1,6 @@
 import type { Stretch } from "@/domain/held/unassigned";
-import type { RackPlan, StartRequest } from "@/domain/recording/recorder";
+import type { RackPlan } from "@/domain/jobs/rack-plan";
+import type { StartRequest } from "@/domain/recording/recorder";
 import type { RunRecord } from "@/domain/runs/run";
 
 // Instants in a run are on its own timeline: `startedAt` plus an offset.

@@ -13,19 +13,21 @@ import type { GunSpan } from "@/domain/stream/stream";
 /** The run that Next rack would have opened, with the prices and the names of the one that is split. */
 function nextRack(sources: RunSources, run: RunRecord, { at, ...changes }: Cut): RunRecord {
   const start = { startedAt: at, streamAt: inStreamTime(run, at) };
-  const next = newRun(sources, requestAfter(run, changes), start);
-  const samePowder =
-    changes.powderId === undefined || changes.powderId === (run.powder?.id ?? null);
+  const request = requestAfter(sources, run, changes);
+  const next = newRun(sources, request, start);
+  const samePowder = request.powderId === (run.powder?.id ?? null);
+  const sameJob = next.job?.id === run.job?.id;
   const { areaM2, targetFilmUm, densityGcm3 } = run.weighIn;
   return {
     ...next,
     group: run.group,
     powder: samePowder ? run.powder : next.powder,
+    orderNumber: sameJob ? run.orderNumber : next.orderNumber,
     prices: run.prices,
     weighIn: {
       ...next.weighIn,
       ...(samePowder && { densityGcm3 }),
-      ...(next.job === run.job && { areaM2, targetFilmUm }),
+      ...(sameJob && !run.colourChange && { areaM2, targetFilmUm }),
     },
     deleted: run.deleted,
     sessions: run.sessions.map((one, index) => ({ ...one, id: next.sessions[index]?.id ?? 0 })),

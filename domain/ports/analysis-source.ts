@@ -1,6 +1,7 @@
 import type { Span } from "@/core/span";
 import type { GunFacts, RunFacts, RunLabels } from "@/domain/analysis/run-facts";
 import type { Currency, Prices } from "@/domain/costs/prices";
+import type { RunFilter } from "@/domain/history/history-filter";
 import type { Quantities } from "@/domain/samples/tally";
 
 /** What was used in one bucket by the runs that have these prices. */
@@ -18,9 +19,9 @@ export type PricedUsage = {
 export type AnalysisSource = {
   /** By the instants of the samples. Buckets begin and end on quarter-hours. */
   usage(buckets: readonly Span[]): Promise<PricedUsage[]>;
-  /** The runs that ended in each span, summed by these labels and their currency; oldest first. */
+  /** The completed runs of each span, or other filter, summed by these labels and their currency; oldest first. */
   runs<Label extends keyof RunLabels>(
-    spans: readonly Span[],
+    spans: readonly RunFilter[],
     by: readonly Label[],
   ): Promise<RunFacts<Label>[]>;
   /** Each gun's part of the runs that ended in the span, under the name that it had last. */

@@ -1,7 +1,6 @@
 import type { Effort } from "@/domain/backup/effort";
 import type { Measures } from "@/domain/guns/gun";
 import type { Mark, RunEdit, RunRecord } from "@/domain/runs/run";
-import type { WeighIn } from "@/domain/runs/weigh-in";
 
 /** The lowest and highest value between two samples' offsets; one sample when those are equal. */
 export type TracePoint = { fromMs: number; toMs: number; min: number; max: number };
@@ -20,10 +19,6 @@ export type RunArchive = {
   get(runId: number): Promise<RunRecord | null>;
   /** The run started last. */
   latest(): Promise<RunRecord | null>;
-  /** The area and the target film that were last given for this job. */
-  jobDefaults(job: string): Promise<Pick<WeighIn, "areaM2" | "targetFilmUm">>;
-  /** Job names, the most recent first. */
-  recentJobs(limit: number): Promise<string[]>;
   edit(runId: number, edit: RunEdit): Promise<void>;
   /** Only completed runs can be deleted; deleting a run's last session deletes the run. */
   deleteRun(runId: number): Promise<void>;

@@ -1,13 +1,7 @@
 import { cancelAll } from "@/core/signal";
 import { hasLink } from "@/domain/guns/gun";
 import type { LeftOver } from "@/domain/ports/recording-store";
-import {
-  currentPrices,
-  newRun,
-  type RunSources,
-  recallJob,
-  requestAfter,
-} from "@/domain/recording/new-run";
+import { currentPrices, newRun, type RunSources, requestAfter } from "@/domain/recording/new-run";
 import type {
   JoinResult,
   RackChanges,
@@ -67,17 +61,12 @@ export function createRecorder(
       session.earliestAt = Math.max(now, (session.stream.last?.at ?? 0) + 1);
     }
     open.add(run);
-    void recallJob(needs, record).then((recall) => {
-      if (!recall || open.find(run.id) !== run) return;
-      edit(run, recall(run.snapshot()));
-      loop.announce();
-    });
     return run;
   }
 
   function handOver(previous: RunRecorder, changes: RackChanges): StartReport {
     const now = time.settle();
-    const request = requestAfter(previous.snapshot(), changes);
+    const request = requestAfter(needs, previous.snapshot(), changes);
     const goingOn = previous.sessions.filter(isOpenSession).map((session) => session.serial);
     loop.stop(previous, now);
     const run = begin(request, now);
@@ -187,6 +176,10 @@ export function createRecorder(
       const run = open.find(runId);
       if (run) edit(run, change);
       loop.announce();
+    },
+
+    number(runId, rack) {
+      if (open.find(runId)?.number(rack)) loop.announce();
     },
 
     keepOut(serial) {

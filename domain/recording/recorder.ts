@@ -1,10 +1,8 @@
 import type { Cancel, Signal } from "@/core/signal";
 import type { NamedRef } from "@/domain/catalogue/entries";
 import type { Spell } from "@/domain/held/held-ledger";
+import type { RackPlan } from "@/domain/jobs/rack-plan";
 import type { RunEdit, RunRecord } from "@/domain/runs/run";
-
-/** What the operator may say about a rack before it starts. */
-export type RackPlan = { job: string; powderId: string | null; beforeKg: number | null };
 
 export type StartRequest = Partial<RackPlan> & {
   serials: readonly string[];
@@ -61,6 +59,8 @@ export type Recorder = {
   /** Stops the run and starts the next without losing a second. */
   nextRack(runId: number, changes?: RackChanges): StartReport;
   amend(runId: number, edit: RunEdit): void;
+  /** Shows the rack number that storage has given the run. Nothing is written. */
+  number(runId: number, rack: number | null): void;
   /** Stores all that is waiting, and rejects if that failed. */
   flush(): Promise<void>;
   /** The open run in which this gun records or is interrupted. */

@@ -77,6 +77,13 @@ export class RunRecorder {
     this.changed = true;
   }
 
+  /** Whether the number is news. */
+  number(rack: number | null): boolean {
+    if (rack === this.record.rack) return false;
+    this.record = { ...this.record, rack };
+    return true;
+  }
+
   /** Follows Settings, and remembers the prices so far in case the run is cut off before now. */
   reprice(prices: Prices): void {
     if (JSON.stringify(prices) === JSON.stringify(this.record.prices)) return;

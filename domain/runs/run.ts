@@ -42,8 +42,19 @@ export type SessionRecord = {
 export type RunRecord = {
   id: number;
   group: NamedRef | null;
-  job: string;
+  /** Its name follows the job's. A colour change is charged to it. */
+  job: NamedRef | null;
+  /** Its place among its job's racks, in the order of recording. Storage counts it, a moment after Start. */
+  rack: number | null;
+  customer: string;
+  orderNumber: string;
+  /** It is costed, and is in no efficiency, quote or cost per part. */
+  colourChange: boolean;
+  /** A colour change whose job is that of the next rack of its guns, once there is one. */
+  chargedToNext: boolean;
   powder: NamedRef | null;
+  lot: string;
+  operator: string;
   startedAt: number;
   /** `startedAt` in stream time, which gives the order of recording whatever the clock said. */
   streamAt: number;
@@ -62,8 +73,12 @@ export type RunRecord = {
   sessions: readonly SessionRecord[];
 };
 
+export type RunLabel =
+  | ("job" | "customer" | "orderNumber" | "colourChange" | "chargedToNext")
+  | ("powder" | "lot" | "operator");
+
 /** What a user may change on a run, open or completed. */
-export type RunEdit = Partial<Pick<RunRecord, "job" | "powder" | "prices" | "weighIn" | "note">> & {
+export type RunEdit = Partial<Pick<RunRecord, RunLabel | "prices" | "weighIn" | "note">> & {
   /** The devices that coated the rack; the others are unticked. */
   coatedBy?: readonly string[];
   didNotSpray?: Readonly<Record<string, boolean>>;

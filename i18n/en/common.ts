@@ -10,6 +10,7 @@ export const common = {
   deleteFailed: "Not deleted: {{cause}}",
   refused: {
     openSession: "A session is still open. Stop it first.",
+    jobHasRuns: "This job has runs. Give them another job first.",
     favouritesFull: "You can have {{max}} favourites. Remove one first.",
     runDeleted: "This recording has been deleted.",
     samplesGone: "Its samples are no longer stored, so it cannot be counted again.",

@@ -10,6 +10,7 @@ import { flow } from "@/i18n/en/flow";
 import { format } from "@/i18n/en/format";
 import { groups } from "@/i18n/en/groups";
 import { history } from "@/i18n/en/history";
+import { jobs } from "@/i18n/en/jobs";
 import { live } from "@/i18n/en/live";
 import { mending } from "@/i18n/en/mending";
 import { recipes } from "@/i18n/en/recipes";
@@ -31,6 +32,7 @@ export const english = {
   format,
   groups,
   history,
+  jobs,
   live,
   mending,
   recipes,

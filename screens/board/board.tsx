@@ -41,7 +41,7 @@ export function Board({ group }: { group: GunGroup }): ReactNode {
   const navigation = useAppNavigation();
   const sender = useWorkspace().batches.of(group.id);
   const controls = useRunControls();
-  const rack = useRackPlan(group.id);
+  const rack = useRackPlan({ groupId: group.id });
   const guns = useGuns(group.serials);
   useBoardWatch(guns);
   const runs = useGroupRuns(group);

@@ -5,12 +5,13 @@ import { useWorkspace } from "@/composition/react";
 import { useSignal } from "@/core/react/use-signal";
 import { AppText, CheckRow, SelectField } from "@/design-system";
 import { type BatchAction, type BatchPlan, presetOf } from "@/domain/batch/plan";
-import { planAfter } from "@/domain/recording/new-run";
+import { planAfter } from "@/domain/jobs/rack-plan";
 import type { StartRequest } from "@/domain/recording/recorder";
 import type { RunRecord } from "@/domain/runs/run";
 import { NO_CHANGE, usePreview } from "@/screens/batch/use-preview";
 import { useGunNames } from "@/screens/groups/use-members";
 import { useSetupsOf } from "@/screens/groups/use-setups";
+import { useJobs } from "@/screens/jobs/use-jobs";
 import { RackSheet } from "@/screens/racks/rack-sheet";
 
 const KEEP = "keep";
@@ -44,7 +45,7 @@ export function NextRackSheet({ run, memberIds, heldIds, onConfirm, onClose }: P
     <RackSheet
       title={t("groups.board.nextRack")}
       confirmLabel={t("groups.next.confirm")}
-      plan={planAfter(run)}
+      plan={planAfter(run, useJobs())}
       onConfirm={(rack) => onConfirm({ ...rack, serials }, action ? preview.plan : null)}
       onClose={onClose}
     >

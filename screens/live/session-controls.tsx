@@ -45,7 +45,7 @@ export function SessionButtons({ serial }: Props): ReactNode {
   const navigation = useAppNavigation();
   const { groups } = useWorkspace();
   const controls = useRunControls();
-  const rack = useRackPlan(serial);
+  const rack = useRackPlan({ serial });
   const run = useOpenRunOfGun(serial);
   const across = useWindowClass() !== "phone";
   const align = across ? "right" : "center";

@@ -1,66 +1,84 @@
-import type { ReactNode } from "react";
-import { NO_POWDER, powderChoices, suggestedJobs } from "@/components/racks/rack-plan-view";
+import { type ReactNode, useState } from "react";
+import { StyleSheet } from "react-native";
 import type { RackDraft } from "@/components/racks/use-rack-draft";
 import { useWording } from "@/components/wording";
-import { useStoredQuery, useWorkspace } from "@/composition/react";
-import { useSignal } from "@/core/react/use-signal";
-import { Chip, Row, SelectField, TextField } from "@/design-system";
-import type { NamedRef } from "@/domain/catalogue/entries";
+import { Chip, Row, Segments, SwitchRow, TextField } from "@/design-system";
+import type { RunRecord } from "@/domain/runs/run";
+import { PowderField } from "@/screens/jobs/powder-field";
+import { JobField } from "@/screens/racks/job-field";
 
-const RECENT_JOBS = 30;
+type Props = { draft: RackDraft };
 
-type Props = {
-  draft: RackDraft;
-  /** For a run that has started, whose weights belong to its weigh-in. */
-  withoutWeight?: boolean;
-  /** A run's own powder, offered even if it has since left the list. */
-  ownPowder?: NamedRef | null;
-};
-
-/** The job with recent names, the powder, and the weight before. */
-export function RackFields({ draft, withoutWeight, ownPowder }: Props): ReactNode {
-  const wording = useWording();
-  const { t } = wording;
-  const listed = useSignal(useWorkspace().powders);
-  const recent = useStoredQuery(["recentJobs", RECENT_JOBS], ({ runs }) =>
-    runs.recentJobs(RECENT_JOBS),
-  );
-  const unlisted = ownPowder && !listed.some(({ id }) => id === ownPowder.id);
-  const powders = unlisted ? [ownPowder, ...listed] : listed;
-  const job = draft.form.field("job");
-  const suggestions = suggestedJobs(recent.data ?? [], job.value);
+function ColourChangeFields({ draft: { plan, choose } }: Props): ReactNode {
+  const { t } = useWording();
   return (
     <>
-      <TextField label={t("runs.plan.job")} placeholder={t("runs.plan.jobPlaceholder")} {...job} />
-      {suggestions.length > 0 && (
-        <Row wrap gap="s">
-          {suggestions.map((name) => (
-            <Chip
-              key={name}
-              icon="history"
-              label={name}
-              accessibilityLabel={t("runs.plan.useJob", { job: name })}
-              onPress={() => draft.form.fill("job", name)}
-            />
-          ))}
-        </Row>
-      )}
-      {powders.length > 0 && (
-        <SelectField
-          label={t("runs.plan.powder")}
-          doneLabel={t("common.done")}
-          options={powderChoices(powders, wording)}
-          value={powders.find(({ id }) => id === draft.powderId)?.id ?? NO_POWDER}
-          onChange={(value) => draft.choosePowder(value === NO_POWDER ? null : value)}
+      <SwitchRow
+        label={t("jobs.colourChange.title")}
+        detail={t("jobs.colourChange.detail")}
+        checked={plan.colourChange}
+        onChange={(colourChange) => choose({ colourChange, chargedToNext: colourChange })}
+      />
+      {plan.colourChange && (
+        <Segments
+          label={t("jobs.colourChange.chargedTo")}
+          options={(["next", "chosen"] as const).map((value) => ({
+            value,
+            label: t(`jobs.colourChange.${value}`),
+          }))}
+          value={plan.chargedToNext ? "next" : "chosen"}
+          onChange={(value) => choose({ chargedToNext: value === "next" })}
         />
       )}
-      {!withoutWeight && (
+    </>
+  );
+}
+
+/** Out of the way until a shop uses them. */
+function LotAndOperator({ draft: { plan, form } }: Props): ReactNode {
+  const { t } = useWording();
+  const [shown, setShown] = useState(Boolean(plan.lot || plan.operator));
+  return (
+    <Row wrap gap="s" align="flex-start">
+      {shown ? (
+        (["lot", "operator"] as const).map((name) => (
+          <TextField
+            key={name}
+            label={t(`jobs.field.${name}`)}
+            style={styles.half}
+            {...form.field(name)}
+          />
+        ))
+      ) : (
+        <Chip icon="add" label={t("jobs.field.addTrace")} onPress={() => setShown(true)} />
+      )}
+    </Row>
+  );
+}
+
+/** With `run`, they correct one that has started, whose weights belong to its weigh-in. */
+export function RackFields({ draft, run }: Props & { run?: RunRecord }): ReactNode {
+  const { t } = useWording();
+  return (
+    <>
+      {run && <ColourChangeFields draft={draft} />}
+      {!draft.plan.chargedToNext && <JobField draft={draft} />}
+      <PowderField
+        label={t("runs.plan.powder")}
+        ownPowder={run?.powder}
+        value={draft.plan.powderId}
+        onChange={(powderId) => draft.choose({ powderId })}
+      />
+      {!run && (
         <TextField
           label={t("runs.plan.before")}
           hint={t("runs.plan.beforeHint")}
           {...draft.form.field("beforeKg")}
         />
       )}
+      <LotAndOperator draft={draft} />
     </>
   );
 }
+
+const styles = StyleSheet.create({ half: { flexGrow: 1, flexBasis: 200 } });

@@ -18,7 +18,11 @@ export function RackPlanRow({ rack, style }: Props): ReactNode {
   return (
     <>
       <PlanButton
-        text={planText(rack.plan, powders, wording)}
+        text={planText(
+          rack.plan,
+          powders.find(({ id }) => id === rack.plan.powderId)?.name,
+          wording,
+        )}
         onPress={() => setEditing(true)}
         style={style}
       />

@@ -1,9 +1,10 @@
 import type { ComponentProps, ReactNode } from "react";
 import { useRackDraft } from "@/components/racks/use-rack-draft";
 import { useWording } from "@/components/wording";
-import { ActionButton, Sheet } from "@/design-system";
-import type { RackPlan } from "@/domain/recording/recorder";
+import { ActionButton, Row, Sheet } from "@/design-system";
+import type { RackPlan } from "@/domain/jobs/rack-plan";
 import { useDiscardQuestion } from "@/screens/hooks/use-discard-question";
+import { useJobs } from "@/screens/jobs/use-jobs";
 import { RackFields } from "@/screens/racks/rack-fields";
 
 type Props = Omit<ComponentProps<typeof RackFields>, "draft"> & {
@@ -11,6 +12,8 @@ type Props = Omit<ComponentProps<typeof RackFields>, "draft"> & {
   confirmLabel: string;
   plan: RackPlan;
   onConfirm(plan: RackPlan): void;
+  /** Offers to start a colour change, which the plan as typed is to follow. */
+  onColourChange?(plan: RackPlan): void;
   onClose(): void;
   /** Below the fields, so that they stay put when it grows. */
   children?: ReactNode;
@@ -18,14 +21,15 @@ type Props = Omit<ComponentProps<typeof RackFields>, "draft"> & {
 
 /** Edits a rack plan, and asks before it drops typing. Mount it only while it is open. */
 export function RackSheet(props: Props): ReactNode {
-  const { title, confirmLabel, plan, onConfirm, onClose, children, ...fields } = props;
+  const { title, confirmLabel, plan, onConfirm, onColourChange, onClose, children, ...fields } =
+    props;
   const { t } = useWording();
   const mayDiscard = useDiscardQuestion();
-  const draft = useRackDraft(plan);
+  const draft = useRackDraft(plan, useJobs());
 
-  function submit(): void {
+  function submit(take: (plan: RackPlan) => void): void {
     const typed = draft.submit();
-    if (typed) onConfirm(typed);
+    if (typed) take(typed);
   }
 
   async function close(): Promise<void> {
@@ -38,7 +42,19 @@ export function RackSheet(props: Props): ReactNode {
       title={title}
       closeLabel={t("common.close")}
       onClose={close}
-      footer={<ActionButton label={confirmLabel} onPress={submit} />}
+      footer={
+        <Row gap="s" align="stretch">
+          {onColourChange && (
+            <ActionButton
+              grow
+              variant="outline"
+              label={t("jobs.colourChange.title")}
+              onPress={() => submit(onColourChange)}
+            />
+          )}
+          <ActionButton grow label={confirmLabel} onPress={() => submit(onConfirm)} />
+        </Row>
+      }
     >
       <RackFields draft={draft} {...fields} />
       {children}

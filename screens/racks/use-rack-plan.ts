@@ -1,21 +1,28 @@
 import { useStoredQuery, useWorkspace } from "@/composition/react";
 import { useSignal } from "@/core/react/use-signal";
-import { planAfter } from "@/domain/recording/new-run";
-import type { RackPlan } from "@/domain/recording/recorder";
+import { planAfter, type RackPlan } from "@/domain/jobs/rack-plan";
+import type { Place } from "@/domain/ports/rack-source";
+import type { RunRecord } from "@/domain/runs/run";
+import { useJobs } from "@/screens/jobs/use-jobs";
 
 export type NextRack = {
   plan: RackPlan;
-  /** Null returns to the last run's job and powder. */
+  /** The run that it follows. */
+  last: RunRecord | null;
+  /** Null returns to what the last run hands on. */
   change(plan: RackPlan | null): void;
 };
 
-/** What the next Start at a gun or group will record: the last run's job and powder, until changed. */
-export function useRackPlan(subjectId: string): NextRack {
+/** What the next rack at a gun or group will record: what its last run hands on, until changed. */
+export function useRackPlan(place: Place, open?: RunRecord): NextRack {
   const { plannedRacks } = useWorkspace();
-  const latest = useStoredQuery(["latestRun"], ({ runs }) => runs.latest());
-  const chosen = useSignal(plannedRacks)[subjectId];
+  const key = "groupId" in place ? place.groupId : place.serial;
+  const stored = useStoredQuery(["lastRun", place], ({ racks }) => racks.lastOf(place));
+  const last = open ?? stored.data ?? null;
+  const proposed = planAfter(last, useJobs());
   return {
-    plan: chosen ?? planAfter(latest.data),
-    change: (plan) => plannedRacks.set({ ...plannedRacks.get(), [subjectId]: plan }),
+    plan: useSignal(plannedRacks)[key] ?? proposed,
+    last,
+    change: (plan) => plannedRacks.set({ ...plannedRacks.get(), [key]: plan }),
   };
 }

@@ -1,13 +1,12 @@
 import { type ReactNode, useState } from "react";
 import { PlanButton } from "@/components/racks/plan-button";
-import { relabelEdit } from "@/components/racks/relabel";
+import { planText } from "@/components/racks/rack-plan-view";
 import { useWording } from "@/components/wording";
-import { dotted } from "@/components/wording/dotted";
 import { useWorkspace } from "@/composition/react";
 import { useConfirm } from "@/design-system";
 import { pricesWithPowder } from "@/domain/costs/prices";
-import { planAfter } from "@/domain/recording/new-run";
-import type { RackPlan } from "@/domain/recording/recorder";
+import { planOf, type RackPlan } from "@/domain/jobs/rack-plan";
+import { relabel } from "@/domain/jobs/relabel";
 import type { RunRecord } from "@/domain/runs/run";
 import { useAttempt } from "@/screens/hooks/use-attempt";
 import { RackSheet } from "@/screens/racks/rack-sheet";
@@ -15,8 +14,9 @@ import { useAppNavigation } from "@/screens/routes";
 
 /** A run's job and powder, and the sheet that changes them. */
 export function RunLabelRow({ run }: { run: RunRecord }): ReactNode {
-  const { t, format } = useWording();
-  const { runs, powders, prices } = useWorkspace();
+  const wording = useWording();
+  const { t, format } = wording;
+  const { runs, jobs, powders, prices } = useWorkspace();
   const navigation = useAppNavigation();
   const confirm = useConfirm();
   const { attempt } = useAttempt();
@@ -38,22 +38,25 @@ export function RunLabelRow({ run }: { run: RunRecord }): ReactNode {
   }
 
   async function save(plan: RackPlan): Promise<void> {
-    const edit = relabelEdit(run, plan, powders.get());
+    const edit = relabel(run, plan, { jobs, powders });
     if (!(await attempt(() => runs.edit(run.id, edit)))) return;
     setEditing(false);
-    if (edit.powder !== undefined && run.endedAt !== null) await offerRepricing(plan.powderId);
+    if (edit.powder?.id !== run.powder?.id && run.endedAt !== null)
+      await offerRepricing(plan.powderId);
   }
 
   return (
     <>
-      <PlanButton text={dotted(run.job, run.powder?.name)} onPress={() => setEditing(true)} />
+      <PlanButton
+        text={planText(planOf(run), run.powder?.name, wording)}
+        onPress={() => setEditing(true)}
+      />
       {editing && (
         <RackSheet
-          withoutWeight
+          run={run}
           title={t("runs.plan.title")}
           confirmLabel={t("common.done")}
-          plan={planAfter(run)}
-          ownPowder={run.powder}
+          plan={planOf(run)}
           onConfirm={save}
           onClose={() => setEditing(false)}
         />

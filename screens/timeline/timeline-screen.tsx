@@ -90,7 +90,7 @@ function Timeline({ run, session, onSession }: Props): ReactNode {
       scroll={false}
       title={t("timeline.title")}
       subtitle={dotted(
-        run.job || run.group?.name,
+        (run.job ?? run.group)?.name,
         !several && session.gun.name,
         format.instant("day", run.startedAt),
       )}

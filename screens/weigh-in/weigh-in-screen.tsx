@@ -10,7 +10,7 @@ import {
 } from "@/components/weigh-in/weigh-in-inputs";
 import { refusedFieldsText, runCaption } from "@/components/weigh-in/weigh-in-view";
 import { useWording } from "@/components/wording";
-import { useStoredQuery, useWorkspace } from "@/composition/react";
+import { useWorkspace } from "@/composition/react";
 import {
   ActionButton,
   Banner,
@@ -25,6 +25,7 @@ import type { RunRecord } from "@/domain/runs/run";
 import { useAttempt } from "@/screens/hooks/use-attempt";
 import { useDoubtQuestion } from "@/screens/hooks/use-doubt-question";
 import { useLeaveGuard } from "@/screens/hooks/use-leave-guard";
+import { useJobs } from "@/screens/jobs/use-jobs";
 import { type ScreenProps, useAppNavigation } from "@/screens/routes";
 import { WithRun } from "@/screens/runs/with-run";
 
@@ -45,7 +46,7 @@ function WeighInPage({ stored }: { stored: RunRecord }): ReactNode {
   const keepsDoubts = useDoubtQuestion();
   const toast = useToaster();
   const onPhone = useWindowClass() === "phone";
-  const memory = useStoredQuery(["jobDefaults", stored.job], () => runs.jobDefaults(stored.job));
+  const memory = useJobs().find(stored.job?.id ?? "");
   const draft = useWeighInDraft(stored);
   const leave = useLeaveGuard(draft.dirty);
   const { busy, attempt } = useAttempt();
@@ -99,7 +100,7 @@ function WeighInPage({ stored }: { stored: RunRecord }): ReactNode {
             {onPhone && hero}
             <DepositInputs draft={draft} />
             {onPhone && balance}
-            <OptionalInputs draft={draft} memory={memory.data} />
+            <OptionalInputs draft={draft} memory={memory} />
             <CoatingGunsInput draft={draft} />
           </>
         }

@@ -9,7 +9,7 @@ import { periodAt } from "@/domain/analysis/periods";
 import { readUsage } from "@/domain/analysis/usage";
 import { NO_PRICES } from "@/domain/costs/prices";
 import { analyse, runsOn } from "@/test-support/analysed-runs";
-import { manualRack, sprayingSession, weighedRun } from "@/test-support/weighed-run";
+import { jobRef, manualRack, sprayingSession, weighedRun } from "@/test-support/weighed-run";
 
 const metric = createWording({ locale: "en-GB", unitSystem: "metric" });
 const imperial = createWording({ locale: "en-US", unitSystem: "imperial" });
@@ -105,7 +105,7 @@ describe("efficiency", () => {
   });
 
   it("lists the jobs that took most powder first, however well they did", () => {
-    const job = (name, kg, depositedKg) => weighedRun([kg], { depositedKg }, { job: name });
+    const job = (name, kg, depositedKg) => weighedRun([kg], { depositedKg }, { job: jobRef(name) });
     const { jobs } = analyse([job("Sample", 1, 0.9), job("Gates", 50, 20), job("Frames", 9, null)]);
     expect(breakdownRows(jobs, "job", metric).map((row) => row.label)).toEqual([
       "Gates",
@@ -154,7 +154,9 @@ describe("where to save", () => {
     expect(adviceOn(runsOn("Usual", 3, 5), runsOn("Low", 1, 6))).toMatchObject([
       { lead: "Too few runs to say.", basis: "So far in Garden gates: 3 on Usual; 1 on Low." },
     ]);
-    expect(adviceOn(runsOn("Usual", 3, 5, { job: "" }))[0].basis).toMatch(/^Give runs a job name/);
+    expect(adviceOn(runsOn("Usual", 3, 5, { job: null }))[0].basis).toMatch(
+      /^Give runs a job name/,
+    );
   });
 });
 

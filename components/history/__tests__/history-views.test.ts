@@ -17,11 +17,11 @@ it("gives a run's time, guns, powder, cost and efficiency", () => {
   expect(spoken(run)).toBe(
     "Garden gates · 00:00–00:04 · Booth 1 · 3 guns · 5.00 kg · €50.00 · 60%",
   );
-  expect(spoken({ ...run, job: "" })).toMatch(/^Booth 1 · 00:00–00:04 · 3 guns · 5/);
+  expect(spoken({ ...run, job: null })).toMatch(/^Booth 1 · 00:00–00:04 · 3 guns · 5/);
 });
 
 it("says what is missing in place of a figure", () => {
-  expect(spoken(weighedRun([0.5], {}, { job: "", prices: NO_PRICES }))).toBe(
+  expect(spoken(weighedRun([0.5], {}, { job: null, prices: NO_PRICES }))).toBe(
     "A1 · 00:00–00:04 · 0.50 kg · No price set · Needs a weight",
   );
   expect(runRowView(weighedRun([0]), wording).outcome).toBeNull();

@@ -103,7 +103,7 @@ it("loses only the rows of the bad pages, and saves those between and after them
 });
 
 it("names damage that a write meets, and after a repair stores the run that was waiting", async () => {
-  const [index] = pagesOf("runByJob", "leaf");
+  const [index] = pagesOf("runByStart", "leaf");
   const shop = await launch(deviceOnDisk(withZeroedPage(sound.path, index)), ["A", "B"]);
   await shop.seconds(5);
   const runId = shop.record();

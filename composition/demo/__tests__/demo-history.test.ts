@@ -158,7 +158,10 @@ describe("the demo's history", () => {
     await recorder.stop(runId);
     expect([...shown].filter((ids) => ids !== "" && ids !== String(runId))).toEqual([]);
     expect(storedRuns(shop)).toHaveLength(RACKS + 1);
-    expect(await runs.get(runId)).toMatchObject({ job: "Mine", sessions: [{ samples: 5 }] });
+    expect(await runs.get(runId)).toMatchObject({
+      job: { name: "Mine" },
+      sessions: [{ samples: 5 }],
+    });
   });
 
   it("adds a stretch when the demo is opened in a later month", async () => {

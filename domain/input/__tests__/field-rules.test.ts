@@ -1,7 +1,7 @@
 import { describe, expect, it } from "vitest";
 import { PRICE_RULES, setpointRule, WEIGH_IN_RULES } from "@/domain/input/field-rules";
 import { readNumber } from "@/domain/input/number-rule";
-import { checkText, JOB_RULE, NOTE_RULE, nameRule } from "@/domain/input/text-rule";
+import { checkText, LABEL_RULE, NOTE_RULE, nameRule } from "@/domain/input/text-rule";
 
 const read = (text, rule, unitSystem = "metric", entry = {}) => {
   const verdict = readNumber(text, rule, {
@@ -124,7 +124,7 @@ describe("a name", () => {
   });
 
   it("may be blank for a job, and a note keeps its lines", () => {
-    expect(checkText(" ", JOB_RULE).value).toBe("");
+    expect(checkText(" ", LABEL_RULE).value).toBe("");
     expect(checkText("one\n\ntwo\n", NOTE_RULE).value).toBe("one\n\ntwo");
   });
 });

@@ -45,9 +45,9 @@ it("proposes a split in each pause, previews the racks, and gives the weigh-in t
   const { after, apply } = await mender.split(run.id, cuts, 1);
   expect(after.map(kgOf)).toEqual([0.4, 0.4, 0.6]);
   expect(after).toMatchObject([
-    { id: run.id, job: "Gates", mended: true, weighIn: { depositedKg: null, areaM2: 2 } },
-    { job: "Gates", prices: { powderPerKg: 10 }, weighIn: { depositedKg: 0.3 } },
-    { job: "Frames", weighIn: { depositedKg: null, areaM2: null } },
+    { id: run.id, job: { name: "Gates" }, mended: true, weighIn: { depositedKg: null, areaM2: 2 } },
+    { job: { name: "Gates" }, prices: { powderPerKg: 10 }, weighIn: { depositedKg: 0.3 } },
+    { job: { name: "Frames" }, weighIn: { depositedKg: null, areaM2: null } },
   ]);
   expect(await runs.get(after[1].id)).toBeNull();
   await Promise.all([apply(), apply()]);
@@ -117,7 +117,11 @@ it("keeps a later run's weight in a join, if the earlier has none", async () => 
   await recorder.stop(laterId);
   await runs.edit(laterId, { weighIn: { ...run.weighIn, depositedKg: 0.5 }, note: "Runs" });
   const [joined] = (await mender.join(laterId, run.id)).after;
-  expect(joined).toMatchObject({ job: "Gates", note: "Runs", weighIn: { depositedKg: 0.5 } });
+  expect(joined).toMatchObject({
+    job: { name: "Gates" },
+    note: "Runs",
+    weighIn: { depositedKg: 0.5 },
+  });
 });
 
 describe("a mend is refused", () => {

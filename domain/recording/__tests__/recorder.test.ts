@@ -161,7 +161,7 @@ describe("a run's life", () => {
     await shop.seconds(40);
     const next = recorder.nextRack(first, { job: undefined });
     expect(next.guns).toEqual({ A: { status: "recording" }, B: { status: "waiting" } });
-    expect(recorder.openRuns.get()[0].record.job).toBe("Gates");
+    expect(recorder.openRuns.get()[0].record.job.name).toBe("Gates");
     expect(shop.states()).toEqual(["recording", "interrupted"]);
     shop.booth.gun("B").set({ silent: false });
     await shop.seconds(1);

@@ -27,11 +27,11 @@ async function expectWhole(sql) {
   const names = lists.flatMap((list) => workspace[list].get().map((entry) => entry.name));
   expect(names).toEqual(["A", "B", "Matte black", "RAL 9005", "Booth 1", "Long hoses"]);
   const run = await workspace.runs.get(1);
-  expect(run).toMatchObject({ job: "Gates", note: "Düse" });
+  expect(run).toMatchObject({ job: { name: "Gates" }, rack: 1, note: "Düse" });
   expect(runUsage(run)).toMatchObject({ powderKg: 1, costs: { powder: 10 } });
   expect(runEfficiency(run).efficiencyPct).toBe(60);
   const [facts] = await workspace.analysis.runs([periodAt("month", run.endedAt)], ["job"]);
-  expect(facts).toMatchObject({ job: "Gates", onPartsKg: 0.6 });
+  expect(facts).toMatchObject({ job: { name: "Gates" }, onPartsKg: 0.6 });
   // A formula that changes without a migration leaves the stored figures behind.
   const completed = (await workspace.history.page(NO_FILTER, null)).runs.reverse();
   await expectAnalysisOf(workspace.analysis, completed);

@@ -24,6 +24,7 @@ export const TABLES: Record<string, TableRule> = {
   recipe: { part: "setup", told: { count: "recipes" } },
   boothSetup: { part: "setup", told: { count: "setups" }, json: ["setpoints"] },
   powder: { part: "setup", told: { count: "powders" } },
+  job: { part: "history", told: { count: "jobs" } },
   run: { part: "history", told: { count: "runs" }, json: ["weighIn", "coaters"] },
   session: { part: "history" },
   staleRun: { part: "history", follows: { id: "run" } },

@@ -3,6 +3,11 @@ import { FORMAT_1 } from "@/infrastructure/sqlite/migrations/steps/format-1";
 import { FORMAT_2 } from "@/infrastructure/sqlite/migrations/steps/format-2";
 import { FORMAT_3 } from "@/infrastructure/sqlite/migrations/steps/format-3";
 import { GUN_NAMES } from "@/infrastructure/sqlite/migrations/steps/gun-names";
+import {
+  gatherJobs,
+  JOB_TABLES,
+  NUMBERED_RACKS,
+} from "@/infrastructure/sqlite/migrations/steps/jobs";
 import { MIXED_RECIPE } from "@/infrastructure/sqlite/migrations/steps/mixed-recipe";
 import { packSamples, shrinkFile } from "@/infrastructure/sqlite/migrations/steps/packed-samples";
 import { PLAIN_FIGURES } from "@/infrastructure/sqlite/migrations/steps/plain-figures";
@@ -28,4 +33,7 @@ export const MIGRATIONS: readonly Migration[] = [
   STREAMS,
   packSamples,
   shrinkFile,
+  JOB_TABLES,
+  gatherJobs,
+  NUMBERED_RACKS,
 ];

@@ -8,6 +8,7 @@ import { Refusal } from "@/domain/refusal";
 import type { RunRecord } from "@/domain/runs/run";
 import type { Database, WorkspaceTables } from "@/infrastructure/sqlite/connection/database";
 import type { SqlDriver } from "@/infrastructure/sqlite/connection/driver";
+import { chargeColourChanges } from "@/infrastructure/sqlite/runs/jobs";
 import { readOpenRuns, readRuns, writeRun } from "@/infrastructure/sqlite/runs/run-rows";
 import { putQuarters, readQuarters } from "@/infrastructure/sqlite/samples/quarter-usage";
 import { readHeld } from "@/infrastructure/sqlite/stream/held-powder";
@@ -62,6 +63,9 @@ function writeTotals(sql: SqlDriver, { sessions }: RunRecord): Promise<void> {
   return sql.run(UPDATE_TOTALS, [JSON.stringify(rows)]);
 }
 
+/** Its rack number follows from other runs. */
+const ownText = (run: RunRecord | undefined): string => JSON.stringify({ ...run, rack: null });
+
 async function putRun(sql: SqlDriver, isDemo: number, write: RunWrite): Promise<void> {
   await (write.totalsOnly ? writeTotals(sql, write.run) : writeRun(sql, isDemo, write.run));
   await putQuarters(sql, isDemo, write.run.id, write.quarters);
@@ -111,15 +115,14 @@ export function createRecordingStore(
       database.write(async (sql) => {
         for (const run of before) {
           const stored = await readRun(sql, run.id);
-          if (JSON.stringify(stored) !== JSON.stringify(run)) throw new Refusal("changedMeanwhile");
+          if (ownText(stored) !== ownText(run)) throw new Refusal("changedMeanwhile");
           await sql.run("DELETE FROM run WHERE id = ?", [run.id]);
         }
         await changeHeld(sql, isDemo, held);
+        for (const write of after) await putRun(sql, isDemo, write);
+        for (const run of before) await chargeColourChanges(sql, isDemo, run);
         const stored: RunRecord[] = [];
-        for (const write of after) {
-          await putRun(sql, isDemo, write);
-          stored.push((await readRun(sql, write.run.id)) ?? write.run);
-        }
+        for (const { run } of after) stored.push((await readRun(sql, run.id)) ?? run);
         return stored;
       }),
     loadRun: (runId) =>

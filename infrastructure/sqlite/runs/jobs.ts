@@ -1,43 +1,60 @@
-import { nameKey } from "@/domain/input/text-rule";
+import { LEARNT } from "@/domain/jobs/job";
+import type { RunRecord } from "@/domain/runs/run";
 import type { SqlDriver } from "@/infrastructure/sqlite/connection/driver";
 
-/** Job names are looked for among this many of the latest runs, however long the history is. */
-const RECENT_RUNS = 500;
+export const nextTurn = (isDemo: number): string =>
+  `(SELECT ifnull(max(turn), 0) + 1 FROM job WHERE isDemo = ${isDemo})`;
 
-type JobDefaults = { areaM2: number | null; targetFilmUm: number | null };
+const withSource = (name: string): string[] => [name, `${name}From`];
 
-export async function readRecentJobs(
-  sql: SqlDriver,
-  isDemo: number,
-  limit: number,
-): Promise<string[]> {
-  const rows = await sql.rows<{ job: string }>(
-    `SELECT job FROM (SELECT job, startedAt FROM run WHERE isDemo = ? ORDER BY startedAt DESC LIMIT ?)
-     WHERE job <> '' GROUP BY job ORDER BY max(startedAt) DESC LIMIT ?`,
-    [isDemo, RECENT_RUNS, limit],
+const learn = (name: string): string[] =>
+  withSource(name).map(
+    (column) =>
+      `${column} = iif(${name} IS NULL OR ${name}From = excluded.${name}From, excluded.${column}, ${column})`,
   );
-  return rows.map((row) => row.job);
+
+/** Makes the run's job if it is new, and gives a job what it lacks and the rack has. */
+export async function noteJob(sql: SqlDriver, isDemo: number, run: RunRecord): Promise<void> {
+  if (!run.job) return;
+  const given = { ...run.weighIn, powderId: run.powder?.id ?? null };
+  await sql.run(
+    `INSERT INTO job (isDemo, id, name, customer, orderNumber, turn, ${LEARNT.flatMap(withSource)})
+     VALUES (?, ?, ?, ?, ?, ${nextTurn(isDemo)}, ${LEARNT.map(() => "?, ?")})
+     ON CONFLICT DO UPDATE SET turn = excluded.turn, ${LEARNT.flatMap(learn)}`,
+    [
+      ...[isDemo, run.job.id, run.job.name, run.customer, run.orderNumber],
+      ...LEARNT.flatMap((name) => [run.colourChange ? null : given[name], run.id]),
+    ],
+  );
 }
 
-const lastGiven = (field: keyof JobDefaults): string =>
-  `(SELECT weighIn ->> '${field}' AS given FROM run
-    WHERE isDemo = ? AND job = ? AND job <> '' AND given IS NOT NULL ORDER BY id DESC) AS ${field}`;
+/** The nearest rack of any of some guns, found from each gun's own sessions. */
+const nearestRack = (side: "<" | ">", order: "DESC" | "ASC", columns: string): string => `
+  SELECT ${columns} FROM json_each(?) AS gun CROSS JOIN run AS rack ON rack.id = (
+    SELECT runId FROM session CROSS JOIN run AS other ON other.id = runId
+    WHERE serial = gun.value AND fromAt ${side} ? AND other.streamAt ${side} ?
+      AND other.isDemo = ? AND NOT other.colourChange
+    ORDER BY fromAt ${order} LIMIT 1)
+  ORDER BY rack.streamAt ${order} LIMIT 1`;
 
-/** A job that is typed in other capitals is the same job. */
-export async function readJobDefaults(
+const CHARGED = "jobId, jobName, customer, orderNumber";
+
+const CHARGE = `
+  UPDATE run SET (${CHARGED}) = (SELECT ${CHARGED} FROM run AS payer WHERE payer.id = payerId)
+  FROM (SELECT ifnull(
+    (SELECT id FROM run WHERE id = ? AND streamAt = ? AND NOT colourChange),
+    (${nearestRack(">", "ASC", "rack.id")})) AS payerId)
+  WHERE payerId NOT NULL AND chargedToNext AND isDemo = ? AND streamAt <= ?
+    AND streamAt > ifnull((${nearestRack("<", "DESC", "rack.streamAt")}), -1e18)
+    AND EXISTS (SELECT 1 FROM session WHERE runId = run.id AND +serial IN (SELECT value FROM json_each(?)))`;
+
+/** Gives the colour changes up to this run, which was just written or deleted, to the rack that follows them. */
+export async function chargeColourChanges(
   sql: SqlDriver,
   isDemo: number,
-  job: string,
-): Promise<JobDefaults> {
-  const recent = await readRecentJobs(sql, isDemo, RECENT_RUNS);
-  const known: JobDefaults = { areaM2: null, targetFilmUm: null };
-  for (const name of new Set([...recent.filter((one) => nameKey(one) === nameKey(job)), job])) {
-    const [row] = await sql.rows<JobDefaults>(
-      `SELECT ${lastGiven("areaM2")}, ${lastGiven("targetFilmUm")}`,
-      [isDemo, name, isDemo, name],
-    );
-    known.areaM2 ??= row?.areaM2 ?? null;
-    known.targetFilmUm ??= row?.targetFilmUm ?? null;
-  }
-  return known;
+  run: RunRecord,
+): Promise<void> {
+  const serials = JSON.stringify(run.sessions.map(({ gun }) => gun.id));
+  const place = [serials, run.streamAt, run.streamAt, isDemo];
+  await sql.run(CHARGE, [run.id, run.streamAt, ...place, isDemo, run.streamAt, ...place, serials]);
 }

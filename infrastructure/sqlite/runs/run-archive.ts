@@ -8,12 +8,15 @@ import type { GunSpan } from "@/domain/stream/stream";
 import type { WorkspaceTables } from "@/infrastructure/sqlite/connection/database";
 import type { SqlDriver } from "@/infrastructure/sqlite/connection/driver";
 import { removeOrphans, removeSamples } from "@/infrastructure/sqlite/housekeeping/remove-samples";
-import { readJobDefaults, readRecentJobs } from "@/infrastructure/sqlite/runs/jobs";
+import { chargeColourChanges } from "@/infrastructure/sqlite/runs/jobs";
 import { readRuns, writeRun } from "@/infrastructure/sqlite/runs/run-rows";
 import { subtractSessionUsage } from "@/infrastructure/sqlite/samples/quarter-usage";
 import { readMarks, readSampleAt, readTrace } from "@/infrastructure/sqlite/samples/samples";
 
-export function createRunArchive(tables: WorkspaceTables, onChange: () => void): RunArchive {
+export function createRunArchive(
+  tables: WorkspaceTables,
+  onChange: () => Promise<void>,
+): RunArchive {
   const { database, isDemo } = tables;
   const readRun = async (sql: SqlDriver, id: number): Promise<RunRecord | null> =>
     (await readRuns(sql, "WHERE id = ? AND isDemo = ?", [id, isDemo]))[0] ?? null;
@@ -28,11 +31,12 @@ export function createRunArchive(tables: WorkspaceTables, onChange: () => void):
       if (run.endedAt === null) throw new Refusal("openSession");
       await change(sql, run);
     });
-    onChange();
+    await onChange();
   }
 
   async function dropRun(sql: SqlDriver, run: RunRecord): Promise<GunSpan[]> {
     await sql.run("DELETE FROM run WHERE id = ?", [run.id]);
+    await chargeColourChanges(sql, isDemo, run);
     return spansOf(run);
   }
 
@@ -54,10 +58,6 @@ export function createRunArchive(tables: WorkspaceTables, onChange: () => void):
         const newestFirst = "WHERE isDemo = ? ORDER BY startedAt DESC, id DESC LIMIT 1";
         return (await readRuns(sql, newestFirst, [isDemo]))[0] ?? null;
       }),
-
-    jobDefaults: (job) => database.read((sql) => readJobDefaults(sql, isDemo, job)),
-
-    recentJobs: (limit) => database.read((sql) => readRecentJobs(sql, isDemo, limit)),
 
     edit: (runId, edit) =>
       changeCompleted(runId, (sql, run) => writeRun(sql, isDemo, editRun(run, edit))),

@@ -35,8 +35,16 @@ const SETPOINTS: Column<Setpoints | null> = {
 export const RUN_COLUMNS = fields<Omit<RunRecord, "sessions">>({
   id: plain(),
   group: ref(),
-  job: plain(),
+  job: ref(),
+  // The table's triggers write it.
+  rack: { ...plain(), put() {} },
+  customer: plain(),
+  orderNumber: plain(),
+  colourChange: flag,
+  chargedToNext: flag,
   powder: ref(),
+  lot: plain(),
+  operator: plain(),
   startedAt: plain(),
   streamAt: plain(),
   endedAt: plain(),
@@ -83,7 +91,7 @@ export const SESSION_COLUMNS = fields<SessionRecord>({
 
 /** In the run's row too. A label that is one of its fields shares that field's columns. */
 export const LABEL_COLUMNS: Columns<RunLabels> = {
-  job: plain(),
+  job: ref(),
   powder: ref(),
   recipe: ref(),
   currency: plain(),

@@ -11,6 +11,7 @@ const conditions = (end: string): Record<keyof RunFilter, string> => ({
   toMs: `likely(${end} < ?)`,
   serial: `EXISTS (${WITH_GUN})`,
   groupId: "groupId = ?",
+  jobId: "jobId = ?",
   needsWeight: "needsWeight = ?",
   runIds: "+id IN (SELECT value FROM json_each(?))",
   recordedBy: `EXISTS (${WITH_GUN} AND samples > 0)`,

@@ -4,6 +4,7 @@ import type { RunRecord, SessionRecord } from "@/domain/runs/run";
 import type { SqlDriver, SqlValue } from "@/infrastructure/sqlite/connection/driver";
 import { type SqlRow, upsert } from "@/infrastructure/sqlite/connection/upsert";
 import { fields } from "@/infrastructure/sqlite/runs/columns";
+import { chargeColourChanges, noteJob } from "@/infrastructure/sqlite/runs/jobs";
 import {
   LABEL_COLUMNS,
   RUN_COLUMNS,
@@ -40,6 +41,8 @@ export async function writeRun(sql: SqlDriver, isDemo: number, run: RunRecord): 
   await upsert(sql, "run", [RUN_COLUMNS.put(row, run)]);
   const sessions = run.sessions.map((session) => SESSION_COLUMNS.put({ runId }, session));
   await upsert(sql, "session", sessions);
+  await noteJob(sql, isDemo, run);
+  await chargeColourChanges(sql, isDemo, run);
   await sql.run("DELETE FROM gunFigures WHERE runId = ?", [runId]);
   if (endedAt === null) return;
   const key = { isDemo, endedAt, runId };

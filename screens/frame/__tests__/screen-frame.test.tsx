@@ -101,9 +101,9 @@ it("does not render a covered screen, which keeps its state and catches up", asy
 });
 
 it("reads stored runs for a covered screen only once it shows again", async () => {
-  const read = vi.fn((workspace) => workspace.runs.recentJobs(5));
+  const read = vi.fn((workspace) => workspace.runs.latest());
   const { shop, cover, uncover } = await showStack(() => (
-    <Text>{`Jobs: ${useStoredQuery(["jobs"], read).data?.join() ?? "…"}`}</Text>
+    <Text>{`Jobs: ${useStoredQuery(["jobs"], read).data?.job.name ?? ""}`}</Text>
   ));
   await screen.findByText("Jobs:");
   cover();

@@ -1,5 +1,6 @@
 import { expect, it } from "vitest";
 import { type App, type AppOptions, renderApp } from "@/test-support/app/render-app";
+import { jobRef } from "@/test-support/weighed-run";
 
 const JOB = "Garden gates";
 const gun = (name, powderGs) => ({
@@ -177,7 +178,7 @@ it("remembers a job's area and target film, also for a run that is named later",
     expect((await storedRun(app)).weighIn).toMatchObject({ areaM2: 1.1, targetFilmUm: 70 });
   }
 
-  await app.rig.recordRun({ seconds: 50, job: "Unnamed", edit: { job: JOB } });
+  await app.rig.recordRun({ seconds: 50, edit: { job: jobRef(JOB) } });
   await app.reload();
   await openSummary(app);
   await openWeighIn(app);

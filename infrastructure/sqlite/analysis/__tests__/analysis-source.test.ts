@@ -9,7 +9,7 @@ import { writeRun } from "@/infrastructure/sqlite/runs/run-rows";
 import { expectAnalysisOf, recipeNamed } from "@/test-support/analysed-runs";
 import { storeBusyDays } from "@/test-support/busy-booth";
 import { createVirtualShop } from "@/test-support/virtual-shop";
-import { sprayingSession, weighedRun } from "@/test-support/weighed-run";
+import { jobRef, sprayingSession, weighedRun } from "@/test-support/weighed-run";
 
 const STEADY = { kV: 70, mA: 0.06, powderGs: 2, airM3h: 4, powerW: 30 };
 const near = (value) => expect.closeTo(value, 9);
@@ -135,7 +135,7 @@ describe("stored analysis", () => {
         {
           id,
           endedAt: Date.UTC(2027, 0, 1, id),
-          job: pick("Gates", "GATES", "Rims", ""),
+          job: jobRef(pick("Gates", "Doors", "Rims", "")),
           powder: pick(null, { id: "black", name: `Black ${Math.floor(id / 500)}` }),
           prices: { ...prices, airPerM3: null, energyPerKWh: pick(null, 0.2) },
         },

@@ -1,0 +1,52 @@
+import type { JobList } from "@/domain/jobs/job";
+import type { RunRecord } from "@/domain/runs/run";
+
+/** What the operator may say about a run before it starts. `job` is a name, known or new. */
+export type RackPlan = Pick<RunRecord, "lot" | "operator" | "colourChange" | "chargedToNext"> & {
+  job: string;
+  powderId: string | null;
+  beforeKg: number | null;
+};
+
+type Names = Pick<JobList, "named">;
+
+export const BLANK_PLAN: RackPlan = {
+  job: "",
+  powderId: null,
+  lot: "",
+  operator: "",
+  colourChange: false,
+  chargedToNext: false,
+  beforeKg: null,
+};
+
+/** A colour change, charged to the job that follows it. */
+export const COLOUR_CHANGE = { colourChange: true, chargedToNext: true, beforeKg: null } as const;
+
+export function planOf(run: RunRecord): RackPlan {
+  const { lot, operator, colourChange, chargedToNext } = run;
+  const named = { job: run.job?.name ?? "", powderId: run.powder?.id ?? null };
+  return { ...BLANK_PLAN, ...named, lot, operator, colourChange, chargedToNext };
+}
+
+/**
+ * Another job brings its powder, except to a colour change, which clears out the former one.
+ * A lot goes with its powder.
+ */
+export function changePlan(plan: RackPlan, changes: Partial<RackPlan>, jobs: Names): RackPlan {
+  const given = Object.entries(changes).filter(([name, to]) => name in plan && to !== undefined);
+  const next: RackPlan = { ...plan, ...Object.fromEntries(given) };
+  const job = next.colourChange ? undefined : jobs.named(next.job);
+  const arrives = job && (plan.colourChange || job !== jobs.named(plan.job));
+  const powderId = arrives && changes.powderId === undefined ? job.powderId : next.powderId;
+  return {
+    ...next,
+    powderId,
+    lot: changes.lot ?? (powderId === plan.powderId ? plan.lot : ""),
+    chargedToNext: next.colourChange && next.chargedToNext,
+  };
+}
+
+/** What carries over to the next rack. The weight before coating does not. */
+export const planAfter = (run: RunRecord | null | undefined, jobs: Names): RackPlan =>
+  run ? changePlan(planOf(run), { colourChange: false }, jobs) : BLANK_PLAN;

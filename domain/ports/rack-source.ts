@@ -1,0 +1,19 @@
+import type { WaitingRack } from "@/domain/jobs/weighing-queue";
+import type { RunRecord } from "@/domain/runs/run";
+
+/** Where a run is started: a group's board, or a gun's Live Control. */
+export type Place = { groupId: string } | { serial: string };
+
+/** What the booth looks up among its latest runs. Each read costs the same however long the history. */
+export type RackSource = {
+  /** In the order of recording. A colour change without a job is passed over. */
+  lastOf(place: Place): Promise<RunRecord | null>;
+  /** A job's latest completed racks, the newest first. */
+  ofJob(jobId: string): Promise<RunRecord[]>;
+  jobHasRuns(jobId: string): Promise<boolean>;
+  numberOf(runId: number): Promise<number | null>;
+  /** The ids of the powders used lately, the latest first. */
+  recentPowders(): Promise<string[]>;
+  /** A group's racks that ended since `fromMs` and need a weight, the oldest first. */
+  awaitingWeight(groupId: string, fromMs: number): Promise<WaitingRack[]>;
+};
