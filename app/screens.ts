@@ -12,4 +12,5 @@ export { PricesScreen as Prices } from "@/screens/settings/prices-screen";
 export { CorrectPricesScreen as CorrectPrices } from "@/screens/summary/correct-prices-screen";
 export { RunScreen as Run } from "@/screens/summary/run-screen";
 export { TimelineScreen as Timeline } from "@/screens/timeline/timeline-screen";
+export { UnassignedScreen as Unassigned } from "@/screens/unassigned/unassigned-screen";
 export { WeighInScreen as WeighIn } from "@/screens/weigh-in/weigh-in-screen";

@@ -4,6 +4,7 @@ import {
   useNavigation,
 } from "@react-navigation/native";
 import type { NativeStackNavigationProp } from "@react-navigation/native-stack";
+import type { Span } from "@/core/span";
 import type { Currency } from "@/domain/costs/prices";
 import type { RunFilter } from "@/domain/history/history-filter";
 
@@ -17,7 +18,9 @@ export type TabRoutes = {
   Devices: undefined;
   Groups: NavigatorScreenParams<GroupRoutes> | undefined;
   Analysis: undefined;
-  History: { needsWeight?: boolean; fromMs?: number; toMs?: number } | undefined;
+  History:
+    | { needsWeight?: boolean; fromMs?: number; toMs?: number; savedRunId?: number }
+    | undefined;
   Settings: undefined;
 };
 
@@ -28,8 +31,9 @@ export type RootRoutes = {
   Recipes: undefined;
   RecipeForm: { recipeId?: string } | undefined;
   GroupForm: { groupId?: string } | undefined;
-  /** Live while the run is open, its summary afterwards. */
-  Run: { runId: number };
+  /** Live while the run is open, its summary afterwards. `stopped` says that Stop opened it. */
+  Run: { runId: number; stopped?: boolean };
+  Unassigned: Span;
   WeighIn: { runId: number };
   Quote: { runId: number };
   Timeline: { runId: number; sessionId: number };

@@ -6,12 +6,13 @@ import type { JoinResult, OpenRun } from "@/domain/recording/recorder";
 
 type StartedView = { title: string; lines: GunLine[]; canJoin: boolean };
 
-type RunNow = Pick<OpenRun, "record" | "gunsBack">;
+type RunNow = Pick<OpenRun, "record" | "silent" | "gunsBack">;
 
 function resultNow(serial: string, atStart: JoinResult, run: RunNow | null): JoinState {
   if (run?.gunsBack.includes(serial)) return { status: "awaitsResume" };
   const state = run?.record.sessions.find((session) => session.gun.id === serial)?.state;
-  if (state === "recording") return { status: "recording" };
+  if (state === "recording")
+    return { status: run?.silent.includes(serial) ? "waiting" : "recording" };
   return state === "interrupted" && atStart.status === "recording"
     ? { status: "notConnected" }
     : atStart;

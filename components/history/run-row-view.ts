@@ -22,7 +22,7 @@ type RunRowView = {
 };
 
 function outcomeOf(run: RunRecord, wording: Wording): StateMark | null {
-  if (run.endedAt === null) return openRunState(run, wording);
+  if (run.endedAt === null) return openRunState({ record: run, silent: [] }, wording);
   const { t } = wording;
   const result = runEfficiency(run);
   if (lacksWeight(result))

@@ -2,7 +2,7 @@ import { figureText, totalsView } from "@/components/runs/totals-view";
 import type { Wording } from "@/components/wording";
 import { dotted } from "@/components/wording/dotted";
 import type { WindowClass } from "@/design-system";
-import type { OpenRun } from "@/domain/recording/recorder";
+import type { LiveRun, OpenRun } from "@/domain/recording/recorder";
 import type { RunRecord } from "@/domain/runs/run";
 
 type RunHome =
@@ -42,8 +42,8 @@ export function runsInBar(runs: readonly OpenRun[], places: number): OpenRun[] {
 }
 
 /** "12:41 · 14.86 kg · €136.92" */
-export function barFigures(run: RunRecord, elapsedMs: number, wording: Wording): string {
-  const { time, powder, cost } = totalsView(run, elapsedMs, wording).totals;
+export function barFigures(live: LiveRun, wording: Wording): string {
+  const { time, powder, cost } = totalsView(live, wording).totals;
   const figures = cost.value ? [powder, cost] : [powder];
   return dotted(time.value, ...figures.map(figureText).map(wording.format.unbroken));
 }

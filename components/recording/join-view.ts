@@ -36,6 +36,7 @@ export function nobodyJoinedText(
   const results = Object.values(guns);
   if (results.some((result) => result.status === "recording")) return null;
   const telling = results.find((result) => result.status !== "notConnected");
+  if (telling?.status === "waiting" && results.length > 1) return wording.t("runs.join.allWaiting");
   if (telling) return joinView(telling, wording).reason ?? null;
   return wording.t(results.length === 1 ? "runs.join.notConnectedAlone" : "runs.join.noneStarted");
 }

@@ -29,11 +29,11 @@ const ONE_LINE_FROM = 350;
 /** An open run's totals. It follows the run by itself, so its parent need not redraw. */
 export function LiveTotals({ run, onPress, compact, style }: Props): ReactNode {
   const wording = useWording();
-  const { record, elapsedMs } = useSignal(run.live);
-  const view = totalsView(record, elapsedMs, wording);
+  const live = useSignal(run.live);
+  const view = totalsView(live, wording);
   const windowClass = useWindowClass();
   const spoken = [view.heading, ...Object.values(view.totals).map(spokenTotal)].join(", ");
-  const open = wording.t("runs.totals.open", { count: record.sessions.length });
+  const open = wording.t("runs.totals.open", { count: live.record.sessions.length });
   return (
     <Panel
       testID="live-totals"

@@ -3,8 +3,8 @@ import type { Wording } from "@/components/wording";
 import { dotted } from "@/components/wording/dotted";
 import type { IconId, InkTone } from "@/design-system";
 import type { Currency } from "@/domain/costs/prices";
+import type { LiveRun, RunNow } from "@/domain/recording/recorder";
 import { runUsage, type UsageFigures } from "@/domain/runs/figures";
-import type { RunRecord } from "@/domain/runs/run";
 
 export type StateMark = { label: string; icon: IconId; tone: InkTone };
 
@@ -23,11 +23,20 @@ export type TotalsView = {
   totals: Record<TotalName, Total>;
 };
 
-export function openRunState(run: RunRecord, { t }: Wording): StateMark {
-  const all = run.sessions.filter((session) => !session.didNotSpray).length;
-  const recording = run.sessions.filter((session) => session.state === "recording").length;
+/** The guns from which samples are arriving. */
+export const recordingNow = ({ record, silent }: RunNow): string[] =>
+  record.sessions
+    .filter(({ state, gun }) => state === "recording" && !silent.includes(gun.id))
+    .map(({ gun }) => gun.id);
+
+export function openRunState(run: RunNow, { t }: Wording): StateMark {
+  const { sessions } = run.record;
+  const all = sessions.filter((session) => !session.didNotSpray).length;
+  const recording = recordingNow(run).length;
   if (recording === 0) {
-    return { label: t("runs.state.interrupted"), icon: "pause-circle", tone: "loss" };
+    return sessions.some((session) => session.state === "recording")
+      ? { label: t("runs.state.noData"), icon: "link-off", tone: "loss" }
+      : { label: t("runs.state.interrupted"), icon: "pause-circle", tone: "loss" };
   }
   return recording < all
     ? { label: t("runs.state.partly", { recording, all }), icon: "warning", tone: "powder" }
@@ -58,10 +67,11 @@ export function costFigure(
 export const figureText = ({ prefix, value, unit }: Omit<Total, "label">): string =>
   [prefix, value, unit].filter(Boolean).join(" ");
 
-export function totalsView(run: RunRecord, elapsedMs: number, wording: Wording): TotalsView {
+export function totalsView(live: LiveRun, wording: Wording): TotalsView {
+  const { record: run, elapsedMs } = live;
   const { t, format } = wording;
   const usage = runUsage(run);
-  const state = openRunState(run, wording);
+  const state = openRunState(live, wording);
   const { powderPerKg, currency } = run.prices;
   // As a prefix the words are set small, and take no more room than a figure.
   const cost =

@@ -16,11 +16,18 @@ export type SessionRowView = {
   share: number | null;
 };
 
-function stateOf(session: SessionRecord, missingMs: number, wording: Wording): StateMark | null {
+function stateOf(
+  session: SessionRecord,
+  missingMs: number,
+  silent: readonly string[],
+  wording: Wording,
+): StateMark | null {
   const { t, format } = wording;
   switch (session.state) {
     case "recording":
-      return { label: t("runs.state.recording"), icon: "fiber-manual-record", tone: "efficiency" };
+      return silent.includes(session.gun.id)
+        ? { label: t("runs.state.noData"), icon: "link-off", tone: "loss" }
+        : { label: t("runs.state.recording"), icon: "fiber-manual-record", tone: "efficiency" };
     case "interrupted":
       return { label: t("runs.state.interrupted"), icon: "pause-circle", tone: "loss" };
     case "notRecorded":
@@ -42,7 +49,11 @@ function recipeOf({ state, recipe }: SessionRecord, { t }: Wording): string | nu
   return recipe === "mixed" ? t("runs.gun.mixed") : (recipe?.name ?? t("runs.gun.noRecipe"));
 }
 
-export function sessionRows(run: RunRecord, wording: Wording): SessionRowView[] {
+export function sessionRows(
+  run: RunRecord,
+  wording: Wording,
+  silent: readonly string[] = [],
+): SessionRowView[] {
   const { t, format } = wording;
   const allKg = runUsage(run).powderKg;
   return run.sessions.map((session) => {
@@ -53,7 +64,7 @@ export function sessionRows(run: RunRecord, wording: Wording): SessionRowView[] 
     return {
       session,
       share,
-      state: stateOf(session, missingMs, wording),
+      state: stateOf(session, missingMs, silent, wording),
       figures: dotted(
         format.amount("mass", powderKg),
         costs.total !== null && money(costs.total, incomplete),

@@ -21,10 +21,13 @@ export type Stretch = {
   powderKg: number;
 };
 
+export type UnassignedDay = { day: Span; powderKg: number };
+
 /** Held powder, which is in no cost or chart. */
 export type Unassigned = {
-  /** The local days that have any, newest first; of these guns, or of all. */
-  days(span: Span, serials?: readonly string[]): Promise<{ day: Span; powderKg: number }[]>;
+  powderKg(span: Span): Promise<number>;
+  /** The local days that have any, newest first and `limit` at most; of these guns, or of all. */
+  days(span: Span, serials?: readonly string[], limit?: number): Promise<UnassignedDay[]>;
   /** In the order in which they were sprayed. */
   stretches(span: Span): Promise<Stretch[]>;
 };
@@ -56,14 +59,19 @@ export function createUnassigned(
   groups: Signal<readonly GunGroup[]>,
 ): Unassigned {
   return {
-    async days(span, serials) {
-      const days: { day: Span; powder: number }[] = [];
-      for (const { wallAt, powder } of await source.quarters(span, serials)) {
-        const last = days[days.length - 1];
-        if (last && wallAt < last.day.toMs) last.powder += powder;
-        else days.push({ day: periodAt("day", wallAt), powder });
+    powderKg: async (span) => kgOf(await source.powder(span)),
+    async days({ fromMs, toMs }, serials, limit = Infinity) {
+      const days: UnassignedDay[] = [];
+      // Hops from day to day, so that years of history cost no more than the days that are shown.
+      for (let until = toMs; days.length < limit; ) {
+        const lastAt = await source.lastAt({ fromMs, toMs: until }, serials);
+        if (lastAt === null) break;
+        const day = periodAt("day", lastAt);
+        const part = { fromMs: Math.max(fromMs, day.fromMs), toMs: Math.min(until, day.toMs) };
+        days.push({ day, powderKg: kgOf(await source.powder(part, serials)) });
+        until = day.fromMs;
       }
-      return days.reverse().map(({ day, powder }) => ({ day, powderKg: kgOf(powder) }));
+      return days;
     },
     stretches: async (span) => stretchesOf(await source.pieces(span), groups.get()),
   };

@@ -5,6 +5,8 @@ import type { HeldPiece } from "@/domain/ports/stream-reader";
 export type HeldSource = {
   /** In the order of the stream. */
   pieces(span: Span): Promise<HeldPiece[]>;
-  /** The sum for each quarter-hour that has any, with an instant in it; oldest first. */
-  quarters(span: Span, serials?: readonly string[]): Promise<{ wallAt: number; powder: number }[]>;
+  /** Of these guns, or of all. */
+  powder(span: Span, serials?: readonly string[]): Promise<number>;
+  /** When the last piece began; blank without any. */
+  lastAt(span: Span, serials?: readonly string[]): Promise<number | null>;
 };

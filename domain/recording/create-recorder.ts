@@ -1,7 +1,13 @@
 import { cancelAll } from "@/core/signal";
 import { hasLink } from "@/domain/guns/gun";
 import type { LeftOver } from "@/domain/ports/recording-store";
-import { currentPrices, newRun, type RunSources, requestAfter } from "@/domain/recording/new-run";
+import {
+  currentPrices,
+  newRun,
+  newSession,
+  type RunSources,
+  requestAfter,
+} from "@/domain/recording/new-run";
 import type {
   JoinResult,
   RackChanges,
@@ -139,6 +145,8 @@ export function createRecorder(
       loop.interruptLost();
       const run = open.find(runId);
       if (!run) return {};
+      const leftOut = serials?.filter((id) => !run.sessionOf(id) && joins(admission(id))) ?? [];
+      for (const id of leftOut) run.add(newSession(needs, id, run.snapshot().startedAt));
       const idle = run.sessions.filter((session) => !session.isRecording && !session.awaited);
       const guns = resume(run, serials);
       for (const one of idle) if (joins(guns[one.serial])) one.stream.note({ kind: "resume" });

@@ -53,7 +53,8 @@ export class OpenRuns {
       this.all.map((run) => {
         run.publish();
         const { live, recovered } = run;
-        return { record: live.get().record, live, recovered, gunsBack: this.gunsBack(run) };
+        const { record, silent } = live.get();
+        return { record, silent, live, recovered, gunsBack: this.gunsBack(run) };
       }),
     );
   }
@@ -61,7 +62,7 @@ export class OpenRuns {
   private gunsBack(run: RunRecorder): string[] {
     if (!this.needs.canResume()) return [];
     return run.sessions
-      .filter((one) => one.waitsForResume && one.stream.gun.state.get().link === "live")
+      .filter((one) => one.waitsForResume && one.isReporting)
       .map((session) => session.serial)
       .filter((id) => (this.holding(id) ?? run) === run);
   }
@@ -75,8 +76,9 @@ export class OpenRuns {
       this.awaitBeat();
       if (clock.elapsed() - since >= STALL_MS) this.stalledAt = clock.elapsed();
       if (clock.elapsed() - this.stalledAt >= CATCH_UP_MS) this.needs.interruptLost();
-      const backShown = this.shown.get().map((run) => run.gunsBack.join());
-      if (this.all.some((run, at) => this.gunsBack(run).join() !== backShown[at])) this.show();
+      const shown = this.shown.get().map((run) => [run.gunsBack, run.silent]);
+      const now = this.all.map((run) => [this.gunsBack(run), run.silent]);
+      if (JSON.stringify(now) !== JSON.stringify(shown)) this.show();
       else for (const run of this.all) run.publish();
     });
   }

@@ -25,11 +25,18 @@ export type JoinResult =
 /** There is no run when no gun could start. */
 export type StartReport = { runId: number | null; guns: Record<string, JoinResult> };
 
-export type OpenRun = {
-  /** As of the last change of state. The totals that move are in `live`. */
+export type RunNow = {
   record: RunRecord;
+  /** Its guns that are not reporting. Their sessions stay "recording" for 30 s, and record nothing. */
+  silent: readonly string[];
+};
+
+export type LiveRun = RunNow & { elapsedMs: number };
+
+/** As of the last change of state. The totals that move are in `live`. */
+export type OpenRun = RunNow & {
   /** The same signal for the life of the run; it changes about once a second. */
-  live: Signal<{ record: RunRecord; elapsedMs: number }>;
+  live: Signal<LiveRun>;
   /** Interrupted guns that report again, and whose readings are held until Resume. */
   gunsBack: readonly string[];
   /** The app closed while it was recording, and nothing has been resumed since. */
@@ -50,7 +57,10 @@ export type Recorder = {
   /** The present in stream time. */
   streamNow(): number;
   start(request: StartRequest): StartReport;
-  /** Resumes all of the run's guns that are not recording, or those named, with what they reported meanwhile. */
+  /**
+   * Resumes all of the run's guns that are not recording, or those named, with what they reported
+   * meanwhile. A named gun that was left out joins the run.
+   */
   resume(runId: number, serials?: readonly string[]): Record<string, JoinResult>;
   /** Ends the run now, or cuts it off at a long silence. It resolves once the run is stored. */
   stop(runId: number): Promise<void>;

@@ -1,11 +1,12 @@
 import { createSignal, type WritableSignal } from "@/core/signal";
 import type { Prices } from "@/domain/costs/prices";
 import type { RunNotes, RunWrite } from "@/domain/ports/recording-store";
+import type { LiveRun } from "@/domain/recording/recorder";
 import { endRun, type RunEnd } from "@/domain/recording/run-spans";
 import { quartersOf } from "@/domain/recording/session-fold";
 import { type Clocks, SessionRecorder } from "@/domain/recording/session-recorder";
 import { lastInstantOf, runCoverage } from "@/domain/runs/figures";
-import { editRun, type RunEdit, type RunRecord } from "@/domain/runs/run";
+import { editRun, type RunEdit, type RunRecord, type SessionRecord } from "@/domain/runs/run";
 import { quarterOf } from "@/domain/samples/tally";
 import type { GunStream } from "@/domain/stream/gun-stream";
 
@@ -16,31 +17,33 @@ const NO_NOTES: RunNotes = { stoppedAt: null, formerPrices: [] };
 /** A run in memory, from Start until it has been stored as ended. */
 export class RunRecorder {
   readonly id: number;
-  readonly sessions: readonly SessionRecorder[];
-  readonly live: WritableSignal<{ record: RunRecord; elapsedMs: number }>;
+  sessions: readonly SessionRecorder[];
+  readonly live: WritableSignal<LiveRun>;
   notes: RunNotes;
   /** More than its totals changed since the last write. */
   changed = true;
   recovered = false;
-  private readonly clocks: Clocks;
+  private readonly around: RunSurroundings;
   private record: RunRecord;
   /** As of the last write. The run's row holds `incomplete` too, for the charts. */
   private written: { sessions: RunRecord["sessions"]; incomplete: boolean };
 
   constructor(around: RunSurroundings, record: RunRecord, notes = NO_NOTES) {
     this.id = record.id;
-    this.clocks = around;
+    this.around = around;
     this.record = record;
     this.notes = notes;
     this.written = { sessions: record.sessions, incomplete: false };
-    this.sessions = record.sessions.map(
-      (one) => new SessionRecorder(around, around.streamOf(one.gun.id), one, record),
-    );
-    this.live = createSignal({ record, elapsedMs: 0 });
+    this.sessions = record.sessions.map((session) => this.recorderOf(session));
+    this.live = createSignal<LiveRun>({ record, elapsedMs: 0, silent: [] });
   }
 
   get isRecording(): boolean {
     return this.sessions.some((session) => session.isRecording);
+  }
+
+  get silent(): string[] {
+    return this.sessions.filter((session) => !session.isReporting).map((session) => session.serial);
   }
 
   /** Its sessions are counted in memory, and not only known by their stored totals. */
@@ -55,13 +58,18 @@ export class RunRecorder {
   publish(): void {
     const record = this.snapshot();
     const elapsedMs = this.isRecording
-      ? this.clocks.time.now() - record.streamAt
+      ? this.around.time.now() - record.streamAt
       : lastInstantOf(record) - record.startedAt;
-    this.live.set({ record, elapsedMs });
+    this.live.set({ record, elapsedMs, silent: this.silent });
   }
 
   sessionOf(serial: string): SessionRecorder | undefined {
     return this.sessions.find((session) => session.serial === serial);
+  }
+
+  add(session: SessionRecord): void {
+    this.sessions = [...this.sessions, this.recorderOf(session)];
+    this.changed = true;
   }
 
   edit(edit: RunEdit): void {
@@ -87,7 +95,7 @@ export class RunRecorder {
   /** Follows Settings, and remembers the prices so far in case the run is cut off before now. */
   reprice(prices: Prices): void {
     if (JSON.stringify(prices) === JSON.stringify(this.record.prices)) return;
-    const former = { untilAt: this.clocks.time.now(), prices: this.record.prices };
+    const former = { untilAt: this.around.time.now(), prices: this.record.prices };
     this.notes = { ...this.notes, formerPrices: [...this.notes.formerPrices, former] };
     this.edit({ prices });
   }
@@ -110,8 +118,17 @@ export class RunRecorder {
     const then = end.cutOff ? this.notes.formerPrices.find((one) => one.untilAt > end.at) : null;
     const sessions = this.sessions.map((session) => session.settled());
     const run = endRun({ ...this.record, prices: (then ?? this.record).prices, sessions }, end);
-    this.live.set({ record: run, elapsedMs: lastInstantOf(run) - run.startedAt });
+    this.live.set({ record: run, elapsedMs: lastInstantOf(run) - run.startedAt, silent: [] });
     return { run, totalsOnly: false, quarters: this.quartersSince(-Infinity) };
+  }
+
+  private recorderOf(session: SessionRecord): SessionRecorder {
+    return new SessionRecorder(
+      this.around,
+      this.around.streamOf(session.gun.id),
+      session,
+      this.record,
+    );
   }
 
   private quartersSince(quarter: number): RunWrite["quarters"] {

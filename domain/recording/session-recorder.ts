@@ -46,6 +46,10 @@ export class SessionRecorder {
     return this.record.state === "recording";
   }
 
+  get isReporting(): boolean {
+    return this.stream.gun.state.get().link === "live";
+  }
+
   /** It records nothing, and the user has not ruled it out. */
   get waitsForResume(): boolean {
     return !this.isRecording && !this.record.didNotSpray;

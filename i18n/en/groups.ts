@@ -65,8 +65,11 @@ export const groups = {
   },
   next: {
     confirm: "Start next rack",
-    note: "This rack keeps recording until you start the next.",
+    note: "This rack stays open until you start the next.",
+    record: "Record {{gun}}",
     join: "Record {{gun}} too",
+    silent: "No data. Untick it if it is out of use, or the rack will read “at least”.",
+    leftOut: "No data. It is left out until you tick it.",
     recipe: "Recipe or booth setup",
     keep: "Leave the guns as they are",
   },

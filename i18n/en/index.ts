@@ -18,6 +18,7 @@ import { runs } from "@/i18n/en/runs";
 import { settings } from "@/i18n/en/settings";
 import { shell } from "@/i18n/en/shell";
 import { timeline } from "@/i18n/en/timeline";
+import { unassigned } from "@/i18n/en/unassigned";
 
 export const english = {
   analysis,
@@ -40,4 +41,5 @@ export const english = {
   settings,
   shell,
   timeline,
+  unassigned,
 } as const;

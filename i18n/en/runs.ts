@@ -12,6 +12,7 @@ export const runs = {
     recording: "Recording",
     partly: "{{recording, number}} of {{all, number}} recording",
     interrupted: "Interrupted",
+    noData: "No data",
     notRecorded: "Not recorded",
   },
   totals: {
@@ -45,7 +46,8 @@ export const runs = {
     notConnectedAlone: "The gun is not connected.",
     noneStarted: "No gun could start. Check that they are on and in range.",
     awaitsResume: "It was not recording. Tap Resume for it to join.",
-    waiting: "It is not reporting. It records as soon as it does.",
+    waiting: "It is not reporting. It joins by itself if it is back within 30 s.",
+    allWaiting: "No gun is reporting. Each joins by itself if it is back within 30 s.",
     storageFault: "Nothing can be stored just now.",
     recordingElsewhere: "It is already in “{{run}}”. Stop that first.",
     inOwnSession: "It has a session of its own open. Stop that first.",
@@ -61,7 +63,7 @@ export const runs = {
     recovered: "The app was closed. What was recorded is kept.",
     kept: "What was recorded is kept.",
     untilResume: "Resume takes in what it has reported meanwhile.",
-    othersGoOn: "The other guns are still recording.",
+    othersGoOn: "The run goes on with the other guns.",
     stoppedUntilResume: "Recording stopped at {{time}}. Resume to go on.",
   },
   fault: {

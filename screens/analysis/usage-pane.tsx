@@ -7,6 +7,7 @@ import { NoSessions } from "@/screens/analysis/no-sessions";
 import { OnceRead } from "@/screens/analysis/once-read";
 import type { PeriodProps } from "@/screens/analysis/use-period";
 import { useAppNavigation } from "@/screens/routes";
+import { UnassignedInPeriod } from "@/screens/unassigned/unassigned-in-period";
 
 export function UsagePane(props: PeriodProps): ReactNode {
   const { t } = useWording();
@@ -17,14 +18,17 @@ export function UsagePane(props: PeriodProps): ReactNode {
     { keepPrevious: true, followSamples: true },
   );
   return (
-    <OnceRead query={query}>
-      {(usage) =>
-        usage.total.recorded ? (
-          <UsageCharts usage={usage} onSetPrices={() => navigation.navigate("Prices")} />
-        ) : (
-          <NoSessions {...props} message={t("analysis.emptyBody")} />
-        )
-      }
-    </OnceRead>
+    <>
+      <UnassignedInPeriod period={props.period} />
+      <OnceRead query={query}>
+        {(usage) =>
+          usage.total.recorded ? (
+            <UsageCharts usage={usage} onSetPrices={() => navigation.navigate("Prices")} />
+          ) : (
+            <NoSessions {...props} message={t("analysis.emptyBody")} />
+          )
+        }
+      </OnceRead>
+    </>
   );
 }

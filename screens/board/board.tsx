@@ -31,6 +31,7 @@ import { RackPlanRow } from "@/screens/racks/rack-plan-row";
 import { useRackPlan } from "@/screens/racks/use-rack-plan";
 import { OpenRunCard } from "@/screens/recording/open-run-card";
 import { InterruptionNotice } from "@/screens/recording/run-notices";
+import { UnrecordedStrip } from "@/screens/recording/unrecorded-strip";
 import { useRunControls } from "@/screens/recording/use-run-controls";
 import { useAppNavigation } from "@/screens/routes";
 
@@ -60,8 +61,9 @@ export function Board({ group }: { group: GunGroup }): ReactNode {
   const run = runs.own;
   const openRun = (runId: number): void => navigation.navigate("Run", { runId });
 
-  function start(): void {
-    tell(controls.start({ serials: selection.ids ?? group.serials, group }, rack));
+  function start(fromAt?: number): void {
+    const serials = selection.ids?.length ? selection.ids : group.serials;
+    tell(controls.start({ serials, group, fromAt }, rack));
     selection.set(null);
     setLastRackId(null);
   }
@@ -98,6 +100,15 @@ export function Board({ group }: { group: GunGroup }): ReactNode {
   );
   const strip = stripHeight ? { minHeight: stripHeight } : undefined;
   const plan = <RackPlanRow rack={rack} style={strip} />;
+  // It comes and goes under the tiles, or beside the plan, so that no tile moves.
+  const unrecorded = (
+    <UnrecordedStrip
+      serials={group.serials}
+      onStartFrom={run ? undefined : start}
+      onAdd={run ? (serials) => controls.resume(run.record.id, serials) : undefined}
+      style={form === "tablet" && !run && styles.half}
+    />
+  );
   const totals = run ? (
     <LiveTotals run={run} style={strip} onPress={() => openRun(run.record.id)} />
   ) : (
@@ -121,9 +132,13 @@ export function Board({ group }: { group: GunGroup }): ReactNode {
       case "tablet":
         return (
           <>
-            {totals}
+            <Row gap="s" align="stretch">
+              <Column style={styles.half}>{totals}</Column>
+              {!run && unrecorded}
+            </Row>
             <TileGrid {...{ guns, runs, sender, selection, form }} />
             <RadioNotices serials={group.serials} />
+            {run && unrecorded}
             {run && <InterruptionNotice run={run} />}
           </>
         );
@@ -133,6 +148,7 @@ export function Board({ group }: { group: GunGroup }): ReactNode {
           <>
             {halted && card}
             {tiles(!halted && (form === "phone" ? totals : card))}
+            <Pinned>{unrecorded}</Pinned>
           </>
         );
       case "phoneOnItsSide":
@@ -141,7 +157,10 @@ export function Board({ group }: { group: GunGroup }): ReactNode {
             {tiles()}
             <ScrollView style={styles.side} contentContainerStyle={styles.sideContent}>
               {card}
-              <Pinned>{buttons}</Pinned>
+              <Pinned>
+                {buttons}
+                {unrecorded}
+              </Pinned>
             </ScrollView>
           </Row>
         );
@@ -185,5 +204,6 @@ export function Board({ group }: { group: GunGroup }): ReactNode {
 
 const styles = StyleSheet.create({
   side: { flexGrow: 0, flexShrink: 0, width: SIDE_WIDTH },
+  half: { flex: 1 },
   sideContent: { gap: SPACE.s },
 });

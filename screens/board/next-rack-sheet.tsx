@@ -3,13 +3,13 @@ import { GunLines } from "@/components/batch/gun-lines";
 import { useWording } from "@/components/wording";
 import { useWorkspace } from "@/composition/react";
 import { useSignal } from "@/core/react/use-signal";
-import { AppText, CheckRow, SelectField } from "@/design-system";
+import { AppText, SelectField } from "@/design-system";
 import { type BatchAction, type BatchPlan, presetOf } from "@/domain/batch/plan";
 import { planAfter } from "@/domain/jobs/rack-plan";
 import type { StartRequest } from "@/domain/recording/recorder";
 import type { RunRecord } from "@/domain/runs/run";
 import { NO_CHANGE, usePreview } from "@/screens/batch/use-preview";
-import { useGunNames } from "@/screens/groups/use-members";
+import { useNextRackGuns } from "@/screens/board/next-rack-guns";
 import { useSetupsOf } from "@/screens/groups/use-setups";
 import { useJobs } from "@/screens/jobs/use-jobs";
 import { RackSheet } from "@/screens/racks/rack-sheet";
@@ -29,10 +29,7 @@ type Props = {
 export function NextRackSheet({ run, memberIds, heldIds, onConfirm, onClose }: Props): ReactNode {
   const { t } = useWording();
   const [chosen, choose] = useState(KEEP);
-  const nameOf = useGunNames();
-  const [ticks, setTicks] = useState<Record<string, boolean>>({});
-  const outsiders = memberIds.filter((id) => !run.sessions.some((one) => one.gun.id === id));
-  const serials = memberIds.filter((id) => ticks[id] ?? !outsiders.includes(id));
+  const { serials, rows } = useNextRackGuns(run, memberIds, heldIds);
   const isFree = (id: string): boolean => !heldIds.includes(id);
   const actions: BatchAction[] = [
     ...useSetupsOf(run.group?.id).map((setup) => ({ kind: "setup", setup }) as const),
@@ -49,14 +46,7 @@ export function NextRackSheet({ run, memberIds, heldIds, onConfirm, onClose }: P
       onConfirm={(rack) => onConfirm({ ...rack, serials }, action ? preview.plan : null)}
       onClose={onClose}
     >
-      {outsiders.filter(isFree).map((id) => (
-        <CheckRow
-          key={id}
-          label={t("groups.next.join", { gun: nameOf(id) })}
-          checked={serials.includes(id)}
-          onChange={(ticked) => setTicks({ ...ticks, [id]: ticked })}
-        />
-      ))}
+      {rows}
       {presets.length > 0 && (
         <SelectField
           label={t("groups.next.recipe")}

@@ -41,7 +41,7 @@ export function GroupRow({ group, style }: Props): ReactNode {
       }
     >
       <Row wrap gap="s">
-        {own && <StatusMark {...openRunState(own.record, wording)} />}
+        {own && <StatusMark {...openRunState(own, wording)} />}
         {batch && <StatusMark {...resultsMark(batch, wording)} />}
         {exceptions.map(({ key, mark }) => (
           <StatusMark key={key} {...mark} />

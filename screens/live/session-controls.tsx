@@ -10,6 +10,7 @@ import type { OpenRun } from "@/domain/recording/recorder";
 import { RackPlanRow } from "@/screens/racks/rack-plan-row";
 import { useRackPlan } from "@/screens/racks/use-rack-plan";
 import { RunNotices } from "@/screens/recording/run-notices";
+import { UnrecordedStrip } from "@/screens/recording/unrecorded-strip";
 import { useOpenRun, useOpenRunOfGun } from "@/screens/recording/use-open-run";
 import { useRunControls } from "@/screens/recording/use-run-controls";
 import { showBoard, useAppNavigation } from "@/screens/routes";
@@ -61,8 +62,12 @@ export function SessionButtons({ serial }: Props): ReactNode {
   );
 
   if (!run) {
-    return arrange(<RackPlanRow rack={rack} />, t("runs.start"), () =>
-      controls.start({ serials: [serial] }, rack),
+    const start = (fromAt?: number): unknown => controls.start({ serials: [serial], fromAt }, rack);
+    return (
+      <>
+        <UnrecordedStrip serials={[serial]} onStartFrom={start} />
+        {arrange(<RackPlanRow rack={rack} />, t("runs.start"), () => start())}
+      </>
     );
   }
   const { id: runId, group } = run.record;

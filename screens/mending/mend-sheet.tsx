@@ -9,7 +9,7 @@ import type { Mend, Mender } from "@/domain/mending/mender";
 import { Refusal } from "@/domain/refusal";
 import type { RunRecord } from "@/domain/runs/run";
 import { useAttempt } from "@/screens/hooks/use-attempt";
-import { useDoneMends } from "@/screens/mending/use-done-mends";
+import { useMendLog } from "@/screens/mending/mend-log";
 
 type Props = {
   title: string;
@@ -32,7 +32,7 @@ type Props = {
 /** Shows a mend's result, and stores it once that is confirmed. Mount it to open it. */
 export function MendSheet({ workKey, work, onMended, onClose, ...sheet }: Props): ReactNode {
   const { t } = useWording();
-  const done = useDoneMends();
+  const log = useMendLog();
   const { busy, attempt } = useAttempt();
   const result = useStoredQuery(["mend", ...workKey], ({ mender }) => work(mender), {
     enabled: !busy,
@@ -42,9 +42,8 @@ export function MendSheet({ workKey, work, onMended, onClose, ...sheet }: Props)
 
   async function apply(): Promise<void> {
     if (!mend) return;
-    const undo = await mend.apply();
-    done.set([{ text: sheet.doneText, undo, place: sheet.place }, ...done.get()]);
-    onMended?.(undo.before);
+    const runs = await log.apply(mend, { text: sheet.doneText, place: sheet.place });
+    onMended?.(runs);
     onClose();
   }
 

@@ -2,10 +2,10 @@ import type { ReactNode } from "react";
 import { useWording } from "@/components/wording";
 import { useSignal } from "@/core/react/use-signal";
 import { Banner, useToaster } from "@/design-system";
-import { Refusal } from "@/domain/refusal";
 import type { RunRecord } from "@/domain/runs/run";
 import { useAttempt } from "@/screens/hooks/use-attempt";
-import { type DoneMend, useDoneMends } from "@/screens/mending/use-done-mends";
+import { type DoneMend, useMendLog } from "@/screens/mending/mend-log";
+import { useAppNavigation } from "@/screens/routes";
 
 type Props = {
   /** Offers the mend that left this run as it is. Any later edit of the run ends the offer. */
@@ -24,28 +24,30 @@ export function UndoNotice({ run, place, onUndone }: Props): ReactNode {
   const { t } = useWording();
   const toast = useToaster();
   const { busy, attempt } = useAttempt();
-  const done = useDoneMends();
-  const last = useSignal(done).find((one) => (run ? isAsLeft(one, run) : one.place === place));
+  const navigation = useAppNavigation();
+  const log = useMendLog();
+  const last = useSignal(log.done).find((one) => (run ? isAsLeft(one, run) : one.place === place));
   if (!last) return null;
 
-  const forget = (): void => done.set(done.get().filter((one) => one !== last));
   const undo = async (): Promise<void> => {
-    const redo = await last.undo.apply().catch((error: unknown) => {
-      // A failed write may pass, but a refusal will not.
-      if (error instanceof Refusal) forget();
-      throw error;
-    });
-    forget();
+    const restored = await log.undo(last);
     toast(t("mending.undone"));
-    onUndone?.(redo.before);
+    onUndone?.(restored);
   };
+  const opening = (run ? [] : last.undo.before).map(({ id }) => ({
+    label: t("mending.open"),
+    onPress: () => navigation.navigate("Run", { runId: id }),
+  }));
 
   return (
     <Banner
       testID="undo-notice"
       icon="check-circle"
       title={last.text}
-      actions={[{ label: t("mending.undo"), icon: "undo", busy, onPress: () => attempt(undo) }]}
+      actions={[
+        ...opening,
+        { label: t("mending.undo"), icon: "undo", busy, onPress: () => attempt(undo) },
+      ]}
     />
   );
 }

@@ -45,13 +45,14 @@ export function OpenRunCard({ run, onLeave, onPress, textScale = 1, style }: Pro
   const { groups, pairedGuns, recorder } = useWorkspace();
   const navigation = useAppNavigation();
   const controls = useRunControls();
-  const { record, elapsedMs } = useSignal(run.live);
+  const live = useSignal(run.live);
+  const { record } = live;
   const fault = useSignal(recorder.fault);
   const now = useServices().clock.now();
   const notice = fault ? null : interruptionView(run, now, wording);
-  const state = openRunState(record, wording);
+  const state = openRunState(live, wording);
   const title = runTitle(record, wording);
-  const figures = barFigures(record, elapsedMs, wording);
+  const figures = barFigures(live, wording);
 
   function goBackToIt(): void {
     onLeave?.();

@@ -48,7 +48,7 @@ export function useRunControls(): RunControls {
     },
     stop(runId) {
       recorder.stop(runId).catch((error) => fail(failureText(error, wording.t)));
-      navigation.navigate("Run", { runId });
+      navigation.navigate("Run", { runId, stopped: true });
     },
   };
 }

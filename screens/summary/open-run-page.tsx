@@ -23,7 +23,7 @@ export function OpenRunPage({ run }: { run: OpenRun }): ReactNode {
   const { t } = wording;
   const navigation = useAppNavigation();
   const controls = useRunControls();
-  const { record } = useSignal(run.live);
+  const { record, silent } = useSignal(run.live);
   return (
     <Page
       title={runTitle(record, wording)}
@@ -58,7 +58,7 @@ export function OpenRunPage({ run }: { run: OpenRun }): ReactNode {
               title={t("runs.summary.weighIn")}
               onPress={() => navigation.navigate("WeighIn", { runId: record.id })}
             />
-            <RunGuns run={record} />
+            <RunGuns run={record} silent={silent} />
           </>
         }
       />

@@ -10,7 +10,13 @@ import { useDeletion } from "@/screens/hooks/use-deletion";
 import { useAppNavigation } from "@/screens/routes";
 
 /** A row for each gun of the run. What is changed here is stored at once. */
-export function RunGuns({ run }: { run: RunRecord }): ReactNode {
+export function RunGuns({
+  run,
+  silent,
+}: {
+  run: RunRecord;
+  silent?: readonly string[];
+}): ReactNode {
   const wording = useWording();
   const { t } = wording;
   const { runs } = useWorkspace();
@@ -34,7 +40,7 @@ export function RunGuns({ run }: { run: RunRecord }): ReactNode {
       <SectionLabel>
         {t(run.sessions.length > 1 ? "runs.gun.heading" : "timeline.gun")}
       </SectionLabel>
-      {sessionRows(run, wording).map((row) => {
+      {sessionRows(run, wording, silent).map((row) => {
         const { id: sessionId, gun } = row.session;
         return (
           <SessionRow

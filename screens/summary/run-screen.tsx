@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
 import { useWording } from "@/components/wording";
 import { useStoredQuery } from "@/composition/react";
+import { useSignal } from "@/core/react/use-signal";
+import { heirOf, useMendLog } from "@/screens/mending/mend-log";
 import { useOpenRun } from "@/screens/recording/use-open-run";
 import type { ScreenProps } from "@/screens/routes";
 import { NoRunPage } from "@/screens/runs/no-run-page";
@@ -9,11 +11,14 @@ import { SummaryPage } from "@/screens/summary/summary-page";
 
 /** A run: live while it is open, and its summary from the moment that its end is stored. */
 export function RunScreen({ route }: ScreenProps<"Run">): ReactNode {
-  const { runId } = route.params;
+  const { stopped = false } = route.params;
+  const runId = heirOf(route.params.runId, useSignal(useMendLog().heirs));
   const { t } = useWording();
   const open = useOpenRun(({ record }) => record.id === runId);
   const stored = useStoredQuery(["run", runId], ({ runs }) => runs.get(runId), { enabled: !open });
   if (open) return <OpenRunPage run={open} />;
-  if (stored.data && stored.data.endedAt !== null) return <SummaryPage stored={stored.data} />;
+  if (stored.data && stored.data.endedAt !== null) {
+    return <SummaryPage key={runId} stored={stored.data} stopped={stopped} />;
+  }
   return <NoRunPage title={t("runs.summary.title")} query={stored} />;
 }

@@ -8,6 +8,7 @@ import { CostHero, CostRows } from "@/components/summary/cost-breakdown";
 import { QuickWeighIn } from "@/components/summary/quick-weigh-in";
 import { TimePanel } from "@/components/summary/time-panel";
 import { useWording } from "@/components/wording";
+import { dotted } from "@/components/wording/dotted";
 import { useServices, useWorkspace } from "@/composition/react";
 import {
   ActionButton,
@@ -22,16 +23,27 @@ import {
 import type { RunRecord } from "@/domain/runs/run";
 import { useDeletion } from "@/screens/hooks/use-deletion";
 import { useLeaveGuard } from "@/screens/hooks/use-leave-guard";
+import { UndoNotice } from "@/screens/mending/undo-notice";
 import { StorageFaultNotice } from "@/screens/recording/run-notices";
+import { UnrecordedStrip } from "@/screens/recording/unrecorded-strip";
 import { showTab, useAppNavigation } from "@/screens/routes";
+import { ContinueButton } from "@/screens/summary/continue-button";
+import { RunEndings } from "@/screens/summary/run-endings";
 import { RunFlags } from "@/screens/summary/run-flags";
 import { RunGuns } from "@/screens/summary/run-guns";
 import { RunLabelRow } from "@/screens/summary/run-label-row";
+import { useOffers } from "@/screens/summary/use-offers";
 import { useSummaryForm } from "@/screens/summary/use-summary-form";
 import { TracePreview } from "@/screens/timeline/trace-preview";
 
+type Props = {
+  stored: RunRecord;
+  /** It was opened by Stop, and not from a list or a board. */
+  stopped: boolean;
+};
+
 /** A completed run: shown on Stop, and as its detail in History. */
-export function SummaryPage({ stored }: { stored: RunRecord }): ReactNode {
+export function SummaryPage({ stored, stopped }: Props): ReactNode {
   const wording = useWording();
   const { t, format } = wording;
   const { runs } = useWorkspace();
@@ -44,13 +56,15 @@ export function SummaryPage({ stored }: { stored: RunRecord }): ReactNode {
   const costs = costView(stored, wording);
   const title = runTitle(stored, wording);
   const runId = stored.id;
+  const canContinue = useOffers(runId)?.canContinue;
   const today = format.instant("date", useServices().clock.now());
   const dated = format.instant("date", stored.startedAt) !== today;
 
   const correctPrices = (): void => navigation.navigate("CorrectPrices", { runId });
 
   async function save(): Promise<void> {
-    if (await form.save("question")) leave(() => showTab(navigation, "History"));
+    if (!(await form.save("question"))) return;
+    leave(stopped ? () => showTab(navigation, "History", { savedRunId: runId }) : undefined);
   }
 
   /** Both screens start from the stored run, so the typing goes there first. */
@@ -79,15 +93,32 @@ export function SummaryPage({ stored }: { stored: RunRecord }): ReactNode {
   return (
     <Page
       title={title}
-      subtitle={runSubtitle(stored, wording, { dated })}
+      subtitle={dotted(
+        runSubtitle(stored, wording, { dated }),
+        stored.mended && t("mending.mended"),
+      )}
       back={{ label: t("common.close"), icon: "close", onPress: navigation.goBack }}
+      actions={
+        canContinue && (
+          <ContinueButton
+            runId={runId}
+            keepTyping={() => form.save("accept")}
+            onContinued={() => stopped && leave()}
+          />
+        )
+      }
       footer={
-        <MainAction label={t("common.save")} busy={form.busy} onPress={save}>
-          {form.blocked && <FieldError message={t("runs.summary.fixFields")} />}
-        </MainAction>
+        <>
+          {canContinue && <UnrecordedStrip serials={stored.sessions.map(({ gun }) => gun.id)} />}
+          <MainAction label={t("common.save")} busy={form.busy} onPress={save}>
+            {form.blocked && <FieldError message={t("runs.summary.fixFields")} />}
+          </MainAction>
+        </>
       }
     >
       <StorageFaultNotice />
+      <UndoNotice run={stored} onUndone={(restored) => restored.length === 0 && leave()} />
+      <RunEndings run={stored} />
       <TwoPane
         splitOnTablet
         first={

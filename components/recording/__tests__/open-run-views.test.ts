@@ -78,9 +78,12 @@ describe("the bar", () => {
 
   it("shows a cost only where there is a price", () => {
     const { record } = calm[0];
-    expect(barFigures(record, 250_000, wording)).toBe("4:10 · 0.50 kg · €5.00");
-    expect(barFigures({ ...record, prices: NO_PRICES }, 250_000, wording)).toBe("4:10 · 0.50 kg");
-    expect(totalsView(record, 250_000, wording).totals.perHour.value).toBe("€72.00");
+    const live = { record, elapsedMs: 250_000, silent: [] };
+    expect(barFigures(live, wording)).toBe("4:10 · 0.50 kg · €5.00");
+    expect(barFigures({ ...live, record: { ...record, prices: NO_PRICES } }, wording)).toBe(
+      "4:10 · 0.50 kg",
+    );
+    expect(totalsView(live, wording).totals.perHour.value).toBe("€72.00");
   });
 });
 

@@ -1,7 +1,6 @@
 import type { Span } from "@/core/span";
 import type { HeldSource } from "@/domain/ports/held-source";
 import type { HeldPiece } from "@/domain/ports/stream-reader";
-import { QUARTER_MS } from "@/domain/samples/tally";
 import type { WorkspaceTables } from "@/infrastructure/sqlite/connection/database";
 import type { SqlDriver } from "@/infrastructure/sqlite/connection/driver";
 
@@ -14,16 +13,25 @@ export const readHeld = (sql: SqlDriver, isDemo: number, span: Span): Promise<He
     span.toMs,
   ]);
 
-export const createHeldSource = ({ database, isDemo }: WorkspaceTables): HeldSource => ({
-  pieces: (span) => database.read((sql) => readHeld(sql, isDemo, span)),
-  quarters: ({ fromMs, toMs }, serials) =>
-    database.read((sql) => {
-      const guns = serials ? JSON.stringify(serials) : null;
-      return sql.rows(
-        `SELECT min(wallAt) AS wallAt, total(powder) AS powder ${WITHIN}
-           AND (? IS NULL OR serial IN (SELECT value FROM json_each(?)))
-         GROUP BY wallAt / ${QUARTER_MS}`,
-        [isDemo, fromMs, toMs, guns, guns],
-      );
-    }),
-});
+export function createHeldSource({ database, isDemo }: WorkspaceTables): HeldSource {
+  async function read(
+    figure: string,
+    span: Span,
+    serials?: readonly string[],
+  ): Promise<number | null> {
+    const guns = serials ? JSON.stringify(serials) : null;
+    const [row] = await database.read((sql) =>
+      sql.rows<{ figure: number | null }>(
+        `SELECT ${figure} AS figure ${WITHIN}
+           AND (? IS NULL OR serial IN (SELECT value FROM json_each(?)))`,
+        [isDemo, span.fromMs, span.toMs, guns, guns],
+      ),
+    );
+    return row?.figure ?? null;
+  }
+  return {
+    pieces: (span) => database.read((sql) => readHeld(sql, isDemo, span)),
+    powder: async (span, serials) => (await read("sum(powder)", span, serials)) ?? 0,
+    lastAt: (span, serials) => read("max(wallAt)", span, serials),
+  };
+}

@@ -1,0 +1,38 @@
+export const unassigned = {
+  live: {
+    title: "Spraying, not recording",
+    titleOf: "{{guns}} spraying, not recording",
+    figures: "{{powder}} in {{time}}",
+    include: "Start from {{time}}",
+    add: "Add to this run",
+  },
+  title: "Unassigned powder",
+  line: "{{powder}} unassigned",
+  lineDetail: "Sprayed outside any run",
+  usage: "Sprayed outside any run, and in none of these totals",
+  about: "{{powder}} was sprayed outside any run, so it is in no cost or chart.",
+  loading: "Reading",
+  unreadable: "It could not be read",
+  none: { title: "Nothing is unassigned", body: "All of this powder is in a run, or discarded." },
+  inOpenRun: "“{{run}}” is still open. Resume or Stop takes this in.",
+  claim: {
+    action: "Make it a run",
+    detail: "At today’s prices",
+    confirm: "Make the run",
+    done: "{{time}} is a run now",
+  },
+  extend: {
+    earlier: "Add to the run before",
+    later: "Add to the run after",
+    confirm: "Add it",
+    done: "{{time}} was added to “{{run}}”",
+  },
+  discard: {
+    action: "Discard",
+    all: "Discard all",
+    detail: "For a purge or a trial that no rack should carry",
+    title: "Discard {{powder}}?",
+    message: "It will no longer be listed, and stays out of every cost and chart.",
+    done: "{{powder}} discarded",
+  },
+} as const;
