@@ -2,6 +2,8 @@
 
 export { GroupFormScreen as GroupForm } from "@/screens/groups/group-form-screen";
 export { RunListScreen as RunList } from "@/screens/history/run-list-screen";
+export { JobScreen as Job } from "@/screens/job-page/job-screen";
+export { JobsScreen as Jobs } from "@/screens/job-page/jobs-screen";
 export { LiveControlScreen as LiveControl } from "@/screens/live/live-control-screen";
 export { QuoteScreen as Quote } from "@/screens/quote/quote-screen";
 export { RecipeFormScreen as RecipeForm } from "@/screens/recipes/recipe-form-screen";

@@ -22,6 +22,7 @@ import type { Radio } from "@/domain/ports/gun-link";
 import type { RackSource } from "@/domain/ports/rack-source";
 import type { RunArchive } from "@/domain/ports/run-archive";
 import type { RunHistory } from "@/domain/ports/run-history";
+import { createRecordReader, type RecordReader } from "@/domain/record/process-record";
 import { createRecorder } from "@/domain/recording/create-recorder";
 import { createJobs, numberOpenRacks } from "@/domain/recording/open-run-jobs";
 import type { Recorder } from "@/domain/recording/recorder";
@@ -71,6 +72,7 @@ export type Workspace = Catalogues &
     runs: RunArchive;
     history: RunHistory;
     exports: Exporter;
+    readRecord: RecordReader;
     analysis: AnalysisSource;
     onStored(listener: (change: StoredChange) => void): Cancel;
     close(): void;
@@ -101,6 +103,7 @@ export async function loadWorkspace(parts: WorkspaceParts): Promise<Workspace> {
   const catchUp = (): Promise<void> => jobs.catchUp().catch(() => undefined);
   stored.on((change) => change === "runs" && catchUp());
   const archive = createRunArchive(tables, () => catchUp().then(() => stored.emit("runs")));
+  const exportSource = createExportSource(tables);
   const store = createRecordingStore(tables, parts.nextId);
   const leftOver = await loadLeftOver(tables);
 
@@ -143,7 +146,8 @@ export async function loadWorkspace(parts: WorkspaceParts): Promise<Workspace> {
     runs: withOpenRuns(archive, recorder),
     analysis: createAnalysisSource(tables),
     history: createRunHistory(tables),
-    exports: createExporter({ ...parts, recorder, source: createExportSource(tables) }),
+    exports: createExporter({ ...parts, recorder, source: exportSource }),
+    readRecord: createRecordReader({ marks: archive.marks, samples: exportSource.samples }),
     onStored: stored.on,
     close() {
       recorder.close();

@@ -73,7 +73,7 @@ it("takes a new group through three racks and a dropout to a quote and an export
   await app.type("Parts", "20");
   await app.see("Efficiency 60%");
 
-  await app.press("Quote from this run");
+  await app.press("Quote this job");
   await app.type("Good parts to deliver", "100");
   await expectText(app, "quote-card", /10\.00\skg.*€100\.26/s);
   await app.press("Back");

@@ -13,7 +13,7 @@ const WARM_UP_MS = 3000;
 
 type Host = {
   setup: RigSetup;
-  device: Pick<DeviceFeatures, "files" | "foreground">;
+  device: Pick<DeviceFeatures, "files" | "sharePdf" | "foreground">;
   /** What the launch before this one left. */
   world?: World;
   onReady(rig: Rig): void;

@@ -35,7 +35,10 @@ export type RootRoutes = {
   Run: { runId: number; stopped?: boolean };
   Unassigned: Span;
   WeighIn: { runId: number };
-  Quote: { runId: number };
+  /** With neither a job nor a run, for a new part. */
+  Quote: { jobId?: string; runId?: number; likeJobId?: string } | undefined;
+  Jobs: undefined;
+  Job: { jobId: string };
   Timeline: { runId: number; sessionId: number };
   CorrectPrices: { runId: number };
   RunList: RunFilter & { title: string };

@@ -21,6 +21,10 @@ export function createKeptFiles() {
         },
       };
     },
+    /** Keeps the page itself, which a phone would print. */
+    async sharePdf(name, html) {
+      files.kept.push({ name, mimeType: "application/pdf", chunks: [html], shared: true });
+    },
     removeAll() {
       files.kept = [];
     },

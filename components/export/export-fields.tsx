@@ -1,18 +1,22 @@
 import type { ReactNode } from "react";
-import { withGunToggled } from "@/components/export/export-view";
+import { carriedFilters, withGunToggled } from "@/components/export/export-view";
+import type { FilterChoices } from "@/components/history/filter-view";
+import { JobSelect } from "@/components/history/job-select";
 import { RangeFields } from "@/components/history/range-fields";
 import { useWording } from "@/components/wording";
-import { AppText, Chip, type Choice, Column, Row, Segments, SelectField } from "@/design-system";
+import { AppText, Chip, Column, Row, Segments, SelectField } from "@/design-system";
 import { EXPORT_CONTENTS, type ExportRequest } from "@/domain/export/export-request";
 
 type Props = {
   request: ExportRequest;
-  guns: readonly Choice<string>[];
+  choices: FilterChoices;
   onChange: (change: Partial<ExportRequest>) => void;
 };
 
-export function ExportFields({ request, guns, onChange }: Props): ReactNode {
-  const { t } = useWording();
+export function ExportFields({ request, choices, onChange }: Props): ReactNode {
+  const wording = useWording();
+  const { t } = wording;
+  const carried = carriedFilters(request, choices.groups, wording);
   return (
     <>
       <Segments
@@ -36,6 +40,24 @@ export function ExportFields({ request, guns, onChange }: Props): ReactNode {
       <AppText variant="caption" tone="muted">
         {t("exporting.metric")}
       </AppText>
+      {carried.length > 0 && (
+        <Row wrap gap="s">
+          {carried.map(({ label, cleared }) => (
+            <Chip
+              key={label}
+              icon="close"
+              label={label}
+              accessibilityLabel={t("history.filter.remove", { name: label })}
+              onPress={() => onChange(cleared)}
+            />
+          ))}
+        </Row>
+      )}
+      <JobSelect
+        jobs={choices.jobs}
+        jobId={request.jobId ?? null}
+        onChange={(jobId) => onChange({ jobId })}
+      />
       <RangeFields range={request} onChange={onChange} />
       <Column gap="xs">
         <AppText variant="monoLabel" tone="muted">
@@ -47,7 +69,7 @@ export function ExportFields({ request, guns, onChange }: Props): ReactNode {
             selected={request.serials === null}
             onPress={() => onChange({ serials: null })}
           />
-          {guns.map(({ value, label }) => (
+          {choices.guns.map(({ value, label }) => (
             <Chip
               key={value}
               label={label}

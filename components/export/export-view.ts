@@ -1,3 +1,4 @@
+import type { FilterChoices } from "@/components/history/filter-view";
 import type { Wording } from "@/components/wording";
 import type { ExportCount, ExportRequest } from "@/domain/export/export-request";
 import type { HistoryFilter } from "@/domain/history/history-filter";
@@ -5,15 +6,17 @@ import type { HistoryFilter } from "@/domain/history/history-filter";
 /** Excel's rows, less the header. */
 const SPREADSHEET_ROWS = 1_048_575;
 
-/** The sheet opens on the dates and the gun that History shows. */
-export function firstRequest(filter: HistoryFilter, { format }: Wording): ExportRequest {
+/** The sheet opens on the runs that History lists. */
+export function firstRequest(
+  { serial, ...filter }: HistoryFilter,
+  { format }: Wording,
+): ExportRequest {
   return {
     content: "summaries",
     format: "csv",
     dialect: format.decimalMark === "," ? "semicolon" : "comma",
-    fromMs: filter.fromMs,
-    toMs: filter.toMs,
-    serials: filter.serial === null ? null : [filter.serial],
+    ...filter,
+    serials: serial === null ? null : [serial],
   };
 }
 
@@ -50,6 +53,18 @@ export function countView(
   };
 }
 
-/** An export has no choice of group or weight, so its file can hold more than History lists. */
-export const outgrowsList = ({ groupId, needsWeight }: HistoryFilter): boolean =>
-  groupId !== null || needsWeight;
+/** History's filters for which the sheet has no field, each with the change that removes it. */
+export function carriedFilters(
+  { search, groupId, needsWeight }: ExportRequest,
+  groups: FilterChoices["groups"],
+  { t }: Wording,
+): { label: string; cleared: Partial<ExportRequest> }[] {
+  const group = groups.find(({ value }) => value === groupId)?.label ?? t("history.filter.unknown");
+  return [
+    ...(search
+      ? [{ label: t("history.filter.searched", { search }), cleared: { search: null } }]
+      : []),
+    ...(groupId ? [{ label: group, cleared: { groupId: null } }] : []),
+    ...(needsWeight ? [{ label: t("history.needsWeight"), cleared: { needsWeight: false } }] : []),
+  ];
+}

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from "react";
 import { type FilterChoices, filterTags } from "@/components/history/filter-view";
+import { JobSelect } from "@/components/history/job-select";
 import { RangeFields } from "@/components/history/range-fields";
 import { useWording } from "@/components/wording";
 import {
@@ -41,6 +42,11 @@ function FilterFields({ filter, choices, onChange }: Props): ReactNode {
   );
   return (
     <>
+      <JobSelect
+        jobs={choices.jobs}
+        jobId={filter.jobId}
+        onChange={(jobId) => onChange({ ...filter, jobId })}
+      />
       {select("serial", t("history.filter.device"), t("history.filter.allDevices"), choices.guns)}
       {select("groupId", t("history.filter.group"), t("history.filter.allGroups"), choices.groups)}
       <RangeFields range={filter} onChange={(range) => onChange({ ...filter, ...range })} />

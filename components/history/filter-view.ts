@@ -9,9 +9,9 @@ import { lastDayOf } from "@/domain/history/day-bounds";
 import { ALL_DATES, type HistoryFilter } from "@/domain/history/history-filter";
 import type { RecordedNames } from "@/domain/ports/run-history";
 
-export type FilterChoices = { guns: Choice<string>[]; groups: Choice<string>[] };
+export type FilterChoices = Record<"guns" | "groups" | "jobs", Choice<string>[]>;
 
-type Known = { guns: readonly NamedRef[]; groups: readonly NamedRef[] };
+type Known = Record<keyof FilterChoices, readonly NamedRef[]>;
 
 /** Today's names first, then what only the history remembers. */
 function merged(
@@ -42,6 +42,7 @@ export function filterChoices(
         : name,
     })),
     groups: groups.map(({ id, name }) => ({ value: id, label: name })),
+    jobs: known.jobs.map(({ id, name }) => ({ value: id, label: name })),
   };
 }
 
@@ -76,6 +77,7 @@ export function filterTags(
   const nameOf = (among: Choice<string>[], id: string | null): string | null =>
     id && (among.find(({ value }) => value === id)?.label ?? wording.t("history.filter.unknown"));
   const tags: [string, string | null, Partial<HistoryFilter>][] = [
+    ["job", nameOf(choices.jobs, filter.jobId), { jobId: null }],
     ["device", nameOf(choices.guns, filter.serial), { serial: null }],
     ["group", nameOf(choices.groups, filter.groupId), { groupId: null }],
     ["dates", rangeText(filter, wording), ALL_DATES],

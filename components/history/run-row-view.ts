@@ -6,8 +6,13 @@ import type { Wording } from "@/components/wording";
 import { dotted } from "@/components/wording/dotted";
 import { lacksWeight } from "@/domain/analysis/run-facts";
 import { runEfficiency } from "@/domain/efficiency/run-efficiency";
-import { runUsage } from "@/domain/runs/figures";
+import { runUsage, sessionUsage } from "@/domain/runs/figures";
 import type { RunRecord } from "@/domain/runs/run";
+
+/** What a list's rows have in common: a gun, whose own share they show, or a job, which they do not name. */
+export type RowContext = { serial?: string | null; inJob?: boolean };
+
+const NOTE_SHOWN = 60;
 
 type RunRowView = {
   title: string;
@@ -16,6 +21,8 @@ type RunRowView = {
   cost: string;
   /** The efficiency, or why there is none. Blank for a run that sprayed nothing. */
   outcome: StateMark | null;
+  /** The start of its note. */
+  note: string | null;
   spoken: string;
   /** Blank while the run is open. */
   menuLabel: string | null;
@@ -50,23 +57,44 @@ function spanOf(run: RunRecord, wording: Wording): string {
   });
 }
 
+/** A job's racks differ by their number, so that is in the title. */
+function titleOf(run: RunRecord, { inJob }: RowContext, wording: Wording): string {
+  const [name, place] = [runTitle(run, wording), placeInJob(run, wording)];
+  if (!inJob) return dotted(name, place);
+  return run.colourChange ? name : place || name;
+}
+
 /** The time leads, since that is what the eye runs down. The title is not repeated. */
-function detailOf(run: RunRecord, wording: Wording): string {
+function detailOf(run: RunRecord, { inJob }: RowContext, wording: Wording): string {
   const named = run.job || run.colourChange;
+  const { parts } = run.weighIn;
   return dotted(
     spanOf(run, wording),
-    placeInJob(run, wording),
     named && run.group?.name,
     (named || run.group) && gunNames(run.sessions, wording),
+    !inJob && run.customer,
+    run.orderNumber,
     run.powder?.name,
+    !!parts && wording.format.unbroken(wording.t("history.parts", { count: parts })),
   );
 }
 
-export function runRowView(run: RunRecord, wording: Wording): RunRowView {
+function noteOf({ note }: RunRecord): string | null {
+  const letters = [...note.replace(/\s+/g, " ")];
+  const start = letters.slice(0, NOTE_SHOWN).join("");
+  return letters.length > NOTE_SHOWN ? `${start}…` : start || null;
+}
+
+export function runRowView(run: RunRecord, wording: Wording, context: RowContext = {}): RunRowView {
   const { t, format } = wording;
-  const { powderKg, costs, incomplete } = runUsage(run);
-  const title = runTitle(run, wording);
-  const detail = detailOf(run, wording);
+  const own = run.sessions.length > 1 && run.sessions.find(({ gun }) => gun.id === context.serial);
+  const { powderKg, costs, incomplete } = own ? sessionUsage(run, own) : runUsage(run);
+  const title = titleOf(run, context, wording);
+  const detail = dotted(
+    detailOf(run, context, wording),
+    own && t("history.shareOf", { gun: own.gun.name }),
+  );
+  const note = noteOf(run);
   const powder = format.amount("mass", powderKg);
   const money = format.money(costs.total, costs.currency);
   const cost = format.atLeast(money, incomplete || costs.unpriced);
@@ -78,7 +106,15 @@ export function runRowView(run: RunRecord, wording: Wording): RunRowView {
     powder,
     cost,
     outcome,
-    spoken: dotted(title, detail, powder, cost, outcome?.label),
+    note,
+    spoken: dotted(
+      title,
+      detail,
+      powder,
+      cost,
+      outcome?.label,
+      note && t("history.note", { note }),
+    ),
     menuLabel: run.endedAt === null ? null : t("history.menu", { title, time }),
   };
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { runRowView } from "@/components/history/run-row-view";
+import { type RowContext, runRowView } from "@/components/history/run-row-view";
 import { useWording } from "@/components/wording";
 import { useSignal } from "@/core/react/use-signal";
 import {
@@ -16,7 +16,7 @@ import {
 import type { OpenRun } from "@/domain/recording/recorder";
 import type { RunRecord } from "@/domain/runs/run";
 
-type Props = {
+type Props = RowContext & {
   /** The figures stand beside the title, not under it. */
   inColumns: boolean;
   onOpen: () => void;
@@ -27,9 +27,10 @@ type Props = {
 export const COLUMNS_FROM_WIDTH = 740;
 
 /** Plain views and not a `ListRow`, since a screenful of these is drawn on a tap of the tab. */
-export function RunRow({ run, inColumns, onOpen, onMenu }: Props & { run: RunRecord }): ReactNode {
+export function RunRow(props: Props & { run: RunRecord }): ReactNode {
+  const { run, inColumns, onOpen, onMenu } = props;
   const styles = useRowStyles();
-  const view = runRowView(run, useWording());
+  const view = runRowView(run, useWording(), props);
   const title = (
     <AppText variant="strong" grow={inColumns}>
       {view.title}
@@ -57,6 +58,7 @@ export function RunRow({ run, inColumns, onOpen, onMenu }: Props & { run: RunRec
           {view.detail}
         </AppText>
         {!inColumns && figures}
+        {view.note && <StatusMark wrap icon="sticky-note-2" tone="muted" label={view.note} />}
       </Touch>
       {view.menuLabel === null ? (
         <View style={styles.noButton} />

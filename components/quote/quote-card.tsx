@@ -9,8 +9,8 @@ export function QuoteCard({ card }: { card: QuoteCardView }): ReactNode {
   return (
     <Panel label={card.label} testID="quote-card">
       <Row wrap align="flex-start" justify="space-between">
-        <Stat label={t("efficiency.quote.powderToBuy")} {...card.powder} />
-        <Stat label={t("efficiency.quote.cost")} {...card.cost} />
+        <Stat label={t("quote.powderToBuy")} {...card.powder} />
+        <Stat label={t("quote.cost")} {...card.cost} />
       </Row>
       <Column gap="s">
         {card.items.map(({ label, arithmetic, cost }) => (

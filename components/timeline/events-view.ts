@@ -54,6 +54,7 @@ export function eventsView(
   { gun, settings, gaps, resumes, flagged }: SessionStory,
   shown: Stretch,
   wording: Wording,
+  most = LISTED_MAX,
 ): { rows: EventRow[]; unlisted: number } {
   const { t, format } = wording;
   const events: (Stretch & { words(): Words })[] = [
@@ -91,7 +92,7 @@ export function eventsView(
   const inView = events
     .filter(({ from, to }) => to >= shown.from && from <= shown.to)
     .sort((a, b) => a.from - b.from);
-  const rows = inView.slice(0, LISTED_MAX).map(({ from, words }) => {
+  const rows = inView.slice(0, most).map(({ from, words }) => {
     const worded = words();
     const time = format.instant("timeWithSeconds", from);
     return { ...worded, key: `${worded.icon} ${from}`, at: from, time };

@@ -107,6 +107,12 @@ const SUMMARY: Record<string, Read | Narrow> = {
     ({ run, session }) =>
       (session?.lowFlowMs ?? sumOf(run.sessions, (one) => one.lowFlowMs)) / 1000,
   ),
+  customer: ({ run }) => run.customer,
+  order_number: ({ run }) => run.orderNumber,
+  rack_number: ({ run }) => run.rack,
+  colour_change: ({ run }) => run.colourChange,
+  powder_lot: ({ run }) => run.lot,
+  operator: ({ run }) => run.operator,
   set_voltage_kV: ({ setpoints }) => setpoints?.kV ?? null,
   set_current_mA: ({ setpoints }) => setpoints?.mA ?? null,
   set_powder_pct: ({ setpoints }) => setpoints?.powderFlowPct ?? null,

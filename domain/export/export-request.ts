@@ -1,10 +1,12 @@
 import type { SpanBounds } from "@/core/span";
+import type { HistoryFilter } from "@/domain/history/history-filter";
 
 /** Which sessions go into the file. */
-export type ExportScope = SpanBounds & {
-  /** Blank takes every gun. */
-  serials: readonly string[] | null;
-};
+export type ExportScope = SpanBounds &
+  Partial<Omit<HistoryFilter, "serial">> & {
+    /** Blank takes every gun. */
+    serials: readonly string[] | null;
+  };
 
 export const EXPORT_CONTENTS = ["runs", "summaries", "samples"] as const;
 export type ExportContent = (typeof EXPORT_CONTENTS)[number];

@@ -1,6 +1,6 @@
 import type { TimeSource } from "@/core/clock";
 import type { ExportCount, ExportRequest, ExportScope } from "@/domain/export/export-request";
-import { exportFileName } from "@/domain/export/file-name";
+import { outgoingName } from "@/domain/export/file-name";
 import { csvLayout, type FileLayout, jsonLayout } from "@/domain/export/layouts";
 import { createTimestamps, type Timestamps } from "@/domain/export/timestamps";
 import { Halt, writeSessions } from "@/domain/export/write-sessions";
@@ -84,7 +84,8 @@ export function createExporter({ source, files, clock, recorder }: Needs): Expor
   ): Promise<ExportOutcome> {
     files.removeAll();
     const snapshot = await snapshotOf(request);
-    const fileName = exportFileName(request, isDemo, clock.now());
+    const kind = request.content === "summaries" ? "sessions" : request.content;
+    const fileName = outgoingName(kind, request.format, isDemo, clock.now());
     const file = files.create(fileName, MIME_TYPES[request.format]);
     try {
       const rows = await fill(file, snapshot, request, controls);

@@ -4,7 +4,7 @@ import type { CsvDialect, ExportContent } from "@/domain/export/export-request";
 import type { ExportRow } from "@/domain/export/export-rows";
 import type { Timestamps } from "@/domain/export/timestamps";
 import { measuresOf, type Sample } from "@/domain/samples/sample";
-import { denoised } from "@/domain/units/rounding";
+import { denoised, SIGNIFICANT_DIGITS } from "@/domain/units/rounding";
 
 /** One row's text: `opening`, then its pages of samples if the file has them, then `closing`. */
 type RowText = { opening: string; page(samples: Sample[]): string; closing(): string };
@@ -22,13 +22,18 @@ const HARMLESS = /^\w[^"]*$/;
 const COLUMNS_OF = { summaries: COLUMNS.session, samples: COLUMNS.session, runs: COLUMNS.run };
 
 function tidy(cell: Cell): Cell {
-  if (typeof cell === "number") return Number.isInteger(cell) ? cell : denoised(cell);
+  if (typeof cell === "number") return denoised(cell);
   return cell === "" ? null : cell;
 }
 
+/** As `tidy` would round it, and without an exponent. */
 function plainDigits(value: number): string {
-  const text = String(value);
-  return text.includes("e-") ? value.toFixed(20).replace(/\.?0+$/, "") : text;
+  if (Number.isInteger(value)) return String(value);
+  const digits = value.toPrecision(SIGNIFICANT_DIGITS);
+  const text = digits.includes("e-") ? Number(digits).toFixed(20) : digits;
+  let end = text.length;
+  while (text[end - 1] === "0" && text.includes(".")) end -= 1;
+  return text.slice(0, text[end - 1] === "." ? end - 1 : end);
 }
 
 const startOf = ({ run, session }: ExportRow): number => (session ?? run).startedAt;
@@ -41,12 +46,14 @@ export function csvLayout(
   times: Timestamps,
 ): FileLayout {
   const [delimiter, decimalMark] = dialect === "comma" ? [",", "."] : [";", ","];
-  const marked = (digits: string): string => digits.replace(".", decimalMark);
+  const marked = (digits: string): string =>
+    decimalMark === "." ? digits : digits.replace(".", decimalMark);
 
   // Only text goes through papaparse, which would take "-1,5" for a formula.
   function cellText(cell: Cell): string {
     if (typeof cell === "number") return marked(plainDigits(cell));
     if (typeof cell !== "string") return cell === null ? "" : String(Number(cell));
+    if (cell === "") return "";
     if (HARMLESS.test(cell)) return `"${cell}"`;
     return unparse([[cell]], { quotes: true, escapeFormulae: FORMULA });
   }
@@ -63,7 +70,7 @@ export function csvLayout(
   function line(row: ExportRow): string {
     const texts = above.map((column) => {
       const cell = column.read(row);
-      if (cell !== column.cell) column.text = cellText(tidy(cell));
+      if (cell !== column.cell) column.text = cellText(cell);
       column.cell = cell;
       return column.text;
     });

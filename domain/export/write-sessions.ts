@@ -54,6 +54,8 @@ export async function writeSessions(writing: Writing): Promise<number> {
   const { request, source, snapshot, layout, times, file } = writing;
   let unwritten = "";
   let rows = 0;
+  // Asked for ahead, so that it is due by the time that a chunk is ready.
+  let turn = nextTurn();
 
   function haltIfCancelled(): void {
     if (writing.isCancelled()) throw new Halt("cancelled");
@@ -63,10 +65,11 @@ export async function writeSessions(writing: Writing): Promise<number> {
     unwritten += text;
     rows += newRows;
     if (unwritten.length >= CHUNK_CHARACTERS) {
+      await turn;
       file.append(unwritten);
       unwritten = "";
       writing.onChunk(rows);
-      await nextTurn();
+      turn = nextTurn();
     }
     haltIfCancelled();
   }

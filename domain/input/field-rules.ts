@@ -58,4 +58,11 @@ export const WEIGH_IN_RULES = {
   targetFilmUm: optional("film", 1, 5000),
 };
 
-export const QUOTE_PARTS_RULE = asRequired({ ...PART_COUNT, min: 1, max: 10_000_000 });
+export const QUOTE_RULES = {
+  parts: asRequired({ ...PART_COUNT, min: 1, max: 10_000_000 }),
+  colourChanges: { ...PART_COUNT, max: 10_000 },
+  areaM2: asRequired(WEIGH_IN_RULES.areaM2),
+  filmUm: asRequired(WEIGH_IN_RULES.targetFilmUm),
+  densityGcm3: asRequired(POWDER_RULES.densityGcm3),
+  firstPassPct: asRequired(optional("percent", 1, 100)),
+};

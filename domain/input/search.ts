@@ -1,7 +1,7 @@
 import { nameKey } from "@/domain/input/text-rule";
 
 /** Gloves skip accents. */
-const plainKey = (text: string): string =>
+export const plainKey = (text: string): string =>
   nameKey(text)
     .normalize("NFD")
     .replace(/[\u0300-\u036f]/g, "");

@@ -19,6 +19,9 @@ export type OutgoingFiles = {
   removeAll(): void;
 };
 
+/** Prints a page of HTML to a PDF of this name, and offers it. */
+export type SharePdf = (name: string, html: string, anchor?: ShareAnchor) => Promise<void>;
+
 export type RecordingNotice = { title: string; text: string };
 
 /** Keeps a recording going. Both calls may be repeated with the same value. */
@@ -38,6 +41,7 @@ export type SettingsPage = "app" | "bluetooth" | "location";
 export type DeviceFeatures = {
   haptics: Haptics;
   files: OutgoingFiles;
+  sharePdf: SharePdf;
   wakefulness: Wakefulness;
   foreground: Foreground;
   openSystemSettings(page: SettingsPage): void;

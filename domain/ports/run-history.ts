@@ -1,4 +1,5 @@
 import type { NamedRef } from "@/domain/catalogue/entries";
+import type { Currency } from "@/domain/costs/prices";
 import type { RunFilter } from "@/domain/history/history-filter";
 import type { RunRecord } from "@/domain/runs/run";
 
@@ -11,8 +12,25 @@ export type HistoryPage = { runs: RunRecord[]; openIds: number[]; next: HistoryK
 /** Every gun and group that has a run, under the name of its latest one. */
 export type RecordedNames = { guns: NamedRef[]; groups: NamedRef[] };
 
+export const COST_DIMENSIONS = ["job", "customer", "powder", "booth"] as const;
+export type CostDimension = (typeof COST_DIMENSIONS)[number];
+
+/** The runs of one subject, whose id is empty for none, in one currency. */
+export type SumRow = NamedRef &
+  Record<"runs" | "durationMs" | "powderKg" | "incomplete" | "unpriced", number> & {
+    currency: Currency;
+    /** Blank when no run has a price. */
+    cost: number | null;
+  };
+
 /** Lists of completed runs, the last to end first. */
 export type RunHistory = {
   page(filter: RunFilter, after: HistoryKey | null): Promise<HistoryPage>;
+  /** Oldest first. With a gun in the filter, powder and cost are that gun's own. */
+  sums(filter: RunFilter, by?: CostDimension): Promise<SumRow[]>;
+  /** When the latest run ended, if the filter admits more than `count`. */
+  latestOfMany(filter: RunFilter, count: number): Promise<number | null>;
+  /** The order numbers of a job's racks, the latest first. */
+  orders(jobId: string): Promise<string[]>;
   names(): Promise<RecordedNames>;
 };

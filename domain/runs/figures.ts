@@ -55,9 +55,14 @@ function figuresOf(
 ): UsageFigures {
   const used = quantitiesOf(tally);
   const costs = costsOf(used, run.prices);
+  // Field by field: spreading took a fifth of an export's time.
   return {
-    ...used,
-    ...time,
+    powderKg: used.powderKg,
+    airM3: used.airM3,
+    energyKWh: used.energyKWh,
+    spanMs: time.spanMs,
+    missingMs: time.missingMs,
+    incomplete: time.incomplete,
     countedMs: tally.countedMs,
     sprayingMs: tally.sprayingMs,
     idleMs: tally.countedMs - tally.sprayingMs,

@@ -1,7 +1,7 @@
 export const analysis = {
   title: "Analysis",
   view: "View",
-  views: { usage: "Usage", efficiency: "Efficiency", compare: "Compare" },
+  views: { usage: "Usage", costs: "Costs", efficiency: "Efficiency", compare: "Compare" },
   grain: "Range",
   grains: { hour: "Hour", day: "Day", month: "Month" },
   period: "Period",

@@ -7,7 +7,7 @@ export const exporting = {
   allDevices: "All devices",
   counting: "Counting rows…",
   uncounted: "The rows could not be counted: {{cause}}",
-  nothing: "No sessions for these dates and devices.",
+  nothing: "No sessions for these choices.",
   metric: "Files are metric: kg, m³, m², µm.",
   wholeRuns: "A run’s row holds all of its guns.",
   rows: {
@@ -22,7 +22,6 @@ export const exporting = {
   open_other: "{{count, number}} sessions are still open, and are marked incomplete.",
   unrecorded_one: "{{count, number}} gun was not recorded, and has a row without figures.",
   unrecorded_other: "{{count, number}} guns were not recorded, and have rows without figures.",
-  unfiltered: "Only dates and devices narrow the file, not History’s other filters.",
   tooLong: "A spreadsheet opens only the first {{max, number}} rows. Fewer days would fit.",
   share: "Export and share",
   progress: "{{rows, number}} of {{of, number}} rows",

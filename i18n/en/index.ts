@@ -10,10 +10,13 @@ import { flow } from "@/i18n/en/flow";
 import { format } from "@/i18n/en/format";
 import { groups } from "@/i18n/en/groups";
 import { history } from "@/i18n/en/history";
+import { jobPage } from "@/i18n/en/job-page";
 import { jobs } from "@/i18n/en/jobs";
 import { live } from "@/i18n/en/live";
 import { mending } from "@/i18n/en/mending";
+import { quote } from "@/i18n/en/quote";
 import { recipes } from "@/i18n/en/recipes";
+import { record } from "@/i18n/en/record";
 import { runs } from "@/i18n/en/runs";
 import { settings } from "@/i18n/en/settings";
 import { shell } from "@/i18n/en/shell";
@@ -33,10 +36,13 @@ export const english = {
   format,
   groups,
   history,
+  jobPage,
   jobs,
   live,
   mending,
+  quote,
   recipes,
+  record,
   runs,
   settings,
   shell,

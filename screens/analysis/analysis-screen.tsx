@@ -5,12 +5,18 @@ import { useWording } from "@/components/wording";
 import { Page, PeriodStepper, Row, Segments, useWindowClass } from "@/design-system";
 import { GRAINS } from "@/domain/analysis/periods";
 import { ComparePane } from "@/screens/analysis/compare-pane";
+import { CostsPane } from "@/screens/analysis/costs-pane";
 import { EfficiencyPane } from "@/screens/analysis/efficiency-pane";
 import { UsagePane } from "@/screens/analysis/usage-pane";
 import { usePeriod } from "@/screens/analysis/use-period";
 
-const VIEWS = ["usage", "efficiency", "compare"] as const;
-const PANES = { usage: UsagePane, efficiency: EfficiencyPane, compare: ComparePane };
+const VIEWS = ["usage", "costs", "efficiency", "compare"] as const;
+const PANES = {
+  usage: UsagePane,
+  costs: CostsPane,
+  efficiency: EfficiencyPane,
+  compare: ComparePane,
+};
 
 export function AnalysisScreen(): ReactNode {
   const wording = useWording();

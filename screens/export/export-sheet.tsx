@@ -1,13 +1,12 @@
 import { type ReactNode, useState } from "react";
 import { ExportFields } from "@/components/export/export-fields";
-import { countView, firstRequest, outgrowsList } from "@/components/export/export-view";
-import { Footnotes } from "@/components/runs/footnotes";
+import { countView, firstRequest } from "@/components/export/export-view";
+import type { FilterChoices } from "@/components/history/filter-view";
 import { useWording } from "@/components/wording";
 import { useServices, useStoredQuery } from "@/composition/react";
 import {
   ActionButton,
   AppText,
-  type Choice,
   Column,
   FieldError,
   ProgressMeter,
@@ -17,15 +16,15 @@ import {
 import type { HistoryFilter } from "@/domain/history/history-filter";
 import { useExporting } from "@/screens/export/use-exporting";
 
-type Props = { filter: HistoryFilter; guns: readonly Choice<string>[]; onClose: () => void };
+type Props = { filter: HistoryFilter; choices: FilterChoices; onClose: () => void };
 
-export function ExportSheet({ filter, guns, onClose }: Props): ReactNode {
+export function ExportSheet({ filter, choices, onClose }: Props): ReactNode {
   const wording = useWording();
   const { t } = wording;
   const toast = useToaster();
   const [request, setRequest] = useState(() => firstRequest(filter, wording));
   const { progress, failure, start, cancel } = useExporting();
-  const scope = { fromMs: request.fromMs, toMs: request.toMs, serials: request.serials };
+  const { content, format, dialect, ...scope } = request;
   // Samples come in without a notice, so each opening counts afresh.
   const [openedAt] = useState(useServices().clock.elapsed);
   const count = useStoredQuery(
@@ -89,10 +88,9 @@ export function ExportSheet({ filter, guns, onClose }: Props): ReactNode {
       closeLabel={t("common.close")}
       footer={footer}
     >
-      {outgrowsList(filter) && <Footnotes notes={[t("exporting.unfiltered")]} />}
       <ExportFields
         request={request}
-        guns={guns}
+        choices={choices}
         onChange={(change) => setRequest({ ...request, ...change })}
       />
     </Sheet>

@@ -2,8 +2,9 @@ import { type ReactElement, type ReactNode, useState } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { FilterBar, FilterPanel } from "@/components/history/filter-controls";
 import { filterChoices } from "@/components/history/filter-view";
+import { SearchField } from "@/components/history/search-field";
 import { useWording } from "@/components/wording";
-import { useStoredPages, useStoredQuery, useWorkspace } from "@/composition/react";
+import { useStoredQuery, useWorkspace } from "@/composition/react";
 import { useSignal } from "@/core/react/use-signal";
 import {
   ActionButton,
@@ -15,11 +16,12 @@ import {
   useWindowClass,
 } from "@/design-system";
 import { isFiltered, NO_FILTER } from "@/domain/history/history-filter";
-import type { HistoryKey } from "@/domain/ports/run-history";
 import { BackupReminder } from "@/screens/backup/backup-reminder";
 import { ExportSheet } from "@/screens/export/export-sheet";
+import { ListedTotals } from "@/screens/history/listed-totals";
 import { RunPages } from "@/screens/history/run-pages";
 import { useHistoryFilter } from "@/screens/history/use-history-filter";
+import { useRunPages } from "@/screens/history/use-run-pages";
 import { type ScreenProps, showTab, useAppNavigation } from "@/screens/routes";
 
 const PANEL_WIDTH = 260;
@@ -32,20 +34,13 @@ export function HistoryScreen({ route }: ScreenProps<"History">): ReactNode {
   const wide = useWindowClass() === "wide";
   const [filter, setFilter] = useHistoryFilter(route.params);
   const [exporting, setExporting] = useState(false);
-  const known = { guns: useSignal(workspace.pairedGuns), groups: useSignal(workspace.groups) };
+  const guns = useSignal(workspace.pairedGuns);
+  const groups = useSignal(workspace.groups);
+  const jobs = useSignal(workspace.jobs);
   const recorded = useStoredQuery(["historyNames"], ({ history }) => history.names());
-  const choices = filterChoices(known, recorded.data, wording);
-  const query = useStoredPages(
-    ["history", filter],
-    ({ history }, after: HistoryKey | null) => history.page(filter, after),
-    (page) => page.next,
-  );
-  // Without a filter, an open run shows even while the disk will not take it.
-  const openRuns = useSignal(workspace.recorder.openRuns)
-    .filter(
-      ({ record }) => !isFiltered(filter) || query.data?.pages[0]?.openIds.includes(record.id),
-    )
-    .sort((a, b) => b.record.id - a.record.id);
+  const choices = filterChoices({ guns, groups, jobs }, recorded.data, wording);
+  const { query, openRuns } = useRunPages(filter);
+  const gun = choices.guns.find(({ value }) => value === filter.serial)?.label;
   const controls = { filter, choices, onChange: setFilter };
 
   const empty: ReactElement = isFiltered(filter) ? (
@@ -71,35 +66,48 @@ export function HistoryScreen({ route }: ScreenProps<"History">): ReactNode {
       scroll={false}
       title={t("history.title")}
       actions={
-        <ActionButton
-          compact
-          variant="outline"
-          icon="ios-share"
-          label={t("exporting.title")}
-          onPress={() => setExporting(true)}
-        />
+        <>
+          <ActionButton
+            compact
+            variant="outline"
+            label={t("jobPage.jobs")}
+            onPress={() => navigation.navigate("Jobs")}
+          />
+          <ActionButton
+            compact
+            variant="outline"
+            label={t("exporting.title")}
+            onPress={() => setExporting(true)}
+          />
+        </>
       }
     >
       <BackupReminder />
-      {!wide && <FilterBar {...controls} />}
       <Row grow gap="l" align="stretch">
         {wide && (
           <ScrollView style={styles.side}>
             <FilterPanel {...controls} />
           </ScrollView>
         )}
-        <Column grow>
+        <Column grow gap="s">
+          <SearchField
+            search={filter.search}
+            onChange={(search) => setFilter({ ...filter, search })}
+          />
+          {!wide && <FilterBar {...controls} />}
           <RunPages
             key={JSON.stringify(filter)}
             query={query}
             openRuns={openRuns}
+            serial={filter.serial}
+            header={<ListedTotals filter={filter} gun={gun} />}
             empty={empty}
             besideWidth={wide ? PANEL_WIDTH + SPACE.l : 0}
           />
         </Column>
       </Row>
       {exporting && (
-        <ExportSheet filter={filter} guns={choices.guns} onClose={() => setExporting(false)} />
+        <ExportSheet filter={filter} choices={choices} onClose={() => setExporting(false)} />
       )}
     </Page>
   );

@@ -1,6 +1,7 @@
 import { memo, type ReactNode, useCallback, useState } from "react";
 import { StyleSheet } from "react-native";
 import { OpenRunRow, RunRow } from "@/components/history/run-row";
+import type { RowContext } from "@/components/history/run-row-view";
 import { runTitle } from "@/components/runs/run-title-view";
 import { useWording } from "@/components/wording";
 import { Column, SectionLabel, SPACE } from "@/design-system";
@@ -10,16 +11,21 @@ import { DeletedRow } from "@/screens/history/deleted-row";
 import { RunMenu } from "@/screens/history/run-menu";
 import { useAppNavigation } from "@/screens/routes";
 
-type Props = { run: RunRecord; live?: OpenRun["live"]; heading: string | null; inColumns: boolean };
+type Props = RowContext & {
+  run: RunRecord;
+  live?: OpenRun["live"];
+  heading: string | null;
+  inColumns: boolean;
+};
 
 /** It owns its actions, so that scrolling and new pages redraw no row that is already there. */
-export const RunEntry = memo(({ run, live, heading, inColumns }: Props): ReactNode => {
+export const RunEntry = memo(({ run, live, heading, ...shown }: Props): ReactNode => {
   const wording = useWording();
   const navigation = useAppNavigation();
   const [stage, setStage] = useState<"listed" | "menu" | "deleted">("listed");
   const list = useCallback(() => setStage("listed"), []);
   const row = {
-    inColumns,
+    ...shown,
     onOpen: () => navigation.navigate("Run", { runId: run.id }),
     onMenu: () => setStage("menu"),
   };

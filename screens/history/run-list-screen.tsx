@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { useWording } from "@/components/wording";
-import { useStoredPages } from "@/composition/react";
 import { EmptyState, Page } from "@/design-system";
-import type { HistoryKey } from "@/domain/ports/run-history";
+import { ListedTotals } from "@/screens/history/listed-totals";
 import { RunPages } from "@/screens/history/run-pages";
+import { useRunPages } from "@/screens/history/use-run-pages";
 import { type ScreenProps, useAppNavigation } from "@/screens/routes";
 
 /** The runs that a figure rests on. */
@@ -11,11 +11,7 @@ export function RunListScreen({ route }: ScreenProps<"RunList">): ReactNode {
   const { title, ...filter } = route.params;
   const { t } = useWording();
   const navigation = useAppNavigation();
-  const query = useStoredPages(
-    ["history", filter],
-    ({ history }, after: HistoryKey | null) => history.page(filter, after),
-    (page) => page.next,
-  );
+  const { query } = useRunPages(filter);
   return (
     <Page
       scroll={false}
@@ -24,6 +20,7 @@ export function RunListScreen({ route }: ScreenProps<"RunList">): ReactNode {
     >
       <RunPages
         query={query}
+        header={<ListedTotals filter={filter} />}
         empty={<EmptyState icon="delete" title={t("history.empty.gone")} />}
       />
     </Page>

@@ -2,7 +2,7 @@ import type { InfiniteData, UseInfiniteQueryResult } from "@tanstack/react-query
 import { type ReactElement, type ReactNode, useDeferredValue, useEffect, useState } from "react";
 import { FlatList, StyleSheet, useWindowDimensions } from "react-native";
 import { COLUMNS_FROM_WIDTH } from "@/components/history/run-row";
-import { headingAbove } from "@/components/history/run-row-view";
+import { headingAbove, type RowContext } from "@/components/history/run-row-view";
 import { useWording } from "@/components/wording";
 import { EmptyState, LoadingState, SPACE } from "@/design-system";
 import type { HistoryPage } from "@/domain/ports/run-history";
@@ -14,17 +14,20 @@ const ROW_HEIGHT = { inColumns: 72, stacked: 112 };
 const FRAME_HEIGHT = 140;
 const LARGE_TEXT = 1.15;
 
-type Props = {
+type Props = RowContext & {
   query: UseInfiniteQueryResult<InfiniteData<HistoryPage>>;
   /** Listed above the stored ones. */
   openRuns?: readonly OpenRun[];
+  /** Scrolls away with the list. */
+  header?: ReactElement | null;
   empty: ReactElement;
   /** The width of what stands beside the list. Measuring would draw each row twice. */
   besideWidth?: number;
 };
 
 /** Runs under their days, read page by page as the list is scrolled. */
-export function RunPages({ query, openRuns = [], empty, besideWidth = 0 }: Props): ReactNode {
+export function RunPages(props: Props): ReactNode {
+  const { query, openRuns = [], header, empty, besideWidth = 0, ...context } = props;
   const wording = useWording();
   const { t } = wording;
   const { width, height, fontScale } = useWindowDimensions();
@@ -72,10 +75,14 @@ export function RunPages({ query, openRuns = [], empty, besideWidth = 0 }: Props
       windowSize={3}
       onEndReached={() => setPagesWanted(pages.length + 1)}
       contentContainerStyle={styles.grow}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      ListHeaderComponent={header}
       ListFooterComponent={footer()}
       ListFooterComponentStyle={styles.grow}
       renderItem={({ item: run, index }) => (
         <RunEntry
+          {...context}
           run={run}
           live={openRuns[index]?.live}
           heading={headingAbove(run, runs[index - 1], wording)}

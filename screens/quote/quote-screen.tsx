@@ -1,123 +1,77 @@
 import type { ReactNode } from "react";
-import { numberField, useForm } from "@/components/forms";
-import { QuoteCard } from "@/components/quote/quote-card";
-import { type QuoteView, quoteView, whyUnquotable } from "@/components/quote/quote-view";
-import { Footnotes } from "@/components/runs/footnotes";
-import { runCaption } from "@/components/weigh-in/weigh-in-view";
+import { knownPartNotes } from "@/components/quote/basis-view";
+import { runTitle } from "@/components/runs/run-title-view";
 import { useWording } from "@/components/wording";
-import { useWorkspace } from "@/composition/react";
+import { useServices, useStoredQuery, useWorkspace } from "@/composition/react";
 import { useSignal } from "@/core/react/use-signal";
-import {
-  AppText,
-  Banner,
-  EmptyState,
-  Page,
-  Panel,
-  TextField,
-  TwoPane,
-  useWindowClass,
-} from "@/design-system";
-import { runEfficiency } from "@/domain/efficiency/run-efficiency";
-import { QUOTE_PARTS_RULE } from "@/domain/input/field-rules";
-import type { RunRecord } from "@/domain/runs/run";
+import { EmptyState, Page } from "@/design-system";
+import { pricesWithPowder } from "@/domain/costs/prices";
+import { needsOfKnownPart } from "@/domain/quote/quote";
+import { readQuoteBasis } from "@/domain/quote/quote-basis";
+import { OnceRead } from "@/screens/analysis/once-read";
+import { NewPartQuote } from "@/screens/quote/new-part-quote";
+import { QuotePage } from "@/screens/quote/quote-page";
 import { type ScreenProps, useAppNavigation } from "@/screens/routes";
-import { WithRun } from "@/screens/runs/with-run";
 
 export function QuoteScreen({ route }: ScreenProps<"Quote">): ReactNode {
-  const { t } = useWording();
-  return (
-    <WithRun runId={route.params.runId} title={t("efficiency.quote.title")}>
-      {(run) => <QuotePage run={run} />}
-    </WithRun>
-  );
-}
-
-function QuotePage({ run }: { run: RunRecord }): ReactNode {
+  const { jobId, runId, likeJobId } = route.params ?? {};
   const wording = useWording();
   const { t } = wording;
   const navigation = useAppNavigation();
+  const { clock } = useServices();
   const workspace = useWorkspace();
-  const prices = useSignal(workspace.prices);
-  const powder = useSignal(workspace.powders).find(({ id }) => id === run.powder?.id);
-  const onPhone = useWindowClass() === "phone";
-  const form = useForm({ parts: numberField(QUOTE_PARTS_RULE, runEfficiency(run).goodParts) });
-  const view = quoteView(run, form.values.parts, { prices, powder }, wording);
+  const defaults = useSignal(workspace.prices);
+  const powders = useSignal(workspace.powders);
+  const job = useSignal(workspace.jobs).find(({ id }) => id === (jobId ?? likeJobId));
+  const query = useStoredQuery(["quote", jobId, runId], ({ history }) =>
+    readQuoteBasis(history, { jobId, runId }, clock.now()),
+  );
+  const basis = query.data;
+  if (basis && jobId === undefined && runId === undefined) {
+    return <NewPartQuote basis={basis} like={job} />;
+  }
 
+  const needs = basis && needsOfKnownPart(basis.racks);
+  const latest = basis?.latest;
+  if (basis && needs && latest) {
+    const powder = powders.find(({ id }) => id === (job?.powderId ?? latest.powder?.id));
+    const prices = pricesWithPowder(defaults, powder);
+    return (
+      <QuotePage
+        title={job?.name ?? runTitle(latest, wording)}
+        basis={basis}
+        needs={needs}
+        prices={prices}
+        firstParts={basis.racks.goodParts}
+        notes={knownPartNotes(basis, { prices, powder }, wording)}
+        facts={[
+          [t("record.customer"), job?.customer ?? null],
+          [t("record.powder"), powder?.name ?? null],
+        ]}
+      />
+    );
+  }
+
+  const enterParts = latest && {
+    label: t("quote.enterParts"),
+    onPress: () => navigation.navigate("WeighIn", { runId: latest.id }, { pop: true }),
+  };
+  const fromArea = {
+    label: t("quote.fromArea"),
+    onPress: () => navigation.replace("Quote", { likeJobId: jobId }),
+  };
   return (
-    <Page
-      title={t("efficiency.quote.title")}
-      subtitle={runCaption(run, wording)}
-      back={{ label: t("common.back"), onPress: navigation.goBack }}
-    >
-      {view ? (
-        <TwoPane
-          splitOnTablet
-          share={0.4}
-          first={
-            <>
-              <Panel gap="s">
-                <TextField
-                  label={t("efficiency.quote.parts")}
-                  hint={form.advice("parts")}
-                  {...form.field("parts")}
-                />
-                <AppText variant="caption" tone="muted">
-                  {view.basis}
-                </AppText>
-              </Panel>
-              <QuoteCautions view={view} />
-              {!onPhone && <Footnotes notes={view.notes} />}
-            </>
-          }
-          second={
-            <>
-              {view.cards.map((card) => (
-                <QuoteCard key={card.label} card={card} />
-              ))}
-              {onPhone && <Footnotes notes={view.notes} />}
-            </>
-          }
-        />
-      ) : (
-        <NothingToScale run={run} />
-      )}
+    <Page title={t("quote.title")} back={{ label: t("common.back"), onPress: navigation.goBack }}>
+      <OnceRead query={query}>
+        {() => (
+          <EmptyState
+            icon="request-quote"
+            title={t("quote.noBasis")}
+            message={t("quote.noBasisBody")}
+            actions={enterParts ? [enterParts, fromArea] : [fromArea]}
+          />
+        )}
+      </OnceRead>
     </Page>
-  );
-}
-
-function QuoteCautions({ view }: { view: QuoteView }): ReactNode {
-  const { t } = useWording();
-  const navigation = useAppNavigation();
-  const setPrices = {
-    label: t("efficiency.quote.setPrices"),
-    onPress: () => navigation.navigate("Prices"),
-  };
-  return (
-    <>
-      {view.cautions.map((caution) => (
-        <Banner key={caution} tone="powder" icon="warning-amber" title={caution} />
-      ))}
-      {view.unpriced && (
-        <Banner hatched icon="sell" title={t("efficiency.quote.unpriced")} actions={[setPrices]} />
-      )}
-    </>
-  );
-}
-
-function NothingToScale({ run }: { run: RunRecord }): ReactNode {
-  const { t } = useWording();
-  const navigation = useAppNavigation();
-  const reason = whyUnquotable(run);
-  const enterParts = {
-    label: t("efficiency.quote.enterParts"),
-    onPress: () => navigation.navigate("WeighIn", { runId: run.id }, { pop: true }),
-  };
-  return (
-    <EmptyState
-      icon="request-quote"
-      title={t(`efficiency.quote.${reason}`)}
-      message={t(`efficiency.quote.${reason}Body`)}
-      actions={reason === "deleted" ? [] : [enterParts]}
-    />
   );
 }

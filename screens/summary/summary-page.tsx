@@ -23,6 +23,7 @@ import {
 import type { RunRecord } from "@/domain/runs/run";
 import { useDeletion } from "@/screens/hooks/use-deletion";
 import { useLeaveGuard } from "@/screens/hooks/use-leave-guard";
+import { RunLinks } from "@/screens/job-page/run-links";
 import { UndoNotice } from "@/screens/mending/undo-notice";
 import { StorageFaultNotice } from "@/screens/recording/run-notices";
 import { UnrecordedStrip } from "@/screens/recording/unrecorded-strip";
@@ -67,10 +68,9 @@ export function SummaryPage({ stored, stopped }: Props): ReactNode {
     leave(stopped ? () => showTab(navigation, "History", { savedRunId: runId }) : undefined);
   }
 
-  /** Both screens start from the stored run, so the typing goes there first. */
-  async function goOnTo(screen: "WeighIn" | "Quote"): Promise<void> {
-    const saved = await form.save(screen === "Quote" ? "question" : "accept");
-    if (saved) navigation.navigate(screen, { runId });
+  /** It starts from the stored run, so the typing goes there first. */
+  async function weighIn(): Promise<void> {
+    if (await form.save("accept")) navigation.navigate("WeighIn", { runId });
   }
 
   async function remove(): Promise<void> {
@@ -136,18 +136,14 @@ export function SummaryPage({ stored, stopped }: Props): ReactNode {
               draft={form.draft}
               headline={form.headline}
               note={form.note}
-              onMore={() => goOnTo("WeighIn")}
+              onMore={weighIn}
             />
             <WeighInCautions problems={form.headline.problems} />
             <RunResult run={form.draft.run} />
             {onPhone && details}
             <Column gap="s">
               <RunLabelRow run={stored} />
-              <ListRow
-                icon="request-quote"
-                title={t("efficiency.quote.open")}
-                onPress={() => goOnTo("Quote")}
-              />
+              <RunLinks run={stored} saveFirst={() => form.save("question")} />
               <ListRow icon="sell" title={t("runs.prices.title")} onPress={correctPrices} />
             </Column>
             <ActionButton

@@ -64,7 +64,8 @@ function WeighInPage({ stored }: { stored: RunRecord }): ReactNode {
     leave(goOn);
   }
 
-  const openQuote = (): void => navigation.navigate("Quote", { runId: stored.id }, { pop: true });
+  const quoted = stored.job ? { jobId: stored.job.id } : { runId: stored.id };
+  const openQuote = (): void => navigation.navigate("Quote", quoted, { pop: true });
   // An open run has sprayed only part of what its parts will take.
   const quotable = stored.endedAt !== null && runEfficiency(draft.run).goodParts !== null;
   const hero = <FirstPassHero headline={headline} />;
@@ -116,7 +117,13 @@ function WeighInPage({ stored }: { stored: RunRecord }): ReactNode {
               <ActionButton
                 variant="outline"
                 icon="request-quote"
-                label={t(draft.dirty ? "efficiency.weighIn.saveAndQuote" : "efficiency.quote.open")}
+                label={t(
+                  draft.dirty
+                    ? "efficiency.weighIn.saveAndQuote"
+                    : stored.job
+                      ? "quote.ofJob"
+                      : "quote.ofRun",
+                )}
                 disabled={busy}
                 onPress={() => saveThen(openQuote)}
               />

@@ -23,7 +23,11 @@ export function installApp(setup: RigSetup, disk = createTestDevice()) {
     /** Gives the root to render, once the app has started or failed to. */
     async launch() {
       const inFront = createSignal(true);
-      const device = { files, foreground: { isInFront: inFront.get, onChange: inFront.watch } };
+      const device = {
+        files,
+        sharePdf: files.sharePdf,
+        foreground: { isInFront: inFront.get, onChange: inFront.watch },
+      };
       const onReady = (rig: Rig) => Object.assign(install, { rig, inFront });
       const adapters = createRig({ setup, device, world, onReady });
       end = () => {

@@ -1,7 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { efficiencyHeadline } from "@/components/efficiency/headline-view";
 import { runResultView } from "@/components/efficiency/run-result-view";
-import { quoteView, whyUnquotable } from "@/components/quote/quote-view";
 import { recallOffer, refusedFieldsText } from "@/components/weigh-in/weigh-in-view";
 import { createWording } from "@/components/wording";
 import { NO_PRICES } from "@/domain/costs/prices";
@@ -101,82 +100,5 @@ describe("the weigh-in's form", () => {
       values: [["targetFilmUm", 70]],
     });
     expect(recallOffer(weighIn, { areaM2: 1.1, targetFilmUm: null }, metric)).toBeNull();
-  });
-});
-
-describe("a quote", () => {
-  const prices = { currency: "EUR", powderPerKg: 8, airPerM3: 0.04, energyPerKWh: 0.3 };
-  const run = { ...manualRack(), powder: { id: "p", name: "Black" } };
-
-  it("takes the current price of the run's powder", () => {
-    const { cards } = quoteView(run, 500, { prices, powder: { pricePerKg: 12 } }, metric);
-    expect(cards.map(({ powder, cost }) => [powder.value, cost.value, cost.detail])).toEqual([
-      ["125.00", "€1,501.00", "€3.00 a part"],
-      ["87.50", "€1,051.00", "€2.10 a part"],
-    ]);
-  });
-
-  it("names both powder prices where today's is not the recorded one", () => {
-    const notesAt = (pricePerKg) =>
-      quoteView(run, 1, { prices, powder: { pricePerKg } }, metric).notes;
-    expect(notesAt(12)[0]).toBe(
-      "Today’s powder price is €12.00/kg. The recording was costed at €10.00/kg.",
-    );
-    expect(notesAt(10).join()).not.toContain("Today’s");
-  });
-
-  it("does not ask for a part count where every part was rejected", () => {
-    expect(whyUnquotable(weighedRun([1], { parts: 4, rejects: 4 }))).toBe("allRejected");
-    expect(whyUnquotable(weighedRun([1]))).toBe("needsParts");
-  });
-
-  it("says so when that powder has gone, and takes the default price", () => {
-    const { cards, notes } = quoteView(run, 500, { prices, powder: undefined }, metric);
-    expect(cards[0].items[0].arithmetic).toBe("125.00 kg × €8.00");
-    expect(notes).toContain("“Black” is no longer in your powders, so the default price is used.");
-  });
-
-  it("shows factors that multiply out to each cost", () => {
-    const odd = weighedRun([4.9614], { parts: 24 });
-    const [powder] = quoteView(odd, 24, { prices, powder: undefined }, metric).cards[0].items;
-    expect(powder).toMatchObject({ arithmetic: "4.961 kg × €8.00", cost: "€39.69" });
-  });
-
-  it("says so when the rounded costs miss their total by a cent", () => {
-    const dear = { ...prices, airPerM3: 0.0464, energyPerKWh: 0 };
-    const noteFor = (kg) =>
-      quoteView(weighedRun([kg], { parts: 1 }), 1, { prices: dear }, metric).cards[0].note;
-    expect(noteFor(1.0005)).toMatch(/rounded/);
-    expect(noteFor(1)).toBeNull();
-  });
-
-  it("prices small parts by the thousand too", () => {
-    const free = { ...prices, airPerM3: 0, energyPerKWh: 0 };
-    const { cards } = quoteView(weighedRun([2], { parts: 450 }), 9000, { prices: free }, metric);
-    expect(cards[0].cost).toMatchObject({
-      value: "€320.00",
-      detail: "€0.04 a part\n€35.56 per 1,000",
-    });
-  });
-
-  it("warns when the parts took more powder than the run recorded", () => {
-    const heavy = weighedRun([1], { depositedKg: 1.4, parts: 10 });
-    expect(quoteView(heavy, 100, { prices }, metric).cautions).toEqual([
-      expect.stringMatching(/deposit is more than was sprayed/),
-    ]);
-  });
-
-  it("is a lower bound when the run is incomplete", () => {
-    const view = quoteView(withGap({ parts: 1 }), 10, { prices, powder: undefined }, metric);
-    expect(view).toMatchObject({
-      basis: "Scaled from at least 0.50 kg for 1 good part, at today’s prices.",
-      cautions: [expect.stringMatching(/unrecorded/)],
-      cards: [
-        {
-          powder: { prefix: "at least" },
-          cost: { prefix: "at least", detail: "at least €4.01 a part" },
-        },
-      ],
-    });
   });
 });

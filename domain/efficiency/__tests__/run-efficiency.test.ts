@@ -1,6 +1,5 @@
 import { describe, expect, it } from "vitest";
 import { runEfficiency } from "@/domain/efficiency/run-efficiency";
-import { quoteFromRun } from "@/domain/quote/quote";
 import { manualRack, sprayingSession, weighedRun } from "@/test-support/weighed-run";
 
 const near = (value) => expect.closeTo(value, 9);
@@ -108,22 +107,5 @@ describe("a weigh-in", () => {
     [{ method: "beforeAfter", beforeKg: 148.2, afterKg: 151.35 }, []],
   ])("of %j on 3.15 kg sprayed has the problems %j", (weighIn, kinds) => {
     expect(problemsOf([3.15], weighIn)).toEqual(kinds);
-  });
-});
-
-describe("a quote", () => {
-  const today = { currency: "USD", powderPerKg: 12, airPerM3: 0.04, energyPerKWh: 0.3 };
-
-  it("scales the run by its good parts, at the prices given", () => {
-    expect(quoteFromRun(manualRack(), 500, today)).toMatchObject({
-      withoutReclaim: { powderKg: 125, costs: { currency: "USD", total: near(1501) } },
-      withReclaim: { powderKg: 87.5, costs: { total: near(1051) } },
-    });
-  });
-
-  it("needs good parts, and counts no reclaim that cannot be true", () => {
-    expect(quoteFromRun(weighedRun([1], { parts: 2, rejects: 2 }), 10, today)).toBeNull();
-    const tooMuch = weighedRun([1], { parts: 2, reclaimedKg: 1.2 });
-    expect(quoteFromRun(tooMuch, 10, today).withReclaim).toBeNull();
   });
 });

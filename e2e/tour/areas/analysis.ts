@@ -7,6 +7,8 @@ export const area: Area = {
     await recordRacks(app);
     await app.tab("Analysis");
     await look("usage");
+    await choose(/^Costs/);
+    await look("costs");
     await choose(/^Compare/);
     await look("compare");
     await choose(/^Efficiency/);

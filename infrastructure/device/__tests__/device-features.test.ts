@@ -44,6 +44,7 @@ async function phoneWith({ os = "android", vibrator = true, settingsPages = true
     },
   }));
   vi.doMock("../outgoing-files", () => ({ outgoingFiles: {} }));
+  vi.doMock("../share-pdf", () => ({ sharePdf() {} }));
   const { deviceFeatures } = await import("../device-features");
   return Object.assign(phone, deviceFeatures);
 }

@@ -3,6 +3,7 @@ import { tmpdir } from "node:os";
 import { basename, dirname, join } from "node:path";
 import { afterEach, beforeEach, expect, it, vi } from "vitest";
 import { outgoingFiles } from "../outgoing-files";
+import { sharePdf } from "../share-pdf";
 
 const phone = vi.hoisted(() => ({}));
 
@@ -10,7 +11,7 @@ const phone = vi.hoisted(() => ({}));
 vi.mock("expo-file-system", () => {
   class Entry {
     constructor(parent, name) {
-      this.uri = join(parent.uri, name);
+      this.uri = name ? join(parent.uri, name) : parent;
     }
     get exists() {
       return fs.existsSync(this.uri);
@@ -19,7 +20,13 @@ vi.mock("expo-file-system", () => {
       fs.rmSync(this.uri, { recursive: true });
     }
   }
+  class Directory extends Entry {
+    create({ intermediates }) {
+      fs.mkdirSync(this.uri, { recursive: intermediates });
+    }
+  }
   class File extends Entry {
+    move = async (to) => fs.renameSync(this.uri, to.uri);
     create({ intermediates }) {
       if (intermediates) fs.mkdirSync(dirname(this.uri), { recursive: true });
       fs.writeFileSync(this.uri, "", { flag: "wx" });
@@ -40,8 +47,16 @@ vi.mock("expo-file-system", () => {
       };
     }
   }
-  return { File, Directory: Entry, Paths: phone };
+  return { File, Directory, Paths: phone };
 });
+
+vi.mock("expo-print", () => ({
+  async printToFileAsync({ html }) {
+    const uri = join(phone.cache.uri, "3f2a.pdf");
+    fs.writeFileSync(uri, html);
+    return { uri };
+  },
+}));
 
 // Android's: one share at a time, resolved when the sheet closes.
 vi.mock("expo-sharing", () => ({
@@ -132,4 +147,13 @@ it("removes earlier exports and nothing else, also when there are none", async (
   await exported("a").share();
   outgoingFiles.removeAll();
   expect(onDisk()).toEqual(["font.ttf"]);
+});
+
+it("shares a PDF under its own name, and removes it with the exports", async () => {
+  await sharePdf("record.pdf", "<p>Gates</p>");
+  const [{ uri, options }] = phone.shared;
+  expect([basename(uri), options.mimeType]).toEqual(["record.pdf", "application/pdf"]);
+  expect(fs.readFileSync(uri, "utf8")).toBe("<p>Gates</p>");
+  outgoingFiles.removeAll();
+  expect(onDisk()).toEqual([]);
 });

@@ -9,6 +9,7 @@ import { countReal, readNumber } from "@/infrastructure/sqlite/housekeeping/hold
 import type { TableShape } from "@/infrastructure/sqlite/housekeeping/table-shapes";
 import { TABLES } from "@/infrastructure/sqlite/housekeeping/tables";
 import { MIGRATIONS } from "@/infrastructure/sqlite/migrations/schema";
+import { INDEX_AGAIN } from "@/infrastructure/sqlite/runs/search-text";
 
 type Lost = RepairReport["lost"];
 
@@ -89,6 +90,8 @@ export async function salvage(
   const lost = await copyWhatIsLeft().finally(() =>
     damaged.script("PRAGMA writable_schema = RESET"),
   );
-  await withUpgraded(folder, spare, paceOf(effort, COPIED), async () => {});
+  await withUpgraded(folder, spare, paceOf(effort, COPIED), ({ write }) =>
+    write((sql) => sql.script(INDEX_AGAIN)),
+  );
   return lost;
 }

@@ -29,6 +29,8 @@ export const TABLES: Record<string, TableRule> = {
   session: { part: "history" },
   staleRun: { part: "history", follows: { id: "run" } },
   gunFigures: { part: "history", followsFromRun: true },
+  runText: { part: "history" },
+  textTail: { part: "history" },
   quarterUsage: { part: "history", told: { some: "charts" } },
   block: { part: "history", told: { some: "samples" } },
   gunEvent: { part: "history", told: { some: "marks" }, json: ["detail"] },

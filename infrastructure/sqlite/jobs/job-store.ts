@@ -10,6 +10,7 @@ import { type SqlRow, upsert } from "@/infrastructure/sqlite/connection/upsert";
 import { fields, plain } from "@/infrastructure/sqlite/runs/columns";
 import { nextTurn } from "@/infrastructure/sqlite/runs/jobs";
 import { readRuns, writeRun } from "@/infrastructure/sqlite/runs/run-rows";
+import { renameRuns } from "@/infrastructure/sqlite/runs/search-text";
 
 /** So many runs are corrected in one transaction, between the recorder's writes. */
 const RUNS_A_PIECE = 50;
@@ -94,7 +95,8 @@ export async function loadJobStore(
         await upsert(sql, "job", [JOB_COLUMNS.put({ isDemo }, job)]);
         const touch = `UPDATE job SET turn = ${nextTurn(isDemo)} WHERE isDemo = ? AND id = ?`;
         await sql.run(touch, [isDemo, job.id]);
-        await sql.run(
+        await renameRuns(
+          sql,
           `UPDATE run SET jobName = ?, customer = ?
            WHERE isDemo = ? AND jobId = ? AND (jobName, customer) <> (?, ?)`,
           [job.name, job.customer, isDemo, job.id, job.name, job.customer],

@@ -11,6 +11,7 @@ import {
 import { MIXED_RECIPE } from "@/infrastructure/sqlite/migrations/steps/mixed-recipe";
 import { packSamples, shrinkFile } from "@/infrastructure/sqlite/migrations/steps/packed-samples";
 import { PLAIN_FIGURES } from "@/infrastructure/sqlite/migrations/steps/plain-figures";
+import { SEARCH } from "@/infrastructure/sqlite/migrations/steps/search";
 import { STALE_RUNS } from "@/infrastructure/sqlite/migrations/steps/stale-runs";
 import { STREAMS } from "@/infrastructure/sqlite/migrations/steps/streams";
 
@@ -36,4 +37,5 @@ export const MIGRATIONS: readonly Migration[] = [
   JOB_TABLES,
   gatherJobs,
   NUMBERED_RACKS,
+  SEARCH,
 ];

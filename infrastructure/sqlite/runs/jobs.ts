@@ -1,6 +1,7 @@
 import { LEARNT } from "@/domain/jobs/job";
 import type { RunRecord } from "@/domain/runs/run";
 import type { SqlDriver } from "@/infrastructure/sqlite/connection/driver";
+import { renameRuns } from "@/infrastructure/sqlite/runs/search-text";
 
 export const nextTurn = (isDemo: number): string =>
   `(SELECT ifnull(max(turn), 0) + 1 FROM job WHERE isDemo = ${isDemo})`;
@@ -56,5 +57,13 @@ export async function chargeColourChanges(
 ): Promise<void> {
   const serials = JSON.stringify(run.sessions.map(({ gun }) => gun.id));
   const place = [serials, run.streamAt, run.streamAt, isDemo];
-  await sql.run(CHARGE, [run.id, run.streamAt, ...place, isDemo, run.streamAt, ...place, serials]);
+  await renameRuns(sql, CHARGE, [
+    run.id,
+    run.streamAt,
+    ...place,
+    isDemo,
+    run.streamAt,
+    ...place,
+    serials,
+  ]);
 }

@@ -1,21 +1,37 @@
 import type { RunFilter } from "@/domain/history/history-filter";
 import type { SqlValue } from "@/infrastructure/sqlite/connection/driver";
+import { holdsWords, searchWords } from "@/infrastructure/sqlite/runs/search-text";
 
 const WITH_GUN = "SELECT 1 FROM session WHERE runId = run.id AND serial = ?";
 const REACHED_AT = `max(startedAt, (SELECT max(ifnull(lastSampleAt, 0)) FROM session WHERE runId = run.id))`;
 
 /** Each filter's one condition, with a `?` for its value. One that admits few runs needs an index. */
-const conditions = (end: string): Record<keyof RunFilter, string> => ({
+const conditions = (
+  isDemo: number,
+  end: string,
+  wide: "+" | "",
+): Record<keyof RunFilter, string> => ({
   // Without `likely`, SQLite takes dates to be so narrow that it passes over the other indexes.
   fromMs: `likely(${end} >= ?)`,
   toMs: `likely(${end} < ?)`,
   serial: `EXISTS (${WITH_GUN})`,
-  groupId: "groupId = ?",
+  groupId: `${wide}groupId = ?`,
   jobId: "jobId = ?",
-  needsWeight: "needsWeight = ?",
+  needsWeight: `${wide}needsWeight = ?`,
   runIds: "+id IN (SELECT value FROM json_each(?))",
   recordedBy: `EXISTS (${WITH_GUN} AND samples > 0)`,
+  runId: "id = ?",
+  powderId: "ifnull(powderId, '') = ?",
+  sound: "sound = ?",
+  search: holdsWords(isDemo),
+  customers: "customer IN (SELECT value FROM json_each(?))",
+  orderNumber: "orderNumber = ?",
+  colourChange: "colourChange = ?",
+  racksOnly: "colourChange <> ?",
 });
+
+/** These admit few runs, so their index is the one to walk. */
+export const isNarrow = ({ search, jobId }: RunFilter): boolean => Boolean(search || jobId);
 
 /** The WHERE clause, and its values, for the open or the completed runs that a filter admits. */
 export function whereRuns(
@@ -26,8 +42,10 @@ export function whereRuns(
   const open = state === "open";
   const terms = [`WHERE isDemo = ? AND ${open ? "endedAt IS NULL" : "+endedAt NOT NULL"}`];
   const values: SqlValue[] = [isDemo];
-  for (const [name, condition] of Object.entries(conditions(open ? REACHED_AT : "endedAt"))) {
-    const value = filter[name as keyof RunFilter] ?? false;
+  const asked = { ...filter, search: filter.search ? searchWords(filter.search) : null };
+  const all = conditions(isDemo, open ? REACHED_AT : "endedAt", isNarrow(filter) ? "+" : "");
+  for (const [name, condition] of Object.entries(all)) {
+    const value = asked[name as keyof RunFilter] ?? false;
     if (value === false) continue;
     terms.push(condition);
     values.push(value === true ? 1 : typeof value === "object" ? JSON.stringify(value) : value);

@@ -10,6 +10,7 @@ import {
   RUN_COLUMNS,
   SESSION_COLUMNS,
 } from "@/infrastructure/sqlite/runs/run-columns";
+import { searchTextOf } from "@/infrastructure/sqlite/runs/search-text";
 
 /** Whole runs with their sessions. `clause` follows `FROM run`. */
 export async function readRuns(
@@ -38,7 +39,8 @@ export async function writeRun(sql: SqlDriver, isDemo: number, run: RunRecord): 
   const row: SqlRow = { isDemo, incomplete: Number(runUsage(run).incomplete) };
   for (const name of RUN_SUMS) row[name] = facts[name];
   fields<RunLabels>(LABEL_COLUMNS).put(row, facts);
-  await upsert(sql, "run", [RUN_COLUMNS.put(row, run)]);
+  row.searchText = searchTextOf(RUN_COLUMNS.put(row, run));
+  await upsert(sql, "run", [row]);
   const sessions = run.sessions.map((session) => SESSION_COLUMNS.put({ runId }, session));
   await upsert(sql, "session", sessions);
   await noteJob(sql, isDemo, run);

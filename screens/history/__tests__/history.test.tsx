@@ -42,7 +42,7 @@ it("lists a group's run as one entry with its figures, and opens it", async () =
   await recordThreeRuns(app);
   await expectTitles(app, [LONG_JOB, "Brackets", "Gates"]);
   expect(await entryText(app, /^Gates/)).toMatch(
-    /09:00–09:04 · Rack 1 · Booth 1 · A1, A2.*1\.00 kg.*€10\.00.*60(\.0)?%/s,
+    /Rack 1 09:00–09:04 · Booth 1 · A1, A2.*1\.00 kg.*€10\.00.*60(\.0)?%/s,
   );
   expect(await entryText(app, /^Brackets/)).toContain("Needs a weight");
   await app.press(/^Gates/);

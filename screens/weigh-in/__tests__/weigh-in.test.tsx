@@ -79,11 +79,11 @@ it("quotes from the summary, in today's currency and units", async () => {
   const app = await renderApp(SHOP);
   await app.rig.recordRun({ seconds: 250, job: JOB });
   await openSummary(app);
-  await app.press("Quote from this run");
-  await app.see("A quote needs a part count");
+  await app.press("Quote this job");
+  await app.see("No rack to quote from");
   await app.press("Back");
   await fill(app, { Parts: "24" });
-  await app.press("Quote from this run");
+  await app.press("Quote this job");
   await app.see("Scaled from 5.00 kg for 24 good parts, at today’s prices.");
   await app.type("Good parts to deliver", "100");
   await app.seeIn("quote-card", /20\.83\skg.*€208\.50.*€208\.33\s+20\.833 kg × €10\.00/s);

@@ -1,0 +1,37 @@
+import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
+import { useWording } from "@/components/wording";
+import { TextField } from "@/design-system";
+
+const MAX_LENGTH = 100;
+const PAUSE_MS = 250;
+
+type Props = { search: string | null; onChange(search: string | null): void };
+
+/** It searches when the typing pauses, and follows a search that is set or cleared elsewhere. */
+export function SearchField({ search, onChange }: Props): ReactNode {
+  const { t } = useWording();
+  const [typed, setTyped] = useState(search ?? "");
+  const [followed, setFollowed] = useState(search);
+  const wanted = typed.trim() || null;
+  if (search !== followed) {
+    setFollowed(search);
+    if (search !== wanted) setTyped(search ?? "");
+  }
+  const send = useEffectEvent(onChange);
+  useEffect(() => {
+    if (wanted === search) return;
+    const timer = setTimeout(() => send(wanted), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [wanted, search]);
+  return (
+    <TextField
+      hideLabel
+      label={t("history.search")}
+      placeholder={t("history.searchHint")}
+      maxLength={MAX_LENGTH}
+      value={typed}
+      onChangeText={setTyped}
+      onSubmit={() => onChange(wanted)}
+    />
+  );
+}

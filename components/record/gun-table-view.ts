@@ -1,0 +1,64 @@
+import { setpointsText } from "@/components/guns/setpoints-text";
+import type { PaperTable } from "@/components/paper/paper-html";
+import { eventsView } from "@/components/timeline/events-view";
+import { sessionStory } from "@/components/timeline/story";
+import type { Wording } from "@/components/wording";
+import { dotted } from "@/components/wording/dotted";
+import {
+  type GunEvidence,
+  RANGED_MEASURES,
+  type RackEvidence,
+} from "@/domain/record/process-record";
+import type { RunRecord } from "@/domain/runs/run";
+import { MEASURE_KINDS } from "@/domain/units/quantities";
+
+function gunRow(run: RunRecord, gun: GunEvidence, wording: Wording): PaperTable["rows"][number] {
+  const { t, format } = wording;
+  const { session, ranges, samplesGone } = gun;
+  const story = sessionStory(run, session, gun.marks);
+  const [start] = story.settings;
+  const readings = RANGED_MEASURES.map((name) => {
+    if (!ranges) return [t("format.blank")];
+    const ends = [ranges[name].min, ranges[name].max].map(
+      (value) => format.figure(MEASURE_KINDS[name], value).value,
+    );
+    // Word joiners keep a range on one line.
+    return [[...new Set(ends)].join("\u2060–\u2060")];
+  });
+  const { rows } = eventsView(story, { from: -Infinity, to: Infinity }, wording, Infinity);
+  const events = rows
+    .filter(({ icon }) => icon !== "play-arrow")
+    .map(({ time, title, detail }) => dotted(time, title, detail));
+  const notes = [
+    session.samples === 0 && t(session.didNotSpray ? "record.didNotSpray" : "record.notRecorded"),
+    !session.coated && t("record.notOnRack"),
+    samplesGone && t("record.samplesGone"),
+    ...(session.samples > 0 ? events : []),
+  ];
+  return {
+    cells: [
+      [session.gun.name, session.gun.id],
+      [
+        start ? setpointsText(start.setpoints, wording) : t("format.blank"),
+        start?.recipe?.name ?? "",
+      ],
+      ...readings,
+    ],
+    notes: notes.filter((note) => note !== false),
+  };
+}
+
+/** Each gun's setpoints and readings, with what happened to it underneath. */
+export function gunTable({ run, guns }: RackEvidence, wording: Wording): PaperTable {
+  const { t, format } = wording;
+  return {
+    head: [
+      t("record.gun"),
+      t("record.setpoints"),
+      ...RANGED_MEASURES.map((name) =>
+        t(`record.measures.${name}`, { unit: format.unit(MEASURE_KINDS[name]) }),
+      ),
+    ],
+    rows: guns.map((gun) => gunRow(run, gun, wording)),
+  };
+}

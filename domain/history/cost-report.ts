@@ -1,0 +1,53 @@
+import { sumOf } from "@/core/numbers";
+import type { Span } from "@/core/span";
+import type { RunFilter } from "@/domain/history/history-filter";
+import { type RunTotals, readTotals, totalsOf } from "@/domain/history/run-totals";
+import { nameKey } from "@/domain/input/text-rule";
+import type { CostDimension, RunHistory, SumRow } from "@/domain/ports/run-history";
+
+/** `id` is blank for the runs that have none, such as no customer. */
+export type CostRow = RunTotals & { id: string | null; name: string; filter: RunFilter | null };
+
+/** Every run that ended in the period is in exactly one row. */
+export type CostReport = {
+  by: CostDimension;
+  whole: RunTotals;
+  rows: CostRow[];
+  colourChanges: RunTotals;
+};
+
+const FILTERS: Record<CostDimension, (ids: string[]) => RunFilter> = {
+  job: ([jobId]) => ({ jobId }),
+  customer: (customers) => ({ customers }),
+  powder: ([powderId]) => ({ powderId }),
+  booth: ([groupId]) => ({ groupId }),
+};
+
+/** Only for the order of rows, where two currencies may stand for each other. */
+export const sizeOf = ({ cost }: RunTotals): number => sumOf(Object.values(cost), Number);
+
+export async function readCostReport(
+  history: RunHistory,
+  { fromMs, toMs }: Span,
+  by: CostDimension,
+): Promise<CostReport> {
+  const span = { fromMs, toMs };
+  const sums = await history.sums(span, by);
+  const groups = new Map<string, SumRow[]>();
+  for (const row of sums) {
+    // A customer is typed on each job, so its spellings are gathered.
+    const key = by === "customer" ? nameKey(row.id) : row.id;
+    groups.set(key, [...(groups.get(key) ?? []), row]);
+  }
+  const rows = [...groups].map(([key, own]): CostRow => {
+    const filter = { ...span, ...FILTERS[by](own.map(({ id }) => id)) };
+    const name = own.at(-1)?.name ?? "";
+    return { ...totalsOf(own), id: key || null, name, filter: key ? filter : null };
+  });
+  return {
+    by,
+    whole: totalsOf(sums),
+    rows: rows.sort((a, b) => sizeOf(b) - sizeOf(a) || b.powderKg - a.powderKg),
+    colourChanges: await readTotals(history, { ...span, colourChange: true }),
+  };
+}

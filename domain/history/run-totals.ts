@@ -1,0 +1,44 @@
+import { sumOf } from "@/core/numbers";
+import { periodAt } from "@/domain/analysis/periods";
+import { addMoney, type MoneyByCurrency } from "@/domain/costs/costs";
+import type { RunFilter } from "@/domain/history/history-filter";
+import type { RunHistory, SumRow } from "@/domain/ports/run-history";
+
+/** So many runs are added up unasked, which keeps History as quick after years as after weeks. */
+const SUMMED_AT_ONCE = 2000;
+
+/** `incomplete`: powder went unrecorded. `atLeast`: that, or a price is missing. */
+export type RunTotals = Pick<SumRow, "runs" | "durationMs" | "powderKg"> & {
+  cost: MoneyByCurrency;
+  incomplete: boolean;
+  atLeast: boolean;
+};
+
+export function totalsOf(rows: readonly SumRow[]): RunTotals {
+  return {
+    runs: sumOf(rows, (row) => row.runs),
+    durationMs: sumOf(rows, (row) => row.durationMs),
+    powderKg: sumOf(rows, (row) => row.powderKg),
+    cost: rows.reduce((money, row) => addMoney(money, row.currency, row.cost), {}),
+    incomplete: rows.some((row) => row.incomplete > 0),
+    atLeast: rows.some((row) => row.incomplete + row.unpriced > 0),
+  };
+}
+
+export const readTotals = async (history: RunHistory, filter: RunFilter): Promise<RunTotals> =>
+  totalsOf(await history.sums(filter));
+
+/** A very long list without a first day is added up for its latest month, unless `whole`. */
+export async function readListedTotals(
+  history: RunHistory,
+  filter: RunFilter,
+  whole: boolean,
+): Promise<RunTotals & { monthAt: number | null }> {
+  const bounded = whole || typeof filter.fromMs === "number";
+  const latestAt = bounded ? null : await history.latestOfMany(filter, SUMMED_AT_ONCE);
+  const monthAt = latestAt === null ? null : periodAt("month", latestAt).fromMs;
+  return {
+    ...(await readTotals(history, { ...filter, fromMs: monthAt ?? filter.fromMs })),
+    monthAt,
+  };
+}

@@ -1,0 +1,53 @@
+export const quote = {
+  title: "Quote",
+  ofRun: "Quote from this run",
+  ofJob: "Quote this job",
+  ofNewPart: "Quote a new part",
+  newPart: "New part",
+  share: "Share",
+  name: "Part",
+  areaM2: "Area of one part",
+  filmUm: "Film",
+  densityGcm3: "Powder density",
+  firstPassPct: "First pass",
+  defaultPowder: "Default price",
+  parts: "Good parts to deliver",
+  colourChanges: "Colour changes",
+  fillIn: "Fill in each figure to see the quote",
+  withoutReclaim: "Without reclaim",
+  withReclaim: "With reclaim",
+  total: { withoutReclaim: "Total with the parts", withReclaim: "Total with reclaim" },
+  powderToBuy: "Powder to buy",
+  cost: "Application cost",
+  amount: "Amount",
+  perPart: "{{cost}} a part",
+  perLot: "{{cost}} a part\n{{lotCost}} per {{lot}}",
+  unpriced: "A price is not set, so its cost is left out.",
+  setPrices: "Set prices",
+  basis_one:
+    "Scaled from {{powder}} for {{count, number}} good part on {{racks}}, at today’s prices.",
+  basis_other:
+    "Scaled from {{powder}} for {{count, number}} good parts on {{racks}}, at today’s prices.",
+  leftOut_one:
+    "One rack is left out, for no part count, missing data or figures that cannot be true.",
+  leftOut_other:
+    "{{count, number}} racks are left out, for no part count, missing data or figures that cannot be true.",
+  rejects: "It allows for rejects at the same rate, {{rate}}.",
+  repriced: "Today’s powder price is {{today}}. The latest rack was costed at {{frozen}}.",
+  powderGone: "“{{name}}” is no longer in your powders, so the default price is used.",
+  noReclaim: "No reclaim is known for these racks.",
+  changesBasis_one: "A colour change is taken to use what the last one did.",
+  changesBasis_other: "A colour change is taken to use the mean of {{count, number}} earlier ones.",
+  shopBasis_one:
+    "Your first pass is {{firstPass}}, from one weighed rack, which also gives the air and energy.",
+  shopBasis_other:
+    "Your first pass is {{firstPass}} over your last {{count, number}} weighed racks, which also give the air and energy.",
+  noFirstPass: "No rack has been weighed, so type a first pass. Air and energy are left out.",
+  noRejects: "It does not allow for rejects.",
+  leavesOut: "Application cost leaves out the oven, extraction and labour.",
+  noBasis: "No rack to quote from",
+  noBasisBody:
+    "A quote needs a rack with good parts counted, no missing data, and weights that can be true.",
+  enterParts: "Enter parts",
+  fromArea: "Quote from area and film",
+} as const;

@@ -1,0 +1,147 @@
+import { describe, expect, it } from "vitest";
+import { readCostReport } from "@/domain/history/cost-report";
+import { readListedTotals, readTotals } from "@/domain/history/run-totals";
+import { COST_DIMENSIONS } from "@/domain/ports/run-history";
+import { writeRun } from "@/infrastructure/sqlite/runs/run-rows";
+import { createSteadyShop } from "@/test-support/steady-shop";
+import { storedHistory } from "@/test-support/stored-history";
+import { weighedRun } from "@/test-support/weighed-run";
+
+const named = (name) => ({ id: name, name });
+const run = (changes, guns = [1]) => weighedRun(guns, {}, { job: null, ...changes });
+const found = async (history, search, more = {}) =>
+  (await history.page({ search, ...more }, null)).runs.map(({ id }) => id).sort();
+
+describe("a search", async () => {
+  const { history } = await storedHistory([
+    run({ job: named("Gartentor Hafenstraße"), customer: "Müller & Söhne" }),
+    run({ job: named("ΟΔΟΣ"), orderNumber: "PO-2027-004711", lot: "L/88" }, [1, 1]),
+    run({ customer: "Иванов", note: '表面に小さな傷あり\n100% "it\'s" a_b' }),
+    run({ orderNumber: "PO-2027-004712" }),
+  ]);
+
+  it.each([
+    ["HAFENSTRASSE", [1]],
+    ["tor", [1]],
+    ["  sohne   MULLER ", [1]],
+    ["οδος", [2]],
+    ["po-2027-0047", [2, 4]],
+    ["po-2027-004711", [2]],
+    ["４７１１", [2]],
+    ["l/88", [2]],
+    ["ИВАН", [3]],
+    ["傷", [3]],
+    ["%", [3]],
+    ["_", [3]],
+    ['"it\'s"', [3]],
+    ["müller 4711", []],
+  ])("finds %s", async (search, ids) => {
+    expect(await found(history, search)).toEqual(ids);
+  });
+
+  it("narrows with a gun", async () => {
+    expect(await found(history, "po-", { serial: "gun-2" })).toEqual([2]);
+  });
+});
+
+it("keeps no word of an edited note or a deleted run", async () => {
+  const { sql, runs, history } = await storedHistory([
+    run({ note: "pinholes" }),
+    run({ note: "pinholes" }),
+  ]);
+  await writeRun(sql, 0, { ...runs[0], note: "orange peel" });
+  expect([await found(history, "pin"), await found(history, "peel")]).toEqual([[2], [1]]);
+  await sql.script("DELETE FROM run");
+  expect(
+    await sql.rows("SELECT text FROM runText UNION ALL SELECT tail FROM textTail", []),
+  ).toEqual([]);
+});
+
+it("follows a renamed job, and a colour change that is charged to it", async () => {
+  const shop = await createSteadyShop();
+  const { recorder, jobs, history } = shop.workspace;
+  for (const plan of [{ colourChange: true, chargedToNext: true }, { job: "Gates" }]) {
+    const runId = shop.record(plan);
+    await shop.seconds(5);
+    await recorder.stop(runId);
+  }
+  expect(await found(history, "gates")).toEqual([1, 2]);
+  await jobs.save({ ...jobs.named("Gates"), name: "Fences", customer: "Acme" });
+  expect([await found(history, "gates"), await found(history, "acme fen")]).toEqual([[], [1, 2]]);
+});
+
+it("splits a period's cost four ways, each adding up to its runs", async () => {
+  const dollars = { ...run({}).prices, currency: "USD" };
+  const { history } = await storedHistory([
+    run(
+      { job: named("a"), customer: "Straße AG", group: named("one"), powder: named("red") },
+      [1, 2],
+    ),
+    run(
+      { job: named("b"), customer: "STRASSE AG", colourChange: true, powder: named("red") },
+      [0.5],
+    ),
+    run({ prices: dollars, group: named("one") }, [4]),
+    run({ endedAt: 1e9 }),
+  ]);
+  const reports = await Promise.all(
+    COST_DIMENSIONS.map((by) => readCostReport(history, { fromMs: 0, toMs: 1e6 }, by)),
+  );
+  expect(reports.map(({ rows }) => rows.map(({ id, cost }) => [id, cost]))).toEqual([
+    [
+      [null, { USD: 40 }],
+      ["a", { EUR: 30 }],
+      ["b", { EUR: 5 }],
+    ],
+    [
+      [null, { USD: 40 }],
+      ["strasse ag", { EUR: 35 }],
+    ],
+    [
+      [null, { USD: 40 }],
+      ["red", { EUR: 35 }],
+    ],
+    [
+      ["one", { EUR: 30, USD: 40 }],
+      [null, { EUR: 5 }],
+    ],
+  ]);
+  for (const { whole, colourChanges, rows } of reports) {
+    expect(whole).toMatchObject({
+      runs: 3,
+      powderKg: 7.5,
+      cost: { EUR: 35, USD: 40 },
+      atLeast: false,
+    });
+    expect(colourChanges).toMatchObject({ runs: 1, durationMs: 250_000, cost: { EUR: 5 } });
+    for (const row of rows.filter(({ filter }) => filter)) {
+      expect((await readTotals(history, row.filter)).cost).toEqual(row.cost);
+    }
+  }
+});
+
+it("sums a gun's own share, and says when a price is missing", async () => {
+  const unpriced = { ...run({}).prices, powderPerKg: null, airPerM3: null, energyPerKWh: null };
+  const { history } = await storedHistory([
+    run({}, [1, 2]),
+    run({ prices: unpriced, lot: "x" }, [3]),
+  ]);
+  expect(await readTotals(history, { serial: "gun-2" })).toMatchObject({
+    powderKg: 2,
+    cost: { EUR: 20 },
+    atLeast: false,
+  });
+  expect(await readTotals(history, {})).toMatchObject({ cost: { EUR: 30 }, atLeast: true });
+  expect((await readTotals(history, { search: "x" })).cost).toEqual({});
+});
+
+it("adds up the latest month of a very long list, and the rest when asked", async () => {
+  const endOf = (at) => Date.UTC(2027, at < 1990 ? 0 : 1, 10) + at;
+  const { history } = await storedHistory(
+    Array.from({ length: 2001 }, (_, at) => run({ endedAt: endOf(at) })),
+  );
+  const monthAt = new Date(2027, 1, 1).getTime();
+  expect(await readListedTotals(history, {}, false)).toMatchObject({ runs: 11, monthAt });
+  expect(await readListedTotals(history, {}, true)).toMatchObject({ runs: 2001, monthAt: null });
+  expect(await readListedTotals(history, { fromMs: 0 }, false)).toMatchObject({ runs: 2001 });
+});

@@ -1,0 +1,38 @@
+import type { ReactNode } from "react";
+import { colourChangeStats } from "@/components/costs/cost-report-view";
+import { StatPanel } from "@/components/costs/stat-panel";
+import { jobPageView } from "@/components/job-page/job-page-view";
+import { Footnotes } from "@/components/runs/footnotes";
+import { useWording } from "@/components/wording";
+import { useStoredQuery } from "@/composition/react";
+import { readJobReport } from "@/domain/history/job-report";
+import { OnceRead } from "@/screens/analysis/once-read";
+
+export function JobFigures({ jobId }: { jobId: string }): ReactNode {
+  const wording = useWording();
+  const { t } = wording;
+  const query = useStoredQuery(["job", jobId], (workspace) => readJobReport(workspace, jobId));
+  return (
+    <OnceRead query={query}>
+      {(report) => {
+        if (report.whole.runs === 0) return null;
+        const view = jobPageView(report, wording);
+        return (
+          <>
+            <StatPanel testID="job-cost" stats={view.used} />
+            <StatPanel testID="job-parts" stats={view.made} />
+            {report.colourChanges.runs > 0 && (
+              <StatPanel
+                testID="job-colour-changes"
+                label={t("jobPage.colourChangesTitle")}
+                stats={colourChangeStats(report.colourChanges, wording)}
+              >
+                <Footnotes notes={[t("jobPage.changesIncluded")]} />
+              </StatPanel>
+            )}
+          </>
+        );
+      }}
+    </OnceRead>
+  );
+}
