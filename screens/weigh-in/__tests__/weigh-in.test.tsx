@@ -84,7 +84,7 @@ it("quotes from the summary, in today's currency and units", async () => {
   await app.press("Back");
   await fill(app, { Parts: "24" });
   await app.press("Quote this job");
-  await app.see("Scaled from 5.00 kg for 24 good parts, at today’s prices.");
+  await app.see("Scaled from 5.00 kg for 24 good parts on 1 rack, at today’s prices.");
   await app.type("Good parts to deliver", "100");
   await app.seeIn("quote-card", /20\.83\skg.*€208\.50.*€208\.33\s+20\.833 kg × €10\.00/s);
 
