@@ -16,3 +16,4 @@ export { RunScreen as Run } from "@/screens/summary/run-screen";
 export { TimelineScreen as Timeline } from "@/screens/timeline/timeline-screen";
 export { UnassignedScreen as Unassigned } from "@/screens/unassigned/unassigned-screen";
 export { WeighInScreen as WeighIn } from "@/screens/weigh-in/weigh-in-screen";
+export { WeighingScreen as Weighing } from "@/screens/weighing/weighing-screen";

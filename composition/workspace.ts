@@ -1,6 +1,7 @@
 import { createFleet, NONE_RELEASED } from "@/composition/create-fleet";
 import type { TimeSource } from "@/core/clock";
 import { type Cancel, createEmitter, createSignal, type WritableSignal } from "@/core/signal";
+import { withPresentNames } from "@/domain/analysis/present-names";
 import { type BatchSenders, createBatchSenders } from "@/domain/batch/batch-sender";
 import { createGroupActions, type GroupActions } from "@/domain/batch/group-actions";
 import { rackOf } from "@/domain/batch/group-runs";
@@ -99,9 +100,11 @@ export async function loadWorkspace(parts: WorkspaceParts): Promise<Workspace> {
   const usualFlows = await loadStored(tables, "usualFlows", {});
   const released = await loadStored(tables, "releasedGuns", NONE_RELEASED);
   const jobs = await loadJobStore(tables, () => stored.emit("runs"));
-  // A read that fails is made up for by the next.
+  // A read or a write that fails is made up for by the next.
   const catchUp = (): Promise<void> => jobs.catchUp().catch(() => undefined);
   stored.on((change) => change === "runs" && catchUp());
+  catalogues.powders.watch(() => jobs.followPowders().catch(() => undefined));
+  catalogues.groups.watch(() => stored.emit("runs"));
   const archive = createRunArchive(tables, () => catchUp().then(() => stored.emit("runs")));
   const exportSource = createExportSource(tables);
   const store = createRecordingStore(tables, parts.nextId);
@@ -144,7 +147,7 @@ export async function loadWorkspace(parts: WorkspaceParts): Promise<Workspace> {
     unassigned: createUnassigned(createHeldSource(tables), catalogues.groups),
     plannedRacks: createSignal({}),
     runs: withOpenRuns(archive, recorder),
-    analysis: createAnalysisSource(tables),
+    analysis: withPresentNames(createAnalysisSource(tables), catalogues),
     history: createRunHistory(tables),
     exports: createExporter({ ...parts, recorder, source: exportSource }),
     readRecord: createRecordReader({ marks: archive.marks, samples: exportSource.samples }),

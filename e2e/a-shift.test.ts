@@ -56,7 +56,7 @@ it("takes a new group through three racks and a dropout to a quote and an export
   await app.gun("A2").set({ silent: true });
   await app.rig.play(20_000);
   await app.see("A2 no data");
-  const lastRack = await app.page.getByRole("button", { name: "Weigh last rack" }).boundingBox();
+  const lastRack = await app.page.getByRole("button", { name: "Weigh 1 rack" }).boundingBox();
   expect(lastRack.x + lastRack.width).toBeLessThan(app.page.viewportSize().width);
   await app.shot("shift-dropout");
   await app.gun("A2").set({ silent: false });

@@ -30,6 +30,7 @@ export type RootRoutes = {
   LiveControl: { serial: string };
   Recipes: undefined;
   RecipeForm: { recipeId?: string } | undefined;
+  Weighing: { groupId: string };
   GroupForm: { groupId?: string } | undefined;
   /** Live while the run is open, its summary afterwards. `stopped` says that Stop opened it. */
   Run: { runId: number; stopped?: boolean };

@@ -1,11 +1,13 @@
 import type { ReactNode } from "react";
 import { recipeBadgeView } from "@/components/guns/recipe-badge-view";
+import { SearchSelect } from "@/components/pickers/search-select";
 import { useWording } from "@/components/wording";
 import { useSignalPart } from "@/core/react/use-signal";
-import { ActionButton, IconButton, Row, SelectField } from "@/design-system";
+import { ActionButton, IconButton, Row } from "@/design-system";
 import type { Recipe } from "@/domain/catalogue/entries";
-import type { PresetBook } from "@/domain/catalogue/presets";
+import { type PresetBook, recentPresets } from "@/domain/catalogue/presets";
 import { type Gun, hasLink } from "@/domain/guns/gun";
+import { recentFirst } from "@/domain/input/search";
 
 type Props = {
   gun: Gun;
@@ -33,7 +35,7 @@ export function RecipePicker({ gun, book, onApply, onOpenRecipes }: Props): Reac
   if (book.recipes.length === 0) return <ActionButton {...toRecipes} icon="palette" />;
   return (
     <Row gap="s">
-      <SelectField
+      <SearchSelect
         grow
         hideLabel
         icon="palette"
@@ -42,7 +44,10 @@ export function RecipePicker({ gun, book, onApply, onOpenRecipes }: Props): Reac
         placeholder={
           changing ? t("live.recipe.changing") : (badge?.mark.label ?? t("live.recipe.choose"))
         }
-        options={book.recipes.map(({ id, name }) => ({ value: id, label: name }))}
+        options={recentFirst(book.recipes, recentPresets(book, [gun.id])).map(({ id, name }) => ({
+          value: id,
+          label: name,
+        }))}
         value={changing ? null : (badge?.presetId ?? null)}
         disabled={!linked}
         onChange={(id) => {

@@ -16,12 +16,31 @@ const FIELDS: Record<DepositMethod, readonly WeighInField[]> = {
   film: ["filmUm", "parts"],
 };
 
-type Props = { draft: WeighInDraft; headline: HeadlineView; note: InputProps; onMore(): void };
+type Props = {
+  draft: WeighInDraft;
+  headline: HeadlineView;
+  note: InputProps;
+  /** Puts the cursor in the first blank field. */
+  autoFocus?: boolean;
+  onMore(): void;
+};
 
 /** The summary's weight, part count and note, under an efficiency that follows the typing. */
-export function QuickWeighIn({ draft, headline, note, onMore }: Props): ReactNode {
+export function QuickWeighIn({ draft, headline, note, autoFocus, onMore }: Props): ReactNode {
   const { t } = useWording();
   const weighed = headline.level !== null;
+  const fields = FIELDS[draft.run.weighIn.method];
+  const firstBlank = fields.find((name) => draft.run.weighIn[name] === null);
+  const noteField = (
+    <TextField
+      multiline
+      hideLabel
+      label={t("runs.summary.note")}
+      placeholder={t("runs.summary.addNote")}
+      {...note}
+    />
+  );
+  if (draft.run.colourChange) return <Panel>{noteField}</Panel>;
   return (
     <Panel testID="quick-weigh-in" gap="s" style={styles.panel}>
       <Row gap="s">
@@ -46,23 +65,18 @@ export function QuickWeighIn({ draft, headline, note, onMore }: Props): ReactNod
         />
       </Row>
       <Row wrap gap="s" align="flex-start">
-        {FIELDS[draft.run.weighIn.method].map((name) => (
+        {fields.map((name) => (
           <TextField
             key={name}
             label={t(`efficiency.weighIn.fields.${name}`)}
             hint={draft.form.advice(name)}
             style={styles.field}
+            autoFocus={autoFocus && name === firstBlank}
             {...draft.form.field(name)}
           />
         ))}
       </Row>
-      <TextField
-        multiline
-        hideLabel
-        label={t("runs.summary.note")}
-        placeholder={t("runs.summary.addNote")}
-        {...note}
-      />
+      {noteField}
     </Panel>
   );
 }

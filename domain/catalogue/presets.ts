@@ -64,3 +64,11 @@ export function createPresets(
     },
   };
 }
+
+/** The ids of the presets that were sent to these guns, the latest first. */
+export function recentPresets({ preferred }: PresetBook, serials: readonly string[]): string[] {
+  const sent = serials.flatMap((serial) =>
+    (preferred[serial] ?? []).map((id, ago) => ({ id, ago })),
+  );
+  return [...new Set(sent.sort((a, b) => a.ago - b.ago).map(({ id }) => id))];
+}

@@ -20,9 +20,6 @@ export const BLANK_PLAN: RackPlan = {
   beforeKg: null,
 };
 
-/** A colour change, charged to the job that follows it. */
-export const COLOUR_CHANGE = { colourChange: true, chargedToNext: true, beforeKg: null } as const;
-
 export function planOf(run: RunRecord): RackPlan {
   const { lot, operator, colourChange, chargedToNext } = run;
   const named = { job: run.job?.name ?? "", powderId: run.powder?.id ?? null };
@@ -50,3 +47,10 @@ export function changePlan(plan: RackPlan, changes: Partial<RackPlan>, jobs: Nam
 /** What carries over to the next rack. The weight before coating does not. */
 export const planAfter = (run: RunRecord | null | undefined, jobs: Names): RackPlan =>
   run ? changePlan(planOf(run), { colourChange: false }, jobs) : BLANK_PLAN;
+
+/** It clears out the last run's powder. It has a job from the start only if another one is planned. */
+export function colourChangeBetween(last: RunRecord | null, next: RackPlan, jobs: Names): RackPlan {
+  const former = last ? planOf(last) : BLANK_PLAN;
+  const job = last?.job && jobs.named(next.job)?.id === last.job.id ? "" : next.job;
+  return { ...former, job, operator: next.operator, colourChange: true, chargedToNext: true };
+}

@@ -16,7 +16,9 @@ export function withJobKnowledge(
   const weighIn = { ...run.weighIn };
   for (const figure of JOB_FIGURES) weighIn[figure] ??= job?.[figure] ?? null;
   const weighed = racks.find((one) => rackDepositKg(one.weighIn) !== null)?.weighIn;
-  weighIn.parts ??= weighed?.parts ?? null;
-  if (weighed && weighIn.beforeKg === null) weighIn.method = weighed.method;
+  if (weighed && rackDepositKg(weighIn) === null) {
+    weighIn.parts ??= weighed.parts;
+    if (weighIn.beforeKg === null) weighIn.method = weighed.method;
+  }
   return { ...run, weighIn };
 }

@@ -10,10 +10,12 @@ export type JobStore = JobList &
     store(job: JobDetails, correct?: (run: RunRecord) => RunEdit): Promise<void>;
     /** Reads the jobs that stored runs have made or changed. */
     catchUp(): Promise<void>;
+    /** Gives a deleted powder's runs and jobs to the one that now has its name. */
+    followPowders(): Promise<void>;
   };
 
 export function createJobs(stored: JobStore, recorder: Recorder): Jobs {
-  const { store, catchUp, ...list } = stored;
+  const { store, catchUp, followPowders: _, ...list } = stored;
   return {
     ...list,
     async save(job, options) {

@@ -44,7 +44,6 @@ export const groups = {
     startSome_one: "Start {{count, number}} gun",
     startSome_other: "Start {{count, number}} guns",
     nextRack: "Next rack",
-    lastRack: "Weigh last rack",
   },
   exception: {
     on: "{{guns}} on {{preset}}",

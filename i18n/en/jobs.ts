@@ -1,6 +1,7 @@
 export const jobs = {
   rack: "Rack {{number}}",
-  rackOfJob: "{{job}}, rack {{number}}",
+  rackOfJob: "{{job}}, rack\u00a0{{number}}",
+  rackAt: "The rack of {{time}}",
   search: {
     label: "Search",
     none: "Nothing matches. Try fewer letters.",
@@ -34,11 +35,9 @@ export const jobs = {
     next: "Charge the next job",
     chosen: "Choose the job",
     forJob: "for {{job}}",
-    started: "Colour change started",
   },
   runAgain: {
     label: "Run again",
-    as: "As on {{rack}}",
     differ_one: "{{count, number}} gun differs from the job",
     differ_other: "{{count, number}} guns differ from the job",
   },

@@ -1,12 +1,15 @@
 import type { ReactNode } from "react";
 import { setupText } from "@/components/batch/setup-view";
 import { setpointsText } from "@/components/guns/setpoints-text";
+import { SearchList } from "@/components/pickers/search-list";
 import { useWording } from "@/components/wording";
 import { useWorkspace } from "@/composition/react";
 import { useSignal } from "@/core/react/use-signal";
 import { ActionButton, AppText, ListRow, Row, SectionLabel } from "@/design-system";
 import type { BatchAction } from "@/domain/batch/plan";
-import type { GunGroup } from "@/domain/catalogue/entries";
+import type { BoothSetup, GunGroup, Recipe } from "@/domain/catalogue/entries";
+import { recentPresets } from "@/domain/catalogue/presets";
+import { recentFirst } from "@/domain/input/search";
 import { useSetupsOf } from "@/screens/groups/use-setups";
 import { useAppNavigation } from "@/screens/routes";
 
@@ -16,36 +19,49 @@ type Props = { group: GunGroup; onPick(action: BatchAction): void };
 export function PresetList({ group, onPick }: Props): ReactNode {
   const wording = useWording();
   const { t } = wording;
-  const recipes = useSignal(useWorkspace().recipes);
-  const setups = useSetupsOf(group.id);
+  const book = useSignal(useWorkspace().presets);
+  const recent = recentPresets(book, group.serials);
+  const presets = [
+    ...recentFirst(useSetupsOf(group.id), recent),
+    ...recentFirst(book.recipes, recent),
+  ];
+  if (presets.length === 0) return <AppText tone="muted">{t("batch.pick.none")}</AppText>;
+
+  function list(found: readonly (BoothSetup | Recipe)[]): ReactNode {
+    const setups = found.filter((preset) => "groupId" in preset);
+    const recipes = found.filter((preset) => "kV" in preset);
+    return (
+      <>
+        {setups.length > 0 && <SectionLabel>{t("batch.setups.title")}</SectionLabel>}
+        {setups.map((setup) => (
+          <ListRow
+            key={setup.id}
+            icon="view-module"
+            title={setup.name}
+            detail={setupText(setup, group.serials, wording)}
+            onPress={() => onPick({ kind: "setup", setup })}
+          />
+        ))}
+        {setups.length > 0 && recipes.length > 0 && (
+          <SectionLabel>{t("batch.pick.recipes")}</SectionLabel>
+        )}
+        {recipes.map((recipe) => (
+          <ListRow
+            key={recipe.id}
+            icon="palette"
+            title={recipe.name}
+            detail={setpointsText(recipe, wording)}
+            onPress={() => onPick({ kind: "recipe", recipe })}
+          />
+        ))}
+      </>
+    );
+  }
+
   return (
-    <>
-      {recipes.length + setups.length === 0 && (
-        <AppText tone="muted">{t("batch.pick.none")}</AppText>
-      )}
-      {setups.length > 0 && <SectionLabel>{t("batch.setups.title")}</SectionLabel>}
-      {setups.map((setup) => (
-        <ListRow
-          key={setup.id}
-          icon="view-module"
-          title={setup.name}
-          detail={setupText(setup, group.serials, wording)}
-          onPress={() => onPick({ kind: "setup", setup })}
-        />
-      ))}
-      {setups.length > 0 && recipes.length > 0 && (
-        <SectionLabel>{t("batch.pick.recipes")}</SectionLabel>
-      )}
-      {recipes.map((recipe) => (
-        <ListRow
-          key={recipe.id}
-          icon="palette"
-          title={recipe.name}
-          detail={setpointsText(recipe, wording)}
-          onPress={() => onPick({ kind: "recipe", recipe })}
-        />
-      ))}
-    </>
+    <SearchList entries={presets} nameOf={(preset) => preset.name}>
+      {list}
+    </SearchList>
   );
 }
 

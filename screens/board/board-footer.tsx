@@ -3,7 +3,14 @@ import { StyleSheet, useWindowDimensions } from "react-native";
 import { ButtonRow } from "@/components/batch/button-row";
 import { StopNote } from "@/components/recording/stop-note";
 import { useWording } from "@/components/wording";
-import { ActionButton, type ActionButtonProps, Column, IconButton, Row } from "@/design-system";
+import {
+  ActionButton,
+  type ActionButtonProps,
+  Column,
+  IconButton,
+  Row,
+  SPACE,
+} from "@/design-system";
 import type { OpenRun } from "@/domain/recording/recorder";
 import type { GunSelection } from "@/screens/board/use-selection";
 
@@ -17,6 +24,7 @@ type Props = {
   onRecipe(): void;
   onAdjust(): void;
   onStart(): void;
+  onColourChange(): void;
   onNextRack(runId: number): void;
   onStop(runId: number): void;
 };
@@ -64,13 +72,25 @@ export function BoardFooter({ run, selection, tight, ...on }: Props): ReactNode 
         { label: t("runs.stop"), onPress: () => on.onStop(run.record.id) },
       ]
     : [start];
+  const colourChange: ActionButtonProps = {
+    variant: "outline",
+    icon: "format-color-reset",
+    label: t("jobs.colourChange.title"),
+    disabled: run ? run.record.colourChange : count === 0,
+    onPress: () => on.onColourChange(),
+  };
   const note = run && <StopNote guns={run.record.sessions.length} align="right" />;
 
   if (tight) {
     return (
       <Column gap="xs">
-        <ButtonRow buttons={[...changing, ...recording]} />
-        {note}
+        <ButtonRow buttons={[...changing, ...(run ? [] : [colourChange]), ...recording]} />
+        {run && (
+          <Row gap="s" justify="space-between">
+            <ActionButton {...colourChange} compact icon={undefined} style={styles.beside} />
+            {note}
+          </Row>
+        )}
       </Column>
     );
   }
@@ -83,6 +103,7 @@ export function BoardFooter({ run, selection, tight, ...on }: Props): ReactNode 
       <Row gap="s">
         {changing.map(draw)}
         <SelectButton selection={selection} grow={stacked} />
+        {draw(colourChange)}
       </Row>
       <Row gap="s" style={styles.shrink}>
         {note}
@@ -92,4 +113,7 @@ export function BoardFooter({ run, selection, tight, ...on }: Props): ReactNode 
   );
 }
 
-const styles = StyleSheet.create({ shrink: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  shrink: { flexShrink: 1 },
+  beside: { width: 88, paddingHorizontal: SPACE.xs },
+});

@@ -7,11 +7,13 @@ import { useToaster } from "@/design-system";
 import type { GroupRuns } from "@/domain/batch/group-runs";
 import type { BatchPlan } from "@/domain/batch/plan";
 import type { GunGroup } from "@/domain/catalogue/entries";
+import type { RackPlan } from "@/domain/jobs/rack-plan";
 import type { StartReport, StartRequest } from "@/domain/recording/recorder";
 import { ChangeSheet, type ChangeStep } from "@/screens/batch/change-sheet";
 import { SetupsSheet } from "@/screens/batch/setups-sheet";
 import { NextRackSheet } from "@/screens/board/next-rack-sheet";
 import { StartedSheet } from "@/screens/board/started-sheet";
+import type { BoardRacks } from "@/screens/board/use-board-racks";
 import type { GunSelection } from "@/screens/board/use-selection";
 
 export type BoardSheet =
@@ -41,10 +43,10 @@ type Props = {
   group: GunGroup;
   runs: GroupRuns;
   selection: GunSelection;
-  onRackEnded(runId: number): void;
+  racks: BoardRacks;
 };
 
-export function BoardSheets({ sheet, group, runs, selection, onRackEnded }: Props): ReactNode {
+export function BoardSheets({ sheet, group, runs, selection, racks }: Props): ReactNode {
   const { batches, recorder } = useWorkspace();
   const { haptics } = useDeviceFeatures();
   const tell = useStartReport(sheet);
@@ -58,11 +60,14 @@ export function BoardSheets({ sheet, group, runs, selection, onRackEnded }: Prop
     if (selection.ids) selection.set(null);
   }
 
-  function nextRack(runId: number, request: StartRequest, plan: BatchPlan | null): void {
-    onRackEnded(runId);
+  function nextRack(runId: number, request: RackPlan & StartRequest, plan: BatchPlan | null): void {
     tell(recorder.nextRack(runId, request), plan ? { name: "results" } : undefined);
+    racks.change(null);
     if (plan) send(plan);
-    else haptics.confirm();
+    else {
+      haptics.confirm();
+      racks.offerSetpoints(request);
+    }
   }
 
   if (!open) return null;
@@ -82,6 +87,8 @@ export function BoardSheets({ sheet, group, runs, selection, onRackEnded }: Prop
             run={run.record}
             memberIds={group.serials}
             heldIds={runs.others.flatMap((other) => other.serials)}
+            plan={racks.plan}
+            onColourChange={(next, serials) => tell(racks.startColourChange(next, serials))}
             onConfirm={(request, plan) => nextRack(run.record.id, request, plan)}
             onClose={close}
           />

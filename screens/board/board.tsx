@@ -20,20 +20,21 @@ import {
 import type { GunGroup } from "@/domain/catalogue/entries";
 import { BoardFooter, SelectButton } from "@/screens/board/board-footer";
 import { type BoardSheet, BoardSheets, useStartReport } from "@/screens/board/board-sheets";
-import { LastRackButton } from "@/screens/board/last-rack-button";
+import { RunAgainChip } from "@/screens/board/run-again";
 import { StatusRow } from "@/screens/board/status-row";
 import { TileGrid } from "@/screens/board/tile-grid";
+import { useBoardRacks } from "@/screens/board/use-board-racks";
 import { useBoardWatch } from "@/screens/board/use-board-watch";
 import { useGunSelection } from "@/screens/board/use-selection";
 import { RadioNotices } from "@/screens/devices/radio-notices";
 import { useGroupRuns, useGuns } from "@/screens/groups/use-members";
 import { RackPlanRow } from "@/screens/racks/rack-plan-row";
-import { useRackPlan } from "@/screens/racks/use-rack-plan";
 import { OpenRunCard } from "@/screens/recording/open-run-card";
 import { InterruptionNotice } from "@/screens/recording/run-notices";
 import { UnrecordedStrip } from "@/screens/recording/unrecorded-strip";
 import { useRunControls } from "@/screens/recording/use-run-controls";
 import { useAppNavigation } from "@/screens/routes";
+import { WeighButton } from "@/screens/weighing/weigh-button";
 
 export function Board({ group }: { group: GunGroup }): ReactNode {
   const wording = useWording();
@@ -42,14 +43,14 @@ export function Board({ group }: { group: GunGroup }): ReactNode {
   const navigation = useAppNavigation();
   const sender = useWorkspace().batches.of(group.id);
   const controls = useRunControls();
-  const rack = useRackPlan({ groupId: group.id });
   const guns = useGuns(group.serials);
   useBoardWatch(guns);
   const runs = useGroupRuns(group);
   const selection = useGunSelection(group.serials);
   const [sheet] = useState(() => createSignal<BoardSheet | null>(null));
   const tell = useStartReport(sheet);
-  const [lastRackId, setLastRackId] = useState<number | null>(null);
+  // An offer that arrives late does not take the place of another sheet.
+  const rack = useBoardRacks(group, runs.own, (offer) => sheet.set(sheet.get() ?? offer));
   const window = useWindowDimensions();
   const { left, right } = useSafeAreaInsets();
   const width = window.width - left - right;
@@ -65,12 +66,11 @@ export function Board({ group }: { group: GunGroup }): ReactNode {
     const serials = selection.ids?.length ? selection.ids : group.serials;
     tell(controls.start({ serials, group, fromAt }, rack));
     selection.set(null);
-    setLastRackId(null);
   }
 
-  function weighLastRack(runId: number): void {
-    setLastRackId(null);
-    openRun(runId);
+  function startColourChange(): void {
+    tell(rack.startColourChange(rack.plan, run ? undefined : (selection.ids ?? undefined)));
+    selection.set(null);
   }
 
   const status = (
@@ -79,10 +79,10 @@ export function Board({ group }: { group: GunGroup }): ReactNode {
         {...{ guns, sender, selection }}
         toTheRight={statusWidth !== undefined}
         onResults={() => sheet.set({ name: "results" })}
-      />
-      {lastRackId !== null && (
-        <LastRackButton iconOnly={form !== "tablet"} onPress={() => weighLastRack(lastRackId)} />
-      )}
+      >
+        <RunAgainChip job={rack.job} serials={group.serials} onPreview={sheet.set} />
+      </StatusRow>
+      <WeighButton groupId={group.id} iconOnly={form !== "tablet"} />
       {form !== "tablet" && <SelectButton iconOnly selection={selection} />}
     </Row>
   );
@@ -94,6 +94,7 @@ export function Board({ group }: { group: GunGroup }): ReactNode {
       onRecipe={() => sheet.set({ name: "presets" })}
       onAdjust={() => sheet.set({ name: "adjust" })}
       onStart={start}
+      onColourChange={startColourChange}
       onNextRack={() => sheet.set({ name: "nextRack" })}
       onStop={controls.stop}
     />
@@ -197,7 +198,7 @@ export function Board({ group }: { group: GunGroup }): ReactNode {
         {statusWidth === undefined && status}
         {body()}
       </Column>
-      <BoardSheets {...{ sheet, group, runs, selection }} onRackEnded={setLastRackId} />
+      <BoardSheets {...{ sheet, group, runs, selection }} racks={rack} />
     </Page>
   );
 }

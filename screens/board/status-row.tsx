@@ -16,10 +16,12 @@ type Props = {
   selection: GunSelection;
   toTheRight: boolean;
   onResults(): void;
+  /** Chips that follow the warnings. */
+  children?: ReactNode;
 };
 
 /** Warnings come first, so that good news never pushes one off a narrow screen. */
-function StatusChips({ guns, sender, selection, onResults }: Props): ReactNode {
+function StatusChips({ guns, sender, selection, onResults, children }: Props): ReactNode {
   const wording = useWording();
   const { t } = wording;
   const batch = useSignal(sender);
@@ -40,11 +42,24 @@ function StatusChips({ guns, sender, selection, onResults }: Props): ReactNode {
         },
       ]
     : [];
-  return [...results, ...chips]
-    .sort((a, b) => Number(isWarning(b.mark)) - Number(isWarning(a.mark)))
-    .map((chip) => (
-      <Chip key={chip.key} {...chip.mark} accessibilityLabel={chip.spoken} onPress={chip.onPress} />
-    ));
+  const draw = (warning: boolean): ReactNode =>
+    [...results, ...chips]
+      .filter((chip) => isWarning(chip.mark) === warning)
+      .map((chip) => (
+        <Chip
+          key={chip.key}
+          {...chip.mark}
+          accessibilityLabel={chip.spoken}
+          onPress={chip.onPress}
+        />
+      ));
+  return (
+    <>
+      {draw(true)}
+      {children}
+      {draw(false)}
+    </>
+  );
 }
 
 /** One line of a fixed height, so that no tile moves as exceptions come and go. */

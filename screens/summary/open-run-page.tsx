@@ -53,11 +53,13 @@ export function OpenRunPage({ run }: { run: OpenRun }): ReactNode {
         second={
           <>
             <RunLabelRow run={record} />
-            <ListRow
-              icon="scale"
-              title={t("runs.summary.weighIn")}
-              onPress={() => navigation.navigate("WeighIn", { runId: record.id })}
-            />
+            {!record.colourChange && (
+              <ListRow
+                icon="scale"
+                title={t("runs.summary.weighIn")}
+                onPress={() => navigation.navigate("WeighIn", { runId: record.id })}
+              />
+            )}
             <RunGuns run={record} silent={silent} />
           </>
         }

@@ -1,5 +1,6 @@
 import { LABEL_SETTING } from "@/infrastructure/sqlite/backup/backup-label";
 import { quoted, withAttached } from "@/infrastructure/sqlite/backup/row-copy";
+import { reunitePowders } from "@/infrastructure/sqlite/catalogues/former-powders";
 import { inTransaction } from "@/infrastructure/sqlite/connection/database";
 import type { LiveStorage } from "@/infrastructure/sqlite/files/live-storage";
 import { readShapes } from "@/infrastructure/sqlite/housekeeping/table-shapes";
@@ -15,7 +16,11 @@ export function takeSetup({ database, folder }: LiveStorage, spare: string): Pro
         INSERT INTO main.${name} (${listed}) SELECT ${listed} FROM copy.${name} WHERE ${rows};`;
     });
     await withAttached(sql, folder.pathOf(spare), () =>
-      inTransaction(sql, () => sql.script(script.join("")), "DEFERRED"),
+      inTransaction(
+        sql,
+        () => sql.script(script.join("")).then(() => reunitePowders(sql, 0)),
+        "DEFERRED",
+      ),
     );
   });
 }

@@ -5,6 +5,7 @@ import { type Job, LEARNT, NO_SOURCES } from "@/domain/jobs/job";
 import type { JobStore } from "@/domain/recording/open-run-jobs";
 import { Refusal } from "@/domain/refusal";
 import { editRun, type RunEdit, type RunRecord } from "@/domain/runs/run";
+import { reunitePowders } from "@/infrastructure/sqlite/catalogues/former-powders";
 import type { WorkspaceTables } from "@/infrastructure/sqlite/connection/database";
 import { type SqlRow, upsert } from "@/infrastructure/sqlite/connection/upsert";
 import { fields, plain } from "@/infrastructure/sqlite/runs/columns";
@@ -82,6 +83,15 @@ export async function loadJobStore(
     find: (id) => byId.get(id),
     named: (name) => byName.get(nameKey(name)),
     catchUp,
+
+    async followPowders() {
+      await database.write((sql) => reunitePowders(sql, isDemo));
+      await inTurn(async () => {
+        turn = 0;
+      });
+      await catchUp();
+      onRunsChanged();
+    },
 
     async store(details, correct) {
       const before = byId.get(details.id);

@@ -1,4 +1,5 @@
 import { nameKey } from "@/domain/input/text-rule";
+import { reunitePowders } from "@/infrastructure/sqlite/catalogues/former-powders";
 import type { SqlDriver } from "@/infrastructure/sqlite/connection/driver";
 import { REWRITE_FIGURES } from "@/infrastructure/sqlite/migrations/steps/stale-runs";
 
@@ -17,6 +18,7 @@ export const JOB_TABLES = `
     PRIMARY KEY (isDemo, id)
   );
   CREATE INDEX jobByTurn ON job (isDemo, turn);
+  CREATE INDEX runByPowderName ON run (isDemo, powderId, powderName) WHERE powderId NOT NULL;
   ${addToRun("jobId jobName", "TEXT")}
   ${addToRun("rack", "INTEGER")}
   ${addToRun("customer orderNumber lot operator", "TEXT NOT NULL DEFAULT ''")}
@@ -44,6 +46,7 @@ export async function gatherJobs(sql: SqlDriver): Promise<number> {
       [isDemo, id, job, last],
     );
   }
+  if (spellings.length === 0) for (const isDemo of [0, 1]) await reunitePowders(sql, isDemo);
   return spellings.length;
 }
 
