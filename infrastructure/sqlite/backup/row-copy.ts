@@ -87,6 +87,10 @@ export async function withAttached<T>(
   }
 }
 
+/** An unfinished copy is thrown away. The first ordinary write after it makes the whole file safe. */
+const unsynced = (schema: string): string =>
+  `PRAGMA ${schema}.journal_mode = MEMORY; PRAGMA ${schema}.synchronous = OFF;`;
+
 type Copying<T> = {
   folder: DatabaseFolder;
   into: string;
@@ -104,7 +108,8 @@ type Copying<T> = {
 export async function copyRows<T>(sql: SqlDriver, copying: Copying<T>): Promise<T> {
   const { folder, into, format = MIGRATIONS.length, pace, fill } = copying;
   const { shapes, triggers } = await withDatabase(folder, into, async (database) => {
-    await database.maintain("PRAGMA auto_vacuum = INCREMENTAL; PRAGMA foreign_keys = OFF;");
+    await database.maintain(`${unsynced("main")} PRAGMA auto_vacuum = INCREMENTAL;
+      PRAGMA foreign_keys = OFF;`);
     return database.write(async (fresh) => {
       await createTables(fresh, format);
       await fresh.script(`PRAGMA user_version = ${format}`);
@@ -119,8 +124,7 @@ export async function copyRows<T>(sql: SqlDriver, copying: Copying<T>): Promise<
   });
 
   const result = await withAttached(sql, folder.pathOf(into), async () => {
-    // An unfinished copy is thrown away, so it needs to be safe only at its end.
-    await sql.script("PRAGMA copy.journal_mode = MEMORY; PRAGMA copy.synchronous = OFF;");
+    await sql.script(unsynced("copy"));
     const pages = await readNumber(sql, "PRAGMA main.page_count").catch(() => null);
     return fill(shapes, async () =>
       pace(((await readNumber(sql, "PRAGMA copy.page_count")) ?? 0) / (pages || 1)),
