@@ -123,13 +123,18 @@ export async function createServices({
       return open();
     });
 
+  /** On a damaged database no run can be stopped, and a restore is a way out. */
+  function checkRestore(): void {
+    if (!storage.damaged.get()) refuseWhileRecording();
+  }
+
   const recovery = createRecovery(
     { storage, clock, files },
     {
+      checkRestore,
       aroundRestore: (change) =>
         inTurn(async () => {
-          // On a damaged database no run can be stopped, and a restore is a way out.
-          if (!storage.damaged.get()) refuseWhileRecording();
+          checkRestore();
           await flush().catch(() => undefined);
           await reopenAfter(change);
         }),

@@ -1,6 +1,7 @@
 import { readFile } from "node:fs/promises";
 import { expect, it } from "vitest";
 import { type App, launchApp } from "@/e2e/support/app";
+import { breaking } from "@/test-support/broken-table";
 
 const STEADY = { kV: 70, mA: 0.06, powderGs: 2, airM3h: 4, powerW: 30 };
 const GUNS = [
@@ -53,7 +54,7 @@ it("carries a history from one browser profile to another, where work goes on", 
   await fresh.rig.recordRun({ seconds: 100, job: "Frames" });
   await fresh.tab("Settings");
   await choose(fresh, "Restore", setup.bytes);
-  await fresh.see(/The history stays/);
+  await fresh.see(/prices and 2\sguns\. The history stays/);
   await confirm(fresh);
   await fresh.see("Restored");
   await fresh.tab("History");
@@ -78,4 +79,19 @@ it("restores the last release's database file", async () => {
   await app.reload();
   await app.tab("History");
   await app.see("Still open");
+});
+
+it("hears of damage through expo-sqlite, repairs it, and records again", async () => {
+  const app = await launchApp({ guns: GUNS });
+  await app.rig.recordRun({ seconds: 30, job: "Gates" });
+  await app.rig.sql(breaking("session"));
+  await app.tab("History");
+  await app.press("Repair");
+  await app.press("Save and go on");
+  await app.see(/Lost: 1\srun/);
+  await app.press("Done");
+  await app.reload();
+  await app.rig.recordRun({ seconds: 30, job: "Frames" });
+  await app.tab("History");
+  await app.see("Frames");
 });

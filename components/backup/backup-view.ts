@@ -31,7 +31,7 @@ function replacementText({ label, incoming, replaced }: RestorePreview, wording:
   const { t, format } = wording;
   if (!replaced) return t("backup.restore.replacesDamaged");
   if (label?.kind === "setup") {
-    const holdings = listOf({ ...replaced.counts, runs: 0 }, wording);
+    const holdings = listOf({ ...replaced.counts, runs: 0, jobs: 0 }, wording);
     return t("backup.restore.replacesSetup", { holdings });
   }
   const { lastRunAt } = replaced;

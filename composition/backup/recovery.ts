@@ -14,6 +14,8 @@ export type RecoveryParts = { storage: LiveStorage; clock: TimeSource; files: Ou
 
 /** How the running app lets its records change. */
 type RunningApp = {
+  /** Throws a `Refusal` while a restore would cut into a run. */
+  checkRestore(): void;
   aroundRestore(change: () => Promise<void>): Promise<void>;
   afterRepair(): Promise<void>;
 };
@@ -44,6 +46,7 @@ export function createRecovery({ storage, ...parts }: RecoveryParts, app?: Runni
 
   return {
     async restore(controls) {
+      app?.checkRestore();
       const picked = await folder.pick();
       if (!picked) throw new Cancelled();
       await storage
@@ -59,6 +62,7 @@ export function createRecovery({ storage, ...parts }: RecoveryParts, app?: Runni
           },
           keep: "former",
         });
+        effort.onProgress?.(1);
         await app?.afterRepair();
         return { saved: await database.read(readHoldings), lost };
       }),

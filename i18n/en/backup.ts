@@ -61,7 +61,7 @@ export const backup = {
       powders: "an unknown number of powders",
       jobs: "an unknown number of jobs",
       settings: "some prices or settings",
-      samples: "some samples (totals are kept)",
+      samples: "some samples (stopped runs keep their totals)",
       marks: "some timeline marks",
       charts: "part of the usage charts",
       unassigned: "some unassigned spraying",

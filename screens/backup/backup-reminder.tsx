@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { useWording } from "@/components/wording";
 import { useWorkspace } from "@/composition/react";
-import { ActionButton, AppText, Row } from "@/design-system";
+import { ActionButton, AppText, Pinned, Row } from "@/design-system";
 import { BackupSheet } from "@/screens/backup/backup-sheet";
 import { useBackupStatus } from "@/screens/backup/use-back-up";
 
@@ -15,17 +15,19 @@ export function BackupReminder(): ReactNode {
   return (
     <>
       {since !== null && (
-        <Row>
-          <AppText grow variant="caption" tone="muted">
-            {t("backup.reminder", { date: format.instant("date", since) })}
-          </AppText>
-          <ActionButton
-            compact
-            variant="quiet"
-            label={t("backup.backUp")}
-            onPress={() => setBackingUp(true)}
-          />
-        </Row>
+        <Pinned>
+          <Row>
+            <AppText grow variant="caption" tone="muted">
+              {t("backup.reminder", { date: format.instant("date", since) })}
+            </AppText>
+            <ActionButton
+              compact
+              variant="quiet"
+              label={t("backup.backUp")}
+              onPress={() => setBackingUp(true)}
+            />
+          </Row>
+        </Pinned>
       )}
       {backingUp && <BackupSheet onClose={() => setBackingUp(false)} />}
     </>

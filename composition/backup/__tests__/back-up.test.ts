@@ -61,6 +61,29 @@ it("takes one instant of a recording that goes on, with totals equal to its samp
   expect(await stored()).toBeGreaterThan(samples + 20);
 });
 
+it("brings no more into memory at once for ten times the history", async () => {
+  async function largestResult(racks) {
+    const shop = await createStockedShop({ racks, seconds: 5 });
+    // Any launch reads the latest unassigned powder, however long the history before it.
+    shop.clock.shiftWall(30 * DAY_MS);
+    const { folder } = shop.device;
+    const { connect } = folder;
+    let largest = 0;
+    folder.connect = async (name) => {
+      const sql = await connect(name);
+      async function rows(...args) {
+        const found = await sql.rows(...args);
+        largest = Math.max(largest, JSON.stringify(found).length);
+        return found;
+      }
+      return { ...sql, rows };
+    };
+    await restore(shop, await backUp(shop));
+    return largest;
+  }
+  expect(await largestResult(50)).toBeLessThan(1.2 * (await largestResult(5)));
+});
+
 it("holds no byte of the demo, and restores with the demo off", async () => {
   const shop = await createStockedShop();
   const plain = await backUp(shop);

@@ -1,7 +1,9 @@
 import { readFileSync } from "node:fs";
 import { beforeAll, expect, it } from "vitest";
 import { createRecovery } from "@/composition/backup/recovery";
+import { createRandom } from "@/core/random";
 import { createVirtualClock } from "@/core/virtual-clock";
+import { runUsage } from "@/domain/runs/figures";
 import { TABLES } from "@/infrastructure/sqlite/housekeeping/tables";
 import {
   altered,
@@ -87,6 +89,46 @@ it("ends in a recording app and an honest report, whichever page is zeroed", asy
     await expectToRecord(device);
   }
   expect([...losses]).toEqual(expect.arrayContaining(["runs", "guns", "samples", "settings"]));
+});
+
+it("lets an open run be stopped, whichever page of its readings is lost", async () => {
+  const recording = await launch(deviceOnDisk(sound.path), ["A", "B"]);
+  await recording.seconds(5);
+  const runId = recording.record();
+  await recording.seconds(20);
+  await recording.services.close();
+  const { path } = recording.device;
+  for (const table of ["block", "streamHead", "gunEvent", "heldPowder", "quarterUsage"]) {
+    const device = deviceOnDisk(withZeroedPage(path, pagesOf(table, "leaf", path).at(-1)));
+    expect((await repairBeforeLaunch(device)).lost, table).not.toEqual({});
+    const shop = await createSteadyShop(["A", "B"], {
+      device,
+      startsAt: recording.clock.now() + 9000,
+    });
+    await shop.seconds(5);
+    await shop.workspace.recorder.stop(runId);
+    // An open run is counted again from its readings, so one that has lost some must say so.
+    const run = await shop.workspace.runs.get(runId);
+    expect(run.sessions[0].samples >= 20 || runUsage(run).incomplete, table).toBe(true);
+    await shop.services.close();
+  }
+});
+
+it("comes to an end on pages of noise too", async () => {
+  const random = createRandom(1, "noise");
+  const pages = readFileSync(sound.path).length / PAGE_BYTES;
+  for (let round = 0; round < 12; round += 1) {
+    const from = random.integer(1, pages - 1) * PAGE_BYTES + random.integer(0, 1) * 8;
+    const noisy = altered(sound.path, (bytes) => {
+      for (let at = from; at < from + 200; at += 1) bytes[at] = random.integer(0, 255);
+      return bytes;
+    });
+    const device = deviceOnDisk(noisy);
+    let steps = 0;
+    device.beforeStep = () => expect(++steps).toBeLessThan(20_000);
+    await repairBeforeLaunch(device);
+    await expectToRecord(device);
+  }
 });
 
 it("loses only the rows of the bad pages, and saves those between and after them", async () => {

@@ -1,7 +1,8 @@
 import { recordRacks, SHOP } from "@/e2e/tour/shop";
 import type { Area } from "@/e2e/tour/tour";
 
-const MONTH_AGO = `UPDATE run SET endedAt = endedAt - ${31 * 86_400_000}`;
+const MONTH_MS = 31 * 86_400_000;
+const MONTH_AGO = `UPDATE run SET startedAt = startedAt - ${MONTH_MS}, endedAt = endedAt - ${MONTH_MS}`;
 
 export const area: Area = {
   setup: SHOP,

@@ -1,7 +1,7 @@
 import { type RestorePreview, UnusableBackup } from "@/domain/backup/backups";
 import { type Effort, paceOf } from "@/domain/backup/effort";
 import { readLabel } from "@/infrastructure/sqlite/backup/backup-label";
-import { checkTables } from "@/infrastructure/sqlite/backup/read-back";
+import { areTablesSound } from "@/infrastructure/sqlite/backup/read-back";
 import { checksumOf, readSeal, whileOpen } from "@/infrastructure/sqlite/backup/seal";
 import { isDamage } from "@/infrastructure/sqlite/connection/database";
 import type { SqlDriver } from "@/infrastructure/sqlite/connection/driver";
@@ -48,9 +48,10 @@ async function admit(
   await withDatabase(folder, spare, ({ read }) =>
     read(async (sql) => {
       await requireOwnFormat(sql);
-      if (isBroken) throw new UnusableBackup("damaged");
       const check = isSealed ? "quick_check" : "integrity_check";
-      await checkTables(sql, check, paceOf(effort, SUMMED, CHECKED));
+      if (isBroken || !(await areTablesSound(sql, check, paceOf(effort, SUMMED, CHECKED)))) {
+        throw new UnusableBackup("damaged");
+      }
       await sql.script("PRAGMA application_id = 0");
     }),
   );

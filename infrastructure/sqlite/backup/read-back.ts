@@ -1,13 +1,12 @@
-import { UnusableBackup } from "@/domain/backup/backups";
 import type { Pace } from "@/domain/backup/effort";
 import type { SqlDriver } from "@/infrastructure/sqlite/connection/driver";
 
 /** Walks every page of every table and index. `integrity_check` also holds each index to its table. */
-export async function checkTables(
+export async function areTablesSound(
   sql: SqlDriver,
   check: "quick_check" | "integrity_check",
   pace: Pace,
-): Promise<void> {
+): Promise<boolean> {
   const tables = await sql.rows<{ name: string }>(
     "SELECT name FROM sqlite_master WHERE type = 'table'",
     [],
@@ -18,6 +17,7 @@ export async function checkTables(
       `SELECT ${check} AS verdict FROM pragma_${check}(?) LIMIT 1`,
       [name],
     );
-    if (row?.verdict !== "ok") throw new UnusableBackup("damaged");
+    if (row?.verdict !== "ok") return false;
   }
+  return true;
 }

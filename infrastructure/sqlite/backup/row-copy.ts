@@ -43,6 +43,16 @@ export async function readFirstKey(
   return row ? Object.values(row) : null;
 }
 
+/** Conditions on `source`. Owners are looked for in the copy, which has the real ones alone. */
+export const realRows = ({ isFlagged, owners }: TableShape): string[] => [
+  // Each + keeps SQLite to the table itself, and off its indexes.
+  ...(isFlagged ? ["+isDemo = 0"] : []),
+  ...owners.map(
+    ({ column, table, to }) => `(source."${column}" IS NULL OR
+      EXISTS (SELECT 1 FROM copy.${table} AS owner WHERE owner."${to}" = +source."${column}"))`,
+  ),
+];
+
 /** Copies the first real rows of a stretch, and gives what is left of it. Blank if there were none. */
 export async function copyPiece(
   sql: SqlDriver,
@@ -52,16 +62,7 @@ export async function copyPiece(
 ): Promise<Stretch | null> {
   const [clauses, params] = clausesOf(shape, stretch);
   const columns = quoted(shape.columns);
-  // Owners are looked for in the copy, which has the real ones alone. The + keeps to the key's order.
-  const conditions = [
-    ...(shape.isFlagged ? ["+isDemo = 0"] : []),
-    ...shape.owners.map(
-      ({ column, table, to }) => `(source."${column}" IS NULL OR
-        EXISTS (SELECT 1 FROM copy.${table} AS owner WHERE owner."${to}" = +source."${column}"))`,
-    ),
-    ...only,
-    clauses,
-  ];
+  const conditions = [...realRows(shape), ...only, clauses];
   await sql.run(
     `INSERT INTO copy.${shape.name} (${columns}) SELECT ${columns}
      FROM main.${shape.name} AS source NOT INDEXED WHERE ${conditions.join(" AND ")} LIMIT ${rows}`,

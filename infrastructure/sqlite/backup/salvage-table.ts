@@ -4,6 +4,7 @@ import {
   type Key,
   ROWS_A_PIECE,
   readFirstKey,
+  realRows,
   type Stretch,
 } from "@/infrastructure/sqlite/backup/row-copy";
 import { isDamage } from "@/infrastructure/sqlite/connection/database";
@@ -39,6 +40,13 @@ export async function salvageTable(
 ): Promise<boolean> {
   const only = (shape.json ?? []).map((column) => `json_valid(coalesce("${column}", 0))`);
 
+  // In a garbled page the keys may be out of order, and lead round in a circle.
+  const visited = new Set<string>();
+  function isRepeat(place: Stretch | Key | null): boolean {
+    const name = JSON.stringify(place);
+    return place !== null && visited.size === visited.add(name).size;
+  }
+
   /** A piece that meets damage is rolled back whole, so pieces shrink. Gives what it could not copy. */
   async function copyUpToDamage(stretch: Stretch): Promise<Stretch | null> {
     let rest: Stretch | null = stretch;
@@ -46,7 +54,7 @@ export async function salvageTable(
       const next: Stretch | null | "damaged" = await unlessDamaged(
         copyPiece(sql, shape, rest, { rows, only }),
       );
-      if (next === "damaged") rows /= 2;
+      if (next === "damaged" || isRepeat(next)) rows /= 2;
       else rest = next;
     }
     return rest;
@@ -59,11 +67,11 @@ export async function salvageTable(
   async function passDamage(after: Key | null): Promise<Key | null> {
     // A row whose key can be read is no real one, or is damaged further in.
     const next = await findRow(after);
-    if (next !== "damaged") return next;
+    if (next !== "damaged" && !isRepeat(next)) return next;
     let beyond: { leap: Key; row: Key } | undefined;
     for (const leap of leapsFrom(after ?? shape.key.map(() => 0))) {
       const row = await findRow(leap);
-      if (row === "damaged") continue;
+      if (row === "damaged" || isRepeat(leap)) continue;
       if (row) beyond = { leap, row };
       break;
     }
@@ -73,14 +81,11 @@ export async function salvageTable(
   }
 
   let rest = await copyUpToDamage({ after: null, before: null });
-  if (!rest && only.length === 0) return true;
-  if (!rest) {
-    const unsound = `SELECT 1 FROM main.${shape.name} WHERE NOT (${only.join(" AND ")}) LIMIT 1`;
-    return (await unlessDamaged(readNumber(sql, unsound))) === null;
-  }
   while (rest) {
     const after = await passDamage(rest.after);
     rest = after && (await copyUpToDamage({ after, before: null }));
   }
-  return false;
+  const missing = `SELECT count(*) - (SELECT count(*) FROM copy.${shape.name})
+    FROM main.${shape.name} AS source NOT INDEXED WHERE ${realRows(shape).join(" AND ")}`;
+  return (await unlessDamaged(readNumber(sql, missing))) === 0;
 }

@@ -75,8 +75,8 @@ export async function salvage(
   effort: Effort,
 ): Promise<Lost> {
   async function copyWhatIsLeft(): Promise<Lost> {
-    // With this, damage in the list of tables costs only the tables after it.
-    await damaged.script("PRAGMA writable_schema = ON");
+    // Damage in the list of tables then costs only those after it, and a garbled page is not trusted.
+    await damaged.script("PRAGMA writable_schema = ON; PRAGMA cell_size_check = ON;");
     const format = await unlessDamaged(readNumber(damaged, "PRAGMA user_version"));
     if (typeof format !== "number" || format < 1 || format > MIGRATIONS.length) return ALL_LOST;
     return copyRows(damaged, {

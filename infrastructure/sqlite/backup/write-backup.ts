@@ -1,7 +1,7 @@
 import type { BackupLabel } from "@/domain/backup/backups";
 import { type Effort, paceOf } from "@/domain/backup/effort";
 import { writeLabel } from "@/infrastructure/sqlite/backup/backup-label";
-import { checkTables } from "@/infrastructure/sqlite/backup/read-back";
+import { areTablesSound } from "@/infrastructure/sqlite/backup/read-back";
 import { copyPiece, copyRows, type Stretch } from "@/infrastructure/sqlite/backup/row-copy";
 import { checksumOf, whileOpen } from "@/infrastructure/sqlite/backup/seal";
 import { inTransaction } from "@/infrastructure/sqlite/connection/database";
@@ -55,7 +55,9 @@ export async function writeBackup(
   );
   await withDatabase(folder, spare, async ({ read, write }) => {
     await write((sql) => writeLabel(sql, label));
-    await read((sql) => checkTables(sql, "quick_check", paceOf(effort, COPIED, CHECKED)));
+    const pace = paceOf(effort, COPIED, CHECKED);
+    const isSound = await read((sql) => areTablesSound(sql, "quick_check", pace));
+    if (!isSound) throw new Error("The file was damaged when it was read back.");
   });
   const seal = await whileOpen(folder.read(spare), (file) =>
     checksumOf(file, paceOf(effort, CHECKED)),

@@ -2,15 +2,9 @@ import { copyFileSync } from "node:fs";
 import { expect, it } from "vitest";
 import { renderApp } from "@/test-support/app/render-app";
 import { altered, scratchPath } from "@/test-support/backup-shop";
+import { breaking } from "@/test-support/broken-table";
 
 const SHOP = { guns: 2, prices: { powderPerKg: 9 }, now: "2027-01-11T08:00:00Z", holdClock: true };
-
-/** A table that SQLite can no longer read, since its first page is said to be an index's. */
-const breakTable = (app, table) =>
-  app.rig.sql(`PRAGMA writable_schema = ON;
-    UPDATE sqlite_master SET rootpage = (SELECT rootpage FROM sqlite_master WHERE name = 'runByJob')
-    WHERE name = '${table}';
-    PRAGMA writable_schema = RESET;`);
 
 async function backUp(app) {
   const { shared } = app.disk.folder;
@@ -41,7 +35,7 @@ it("backs up from Settings, and shows what a restore holds and replaces before i
   app.disk.folder.toPick = path;
   await app.press("Restore");
   await app.see("Replace all records?");
-  expect(app.text("question")).toMatch(/holds 1 run, 2 guns\..*2 runs, 2 guns\..*later runs/s);
+  expect(app.text("question")).toMatch(/holds 1 run, 2 guns, 1 job.*2 runs, 2 guns.*later runs/s);
   await app.press("Restore");
   await app.see("Restored");
   await app.tab("History");
@@ -67,12 +61,12 @@ it("reminds History of a month's runs that are in no backup, until one is made",
 it("says that the database is damaged when a screen meets it, and what a repair lost", async () => {
   const app = await renderApp(SHOP);
   await app.rig.recordRun({ seconds: 30, job: "Gates" });
-  await breakTable(app, "session");
+  await app.rig.sql(breaking("session"));
   await app.tab("History");
   await app.see("The database is damaged");
   await app.press("Repair");
   await app.press("Save and go on");
-  await app.see(/Saved: 2 guns\.\s+Lost: 1 run\./);
+  await app.see(/Saved: 2 guns, 1 job\.\s+Lost: 1 run\./);
   await app.press("Done");
   await app.miss("The database is damaged");
   await app.see("No sessions yet");
@@ -80,7 +74,7 @@ it("says that the database is damaged when a screen meets it, and what a repair 
 
 it("offers a repair when the damage stops the app from starting", async () => {
   const app = await renderApp({ ...SHOP, recipes: [{ name: "Matte" }] });
-  await breakTable(app, "recipe");
+  await app.rig.sql(breaking("recipe"));
   await app.reload();
   await app.see("The records cannot be read");
   await app.find("button", "Restore a backup");
