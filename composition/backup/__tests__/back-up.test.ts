@@ -66,6 +66,7 @@ it("brings no more into memory at once for ten times the history", async () => {
     const shop = await createStockedShop({ racks, seconds: 5 });
     // Any launch reads the latest unassigned powder, however long the history before it.
     shop.clock.shiftWall(30 * DAY_MS);
+    await shop.seconds(5);
     const { folder } = shop.device;
     const { connect } = folder;
     let largest = 0;

@@ -47,14 +47,14 @@ async function salvageTables(
   onPiece: () => Promise<void>,
 ): Promise<Lost> {
   const lost: Lost = {};
+  const rebuilds = new Set<string>();
   for (const shape of shapes) {
     if (await salvageTable(sql, shape, onPiece)) continue;
     if (shape.name === "session") await dropBrokenRuns(sql);
-    if (shape.followsFromRun) {
-      await sql.script("INSERT OR IGNORE INTO copy.staleRun SELECT id FROM copy.run");
-    }
+    if (shape.rebuild) rebuilds.add(shape.rebuild);
     if (shape.told && "some" in shape.told) lost[shape.told.some] = null;
   }
+  for (const script of rebuilds) await sql.script(script);
   for (const { name, told, mentions } of shapes) {
     for (const { column, table, to } of mentions) {
       await sql.script(`UPDATE OR IGNORE copy.${name} SET "${column}" = NULL

@@ -7,11 +7,15 @@ export type TableRule = {
   told?: { count: Countable } | { some: Uncounted };
   /** Columns that name a row of another table without a foreign key, and that table. */
   follows?: Record<string, string>;
-  /** `writeRun` makes its rows, so a repair makes them again. */
-  followsFromRun?: true;
+  /** For rows that follow from others: what a repair runs on `copy` to have them made again. */
+  rebuild?: string;
   /** SQLite does not check these, so a repair does. */
   json?: readonly string[];
 };
+
+const REWRITE_RUNS = "INSERT OR IGNORE INTO copy.staleRun SELECT id FROM copy.run;";
+const REINDEX_RUNS = `DELETE FROM copy.runText; DELETE FROM copy.textTail;
+  UPDATE copy.run SET searchText = ''; ${REWRITE_RUNS}`;
 
 /**
  * Every table, each after those that it follows. A row is real if its `isDemo` is 0, and the rows
@@ -28,9 +32,9 @@ export const TABLES: Record<string, TableRule> = {
   run: { part: "history", told: { count: "runs" }, json: ["weighIn", "coaters"] },
   session: { part: "history" },
   staleRun: { part: "history", follows: { id: "run" } },
-  gunFigures: { part: "history", followsFromRun: true },
-  runText: { part: "history" },
-  textTail: { part: "history" },
+  gunFigures: { part: "history", rebuild: REWRITE_RUNS },
+  runText: { part: "history", rebuild: REINDEX_RUNS },
+  textTail: { part: "history", rebuild: REINDEX_RUNS },
   quarterUsage: { part: "history", told: { some: "charts" } },
   block: { part: "history", told: { some: "samples" } },
   gunEvent: { part: "history", told: { some: "marks" }, json: ["detail"] },
