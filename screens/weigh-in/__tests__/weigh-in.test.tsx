@@ -95,7 +95,7 @@ it("quotes from the summary, in today's currency and units", async () => {
   await app.seeIn("quote-card", /45\.93\slb.*at least \$206\.69.*No price set/s);
   await app.press("Back");
   await app.see("€50.04");
-  expect(app.value("Parts")).toBe("24");
+  await expect.poll(() => app.value("Parts")).toBe("24");
 });
 
 it("keeps a weigh-in over a restart, and leaves an unticked gun out", async () => {
