@@ -6,12 +6,18 @@ export type Random = {
   integer(low: number, high: number): number;
 };
 
+/** FNV-1a, as 32 signed bits. */
+export function hashOf(text: string, seed = 0x811c9dc5): number {
+  let hash = seed | 0;
+  for (let index = 0; index < text.length; index += 1) {
+    hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
+  }
+  return hash;
+}
+
 /** Mulberry32. The same seed and label always give the same numbers. */
 export function createRandom(seed: number, label = ""): Random {
-  let state = seed | 0;
-  for (let index = 0; index < label.length; index += 1) {
-    state = Math.imul(state ^ label.charCodeAt(index), 0x01000193);
-  }
+  let state = hashOf(label, seed);
   const next = (): number => {
     state = (state + 0x6d2b79f5) | 0;
     let mixed = Math.imul(state ^ (state >>> 15), state | 1);

@@ -6,6 +6,7 @@ import { sessionFlags } from "@/scenarios/reports/flow";
 import { commandsAndSetpoints } from "@/scenarios/reports/guns";
 import { jobFigures } from "@/scenarios/reports/jobs";
 import type { Report, ReportPart } from "@/scenarios/reports/part";
+import { savings } from "@/scenarios/reports/savings";
 import { unassignedPowder } from "@/scenarios/reports/unassigned";
 
 const PARTS: readonly ReportPart[] = [
@@ -15,6 +16,7 @@ const PARTS: readonly ReportPart[] = [
   unassignedPowder,
   commandsAndSetpoints,
   totalAndCharts,
+  savings,
   jobFigures,
 ];
 

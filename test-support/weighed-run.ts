@@ -1,8 +1,10 @@
+import { NO_PRICES } from "@/domain/costs/prices";
 import { nameKey } from "@/domain/input/text-rule";
 import { UNLABELLED } from "@/domain/jobs/relabel";
 import { BLANK_WEIGH_IN } from "@/domain/runs/weigh-in";
 
 const SPAN_MS = 250_000;
+const POWDER_ONLY = { powderPerKg: 10, airPerM3: 0, energyPerKWh: 0 };
 
 export const jobRef = (name) => (name ? { id: nameKey(name), name } : null);
 
@@ -48,12 +50,12 @@ export function weighedRun(guns, weighIn = {}, changes = {}) {
     endedAt: SPAN_MS,
     cutOff: false,
     mended: false,
-    prices: { currency: "EUR", powderPerKg: 10, airPerM3: 0, energyPerKWh: 0 },
     weighIn: { ...BLANK_WEIGH_IN, ...weighIn },
     note: "",
     deleted: { sessions: 0, coatedKg: 0, hidPowder: false },
     sessions: guns.map((gun, at) => (typeof gun === "number" ? sprayingSession(at + 1, gun) : gun)),
     ...changes,
+    prices: { ...NO_PRICES, ...(changes.prices ?? POWDER_ONLY) },
   };
 }
 

@@ -1,15 +1,33 @@
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import type { ChartView } from "@/components/analysis/chart-view";
+import type { OpensRuns } from "@/components/analysis/runs-link";
 import { useWording } from "@/components/wording";
 import { BarChart, LineChart } from "@/design-system/charts";
 
 const CHARTS = { bar: BarChart, line: LineChart };
 
-type Props = { chart: ChartView; height: number };
+type Props = OpensRuns & { chart: ChartView; height: number };
 
-export const AnalysisChart = memo(function AnalysisChart({ chart, height }: Props): ReactNode {
-  const { format } = useWording();
-  const { kind, title, ...data } = chart;
+export function AnalysisChart({ chart, height, onOpenRuns }: Props): ReactNode {
+  const { t, format } = useWording();
+  const { kind, title, points, ...data } = chart;
   const Chart = CHARTS[kind];
-  return <Chart {...data} height={height} formatTick={(tick) => format.number(tick, 6)} />;
-});
+  const labels = {
+    show: t("analysis.chart.show", { title }),
+    previous: t("analysis.chart.previous"),
+    next: t("analysis.chart.next"),
+    open: t("analysis.chart.open"),
+  };
+  function onOpen(index: number): void {
+    const point = points[index];
+    if (point) onOpenRuns({ ...point.runs, title: point.name });
+  }
+  return (
+    <Chart
+      {...data}
+      height={height}
+      formatTick={(tick) => format.number(tick, 6)}
+      readout={{ points, labels, onOpen }}
+    />
+  );
+}

@@ -1,19 +1,14 @@
 import { pooledFigure } from "@/components/analysis/overview-view";
+import type { RunsLink } from "@/components/analysis/runs-link";
 import type { Wording } from "@/components/wording";
 import type { FigureProps } from "@/design-system";
 import type { BreakdownRow } from "@/domain/analysis/efficiency-report";
-import type { Subject } from "@/domain/analysis/grouping";
 import type { Crew, GunReport, GunSummary } from "@/domain/analysis/gun-report";
 import type { RunPool } from "@/domain/analysis/pool";
 import type { Rate } from "@/domain/analysis/rates";
-
-export const DIMENSIONS = ["recipe", "job", "powder", "gun"] as const;
-export type Dimension = (typeof DIMENSIONS)[number];
+import type { RunFilter } from "@/domain/history/history-filter";
 
 const NAMED_IN_CREW = 4;
-
-/** Where a row or a link leads. */
-export type RunsLink = { title: string; runIds?: readonly number[]; recordedBy?: string };
 
 export type PoolRowView = {
   key: string;
@@ -26,19 +21,6 @@ export type PoolRowView = {
   link: RunsLink;
 };
 
-export function subjectName(
-  subject: Subject,
-  dimension: Exclude<Dimension, "gun">,
-  { t }: Wording,
-): string {
-  if (subject.kind === "named") return subject.name;
-  return t(
-    subject.kind === "mixed"
-      ? "analysis.efficiency.mixed"
-      : `analysis.efficiency.none.${dimension}`,
-  );
-}
-
 export function costPerHourText({ cost, currency, atLeast }: Rate, wording: Wording): string {
   const { t, format } = wording;
   return format.atLeast(
@@ -47,53 +29,54 @@ export function costPerHourText({ cost, currency, atLeast }: Rate, wording: Word
   );
 }
 
-function costPerAreaText({ cost, currency, atLeast }: Rate, { t, format }: Wording): string {
-  const money = format.money(format.toShown("areaPrice", cost), currency);
-  const text = t("analysis.efficiency.perArea", { cost: money, unit: format.unit("area") });
-  return format.atLeast(text, atLeast);
+/** "€1.73/m²", net of the reclaim where one is known. */
+export function areaFacts({ netCostPerM2, netCost }: RunPool, { t, format }: Wording): string[] {
+  return netCostPerM2.map(({ cost, currency, atLeast }) => {
+    const money = format.money(format.toShown("areaPrice", cost), currency);
+    const text = t("analysis.efficiency.perArea", { cost: money, unit: format.unit("area") });
+    return format.atLeast(netCost ? t("efficiency.net", { cost: text }) : text, atLeast);
+  });
 }
 
-function poolFacts(pool: RunPool, wording: Wording): string[] {
-  const { t, format } = wording;
-  const runs = t("analysis.runs", { count: pool.runIds.length });
-  const count = pool.counts.weighed;
+/** "4 runs, 3 weighed" */
+export function runsText({ runs: all, counts }: RunPool, { t }: Wording): string {
+  const runs = t("analysis.runs", { count: all });
+  const count = counts.weighed;
   const partly = count === 0 ? "noneWeighed" : "someWeighed";
-  return [
-    count === pool.runIds.length ? runs : t(`analysis.efficiency.${partly}`, { runs, count }),
-    format.amount("mass", pool.powderKg),
-    ...pool.costPerM2.map((rate) => costPerAreaText(rate, wording)),
-  ];
+  return count === all ? runs : t(`analysis.efficiency.${partly}`, { runs, count });
 }
 
-function rowOf(
-  key: string,
-  label: string,
-  pool: RunPool,
-  facts: string[],
-  wording: Wording,
-): PoolRowView {
+function rowOf(link: RunsLink, pool: RunPool, facts: string[], wording: Wording): PoolRowView {
   const markers = (["estimate", "doubtful"] as const)
     .filter((marker) => pool.counts[marker] > 0)
     .map((marker) => wording.t(`analysis.marker.${marker}`));
   return {
-    key,
-    label,
+    key: JSON.stringify(link),
+    label: link.title,
     facts: [...facts, ...markers],
-    figure: pooledFigure(pool, pool.efficiencyPct, wording),
-    ratio: pool.efficiencyPct === null ? null : pool.efficiencyPct / 100,
+    figure: pooledFigure(pool, pool.plausiblePct, wording),
+    ratio: pool.plausiblePct === null ? null : pool.plausiblePct / 100,
     shared: false,
-    link: { title: label, runIds: pool.runIds },
+    link,
   };
 }
 
 export function breakdownRows(
   rows: readonly BreakdownRow[],
-  dimension: Exclude<Dimension, "gun">,
+  by: "job" | "powder",
   wording: Wording,
 ): PoolRowView[] {
+  const { t, format } = wording;
   return rows.map(({ subject, pool }) => {
-    const label = subjectName(subject, dimension, wording);
-    return rowOf(subject.key, label, pool, poolFacts(pool, wording), wording);
+    const title = subject?.name ?? t(`analysis.efficiency.none.${by}`);
+    const runs =
+      by === "job" ? { jobId: subject?.id, noJob: !subject } : { powderId: subject?.id ?? "" };
+    const facts = [
+      runsText(pool, wording),
+      format.amount("mass", pool.powderKg),
+      ...areaFacts(pool, wording),
+    ];
+    return rowOf({ title, ...runs }, pool, facts, wording);
   });
 }
 
@@ -106,19 +89,24 @@ function gunRow(gun: GunSummary, wording: Wording): PoolRowView {
     ...gun.costPerHour.map((rate) => costPerHourText(rate, wording)),
     count > 0 ? t("analysis.guns.aloneCount", { count }) : t("analysis.guns.neverAlone"),
   ];
-  const row = rowOf(`gun ${gun.id}`, gun.name, gun.alone, facts, wording);
-  return { ...row, link: { title: gun.name, recordedBy: gun.id } };
+  return rowOf({ title: gun.name, recordedBy: gun.id }, gun.alone, facts, wording);
 }
 
-function crewRow({ guns, pool }: Crew, wording: Wording): PoolRowView {
-  const { t } = wording;
+export function crewName({ guns }: Crew, { t }: Wording): string {
   const names = guns.map((gun) => gun.name);
-  const label =
-    names.length > NAMED_IN_CREW
-      ? t("analysis.guns.crewOfMany", { first: names[0] ?? "", count: names.length - 1 })
-      : t("analysis.guns.crew", { guns: names.join(", ") });
-  const row = rowOf(`crew ${guns[0]?.id}`, label, pool, poolFacts(pool, wording), wording);
-  return { ...row, shared: true };
+  return names.length > NAMED_IN_CREW
+    ? t("analysis.guns.crewOfMany", { first: names[0] ?? "", count: names.length - 1 })
+    : t("analysis.guns.crew", { guns: names.join(", ") });
+}
+
+export const crewRuns = ({ guns }: Crew): RunFilter => ({ sharedBy: guns.map((gun) => gun.id) });
+
+function crewRow(crew: Crew, wording: Wording): PoolRowView {
+  const { pool } = crew;
+  // Their own powder: an unticked gun's is in the run, and not in the weight.
+  const facts = [runsText(pool, wording), wording.format.amount("mass", pool.weighedKg)];
+  const link = { title: crewName(crew, wording), ...crewRuns(crew) };
+  return { ...rowOf(link, pool, facts, wording), shared: true };
 }
 
 /** A gun's own figure comes from the racks that it coated alone. Shared racks have rows of their own. */

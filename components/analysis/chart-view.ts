@@ -1,4 +1,5 @@
 import type { ChartSeries } from "@/design-system/charts";
+import type { RunFilter } from "@/domain/history/history-filter";
 
 /** All that a chart draws, in the displayed unit. */
 export type ChartView = {
@@ -9,6 +10,8 @@ export type ChartView = {
   unit: string;
   categories: string[];
   series: ChartSeries[];
+  /** What a tap on each category shows, and the runs that it leads to. */
+  points: ({ name: string; value: string; runs: RunFilter } | null)[];
   range?: [number, number];
   everyLabel?: boolean;
 };

@@ -1,119 +1,148 @@
-import { costPerHourText } from "@/components/analysis/breakdown-view";
+import { costPerHourText, crewName, crewRuns } from "@/components/analysis/breakdown-view";
 import type { ChartView } from "@/components/analysis/chart-view";
 import { shortNames } from "@/components/guns/short-names";
 import type { Wording } from "@/components/wording";
-import type { ChartSeries } from "@/design-system/charts";
+import type { Tone } from "@/design-system";
 import type { GunReport, GunSummary } from "@/domain/analysis/gun-report";
 import type { RunPool } from "@/domain/analysis/pool";
-import type { Rate } from "@/domain/analysis/rates";
 import { CURRENCIES, type Currency } from "@/domain/costs/prices";
+import type { RunFilter } from "@/domain/history/history-filter";
 
-export type Comparison = { chart: ChartView; notes: string[] };
+export type GunChart = { chart: ChartView; notes: string[] };
 
 type CompareView = {
   /** Blank until a run is weighed. */
-  efficiency: Comparison | null;
+  efficiency: GunChart | null;
   /** One for each currency. */
-  costs: Comparison[];
+  costs: GunChart[];
+  /** What differs between guns even where they share every rack. */
+  flow: GunChart[];
 };
 
-const NOTES = ["shared", "parts", "atLeast", "uncosted"] as const;
+const NOTES = ["shared", "parts", "powders", "atLeast", "uncosted", "flow"] as const;
 type Note = (typeof NOTES)[number];
-
-const notesOf = (applies: Partial<Record<Note, boolean>>, { t }: Wording): string[] =>
-  NOTES.filter((note) => applies[note]).map((note) => t(`analysis.guns.${note}Note`));
 
 const AXIS_NAME_LENGTH = 12;
 
-function gunChart(
-  guns: readonly GunSummary[],
-  chart: Pick<ChartView, "title" | "unit" | "series" | "range">,
-  figuresOf: (gun: GunSummary) => string[],
-  { t }: Wording,
-): ChartView {
-  const entries = guns.map((gun) =>
-    t("analysis.guns.entry", {
-      name: gun.name,
-      figures: figuresOf(gun).join(", ") || t("format.blank"),
-    }),
+/** `figure` is blank for a gun that has none. */
+type Bar = {
+  name: string;
+  axisName?: string;
+  runs: RunFilter;
+  figure: { value: number; text: string; hatched?: boolean } | null;
+};
+
+type Frame = Pick<ChartView, "title" | "unit"> & {
+  tone: Tone;
+  notes: Partial<Record<Note, boolean>>;
+};
+
+function gunChart(bars: readonly Bar[], frame: Frame, { t }: Wording): GunChart {
+  const { title, unit, tone, notes } = frame;
+  const entries = bars.map(({ name, figure }) =>
+    t("analysis.guns.entry", { name, figure: figure?.text ?? t("format.blank") }),
   );
+  const values = bars.map(({ figure }) => figure?.value ?? null);
+  const hatched = bars.map(({ figure }) => figure?.hatched ?? false);
   return {
-    ...chart,
-    kind: "bar",
-    everyLabel: true,
-    categories: shortNames(
-      guns.map((gun) => gun.name),
-      AXIS_NAME_LENGTH,
-    ),
-    summary: t("analysis.guns.summary", { title: chart.title, entries: entries.join("; ") }),
+    chart: {
+      kind: "bar",
+      title,
+      unit,
+      everyLabel: true,
+      categories: shortNames(
+        bars.map((bar) => bar.axisName ?? bar.name),
+        AXIS_NAME_LENGTH,
+      ),
+      series: [{ name: title, tone, values, hatched }],
+      points: bars.map(({ name, runs, figure }) => figure && { name, runs, value: figure.text }),
+      summary: t("analysis.guns.summary", { title, entries: entries.join("; ") }),
+    },
+    notes: NOTES.filter((note) => notes[note]).map((note) => t(`analysis.guns.${note}Note`)),
   };
 }
 
-function byEfficiency({ guns, crews }: GunReport, wording: Wording): Comparison | null {
+const barsOf = (guns: readonly GunSummary[], figureOf: (gun: GunSummary) => Bar["figure"]): Bar[] =>
+  guns.map((gun) => ({ name: gun.name, runs: { recordedBy: gun.id }, figure: figureOf(gun) }));
+
+/** Guns that shared their racks have one figure, and so one bar. */
+function byEfficiency({ guns, crews }: GunReport, wording: Wording): GunChart | null {
   const { t, format } = wording;
-  const sharedBy = (gun: GunSummary): RunPool | undefined =>
-    crews.find((crew) => crew.guns.some(({ id }) => id === gun.id))?.pool;
-  const worded = (pool?: RunPool): string[] =>
-    pool && pool.efficiencyPct !== null
-      ? [format.atMost(format.amount("percent", pool.efficiencyPct), pool.counts.atMost > 0)]
-      : [];
-  const both: ChartSeries[] = [
-    {
-      name: t("analysis.guns.alone"),
-      tone: "efficiency",
-      values: guns.map((gun) => gun.alone.efficiencyPct),
-    },
-    {
-      name: t("analysis.guns.shared"),
-      tone: "neutral",
-      values: guns.map((gun) => sharedBy(gun)?.efficiencyPct ?? null),
-      hatched: guns.map(() => true),
-    },
+  const figureOf = ({ plausiblePct: value, counts }: RunPool, hatched: boolean): Bar["figure"] =>
+    value === null
+      ? null
+      : { value, hatched, text: format.atMost(format.amount("percent", value), counts.atMost > 0) };
+  const inCrew = new Set(crews.flatMap((crew) => crew.guns.map(({ id }) => id)));
+  const own = guns.filter((gun) => gun.alone.plausiblePct !== null || !inCrew.has(gun.id));
+  const bars: Bar[] = [
+    ...crews.map((crew) => ({
+      name: crewName(crew, wording),
+      axisName: t("analysis.guns.count", { count: crew.guns.length }),
+      runs: crewRuns(crew),
+      figure: figureOf(crew.pool, true),
+    })),
+    ...own.map(({ id, name, alone }) => ({
+      name,
+      runs: { weighedAlone: id },
+      figure: figureOf(alone, false),
+    })),
   ];
-  const series = both.filter(({ values }) => values.some((value) => value !== null));
-  if (series.length === 0) return null;
-  const chart = gunChart(
-    guns,
-    { title: t("analysis.guns.efficiency"), unit: format.unit("percent"), series },
-    (gun) => [
-      ...worded(gun.alone),
-      ...worded(sharedBy(gun)).map((figure) => t("analysis.guns.sharedFigure", { figure })),
-    ],
+  if (bars.every((bar) => bar.figure === null)) return null;
+  const weighedAlone = guns.filter((gun) => gun.alone.counts.weighed > 0);
+  const notes = { shared: crews.length > 0, parts: weighedAlone.length > 1 };
+  const title = t("analysis.guns.efficiency");
+  return gunChart(
+    bars,
+    { title, unit: format.unit("percent"), tone: "efficiency", notes },
     wording,
   );
-  const weighedAlone = guns.filter((gun) => gun.alone.counts.weighed > 0);
-  const applies = { shared: crews.length > 0, parts: weighedAlone.length > 1 };
-  return { chart, notes: notesOf(applies, wording) };
 }
 
-function byCost(
-  guns: readonly GunSummary[],
-  currency: Currency,
-  title: string,
-  wording: Wording,
-): Comparison {
+function byCost(report: GunReport, currency: Currency, title: string, wording: Wording): GunChart {
   const { t, format } = wording;
-  const ratesOf = (gun: GunSummary): Rate[] =>
-    gun.costPerHour.filter((rate) => rate.currency === currency);
-  const values = guns.map((gun) => ratesOf(gun)[0]?.cost ?? null);
-  const hatched = guns.map((gun) => ratesOf(gun).some((rate) => rate.atLeast));
-  const chart = gunChart(
-    guns,
-    {
-      title,
-      unit: t("analysis.guns.perHour", { cost: format.currencySign(currency) }),
-      series: [{ name: title, tone: "powder", values, hatched }],
-    },
-    (gun) => ratesOf(gun).map((rate) => costPerHourText(rate, wording)),
-    wording,
+  const bars = barsOf(report.guns, (gun) => {
+    const rate = gun.costPerHour.find((one) => one.currency === currency);
+    if (!rate) return null;
+    return { value: rate.cost, hatched: rate.atLeast, text: costPerHourText(rate, wording) };
+  });
+  const notes = {
+    powders: report.severalPowders,
+    atLeast: bars.some((bar) => bar.figure?.hatched),
+    uncosted: report.guns.some((gun) => gun.uncosted > 0),
+  };
+  const unit = t("analysis.guns.perHour", { cost: format.currencySign(currency) });
+  return gunChart(bars, { title, unit, tone: "powder", notes }, wording);
+}
+
+function byFlow({ guns }: GunReport, wording: Wording): GunChart {
+  const { t, format } = wording;
+  const perPct = (flow: string): string => t("analysis.guns.perPct", { flow });
+  const bars = barsOf(guns, ({ flowPerPct }) =>
+    flowPerPct === null
+      ? null
+      : {
+          value: format.toShown("powderFlow", flowPerPct),
+          text: perPct(format.amount("powderFlow", flowPerPct, 2)),
+        },
   );
-  const uncosted = guns.some((gun) => gun.uncosted > 0);
-  return { chart, notes: notesOf({ atLeast: hatched.includes(true), uncosted }, wording) };
+  const [title, unit] = [t("analysis.guns.flow"), perPct(format.unit("powderFlow"))];
+  return gunChart(bars, { title, unit, tone: "air", notes: { flow: true } }, wording);
+}
+
+function byTimeFlagged({ guns }: GunReport, wording: Wording): GunChart {
+  const { t, format } = wording;
+  const bars = barsOf(guns, ({ lowFlowPct: value, lowFlowMs }) => {
+    const [share, time] = [format.amount("percent", value), format.duration(lowFlowMs)];
+    return value === null ? null : { value, text: t("analysis.guns.flagged", { share, time }) };
+  });
+  const [title, unit] = [t("analysis.guns.lowFlow"), t("analysis.guns.ofSpraying")];
+  return gunChart(bars, { title, unit, tone: "loss", notes: {} }, wording);
 }
 
 export function compareView(report: GunReport, wording: Wording): CompareView {
   const { t } = wording;
-  const rates = report.guns.flatMap((gun) => gun.costPerHour);
+  const { guns } = report;
+  const rates = guns.flatMap((gun) => gun.costPerHour);
   const currencies = CURRENCIES.filter((one) => rates.some((rate) => rate.currency === one));
   const titleOf = (currency: Currency): string =>
     currencies.length > 1
@@ -121,6 +150,10 @@ export function compareView(report: GunReport, wording: Wording): CompareView {
       : t("analysis.guns.costPerHour");
   return {
     efficiency: byEfficiency(report, wording),
-    costs: currencies.map((currency) => byCost(report.guns, currency, titleOf(currency), wording)),
+    costs: currencies.map((currency) => byCost(report, currency, titleOf(currency), wording)),
+    flow: [
+      ...(guns.some((gun) => gun.flowPerPct !== null) ? [byFlow(report, wording)] : []),
+      ...(guns.some((gun) => gun.lowFlowMs > 0) ? [byTimeFlagged(report, wording)] : []),
+    ],
   };
 }

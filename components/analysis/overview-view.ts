@@ -1,12 +1,17 @@
 import type { ChartView } from "@/components/analysis/chart-view";
-import { bucketLabel } from "@/components/analysis/period-view";
+import { bucketLabel, bucketTitle } from "@/components/analysis/period-view";
 import type { Wording } from "@/components/wording";
+import { dotted } from "@/components/wording/dotted";
 import type { FigureProps, SharePart } from "@/design-system";
 import type { EfficiencyReport } from "@/domain/analysis/efficiency-report";
 import { CAUTIONS, type RunPool } from "@/domain/analysis/pool";
 
+type StatView = FigureProps & { label: string; detail?: string };
+
 type OverviewView = {
-  stats: (FigureProps & { label: string })[];
+  /** Empty where no reclaim is known. */
+  net: StatView[];
+  stats: StatView[];
   /** Empty until a run is weighed. */
   shares: SharePart[];
   notes: string[];
@@ -21,45 +26,91 @@ export function pooledFigure(pool: RunPool, pct: number | null, wording: Wording
   };
 }
 
-function lostFigure({ counts, lostCost, lostKg }: RunPool, { format }: Wording): FigureProps {
-  if (counts.weighed === 0) return format.figure("mass", null);
+/** Whole tens with room to spare, so that a point or two of noise does not look like a swing. */
+export const paddedRange = (percentages: readonly number[]): [number, number] => [
+  Math.max(0, Math.floor(Math.min(100, ...percentages) / 10 - 0.3) * 10),
+  Math.min(100, Math.ceil(Math.max(0, ...percentages) / 10 + 0.3) * 10),
+];
+
+/** Without any known reclaim, nobody knows what was lost: only what missed the parts. */
+function lossOf(pool: RunPool, { t, format }: Wording): StatView {
+  const { counts, reclaimedKg } = pool;
+  const name = reclaimedKg === null ? "overspray" : "lost";
+  const label = t(`efficiency.${name}`);
+  if (counts.weighed === 0) return { label, ...format.figure("mass", null) };
   const priced = counts.unpriced < counts.weighed;
-  const bounded = counts.atMost > 0 || (priced && counts.unpriced > 0);
+  const bounded = counts.atMost + counts.noReclaim > 0 || (priced && counts.unpriced > 0);
   const figure = priced
-    ? { value: format.moneyByCurrency(lostCost) }
-    : format.figure("mass", lostKg);
-  return { ...figure, prefix: format.boundOf("atLeast", figure.value, bounded) };
+    ? { value: format.moneyByCurrency(pool[`${name}Cost`]) }
+    : format.figure("mass", pool[`${name}Kg`]);
+  return { label, ...figure, detail: format.boundOf("atLeast", figure.value, bounded) };
+}
+
+function weighedOf({ weighedPct, estimatedPct }: RunPool, { t, format }: Wording): StatView {
+  // Rounded down, so that it reads 100 only when all of it was weighed.
+  const whole = weighedPct === null ? null : Math.floor(weighedPct + 1e-9);
+  const share = format.amount("percent", estimatedPct, 0);
+  return {
+    label: t("analysis.efficiency.weighed"),
+    value: format.figure("percent", whole).value,
+    unit: whole === null ? undefined : t("analysis.efficiency.ofPowder"),
+    detail: estimatedPct ? t("analysis.efficiency.estimated", { share }) : undefined,
+  };
+}
+
+function netOf(pool: RunPool, { t, format }: Wording): StatView[] {
+  const { netCost, netCostPerPart: rates } = pool;
+  if (!netCost) return [];
+  const perPart = format.moneyByCurrency(
+    Object.fromEntries(rates.map(({ currency, cost }) => [currency, cost])),
+  );
+  const bounded = rates.some((rate) => rate.atLeast);
+  const whole = {
+    label: t("efficiency.netCost"),
+    value: format.moneyByCurrency(netCost),
+    prefix: format.boundOf("atLeast", format.moneyByCurrency(netCost), pool.costAtLeast),
+    detail: t("efficiency.beforeReclaim", { cost: format.moneyByCurrency(pool.cost) }),
+  };
+  const each = {
+    label: t("efficiency.netPerPart"),
+    value: perPart,
+    prefix: format.boundOf("atLeast", perPart, bounded),
+  };
+  return rates.length > 0 ? [whole, each] : [whole];
 }
 
 export function overviewView(pool: RunPool, wording: Wording): OverviewView {
   const { t, format } = wording;
-  const share = (label: string, tone: SharePart["tone"], kg: number | null): SharePart => ({
-    label,
+  const { counts, reclaimedKg } = pool;
+  const share = (
+    name: "onParts" | "reclaimed" | "lost" | "overspray",
+    tone: SharePart["tone"],
+  ): SharePart => ({
+    label: t(`efficiency.${name}`),
     tone,
-    amount: kg ?? 0,
-    value: format.amount("mass", kg),
+    amount: pool[`${name}Kg`] ?? 0,
+    value: format.amount("mass", pool[`${name}Kg`]),
   });
   const shares = [
-    share(t("efficiency.onParts"), "efficiency", pool.onPartsKg),
-    share(t("efficiency.reclaimed"), "air", pool.reclaimedKg),
-    share(t("efficiency.lost"), "loss", pool.lostKg),
+    share("onParts", "efficiency"),
+    ...(reclaimedKg === null ? [] : [share("reclaimed", "air"), share("lost", "loss")]),
+    ...(reclaimedKg === null || counts.noReclaim > 0 ? [share("overspray", "neutral")] : []),
   ];
-  // Rounded down, so that it reads 100 only when all of it was weighed.
-  const weighedPct = pool.weighedPct === null ? null : Math.floor(pool.weighedPct + 1e-9);
+  const percentage = (label: string, pct: number | null): StatView => {
+    const { prefix, ...figure } = pooledFigure(pool, pct, wording);
+    return { label, ...figure, detail: prefix };
+  };
   return {
+    net: netOf(pool, wording),
     stats: [
-      { label: t("efficiency.firstPass"), ...pooledFigure(pool, pool.efficiencyPct, wording) },
-      { label: t("efficiency.withReclaim"), ...pooledFigure(pool, pool.utilisationPct, wording) },
-      { label: t("efficiency.lost"), ...lostFigure(pool, wording) },
-      {
-        label: t("analysis.efficiency.weighed"),
-        value: format.figure("percent", weighedPct).value,
-        unit: weighedPct === null ? undefined : t("analysis.efficiency.ofPowder"),
-      },
+      percentage(t("efficiency.firstPass"), pool.efficiencyPct),
+      percentage(t("efficiency.withReclaim"), pool.utilisationPct),
+      lossOf(pool, wording),
+      weighedOf(pool, wording),
     ],
-    shares: pool.counts.weighed > 0 ? shares : [],
-    notes: CAUTIONS.filter((caution) => pool.counts[caution] > 0).map((caution) =>
-      t(`analysis.caution.${caution}`, { count: pool.counts[caution] }),
+    shares: counts.weighed > 0 ? shares : [],
+    notes: CAUTIONS.filter((caution) => counts[caution] > 0).map((caution) =>
+      t(`analysis.caution.${caution}`, { count: counts[caution] }),
     ),
   };
 }
@@ -67,10 +118,9 @@ export function overviewView(pool: RunPool, wording: Wording): OverviewView {
 /** Blank until a run is weighed. */
 export function trendView({ period, trend }: EfficiencyReport, wording: Wording): ChartView | null {
   const { t, format } = wording;
-  const values = trend.map((bucket) => bucket.efficiencyPct);
+  const values = trend.map(({ pool }) => pool.efficiencyPct);
   const known = values.filter((value) => value !== null);
   if (known.length === 0) return null;
-  const [low, high] = [Math.min(...known), Math.max(...known)];
   const name = t("efficiency.firstPass");
   const title = t(`analysis.by.${period.grain}`, { what: name });
   return {
@@ -78,16 +128,25 @@ export function trendView({ period, trend }: EfficiencyReport, wording: Wording)
     title,
     summary: t("analysis.efficiency.trend", {
       title,
-      low: format.amount("percent", low),
-      high: format.amount("percent", high),
+      low: format.amount("percent", Math.min(...known)),
+      high: format.amount("percent", Math.max(...known)),
     }),
     unit: format.unit("percent"),
     categories: trend.map(({ fromMs }) => bucketLabel(period.grain, fromMs, wording)),
     series: [{ name, tone: "efficiency", values }],
-    // Whole tens with room to spare, so that a point or two of noise does not look like a swing.
-    range: [
-      Math.max(0, Math.floor(low / 10 - 0.3) * 10),
-      Math.min(100, Math.ceil(high / 10 + 0.3) * 10),
-    ],
+    points: trend.map(({ pool: { efficiencyPct, counts }, ...runs }) =>
+      efficiencyPct === null
+        ? null
+        : {
+            name: bucketTitle(period.grain, runs.fromMs, wording),
+            value: dotted(
+              format.atMost(format.amount("percent", efficiencyPct), counts.atMost > 0),
+              t("analysis.efficiency.weighedRuns", { count: counts.weighed }),
+              counts.doubtful > 0 && t("analysis.marker.doubtful"),
+            ),
+            runs,
+          },
+    ),
+    range: paddedRange(known),
   };
 }

@@ -8,15 +8,21 @@ import type { RunPool } from "@/domain/analysis/pool";
 
 export function Overview({ pool }: { pool: RunPool }): ReactNode {
   const phone = useWindowClass() === "phone";
-  const { stats, shares, notes } = overviewView(pool, useWording());
+  const { net, stats, shares, notes } = overviewView(pool, useWording());
+  const draw = (stat: (typeof stats)[number]): ReactNode => (
+    <Column key={stat.label} style={phone && styles.half}>
+      <Stat {...stat} />
+    </Column>
+  );
   return (
     <Panel testID="efficiency-overview">
+      {net.length > 0 && (
+        <Row wrap gap={phone ? "m" : "xl"} align="flex-start">
+          {net.map(draw)}
+        </Row>
+      )}
       <Row wrap align="flex-start" justify={phone ? "flex-start" : "space-between"}>
-        {stats.map(({ label, prefix, ...figure }) => (
-          <Column key={label} style={phone && styles.half}>
-            <Stat label={label} detail={prefix} {...figure} />
-          </Column>
-        ))}
+        {stats.map(draw)}
       </Row>
       {shares.length > 0 && <ShareBar parts={shares} inline={!phone} />}
       {notes.length > 0 && (

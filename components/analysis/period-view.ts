@@ -19,3 +19,10 @@ export const bucketName = (grain: Grain, fromMs: number, { format }: Wording): s
 /** A bucket on an axis, where a day is its number alone. */
 export const bucketLabel = (grain: Grain, fromMs: number, wording: Wording): string =>
   grain === "day" ? String(new Date(fromMs).getDate()) : bucketName(grain, fromMs, wording);
+
+/** A bucket by itself: "11 Jan, 14:00", "Mon 11 Jan 2027" or "January 2027". */
+export const bucketTitle = (grain: Grain, fromMs: number, { format }: Wording): string =>
+  format.instant(
+    ({ hour: "dayTime", day: "weekdayDate", month: "monthYear" } as const)[grain],
+    fromMs,
+  );

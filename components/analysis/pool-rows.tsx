@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import type { PoolRowView, RunsLink } from "@/components/analysis/breakdown-view";
+import type { PoolRowView } from "@/components/analysis/breakdown-view";
+import type { OpensRuns } from "@/components/analysis/runs-link";
 import { ShowMore } from "@/components/analysis/show-more";
 import { useWording } from "@/components/wording";
 import { dotted } from "@/components/wording/dotted";
@@ -8,8 +9,6 @@ import { AppText, Column, Figure, Level, Row, SIZE, SPACE } from "@/design-syste
 
 /** Sixteen guns and the racks that they shared. */
 const FIRST_ROWS = 18;
-
-export type OpensRuns = { onOpenRuns(link: RunsLink): void };
 
 // The facts run under the figure, since beside it a phone leaves them a word a line.
 function PoolRow({ row, onOpenRuns }: OpensRuns & { row: PoolRowView }): ReactNode {

@@ -1,115 +1,95 @@
-import type { RunsLink } from "@/components/analysis/breakdown-view";
+import { settingsNames } from "@/components/analysis/comparison-view";
 import type { Wording } from "@/components/wording";
-import type { JobReport } from "@/domain/analysis/efficiency-report";
-import {
-  type Contender,
-  type Saving,
-  SOUND_RUNS_NEEDED,
-  type Spared,
-} from "@/domain/analysis/savings";
+import { sumOf } from "@/core/numbers";
+import type { IconId, InkTone } from "@/design-system";
+import type { Comparison, JobOutlook, SettingsRow } from "@/domain/analysis/comparison";
+import type { Contender, Win } from "@/domain/analysis/savings";
+import type { MoneyByCurrency } from "@/domain/costs/costs";
 
-type Advice = {
-  key: string;
-  lead: string;
-  /** A sentence each, whose end is stressed. */
-  findings: { text: string; stressed: string }[];
-  basis: string;
-  links: (RunsLink & { label: string })[];
-};
+/** A sentence whose end is stressed. */
+type Finding = { text: string; stressed: string };
 
-const spared = ({ saving }: JobReport): number => (saving?.kind === "found" ? saving.kg : 0);
+type Advice = { icon: IconId; tone: InkTone; lead?: string; findings: Finding[]; basis?: string };
 
-function linkTo(
-  job: string,
-  { recipe, runIds }: Contender,
-  { t }: Wording,
-): Advice["links"][number] {
-  const runs = t("analysis.runs", { count: runIds.length });
-  return {
-    label: t("analysis.save.link", { recipe: recipe.name, runs }),
-    title: t("analysis.efficiency.inJob", { name: recipe.name, job }),
-    runIds,
-  };
-}
+const scaled = (money: MoneyByCurrency, by: number): MoneyByCurrency =>
+  Object.fromEntries(Object.entries(money).map(([currency, amount]) => [currency, amount * by]));
 
-function lessText({ kg, cost, unpriced }: Spared, { t, format }: Wording): string {
-  const mass = format.amount("mass", kg);
-  return Object.keys(cost).length === 0
-    ? t("analysis.save.less", { mass })
-    : t("analysis.save.lessAndCost", {
-        mass,
-        cost: format.atLeast(format.moneyByCurrency(cost), unpriced),
-      });
-}
-
-function foundAdvice(
-  job: string,
-  { best, others, estimates }: Extract<Saving, { kind: "found" }>,
-  wording: Wording,
-): Omit<Advice, "key"> {
+/** Spared powder is all overspray, so most of it would have been reclaimed anyway. */
+function lessText({ kg, share }: Win, { sound, worth }: SettingsRow, wording: Wording): string {
   const { t, format } = wording;
-  const pct = (one: Contender): string => format.amount("percent", one.efficiencyPct);
-  const count = [best, ...others].flatMap((one) => one.runIds).length;
-  return {
-    lead: job,
-    findings: others.map((other) => ({
-      text: t("analysis.save.spared", {
-        best: pct(best),
-        winner: best.recipe.name,
-        recipe: other.recipe.name,
-        own: pct(other),
+  const mass = format.amount("mass", kg);
+  if (Object.keys(worth).length === 0) return t("analysis.save.less", { mass });
+  const money = (part: number): string =>
+    format.atLeast(format.moneyByCurrency(scaled(worth, part)), sound.counts.unpriced > 0);
+  if (sound.reclaimedKg === null || sound.counts.noReclaim > 0) {
+    return t("analysis.save.lessAndCost", { mass, cost: money(share) });
+  }
+  const lostShare = sound.lostKg / (sound.lostKg + sound.reclaimedKg);
+  return t("analysis.save.lessAndNet", { mass, net: money(share * lostShare), cost: money(share) });
+}
+
+/** Blank where no job in the period has a sound rack. */
+export function savingsView(comparison: Comparison | null, wording: Wording): Advice {
+  const { t, format } = wording;
+  const waiting = { icon: "hourglass-empty", tone: "muted" } as const;
+  const plain = (text: string): Finding[] => [{ text, stressed: "" }];
+  const tooFew = { ...waiting, lead: t("analysis.save.tooFew") };
+  if (!comparison) return { ...tooFew, findings: plain(t("analysis.save.nothingWeighed")) };
+  const { saving, rows, racksNeeded: needed, racksToTell: count } = comparison;
+  if (!saving) return { ...tooFew, findings: plain(t("analysis.save.noJob")) };
+  if (saving.verdict === "tooFew") {
+    return { ...tooFew, findings: plain(t("analysis.save.needs", { needed })) };
+  }
+
+  const rowOf = ({ settings }: Contender): SettingsRow | undefined =>
+    rows.find((row) => row.key === settings);
+  function nameOf(one: Contender): string {
+    const row = rowOf(one);
+    return row ? settingsNames(row, rows, wording).label : "";
+  }
+  const pairText = ({ better, worse }: Pick<Win, "better" | "worse">) => ({
+    better: nameOf(better),
+    worse: nameOf(worse),
+    high: format.amount("percent", better.efficiencyPct),
+    low: format.amount("percent", worse.efficiencyPct),
+  });
+  const racks = sumOf(saving.contenders, ({ scatter }) => scatter.count);
+  const basis = t("analysis.save.basis", { count: racks });
+
+  if (saving.verdict === "unclear") {
+    const text = t("analysis.save.scatter", pairText(saving.closest));
+    const stressed = count === null ? t("analysis.save.level") : t("analysis.save.more", { count });
+    return { ...waiting, lead: t("analysis.save.unclear"), findings: [{ text, stressed }], basis };
+  }
+
+  const findings = saving.wins.map((win): Finding => {
+    const [pair, row] = [pairText(win), rowOf(win.worse)];
+    if (win.withheld === null) {
+      const stressed = row ? lessText(win, row, wording) : "";
+      return { text: t("analysis.save.spared", pair), stressed };
+    }
+    return {
+      text: t("analysis.save.beats", pair),
+      stressed: t(`analysis.save.withheld.${win.withheld}`, {
+        high: format.amount("percent", win.better.rejectsPct),
+        low: format.amount("percent", win.worse.rejectsPct),
       }),
-      stressed: lessText(other, wording),
-    })),
-    basis:
-      estimates > 0
-        ? t("analysis.save.basisWithEstimates", { count, estimates })
-        : t("analysis.save.basis", { count }),
-    links: [best, ...others].map((one) => linkTo(job, one, wording)),
-  };
+    };
+  });
+  return saving.verdict === "found"
+    ? { icon: "savings", tone: "efficiency", findings, basis }
+    : { icon: "warning-amber", tone: "powder", lead: t("analysis.save.worse"), findings, basis };
 }
 
-function adviceOn({ subject, saving }: JobReport, wording: Wording): Advice[] {
-  const { t } = wording;
-  const { key, name: job } = subject;
-  if (saving?.kind === "found") return [{ key, ...foundAdvice(job, saving, wording) }];
-  if (saving?.kind !== "level") return [];
-  const { runIds } = saving;
-  const count = runIds.length;
-  return [
-    {
-      key,
-      lead: t("analysis.save.level", { job }),
-      findings: [],
-      basis: t("analysis.save.basis", { count }),
-      links: [{ label: t("analysis.runs", { count }), title: job, runIds }],
-    },
-  ];
-}
-
-function tooFewAdvice(jobs: readonly JobReport[], { t }: Wording): Advice {
-  const [busiest] = jobs
-    .filter((job) => job.saving !== null)
-    .sort((a, b) => b.pool.counts.weighed - a.pool.counts.weighed);
-  const sound = busiest?.saving?.kind === "tooFew" ? busiest.saving.sound : [];
-  const counts = sound
-    .map(({ recipe, runs }) => t("analysis.save.count", { count: runs, recipe: recipe.name }))
-    .join("; ");
-  const soFar =
-    busiest && counts ? t("analysis.save.soFar", { job: busiest.subject.name, counts }) : "";
-  return {
-    key: "tooFew",
-    lead: t("analysis.save.tooFew"),
-    findings: [{ text: t("analysis.save.needs", { needed: SOUND_RUNS_NEEDED }), stressed: "" }],
-    basis: busiest ? soFar : t("analysis.save.noJob"),
-    links: [],
-  };
-}
-
-/** The jobs with the most to save come first. With nothing to compare, it says what is missing. */
-export function savingsView(jobs: readonly JobReport[], wording: Wording): Advice[] {
-  const advice = [...jobs]
-    .sort((a, b) => spared(b) - spared(a))
-    .flatMap((job) => adviceOn(job, wording));
-  return advice.length > 0 ? advice : [tooFewAdvice(jobs, wording)];
+/** The other jobs that have a saving, the largest first. */
+export function otherSavings(
+  outlooks: readonly JobOutlook[],
+  shown: JobOutlook | undefined,
+  { t, format }: Wording,
+): { id: string; name: string; value: string }[] {
+  return outlooks.flatMap(({ job, saving }) =>
+    job && job.id !== shown?.job?.id && saving?.verdict === "found"
+      ? { ...job, value: t("analysis.save.mass", { mass: format.amount("mass", saving.kg) }) }
+      : [],
+  );
 }

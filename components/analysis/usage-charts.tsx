@@ -1,15 +1,16 @@
 import { type ReactNode, useMemo } from "react";
 import { AnalysisChart } from "@/components/analysis/analysis-chart";
 import { NoPrices } from "@/components/analysis/chart-stand-ins";
+import type { OpensRuns } from "@/components/analysis/runs-link";
 import { usageView } from "@/components/analysis/usage-view";
 import { Footnotes } from "@/components/runs/footnotes";
 import { useWording } from "@/components/wording";
 import { CardGrid, Panel, Stat } from "@/design-system";
 import type { PeriodUsage } from "@/domain/analysis/usage";
 
-type Props = { usage: PeriodUsage; onSetPrices(): void };
+type Props = OpensRuns & { usage: PeriodUsage; onSetPrices(): void };
 
-export function UsageCharts({ usage, onSetPrices }: Props): ReactNode {
+export function UsageCharts({ usage, onSetPrices, onOpenRuns }: Props): ReactNode {
   const wording = useWording();
   const view = useMemo(() => usageView(usage, wording), [usage, wording]);
   return (
@@ -18,7 +19,7 @@ export function UsageCharts({ usage, onSetPrices }: Props): ReactNode {
         {view.cards.map(({ label, total, detail, chart }) => (
           <Panel key={label} grow gap="s">
             <Stat label={label} detail={detail} {...total} />
-            <AnalysisChart chart={chart} height={140} />
+            <AnalysisChart chart={chart} height={140} onOpenRuns={onOpenRuns} />
           </Panel>
         ))}
         {view.noPrice && (

@@ -1,5 +1,5 @@
 import type { ChartView } from "@/components/analysis/chart-view";
-import { bucketLabel, bucketName } from "@/components/analysis/period-view";
+import { bucketLabel, bucketName, bucketTitle } from "@/components/analysis/period-view";
 import { joinFigure, type Wording } from "@/components/wording";
 import type { FigureProps } from "@/design-system";
 import type { ChartSeries } from "@/design-system/charts";
@@ -21,11 +21,15 @@ type UsageView = {
   notes: string[];
 };
 
-type CardParts = Pick<UsageCard, "total" | "detail"> & { unit: string; series: ChartSeries };
+type CardParts = Pick<UsageCard, "total" | "detail"> & {
+  unit: string;
+  series: ChartSeries;
+  textOf(bucket: PeriodUsage["total"]): string;
+};
 
 function cardOf({ period, buckets }: PeriodUsage, parts: CardParts, wording: Wording): UsageCard {
   const { t } = wording;
-  const { total, detail, unit, series } = parts;
+  const { total, detail, unit, series, textOf } = parts;
   const title = t(`analysis.by.${period.grain}`, { what: series.name });
   const spoken = [total.prefix, joinFigure({ unit: "", ...total })].filter(Boolean).join(" ");
   return {
@@ -39,6 +43,15 @@ function cardOf({ period, buckets }: PeriodUsage, parts: CardParts, wording: Wor
       unit: t(`analysis.by.${period.grain}`, { what: unit }),
       categories: buckets.map(({ fromMs }) => bucketLabel(period.grain, fromMs, wording)),
       series: [series],
+      points: buckets.map(({ fromMs, toMs, ...bucket }, index) =>
+        series.values[index] === null
+          ? null
+          : {
+              name: bucketTitle(period.grain, fromMs, wording),
+              value: textOf(bucket),
+              runs: { usedIn: { fromMs, toMs } },
+            },
+      ),
     },
   };
 }
@@ -56,6 +69,7 @@ function quantityParts(
     total: format.figure(kind, total[field]),
     detail: peak[field] > 0 ? t("analysis.usage.peak", { amount, when }) : "",
     unit: format.unit(kind),
+    textOf: (bucket) => format.atLeast(format.amount(kind, bucket[field]), bucket.incomplete),
     series: {
       name: t(`analysis.usage.${field}`),
       tone,
@@ -87,6 +101,11 @@ function costParts(
       energy: money("energy"),
     }),
     unit: format.currencySign(currency),
+    textOf: (bucket) =>
+      format.atLeast(
+        format.money(bucket.cost.total[currency] ?? null, currency),
+        bucket.atLeast.includes(currency),
+      ),
     series: {
       name,
       tone: "neutral",
@@ -109,6 +128,7 @@ export function usageView(usage: PeriodUsage, wording: Wording): UsageView {
     unpriced: total.unpriced && !noPrice,
     open: total.open,
     currencies: several,
+    midnight: true,
   };
   return {
     cards: [
@@ -116,7 +136,7 @@ export function usageView(usage: PeriodUsage, wording: Wording): UsageView {
       ...currencies.map((currency) => costParts(usage, currency, costName(currency), wording)),
     ].map((parts) => cardOf(usage, parts, wording)),
     noPrice,
-    notes: (["incomplete", "unpriced", "open", "currencies"] as const)
+    notes: (["incomplete", "unpriced", "open", "currencies", "midnight"] as const)
       .filter((note) => applies[note])
       .map((note) => t(`analysis.usage.${note}`)),
   };

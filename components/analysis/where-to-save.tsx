@@ -1,53 +1,27 @@
 import type { ReactNode } from "react";
-import type { OpensRuns } from "@/components/analysis/pool-rows";
 import { savingsView } from "@/components/analysis/savings-view";
-import { ShowMore } from "@/components/analysis/show-more";
 import { useWording } from "@/components/wording";
-import { AppText, Chip, Column, Panel, Row } from "@/design-system";
-import type { JobReport } from "@/domain/analysis/efficiency-report";
+import { AppText, Panel } from "@/design-system";
+import type { Comparison } from "@/domain/analysis/comparison";
 
-export function WhereToSave({
-  jobs,
-  onOpenRuns,
-}: OpensRuns & { jobs: readonly JobReport[] }): ReactNode {
+export function WhereToSave({ comparison }: { comparison: Comparison | null }): ReactNode {
   const wording = useWording();
+  const { icon, tone, lead, findings, basis } = savingsView(comparison, wording);
+  const label = wording.t("analysis.save.title");
   return (
-    <Panel
-      testID="where-to-save"
-      icon="savings"
-      tone="efficiency"
-      label={wording.t("analysis.save.title")}
-    >
-      <ShowMore
-        items={savingsView(jobs, wording)}
-        first={2}
-        draw={({ key, lead, findings, basis, links }) => (
-          <Column key={key} gap="s">
-            <AppText variant="strong">{lead}</AppText>
-            {findings.map(({ text, stressed }) => (
-              <AppText key={text}>
-                {text}
-                <AppText variant="strong">{stressed}</AppText>
-              </AppText>
-            ))}
-            {basis ? (
-              <AppText variant="mono" tone="muted">
-                {basis}
-              </AppText>
-            ) : null}
-            <Row wrap gap="s">
-              {links.map(({ label, ...link }) => (
-                <Chip
-                  key={link.runIds?.[0]}
-                  icon="list"
-                  label={label}
-                  onPress={() => onOpenRuns(link)}
-                />
-              ))}
-            </Row>
-          </Column>
-        )}
-      />
+    <Panel testID="where-to-save" gap="s" icon={icon} tone={tone} label={label}>
+      {lead && <AppText variant="strong">{lead}</AppText>}
+      {findings.map(({ text, stressed }) => (
+        <AppText key={text}>
+          {text}
+          <AppText variant="strong">{stressed}</AppText>
+        </AppText>
+      ))}
+      {basis && (
+        <AppText variant="mono" tone="muted">
+          {basis}
+        </AppText>
+      )}
     </Panel>
   );
 }

@@ -1,4 +1,7 @@
+import { standingMark } from "@/components/efficiency/standing-view";
 import type { Figure, Wording } from "@/components/wording";
+import type { Tone } from "@/design-system";
+import { standingOf, type Usual } from "@/domain/analysis/usual";
 import { type RunEfficiency, runEfficiency } from "@/domain/efficiency/run-efficiency";
 import type { WeighInProblem } from "@/domain/efficiency/weigh-in-problems";
 import type { RunRecord } from "@/domain/runs/run";
@@ -13,8 +16,8 @@ export type HeadlineView = {
   text: string;
   /** From 0 to 1, and blank without an efficiency. */
   level: number | null;
-  /** An impossible weight is drawn as a caution, not as a success. */
-  tone: "efficiency" | "powder";
+  /** By its job's usual. An impossible weight is drawn as a caution. */
+  tone: Tone;
   /** "3.15 of 4.96 kg" */
   detail: string;
   /** The same on two lines, to stand beside the figure. */
@@ -49,7 +52,11 @@ function detailOf({ depositedKg, sprayedKg }: RunEfficiency, { t, format }: Word
 }
 
 /** A run's first-pass efficiency. Pass the run with the typed weigh-in for it to follow the typing. */
-export function efficiencyHeadline(run: RunRecord, wording: Wording): HeadlineView {
+export function efficiencyHeadline(
+  run: RunRecord,
+  wording: Wording,
+  usual: Usual | null = null,
+): HeadlineView {
   const { t, format } = wording;
   const result = runEfficiency(run);
   const pct = result.efficiencyPct;
@@ -60,7 +67,7 @@ export function efficiencyHeadline(run: RunRecord, wording: Wording): HeadlineVi
     bound: markers.includes("atMost") ? t("format.atMost") : undefined,
     text: format.atMost(format.amount("percent", pct), result.atMost),
     level: pct === null ? null : pct / 100,
-    tone: pct === null || result.plausible ? "efficiency" : "powder",
+    tone: pct === null || result.plausible ? standingMark(standingOf(run, usual)).tone : "powder",
     detail: aside.replace("\n", " "),
     aside,
     markers: markers.map((marker) => t(`efficiency.marker.${marker}`)),

@@ -1,5 +1,6 @@
 import type { Wording } from "@/components/wording";
 import type { SharePart } from "@/design-system";
+import { missingForFilm } from "@/domain/efficiency/deposit";
 import { type RunEfficiency, runEfficiency } from "@/domain/efficiency/run-efficiency";
 import { runUsage } from "@/domain/runs/figures";
 import type { RunRecord } from "@/domain/runs/run";
@@ -44,10 +45,21 @@ function sharesOf(run: RunRecord, result: RunEfficiency, wording: Wording): Shar
   const lost = result.plausible
     ? format.atLeast(massAndCost(run, lostKg, result.lostCost, wording), result.atMost)
     : t("format.blank");
+  const onParts: SharePart = {
+    label: t("efficiency.onParts"),
+    tone: "efficiency",
+    ...weighed(depositedKg),
+  };
+  const rest = { amount: lostKg, value: lost };
+  if (reclaimedKg === null) {
+    return [onParts, { label: t("efficiency.overspray"), tone: "neutral", ...rest }];
+  }
+  const { amount, value: mass } = weighed(reclaimedKg);
+  const value = result.reclaimEstimated ? t("efficiency.estimatedMass", { mass }) : mass;
   return [
-    { label: t("efficiency.onParts"), tone: "efficiency", ...weighed(depositedKg) },
-    { label: t("efficiency.reclaimed"), tone: "air", ...weighed(reclaimedKg) },
-    { label: t("efficiency.lost"), tone: "loss", amount: lostKg, value: lost },
+    onParts,
+    { label: t("efficiency.reclaimed"), tone: "air", amount, value },
+    { label: t("efficiency.lost"), tone: "loss", ...rest },
   ];
 }
 
@@ -62,6 +74,12 @@ function tilesOf(run: RunRecord, result: RunEfficiency, { t, format }: Wording):
 
   const tiles: ResultTile[] = [];
   const understated = incomplete || costs.unpriced;
+  if (result.credit && result.netCost !== null) {
+    tiles.push(costTile(t("efficiency.netCost"), result.netCost, understated));
+    if (result.goodParts !== null) {
+      tiles.push(costTile(t("efficiency.netPerPart"), result.netCostPerPart, understated));
+    }
+  }
   if (result.goodParts !== null) {
     tiles.push(costTile(t("efficiency.perPart"), result.costPerPart, understated));
   }
@@ -78,9 +96,6 @@ function tilesOf(run: RunRecord, result: RunEfficiency, { t, format }: Wording):
       prefix: result.atMost ? t("format.atMost") : undefined,
       ...format.figure("percent", result.utilisationPct),
     });
-  }
-  if (result.reclaimedKg !== null) {
-    tiles.push(costTile(t("efficiency.netPowder"), result.netPowderCost, incomplete));
   }
   return tiles;
 }
@@ -104,6 +119,20 @@ function filmOf(run: RunRecord, result: RunEfficiency, wording: Wording): RunRes
   return { text, onTarget: false };
 }
 
+/** Why a film that was asked for is absent. */
+function filmNote(
+  { weighIn, colourChange }: RunRecord,
+  weighed: boolean,
+  { t }: Wording,
+): string[] {
+  const estimating = weighIn.method === "film" && weighIn.filmUm !== null;
+  const wanted = weighed && (weighIn.areaM2 ?? weighIn.targetFilmUm) !== null;
+  const missing = missingForFilm(weighIn).map((name) => t(`efficiency.weighIn.fields.${name}`));
+  if (colourChange || missing.length === 0 || !(estimating || wanted)) return [];
+  const note = estimating ? "estimateNeeds" : "filmNeeds";
+  return [t(`efficiency.note.${note}`, { fields: missing.join(", ") })];
+}
+
 export function runResultView(run: RunRecord, wording: Wording): RunResultView {
   const result = runEfficiency(run);
   const weighed = result.efficiencyPct !== null;
@@ -111,12 +140,16 @@ export function runResultView(run: RunRecord, wording: Wording): RunResultView {
     (caution) => weighed && result[caution],
   );
   const shrunk = run.deleted.sessions > 0 && (weighed || run.weighIn.parts !== null);
+  const share = wording.format.amount("percent", run.prices.recoveryPct);
   return {
     shares: sharesOf(run, result, wording),
     tiles: tilesOf(run, result, wording),
     film: filmOf(run, result, wording),
-    notes: [...cautions, ...(shrunk ? (["deleted"] as const) : [])].map((note) =>
-      wording.t(`efficiency.note.${note}`),
-    ),
+    notes: [
+      ...filmNote(run, weighed, wording),
+      ...cautions.map((note) => wording.t(`efficiency.note.${note}`)),
+      ...(result.reclaimEstimated ? [wording.t("efficiency.note.recovery", { share })] : []),
+      ...(shrunk ? [wording.t("efficiency.note.deleted")] : []),
+    ],
   };
 }

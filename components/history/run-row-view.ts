@@ -1,16 +1,20 @@
 import { isSameDay } from "date-fns/isSameDay";
 import { efficiencyHeadline } from "@/components/efficiency/headline-view";
+import { standingMark } from "@/components/efficiency/standing-view";
 import { gunNames, openSince, placeInJob, runTitle } from "@/components/runs/run-title-view";
 import { openRunState, type StateMark } from "@/components/runs/totals-view";
 import type { Wording } from "@/components/wording";
 import { dotted } from "@/components/wording/dotted";
 import { lacksWeight } from "@/domain/analysis/run-facts";
+import { standingOf, type Usual } from "@/domain/analysis/usual";
 import { runEfficiency } from "@/domain/efficiency/run-efficiency";
 import { runUsage, sessionUsage } from "@/domain/runs/figures";
 import type { RunRecord } from "@/domain/runs/run";
 
 /** What a list's rows have in common: a gun, whose own share they show, or a job, which they do not name. */
 export type RowContext = { serial?: string | null; inJob?: boolean };
+
+type RowFacts = RowContext & { usual?: Usual | null };
 
 const NOTE_SHOWN = 60;
 
@@ -28,20 +32,22 @@ type RunRowView = {
   menuLabel: string | null;
 };
 
-function outcomeOf(run: RunRecord, wording: Wording): StateMark | null {
+function outcomeOf(run: RunRecord, usual: Usual | null, wording: Wording): StateMark | null {
   if (run.endedAt === null) return openRunState({ record: run, silent: [] }, wording);
   const { t } = wording;
   const result = runEfficiency(run);
   if (lacksWeight(result))
     return { label: t("history.needsWeight"), icon: "scale", tone: "powder" };
   if (result.efficiencyPct === null) return null;
+  const standing = standingOf(run, usual);
   const label = dotted(
     efficiencyHeadline(run, wording).text,
+    standing && standing !== "usual" && t(`efficiency.standing.${standing}Word`),
     result.estimate && t("efficiency.marker.estimate"),
     result.over100 && t("efficiency.marker.over100"),
   );
   return result.plausible
-    ? { label, icon: "donut-large", tone: "efficiency" }
+    ? { label, ...standingMark(standing) }
     : { label, icon: "warning", tone: "loss" };
 }
 
@@ -85,7 +91,7 @@ function noteOf({ note }: RunRecord): string | null {
   return letters.length > NOTE_SHOWN ? `${start}…` : start || null;
 }
 
-export function runRowView(run: RunRecord, wording: Wording, context: RowContext = {}): RunRowView {
+export function runRowView(run: RunRecord, wording: Wording, context: RowFacts = {}): RunRowView {
   const { t, format } = wording;
   const own = run.sessions.length > 1 && run.sessions.find(({ gun }) => gun.id === context.serial);
   const { powderKg, costs, incomplete } = own ? sessionUsage(run, own) : runUsage(run);
@@ -96,9 +102,12 @@ export function runRowView(run: RunRecord, wording: Wording, context: RowContext
   );
   const note = noteOf(run);
   const powder = format.amount("mass", powderKg);
-  const money = format.money(costs.total, costs.currency);
+  const { credit, netCost } = runEfficiency(run);
+  const net =
+    credit && !own && t("efficiency.net", { cost: format.money(netCost, costs.currency) });
+  const money = net || format.money(costs.total, costs.currency);
   const cost = format.atLeast(money, incomplete || costs.unpriced);
-  const outcome = outcomeOf(run, wording);
+  const outcome = outcomeOf(run, context.usual ?? null, wording);
   const time = format.instant("dateTime", run.startedAt);
   return {
     title,

@@ -13,6 +13,7 @@ import {
   Touch,
   themedStyles,
 } from "@/design-system";
+import type { Usual } from "@/domain/analysis/usual";
 import type { OpenRun } from "@/domain/recording/recorder";
 import type { RunRecord } from "@/domain/runs/run";
 
@@ -27,7 +28,7 @@ type Props = RowContext & {
 export const COLUMNS_FROM_WIDTH = 740;
 
 /** Plain views and not a `ListRow`, since a screenful of these is drawn on a tap of the tab. */
-export function RunRow(props: Props & { run: RunRecord }): ReactNode {
+export function RunRow(props: Props & { run: RunRecord; usual?: Usual | null }): ReactNode {
   const { run, inColumns, onOpen, onMenu } = props;
   const styles = useRowStyles();
   const view = runRowView(run, useWording(), props);

@@ -42,6 +42,9 @@ export function jobPageView(
       { label: t("jobPage.racksTitle"), value: format.amount("count", racks) },
     ],
     made: [
+      ...(made.netCost
+        ? [{ label: t("efficiency.netPerPart"), ...rateFigure(made.netCostPerPart, 1, wording) }]
+        : []),
       { label: t("jobPage.goodParts"), value: format.amount("count", made.goodParts || null) },
       { label: t("jobPage.perPart"), ...rateFigure(made.costPerPart, 1, wording) },
       { label: perArea, ...rateFigure(made.costPerM2, format.toShown("areaPrice", 1), wording) },

@@ -18,6 +18,8 @@ type Props = {
   onPress?: () => void;
   /** The phone's form, for a narrow pane of a tablet. */
   compact?: boolean;
+  /** The powder that a rack of its job usually takes. */
+  usualKg?: number | null;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -27,10 +29,10 @@ const LARGE_FIGURES_FROM = 1150;
 const ONE_LINE_FROM = 350;
 
 /** An open run's totals. It follows the run by itself, so its parent need not redraw. */
-export function LiveTotals({ run, onPress, compact, style }: Props): ReactNode {
+export function LiveTotals({ run, onPress, compact, usualKg, style }: Props): ReactNode {
   const wording = useWording();
   const live = useSignal(run.live);
-  const view = totalsView(live, wording);
+  const view = totalsView(live, wording, usualKg);
   const windowClass = useWindowClass();
   const spoken = [view.heading, ...Object.values(view.totals).map(spokenTotal)].join(", ");
   const open = wording.t("runs.totals.open", { count: live.record.sessions.length });

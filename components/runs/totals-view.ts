@@ -11,7 +11,7 @@ export type StateMark = { label: string; icon: IconId; tone: InkTone };
 export type CostFigure = { value: string; prefix?: string };
 
 export type TotalName = "time" | "powder" | "air" | "energy" | "cost" | "perHour";
-export type Total = CostFigure & { label: string; unit?: string };
+export type Total = CostFigure & { label: string; unit?: string; tone?: InkTone };
 
 export type TotalsView = {
   state: StateMark;
@@ -67,7 +67,23 @@ export function costFigure(
 export const figureText = ({ prefix, value, unit }: Omit<Total, "label">): string =>
   [prefix, value, unit].filter(Boolean).join(" ");
 
-export function totalsView(live: LiveRun, wording: Wording): TotalsView {
+/** This much over the usual is more than racks differ by. */
+const OVER_USUAL = 1.1;
+
+function powderTotal(kg: number, usualKg: number | null, { t, format }: Wording): Total {
+  const figure = format.figure("mass", kg);
+  if (usualKg === null) return { label: t("runs.totals.powder"), ...figure };
+  const unit = t("efficiency.standing.ofUsual", { mass: format.amount("mass", usualKg) });
+  return kg > usualKg * OVER_USUAL
+    ? { ...figure, unit, label: t("efficiency.standing.powderOver"), tone: "powder" }
+    : { ...figure, unit, label: t("efficiency.standing.powder") };
+}
+
+export function totalsView(
+  live: LiveRun,
+  wording: Wording,
+  usualKg: number | null = null,
+): TotalsView {
   const { record: run, elapsedMs } = live;
   const { t, format } = wording;
   const usage = runUsage(run);
@@ -87,7 +103,7 @@ export function totalsView(live: LiveRun, wording: Wording): TotalsView {
     powderPrice: format.pricePerUnit("powderPrice", powderPerKg, currency),
     totals: {
       time: { label: t("runs.totals.time"), value: format.stopwatch(elapsedMs) },
-      powder: { label: t("runs.totals.powder"), ...format.figure("mass", usage.powderKg) },
+      powder: powderTotal(usage.powderKg, usualKg, wording),
       air: { label: t("runs.totals.air"), ...format.figure("airVolume", usage.airM3) },
       energy: { label: t("runs.totals.energy"), ...format.figure("energy", usage.energyKWh) },
       cost: { label: t("runs.totals.cost"), ...cost },

@@ -14,6 +14,7 @@ export function priceFields(prices: Prices): PriceFields {
     powderPerKg: field("powderPerKg"),
     airPerM3: field("airPerM3"),
     energyPerKWh: field("energyPerKWh"),
+    recoveryPct: field("recoveryPct"),
   };
 }
 
@@ -30,6 +31,11 @@ export function PriceInputs({ field, powderHint }: Props): ReactNode {
       />
       <TextField label={t("settings.prices.airPerM3")} {...field("airPerM3")} />
       <TextField label={t("settings.prices.energyPerKWh")} {...field("energyPerKWh")} />
+      <TextField
+        label={t("settings.prices.recoveryPct")}
+        hint={t("settings.prices.recoveryHint")}
+        {...field("recoveryPct")}
+      />
     </>
   );
 }

@@ -28,7 +28,7 @@ export function CostRows({ view, onSetPrice }: Props): ReactNode {
   return (
     <>
       {view.rows.map((row) => (
-        <CostLevel key={row.tone} row={row} onSetPrice={row.cost ? undefined : onSetPrice} />
+        <CostLevel key={row.label} row={row} onSetPrice={row.cost ? undefined : onSetPrice} />
       ))}
       <Footnotes notes={view.notes} />
     </>
@@ -40,7 +40,7 @@ function CostLevel({ row, onSetPrice }: { row: CostRow; onSetPrice?: () => void 
   const { label, quantity } = row;
   return (
     <Level
-      testID={`cost-${row.tone}`}
+      testID={`cost-${label.toLowerCase()}`}
       tone={row.tone}
       ratio={row.ratio}
       hatched={!row.cost}

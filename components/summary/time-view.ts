@@ -6,6 +6,13 @@ import type { RunRecord } from "@/domain/runs/run";
 
 type TimeView = { stats: Total[]; parts: SharePart[]; notes: string[] };
 
+/** Summed over guns, so that it is not taken for the time on the clock. */
+function gunTime(ms: number, { t, format }: Wording): string {
+  const [unit, minutes] =
+    ms < 3_600_000 ? (["gunMinutes", 1] as const) : (["gunHours", 60] as const);
+  return t(`efficiency.${unit}`, { time: format.number(ms / 60_000 / minutes, 1) });
+}
+
 /** How long a run took, what that time was spent on, and what an hour of it costs. */
 export function timeView(run: RunRecord, wording: Wording): TimeView {
   const { t, format } = wording;
@@ -15,7 +22,7 @@ export function timeView(run: RunRecord, wording: Wording): TimeView {
     label: t(`runs.summary.${name}`),
     tone,
     amount: usage[`${name}Ms`],
-    value: format.duration(usage[`${name}Ms`]),
+    value: count > 1 ? gunTime(usage[`${name}Ms`], wording) : format.duration(usage[`${name}Ms`]),
   });
   return {
     stats: [

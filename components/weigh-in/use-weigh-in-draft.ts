@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { type Form, type FormField, numberField, useForm } from "@/components/forms";
-import type { WeighInField } from "@/components/weigh-in/weigh-in-view";
+import { methodInUse, type WeighInField } from "@/components/weigh-in/weigh-in-view";
 import { WEIGH_IN_RULES } from "@/domain/input/field-rules";
 import { editRun, type RunEdit, type RunRecord } from "@/domain/runs/run";
 import type { DepositMethod } from "@/domain/runs/weigh-in";
@@ -12,6 +12,8 @@ export type WeighInDraft = {
   /** The run as it would be if saved now. */
   run: RunRecord;
   edit: RunEdit;
+  /** The method whose fields show. Another one counts while this one gives no deposit. */
+  shown: DepositMethod;
   dirty: boolean;
   chooseMethod(method: DepositMethod): void;
   setCoated(serial: string, coated: boolean): void;
@@ -28,7 +30,10 @@ export function useWeighInDraft(stored: RunRecord): WeighInDraft {
     ) as WeighInFields,
   );
 
-  const method = chosen ?? stored.weighIn.method;
+  const shown = chosen ?? stored.weighIn.method;
+  const method = chosen
+    ? methodInUse({ ...form.values, method: chosen }, stored.weighIn.method)
+    : shown;
   const coatedBy = stored.sessions
     .filter(({ gun, coated }) => ticks[gun.id] ?? coated)
     .map(({ gun }) => gun.id);
@@ -39,6 +44,7 @@ export function useWeighInDraft(stored: RunRecord): WeighInDraft {
     form,
     run: editRun(stored, edit),
     edit,
+    shown,
     dirty: form.dirty || reticked || method !== stored.weighIn.method,
     chooseMethod,
     setCoated: (serial, coated) => setTicks((all) => ({ ...all, [serial]: coated })),

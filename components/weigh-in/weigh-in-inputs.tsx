@@ -33,7 +33,8 @@ function FieldGrid({ draft, names }: Props & { names: readonly WeighInField[] })
 
 export function DepositInputs({ draft }: Props): ReactNode {
   const { t } = useWording();
-  const { method } = draft.run.weighIn;
+  const method = draft.shown;
+  const inUse = draft.run.weighIn.method;
   return (
     <>
       <Segments
@@ -50,6 +51,13 @@ export function DepositInputs({ draft }: Props): ReactNode {
         <AppText variant="caption" tone="muted">
           {t(`efficiency.weighIn.hints.${method}`)}
         </AppText>
+        {inUse !== method && (
+          <AppText variant="caption">
+            {t("efficiency.weighIn.stillCounts", {
+              method: t(`efficiency.weighIn.methods.${inUse}`),
+            })}
+          </AppText>
+        )}
       </Panel>
     </>
   );
@@ -61,7 +69,7 @@ export function OptionalInputs({ draft, memory }: Props & { memory?: JobMemory }
   const recall = recallOffer(weighIn, memory, wording);
   return (
     <Panel label={wording.t("efficiency.weighIn.optional")} gap="s">
-      <FieldGrid draft={draft} names={fieldsOfMethod(weighIn.method).optional} />
+      <FieldGrid draft={draft} names={fieldsOfMethod(draft.shown).optional} />
       {recall && (
         <Chip
           icon="history"

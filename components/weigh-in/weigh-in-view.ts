@@ -1,6 +1,7 @@
 import { placeInJob, runTitle } from "@/components/runs/run-title-view";
 import type { Wording } from "@/components/wording";
 import { dotted } from "@/components/wording/dotted";
+import { rackDepositKg } from "@/domain/efficiency/deposit";
 import type { RunRecord } from "@/domain/runs/run";
 import type { DepositMethod, WeighIn } from "@/domain/runs/weigh-in";
 import { quantitiesOf } from "@/domain/samples/tally";
@@ -31,6 +32,15 @@ export function fieldsOfMethod(
 ): Record<"leading" | "optional", readonly WeighInField[]> {
   const leading = LEADING[method];
   return { leading, optional: FOR_ANY_METHOD.filter((name) => !leading.includes(name)) };
+}
+
+/** A look at another method takes no deposit away. Two weights that cannot be true do count as filled in. */
+export function methodInUse(typed: WeighIn, stored: DepositMethod): DepositMethod {
+  const filledIn = (method: DepositMethod): boolean =>
+    method === "beforeAfter"
+      ? typed.beforeKg !== null && typed.afterKg !== null
+      : rackDepositKg({ ...typed, method }) !== null;
+  return [typed.method, stored, ...DEPOSIT_METHODS].find(filledIn) ?? typed.method;
 }
 
 /** Says where to look, since a refused field may be scrolled away or under another method. */

@@ -1,48 +1,86 @@
-import { lazy, type ReactNode, Suspense, useDeferredValue } from "react";
-import { StyleSheet, View } from "react-native";
+import { lazy, type ReactNode, Suspense, useDeferredValue, useState } from "react";
+import { type GestureResponderEvent, StyleSheet, View } from "react-native";
 import { AppText } from "@/design-system/atoms/app-text";
 import { Column, Row } from "@/design-system/atoms/layout";
+import { Touch } from "@/design-system/atoms/touch";
 import { useSize } from "@/design-system/atoms/use-size";
+import { frameOf } from "@/design-system/charts/chart-frame";
 import type { ChartData, ChartKind } from "@/design-system/charts/chart-layout";
+import { type ChartReadout, indexesOf, Readout } from "@/design-system/charts/readout";
 import { Swatch } from "@/design-system/molecules/share-bar";
+import { useColours } from "@/design-system/theme/appearance";
+import { RADIUS } from "@/design-system/tokens";
 
 // Victory is large, so it loads with the first chart and not at launch.
 const Plot = lazy(async () => ({ default: (await import("@/design-system/charts/plot")).Plot }));
+
+const WIDEST_BAND = 80;
 
 type Props = ChartData & {
   /** What the chart shows, in a sentence, for assistive technology. */
   summary: string;
   /** Written above the value axis. */
-  unit?: string;
+  unit: string;
   /** The least height; the chart also takes its parent's free height. */
   height?: number;
+  readout: ChartReadout;
 };
 
-function Chart({ summary, unit, height = 200, ...plot }: Props & { kind: ChartKind }): ReactNode {
+/** A phone's touch has the first of these, and a browser's click the second. */
+const placeOf = ({ nativeEvent }: GestureResponderEvent): number =>
+  nativeEvent.locationX ?? (nativeEvent as { offsetX?: number }).offsetX ?? 0;
+
+function Chart(props: Props & { kind: ChartKind }): ReactNode {
+  const { summary, unit, height = 200, readout, ...plot } = props;
   const [size, measure] = useSize();
+  const { track } = useColours();
+  // By name, so that a choice does not pass to another period's bar in the same place.
+  const [chosenName, setChosenName] = useState<string>();
+  const chosen = readout.points.findIndex((point) => point !== null && point.name === chosenName);
+  const choose = (index: number): void => setChosenName(readout.points[index]?.name);
+  const { padding, slot } = frameOf(plot.kind, plot, size);
   const legend = plot.series.length > 1 ? plot.series : [];
   // Deferred, so that the figures around it show first and a tap can interrupt the drawing.
   const drawing = useDeferredValue(
     size.width > 0 && plot.categories.length > 0 && <Plot {...plot} {...size} />,
   );
+
+  function chooseNearest(tap: GestureResponderEvent): void {
+    const away = (index: number): number =>
+      Math.abs(padding.left + (index + 0.5) * slot - placeOf(tap));
+    choose(indexesOf(readout).sort((a, b) => away(a) - away(b))[0] ?? -1);
+  }
+
+  const { top, bottom } = padding;
+  const width = Math.min(slot, WIDEST_BAND);
+  const band = { top, bottom, width, left: padding.left + (chosen + 0.5) * slot - width / 2 };
   return (
     <Column gap="xs" style={styles.grow}>
-      {unit ? (
-        <AppText variant="mono" tone="muted">
-          {unit}
-        </AppText>
-      ) : null}
-      <View
-        accessible
-        role="img"
-        aria-label={summary}
-        onLayout={measure}
-        style={[styles.grow, { minHeight: height }]}
+      {/* The value takes the unit's line, so that it is in view and moves nothing. */}
+      <AppText
+        testID={chosen >= 0 ? "chart-value" : undefined}
+        aria-live="polite"
+        variant={chosen >= 0 ? "readout" : "mono"}
+        tone={chosen >= 0 ? undefined : "muted"}
+        style={styles.unit}
       >
-        <View aria-hidden style={[StyleSheet.absoluteFill, styles.drawing]}>
-          <Suspense>{drawing}</Suspense>
+        {readout.points[chosen]?.value ?? unit}
+      </AppText>
+      <View onLayout={measure} style={[styles.grow, { minHeight: height }]}>
+        {chosen >= 0 && <View style={[styles.band, band, { backgroundColor: track }]} />}
+        <View accessible role="img" aria-label={summary} style={StyleSheet.absoluteFill}>
+          <View aria-hidden style={[StyleSheet.absoluteFill, styles.drawing]}>
+            <Suspense>{drawing}</Suspense>
+          </View>
         </View>
+        <Touch
+          repeats
+          aria-label={readout.labels.show}
+          onPress={chooseNearest}
+          style={StyleSheet.absoluteFill}
+        />
       </View>
+      {chosen >= 0 && <Readout {...readout} index={chosen} onChoose={choose} />}
       <Row wrap>
         {legend.map(({ name, tone }) => (
           <Row key={name} gap="xs">
@@ -63,4 +101,9 @@ export function LineChart(props: Props): ReactNode {
   return <Chart {...props} kind="line" />;
 }
 
-const styles = StyleSheet.create({ grow: { flexGrow: 1 }, drawing: { pointerEvents: "none" } });
+const styles = StyleSheet.create({
+  grow: { flexGrow: 1 },
+  unit: { minHeight: 22 },
+  drawing: { pointerEvents: "none" },
+  band: { position: "absolute", borderRadius: RADIUS.swatch },
+});

@@ -1,8 +1,8 @@
-import { sumOf } from "@/core/numbers";
+import { cappedPct, quotient, sumOf } from "@/core/numbers";
 import { bucketsOf, type Period } from "@/domain/analysis/periods";
 import { poolRuns, type RunPool } from "@/domain/analysis/pool";
 import { type Rate, ratesOf } from "@/domain/analysis/rates";
-import type { GunFacts, RunFacts } from "@/domain/analysis/run-facts";
+import type { GUN_SUMS, GunFacts, RunFacts } from "@/domain/analysis/run-facts";
 import type { NamedRef } from "@/domain/catalogue/entries";
 import { byName } from "@/domain/catalogue/name-order";
 import type { AnalysisSource } from "@/domain/ports/analysis-source";
@@ -17,20 +17,31 @@ export type GunSummary = NamedRef & {
   costPerHour: Rate[];
   /** Sessions without any price, which its cost per hour leaves out. */
   uncosted: number;
+  /** Grams a second of spraying, for each percent of its powder setpoint. */
+  flowPerPct: number | null;
+  lowFlowMs: number;
+  /** Of its spraying time. */
+  lowFlowPct: number | null;
 };
 
 /** Guns linked by the racks that they shared. All those racks give them one figure. */
 export type Crew = { guns: NamedRef[]; pool: RunPool };
 
-export type GunReport = { guns: GunSummary[]; crews: Crew[] };
+export type GunReport = {
+  guns: GunSummary[];
+  crews: Crew[];
+  /** Its runs used more than one powder, whose prices may explain a cost per hour. */
+  severalPowders: boolean;
+};
 
-type Racks = readonly RunFacts<"coaters" | "shared">[];
+type Racks = readonly RunFacts<"coaters" | "shared" | "powder">[];
 
 function summaryOf(gun: NamedRef, own: readonly GunFacts[], racks: Racks): GunSummary {
+  const sum = (name: (typeof GUN_SUMS)[number]): number => sumOf(own, (one) => one[name]);
   return {
     ...gun,
-    runs: sumOf(own, (one) => one.runs),
-    powderKg: sumOf(own, (one) => one.powderKg),
+    runs: sum("runs"),
+    powderKg: sum("powderKg"),
     alone: poolRuns(racks.filter((rack) => !rack.shared && rack.coaters.includes(gun.id))),
     // The rate is over counted time, so only a missing price lowers it, and not a gap.
     costPerHour: ratesOf(own, {
@@ -38,7 +49,10 @@ function summaryOf(gun: NamedRef, own: readonly GunFacts[], racks: Racks): GunSu
       amount: (one) => one.costedMs / HOUR_MS,
       atLeast: (one) => one.unpriced,
     }),
-    uncosted: sumOf(own, (one) => one.uncosted),
+    uncosted: sum("uncosted"),
+    flowPerPct: quotient(sum("steadyKg") * 1000, sum("steadyPctMs") / 1000),
+    lowFlowMs: sum("lowFlowMs"),
+    lowFlowPct: cappedPct(sum("lowFlowMs"), sum("sprayingMs")),
   };
 }
 
@@ -60,11 +74,20 @@ export function gunReport(facts: readonly GunFacts[], racks: Racks): GunReport {
   const guns = [...new Map(recorded.map(({ gun }) => [gun.id, gun])).values()].sort(byName);
   const own = ({ id }: NamedRef): GunFacts[] => recorded.filter((one) => one.gun.id === id);
   const shared = racks.filter((rack) => rack.shared);
-  return { guns: guns.map((gun) => summaryOf(gun, own(gun), racks)), crews: crewsOf(guns, shared) };
+  return {
+    guns: guns.map((gun) => summaryOf(gun, own(gun), racks)),
+    crews: crewsOf(guns, shared),
+    severalPowders: new Set(racks.map((rack) => rack.powder?.id)).size > 1,
+  };
 }
 
-export async function readGunReport(source: AnalysisSource, period: Period): Promise<GunReport> {
-  const racks = await source.runs(bucketsOf(period), ["coaters", "shared"]);
+export async function readGunReport(
+  source: AnalysisSource,
+  period: Period,
+  jobId?: string,
+): Promise<GunReport> {
+  const spans = bucketsOf(period).map((span) => ({ ...span, jobId }));
+  const racks = await source.runs(spans, ["coaters", "shared", "powder"]);
   const currencies = new Set(racks.map((rack) => rack.currency));
-  return gunReport(await source.guns(period, [...currencies]), racks);
+  return gunReport(await source.guns({ ...period, jobId }, [...currencies]), racks);
 }

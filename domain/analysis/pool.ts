@@ -3,20 +3,36 @@ import { type Rate, ratesOf } from "@/domain/analysis/rates";
 import type { RunFacts, RunSums } from "@/domain/analysis/run-facts";
 import type { MoneyByCurrency } from "@/domain/costs/costs";
 
-export const CAUTIONS = ["estimate", "atMost", "doubtful", "noReclaim", "unpriced"] as const;
+export const CAUTIONS = [
+  ...["estimate", "reclaimEstimated", "atMost", "doubtful", "noReclaim", "unpriced"],
+] as const;
 
-/** Many runs as one. On parts, reclaimed and lost add up to `weighedKg`. */
-export type RunPool = Pick<RunSums, "powderKg" | "weighedKg" | "onPartsKg" | "lostKg"> & {
-  runIds: number[];
+type Masses = Pick<RunSums, "powderKg" | "weighedKg" | "onPartsKg" | "lostKg" | "oversprayKg">;
+
+/** Many runs as one. On parts, reclaimed, lost and overspray add up to `weighedKg`. */
+export type RunPool = Masses & {
+  runs: number;
   cost: MoneyByCurrency;
+  /** The cost less what was reclaimed; blank where nothing was. */
+  netCost: MoneyByCurrency | null;
+  /** Data or a price is missing behind both. */
+  costAtLeast: boolean;
   /** Weighted by mass, never a mean of percentages. */
   efficiencyPct: number | null;
+  /** The same without the weights that cannot be true, for setting pools side by side. */
+  plausiblePct: number | null;
+  /** The shares of the powder whose deposit came from a scale, and from film thickness. */
   weighedPct: number | null;
-  /** Blank when no weighed run has a reclaim. */
+  estimatedPct: number | null;
+  /** These two, and the loss, are of the runs whose reclaim is known. Blank when none is. */
   reclaimedKg: number | null;
   utilisationPct: number | null;
   lostCost: MoneyByCurrency;
+  oversprayCost: MoneyByCurrency;
   costPerM2: Rate[];
+  /** These two are net of the reclaim that is known. */
+  netCostPerM2: Rate[];
+  netCostPerPart: Rate[];
   /** How many runs are weighed, and how many of those are of each kind. */
   counts: Pick<RunSums, "weighed" | (typeof CAUTIONS)[number]>;
 };
@@ -38,37 +54,50 @@ export const powderWorth: typeof moneyOf = (runs, amount) =>
   );
 
 export function poolRuns(runs: readonly RunFacts[]): RunPool {
-  const runIds: number[] = [];
-  for (const run of runs) for (const id of run.runIds) runIds.push(id);
-  const sum = (name: keyof RunSums): number => sumOf(runs, (run) => run[name]);
+  const sum = (name: keyof RunSums | "runs"): number => sumOf(runs, (run) => run[name]);
   const [powderKg, weighedKg, onPartsKg] = [sum("powderKg"), sum("weighedKg"), sum("onPartsKg")];
-  const reclaimedKg = sum("noReclaim") < sum("weighed") ? sum("reclaimedKg") : null;
+  const [lostKg, oversprayKg] = [sum("lostKg"), sum("oversprayKg")];
+  const reclaimKnown = sum("noReclaim") < sum("weighed");
+  const knownOnPartsKg = onPartsKg - (sum("noReclaimKg") - oversprayKg);
+  const rackKg = powderKg - sum("colourChangeKg");
+  const costed = runs.filter((run) => run.costed > 0);
+  const perM2 = (cost: (run: RunFacts) => number): Rate[] =>
+    ratesOf(runs, { cost, amount: (run) => run.areaM2, atLeast: (run) => run.areaAtLeast });
   return {
-    runIds,
+    runs: sum("runs"),
     powderKg,
     weighedKg,
     onPartsKg,
-    cost: moneyOf(
-      runs.filter((run) => run.costed > 0),
-      (run) => run.cost,
-    ),
+    lostKg,
+    oversprayKg,
+    cost: moneyOf(costed, (run) => run.cost),
+    netCost: sum("credit") > 0 ? moneyOf(costed, (run) => run.cost - run.credit) : null,
+    costAtLeast: sum("costAtLeast") > 0,
     efficiencyPct: cappedPct(onPartsKg, weighedKg),
-    weighedPct: cappedPct(weighedKg, powderKg - sum("colourChangeKg")),
-    reclaimedKg,
-    utilisationPct: reclaimedKg === null ? null : cappedPct(onPartsKg, weighedKg - reclaimedKg),
-    lostKg: sum("lostKg"),
+    plausiblePct:
+      sum("doubtful") < sum("weighed")
+        ? cappedPct(onPartsKg - sum("doubtfulOnPartsKg"), weighedKg - sum("doubtfulKg"))
+        : null,
+    weighedPct: cappedPct(weighedKg - sum("estimateKg"), rackKg),
+    estimatedPct: cappedPct(sum("estimateKg"), rackKg),
+    reclaimedKg: reclaimKnown ? sum("reclaimedKg") : null,
+    utilisationPct: reclaimKnown ? cappedPct(knownOnPartsKg, knownOnPartsKg + lostKg) : null,
     lostCost: powderWorth(runs, (run) => run.lostCost),
-    costPerM2: ratesOf(runs, {
-      cost: (run) => run.areaCost,
-      amount: (run) => run.areaM2,
-      atLeast: (run) => run.areaAtLeast,
+    oversprayCost: powderWorth(runs, (run) => run.oversprayCost),
+    costPerM2: perM2((run) => run.areaCost),
+    netCostPerM2: perM2((run) => run.areaCost - run.areaCredit),
+    netCostPerPart: ratesOf(runs, {
+      cost: (run) => run.partsCost - run.partsCredit,
+      amount: (run) => run.costedParts,
+      atLeast: (run) => run.partsAtLeast,
     }),
     counts: {
       weighed: sum("weighed"),
       estimate: sum("estimate"),
+      reclaimEstimated: sum("reclaimEstimated"),
       atMost: sum("atMost"),
       doubtful: sum("doubtful"),
-      noReclaim: reclaimedKg === null ? 0 : sum("noReclaim"),
+      noReclaim: reclaimKnown ? sum("noReclaim") : 0,
       unpriced: sum("unpriced"),
     },
   };

@@ -7,6 +7,8 @@ export type Prices = {
   powderPerKg: number | null;
   airPerM3: number | null;
   energyPerKWh: number | null;
+  /** The share of overspray that the booth recovers. Blank is unknown, and 0 is none. */
+  recoveryPct: number | null;
 };
 
 export const NO_PRICES: Prices = {
@@ -14,12 +16,20 @@ export const NO_PRICES: Prices = {
   powderPerKg: null,
   airPerM3: null,
   energyPerKWh: null,
+  recoveryPct: null,
 };
 
-/** A powder's own price stands in for the default one. */
+type OwnRecovery = { recoveryPct?: number };
+
+/** A powder's own price stands in for the default one. Its recovery comes first, then the group's. */
 export function pricesWithPowder(
   prices: Prices,
-  powder: { pricePerKg: number | null } | undefined,
+  powder: (OwnRecovery & { pricePerKg: number | null }) | undefined,
+  group?: OwnRecovery,
 ): Prices {
-  return { ...prices, powderPerKg: powder?.pricePerKg ?? prices.powderPerKg };
+  return {
+    ...prices,
+    powderPerKg: powder?.pricePerKg ?? prices.powderPerKg,
+    recoveryPct: powder?.recoveryPct ?? group?.recoveryPct ?? prices.recoveryPct,
+  };
 }

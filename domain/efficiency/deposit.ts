@@ -9,9 +9,15 @@ export function coatedAreaM2({ parts, areaM2 }: WeighIn): number | null {
 /** What one micrometre of film weighs over the whole rack. */
 function kgPerUm(weighIn: WeighIn): number | null {
   const areaM2 = coatedAreaM2(weighIn);
-  if (areaM2 === null || weighIn.densityGcm3 === null) return null;
+  if (!areaM2 || weighIn.densityGcm3 === null) return null;
   return (areaM2 * weighIn.densityGcm3) / 1000;
 }
+
+const FILM_NEEDS = ["parts", "areaM2", "densityGcm3"] as const;
+
+/** What is missing to turn a film into a weight, or a weight into a film. 0 parts are none. */
+export const missingForFilm = (weighIn: WeighIn): (typeof FILM_NEEDS)[number][] =>
+  FILM_NEEDS.filter((name) => !weighIn[name]);
 
 export function filmMassKg(weighIn: WeighIn, filmUm: number | null): number | null {
   const perUm = kgPerUm(weighIn);

@@ -1,7 +1,11 @@
 import { cappedPct, quotient, sumOf } from "@/core/numbers";
 import { priced } from "@/domain/costs/costs";
 import { coatedAreaM2, filmMassKg, meanFilmUm, rackDepositKg } from "@/domain/efficiency/deposit";
-import { type WeighInProblem, weighInProblems } from "@/domain/efficiency/weigh-in-problems";
+import {
+  balanceProblem,
+  type WeighInProblem,
+  weighInProblems,
+} from "@/domain/efficiency/weigh-in-problems";
 import { isUnaccountedFor, runUsage, sessionUsage } from "@/domain/runs/figures";
 import type { RunRecord, SessionRecord } from "@/domain/runs/run";
 import { BLANK_WEIGH_IN } from "@/domain/runs/weigh-in";
@@ -12,6 +16,7 @@ type SessionEfficiency = {
   /** What it aimed at the rack: 0 when unticked. */
   sprayedKg: number;
   depositedKg: number | null;
+  /** Its share of what was typed, true or not. */
   reclaimedKg: number | null;
   efficiencyPct: number | null;
   shared: boolean;
@@ -22,14 +27,22 @@ export type RunEfficiency = {
   /** By the guns that coated the rack. */
   sprayedKg: number;
   depositedKg: number | null;
+  /** As weighed, if that can be true; otherwise the overspray × the recovery share. */
   reclaimedKg: number | null;
+  /** The reclaim comes from the recovery share, not from a scale. */
+  reclaimEstimated: boolean;
   /** First pass. */
   efficiencyPct: number | null;
   /** With reclaim. */
   utilisationPct: number | null;
+  /** While the reclaim is unknown, this is all the overspray. */
   lostKg: number | null;
   lostCost: number | null;
-  netPowderCost: number | null;
+  /** What the reclaim is worth, as new. */
+  credit: number | null;
+  /** The three costs less the credit; blank without one. */
+  netCost: number | null;
+  netCostPerPart: number | null;
   /** Parts less rejects; blank when there are none, or a session was deleted. */
   goodParts: number | null;
   costPerPart: number | null;
@@ -104,8 +117,15 @@ export function runEfficiency(recorded: RunRecord): RunEfficiency {
   const rackKg = rackDepositKg(weighIn);
   const keptShare = quotient(sprayedKg, rackSprayedKg) ?? 1;
   const depositedKg = shareOf(rackKg, keptShare);
-  const reclaimedKg = shareOf(weighIn.reclaimedKg, keptShare);
   const efficiencyPct = cappedPct(depositedKg, sprayedKg);
+  const imbalance = balanceProblem(weighIn, rackSprayedKg);
+  const over100 = imbalance?.kind === "depositAboveSprayed";
+  const weighedReclaimKg = imbalance ? null : shareOf(weighIn.reclaimedKg, keptShare);
+  const oversprayKg = efficiencyPct === null || over100 ? null : remainder(sprayedKg, depositedKg);
+  const reclaimedKg = weighedReclaimKg ?? shareOf(oversprayKg, quotient(prices.recoveryPct, 100));
+  const credit = priced(reclaimedKg, prices.powderPerKg);
+  const netCost = remainder(usage.costs.total, credit);
+  const perPart = perPartFigures(run, usage.costs.total);
   const lostKg = remainder(sprayedKg - (reclaimedKg ?? 0), depositedKg);
   const coaters = run.sessions.filter((session) => aimedKg(session) > 0).length;
   const shared = efficiencyPct !== null && (coaters > 1 || deleted.coatedKg > 0);
@@ -127,16 +147,19 @@ export function runEfficiency(recorded: RunRecord): RunEfficiency {
     sprayedKg,
     depositedKg,
     reclaimedKg,
+    reclaimEstimated: reclaimedKg !== null && reclaimedKg > 0 && weighedReclaimKg === null,
     efficiencyPct,
     utilisationPct: cappedPct(depositedKg, remainder(sprayedKg, reclaimedKg)),
     lostKg,
     lostCost: priced(lostKg, prices.powderPerKg),
-    netPowderCost: priced(remainder(usage.powderKg, reclaimedKg), prices.powderPerKg),
-    ...perPartFigures(run, usage.costs.total),
+    credit,
+    netCost,
+    netCostPerPart: quotient(netCost, perPart.goodParts),
+    ...perPart,
     estimate: weighIn.method === "film" && depositedKg !== null,
     shared,
     atMost: deleted.hidPowder || run.sessions.some((session) => hidesPowder(run, session)),
-    over100: problems.some(({ kind }) => kind === "depositAboveSprayed"),
+    over100,
     plausible:
       efficiencyPct !== null && problems.every(({ kind }) => kind === "moreRejectsThanParts"),
     problems,
@@ -144,15 +167,16 @@ export function runEfficiency(recorded: RunRecord): RunEfficiency {
   };
 }
 
-/** What the session meant to the rack stays on record, so that the other guns' figures do not move. */
+/** What the session meant to a weighed rack stays on record, so that the other guns' figures do not move. */
 export function withoutSession(run: RunRecord, session: SessionRecord): RunRecord {
   const { sessions, coatedKg, hidPowder } = run.deleted;
+  const weighed = (rackDepositKg(run.weighIn) ?? run.weighIn.reclaimedKg) !== null;
   return {
     ...run,
     deleted: {
       sessions: sessions + 1,
-      coatedKg: coatedKg + aimedKg(session),
-      hidPowder: hidPowder || hidesPowder(run, session),
+      coatedKg: coatedKg + (weighed ? aimedKg(session) : 0),
+      hidPowder: hidPowder || (weighed && hidesPowder(run, session)),
     },
     sessions: run.sessions.filter((other) => other.id !== session.id),
   };

@@ -12,7 +12,8 @@ export type WeighInProblem =
 /** 151.35 − 148.2 is not quite 3.15 in binary, and that is no reason for a warning. */
 const NOISE_KG = 1e-9;
 
-function balanceProblem(weighIn: WeighIn, sprayedKg: number): WeighInProblem | null {
+/** Where there is one, the typed reclaim cannot be true. */
+export function balanceProblem(weighIn: WeighIn, sprayedKg: number): WeighInProblem | null {
   const deposit = rackDepositKg(weighIn);
   if (deposit === null && weighIn.reclaimedKg === null) return null;
   if (sprayedKg <= 0) return { kind: "nothingSprayed" };

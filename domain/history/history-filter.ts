@@ -1,4 +1,4 @@
-import type { SpanBounds } from "@/core/span";
+import type { Span, SpanBounds } from "@/core/span";
 
 /** A run belongs to the period in which it ended; an open one, to where it has got. */
 export type HistoryFilter = SpanBounds & {
@@ -13,15 +13,26 @@ export type HistoryFilter = SpanBounds & {
 /** Any of History's filters, or the runs behind a figure. A blank or false one admits all. */
 export type RunFilter = Partial<
   HistoryFilter & {
-    runIds: readonly number[];
     recordedBy: string;
     runId: number;
-    powderId: string;
-    sound: boolean;
     customers: readonly string[];
     orderNumber: string;
     colourChange: boolean;
     racksOnly: boolean;
+    noJob: boolean;
+    /** Empty for the default powder. */
+    powderId: string;
+    settings: string;
+    /** Complete and plausibly weighed. */
+    sound: boolean;
+    /** A rack with powder and no missing data. */
+    whole: boolean;
+    /** One of these guns shared its weight with others. */
+    sharedBy: readonly string[];
+    /** This gun has its weight to itself. */
+    weighedAlone: string;
+    /** Some of its samples fall in this span, which begins and ends on quarter-hours. */
+    usedIn: Span;
   }
 >;
 

@@ -35,6 +35,7 @@ export const PRICE_RULES = {
   powderPerKg: optional("powderPrice", 0, 10_000),
   airPerM3: optional("airPrice", 0, 100),
   energyPerKWh: optional("energyPrice", 0, 100),
+  recoveryPct: optional("percent", 0, 100),
 };
 
 export const POWDER_RULES = {

@@ -18,7 +18,7 @@ export type JobTotals = RunPool & {
 export function jobTotals(runs: readonly RunFacts[]): JobTotals {
   return {
     ...poolRuns(runs),
-    racks: sumOf(runs, (run) => run.runIds.length - run.colourChange),
+    racks: sumOf(runs, (run) => run.runs - run.colourChange),
     goodParts: sumOf(runs, (run) => run.goodParts),
     costPerPart: ratesOf(runs, {
       cost: (run) => run.partsCost,

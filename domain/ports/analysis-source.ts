@@ -1,5 +1,11 @@
 import type { Span } from "@/core/span";
-import type { GunFacts, RunFacts, RunLabels } from "@/domain/analysis/run-facts";
+import type {
+  GunFacts,
+  RackFacts,
+  RunFacts,
+  RunLabels,
+  TrialFacts,
+} from "@/domain/analysis/run-facts";
 import type { Currency, Prices } from "@/domain/costs/prices";
 import type { RunFilter } from "@/domain/history/history-filter";
 import type { Quantities } from "@/domain/samples/tally";
@@ -24,6 +30,10 @@ export type AnalysisSource = {
     spans: readonly RunFilter[],
     by: readonly Label[],
   ): Promise<RunFacts<Label>[]>;
+  /** The sound racks of each span, or other filter, summed by job and settings. */
+  trials(spans: readonly RunFilter[]): Promise<TrialFacts[]>;
+  /** The completed runs that ended last, the latest first. */
+  racks(filter: RunFilter, limit: number): Promise<RackFacts[]>;
   /** Each gun's part of the runs that ended in the span, under the name that it had last. */
-  guns(span: Span, currencies: readonly Currency[]): Promise<GunFacts[]>;
+  guns(span: Span & { jobId?: string }, currencies: readonly Currency[]): Promise<GunFacts[]>;
 };

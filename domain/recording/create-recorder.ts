@@ -123,7 +123,9 @@ export function createRecorder(
     if (run.notes.stoppedAt !== null) loop.stop(run, run.notes.stoppedAt);
   }
   followPrices();
-  const stopFollowing = [needs.prices.watch(followPrices), needs.powders.watch(followPrices)];
+  const stopFollowing = [needs.prices, needs.powders, needs.groups].map((one) =>
+    one.watch(followPrices),
+  );
 
   return {
     openRuns: open.shown,

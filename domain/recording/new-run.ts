@@ -51,7 +51,11 @@ export function newRun(sources: RunSources, request: StartRequest, start: RunSta
     endedAt: null,
     cutOff: false,
     mended: false,
-    prices: pricesWithPowder(prices.get(), powders.find(plan.powderId ?? "")),
+    prices: pricesWithPowder(
+      prices.get(),
+      powders.find(plan.powderId ?? ""),
+      groups.find(group?.id ?? ""),
+    ),
     note: "",
     deleted: { sessions: 0, coatedKg: 0, hidPowder: false },
     sessions: [...new Set(request.serials)].map((serial) =>
@@ -71,8 +75,9 @@ export function requestAfter(
 }
 
 /** An open run follows Settings. If its powder was deleted meanwhile, it keeps that one's price. */
-export function currentPrices({ powders, prices }: RunSources, run: RunRecord): Prices {
-  if (!run.powder) return prices.get();
-  const powder = powders.find(run.powder.id) ?? { pricePerKg: run.prices.powderPerKg };
-  return pricesWithPowder(prices.get(), powder);
+export function currentPrices({ groups, powders, prices }: RunSources, run: RunRecord): Prices {
+  const { powderPerKg, recoveryPct } = run.prices;
+  const kept = { pricePerKg: powderPerKg, recoveryPct: recoveryPct ?? undefined };
+  const powder = run.powder ? (powders.find(run.powder.id) ?? kept) : undefined;
+  return pricesWithPowder(prices.get(), powder, groups.find(run.group?.id ?? ""));
 }

@@ -97,11 +97,17 @@ export type Mark = { offsetMs: number } & (
 export const isOpenSession = (session: { state: SessionState }): boolean =>
   session.state === "recording" || session.state === "interrupted";
 
+const WEIGHTS = ["method", "depositedKg", "beforeKg", "afterKg", "filmUm"] as const;
+
 export function editRun(run: RunRecord, edit: RunEdit): RunRecord {
   const { coatedBy, didNotSpray, ...fields } = edit;
+  const { weighIn = run.weighIn } = fields;
+  const weighedAnew = WEIGHTS.some((name) => weighIn[name] !== run.weighIn[name]);
   return {
     ...run,
     ...fields,
+    // A weight that is typed after a deletion stands for the guns that are left.
+    deleted: weighedAnew ? { ...run.deleted, coatedKg: 0, hidPowder: false } : run.deleted,
     sessions: run.sessions.map((session) => ({
       ...session,
       coated: coatedBy?.includes(session.gun.id) ?? session.coated,

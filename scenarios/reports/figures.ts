@@ -24,8 +24,16 @@ export const sessionFigures = forEachSession((run, session) => {
 
 export const runFigures = forEachRun((run) => {
   const { powderKg, costs, spanMs, incomplete } = runUsage(run);
-  const { depositedKg, efficiencyPct, utilisationPct, lostKg, costPerPart, costPerM2, filmUm } =
-    runEfficiency(run);
+  const {
+    depositedKg,
+    efficiencyPct,
+    utilisationPct,
+    lostKg,
+    costPerPart,
+    costPerM2,
+    filmUm,
+    netCost,
+  } = runEfficiency(run);
   return {
     powderKg,
     totalCost: costs.total,
@@ -36,6 +44,7 @@ export const runFigures = forEachRun((run) => {
     costPerPart,
     costPerM2,
     filmUm,
+    netCost,
     durationS: spanMs / 1000,
     incomplete,
   };

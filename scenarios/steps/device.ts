@@ -7,6 +7,7 @@ const PRICES = {
   powderPerKg: amount.nullish(),
   airPerM3: amount.nullish(),
   energyPerKWh: amount.nullish(),
+  recoveryPct: amount.max(100).nullish(),
 };
 
 export const DEVICE_STEPS = [

@@ -1,34 +1,19 @@
 import type { ReactNode } from "react";
-import { Breakdown } from "@/components/analysis/breakdown";
-import { gunRows, type RunsLink } from "@/components/analysis/breakdown-view";
 import { Overview } from "@/components/analysis/overview";
-import { type OpensRuns, PoolRows } from "@/components/analysis/pool-rows";
+import type { RunsLink } from "@/components/analysis/runs-link";
 import { Trend } from "@/components/analysis/trend";
-import { Footnotes } from "@/components/runs/footnotes";
 import { useWording } from "@/components/wording";
-import { useStoredQuery } from "@/composition/react";
+import { useStoredQuery, useWorkspace } from "@/composition/react";
+import { useSignal } from "@/core/react/use-signal";
 import { ListRow, TwoPane } from "@/design-system";
 import { readEfficiencyReport } from "@/domain/analysis/efficiency-report";
 import type { Period } from "@/domain/analysis/periods";
+import type { RunPool } from "@/domain/analysis/pool";
+import { Breakdown } from "@/screens/analysis/breakdown";
 import { NoSessions } from "@/screens/analysis/no-sessions";
 import { OnceRead } from "@/screens/analysis/once-read";
-import { useGunReport } from "@/screens/analysis/use-gun-report";
 import type { PeriodProps } from "@/screens/analysis/use-period";
 import { showTab, useAppNavigation } from "@/screens/routes";
-
-function ByGun({ period, onOpenRuns }: OpensRuns & { period: Period }): ReactNode {
-  const wording = useWording();
-  return (
-    <OnceRead query={useGunReport(period)}>
-      {(report) => (
-        <>
-          <PoolRows rows={gunRows(report, wording)} onOpenRuns={onOpenRuns} />
-          <Footnotes notes={report.crews.length > 0 ? [wording.t("efficiency.note.shared")] : []} />
-        </>
-      )}
-    </OnceRead>
-  );
-}
 
 function NeedsWeight({ period, count }: { period: Period; count: number }): ReactNode {
   const { t } = useWording();
@@ -47,6 +32,22 @@ function NeedsWeight({ period, count }: { period: Period; count: number }): Reac
   );
 }
 
+/** Until the shop has said what it recovers, if only "nothing". */
+function NeedsRecovery({ pool }: { pool: RunPool }): ReactNode {
+  const { t } = useWording();
+  const navigation = useAppNavigation();
+  const { recoveryPct } = useSignal(useWorkspace().prices);
+  if (recoveryPct !== null || pool.reclaimedKg !== null || pool.oversprayKg === 0) return null;
+  return (
+    <ListRow
+      icon="recycling"
+      title={t("analysis.efficiency.setRecovery")}
+      detail={t("analysis.efficiency.setRecoveryWhy")}
+      onPress={() => navigation.navigate("Prices")}
+    />
+  );
+}
+
 export function EfficiencyPane(props: PeriodProps): ReactNode {
   const { period } = props;
   const { t } = useWording();
@@ -60,7 +61,7 @@ export function EfficiencyPane(props: PeriodProps): ReactNode {
   return (
     <OnceRead query={query}>
       {(report) =>
-        report.whole.runIds.length === 0 ? (
+        report.whole.runs === 0 ? (
           <NoSessions {...props} message={t("analysis.emptyEnded")} />
         ) : (
           <TwoPane
@@ -70,16 +71,11 @@ export function EfficiencyPane(props: PeriodProps): ReactNode {
               <>
                 <Overview pool={report.whole} />
                 <NeedsWeight period={report.period} count={report.needingWeight} />
-                <Trend report={report} />
+                <NeedsRecovery pool={report.whole} />
+                <Trend report={report} onOpenRuns={openRuns} />
               </>
             }
-            second={
-              <Breakdown
-                report={report}
-                byGun={<ByGun period={period} onOpenRuns={openRuns} />}
-                onOpenRuns={openRuns}
-              />
-            }
+            second={<Breakdown period={period} onOpenRuns={openRuns} />}
           />
         )
       }

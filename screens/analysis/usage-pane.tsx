@@ -23,7 +23,11 @@ export function UsagePane(props: PeriodProps): ReactNode {
       <OnceRead query={query}>
         {(usage) =>
           usage.total.recorded ? (
-            <UsageCharts usage={usage} onSetPrices={() => navigation.navigate("Prices")} />
+            <UsageCharts
+              usage={usage}
+              onOpenRuns={(link) => navigation.navigate("RunList", link)}
+              onSetPrices={() => navigation.navigate("Prices")}
+            />
           ) : (
             <NoSessions {...props} message={t("analysis.emptyBody")} />
           )

@@ -1,8 +1,12 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useState } from "react";
-import { useServices } from "@/composition/react";
-import { isWithin } from "@/core/span";
+import { useState, useSyncExternalStore } from "react";
+import { useServices, useStoredQuery } from "@/composition/react";
+import { repeatEvery } from "@/core/clock";
+import { isWithin, type Span } from "@/core/span";
 import { type Grain, PERIOD_UNITS, type Period, periodAt } from "@/domain/analysis/periods";
+
+/** Not a deadline at midnight, since the clock or the zone may be changed before it. */
+const DATE_CHECK_MS = 60_000;
 
 export type PeriodProps = { period: Period; onGoTo(instant: number): void };
 
@@ -16,25 +20,40 @@ type PeriodChoice = {
   step(direction: -1 | 1): void;
 };
 
-/** It follows today until the user leaves it, so a tablet left on overnight moves on. */
-export function usePeriod(): PeriodChoice {
+function useToday(): number {
   // Coming back to the tab draws it again, which reads the clock again.
   useIsFocused();
   const { clock } = useServices();
-  const now = clock.now();
+  return useSyncExternalStore(
+    (check) => repeatEvery(clock, DATE_CHECK_MS, check),
+    () => periodAt("day", clock.now()).fromMs,
+  );
+}
+
+/** Where the span's last run ended, so that a finer range does not open on an empty part of it. */
+function useLastActive(span: Span | null): number | null {
+  const { data } = useStoredQuery(
+    ["analysis", "lastActive", span],
+    ({ analysis }) => analysis.racks(span ?? {}, 1),
+    { enabled: span !== null },
+  );
+  return span && (data?.[0]?.endedAt ?? span.toMs - 1);
+}
+
+/** It follows today until the user leaves it, so a tablet left on overnight moves on. */
+export function usePeriod(): PeriodChoice {
+  const today = useToday();
   const [grain, setGrain] = useState<Grain>("day");
-  const [chosen, setChosen] = useState<number | null>(null);
-  const at = chosen ?? now;
+  const [chosen, setChosen] = useState<Span | null>(null);
+  const at = useLastActive(chosen) ?? today;
   const period = periodAt(PERIOD_UNITS[grain], at);
+  const choose = (span: Span): void => setChosen(isWithin(span, today) ? null : span);
   return {
     period,
     at,
-    isLatest: period.toMs > now,
+    isLatest: period.toMs > today,
     setGrain,
-    goTo: (instant) => setChosen(isWithin(periodAt("day", clock.now()), instant) ? null : instant),
-    step(direction) {
-      const next = periodAt(PERIOD_UNITS[grain], at, direction);
-      setChosen(isWithin(next, now) ? null : next.fromMs);
-    },
+    goTo: (instant) => choose(periodAt("day", instant)),
+    step: (direction) => choose(periodAt(PERIOD_UNITS[grain], at, direction)),
   };
 }

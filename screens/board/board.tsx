@@ -2,7 +2,6 @@ import { type ReactNode, useState } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { boardLayout, SIDE_WIDTH } from "@/components/board/board-layout";
-import { LiveTotals } from "@/components/recording/live-totals";
 import { interruptionView } from "@/components/recording/notice-view";
 import { useWording } from "@/components/wording";
 import { useServices, useWorkspace } from "@/composition/react";
@@ -27,6 +26,7 @@ import { useBoardRacks } from "@/screens/board/use-board-racks";
 import { useBoardWatch } from "@/screens/board/use-board-watch";
 import { useGunSelection } from "@/screens/board/use-selection";
 import { RadioNotices } from "@/screens/devices/radio-notices";
+import { RackTotals } from "@/screens/efficiency/rack-totals";
 import { useGroupRuns, useGuns } from "@/screens/groups/use-members";
 import { RackPlanRow } from "@/screens/racks/rack-plan-row";
 import { OpenRunCard } from "@/screens/recording/open-run-card";
@@ -111,7 +111,7 @@ export function Board({ group }: { group: GunGroup }): ReactNode {
     />
   );
   const totals = run ? (
-    <LiveTotals run={run} style={strip} onPress={() => openRun(run.record.id)} />
+    <RackTotals run={run} style={strip} onPress={() => openRun(run.record.id)} />
   ) : (
     plan
   );

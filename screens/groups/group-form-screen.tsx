@@ -1,10 +1,11 @@
 import { type ReactNode, useState } from "react";
-import { textField, useForm } from "@/components/forms";
+import { numberField, textField, useForm } from "@/components/forms";
 import { MemberOrder } from "@/components/groups/member-order";
 import { useWording } from "@/components/wording";
 import { useWorkspace } from "@/composition/react";
 import { ActionButton, AppText, Page, TextField, TwoPane } from "@/design-system";
 import type { GunGroup } from "@/domain/catalogue/entries";
+import { PRICE_RULES } from "@/domain/input/field-rules";
 import { nameRule } from "@/domain/input/text-rule";
 import { MemberPicker } from "@/screens/groups/member-picker";
 import { ReleaseButton } from "@/screens/groups/release-button";
@@ -29,7 +30,10 @@ export function GroupFormScreen({ route }: ScreenProps<"GroupForm">): ReactNode 
   const setups = useSetupsOf(stored?.id);
   const recording = useOpenRunOfGroup(stored?.id) !== undefined;
   const taken = known.filter((group) => group !== stored).map((group) => group.name);
-  const form = useForm({ name: textField(nameRule(taken), stored?.name ?? "") });
+  const form = useForm({
+    name: textField(nameRule(taken), stored?.name ?? ""),
+    recoveryPct: numberField(PRICE_RULES.recoveryPct, stored?.recoveryPct ?? null),
+  });
   const [serials, setSerials] = useState(stored?.serials ?? []);
   const [submitted, setSubmitted] = useState(false);
   const leave = useLeaveGuard(form.dirty || serials.join() !== (stored?.serials ?? []).join());
@@ -39,7 +43,12 @@ export function GroupFormScreen({ route }: ScreenProps<"GroupForm">): ReactNode 
     const typed = form.submit();
     if (!typed || serials.length === 0) return;
     await attempt(async () => {
-      const { id } = await groups.save({ id: stored?.id, name: typed.name, serials });
+      const { id } = await groups.save({
+        id: stored?.id,
+        name: typed.name,
+        serials,
+        recoveryPct: typed.recoveryPct ?? undefined,
+      });
       leave(stored ? undefined : () => showBoard(navigation, id));
     });
   }
@@ -80,6 +89,13 @@ export function GroupFormScreen({ route }: ScreenProps<"GroupForm">): ReactNode 
         second={
           <>
             <MemberOrder ids={serials} nameOf={nameOf} onChange={setSerials} />
+            {stored && (
+              <TextField
+                label={t("settings.prices.recoveryPct")}
+                hint={t("settings.prices.groupRecoveryHint")}
+                {...form.field("recoveryPct")}
+              />
+            )}
             {stored && stored.serials.length > 0 && <ReleaseButton group={stored} />}
             {stored && (
               <ActionButton

@@ -5,8 +5,10 @@ import type { RowContext } from "@/components/history/run-row-view";
 import { runTitle } from "@/components/runs/run-title-view";
 import { useWording } from "@/components/wording";
 import { Column, SectionLabel, SPACE } from "@/design-system";
+import { runEfficiency } from "@/domain/efficiency/run-efficiency";
 import type { OpenRun } from "@/domain/recording/recorder";
 import type { RunRecord } from "@/domain/runs/run";
+import { useUsual } from "@/screens/efficiency/use-usual";
 import { DeletedRow } from "@/screens/history/deleted-row";
 import { RunMenu } from "@/screens/history/run-menu";
 import { useAppNavigation } from "@/screens/routes";
@@ -24,12 +26,17 @@ export const RunEntry = memo(({ run, live, heading, ...shown }: Props): ReactNod
   const navigation = useAppNavigation();
   const [stage, setStage] = useState<"listed" | "menu" | "deleted">("listed");
   const list = useCallback(() => setStage("listed"), []);
+  const usual = useUsual(run, runEfficiency(run).plausible);
   const row = {
     ...shown,
     onOpen: () => navigation.navigate("Run", { runId: run.id }),
     onMenu: () => setStage("menu"),
   };
-  const listed = live ? <OpenRunRow live={live} {...row} /> : <RunRow run={run} {...row} />;
+  const listed = live ? (
+    <OpenRunRow live={live} {...row} />
+  ) : (
+    <RunRow run={run} usual={usual} {...row} />
+  );
   return (
     <>
       {heading && (

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from "react";
 import { numberField, textField, useForm } from "@/components/forms";
 import { useWording } from "@/components/wording";
 import { useWorkspace } from "@/composition/react";
-import { ActionButton, Page, Panel, TextField, useToaster } from "@/design-system";
+import { ActionButton, Page, Panel, SwitchRow, TextField, useToaster } from "@/design-system";
 import { POWDER_RULES } from "@/domain/input/field-rules";
 import { nameRule } from "@/domain/input/text-rule";
 import { useAttempt } from "@/screens/hooks/use-attempt";
@@ -31,11 +31,13 @@ export function PowderFormScreen({ route }: ScreenProps<"PowderForm">): ReactNod
     ),
     densityGcm3: numberField(POWDER_RULES.densityGcm3, powder?.densityGcm3 ?? null),
   });
-  const leave = useLeaveGuard(form.dirty);
+  const [toWaste, setToWaste] = useState(powder?.recoveryPct === 0);
+  const leave = useLeaveGuard(form.dirty || toWaste !== (powder?.recoveryPct === 0));
 
   async function save(): Promise<void> {
     const values = form.submit();
-    if (!values || !(await attempt(() => powders.save({ ...values, id: powder?.id })))) return;
+    const own = { id: powder?.id, recoveryPct: toWaste ? 0 : undefined };
+    if (!values || !(await attempt(() => powders.save({ ...values, ...own })))) return;
     toast(t("settings.powders.saved"));
     leave();
   }
@@ -68,6 +70,12 @@ export function PowderFormScreen({ route }: ScreenProps<"PowderForm">): ReactNod
           label={t("settings.powders.density")}
           hint={t("settings.powders.densityHint")}
           {...form.field("densityGcm3")}
+        />
+        <SwitchRow
+          label={t("settings.prices.toWaste")}
+          detail={t("settings.prices.toWasteHint")}
+          checked={toWaste}
+          onChange={setToWaste}
         />
       </Panel>
       {powder && (

@@ -30,7 +30,9 @@ import { WithRun } from "@/screens/runs/with-run";
 const PRICE_NAMES = ["powderPerKg", "airPerM3", "energyPerKWh"] as const;
 
 const samePrices = (a: Prices, b: Prices): boolean =>
-  a.currency === b.currency && PRICE_NAMES.every((name) => a[name] === b[name]);
+  a.currency === b.currency &&
+  a.recoveryPct === b.recoveryPct &&
+  PRICE_NAMES.every((name) => a[name] === b[name]);
 
 /** The only way to change the prices that a run froze at Stop. */
 export function CorrectPricesScreen({ route }: ScreenProps<"CorrectPrices">): ReactNode {
@@ -49,7 +51,8 @@ function PricesOfRun({ run }: { run: RunRecord }): ReactNode {
   const toast = useToaster();
   const { busy, attempt } = useAttempt();
   const powder = useSignal(workspace.powders).find(({ id }) => id === run.powder?.id);
-  const today = pricesWithPowder(useSignal(workspace.prices), powder);
+  const group = useSignal(workspace.groups).find(({ id }) => id === run.group?.id);
+  const today = pricesWithPowder(useSignal(workspace.prices), powder, group);
   // Today's prices replace what the fields start from, and so arrive unrounded in imperial too.
   const [base, setBase] = useState(run.prices);
   const [currency, setCurrency] = useState(run.prices.currency);
@@ -78,7 +81,10 @@ function PricesOfRun({ run }: { run: RunRecord }): ReactNode {
       if (!(await attempt(() => workspace.runs.edit(run.id, { prices: typed })))) return;
       toast(t("runs.prices.saved"));
     }
-    if (keeps && !(await attempt(() => workspace.prices.update(typed)))) return;
+    // A share that is this powder's or this booth's own is not the shop's.
+    const { recoveryPct: _, ...unitPrices } = typed;
+    const forNewRuns = typed.recoveryPct === run.prices.recoveryPct ? unitPrices : typed;
+    if (keeps && !(await attempt(() => workspace.prices.update(forNewRuns)))) return;
     leave();
   }
 

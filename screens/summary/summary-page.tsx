@@ -2,10 +2,9 @@ import type { ReactNode } from "react";
 import { WeighInCautions } from "@/components/efficiency/headline";
 import { RunResult } from "@/components/efficiency/run-result";
 import { MainAction } from "@/components/recording/main-action";
-import { costView } from "@/components/runs/cost-view";
 import { runSubtitle, runTitle } from "@/components/runs/run-title-view";
-import { CostHero, CostRows } from "@/components/summary/cost-breakdown";
 import { QuickWeighIn } from "@/components/summary/quick-weigh-in";
+import { RunCosts } from "@/components/summary/run-costs";
 import { TimePanel } from "@/components/summary/time-panel";
 import { useWording } from "@/components/wording";
 import { dotted } from "@/components/wording/dotted";
@@ -21,6 +20,7 @@ import {
   useWindowClass,
 } from "@/design-system";
 import type { RunRecord } from "@/domain/runs/run";
+import { RackStanding } from "@/screens/efficiency/rack-standing";
 import { useDeletion } from "@/screens/hooks/use-deletion";
 import { useLeaveGuard } from "@/screens/hooks/use-leave-guard";
 import { RunLinks } from "@/screens/job-page/run-links";
@@ -54,7 +54,6 @@ export function SummaryPage({ stored, stopped }: Props): ReactNode {
   const onPhone = useWindowClass() === "phone";
   const form = useSummaryForm(stored);
   const leave = useLeaveGuard(form.dirty);
-  const costs = costView(stored, wording);
   const title = runTitle(stored, wording);
   const runId = stored.id;
   const canContinue = useOffers(runId)?.canContinue;
@@ -64,13 +63,13 @@ export function SummaryPage({ stored, stopped }: Props): ReactNode {
   const correctPrices = (): void => navigation.navigate("CorrectPrices", { runId });
 
   async function save(): Promise<void> {
-    if (!(await form.save("question"))) return;
+    if (!(await form.save())) return;
     leave(stopped ? () => showTab(navigation, "History", { savedRunId: runId }) : undefined);
   }
 
   /** It starts from the stored run, so the typing goes there first. */
   async function weighIn(): Promise<void> {
-    if (await form.save("accept")) navigation.navigate("WeighIn", { runId });
+    if (await form.save()) navigation.navigate("WeighIn", { runId });
   }
 
   async function remove(): Promise<void> {
@@ -102,7 +101,7 @@ export function SummaryPage({ stored, stopped }: Props): ReactNode {
         canContinue && (
           <ContinueButton
             runId={runId}
-            keepTyping={() => form.save("accept")}
+            keepTyping={() => form.save()}
             onContinued={() => stopped && leave()}
           />
         )
@@ -123,8 +122,7 @@ export function SummaryPage({ stored, stopped }: Props): ReactNode {
         splitOnTablet
         first={
           <>
-            <CostHero view={costs} />
-            <CostRows view={costs} onSetPrice={correctPrices} />
+            <RunCosts run={stored} onSetPrice={correctPrices} />
             <RunFlags run={stored} />
             <TracePreview run={stored} />
             {!onPhone && details}
@@ -139,11 +137,12 @@ export function SummaryPage({ stored, stopped }: Props): ReactNode {
               onMore={weighIn}
             />
             <WeighInCautions problems={form.headline.problems} />
+            <RackStanding run={form.draft.run} />
             <RunResult run={form.draft.run} />
             {onPhone && details}
             <Column gap="s">
               <RunLabelRow run={stored} />
-              <RunLinks run={stored} saveFirst={() => form.save("question")} />
+              <RunLinks run={stored} saveFirst={() => form.save()} />
               <ListRow icon="sell" title={t("runs.prices.title")} onPress={correctPrices} />
             </Column>
             <ActionButton

@@ -17,8 +17,8 @@ type SummaryForm = {
   busy: boolean;
   /** A save was tried, and a field is still refused. */
   blocked: boolean;
-  /** Resolves to whether all that was typed is stored. `question` asks first about weights that cannot be true. */
-  save(doubts: "question" | "accept"): Promise<boolean>;
+  /** Resolves to whether all that was typed is stored. It asks first about weights that cannot be true. */
+  save(): Promise<boolean>;
 };
 
 /** What is typed on the summary. */
@@ -33,12 +33,11 @@ export function useSummaryForm(stored: RunRecord): SummaryForm {
   const headline = efficiencyHeadline(draft.run, wording);
   const dirty = draft.dirty || words.dirty;
 
-  async function store(doubts: "question" | "accept"): Promise<boolean> {
+  async function store(): Promise<boolean> {
     const [weights, note] = [draft.form.submit(), words.submit()];
     setTried(!weights || !note);
     if (!weights || !note) return false;
-    const asks = doubts === "question" && draft.dirty;
-    if (asks && !(await keepsDoubts(headline.problems))) return false;
+    if (draft.dirty && !(await keepsDoubts(headline.problems))) return false;
     return attempt(() => runs.edit(stored.id, { ...draft.edit, ...note }));
   }
 
@@ -49,8 +48,8 @@ export function useSummaryForm(stored: RunRecord): SummaryForm {
     dirty,
     busy,
     blocked: tried && draft.form.refused.length + words.refused.length > 0,
-    async save(doubts) {
-      if (dirty && !(await store(doubts))) return false;
+    async save() {
+      if (dirty && !(await store())) return false;
       // The fields follow storage again, so that they show what the weigh-in changes next.
       draft.form.reset();
       words.reset();

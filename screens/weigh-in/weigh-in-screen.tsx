@@ -22,6 +22,8 @@ import {
 } from "@/design-system";
 import { runEfficiency } from "@/domain/efficiency/run-efficiency";
 import type { RunRecord } from "@/domain/runs/run";
+import { RackStanding } from "@/screens/efficiency/rack-standing";
+import { useUsual } from "@/screens/efficiency/use-usual";
 import { useAttempt } from "@/screens/hooks/use-attempt";
 import { useDoubtQuestion } from "@/screens/hooks/use-doubt-question";
 import { useLeaveGuard } from "@/screens/hooks/use-leave-guard";
@@ -51,7 +53,7 @@ function WeighInPage({ stored }: { stored: RunRecord }): ReactNode {
   const leave = useLeaveGuard(draft.dirty);
   const { busy, attempt } = useAttempt();
   const [attempted, setAttempted] = useState(false);
-  const headline = efficiencyHeadline(draft.run, wording);
+  const headline = efficiencyHeadline(draft.run, wording, useUsual(stored));
   const { refused } = draft.form;
 
   async function saveThen(goOn: () => void): Promise<void> {
@@ -72,6 +74,7 @@ function WeighInPage({ stored }: { stored: RunRecord }): ReactNode {
   const balance = (
     <>
       <WeighInCautions problems={headline.problems} />
+      <RackStanding run={draft.run} />
       <PowderShares run={draft.run} />
     </>
   );
@@ -84,7 +87,7 @@ function WeighInPage({ stored }: { stored: RunRecord }): ReactNode {
       footer={
         <>
           {attempted && refused.length > 0 && (
-            <FieldError message={refusedFieldsText(refused, draft.run.weighIn.method, wording)} />
+            <FieldError message={refusedFieldsText(refused, draft.shown, wording)} />
           )}
           <ActionButton
             label={t("common.save")}

@@ -45,13 +45,13 @@ export function WeighingPage({ run, partsRecalled, others, onNext, onPick }: Pro
   const goOn = onNext ?? (() => leave());
 
   async function save(): Promise<void> {
-    if (!(await form.save("question"))) return;
+    if (!(await form.save())) return;
     toast(t("jobs.queue.saved", { rack: name }));
     goOn();
   }
 
   async function openWeighIn(): Promise<void> {
-    if (await form.save("accept")) navigation.navigate("WeighIn", { runId: run.id });
+    if (await form.save()) navigation.navigate("WeighIn", { runId: run.id });
   }
 
   async function turnAway(go: () => void): Promise<void> {

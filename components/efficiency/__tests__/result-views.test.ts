@@ -31,7 +31,7 @@ describe("the headline", () => {
   it("reads at most where data is missing", () => {
     expect(efficiencyHeadline(withGap({ depositedKg: 0.3 }), metric)).toMatchObject({
       text: "at most 60%",
-      tone: "efficiency",
+      tone: "neutral",
       detail: "0.30 of 0.50 kg",
       markers: ["Data missing"],
     });
@@ -49,11 +49,12 @@ describe("a run's result", () => {
     const { shares, film } = runResultView(manualRack(), metric);
     expect(shares.map(({ value }) => value)).toEqual(["3.00 kg", "1.50 kg", "0.50 kg (€5.00)"]);
     expect(tilesOf(manualRack())).toEqual([
+      "Net cost €35.04",
+      "Net per good part €1.75",
       "Per good part €2.50",
       "Per m² €2.00",
       "Mean film 80 µm",
       "With reclaim 85.7 %",
-      "Net powder cost €35.00",
     ]);
     expect(film.text).toBe("The film is over its 70 µm target. The excess took 0.38 kg (€3.75).");
   });
@@ -62,9 +63,25 @@ describe("a run's result", () => {
     const rack = manualRack();
     const heavy = { ...rack, weighIn: { ...rack.weighIn, method: "deposit", depositedKg: 30 } };
     expect(runResultView(heavy, metric).film).toBeNull();
-    expect(runResultView(heavy, metric).shares[2].value).toBe("—");
+    expect(runResultView(heavy, metric).shares[1].value).toBe("—");
     const overReclaimed = weighedRun([1], { depositedKg: 0.6, reclaimedKg: 0.6 });
-    expect(runResultView(overReclaimed, metric).shares[2].value).toBe("—");
+    expect(runResultView(overReclaimed, metric).shares[1].value).toBe("—");
+  });
+
+  it("calls the rest overspray while the reclaim is unknown", () => {
+    const { shares } = runResultView(weighedRun([1], { depositedKg: 0.6 }), metric);
+    expect(shares.map(({ label }) => label)).toEqual(["On the parts", "Overspray"]);
+  });
+
+  it("says what a film lacks, and makes no 0% of 0 parts", () => {
+    const film = { method: "film", filmUm: 80, parts: 0, areaM2: 1, densityGcm3: 1.5 };
+    expect(efficiencyHeadline(weighedRun([1], film), metric).text).toBe("—");
+    const notesOf = (weighIn) => runResultView(weighedRun([1], weighIn), metric).notes;
+    expect(notesOf(film)).toEqual(["The estimate from film also needs: Parts."]);
+    expect(notesOf({ depositedKg: 0.6, parts: 5, areaM2: 1 })).toEqual([
+      "Mean film also needs: Density.",
+    ]);
+    expect(notesOf({ depositedKg: 0.6, parts: 5 })).toEqual([]);
   });
 
   it("prices a square foot in imperial", () => {

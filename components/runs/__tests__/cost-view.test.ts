@@ -130,7 +130,11 @@ describe("a run's guns and time", () => {
   it("sums spraying, idle and missing time over the guns, and says so", () => {
     const { stats, parts, notes } = timeView(run, metric);
     expect(stats.map((stat) => stat.value)).toEqual(["4 min 10 s", "€144.00"]);
-    expect(parts.map((part) => part.value)).toEqual(["6 min 40 s", "50 s", "50 s"]);
+    expect(parts.map((part) => part.value)).toEqual([
+      "6.7 gun-minutes",
+      "0.8 gun-minutes",
+      "0.8 gun-minutes",
+    ]);
     expect(notes).toEqual([expect.stringContaining("2 guns")]);
   });
 });

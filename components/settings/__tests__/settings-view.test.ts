@@ -7,7 +7,13 @@ const metric = createWording({ locale: "en-GB", unitSystem: "metric" });
 const imperial = createWording({ locale: "en-US", unitSystem: "imperial" });
 
 it("lists the prices in the chosen units, and a missing one as not set", () => {
-  const prices = { currency: "USD", powderPerKg: 9.92079, airPerM3: null, energyPerKWh: 0.19 };
+  const prices = {
+    currency: "USD",
+    powderPerKg: 9.92079,
+    airPerM3: null,
+    energyPerKWh: 0.19,
+    recoveryPct: null,
+  };
   expect(pricesSummary(prices, imperial)).toBe(
     "Powder: $4.50/lb\nAir: No price set\nEnergy: $0.19/kWh",
   );

@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, it } from "vitest";
 import { planHistory } from "@/composition/demo/history-plan";
-import { readEfficiencyReport } from "@/domain/analysis/efficiency-report";
+import { readComparison, readOutlooks } from "@/domain/analysis/comparison";
+import { readBreakdown, readEfficiencyReport } from "@/domain/analysis/efficiency-report";
 import { readGunReport } from "@/domain/analysis/gun-report";
 import { periodAt } from "@/domain/analysis/periods";
 import { readUsage } from "@/domain/analysis/usage";
@@ -26,14 +27,15 @@ async function expectEverythingThisMonth(shop) {
   const { guns, crews } = await readGunReport(analysis, period);
   const { total } = await readUsage(analysis, period);
 
-  expect(report.jobs).toHaveLength(3);
-  expect(report.powders).toHaveLength(2);
-  expect(report.recipes.rows.map((row) => row.subject.name)).toEqual([
+  expect(await readBreakdown(analysis, period, "job")).toHaveLength(3);
+  expect(await readBreakdown(analysis, period, "powder")).toHaveLength(2);
+  const [{ job, saving }] = await readOutlooks(analysis, period);
+  expect([job.name, saving.verdict]).toEqual(["Garden gates", "found"]);
+  const { rows } = await readComparison(shop.workspace, period, job);
+  expect(rows.slice(0, 2).map((row) => row.recipe.name)).toEqual([
     "Matte black, low flow",
     "Matte black",
-    "Recoat",
   ]);
-  expect(report.jobs.find((job) => job.saving.kind === "found").subject.name).toBe("Garden gates");
   expect(report.whole.counts).toMatchObject({ estimate: 1, atMost: 1, doubtful: 0, unpriced: 0 });
   expect(report.whole.reclaimedKg).toBeGreaterThan(0);
   expect(report.needingWeight).toBe(2);

@@ -1,5 +1,6 @@
 import { describe, expect, it } from "vitest";
-import { runEfficiency } from "@/domain/efficiency/run-efficiency";
+import { runEfficiency, withoutSession } from "@/domain/efficiency/run-efficiency";
+import { editRun } from "@/domain/runs/run";
 import { manualRack, sprayingSession, weighedRun } from "@/test-support/weighed-run";
 
 const near = (value) => expect.closeTo(value, 9);
@@ -14,7 +15,8 @@ describe("a run's efficiency", () => {
       utilisationPct: near(300 / 3.5),
       lostKg: near(0.5),
       lostCost: near(5),
-      netPowderCost: near(35),
+      netCost: near(35.04),
+      netCostPerPart: near(1.752),
       costPerPart: near(2.502),
       costPerM2: near(2.0016),
       filmUm: near(80),
@@ -61,7 +63,7 @@ describe("a run's efficiency", () => {
       efficiencyPct: 50,
       shared: false,
       costPerPart: 4,
-      netPowderCost: 37.5,
+      netCost: 37.5,
       sessions: { 2: { depositedKg: null, efficiencyPct: null } },
     });
   });
@@ -92,6 +94,52 @@ describe("a run's efficiency", () => {
       filmUm: null,
       problems: [],
       sessions: { 2: { depositedKg: near(1.2) }, 3: { depositedKg: near(0.6) } },
+    });
+  });
+});
+
+describe("a weight typed after a session was deleted", () => {
+  const deleting = (run) => withoutSession(run, run.sessions[1]);
+  const typing = (run, changes) => editRun(run, { weighIn: { ...run.weighIn, ...changes } });
+
+  it.each([null, 1.2])(
+    "stands for the guns that are left, where it was %s before",
+    (depositedKg) => {
+      const rest = deleting(weighedRun([1, 1], { depositedKg }));
+      expect(runEfficiency(typing(rest, { depositedKg: 0.6 }))).toMatchObject({
+        efficiencyPct: 60,
+        shared: false,
+      });
+    },
+  );
+
+  it("is not implied by another edit", () => {
+    const rest = deleting(weighedRun([1, 1], { depositedKg: 1.2 }));
+    expect(runEfficiency(typing(rest, { parts: 4 })).efficiencyPct).toBe(60);
+  });
+});
+
+describe("reclaim", () => {
+  const withRecovery = (recoveryPct, weighIn) =>
+    runEfficiency(weighedRun([2], weighIn, { prices: { powderPerKg: 10, recoveryPct } }));
+
+  it("is estimated from the recovery share only where there is a deposit that can be true", () => {
+    expect(withRecovery(90, { depositedKg: 1 })).toMatchObject({
+      reclaimedKg: 0.9,
+      reclaimEstimated: true,
+      netCost: 11,
+    });
+    expect(withRecovery(0, { depositedKg: 1 })).toMatchObject({ reclaimedKg: 0, netCost: 20 });
+    for (const depositedKg of [null, 3]) {
+      expect(withRecovery(90, { depositedKg })).toMatchObject({ reclaimedKg: null, netCost: null });
+    }
+  });
+
+  it.each([null, 90])("that is impossible is in no figure, with a recovery share of %s", (pct) => {
+    const { reclaimedKg, utilisationPct, lostKg, netCost } = withRecovery(pct, { depositedKg: 1 });
+    expect(withRecovery(pct, { depositedKg: 1, reclaimedKg: 15 })).toMatchObject({
+      ...{ reclaimedKg, utilisationPct, lostKg, netCost },
+      plausible: false,
     });
   });
 });

@@ -1,5 +1,15 @@
-import { GUN_SUMS, type GunFacts, RUN_SUMS, type RunFacts } from "@/domain/analysis/run-facts";
+import {
+  GUN_SUMS,
+  type GunFacts,
+  RACK_FACTS,
+  RUN_SUMS,
+  type RunFacts,
+  type RunLabels,
+  TRIAL_SUMS,
+  type TrialFacts,
+} from "@/domain/analysis/run-facts";
 import type { Prices } from "@/domain/costs/prices";
+import type { RunFilter } from "@/domain/history/history-filter";
 import type { AnalysisSource } from "@/domain/ports/analysis-source";
 import { QUARTER_MS, quantitiesOf, type Tally } from "@/domain/samples/tally";
 import type { WorkspaceTables } from "@/infrastructure/sqlite/connection/database";
@@ -13,7 +23,7 @@ type UsageRow = Prices &
 
 // CROSS JOIN fixes the order: a range of the roll-up's key for each bucket, then each row's run.
 const USAGE = `
-  SELECT bucket.key AS bucket, currency, powderPerKg, airPerM3, energyPerKWh,
+  SELECT bucket.key AS bucket, currency, powderPerKg, airPerM3, energyPerKWh, NULL AS recoveryPct,
     total(used.powder) AS powder, total(used.air) AS air, total(used.energy) AS energy,
     max(incomplete) AS incomplete, max(endedAt IS NULL) AS open
   FROM json_each(?) AS bucket
@@ -29,8 +39,41 @@ const totals = (names: readonly string[]): string =>
 const GUN = `SELECT ${totals(GUN_SUMS)} FROM gunFigures
   WHERE isDemo = ? AND serial = ? AND endedAt >= ? AND endedAt < ? AND currency = ?`;
 
+const GUNS_OF_JOB = `SELECT serial, currency, ${totals(GUN_SUMS)} FROM gunFigures
+  WHERE runId IN (SELECT id FROM run WHERE isDemo = ? AND jobId = ? AND endedAt >= ? AND endedAt < ?)
+  GROUP BY serial, currency`;
+
+const columnsOf = (labels: readonly (keyof RunLabels)[]): string[] =>
+  labels.flatMap((label) => (LABEL_COLUMNS[label].endings ?? [""]).map((ending) => label + ending));
+
 /** A year is read a span or a gun at a time, so that it does not hold up the recorder's writes. */
 export function createAnalysisSource({ database, isDemo }: WorkspaceTables): AnalysisSource {
+  function select<Row = SqlRow>(columns: string, filter: RunFilter, rest = ""): Promise<Row[]> {
+    const [completed, values] = whereRuns(isDemo, "completed", filter);
+    const query = `SELECT ${columns} FROM run ${completed} ${rest}`;
+    return database.read((sql) => sql.rows<Row>(query, values));
+  }
+
+  async function summed(
+    filter: RunFilter,
+    labels: readonly (keyof RunLabels)[],
+    sums: readonly string[],
+  ): Promise<Record<string, unknown>[]> {
+    const columns = columnsOf(labels);
+    const selected = `${columns}, ${totals(sums)}, count(*) AS runs, max(endedAt) AS endedAt`;
+    if (labels.join() === "currency") {
+      // Grouping sorts every row, and most spans have one currency.
+      const rows = await select(`${selected}, min(currency) <> max(currency) AS several`, filter);
+      if (!rows[0]?.several) return rows.filter((row) => row.runs);
+    }
+    const rows = await select(selected, filter, `GROUP BY ${columns} ORDER BY max(endedAt)`);
+    for (const row of rows) {
+      const facts: Record<string, unknown> = row;
+      for (const label of labels) facts[label] = LABEL_COLUMNS[label].get(row, label);
+    }
+    return rows;
+  }
+
   return {
     async usage(buckets) {
       const quarters = buckets.map(({ fromMs, toMs }) => [fromMs / QUARTER_MS, toMs / QUARTER_MS]);
@@ -47,28 +90,34 @@ export function createAnalysisSource({ database, isDemo }: WorkspaceTables): Ana
     },
 
     async runs(spans, by) {
-      const labels = [...by, "currency" as const];
-      const columns = labels.flatMap((label) =>
-        (LABEL_COLUMNS[label].endings ?? [""]).map((ending) => label + ending),
-      );
-      const found: Record<string, unknown>[] = [];
-      for (const span of spans) {
-        const [completed, values] = whereRuns(isDemo, "completed", span);
-        const query = `SELECT ${columns}, ${totals(RUN_SUMS)}, max(endedAt) AS endedAt, json_group_array(id) AS ids
-          FROM run ${completed} GROUP BY ${columns} ORDER BY max(endedAt)`;
-        for (const row of await database.read((sql) => sql.rows<SqlRow>(query, values))) {
-          const facts: Record<string, unknown> = row;
-          for (const label of labels) facts[label] = LABEL_COLUMNS[label].get(row, label);
-          facts.runIds = JSON.parse(String(row.ids));
-          found.push(facts);
-        }
-      }
-      return found as RunFacts<(typeof by)[number]>[];
+      const found = [];
+      for (const span of spans) found.push(await summed(span, [...by, "currency"], RUN_SUMS));
+      return found.flat() as RunFacts<(typeof by)[number]>[];
     },
 
-    async guns({ fromMs, toMs }, currencies) {
+    async trials(spans) {
+      const found = [];
+      for (const span of spans) {
+        found.push(await summed({ ...span, sound: true }, ["job", "settings"], TRIAL_SUMS));
+      }
+      return found.flat() as TrialFacts[];
+    },
+
+    racks: (filter, limit) =>
+      select(`${RACK_FACTS}, settings, lot`, filter, `ORDER BY endedAt DESC LIMIT ${limit}`),
+
+    async guns({ fromMs, toMs, jobId }, currencies) {
+      const guns = await database.read((sql) => readGunNames(sql, isDemo, toMs));
+      if (jobId !== undefined) {
+        const rows = await database.read((sql) =>
+          sql.rows<GunFacts & { serial: string }>(GUNS_OF_JOB, [isDemo, jobId, fromMs, toMs]),
+        );
+        return guns.flatMap((gun) =>
+          rows.filter((row) => row.serial === gun.id).map((sums) => ({ ...sums, gun })),
+        );
+      }
       const found: GunFacts[] = [];
-      for (const gun of await database.read((sql) => readGunNames(sql, isDemo, toMs))) {
+      for (const gun of guns) {
         for (const currency of currencies) {
           const values = [isDemo, gun.id, fromMs, toMs, currency];
           const [sums] = await database.read((sql) => sql.rows<GunFacts>(GUN, values));

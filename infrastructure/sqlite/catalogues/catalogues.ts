@@ -6,7 +6,14 @@ import type { PairedGun } from "@/domain/guns/paired-gun";
 import type { Catalogue, Catalogues } from "@/domain/ports/catalogue";
 import type { Rereadable, WorkspaceTables } from "@/infrastructure/sqlite/connection/database";
 import { type SqlRow, upsert } from "@/infrastructure/sqlite/connection/upsert";
-import { type Columns, fields, flag, json, plain } from "@/infrastructure/sqlite/runs/columns";
+import {
+  type Columns,
+  fields,
+  flag,
+  json,
+  optional,
+  plain,
+} from "@/infrastructure/sqlite/runs/columns";
 
 const newId = (): string => Math.random().toString(36).slice(2);
 
@@ -71,7 +78,10 @@ export async function loadCatalogues(
       powderFlowPct: plain(),
       airFlowM3h: plain(),
     }),
-    groups: await loadCatalogue<GunGroup>(tables, "gunGroup", { serials: json() }),
+    groups: await loadCatalogue<GunGroup>(tables, "gunGroup", {
+      serials: json(),
+      recoveryPct: optional(),
+    }),
     setups: await loadCatalogue<BoothSetup>(tables, "boothSetup", {
       groupId: plain(),
       setpoints: json(),
@@ -79,6 +89,7 @@ export async function loadCatalogues(
     powders: await loadCatalogue<Powder>(tables, "powder", {
       pricePerKg: plain(),
       densityGcm3: plain(),
+      recoveryPct: optional(),
     }),
   };
 }

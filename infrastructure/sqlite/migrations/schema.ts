@@ -11,6 +11,7 @@ import {
 import { MIXED_RECIPE } from "@/infrastructure/sqlite/migrations/steps/mixed-recipe";
 import { packSamples, shrinkFile } from "@/infrastructure/sqlite/migrations/steps/packed-samples";
 import { PLAIN_FIGURES } from "@/infrastructure/sqlite/migrations/steps/plain-figures";
+import { RECOVERY_AND_SETTINGS } from "@/infrastructure/sqlite/migrations/steps/recovery-and-settings";
 import { SEARCH } from "@/infrastructure/sqlite/migrations/steps/search";
 import { STALE_RUNS } from "@/infrastructure/sqlite/migrations/steps/stale-runs";
 import { STREAMS } from "@/infrastructure/sqlite/migrations/steps/streams";
@@ -38,4 +39,5 @@ export const MIGRATIONS: readonly Migration[] = [
   gatherJobs,
   NUMBERED_RACKS,
   SEARCH,
+  RECOVERY_AND_SETTINGS,
 ];

@@ -26,6 +26,13 @@ export const plain = <Value extends SqlValue>(): Column<Value> =>
     (cell) => cell as Value,
   );
 
+/** For a field that may be left out. */
+export const optional = <Value extends SqlValue>(): Column<Value | undefined> =>
+  oneColumn<Value | undefined>(
+    (value) => value ?? null,
+    (cell) => (cell ?? undefined) as Value | undefined,
+  );
+
 export const flag = oneColumn<boolean>(Number, Boolean);
 
 export const json = <Value>(): Column<Value> =>

@@ -55,6 +55,7 @@ export const RUN_COLUMNS = fields<Omit<RunRecord, "sessions">>({
     powderPerKg: plain(),
     airPerM3: plain(),
     energyPerKWh: plain(),
+    recoveryPct: plain(),
   }),
   weighIn: json(),
   note: plain(),
@@ -93,6 +94,7 @@ export const SESSION_COLUMNS = fields<SessionRecord>({
 export const LABEL_COLUMNS: Columns<RunLabels> = {
   job: ref(),
   powder: ref(),
+  settings: plain(),
   recipe: ref(),
   currency: plain(),
   sound: flag,

@@ -1,8 +1,10 @@
 import type { RunFilter } from "@/domain/history/history-filter";
+import { QUARTER_MS } from "@/domain/samples/tally";
 import type { SqlValue } from "@/infrastructure/sqlite/connection/driver";
 import { holdsWords, searchWords } from "@/infrastructure/sqlite/runs/search-text";
 
 const WITH_GUN = "SELECT 1 FROM session WHERE runId = run.id AND serial = ?";
+const COATERS = "SELECT 1 FROM json_each(coaters) WHERE value";
 const REACHED_AT = `max(startedAt, (SELECT max(ifnull(lastSampleAt, 0)) FROM session WHERE runId = run.id))`;
 
 /** Each filter's one condition, with a `?` for its value. One that admits few runs needs an index. */
@@ -18,7 +20,14 @@ const conditions = (
   groupId: `${wide}groupId = ?`,
   jobId: "jobId = ?",
   needsWeight: `${wide}needsWeight = ?`,
-  runIds: "+id IN (SELECT value FROM json_each(?))",
+  noJob: "(jobId IS NULL) = ?",
+  settings: "settings = ?",
+  whole: "(settings > '' AND NOT incomplete) = ?",
+  sharedBy: `shared AND EXISTS (${COATERS} IN (SELECT value FROM json_each(?)))`,
+  weighedAlone: `NOT shared AND EXISTS (${COATERS} = ?)`,
+  usedIn: `id IN (SELECT runId FROM (SELECT ? AS span) CROSS JOIN quarterUsage AS used
+    ON used.isDemo IN (0, 1) AND quarter >= (span ->> 'fromMs') / ${QUARTER_MS}
+    AND quarter < (span ->> 'toMs') / ${QUARTER_MS})`,
   recordedBy: `EXISTS (${WITH_GUN} AND samples > 0)`,
   runId: "id = ?",
   powderId: "ifnull(powderId, '') = ?",

@@ -1,4 +1,4 @@
-import { factsOf, gunFactsOf, RUN_SUMS, type RunLabels } from "@/domain/analysis/run-facts";
+import { factsOf, gunFactsOf, type RunLabels, STORED_SUMS } from "@/domain/analysis/run-facts";
 import { runUsage } from "@/domain/runs/figures";
 import type { RunRecord, SessionRecord } from "@/domain/runs/run";
 import type { SqlDriver, SqlValue } from "@/infrastructure/sqlite/connection/driver";
@@ -37,7 +37,7 @@ export async function writeRun(sql: SqlDriver, isDemo: number, run: RunRecord): 
   const { id: runId, endedAt } = run;
   const facts = factsOf(run);
   const row: SqlRow = { isDemo, incomplete: Number(runUsage(run).incomplete) };
-  for (const name of RUN_SUMS) row[name] = facts[name];
+  for (const name of STORED_SUMS) row[name] = facts[name];
   fields<RunLabels>(LABEL_COLUMNS).put(row, facts);
   row.searchText = searchTextOf(RUN_COLUMNS.put(row, run));
   await upsert(sql, "run", [row]);

@@ -1,5 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { createRandom } from "@/core/random";
+import { readComparison, readOutlooks } from "@/domain/analysis/comparison";
 import { readEfficiencyReport } from "@/domain/analysis/efficiency-report";
 import { readGunReport } from "@/domain/analysis/gun-report";
 import { PERIOD_UNITS, periodAt } from "@/domain/analysis/periods";
@@ -40,13 +41,16 @@ describe("stored analysis", () => {
     ["Australia/Lord_Howe", "2026-12-31T23:59:00+11:00"],
   ])("splits usage at the year's end in %s, and puts the run where it ended", async (zone, at) => {
     const shop = await openShop(zone, at);
-    const runId = await record(shop, 180);
+    await record(shop, 180);
     expect(filled(await usageOf(shop, "hour", -1))).toEqual([[23, 0.12]]);
     expect(filled(await usageOf(shop, "day", -1))).toEqual([[30, 0.12]]);
     expect(filled(await usageOf(shop, "month"))).toEqual([[0, 0.24]]);
     const ended = (steps) =>
       shop.workspace.analysis.runs([periodAt("year", shop.clock.now(), steps)], []);
-    expect([await ended(-1), await ended(0)]).toMatchObject([[], [{ runIds: [runId] }]]);
+    expect([await ended(-1), await ended(0)]).toMatchObject([[], [{ runs: 1 }]]);
+    const lastYear = periodAt("year", shop.clock.now(), -1);
+    const listed = async (filter) => (await shop.workspace.analysis.racks(filter, 9)).length;
+    expect([await listed(lastYear), await listed({ usedIn: lastYear })]).toEqual([0, 1]);
   });
 
   it("goes from 23:59 to 01:00 where midnight is skipped", async () => {
@@ -158,8 +162,11 @@ describe("stored analysis", () => {
     };
     const { analysis } = shop.workspace;
     const year = periodAt("year", shop.clock.now());
-    const { runIds } = (await readEfficiencyReport(analysis, year)).whole;
-    expect([runIds.length, new Set(runIds).size]).toEqual([38 * 22, 38 * 22]);
+    expect((await readEfficiencyReport(analysis, year)).whole.runs).toBe(38 * 22);
+    for (const { job } of await readOutlooks(analysis, year)) {
+      await readComparison(shop.workspace, year, job);
+      await readGunReport(analysis, year, job?.id);
+    }
     expect((await readGunReport(analysis, year)).guns[0].runs).toBe(38 * 22);
     await usageOf(shop, "month");
     expect([...steps]).toContain(

@@ -1,0 +1,55 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { comparisonView } from "@/components/analysis/comparison-view";
+import type { OpensRuns } from "@/components/analysis/runs-link";
+import { Footnotes } from "@/components/runs/footnotes";
+import { useWording } from "@/components/wording";
+import { dotted } from "@/components/wording/dotted";
+import { AppText, Column, Figure, Panel, Row, SPACE } from "@/design-system";
+import { DotStrip, StripScale } from "@/design-system/charts";
+import type { Comparison } from "@/domain/analysis/comparison";
+
+type Props = OpensRuns & { comparison: Comparison };
+
+/** Each row's racks as dots on one scale, so that the eye can set the gap against the scatter. */
+export function SettingsRows({ comparison, onOpenRuns }: Props): ReactNode {
+  const wording = useWording();
+  const { format } = wording;
+  const { rows, range, notes } = comparisonView(comparison, wording);
+  return (
+    <Column gap="s" testID="settings-rows">
+      {rows.map(({ key, label, differs, facts, figure, dots, band, link }) => (
+        <Panel key={key} gap="xs" onPress={() => onOpenRuns(link)} style={styles.row}>
+          <Row gap="s">
+            <AppText grow variant="strong">
+              {label}
+            </AppText>
+            <Figure size="small" {...figure} />
+          </Row>
+          <AppText variant="mono" tone="muted">
+            {dotted(differs, ...facts.map(format.unbroken))}
+          </AppText>
+          {dots.length > 0 && (
+            <DotStrip
+              range={range}
+              dots={dots}
+              band={band}
+              tone={band ? "efficiency" : "neutral"}
+            />
+          )}
+        </Panel>
+      ))}
+      {rows.some((row) => row.dots.length > 0) && (
+        <Column style={styles.scale}>
+          <StripScale range={range} formatTick={(tick) => format.amount("percent", tick)} />
+        </Column>
+      )}
+      <Footnotes notes={notes} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: SPACE.m },
+  scale: { paddingHorizontal: SPACE.l },
+});

@@ -1,0 +1,18 @@
+import { addColumns } from "@/infrastructure/sqlite/migrations/steps/add-columns";
+import { REWRITE_FIGURES } from "@/infrastructure/sqlite/migrations/steps/stale-runs";
+
+const SUM = "NUMERIC NOT NULL DEFAULT 0";
+
+export const RECOVERY_AND_SETTINGS = `
+  ${["run", "gunGroup", "powder"].map((table) => addColumns(table, "recoveryPct", "REAL")).join("")}
+  ${addColumns("run", "settings", "TEXT NOT NULL DEFAULT ''")}
+  ${addColumns(
+    "run",
+    `estimateKg doubtfulKg doubtfulOnPartsKg reclaimEstimated oversprayKg oversprayCost noReclaimKg
+     credit areaCredit partsCredit passPct passSquares parts rejects filmKg targetKg idleShare
+     costAtLeast`,
+    SUM,
+  )}
+  ${addColumns("gunFigures", "sprayingMs lowFlowMs steadyKg steadyPctMs", SUM)}
+  ${REWRITE_FIGURES}
+`;
