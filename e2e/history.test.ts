@@ -14,7 +14,8 @@ const SHOP = {
 };
 
 const weighing = (depositedKg) => ({ weighIn: { ...BLANK_WEIGH_IN, depositedKg } });
-const entries = (app: App) => app.page.getByTestId("run-list").getByRole("button", { name: / kg/ });
+const entries = (app: App) =>
+  app.page.getByTestId("run-list").getByRole("button", { name: / kg ·/ });
 const titles = async (app: App) =>
   (await entries(app).evaluateAll((all) => all.map((one) => one.ariaLabel))).map(
     (label) => label.split(" · ")[0],

@@ -18,9 +18,7 @@ export type TabRoutes = {
   Devices: undefined;
   Groups: NavigatorScreenParams<GroupRoutes> | undefined;
   Analysis: undefined;
-  History:
-    | { needsWeight?: boolean; fromMs?: number; toMs?: number; savedRunId?: number }
-    | undefined;
+  History: { needsWeight?: boolean; fromMs?: number; toMs?: number; savedRun?: number } | undefined;
   Settings: undefined;
 };
 

@@ -14,7 +14,7 @@ import type { RunRecord } from "@/domain/runs/run";
 /** What a list's rows have in common: a gun, whose own share they show, or a job, which they do not name. */
 export type RowContext = { serial?: string | null; inJob?: boolean };
 
-type RowFacts = RowContext & { usual?: Usual | null };
+type RowFacts = RowContext & { silent?: readonly string[]; usual?: Usual | null };
 
 const NOTE_SHOWN = 60;
 
@@ -32,8 +32,12 @@ type RunRowView = {
   menuLabel: string | null;
 };
 
-function outcomeOf(run: RunRecord, usual: Usual | null, wording: Wording): StateMark | null {
-  if (run.endedAt === null) return openRunState({ record: run, silent: [] }, wording);
+function outcomeOf(
+  run: RunRecord,
+  { usual = null, silent = [] }: RowFacts,
+  wording: Wording,
+): StateMark | null {
+  if (run.endedAt === null) return openRunState({ record: run, silent }, wording);
   const { t } = wording;
   const result = runEfficiency(run);
   if (lacksWeight(result))
@@ -76,6 +80,7 @@ function detailOf(run: RunRecord, { inJob }: RowContext, wording: Wording): stri
   const { parts } = run.weighIn;
   return dotted(
     spanOf(run, wording),
+    run.cutOff && wording.t("mending.cutOff.mark"),
     named && run.group?.name,
     (named || run.group) && gunNames(run.sessions, wording),
     !inJob && run.customer,
@@ -107,7 +112,7 @@ export function runRowView(run: RunRecord, wording: Wording, context: RowFacts =
     credit && !own && t("efficiency.net", { cost: format.money(netCost, costs.currency) });
   const money = net || format.money(costs.total, costs.currency);
   const cost = format.atLeast(money, incomplete || costs.unpriced);
-  const outcome = outcomeOf(run, context.usual ?? null, wording);
+  const outcome = outcomeOf(run, context, wording);
   const time = format.instant("dateTime", run.startedAt);
   return {
     title,
@@ -126,15 +131,4 @@ export function runRowView(run: RunRecord, wording: Wording, context: RowFacts =
     ),
     menuLabel: run.endedAt === null ? null : t("history.menu", { title, time }),
   };
-}
-
-/** The day on which a run ended, where the run above it is of another day. */
-export function headingAbove(
-  run: RunRecord,
-  above: RunRecord | undefined,
-  { t, format }: Wording,
-): string | null {
-  const dayOf = ({ endedAt }: RunRecord): string =>
-    endedAt === null ? t("history.stillOpen") : format.instant("weekdayDate", endedAt);
-  return above && dayOf(above) === dayOf(run) ? null : dayOf(run);
 }

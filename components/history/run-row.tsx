@@ -28,7 +28,9 @@ type Props = RowContext & {
 export const COLUMNS_FROM_WIDTH = 740;
 
 /** Plain views and not a `ListRow`, since a screenful of these is drawn on a tap of the tab. */
-export function RunRow(props: Props & { run: RunRecord; usual?: Usual | null }): ReactNode {
+export function RunRow(
+  props: Props & { run: RunRecord; usual?: Usual | null; silent?: readonly string[] },
+): ReactNode {
   const { run, inColumns, onOpen, onMenu } = props;
   const styles = useRowStyles();
   const view = runRowView(run, useWording(), props);
@@ -72,7 +74,8 @@ export function RunRow(props: Props & { run: RunRecord; usual?: Usual | null }):
 
 /** Follows the recorder, so that its totals move without the list being read again. */
 export function OpenRunRow({ live, ...row }: Props & Pick<OpenRun, "live">): ReactNode {
-  return <RunRow run={useSignal(live).record} {...row} />;
+  const { record, silent } = useSignal(live);
+  return <RunRow run={record} silent={silent} {...row} />;
 }
 
 const useRowStyles = themedStyles((colours) => ({

@@ -1,7 +1,8 @@
 import { gunNames } from "@/components/runs/run-title-view";
 import type { Wording } from "@/components/wording";
-import type { IconId, Tone } from "@/design-system";
+import type { ActionButtonProps, IconId, Tone } from "@/design-system";
 import type { OpenRun, StorageFault } from "@/domain/recording/recorder";
+import { LONG_SILENCE_MS } from "@/domain/recording/run-spans";
 import type { SessionRecord } from "@/domain/runs/run";
 
 type NoticeView = { title: string; message: string; icon: IconId; tone: Tone };
@@ -9,13 +10,17 @@ type NoticeView = { title: string; message: string; icon: IconId; tone: Tone };
 type InterruptionView = NoticeView & {
   /** No gun records, so the notice offers Stop too. */
   canStop: boolean;
+  /** Resume would put a long break into the run, which Stop leaves out. */
+  leadsWithStop: boolean;
 };
 
+function lastSampleOf(sessions: readonly SessionRecord[]): number | null {
+  const instants = sessions.flatMap((session) => session.lastSampleAt ?? []);
+  return instants.length > 0 ? Math.max(...instants) : null;
+}
+
 /** With its day unless that is today, as after a night with the app closed. */
-function stopTime(stopped: SessionRecord[], now: number, { format }: Wording): string | null {
-  const instants = stopped.flatMap((session) => session.lastSampleAt ?? []);
-  if (instants.length === 0) return null;
-  const at = Math.max(...instants);
+function stopTime(at: number, now: number, { format }: Wording): string {
   const today = format.instant("date", at) === format.instant("date", now);
   return format.instant(today ? "time" : "dateTime", at);
 }
@@ -30,11 +35,14 @@ export function interruptionView(
   const stopped = record.sessions.filter((session) => session.state === "interrupted");
   const back = record.sessions.filter((session) => gunsBack.includes(session.gun.id));
   const canStop = record.sessions.every((session) => session.state !== "recording");
-  const time = stopTime(stopped, now, wording);
+  const stoppedAt = lastSampleOf(stopped);
+  const time = stoppedAt !== null && stopTime(stoppedAt, now, wording);
+  const leadsWithStop = canStop && now - (stoppedAt ?? now) > LONG_SILENCE_MS;
 
-  if (back.length > 0 && !recovered) {
+  if (back.length > 0 && !recovered && !leadsWithStop) {
     return {
       canStop,
+      leadsWithStop,
       title: t("runs.notice.back", { guns: gunNames(back, wording), count: back.length }),
       message:
         canStop && time
@@ -44,12 +52,13 @@ export function interruptionView(
       tone: "powder",
     };
   }
-  const paused = { canStop, icon: "pause-circle", tone: "powder" } as const;
+  const paused = { canStop, leadsWithStop, icon: "pause-circle", tone: "powder" } as const;
   if (canStop) {
+    const cause = recovered ? "recovered" : "kept";
     return {
       ...paused,
       title: time ? t("runs.notice.stoppedAt", { time }) : t("runs.notice.stopped"),
-      message: t(recovered ? "runs.notice.recovered" : "runs.notice.kept"),
+      message: t(`runs.notice.${leadsWithStop ? "longAgo" : cause}`),
     };
   }
   if (stopped.length === 0) return null;
@@ -61,6 +70,21 @@ export function interruptionView(
       : t("runs.notice.gunsStopped", { guns }),
     message: t("runs.notice.othersGoOn"),
   };
+}
+
+/** The buttons keep their places, whichever leads. */
+export function noticeActions(
+  { canStop, leadsWithStop }: InterruptionView,
+  on: { stop(): void; resume(): void },
+  { t }: Wording,
+): ActionButtonProps[] {
+  const button = (label: string, leads: boolean, onPress: () => void): ActionButtonProps => ({
+    label,
+    variant: leads ? "primary" : "outline",
+    onPress,
+  });
+  const resume = button(t("runs.resume"), !leadsWithStop, on.resume);
+  return canStop ? [button(t("runs.stopShort"), leadsWithStop, on.stop), resume] : [resume];
 }
 
 export function faultView(fault: StorageFault, { t }: Wording): NoticeView {

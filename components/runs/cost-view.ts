@@ -102,12 +102,12 @@ function missingNotes(run: RunRecord, wording: Wording): string[] {
     .filter((session) => !isUnaccountedFor(session))
     .map((session) => sessionUsage(run, session));
   const time = format.duration(sumOf(gapped, (usage) => usage.missingMs));
+  const count = gapped.filter((usage) => usage.missingMs > 0).length;
   return [
     gapped.some((usage) => usage.incomplete) &&
-      t("runs.summary.missingTime", {
-        time,
-        count: gapped.filter((usage) => usage.missingMs > 0).length,
-      }),
+      (count > 0
+        ? t("runs.summary.missingTime", { time, count })
+        : t("runs.summary.missingUnknown")),
     unrecorded.length > 0 && t("runs.summary.missingGuns", { guns: gunNames(unrecorded, wording) }),
   ].filter((note) => note !== false);
 }

@@ -67,7 +67,7 @@ export const groups = {
     note: "This rack stays open until you start the next.",
     record: "Record {{gun}}",
     join: "Record {{gun}} too",
-    silent: "No data. Untick it if it is out of use, or the rack will read “at least”.",
+    silent: "No data. Untick it if it is out of use.",
     leftOut: "No data. It is left out until you tick it.",
     recipe: "Recipe or booth setup",
     keep: "Leave the guns as they are",

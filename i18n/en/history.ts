@@ -2,6 +2,7 @@ export const history = {
   title: "History",
   loading: "Reading the history…",
   unreadable: "The history could not be read",
+  justSaved: "Just saved",
   stillOpen: "Still open",
   between: "{{from}} – {{to}}",
   needsWeight: "Needs a weight",

@@ -9,8 +9,7 @@ export const mending = {
   undone: "Undone",
   open: "Open",
   mended: "mended",
-  continue: "Continue",
-  continueLabel: "Continue recording",
+  continue: "Continue run",
   cutOff: {
     mark: "cut off",
     title: "Cut off at {{time}}",

@@ -61,6 +61,7 @@ export const runs = {
     back_one: "{{guns}} is back",
     back_other: "{{guns}} are back",
     recovered: "The app was closed. What was recorded is kept.",
+    longAgo: "Stop it, unless this rack is still being coated. Resume adds the time since.",
     kept: "What was recorded is kept.",
     untilResume: "Resume takes in what it has reported meanwhile.",
     othersGoOn: "The run goes on with the other guns.",
@@ -92,6 +93,7 @@ export const runs = {
     missingTime_one: "{{time}} of the recording is missing, so the real cost may be higher.",
     missingTime_other:
       "{{time}} is missing, summed over {{count, number}} guns, so the real cost may be higher.",
+    missingUnknown: "Some spraying may not have been heard, so the real cost may be higher.",
     missingGuns: "{{guns}} did not record, so the real cost may be higher.",
     unpriced: "What has no price is left out of the total.",
     roundedOnce: "The total is rounded once, so it can differ from its rows by a cent.",

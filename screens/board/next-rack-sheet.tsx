@@ -55,8 +55,8 @@ export function NextRackSheet(props: Props): ReactNode {
       onColourChange={run.colourChange ? undefined : (next) => onColourChange(next, serials)}
       onConfirm={(rack) => onConfirm({ ...rack, serials }, action ? preview.plan : null)}
       onClose={onClose}
+      lead={rows}
     >
-      {rows}
       {presets.length > 0 && (
         <SearchSelect
           label={t("groups.next.recipe")}

@@ -22,6 +22,8 @@ import { ListedTotals } from "@/screens/history/listed-totals";
 import { RunPages } from "@/screens/history/run-pages";
 import { useHistoryFilter } from "@/screens/history/use-history-filter";
 import { useRunPages } from "@/screens/history/use-run-pages";
+import { useSavedRun } from "@/screens/history/use-saved-run";
+import { useUnassignedDays } from "@/screens/history/use-unassigned-days";
 import { type ScreenProps, showTab, useAppNavigation } from "@/screens/routes";
 
 const PANEL_WIDTH = 260;
@@ -40,6 +42,8 @@ export function HistoryScreen({ route }: ScreenProps<"History">): ReactNode {
   const recorded = useStoredQuery(["historyNames"], ({ history }) => history.names());
   const choices = filterChoices({ guns, groups, jobs }, recorded.data, wording);
   const { query, openRuns } = useRunPages(filter);
+  const days = useUnassignedDays(filter);
+  const saved = useSavedRun(route.params?.savedRun, filter);
   const gun = choices.guns.find(({ value }) => value === filter.serial)?.label;
   const controls = { filter, choices, onChange: setFilter };
 
@@ -96,7 +100,9 @@ export function HistoryScreen({ route }: ScreenProps<"History">): ReactNode {
           />
           {!wide && <FilterBar {...controls} />}
           <RunPages
-            key={JSON.stringify(filter)}
+            key={JSON.stringify([filter, saved.arrivals])}
+            days={days}
+            saved={saved.run}
             query={query}
             openRuns={openRuns}
             serial={filter.serial}

@@ -1,10 +1,8 @@
 import { memo, type ReactNode, useCallback, useState } from "react";
-import { StyleSheet } from "react-native";
 import { OpenRunRow, RunRow } from "@/components/history/run-row";
 import type { RowContext } from "@/components/history/run-row-view";
 import { runTitle } from "@/components/runs/run-title-view";
 import { useWording } from "@/components/wording";
-import { Column, SectionLabel, SPACE } from "@/design-system";
 import { runEfficiency } from "@/domain/efficiency/run-efficiency";
 import type { OpenRun } from "@/domain/recording/recorder";
 import type { RunRecord } from "@/domain/runs/run";
@@ -16,12 +14,11 @@ import { useAppNavigation } from "@/screens/routes";
 type Props = RowContext & {
   run: RunRecord;
   live?: OpenRun["live"];
-  heading: string | null;
   inColumns: boolean;
 };
 
 /** It owns its actions, so that scrolling and new pages redraw no row that is already there. */
-export const RunEntry = memo(({ run, live, heading, ...shown }: Props): ReactNode => {
+export const RunEntry = memo(({ run, live, ...shown }: Props): ReactNode => {
   const wording = useWording();
   const navigation = useAppNavigation();
   const [stage, setStage] = useState<"listed" | "menu" | "deleted">("listed");
@@ -39,11 +36,6 @@ export const RunEntry = memo(({ run, live, heading, ...shown }: Props): ReactNod
   );
   return (
     <>
-      {heading && (
-        <Column style={styles.heading}>
-          <SectionLabel>{heading}</SectionLabel>
-        </Column>
-      )}
       {stage === "deleted" ? (
         <DeletedRow runId={run.id} title={runTitle(run, wording)} onKept={list} />
       ) : (
@@ -55,5 +47,3 @@ export const RunEntry = memo(({ run, live, heading, ...shown }: Props): ReactNod
     </>
   );
 });
-
-const styles = StyleSheet.create({ heading: { paddingBottom: SPACE.s } });

@@ -1,13 +1,17 @@
 import type { InfiniteData, UseInfiniteQueryResult } from "@tanstack/react-query";
 import { type ReactElement, type ReactNode, useDeferredValue, useEffect, useState } from "react";
 import { FlatList, StyleSheet, useWindowDimensions } from "react-native";
+import { entriesOf, headingAbove, keyOf } from "@/components/history/entries-view";
 import { COLUMNS_FROM_WIDTH } from "@/components/history/run-row";
-import { headingAbove, type RowContext } from "@/components/history/run-row-view";
+import type { RowContext } from "@/components/history/run-row-view";
 import { useWording } from "@/components/wording";
-import { EmptyState, LoadingState, SPACE } from "@/design-system";
+import { Column, EmptyState, LoadingState, SectionLabel, SPACE } from "@/design-system";
 import type { HistoryPage } from "@/domain/ports/run-history";
 import type { OpenRun } from "@/domain/recording/recorder";
+import type { RunRecord } from "@/domain/runs/run";
 import { RunEntry } from "@/screens/history/run-entry";
+import type { UnassignedDays } from "@/screens/history/use-unassigned-days";
+import { UnassignedLine } from "@/screens/unassigned/unassigned-line";
 
 const ROW_HEIGHT = { inColumns: 72, stacked: 112 };
 /** The title bar and the tabs. */
@@ -18,6 +22,10 @@ type Props = RowContext & {
   query: UseInfiniteQueryResult<InfiniteData<HistoryPage>>;
   /** Listed above the stored ones. */
   openRuns?: readonly OpenRun[];
+  /** A line for each, above its runs. */
+  days?: UnassignedDays;
+  /** Is kept in view. */
+  saved?: RunRecord | null;
   /** Scrolls away with the list. */
   header?: ReactElement | null;
   empty: ReactElement;
@@ -27,7 +35,7 @@ type Props = RowContext & {
 
 /** Runs under their days, read page by page as the list is scrolled. */
 export function RunPages(props: Props): ReactNode {
-  const { query, openRuns = [], header, empty, besideWidth = 0, ...context } = props;
+  const { query, openRuns = [], days, saved, header, empty, besideWidth = 0, ...context } = props;
   const wording = useWording();
   const { t } = wording;
   const { width, height, fontScale } = useWindowDimensions();
@@ -36,6 +44,11 @@ export function RunPages(props: Props): ReactNode {
   const drawn = useDeferredValue(data);
   const pages = drawn?.pages ?? [];
   const runs = [...openRuns.map((open) => open.record), ...pages.flatMap((page) => page.runs)];
+  const entries = entriesOf({
+    saved,
+    days: drawn && days,
+    runs: { read: runs, more: hasNextPage },
+  });
 
   // Kept as state, since the list tells of its end only once, and a read may be under way just then.
   const [pagesWanted, setPagesWanted] = useState(1);
@@ -62,35 +75,56 @@ export function RunPages(props: Props): ReactNode {
       );
     }
     if (!drawn || hasNextPage) return <LoadingState label={t("history.loading")} />;
-    return runs.length === 0 ? empty : null;
+    return runs.length === 0 && !saved ? empty : null;
   }
 
   return (
     <FlatList
       testID="run-list"
-      data={runs}
-      keyExtractor={(run) => `${run.id} ${run.endedAt === null}`}
+      data={entries}
+      keyExtractor={keyOf}
       initialNumToRender={Math.ceil((height - FRAME_HEIGHT) / rowHeight)}
       maxToRenderPerBatch={4}
       windowSize={3}
-      onEndReached={() => setPagesWanted(pages.length + 1)}
+      onEndReached={() => {
+        setPagesWanted(pages.length + 1);
+        days?.readMore();
+      }}
       contentContainerStyle={styles.grow}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       ListHeaderComponent={header}
       ListFooterComponent={footer()}
       ListFooterComponentStyle={styles.grow}
-      renderItem={({ item: run, index }) => (
-        <RunEntry
-          {...context}
-          run={run}
-          live={openRuns[index]?.live}
-          heading={headingAbove(run, runs[index - 1], wording)}
-          inColumns={inColumns}
-        />
-      )}
+      renderItem={({ item, index }) => {
+        const heading = headingAbove(item, entries[index - 1], wording);
+        return (
+          <>
+            {heading && (
+              <Column style={styles.spaced}>
+                <SectionLabel>{heading}</SectionLabel>
+              </Column>
+            )}
+            {"run" in item ? (
+              <RunEntry
+                {...context}
+                run={item.run}
+                live={openRuns.find(({ record }) => record === item.run)?.live}
+                inColumns={inColumns}
+              />
+            ) : (
+              <UnassignedLine
+                span={item.unassigned.day}
+                powderKg={item.unassigned.powderKg}
+                detail={t("unassigned.lineDetail")}
+                style={styles.spaced}
+              />
+            )}
+          </>
+        );
+      }}
     />
   );
 }
 
-const styles = StyleSheet.create({ grow: { flexGrow: 1 } });
+const styles = StyleSheet.create({ grow: { flexGrow: 1 }, spaced: { marginBottom: SPACE.s } });

@@ -15,14 +15,25 @@ type Props = Omit<ComponentProps<typeof RackFields>, "draft"> & {
   /** Offers to start a colour change, which the plan as typed is to follow. */
   onColourChange?(plan: RackPlan): void;
   onClose(): void;
+  /** Above the fields, for what must be seen without scrolling. */
+  lead?: ReactNode;
   /** Below the fields, so that they stay put when it grows. */
   children?: ReactNode;
 };
 
 /** Edits a rack plan, and asks before it drops typing. Mount it only while it is open. */
 export function RackSheet(props: Props): ReactNode {
-  const { title, confirmLabel, plan, onConfirm, onColourChange, onClose, children, ...fields } =
-    props;
+  const {
+    title,
+    confirmLabel,
+    plan,
+    onConfirm,
+    onColourChange,
+    onClose,
+    lead,
+    children,
+    ...fields
+  } = props;
   const { t } = useWording();
   const mayDiscard = useDiscardQuestion();
   const draft = useRackDraft(plan, useJobs());
@@ -56,6 +67,7 @@ export function RackSheet(props: Props): ReactNode {
         </Row>
       }
     >
+      {lead}
       <RackFields draft={draft} {...fields} />
       {children}
     </Sheet>

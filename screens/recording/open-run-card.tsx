@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 import { barFigures, homeOf } from "@/components/recording/bar-view";
-import { interruptionView } from "@/components/recording/notice-view";
+import { interruptionView, noticeActions } from "@/components/recording/notice-view";
 import { runTitle } from "@/components/runs/run-title-view";
 import { openRunState } from "@/components/runs/totals-view";
 import { useWording } from "@/components/wording";
@@ -107,10 +107,11 @@ export function OpenRunCard({ run, onLeave, onPress, textScale = 1, style }: Pro
       </Touch>
       {notice && (
         <Row gap="s" style={styles.actions}>
-          {notice.canStop && (
-            <ActionButton grow variant="outline" label={t("runs.stopShort")} onPress={stop} />
+          {noticeActions(notice, { stop, resume: () => controls.resume(record.id) }, wording).map(
+            (action) => (
+              <ActionButton key={action.label} grow {...action} />
+            ),
           )}
-          <ActionButton grow label={t("runs.resume")} onPress={() => controls.resume(record.id)} />
         </Row>
       )}
     </Panel>

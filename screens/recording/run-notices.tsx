@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
-import { faultView, interruptionView } from "@/components/recording/notice-view";
+import { faultView, interruptionView, noticeActions } from "@/components/recording/notice-view";
 import { useWording } from "@/components/wording";
 import { useServices, useWorkspace } from "@/composition/react";
 import { useSignal } from "@/core/react/use-signal";
-import { type ActionButtonProps, Banner } from "@/design-system";
+import { Banner } from "@/design-system";
 import type { OpenRun } from "@/domain/recording/recorder";
 import { useAttempt } from "@/screens/hooks/use-attempt";
 import { useRunControls } from "@/screens/recording/use-run-controls";
@@ -30,19 +30,10 @@ export function InterruptionNotice({ run }: { run: OpenRun }): ReactNode {
   const fault = useSignal(useWorkspace().recorder.fault);
   const view = interruptionView(run, useServices().clock.now(), wording);
   if (!view || fault) return null;
-  const { canStop, ...notice } = view;
   const { id } = run.record;
-  const stop = { label: wording.t("runs.stopShort"), onPress: () => controls.stop(id) };
-  const resume: ActionButtonProps = {
-    label: wording.t("runs.resume"),
-    variant: "primary",
-    onPress: () => controls.resume(id),
-  };
-  const actions = (canStop ? [stop, resume] : [resume]).map((action) => ({
-    ...action,
-    compact: false,
-  }));
-  return <Banner testID="run-interruption" {...notice} actions={actions} />;
+  const on = { stop: () => controls.stop(id), resume: () => controls.resume(id) };
+  const actions = noticeActions(view, on, wording).map((action) => ({ ...action, compact: false }));
+  return <Banner testID="run-interruption" {...view} actions={actions} />;
 }
 
 /** Both notices, for a screen that covers the tabs. */

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from "react";
+import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
 import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { joinSpells, outsideRuns, unrecordedTitle } from "@/components/recording/unrecorded-view";
@@ -41,10 +41,8 @@ function useSpells(serials: readonly string[]): Tally | null {
   const { recorder } = useWorkspace();
   const { clock } = useServices();
   const [tally, setTally] = useState(() => readSpells(recorder, serials));
-  useEffect(
-    () => repeatEvery(clock, 1000, () => setTally(readSpells(recorder, serials))),
-    [clock, recorder, serials],
-  );
+  const read = useEffectEvent(() => setTally(readSpells(recorder, serials)));
+  useEffect(() => repeatEvery(clock, 1000, () => read()), [clock]);
   return tally;
 }
 
@@ -59,13 +57,7 @@ function Strip({ serials, onStartFrom, onAdd, style }: Props): ReactNode {
   const names = paired.filter(({ id }) => serials.includes(id)).map(({ name }) => name);
   const time = format.instant("time", spell.since);
   return (
-    <Level
-      testID="unrecorded"
-      ratio={1}
-      tone="powder"
-      outline="powder"
-      style={[styles.strip, style]}
-    >
+    <Level testID="unrecorded" ratio={1} tone="loss" outline="loss" style={[styles.strip, style]}>
       {large && <Icon name="warning" size={28} />}
       <Column gap="none" style={styles.words}>
         <AppText role="status" variant={large ? "heading" : "action"}>

@@ -30,7 +30,6 @@ export function ContinueButton({ runId, keepTyping, onContinued }: Props): React
       compact
       variant="outline"
       label={t("mending.continue")}
-      accessibilityLabel={t("mending.continueLabel")}
       busy={busy}
       onPress={() => attempt(goOn)}
     />

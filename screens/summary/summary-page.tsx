@@ -64,7 +64,7 @@ export function SummaryPage({ stored, stopped }: Props): ReactNode {
 
   async function save(): Promise<void> {
     if (!(await form.save())) return;
-    leave(stopped ? () => showTab(navigation, "History", { savedRunId: runId }) : undefined);
+    leave(stopped ? () => showTab(navigation, "History", { savedRun: runId }) : undefined);
   }
 
   /** It starts from the stored run, so the typing goes there first. */

@@ -1,6 +1,7 @@
 import { expect, it } from "vitest";
+import { entriesOf, headingAbove, keyOf } from "@/components/history/entries-view";
 import { filterChoices, filterTags } from "@/components/history/filter-view";
-import { headingAbove, runRowView } from "@/components/history/run-row-view";
+import { runRowView } from "@/components/history/run-row-view";
 import { createWording } from "@/components/wording";
 import { NO_PRICES } from "@/domain/costs/prices";
 import { NO_FILTER } from "@/domain/history/history-filter";
@@ -54,13 +55,30 @@ it("calls a filter of a whole month or year by its name", () => {
 });
 
 it("heads each day once", () => {
-  const runs = [null, DAY + 5, DAY, DAY - 1].map((endedAt) => weighedRun([1], {}, { endedAt }));
+  const runs = [null, DAY + 5, DAY, DAY - 1].map((endedAt) => ({
+    run: weighedRun([1], {}, { endedAt }),
+  }));
   expect(runs.map((run, at) => headingAbove(run, runs[at - 1], wording))).toEqual([
     "Still open",
     expect.stringContaining("2 Jan 1970"),
     null,
     expect.stringContaining("1 Jan 1970"),
   ]);
+});
+
+it("lists a day's unassigned powder above its runs, only as far back as both are read", () => {
+  const read = [3, 2, 0].map((id) => weighedRun([1], {}, { id, endedAt: id * DAY + 5 }));
+  const days = [2, 1].map((n) => ({ day: { fromMs: n * DAY, toMs: (n + 1) * DAY }, powderKg: n }));
+  const listed = (moreRuns, moreDays, runs = read) =>
+    entriesOf({ runs: { read: runs, more: moreRuns }, days: { read: days, more: moreDays } }).map(
+      (entry) => ("run" in entry ? entry.run.id : `${entry.unassigned.powderKg} kg`),
+    );
+  expect(listed(false, false)).toEqual([3, "2 kg", 2, "1 kg", 0]);
+  expect(listed(false, true)).toEqual([3, "2 kg", 2, "1 kg"]);
+  expect(listed(true, false, read.slice(0, 2))).toEqual([3, "2 kg", 2]);
+
+  const withSaved = entriesOf({ saved: read[2], runs: { read, more: false } });
+  expect(withSaved.map(keyOf)).toEqual(["0 false", "3 false", "2 false"]);
 });
 
 it("offers today's names, then forgotten guns, and tells namesakes apart", () => {

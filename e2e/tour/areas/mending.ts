@@ -30,7 +30,12 @@ export const area: Area = {
     await look("summary-mended");
     await back();
 
+    await app.tab("History");
+    await app.see(/unassigned$/);
+    await look("history-unassigned");
     await app.tab("Analysis");
+    await app.see(/unassigned$/);
+    await look("usage-unassigned");
     await tap(/unassigned/);
     await look("unassigned-days");
     await tap(/unassigned/);
@@ -44,5 +49,11 @@ export const area: Area = {
     await tap("Make the run");
     await app.see("Undo");
     await look("unassigned-none");
+    await back();
+    await back();
+    await app.tab("Devices");
+    await tap(starting(NAMES.manual));
+    await app.rig.play(10_000);
+    await look("live-not-recording");
   },
 };

@@ -15,7 +15,7 @@ const SHOP = {
 };
 
 const weighing = (depositedKg) => ({ weighIn: { ...BLANK_WEIGH_IN, depositedKg } });
-const entries = (app: App) => app.names("button", / kg/);
+const entries = (app: App) => app.names("button", / kg ·/);
 const expectTitles = (app: App, expected) =>
   expect.poll(() => entries(app).map((label) => label.split(" · ")[0])).toEqual(expected);
 const entryText = async (app: App, title: RegExp) => textOf(await app.find("button", title));
