@@ -3,6 +3,8 @@ import { useWording } from "@/components/wording";
 import { TextField } from "@/design-system";
 
 const MAX_LENGTH = 100;
+/** One Latin letter or digit is in nearly every run. */
+const TOO_LITTLE = /^\s*\w?\s*$/;
 const PAUSE_MS = 250;
 
 type Props = { search: string | null; onChange(search: string | null): void };
@@ -12,7 +14,7 @@ export function SearchField({ search, onChange }: Props): ReactNode {
   const { t } = useWording();
   const [typed, setTyped] = useState(search ?? "");
   const [followed, setFollowed] = useState(search);
-  const wanted = typed.trim() || null;
+  const wanted = TOO_LITTLE.test(typed) ? null : typed.trim();
   if (search !== followed) {
     setFollowed(search);
     if (search !== wanted) setTyped(search ?? "");

@@ -27,8 +27,10 @@ export function createRunHistory({ database, isDemo }: WorkspaceTables): RunHist
   /** The FROM and WHERE clauses of the completed runs that a filter admits, and their values. */
   function admitted({ serial, ...filter }: RunFilter): [clauses: string, values: SqlValue[]] {
     const [where, values] = whereRuns(isDemo, "completed", filter);
-    if (!serial) return [`FROM run ${where}`, values];
-    const tables = isNarrow(filter) ? `run CROSS JOIN ${OF_GUN}` : `${OF_GUN} CROSS JOIN run`;
+    // To spare itself a sort, SQLite would walk the whole history by date for a rare word.
+    const run = filter.search && !filter.jobId ? "run INDEXED BY runBySearchText" : "run";
+    if (!serial) return [`FROM ${run} ${where}`, values];
+    const tables = isNarrow(filter) ? `${run} CROSS JOIN ${OF_GUN}` : `${OF_GUN} CROSS JOIN run`;
     return [`FROM ${tables} USING (isDemo, endedAt, id) ${where}`, [serial, ...values]];
   }
 

@@ -32,7 +32,7 @@ const conditions = (
   runId: "id = ?",
   powderId: "ifnull(powderId, '') = ?",
   sound: "sound = ?",
-  search: holdsWords(isDemo),
+  search: holdsWords(isDemo, end !== REACHED_AT),
   customers: "customer IN (SELECT value FROM json_each(?))",
   orderNumber: "orderNumber = ?",
   colourChange: "colourChange = ?",

@@ -2,6 +2,10 @@ import { plainKey } from "@/domain/input/search";
 import type { SqlDriver, SqlValue } from "@/infrastructure/sqlite/connection/driver";
 import type { SqlRow } from "@/infrastructure/sqlite/connection/upsert";
 
+/** The characters in each row of `textTail`. */
+const TAIL = 8;
+/** Counting stops here. */
+const COMMON = 300;
 const SEARCHED = ["jobName", "customer", "orderNumber", "lot", "note"];
 
 /** Folded here, since SQLite knows the capitals of ASCII alone. */
@@ -22,19 +26,30 @@ export async function renameRuns(
   );
 }
 
-/** The longest word first, since that one is looked up. */
-export const searchWords = (typed: string): string[] =>
-  plainKey(typed)
-    .split(" ")
-    .sort((a, b) => b.length - a.length);
+/** A word's end is looked up too, since order numbers all begin alike. */
+export function searchWords(typed: string): { words: string[]; ends: string[] } {
+  const words = plainKey(typed).split(" ");
+  const ends = words.flatMap((word) => [[...word].slice(0, TAIL), [...word].slice(-TAIL)]);
+  return { words, ends: [...new Set(ends.map((letters) => letters.join("")))] };
+}
 
-/** A condition with one `?`, for the words as JSON. */
-export const holdsWords = (isDemo: number): string => `searchText IN (
-  SELECT text FROM (SELECT ? AS words)
-  CROSS JOIN textTail ON textTail.isDemo = ${isDemo}
-    AND tail BETWEEN substr(words ->> 0, 1, 8) AND substr(words ->> 0, 1, 8) || char(1114111)
-  CROSS JOIN runText ON runText.id = textId
-  WHERE NOT EXISTS (SELECT 1 FROM json_each(words) WHERE NOT instr(text, value)))`;
+const holdsAll = (text: string, asked: string): string =>
+  `NOT EXISTS (SELECT 1 FROM json_each(${asked}, '$.words') WHERE NOT instr(${text}, value))`;
+
+/** A condition with one `?`, for `searchWords`. Only the texts that hold the rarest end are read. */
+export function holdsWords(isDemo: number, indexed: boolean): string {
+  if (!indexed) return holdsAll("searchText", "?");
+  const tailsFrom = (start: string): string =>
+    `FROM textTail WHERE isDemo = ${isDemo} AND tail BETWEEN ${start} AND ${start} || char(1114111)`;
+  return `searchText IN (
+    WITH search (asked) AS (SELECT ?), rarest (start) AS MATERIALIZED (
+      SELECT start FROM (
+        SELECT value AS start, (SELECT count(*) FROM (SELECT 1 ${tailsFrom("value")} LIMIT ${COMMON})) AS found
+        FROM search, json_each(asked, '$.ends')
+      ) ORDER BY found LIMIT 1)
+    SELECT text FROM search CROSS JOIN runText
+    WHERE id IN (SELECT textId ${tailsFrom("(SELECT start FROM rarest)")}) AND ${holdsAll("text", "asked")})`;
+}
 
 /** A repair may have lost runs, or parts of the index. */
 export const INDEX_AGAIN = `DELETE FROM textTail; DELETE FROM runText;
