@@ -10,7 +10,7 @@ export { Chip, StatusMark } from "./atoms/status-mark";
 export { StripePattern } from "./atoms/stripes";
 export { CheckRow, SwitchRow } from "./atoms/toggle-rows";
 export { Touch } from "./atoms/touch";
-export { useSize } from "./atoms/use-size";
+export { type Size, useSize } from "./atoms/use-size";
 export { Banner } from "./molecules/banner";
 export { CardGrid, FILLS_CELL } from "./molecules/card-grid";
 export { DateField, PeriodStepper } from "./molecules/date-field";

@@ -74,9 +74,9 @@ it("keeps a one-second spike in a whole shift, and zooms down to that sample", a
 
   await app.press("Show later");
   await app.miss(/^400$/);
-  await dragAcross(app, app.page.getByRole("img", { name: /^The whole session/ }), 0.4, 0.8);
+  await dragAcross(app, app.page.getByRole("img", { name: /^The whole run/ }), 0.4, 0.8);
   await expect.poll(textOf(app, "cursor-time")).toMatch(/^14:2/);
-  await app.press("Show the whole session");
+  await app.press("Show the whole run");
   await app.see("g/min · 8 h shown");
 }, 120_000);
 
@@ -125,4 +125,22 @@ it("follows an open run, and keeps the second when the gun is switched", async (
   await app.page.getByRole("combobox", { name: "Gun" }).selectOption({ label: "A2" });
   await measure(app, "Powder 60 g/min").waitFor();
   expect(await plot(app).getAttribute("aria-label")).toBe(shown);
+});
+
+it("shows sixteen guns on a phone, brings a tapped event into view, and opens a gun by its name", async () => {
+  const app = await launchApp({ guns: 16, holdClock: true });
+  await app.rig.recordRun({ seconds: 60, job: "Gates" });
+  await openFromHistory(app, "Gates");
+  await app.press("Open the timeline");
+  await expect.poll(strokes(app, "trace-line")).toBe(16);
+  const place = await plot(app).boundingBox();
+  await app.page.getByText(/^Drag across/).scrollIntoViewIfNeeded();
+  expect((await plot(app).boundingBox()).y).toBeLessThan(place.y);
+  await app.press(/^Started/);
+  await expect.poll(() => plot(app).boundingBox()).toEqual(place);
+
+  await app.page.getByTestId("lane-names").getByText("A12").click();
+  await measure(app, /^Voltage/).waitFor();
+  const chosen = app.page.getByRole("combobox", { name: "Gun" }).locator("option:checked");
+  expect(await chosen.textContent()).toBe("A12");
 });

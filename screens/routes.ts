@@ -38,7 +38,7 @@ export type RootRoutes = {
   Quote: { jobId?: string; runId?: number; likeJobId?: string } | undefined;
   Jobs: undefined;
   Job: { jobId: string };
-  Timeline: { runId: number; sessionId: number };
+  Timeline: { runId: number; sessionId?: number; mend?: "split" | "join" };
   CorrectPrices: { runId: number };
   RunList: RunFilter & { title: string };
   Prices: { currency?: Currency } | undefined;

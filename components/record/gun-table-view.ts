@@ -1,6 +1,7 @@
 import { setpointsText } from "@/components/guns/setpoints-text";
 import type { PaperTable } from "@/components/paper/paper-html";
-import { eventsView } from "@/components/timeline/events-view";
+import { eventWords } from "@/components/timeline/events-view";
+import { runEvents } from "@/components/timeline/run-events";
 import { sessionStory } from "@/components/timeline/story";
 import type { Wording } from "@/components/wording";
 import { dotted } from "@/components/wording/dotted";
@@ -25,10 +26,12 @@ function gunRow(run: RunRecord, gun: GunEvidence, wording: Wording): PaperTable[
     // Word joiners keep a range on one line.
     return [[...new Set(ends)].join("\u2060–\u2060")];
   });
-  const { rows } = eventsView(story, { from: -Infinity, to: Infinity }, wording, Infinity);
-  const events = rows
-    .filter(({ icon }) => icon !== "play-arrow")
-    .map(({ time, title, detail }) => dotted(time, title, detail));
+  const events = runEvents([story])
+    .filter(({ first }) => first.kind !== "start")
+    .map((event) => {
+      const { title, detail } = eventWords(event, 1, wording);
+      return dotted(format.instant("timeWithSeconds", event.fromMs), title, detail);
+    });
   const notes = [
     session.samples === 0 && t(session.didNotSpray ? "record.didNotSpray" : "record.notRecorded"),
     !session.coated && t("record.notOnRack"),

@@ -1,7 +1,8 @@
 import type { Measure } from "@/components/timeline/readout-view";
 import type { Band } from "@/components/timeline/trace-shapes";
-import { lengthOf, type Stretch } from "@/components/timeline/viewport";
+import { lengthOf } from "@/components/timeline/viewport";
 import type { Wording } from "@/components/wording";
+import type { Span } from "@/core/span";
 import { MEASURE_KINDS } from "@/domain/units/quantities";
 
 export type Tick = { value: number; label: string };
@@ -17,14 +18,14 @@ const LABEL_WIDTH = 88;
 const VALUE_STEPS_MAX = 4;
 
 /** Round times of the device's own day, as many as fit. */
-export function timeTicks(shown: Stretch, width: number, { format }: Wording): Tick[] {
+export function timeTicks(shown: Span, width: number, { format }: Wording): Tick[] {
   const leastMs = (lengthOf(shown) * LABEL_WIDTH) / Math.max(width, LABEL_WIDTH);
   const stepMs = TIME_STEPS_MS.find((ms) => ms >= leastMs) ?? Math.ceil(leastMs / DAY_MS) * DAY_MS;
   const style = stepMs < MINUTE_MS ? "timeWithSeconds" : stepMs < DAY_MS ? "time" : "day";
-  const zoneMs = new Date(shown.from).getTimezoneOffset() * MINUTE_MS;
+  const zoneMs = new Date(shown.fromMs).getTimezoneOffset() * MINUTE_MS;
   const ticks: Tick[] = [];
-  const first = Math.ceil((shown.from - zoneMs) / stepMs) * stepMs + zoneMs;
-  for (let at = first; at <= shown.to; at += stepMs) {
+  const first = Math.ceil((shown.fromMs - zoneMs) / stepMs) * stepMs + zoneMs;
+  for (let at = first; at <= shown.toMs; at += stepMs) {
     ticks.push({ value: at, label: format.instant(style, at) });
   }
   return ticks;

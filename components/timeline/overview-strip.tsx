@@ -8,19 +8,19 @@ import { instantAt, lengthOf, shareAt } from "@/components/timeline/viewport";
 import { useWording } from "@/components/wording";
 import { Guarded, RADIUS, SIZE, themedStyles, useSize } from "@/design-system";
 
-type Props = ComponentProps<typeof PlainTrace> & { position: TimelinePosition };
+type Props = Omit<ComponentProps<typeof PlainTrace>, "whole"> & { position: TimelinePosition };
 
 const NARROWEST_WINDOW = 10;
 
-/** The whole session with a window on the shown part, which follows the finger. */
+/** The whole run with a window on the shown part, which follows the finger. */
 export function OverviewStrip({ position, ...trace }: Props): ReactNode {
   const styles = useStripStyles();
   const { t } = useWording();
   const [{ width }, measure] = useSize();
-  const { whole } = trace.story;
+  const { whole } = position;
   const spanMs = lengthOf(position.shown);
   const windowWidth = Math.max(NARROWEST_WINDOW, (width * spanMs) / lengthOf(whole));
-  const left = Math.min(shareAt(whole, position.shown.from) * width, width - windowWidth);
+  const left = Math.min(shareAt(whole, position.shown.fromMs) * width, width - windowWidth);
   const drag = pointingGesture((x) => position.frame(spanMs, instantAt(whole, x / width)));
   return (
     <Guarded>
@@ -32,7 +32,7 @@ export function OverviewStrip({ position, ...trace }: Props): ReactNode {
           style={styles.strip}
         >
           <View style={styles.faded}>
-            <PlainTrace {...trace} />
+            <PlainTrace whole={whole} {...trace} />
           </View>
           <View style={[styles.window, { left, width: windowWidth }]} />
         </View>

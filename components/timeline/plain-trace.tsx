@@ -1,22 +1,24 @@
 import { type ReactNode, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
-import type { SessionStory } from "@/components/timeline/story";
+import { type Lane, totalBands } from "@/components/timeline/flow-bands";
 import { TraceDrawing } from "@/components/timeline/trace-drawing";
-import type { Band } from "@/components/timeline/trace-shapes";
-import { type Tone, useSize } from "@/design-system";
+import { topOf } from "@/components/timeline/trace-shapes";
+import type { Span } from "@/core/span";
+import { useSize } from "@/design-system";
 
-type Props = { story: SessionStory; bands: readonly Band[]; tone: Tone };
+type Props = { whole: Span; lanes: readonly Lane[] };
 
-/** The whole session without axes. It covers its parent. */
-export function PlainTrace({ story, bands, tone }: Props): ReactNode {
+/** These guns' flow together, without axes. A single gun keeps its markers. It covers its parent. */
+export function PlainTrace({ whole, lanes }: Props): ReactNode {
   const [size, measure] = useSize();
-  const frame = useMemo(
-    () => ({ ...size, shown: story.whole, top: Math.max(0, ...bands.map(({ max }) => max)) || 1 }),
-    [size, story, bands],
-  );
+  const traces = useMemo(() => {
+    const bands = totalBands(lanes, whole);
+    const story = lanes.length === 1 ? lanes[0]?.story : undefined;
+    return [{ bands, story, frame: { ...size, shown: whole, top: topOf(bands) } }];
+  }, [size, whole, lanes]);
   return (
     <View onLayout={measure} style={[StyleSheet.absoluteFill, styles.inert]}>
-      {size.width > 0 && <TraceDrawing frame={frame} bands={bands} story={story} tone={tone} />}
+      {size.width > 0 && <TraceDrawing size={size} traces={traces} tone="powder" />}
     </View>
   );
 }

@@ -26,8 +26,6 @@ export type CursorReading = {
   at: number;
   /** Blank where there is no data. */
   sample: Measures | null;
-  time: string;
-  elapsed: string;
   /** The setpoints and recipe in force, or that there is no data. */
   caption: string;
   measures: (Figure & { measure: Measure; label: string })[];
@@ -35,8 +33,8 @@ export type CursorReading = {
 
 function hasDataAt({ sampled, gaps }: SessionStory, at: number): boolean {
   const [early, late] = [at - CURSOR_REACH_MS, at + CURSOR_REACH_MS];
-  if (!sampled || late < sampled.from || early > sampled.to) return false;
-  return !gaps.some(({ from, to }) => early > from && late < to);
+  if (!sampled || late < sampled.fromMs || early > sampled.toMs) return false;
+  return !gaps.some(({ fromMs, toMs }) => early > fromMs && late < toMs);
 }
 
 /** `found` is the last sample at or before the cursor's reach. */
@@ -59,8 +57,6 @@ export function cursorReading(
   return {
     at,
     sample,
-    time: format.instant("timeWithSeconds", at),
-    elapsed: t("timeline.sinceStart", { time: format.stopwatch(at - story.whole.from) }),
     caption: covered ? (held ?? "") : t("timeline.noData"),
     measures: (Object.keys(MEASURE_KINDS) as Measure[]).map((measure) => ({
       measure,

@@ -1,4 +1,4 @@
-import type { Stretch } from "@/components/timeline/viewport";
+import type { Span } from "@/core/span";
 import type { NamedRef } from "@/domain/catalogue/entries";
 import { sameSetpoints } from "@/domain/catalogue/presets";
 import type { Setpoints } from "@/domain/guns/gun";
@@ -10,57 +10,69 @@ import { INTERVAL_CAP_MS } from "@/domain/samples/tally";
 /** Setpoints that a gun held from `at` on. */
 export type Setting = { at: number; setpoints: Setpoints; recipe: NamedRef | null };
 
+/** Between two samples, its start counts at the last rate. The rest is the summary's missing time. */
+export type Gap = Span & { countedMs: number };
+
 /** What happened to a session, in instants. Its first setting is its starting state, not a change. */
 export type SessionStory = {
-  /** The whole run, so that it stays the same from gun to gun. */
-  whole: Stretch;
-  gun: string;
+  session: SessionRecord;
   /** From its first sample to its last; blank without any. */
-  sampled: Stretch | null;
+  sampled: Span | null;
   settings: Setting[];
-  gaps: Stretch[];
+  gaps: Gap[];
   resumes: number[];
   flagged: FlaggedSpan[];
 };
 
-function wholeOf(run: RunRecord): Stretch {
-  const from = Math.min(run.startedAt, ...run.sessions.map((one) => one.startedAt));
-  const to = Math.max(lastInstantOf(run), ...run.sessions.map((one) => one.lastSampleAt ?? 0));
-  return { from, to: Math.max(to, from + 1000) };
+/** The run with all its samples, and at least a second. */
+export function wholeOf(run: RunRecord): Span {
+  const fromMs = Math.min(run.startedAt, ...run.sessions.map((one) => one.startedAt));
+  const toMs = Math.max(lastInstantOf(run), ...run.sessions.map((one) => one.lastSampleAt ?? 0));
+  return { fromMs, toMs: Math.max(toMs, fromMs + 1000) };
+}
+
+function gapsOf(run: RunRecord, session: SessionRecord, marks: readonly Mark[]): Gap[] {
+  const { startedAt, firstSampleAt, lastSampleAt } = session;
+  const [fromMs, toMs] = [run.startedAt, session.endedAt ?? lastInstantOf(run)];
+  if (firstSampleAt === null || lastSampleAt === null) {
+    return session.didNotSpray ? [] : [{ fromMs, toMs, countedMs: 0 }];
+  }
+  const dropouts = marks
+    .filter((mark) => mark.kind === "dropout")
+    .map(({ offsetMs, untilMs }) => ({
+      fromMs: startedAt + offsetMs,
+      toMs: startedAt + untilMs,
+      countedMs: INTERVAL_CAP_MS,
+    }));
+  return [
+    { fromMs, toMs: firstSampleAt, countedMs: 0 },
+    ...dropouts,
+    { fromMs: lastSampleAt, toMs, countedMs: 0 },
+  ];
 }
 
 export function sessionStory(
   run: RunRecord,
-  { gun, startedAt, firstSampleAt, lastSampleAt }: SessionRecord,
+  session: SessionRecord,
   marks: readonly Mark[],
 ): SessionStory {
-  const whole = wholeOf(run);
-  const story: SessionStory = {
-    whole,
-    gun: gun.name,
-    sampled: null,
-    settings: [],
-    gaps: [],
-    resumes: [],
-    flagged: [],
-  };
-  if (firstSampleAt === null || lastSampleAt === null) return { ...story, gaps: [whole] };
-
-  const gaps = [{ from: run.startedAt, to: firstSampleAt }];
+  const { startedAt, firstSampleAt: fromMs, lastSampleAt: toMs } = session;
+  const settings: Setting[] = [];
+  const resumes: number[] = [];
   for (const mark of marks) {
     const at = startedAt + mark.offsetMs;
-    if (mark.kind === "dropout") gaps.push({ from: at, to: startedAt + mark.untilMs });
-    if (mark.kind === "resume") story.resumes.push(at);
+    if (mark.kind === "resume") resumes.push(at);
     if (mark.kind !== "setpoints") continue;
-    const held = story.settings.at(-1);
+    const held = settings.at(-1);
     if (held && sameSetpoints(held.setpoints, mark.setpoints)) held.recipe = mark.recipe;
-    else story.settings.push({ at, setpoints: mark.setpoints, recipe: mark.recipe });
+    else settings.push({ at, setpoints: mark.setpoints, recipe: mark.recipe });
   }
-  gaps.push({ from: lastSampleAt, to: whole.to });
   return {
-    ...story,
-    flagged: flaggedSpans({ startedAt, lastSampleAt }, marks),
-    sampled: { from: firstSampleAt, to: lastSampleAt },
-    gaps: gaps.filter(({ from, to }) => to - from > INTERVAL_CAP_MS),
+    session,
+    sampled: fromMs === null || toMs === null ? null : { fromMs, toMs },
+    settings,
+    gaps: gapsOf(run, session, marks).filter((gap) => gap.toMs - gap.fromMs > INTERVAL_CAP_MS),
+    resumes,
+    flagged: flaggedSpans(session, marks),
   };
 }

@@ -55,12 +55,9 @@ export function MeasureTabs({ readout, chosen, onChoose }: TabsProps): ReactNode
 
 type Props = { position: TimelinePosition };
 
-export function CursorStepper({
-  position,
-  readout,
-}: Props & { readout: CursorReading }): ReactNode {
-  const { t } = useWording();
-  const step = (ms: number) => (): void => position.point(readout.at + ms);
+export function CursorStepper({ position, at }: Props & { at: number }): ReactNode {
+  const { t, format } = useWording();
+  const step = (ms: number) => (): void => position.point(at + ms);
   return (
     <Row gap="s">
       <IconButton
@@ -72,9 +69,9 @@ export function CursorStepper({
         onPress={step(-1000)}
       />
       <Column grow gap="none" align="center">
-        <Figure testID="cursor-time" size="small" value={readout.time} />
+        <Figure testID="cursor-time" size="small" value={format.instant("timeWithSeconds", at)} />
         <AppText variant="mono" tone="muted" align="center">
-          {readout.elapsed}
+          {t("timeline.sinceStart", { time: format.stopwatch(at - position.whole.fromMs) })}
         </AppText>
       </Column>
       <IconButton

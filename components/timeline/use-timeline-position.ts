@@ -1,17 +1,16 @@
-import { useState } from "react";
-import type { SessionStory } from "@/components/timeline/story";
+import { useCallback, useMemo, useState } from "react";
 import {
   holds,
   instantAt,
   lengthOf,
   NARROWEST_MS,
-  type Stretch,
-  shownStretch,
+  shownSpan,
   WHOLE,
   type Zoom,
   zoomAround,
 } from "@/components/timeline/viewport";
 import { clamp } from "@/core/numbers";
+import type { Span } from "@/core/span";
 
 /** From eight hours to single samples in six taps. */
 const ZOOM_STEP = 4;
@@ -19,7 +18,8 @@ const PAN_STEP = 0.75;
 
 /** The shown part and the cursor, in instants, so that both stay put from gun to gun. */
 export type TimelinePosition = {
-  shown: Stretch;
+  whole: Span;
+  shown: Span;
   cursor: number;
   can: Record<"zoomIn" | "zoomOut" | "earlier" | "later", boolean>;
   /** Moves the cursor, and the shown part with it if it would leave. */
@@ -33,31 +33,37 @@ export type TimelinePosition = {
   showWhole(): void;
 };
 
-export function useTimelinePosition({ whole, sampled }: SessionStory): TimelinePosition {
+/** The cursor rests at `restsAt` until it is placed. */
+export function useTimelinePosition(whole: Span, restsAt: number): TimelinePosition {
   const [zoom, setZoom] = useState<Zoom>(WHOLE);
   const [pointed, setPointed] = useState<number | null>(null);
-  const shown = shownStretch(whole, zoom);
+  const shown = useMemo(() => shownSpan(whole, zoom), [whole, zoom]);
   const spanMs = lengthOf(shown);
-  // Until it is placed, the cursor rests on the newest sample. It never leaves the shown part.
-  const wanted = pointed ?? sampled?.to ?? whole.to;
-  const cursor = clamp(wanted, shown.from, shown.to);
+  const wanted = pointed ?? restsAt;
+  const cursor = clamp(wanted, shown.fromMs, shown.toMs);
   const middle = instantAt(shown, 0.5);
   const frame = (span: number, at: number, share?: number): void =>
     setZoom(zoomAround(whole, span, at, share));
+  // It stays the same while the cursor moves, so the list of events is not drawn again.
+  const point = useCallback(
+    (at: number) => {
+      const inside = clamp(Math.round(at), whole.fromMs, whole.toMs);
+      setPointed(inside);
+      if (!holds(shown, inside)) setZoom(zoomAround(whole, lengthOf(shown), inside));
+    },
+    [whole, shown],
+  );
   return {
+    whole,
     shown,
     cursor,
     can: {
       zoomIn: spanMs > NARROWEST_MS,
       zoomOut: spanMs < lengthOf(whole),
-      earlier: shown.from > whole.from,
-      later: shown.to < whole.to,
+      earlier: shown.fromMs > whole.fromMs,
+      later: shown.toMs < whole.toMs,
     },
-    point(at) {
-      const inside = clamp(Math.round(at), whole.from, whole.to);
-      setPointed(inside);
-      if (!holds(shown, inside)) frame(spanMs, inside);
-    },
+    point,
     frame,
     zoomIn: () => frame(spanMs / ZOOM_STEP, holds(shown, wanted) ? cursor : middle),
     zoomOut: () => frame(spanMs * ZOOM_STEP, middle),

@@ -1,7 +1,5 @@
 import { clamp } from "@/core/numbers";
-
-/** Between two instants. */
-export type Stretch = { from: number; to: number };
+import type { Span } from "@/core/span";
 
 /** The part that is shown. Without `to` it keeps to the end, which moves while a run is open. */
 export type Zoom = { spanMs: number; to: number | null };
@@ -11,28 +9,30 @@ export const NARROWEST_MS = 10_000;
 
 export const WHOLE: Zoom = { spanMs: Number.POSITIVE_INFINITY, to: null };
 
-export const lengthOf = ({ from, to }: Stretch): number => to - from;
+export const lengthOf = ({ fromMs, toMs }: Span): number => toMs - fromMs;
 
-export const holds = ({ from, to }: Stretch, at: number): boolean => at >= from && at <= to;
+/** With both its ends, since the cursor may rest on either. */
+export const holds = ({ fromMs, toMs }: Span, at: number): boolean => at >= fromMs && at <= toMs;
 
-export const shareAt = (stretch: Stretch, at: number): number =>
-  (at - stretch.from) / lengthOf(stretch);
+export const meets = (a: Span, b: Span): boolean => a.toMs >= b.fromMs && a.fromMs <= b.toMs;
 
-export const instantAt = (stretch: Stretch, share: number): number =>
-  stretch.from + clamp(share, 0, 1) * lengthOf(stretch);
+export const shareAt = (span: Span, at: number): number => (at - span.fromMs) / lengthOf(span);
 
-export function shownStretch(whole: Stretch, zoom: Zoom): Stretch {
+export const instantAt = (span: Span, share: number): number =>
+  span.fromMs + clamp(share, 0, 1) * lengthOf(span);
+
+export function shownSpan(whole: Span, zoom: Zoom): Span {
   const spanMs = Math.min(zoom.spanMs, lengthOf(whole));
-  const to = clamp(zoom.to ?? whole.to, whole.from + spanMs, whole.to);
-  return { from: to - spanMs, to };
+  const to = clamp(zoom.to ?? whole.toMs, whole.fromMs + spanMs, whole.toMs);
+  return { fromMs: to - spanMs, toMs: to };
 }
 
 /** Shows `spanMs`, with the instant `at` this share of the way across, as far as the ends allow. */
-export function zoomAround(whole: Stretch, spanMs: number, at: number, share = 0.5): Zoom {
+export function zoomAround(whole: Span, spanMs: number, at: number, share = 0.5): Zoom {
   const span = Math.max(NARROWEST_MS, Math.round(spanMs));
   if (span >= lengthOf(whole)) return WHOLE;
   const to = Math.round(at + span * (1 - share));
-  return { spanMs: span, to: to >= whole.to ? null : to };
+  return { spanMs: span, to: to >= whole.toMs ? null : to };
 }
 
 const SLOTS_SHOWN = 512;
@@ -40,20 +40,21 @@ const SLOTS_A_BLOCK = 64;
 const FINEST_SLOT_MS = 128;
 
 /**
- * The offsets to read for a stretch. Slots are a power of two wide and come in whole blocks, with
+ * The offsets to read for the shown part. Slots are a power of two wide and come in whole blocks, with
  * one to spare on each side, so a drag reads seldom and the trace does not shimmer as it moves.
  */
 export function readingPlan(
-  shown: Stretch,
+  shown: Span,
   startedAt: number,
-): { fromMs: number; toMs: number; points: number } {
+): Span & { slotMs: number; points: number } {
   const slotMs = Math.max(FINEST_SLOT_MS, 2 ** Math.ceil(Math.log2(lengthOf(shown) / SLOTS_SHOWN)));
   const blockMs = slotMs * SLOTS_A_BLOCK;
-  const first = Math.max(0, Math.floor((shown.from - startedAt) / blockMs) - 1);
-  const last = Math.max(first + 1, Math.ceil((shown.to - startedAt) / blockMs) + 1);
+  const first = Math.max(0, Math.floor((shown.fromMs - startedAt) / blockMs) - 1);
+  const last = Math.max(first + 1, Math.ceil((shown.toMs - startedAt) / blockMs) + 1);
   return {
     fromMs: first * blockMs,
     toMs: last * blockMs - 1,
+    slotMs,
     points: (last - first) * SLOTS_A_BLOCK,
   };
 }

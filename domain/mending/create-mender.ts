@@ -109,8 +109,8 @@ export function createMender(needs: MendNeeds & RunSources): Mender {
   }
 
   return {
-    split: (runId, cuts, weighed = 0) =>
-      mend([runId], (run) => splitRun({ sources: needs, reader }, run, cuts, weighed)),
+    split: (runId, cuts, weighed = 0, first = {}) =>
+      mend([runId], (run) => splitRun({ sources: needs, reader }, run, cuts, weighed, first)),
 
     join: (runId, otherId, weighInOf) =>
       mend([runId, otherId], (earlier, later) => joinRuns(reader, earlier, later, weighInOf)),

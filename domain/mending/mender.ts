@@ -21,6 +21,9 @@ export type Mend = {
 /** Next rack at this instant, with what differs on the later rack. */
 export type Cut = Partial<RackPlan> & { at: number };
 
+/** Whether a part is a colour change, where that differs from the whole. */
+export type PartKind = Partial<Pick<RackPlan, "colourChange" | "chargedToNext">>;
+
 /** Start and Stop at these stream times. A `Stretch` is one. */
 export type Claim = Omit<StartRequest, "group"> & {
   group?: Stretch["group"];
@@ -50,7 +53,7 @@ export type Offers = Neighbours & {
  */
 export type Mender = {
   /** Into one part more than there are cuts. The part with the index `weighed` keeps the weigh-in. */
-  split(runId: number, cuts: readonly Cut[], weighed?: number): Promise<Mend>;
+  split(runId: number, cuts: readonly Cut[], weighed?: number, first?: PartKind): Promise<Mend>;
   /** The earlier one's prices and job hold, and its weigh-in unless only the later has a weight. */
   join(runId: number, otherId: number, weighInOf?: "earlier" | "later"): Promise<Mend>;
   /** Stop at this earlier instant. What follows becomes unassigned. */

@@ -1,5 +1,5 @@
 import { quotient } from "@/core/numbers";
-import type { Cut } from "@/domain/mending/mender";
+import type { Cut, PartKind } from "@/domain/mending/mender";
 import { recut } from "@/domain/mending/recut";
 import type { RunWrite } from "@/domain/ports/recording-store";
 import type { StreamReader } from "@/domain/ports/stream-reader";
@@ -47,6 +47,7 @@ export async function splitRun(
   whole: RunRecord,
   given: readonly Cut[],
   weighed: number,
+  first: PartKind,
 ): Promise<RunWrite[]> {
   const cuts = given.map((cut) => ({ ...cut, at: Math.round(cut.at) })).sort((a, b) => a.at - b.at);
   const instants = [whole.startedAt, ...cuts.map((cut) => cut.at), lastInstantOf(whole)];
@@ -56,7 +57,7 @@ export async function splitRun(
   }
 
   const unweighed = nextRack(needs.sources, whole, { at: whole.startedAt }).weighIn;
-  let outline: RunRecord = { ...whole, weighIn: unweighed };
+  let outline: RunRecord = { ...whole, ...first, weighIn: unweighed };
   const parts: RunWrite[] = [];
   for (const cut of [...cuts, null]) {
     const { streamAt } = outline;

@@ -1,6 +1,9 @@
+import type { Span } from "@/core/span";
 import type { Effort } from "@/domain/backup/effort";
 import type { Measures } from "@/domain/guns/gun";
 import type { Mark, RunEdit, RunRecord } from "@/domain/runs/run";
+
+import type { FlowPoint } from "@/domain/samples/flow-slots";
 
 /** The lowest and highest value between two samples' offsets; one sample when those are equal. */
 export type TracePoint = { fromMs: number; toMs: number; min: number; max: number };
@@ -13,6 +16,12 @@ export type TraceRequest = {
   /** At most this many points come back. */
   points: number;
 };
+
+/** In instants. */
+export type FlowRequest = Span & { runId: number; slotMs: number };
+
+/** Each gun's powder flow: its samples where `meanOverMs` is 0, or else means over about that long. */
+export type RunFlows = { meanOverMs: number; bySession: Record<number, FlowPoint[]> };
 
 /** Stored runs, one at a time. */
 export type RunArchive = {
@@ -27,6 +36,7 @@ export type RunArchive = {
   removeSamples(before: number, effort: Effort): Promise<void>;
   marks(sessionId: number): Promise<Mark[]>;
   trace(request: TraceRequest): Promise<TracePoint[]>;
-  /** The sample at or before this offset. */
+  flows(request: FlowRequest): Promise<RunFlows>;
+  /** The sample at or shortly before this offset. */
   sampleAt(sessionId: number, offsetMs: number): Promise<(Measures & { offsetMs: number }) | null>;
 };

@@ -29,3 +29,17 @@ export const BLANK_WEIGH_IN: WeighIn = {
   reclaimedKg: null,
   targetFilmUm: null,
 };
+
+const OF_ONE_RACK = [
+  "depositedKg",
+  "beforeKg",
+  "afterKg",
+  "filmUm",
+  "parts",
+  "rejects",
+  "reclaimedKg",
+] as const;
+
+/** Something was weighed or counted. The other figures describe the job. */
+export const hasWeighIn = (weighIn: WeighIn): boolean =>
+  OF_ONE_RACK.some((figure) => weighIn[figure] !== null);

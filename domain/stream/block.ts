@@ -1,5 +1,6 @@
 import { INTERVAL_CAP_MS } from "@/domain/samples/tally";
-import { ColumnPacker, DigitReader, digitsOf } from "@/domain/stream/packed-column";
+import { OutlinePacker } from "@/domain/stream/outline";
+import { ColumnPacker, DigitReader, digitsOf, wholeBytes } from "@/domain/stream/packed-column";
 import { type Block, NO_CONDITION, type StreamSample } from "@/domain/stream/stream";
 
 const MOST_READINGS = 300;
@@ -17,6 +18,7 @@ class BlockPacker {
   private last: StreamSample;
   private readings = 0;
   private sprays = false;
+  private readonly outline = new OutlinePacker();
   private readonly columns: Record<Column, ColumnPacker> = {
     gap: new ColumnPacker(),
     slip: new ColumnPacker(),
@@ -49,6 +51,7 @@ class BlockPacker {
     columns.powder.add(sample.powder);
     columns.air.add(sample.air);
     columns.power.add(sample.power);
+    this.outline.add(sample.offsetMs - this.first.offsetMs, sample.powder);
     if (sample.powder > 0) this.sprays = true;
     this.readings += 1;
     this.last = sample;
@@ -73,7 +76,8 @@ class BlockPacker {
       wallShiftMs: first.wallShiftMs,
       readings,
       sprays,
-      packed: lengths + digits + ((lengths.length + digits.length) % 2 === 0 ? "" : "0"),
+      outline: this.outline.packed(),
+      packed: wholeBytes(lengths + digits),
     };
   }
 }
@@ -83,7 +87,10 @@ export const steadyShift = (shiftMs: number, formerMs = shiftMs): number =>
   Math.abs(shiftMs - formerMs) < CLOCK_SET_MS ? formerMs : shiftMs;
 
 /** Unpacks only the columns that are asked for. */
-export function columnsOf({ packed, readings }: Block): (name: Column) => Int32Array {
+export function columnsOf({
+  packed,
+  readings,
+}: Pick<Block, "packed" | "readings">): (name: Column) => Int32Array {
   const reader = new DigitReader(packed);
   const lengths = COLUMNS.map(() => reader.number());
   const starts = [reader.place];

@@ -13,6 +13,9 @@ const SHORT = Array.from({ length: 512 }, (_, number) => spell(number));
 
 export const digitsOf = (number: number): string => SHORT[number] ?? spell(number);
 
+export const wholeBytes = (digits: string): string =>
+  digits.length % 2 === 0 ? digits : `${digits}0`;
+
 export class ColumnPacker {
   private digits = "";
   private added = "";

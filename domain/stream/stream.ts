@@ -41,7 +41,7 @@ export type BlockHead = GunSpan & {
   sprays: boolean;
 };
 
-export type Block = BlockHead & { packed: string };
+export type Block = BlockHead & { outline: string; packed: string };
 
 /** Gives the condition at each reading in turn. */
 export class ConditionTrack {

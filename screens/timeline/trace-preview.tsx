@@ -1,55 +1,60 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useMemo } from "react";
 import { View } from "react-native";
 import { eventCounts } from "@/components/timeline/events-view";
 import { PlainTrace } from "@/components/timeline/plain-trace";
+import { runEvents } from "@/components/timeline/run-events";
 import { useWording } from "@/components/wording";
 import { dotted } from "@/components/wording/dotted";
-import { AppText, Icon, Panel, Row, useWindowClass } from "@/design-system";
-import type { RunRecord, SessionRecord } from "@/domain/runs/run";
+import { AppText, Banner, Column, Icon, Panel, Row, useWindowClass } from "@/design-system";
+import type { RunRecord } from "@/domain/runs/run";
 import { useAppNavigation } from "@/screens/routes";
-import { useBands, useSessionStory } from "@/screens/timeline/use-session-trace";
+import { MendButtons } from "@/screens/timeline/mend-buttons";
+import { useRunTrace } from "@/screens/timeline/use-traces";
 
-/** The powder flow of the run's first gun that sprayed. It opens the timeline. */
+/** The powder flow of the run's guns together. It leads to the timeline, and to Split and Join. */
 export function TracePreview({ run }: { run: RunRecord }): ReactNode {
-  const session =
-    run.sessions.find(({ tally }) => tally.powder > 0) ??
-    run.sessions.find(({ samples }) => samples > 0);
-  return session ? <SessionPreview run={run} session={session} /> : null;
-}
-
-function SessionPreview({ run, session }: { run: RunRecord; session: SessionRecord }): ReactNode {
   const wording = useWording();
   const { t, format } = wording;
   const navigation = useAppNavigation();
-  const story = useSessionStory(run, session).value;
-  const bands = useBands(session, "powderGs", story.whole);
+  const { whole, stories, lanes, kept, reads } = useRunTrace(run);
+  const events = useMemo(() => runEvents(stories), [stories]);
   const height = useWindowClass() === "phone" ? 60 : 110;
+  const failed = reads.some((read) => read.error);
+  const count = run.sessions.length;
+  const runId = run.id;
+  if (!stories.some((story) => story.sampled)) return null;
+  if (kept === "none") return <Banner hatched icon="auto-delete" title={t("timeline.gone")} />;
   return (
-    <Panel
-      gap="xs"
-      accessibilityLabel={t("timeline.openPreview")}
-      onPress={() => navigation.navigate("Timeline", { runId: run.id, sessionId: session.id })}
-    >
-      <Row gap="xs">
-        <AppText grow variant="label">
-          {dotted(t("timeline.preview"), run.sessions.length > 1 && session.gun.name)}
-        </AppText>
-        <Icon name="chevron-right" tone="muted" size={20} />
-      </Row>
-      <View style={{ height }}>
-        <PlainTrace story={story} bands={bands.value} tone="powder" />
-      </View>
-      <Row gap="s" justify="space-between">
-        <AppText variant="mono" tone="muted">
-          {format.instant("time", story.whole.from)}
-        </AppText>
-        <AppText grow variant="mono" align="center" tone={bands.error ? "loss" : "muted"}>
-          {bands.error ? t("timeline.unreadable") : eventCounts(story, wording)}
-        </AppText>
-        <AppText variant="mono" tone="muted">
-          {format.instant("time", story.whole.to)}
-        </AppText>
-      </Row>
-    </Panel>
+    <Column gap="s">
+      <Panel
+        gap="xs"
+        accessibilityLabel={t("timeline.openPreview")}
+        onPress={() => navigation.navigate("Timeline", { runId })}
+      >
+        <Row gap="xs">
+          <AppText grow variant="label">
+            {dotted(t("timeline.preview"), count > 1 && t("runs.guns", { count }))}
+          </AppText>
+          <Icon name="chevron-right" tone="muted" size={20} />
+        </Row>
+        <View style={{ height }}>
+          <PlainTrace whole={whole} lanes={lanes} />
+        </View>
+        <Row gap="s" justify="space-between">
+          <AppText variant="mono" tone="muted">
+            {format.instant("time", whole.fromMs)}
+          </AppText>
+          <AppText grow variant="mono" align="center" tone={failed ? "loss" : "muted"}>
+            {failed ? t("timeline.unreadable") : eventCounts(events, wording)}
+          </AppText>
+          <AppText variant="mono" tone="muted">
+            {format.instant("time", whole.toMs)}
+          </AppText>
+        </Row>
+      </Panel>
+      {run.endedAt !== null && kept === "all" && (
+        <MendButtons onPress={(mend) => navigation.navigate("Timeline", { runId, mend })} />
+      )}
+    </Column>
   );
 }

@@ -1,6 +1,7 @@
 import { expect, it, vi } from "vitest";
 import { flaggedMarks } from "@/components/flow/flag-view";
-import { eventsView } from "@/components/timeline/events-view";
+import { eventWords } from "@/components/timeline/events-view";
+import { runEvents } from "@/components/timeline/run-events";
 import { sessionStory } from "@/components/timeline/story";
 import { createWording } from "@/components/wording";
 import { flaggedSpans } from "@/domain/runs/flagged-spans";
@@ -44,10 +45,9 @@ it.each([
   expect(worded.map((mark) => mark.label)).toEqual(labels);
 });
 
-it("lists a fault among the events of any part of the timeline that it touches", () => {
+it("lists a fault among the timeline's events, for as long as it lasted", () => {
   const story = sessionStory(weighedRun([session]), session, [flow(12, "low"), flow(42)]);
-  const shown = { from: startedAt + 20 * MINUTE, to: startedAt + 21 * MINUTE };
-  expect(eventsView(story, shown, wording).rows).toMatchObject([
-    { title: "R2 low flow, 10:12–10:42", at: startedAt + 12 * MINUTE },
-  ]);
+  const fault = runEvents([story]).find(({ first }) => first.kind === "flow");
+  expect(fault).toMatchObject({ fromMs: startedAt + 12 * MINUTE, toMs: startedAt + 42 * MINUTE });
+  expect(eventWords(fault, 1, wording).title).toBe("R2 low flow, 10:12–10:42");
 });

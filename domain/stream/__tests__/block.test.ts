@@ -1,6 +1,7 @@
 import fc from "fast-check";
 import { expect, it } from "vitest";
 import { BlockWriter, unpack } from "@/domain/stream/block";
+import { SLICE_MS, unpackOutline } from "@/domain/stream/outline";
 import { NO_CONDITION } from "@/domain/stream/stream";
 
 const value = fc.oneof(fc.constant(0), fc.constant(700), fc.nat(20), fc.nat(65_535));
@@ -33,6 +34,24 @@ it("unpacks exactly what was packed, however often a block was stored as it grew
     fc.property(fc.array(step, { maxLength: 700, size: "max" }), (steps) => {
       const { samples, blocks } = packed(steps);
       expect(blocks.flatMap(unpack)).toEqual(samples);
+    }),
+    { numRuns: 25, seed: 14 },
+  );
+});
+
+it("outlines each slice of a block with the mean of its readings", () => {
+  fc.assert(
+    fc.property(fc.array(step, { maxLength: 700, size: "max" }), (steps) => {
+      for (const block of packed(steps).blocks) {
+        const slices = [];
+        for (const { offsetMs, powder } of unpack(block)) {
+          const at = Math.floor((offsetMs - block.fromMs) / SLICE_MS);
+          slices[at] = [...(slices[at] ?? []), powder];
+        }
+        expect([...unpackOutline(block.outline, block.toMs - block.fromMs)]).toEqual(
+          slices.map((flows) => Math.round(flows.reduce((a, b) => a + b) / flows.length)),
+        );
+      }
     }),
     { numRuns: 25, seed: 14 },
   );

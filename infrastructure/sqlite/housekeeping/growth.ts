@@ -11,7 +11,7 @@ const LEAST_SPAN_MS = MONTH_MS / 4;
 export async function readGrowth(sql: SqlDriver, now: number): Promise<number> {
   const bytesAReading = await readNumber(
     sql,
-    `SELECT total(length(packed) + ${ROW_BYTES.block}) / total(readings)
+    `SELECT total(length(outline) + length(packed) + ${ROW_BYTES.block}) / total(readings)
      FROM (SELECT * FROM block ORDER BY rowid DESC LIMIT 200)`,
   );
   const [month] = await sql.rows<{ bytes: number }>(

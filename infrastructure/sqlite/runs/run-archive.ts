@@ -10,6 +10,7 @@ import type { SqlDriver } from "@/infrastructure/sqlite/connection/driver";
 import { removeOrphans, removeSamples } from "@/infrastructure/sqlite/housekeeping/remove-samples";
 import { chargeColourChanges } from "@/infrastructure/sqlite/runs/jobs";
 import { readRuns, writeRun } from "@/infrastructure/sqlite/runs/run-rows";
+import { readFlows } from "@/infrastructure/sqlite/samples/flows";
 import { subtractSessionUsage } from "@/infrastructure/sqlite/samples/quarter-usage";
 import { readMarks, readSampleAt, readTrace } from "@/infrastructure/sqlite/samples/samples";
 
@@ -80,6 +81,8 @@ export function createRunArchive(
     marks: (sessionId) => database.read((sql) => readMarks(sql, sessionId)),
 
     trace: (request) => database.read((sql) => readTrace(sql, request)),
+
+    flows: (request) => database.read((sql) => readFlows(sql, isDemo, request)),
 
     async sampleAt(sessionId, offsetMs) {
       const sample = await database.read((sql) => readSampleAt(sql, sessionId, offsetMs));

@@ -2,6 +2,7 @@ import type { TracePoint, TraceRequest } from "@/domain/ports/run-archive";
 import { marksOf } from "@/domain/recording/marks";
 import type { Mark } from "@/domain/runs/run";
 import { SAMPLE_CHANNELS, type Sample } from "@/domain/samples/sample";
+import { INTERVAL_CAP_MS } from "@/domain/samples/tally";
 import { columnsOf, unpack } from "@/domain/stream/block";
 import type { Block, GunSpan } from "@/domain/stream/stream";
 import type { SqlDriver } from "@/infrastructure/sqlite/connection/driver";
@@ -9,6 +10,7 @@ import { createStreamReader, readBlocks } from "@/infrastructure/sqlite/stream/s
 
 const PAGE_BLOCKS = 5;
 const ALL = -1;
+const SAMPLE_REACH_MS = 2 * INTERVAL_CAP_MS;
 
 /** A session's span, with the offsets of its first and last sample. */
 type Place = GunSpan & { isDemo: number; zeroMs: number; firstMs: number; lastMs: number };
@@ -75,9 +77,7 @@ export async function readSampleAt(
 ): Promise<Sample | null> {
   const place = await placeOf(sql, sessionId);
   if (!place) return null;
-  const heads = await createStreamReader((work) => work(sql), place.isDemo).heads(place);
-  const head = heads.filter(({ fromMs }) => fromMs - place.zeroMs <= offsetMs).pop();
-  const [block] = head ? await readBlocks(sql, place.isDemo, head, 1) : [];
+  const block = (await blocksOf(sql, place, offsetMs - SAMPLE_REACH_MS, offsetMs, ALL)).pop();
   const samples = block ? samplesOf(block, place) : [];
   return samples.filter((sample) => sample.offsetMs <= offsetMs).pop() ?? null;
 }

@@ -79,7 +79,7 @@ export async function readBlocks(
 ): Promise<Block[]> {
   // Plain parameters let the index give the order, so that a page reads no more than its own blocks.
   const rows = await sql.rows<Block>(
-    `SELECT ${HEAD}, hex(packed) AS packed FROM block
+    `SELECT ${HEAD}, hex(outline) AS outline, hex(packed) AS packed FROM block
      WHERE isDemo = ? AND serial = ? AND fromAt <= ? AND toAt >= ? AND toMs >= ? AND fromMs <= ?
        AND fromAt >= coalesce((
          SELECT max(fromAt) FROM block WHERE isDemo = ? AND serial = ? AND fromAt <= ?), ?)

@@ -7,10 +7,11 @@ import { SPANS, touches } from "@/infrastructure/sqlite/stream/stream-reader";
 const PUT_BLOCKS = `
   INSERT INTO block
   SELECT ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5,
-    value ->> 6, value ->> 7, unhex(value ->> 8)
+    value ->> 6, value ->> 7, unhex(value ->> 8), unhex(value ->> 9)
   FROM json_each(?) WHERE TRUE
   ON CONFLICT DO UPDATE SET toAt = excluded.toAt, toMs = excluded.toMs,
-    readings = excluded.readings, sprays = excluded.sprays, packed = excluded.packed`;
+    readings = excluded.readings, sprays = excluded.sprays,
+    outline = excluded.outline, packed = excluded.packed`;
 const PUT_EVENTS = `
   INSERT OR REPLACE INTO gunEvent
   SELECT ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value -> 4 FROM json_each(?)`;
@@ -51,6 +52,7 @@ export function putBlocks(sql: SqlDriver, isDemo: number, blocks: readonly Block
     block.wallShiftMs,
     block.readings,
     block.sprays,
+    block.outline,
     block.packed,
   ]);
   return runOnList(sql, PUT_BLOCKS, isDemo, rows);

@@ -2,7 +2,7 @@ export const STREAMS = `
   CREATE TABLE block (
     isDemo INTEGER NOT NULL, serial TEXT NOT NULL, fromAt INTEGER NOT NULL, toAt INTEGER NOT NULL,
     fromMs INTEGER NOT NULL, toMs INTEGER NOT NULL, wallShiftMs INTEGER NOT NULL,
-    readings INTEGER NOT NULL, sprays INTEGER NOT NULL, packed BLOB NOT NULL
+    readings INTEGER NOT NULL, sprays INTEGER NOT NULL, outline BLOB NOT NULL, packed BLOB NOT NULL
   );
   CREATE UNIQUE INDEX blockByGun ON block (isDemo, serial, fromAt);
   CREATE TABLE gunEvent (

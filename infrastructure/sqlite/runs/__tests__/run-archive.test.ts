@@ -67,3 +67,30 @@ it("reduces a trace by minimum and maximum, so that no spike vanishes", async ()
     powderGs: 9.87,
   });
 });
+
+it("gives each gun's own flow within its run, as samples or as means, and nothing in a gap", async () => {
+  const shop = await createSteadyShop(["A", "B"]);
+  await shop.seconds(40);
+  const runId = shop.record();
+  await shop.seconds(600);
+  shop.booth.gun("A").set({ steady: { ...STEADY, powderGs: 4 } });
+  shop.booth.gun("B").set({ silent: true });
+  await shop.seconds(12);
+  shop.booth.gun("B").set({ silent: false });
+  await shop.seconds(600);
+  const { runs, recorder } = shop.workspace;
+  await recorder.stop(runId);
+  await shop.seconds(40);
+  const { sessions, startedAt } = await runs.get(runId);
+  const [a, b] = sessions;
+
+  for (const slotMs of [128, 2048, 4096, 65_536]) {
+    const { bySession } = await runs.flows({ runId, fromMs: 0, toMs: startedAt + 1e7, slotMs });
+    const [ofA, ofB] = [bySession[a.id], bySession[b.id]];
+    expect(ofA[0]).toMatchObject({ fromMs: a.firstSampleAt, powderGs: 2 });
+    expect(ofA.at(-1)).toMatchObject({ toMs: a.lastSampleAt, powderGs: 4 });
+    const breaks = ofB.slice(1).map((point, at) => point.fromMs - ofB[at].toMs);
+    expect(breaks.filter((ms) => ms > 5000)).toEqual([13_000]);
+    expect(ofA.length).toBeLessThanOrEqual(Math.min(a.samples, 1_212_000 / slotMs + 2));
+  }
+});
