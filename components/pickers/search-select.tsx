@@ -31,7 +31,13 @@ export function SearchSelect(props: ComponentProps<typeof SelectField<string>>):
               <ListRow
                 key={option.value}
                 title={option.label}
-                trailing={option.value === value && <Icon name="check" />}
+                trailing={
+                  <Icon
+                    name={
+                      option.value === value ? "radio-button-checked" : "radio-button-unchecked"
+                    }
+                  />
+                }
                 onPress={() => pick(option.value)}
               />
             ))

@@ -10,7 +10,8 @@ export type RackSource = {
   lastOf(place: Place): Promise<RunRecord | null>;
   /** A job's latest completed racks, the newest first. */
   ofJob(jobId: string): Promise<RunRecord[]>;
-  jobHasRuns(jobId: string): Promise<boolean>;
+  /** When a job's last run began; blank if it has none. */
+  lastStartOf(jobId: string): Promise<number | null>;
   numberOf(runId: number): Promise<number | null>;
   /** The ids of the powders used lately, the latest first. */
   recentPowders(): Promise<string[]>;

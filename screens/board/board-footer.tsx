@@ -9,6 +9,7 @@ import {
   Column,
   IconButton,
   Row,
+  SIZE,
   SPACE,
 } from "@/design-system";
 import type { OpenRun } from "@/domain/recording/recorder";
@@ -74,12 +75,13 @@ export function BoardFooter({ run, selection, tight, ...on }: Props): ReactNode 
     : [start];
   const colourChange: ActionButtonProps = {
     variant: "outline",
-    icon: "format-color-reset",
     label: t("jobs.colourChange.title"),
     disabled: run ? run.record.colourChange : count === 0,
     onPress: () => on.onColourChange(),
   };
   const note = run && <StopNote guns={run.record.sessions.length} align="right" />;
+
+  const narrowColourChange = <ActionButton {...colourChange} compact style={styles.narrow} />;
 
   if (tight) {
     return (
@@ -87,7 +89,7 @@ export function BoardFooter({ run, selection, tight, ...on }: Props): ReactNode 
         <ButtonRow buttons={[...changing, ...(run ? [] : [colourChange]), ...recording]} />
         {run && (
           <Row gap="s" justify="space-between">
-            <ActionButton {...colourChange} compact icon={undefined} style={styles.beside} />
+            {narrowColourChange}
             {note}
           </Row>
         )}
@@ -103,7 +105,7 @@ export function BoardFooter({ run, selection, tight, ...on }: Props): ReactNode 
       <Row gap="s">
         {changing.map(draw)}
         <SelectButton selection={selection} grow={stacked} />
-        {draw(colourChange)}
+        {stacked ? draw(colourChange) : narrowColourChange}
       </Row>
       <Row gap="s" style={styles.shrink}>
         {note}
@@ -115,5 +117,5 @@ export function BoardFooter({ run, selection, tight, ...on }: Props): ReactNode 
 
 const styles = StyleSheet.create({
   shrink: { flexShrink: 1 },
-  beside: { width: 88, paddingHorizontal: SPACE.xs },
+  narrow: { width: 88, minHeight: SIZE.booth, paddingHorizontal: SPACE.xs },
 });

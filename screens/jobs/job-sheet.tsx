@@ -1,11 +1,12 @@
 import { type ReactNode, useState } from "react";
 import { numberField, textField, useForm } from "@/components/forms";
 import { useWording } from "@/components/wording";
-import { useStoredQuery, useWorkspace } from "@/composition/react";
+import { useServices, useStoredQuery, useWorkspace } from "@/composition/react";
 import { ActionButton, Column, Sheet, SwitchRow, TextField } from "@/design-system";
 import { WEIGH_IN_RULES } from "@/domain/input/field-rules";
 import { LABEL_RULE, nameRule } from "@/domain/input/text-rule";
 import { JOB_FIGURES, type JobDetails } from "@/domain/jobs/job";
+import { QUEUE_REACH_MS } from "@/domain/jobs/weighing-queue";
 import { useAttempt } from "@/screens/hooks/use-attempt";
 import { useDeletion } from "@/screens/hooks/use-deletion";
 import { useDiscardQuestion } from "@/screens/hooks/use-discard-question";
@@ -29,9 +30,11 @@ export function JobSheet({ job, onChanged, onClose }: Props): ReactNode {
   const mayDiscard = useDiscardQuestion();
   const { busy, attempt } = useAttempt();
   const { askAndDelete } = useDeletion();
-  const hasRuns = useStoredQuery(["jobHasRuns", job.id], ({ racks }) =>
-    racks.jobHasRuns(job.id),
-  ).data;
+  const { clock } = useServices();
+  const last = useStoredQuery(["jobLastStart", job.id], async ({ racks }) => {
+    const at = await racks.lastStartOf(job.id);
+    return at === null ? "never" : clock.now() - at < QUEUE_REACH_MS ? "lately" : "longAgo";
+  }).data;
   const [powderId, setPowderId] = useState(job.powderId);
   const [corrects, setCorrects] = useState<boolean>();
   const isTaken = (name: string): boolean => (known.named(name)?.id ?? job.id) !== job.id;
@@ -44,8 +47,8 @@ export function JobSheet({ job, onChanged, onClose }: Props): ReactNode {
   });
   const newOrder = form.values.orderNumber !== job.orderNumber;
   const newFigures = JOB_FIGURES.some((figure) => form.values[figure] !== job[figure]);
-  // A part's area is a correction, while another order number is usually the next order.
-  const correctRuns = corrects ?? !(newOrder && job.orderNumber !== "");
+  // An order number is usually the next order's, unless it is the first, given to work in hand.
+  const correctRuns = corrects ?? (!newOrder || (job.orderNumber === "" && last === "lately"));
 
   function finish(changed: JobDetails | null): void {
     onChanged?.(changed);
@@ -75,7 +78,7 @@ export function JobSheet({ job, onChanged, onClose }: Props): ReactNode {
   const input = (name: Parameters<typeof form.field>[0]): ReactNode => (
     <TextField key={name} label={t(`jobs.form.${name}`)} {...form.field(name)} />
   );
-  const correction = hasRuns && (newOrder || newFigures) && (
+  const correction = last !== "never" && (newOrder || newFigures) && (
     <SwitchRow label={t("jobs.form.correctRuns")} checked={correctRuns} onChange={setCorrects} />
   );
   return (
@@ -94,7 +97,7 @@ export function JobSheet({ job, onChanged, onClose }: Props): ReactNode {
       {WORDS.map(input)}
       <PowderField label={t("jobs.form.powder")} value={powderId} onChange={setPowderId} />
       {JOB_FIGURES.map(input)}
-      {hasRuns === false && known.find(job.id) && (
+      {last === "never" && known.find(job.id) && (
         <ActionButton variant="danger" icon="delete" label={t("jobs.form.erase")} onPress={erase} />
       )}
     </Sheet>

@@ -2,6 +2,7 @@ import { describe, expect, it } from "vitest";
 import { createRandom } from "@/core/random";
 import { search } from "@/domain/input/search";
 import { nameKey } from "@/domain/input/text-rule";
+import { jobCalled } from "@/domain/jobs/job";
 import { readJobTotals } from "@/domain/jobs/job-totals";
 import { changePlan, planAfter, planOf } from "@/domain/jobs/rack-plan";
 import { relabel } from "@/domain/jobs/relabel";
@@ -98,8 +99,9 @@ describe("a job", () => {
 
   it("gives its runs a new name, and corrects their area only when asked", async () => {
     const shop = await createJobShop();
-    const [taught, own] = [
-      await shop.rack({ job: "Gtaes" }, { areaM2: 5, parts: 2 }),
+    await shop.jobs.save({ ...jobCalled(shop.jobs, "Gtaes"), areaM2: 5 });
+    const [taken, own] = [
+      await shop.rack({ job: "Gtaes" }, { parts: 2 }),
       await shop.rack({ job: "Gtaes" }, { areaM2: 7 }),
     ];
     const open = shop.record({ job: "Gtaes" });
@@ -108,7 +110,7 @@ describe("a job", () => {
     await shop.jobs.save(job, { correctRuns: true });
     await shop.jobs.save({ ...job, orderNumber: "2" });
     await shop.recorder.stop(open);
-    const runs = await Promise.all([taught, own, open].map(shop.runs.get));
+    const runs = await Promise.all([taken, own, open].map(shop.runs.get));
     expect(runs.map((run) => [run.job.name, run.weighIn.areaM2, run.orderNumber])).toEqual([
       ["Gates", 0.5, ""],
       ["Gates", 7, ""],
@@ -121,6 +123,14 @@ describe("a job", () => {
 });
 
 describe("a correction", () => {
+  it("of an area that came from another rack reaches the later ones", async () => {
+    const shop = await createJobShop();
+    const first = await shop.rack({ job: "Gates" }, { areaM2: 5 });
+    await shop.rack({ job: "Gates" }, { areaM2: 0.5 });
+    await shop.weigh(first, { parts: 3 });
+    expect(shop.jobs.named("Gates").areaM2).toBe(0.5);
+  });
+
   it("of the job replaces the former one's area and target, and later racks get the right ones", async () => {
     const shop = await createJobShop();
     await shop.rack({ job: "Gates" }, { areaM2: 4, targetFilmUm: 60 });

@@ -39,8 +39,11 @@ export function createRackSource({ database, isDemo }: WorkspaceTables): RackSou
 
     ofJob: (jobId) => database.read((sql) => readRuns(sql, OF_JOB, [isDemo, jobId])),
 
-    jobHasRuns: async (jobId) =>
-      (await rows("SELECT 1 FROM run WHERE isDemo = ? AND jobId = ? LIMIT 1", jobId)).length > 0,
+    async lastStartOf(jobId) {
+      const query =
+        "SELECT startedAt FROM run WHERE isDemo = ? AND jobId = ? ORDER BY streamAt DESC LIMIT 1";
+      return (await rows<{ startedAt: number }>(query, jobId))[0]?.startedAt ?? null;
+    },
 
     async numberOf(runId) {
       const query = "SELECT rack FROM run WHERE isDemo = ? AND id = ?";

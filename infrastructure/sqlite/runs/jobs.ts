@@ -1,4 +1,4 @@
-import { LEARNT } from "@/domain/jobs/job";
+import { JOB_FIGURES, LEARNT } from "@/domain/jobs/job";
 import type { RunRecord } from "@/domain/runs/run";
 import type { SqlDriver } from "@/infrastructure/sqlite/connection/driver";
 import { renameRuns } from "@/infrastructure/sqlite/runs/search-text";
@@ -27,6 +27,21 @@ export async function noteJob(sql: SqlDriver, isDemo: number, run: RunRecord): P
       ...LEARNT.flatMap((name) => [run.colourChange ? null : given[name], run.id]),
     ],
   );
+}
+
+/** A figure that a job took from one rack is corrected on any of its racks. Call it before the write. */
+export async function noteRetyped(
+  sql: SqlDriver,
+  isDemo: number,
+  before: RunRecord,
+  run: RunRecord,
+): Promise<void> {
+  if (!run.job || run.job.id !== before.job?.id || before.colourChange) return;
+  for (const figure of JOB_FIGURES) {
+    if ([null, before.weighIn[figure]].includes(run.weighIn[figure])) continue;
+    const learnt = `isDemo = ? AND id = ? AND ${figure}From NOT NULL`;
+    await sql.run(`UPDATE job SET ${figure}From = ? WHERE ${learnt}`, [run.id, isDemo, run.job.id]);
+  }
 }
 
 /** The nearest rack of any of some guns, found from each gun's own sessions. */

@@ -8,7 +8,7 @@ import type { GunSpan } from "@/domain/stream/stream";
 import type { WorkspaceTables } from "@/infrastructure/sqlite/connection/database";
 import type { SqlDriver } from "@/infrastructure/sqlite/connection/driver";
 import { removeOrphans, removeSamples } from "@/infrastructure/sqlite/housekeeping/remove-samples";
-import { chargeColourChanges } from "@/infrastructure/sqlite/runs/jobs";
+import { chargeColourChanges, noteRetyped } from "@/infrastructure/sqlite/runs/jobs";
 import { readRuns, writeRun } from "@/infrastructure/sqlite/runs/run-rows";
 import { readFlows } from "@/infrastructure/sqlite/samples/flows";
 import { subtractSessionUsage } from "@/infrastructure/sqlite/samples/quarter-usage";
@@ -61,7 +61,11 @@ export function createRunArchive(
       }),
 
     edit: (runId, edit) =>
-      changeCompleted(runId, (sql, run) => writeRun(sql, isDemo, editRun(run, edit))),
+      changeCompleted(runId, async (sql, run) => {
+        const edited = editRun(run, edit);
+        await noteRetyped(sql, isDemo, run, edited);
+        await writeRun(sql, isDemo, edited);
+      }),
 
     deleteRun: (runId) => deleteFrom(runId, dropRun),
 
