@@ -14,8 +14,7 @@ export type JobTotals = RunPool & {
   colourChanges: { count: number; durationMs: number; powderKg: number; cost: MoneyByCurrency };
 };
 
-/** Of a job's completed runs, or of any others. */
-export function jobTotals(runs: readonly RunFacts[]): JobTotals {
+function jobTotals(runs: readonly RunFacts[]): JobTotals {
   return {
     ...poolRuns(runs),
     racks: sumOf(runs, (run) => run.runs - run.colourChange),
@@ -37,5 +36,6 @@ export function jobTotals(runs: readonly RunFacts[]): JobTotals {
   };
 }
 
+/** Of its completed runs. */
 export const readJobTotals = async (source: AnalysisSource, jobId: string): Promise<JobTotals> =>
   jobTotals(await source.runs([{ jobId }], []));
