@@ -83,7 +83,11 @@ async function workTheMorning(app: App) {
 it("agrees to the cent on three jobs, in their pages, in Analysis and in the export", async () => {
   const app = await launchApp(SHOP);
   await workTheMorning(app);
-  const jobs = Object.entries(JOBS).map(([name, job]) => ({ name, ...job, cost: job.racks + job.change }));
+  const jobs = Object.entries(JOBS).map(([name, job]) => ({
+    name,
+    ...job,
+    cost: job.racks + job.change,
+  }));
   const whole = euros(sum(jobs, (job) => job.cost));
 
   await app.tab("Analysis");
@@ -114,7 +118,11 @@ it("agrees to the cent on three jobs, in their pages, in Analysis and in the exp
     for (const { name, cost, change, parts } of jobs) {
       const own = data.filter((row) => row.job === name);
       const changes = own.filter((row) => row.colour_change === "1");
-      expect([costOfRows(own), costOfRows(changes), sum(own, (row) => row.parts)]).toEqual([euros(cost), euros(change), parts]);
+      expect([costOfRows(own), costOfRows(changes), sum(own, (row) => row.parts)]).toEqual([
+        euros(cost),
+        euros(change),
+        parts,
+      ]);
     }
   }
 }, 180_000);

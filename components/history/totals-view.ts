@@ -17,7 +17,7 @@ export const powderTextOf = ({ powderKg, incomplete }: RunTotals, { format }: Wo
   format.atLeast(format.amount("mass", powderKg), incomplete);
 
 /** "42.10 kg · €388.20" */
-export function usedText(totals: RunTotals, wording: Wording): string {
+function usedText(totals: RunTotals, wording: Wording): string {
   const { format } = wording;
   const cost = format.atLeast(format.moneyByCurrency(totals.cost), totals.atLeast);
   return dotted(powderTextOf(totals, wording), cost);

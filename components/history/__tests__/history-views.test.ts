@@ -49,8 +49,11 @@ it("names both days of a run that did not end on the day it began", () => {
 
 it("calls a filter of a whole month or year by its name", () => {
   const label = (days) =>
-    filterTags({ ...NO_FILTER, fromMs: 0, toMs: days * DAY }, { guns: [], groups: [] }, wording)[0]
-      .label;
+    filterTags(
+      { ...NO_FILTER, fromMs: 0, toMs: days * DAY },
+      { guns: [], groups: [], jobs: [] },
+      wording,
+    )[0].label;
   expect([31, 365, 30].map(label)).toEqual(["Jan 1970", "1970", "1 Jan 1970 – 30 Jan 1970"]);
 });
 

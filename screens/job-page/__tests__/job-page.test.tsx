@@ -149,3 +149,11 @@ it("shows a filtered gun's own share", async () => {
   await app.seeIn("listed-totals", /A2’s share.*1\.30\skg.*€13\.00/);
   await app.find("button", /^Doors.*A2’s share.*0\.20\skg.*€2\.00/);
 });
+
+it("marks the demo's record as such, on the page and in its name", async () => {
+  const app = await renderApp({ preferences: { demoMode: true }, holdClock: true });
+  await app.tab("History");
+  await app.press(/Rack\s\d.* kg/);
+  expect(pageOf(await shared(app, /^Process record/)).textContent).toContain("Demo: these figures");
+  expect(app.files.kept[0].name).toMatch(/^coating-demo-record-/);
+});
