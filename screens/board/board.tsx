@@ -107,7 +107,7 @@ export function Board({ group }: { group: GunGroup }): ReactNode {
       serials={group.serials}
       onStartFrom={run ? undefined : start}
       onAdd={run ? (serials) => controls.resume(run.record.id, serials) : undefined}
-      style={form === "tablet" && !run && styles.half}
+      style={form === "tablet" && !run && styles.warning}
     />
   );
   const totals = run ? (
@@ -134,7 +134,7 @@ export function Board({ group }: { group: GunGroup }): ReactNode {
         return (
           <>
             <Row gap="s" align="stretch">
-              <Column style={styles.half}>{totals}</Column>
+              <Column style={styles.totals}>{totals}</Column>
               {!run && unrecorded}
             </Row>
             <TileGrid {...{ guns, runs, sender, selection, form }} />
@@ -149,7 +149,7 @@ export function Board({ group }: { group: GunGroup }): ReactNode {
           <>
             {halted && card}
             {tiles(!halted && (form === "phone" ? totals : card))}
-            <Pinned>{unrecorded}</Pinned>
+            {unrecorded}
           </>
         );
       case "phoneOnItsSide":
@@ -205,6 +205,7 @@ export function Board({ group }: { group: GunGroup }): ReactNode {
 
 const styles = StyleSheet.create({
   side: { flexGrow: 0, flexShrink: 0, width: SIDE_WIDTH },
-  half: { flex: 1 },
+  totals: { flex: 2 },
+  warning: { flex: 3 },
   sideContent: { gap: SPACE.s },
 });

@@ -12,6 +12,7 @@ import {
   Column,
   Icon,
   Level,
+  Pinned,
   RADIUS,
   SIZE,
   SPACE,
@@ -50,7 +51,7 @@ function Strip({ serials, onStartFrom, onAdd, style }: Props): ReactNode {
   const wording = useWording();
   const { t, format } = wording;
   const paired = useSignal(useWorkspace().pairedGuns);
-  const large = useWindowClass() !== "phone";
+  const large = useWindowClass() === "wide";
   const spell = useSpells(serials);
   const typing = useKeyboardState((keyboard) => keyboard.isVisible);
   if (!spell || typing) return null;
@@ -95,7 +96,13 @@ export function UnrecordedStrip({ serials, ...strip }: Props): ReactNode {
   const { recorder } = useWorkspace();
   const spraying = useSignal(recorder.sprayingUnrecorded).filter((id) => serials.includes(id));
   const free = outsideRuns(spraying, useSignal(recorder.openRuns));
-  return free.length > 0 && <Strip serials={free} {...strip} />;
+  return (
+    free.length > 0 && (
+      <Pinned>
+        <Strip serials={free} {...strip} />
+      </Pinned>
+    )
+  );
 }
 
 const styles = StyleSheet.create({

@@ -42,6 +42,18 @@ describe("the notice of an open run", () => {
     expect(notice(run, STOPPED_AT + 86_400_000).title).toContain("11 Jan 2027");
   });
 
+  it("leads with Stop after a long break, which Resume would put into the run", () => {
+    const run = openRun(["interrupted"], { gunsBack: ["gun-1"] });
+    expect(notice(run, STOPPED_AT + 60_000)).toMatchObject({
+      title: "A1 is back",
+      leadsWithStop: false,
+    });
+    expect(notice(run, STOPPED_AT + 3_600_000)).toMatchObject({
+      title: "Recording stopped at 13:20",
+      leadsWithStop: true,
+    });
+  });
+
   it("offers no Stop while another gun records, and names the gun that is back", () => {
     const states = ["recording", "interrupted"];
     expect(notice(openRun(states))).toMatchObject({
