@@ -88,6 +88,8 @@ export function totalsView(
   const { t, format } = wording;
   const usage = runUsage(run);
   const state = openRunState(live, wording);
+  // A state that names a trouble needs the room of the rack's number.
+  const allIsWell = state.tone === "efficiency";
   const { powderPerKg, currency } = run.prices;
   // As a prefix the words are set small, and take no more room than a figure.
   const cost =
@@ -98,7 +100,7 @@ export function totalsView(
     state,
     heading: run.colourChange
       ? dotted(runTitle(run, wording), state.label)
-      : dotted(state.label, placeInJob(run, wording), run.job?.name),
+      : dotted(state.label, allIsWell && placeInJob(run, wording), run.job?.name),
     powder: run.powder?.name,
     powderPrice: format.pricePerUnit("powderPrice", powderPerKg, currency),
     totals: {
