@@ -39,7 +39,7 @@ export const area: Area = {
     await back();
     await app.tab("Groups");
     await tap(starting(NAMES.group));
-    await tap(/^Start/);
+    await tap("Start session");
     await app.rig.fastForward(6000);
     await look("usual-powder");
   },

@@ -8,7 +8,7 @@ export const area: Area = {
   async walk({ app, look, tap, peek, visit }) {
     await app.tab("Groups");
     await tap(starting(NAMES.group));
-    await tap(/^Start/);
+    await tap("Start session");
     await app.rig.play(15_000);
     await app.gun(NAMES.twin).set({ clogged: true });
     await app.rig.fastForward(90_000);

@@ -7,7 +7,7 @@ export const area: Area = {
   async walk({ app, look, tap }) {
     await app.tab("Groups");
     await tap(starting(NAMES.group));
-    await tap(/^Start/);
+    await tap("Start session");
     await app.gun("A7").set({ powered: false });
     await app.rig.play(8000);
     await look("sixteen-board");

@@ -9,7 +9,7 @@ export const area: Area = {
     await tap(starting(NAMES.group));
     await app.gun("A4").set({ powered: false });
     await app.rig.play(8000);
-    await tap(/^Start/);
+    await tap("Start session");
     await app.rig.play(3000);
     await look("started");
     await dismiss();
@@ -21,7 +21,7 @@ export const area: Area = {
     await app.tab("Devices");
     await visit(starting(NAMES.twin), "live-no-data");
     await tap(starting(NAMES.manual));
-    await tap(/^Start/);
+    await tap("Start session");
     await app.rig.play(20_000);
     await look("live-recording");
     await back();

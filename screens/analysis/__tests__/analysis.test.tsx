@@ -17,7 +17,7 @@ async function seeChart(app: App, name) {
     .poll(async () => (await app.find("img", name)).querySelector("svg path"))
     .toBeTruthy();
 }
-const listedRuns = (app: App) => app.names("button", / kg/);
+const listedRuns = (app: App) => app.names("button", / kg ·/);
 const expectListed = (app: App, count) => expect.poll(() => listedRuns(app)).toHaveLength(count);
 
 it("is empty at first, follows each save, and steps through periods", async () => {
@@ -148,7 +148,7 @@ it("agrees in every view as a three-gun run is stopped, weighed from History and
   const app = await renderApp({ ...SHOP, guns, groups: [{ name: "Booth 1" }], viewport: "tablet" });
   async function openSummary() {
     await app.tab("History");
-    await app.press(/ kg/);
+    await app.press(/ kg ·/);
     await app.find("textbox", "Deposited");
   }
 
