@@ -24,7 +24,7 @@ export type TotalsView = {
 };
 
 /** The guns from which samples are arriving. */
-export const recordingNow = ({ record, silent }: RunNow): string[] =>
+const recordingNow = ({ record, silent }: RunNow): string[] =>
   record.sessions
     .filter(({ state, gun }) => state === "recording" && !silent.includes(gun.id))
     .map(({ gun }) => gun.id);
