@@ -2,6 +2,7 @@ import { createFleet, NONE_RELEASED } from "@/composition/create-fleet";
 import type { TimeSource } from "@/core/clock";
 import { type Cancel, createEmitter, createSignal, type WritableSignal } from "@/core/signal";
 import { withPresentNames } from "@/domain/analysis/present-names";
+import { withTrueFlow } from "@/domain/bag-test/true-flow";
 import { type BatchSenders, createBatchSenders } from "@/domain/batch/batch-sender";
 import { createGroupActions, type GroupActions } from "@/domain/batch/group-actions";
 import { rackOf } from "@/domain/batch/group-runs";
@@ -13,6 +14,7 @@ import type { Practice } from "@/domain/guns/practice";
 import { createUnassigned, type Unassigned } from "@/domain/held/unassigned";
 import type { Jobs } from "@/domain/jobs/job";
 import type { RackPlan } from "@/domain/jobs/rack-plan";
+import { type BagTester, createBagTester } from "@/domain/mending/bag-tester";
 import { createMender } from "@/domain/mending/create-mender";
 import type { Mender } from "@/domain/mending/mender";
 import { createGunActions, type GunActions } from "@/domain/pairing/gun-actions";
@@ -32,6 +34,7 @@ import type { StoredChange } from "@/domain/recording/recording-writer";
 import { withOpenRuns } from "@/domain/recording/with-open-runs";
 import { Refusal } from "@/domain/refusal";
 import { createAnalysisSource } from "@/infrastructure/sqlite/analysis/analysis-source";
+import { loadBagTests } from "@/infrastructure/sqlite/bag-test/bag-tests";
 import { loadCatalogues } from "@/infrastructure/sqlite/catalogues/catalogues";
 import { loadPriceList } from "@/infrastructure/sqlite/catalogues/price-list";
 import { loadStored } from "@/infrastructure/sqlite/catalogues/stored-value";
@@ -67,6 +70,7 @@ export type Workspace = Catalogues &
     practice?: Practice;
     recorder: Recorder;
     mender: Mender;
+    bagTests: BagTester;
     unassigned: Unassigned;
     /** Entered for the next Start, by gun or group. It outlives the screen that it was typed on. */
     plannedRacks: WritableSignal<Record<string, RackPlan | null>>;
@@ -108,18 +112,20 @@ export async function loadWorkspace(parts: WorkspaceParts): Promise<Workspace> {
   const archive = createRunArchive(tables, () => catchUp().then(() => stored.emit("runs")));
   const exportSource = createExportSource(tables);
   const store = createRecordingStore(tables, parts.nextId);
+  const bagTests = createSignal(await loadBagTests(tables));
   const leftOver = await loadLeftOver(tables);
 
   // Nothing below reads the disk, so a failure to open leaves no link or timer behind.
   const fleet = createFleet({ radio, pairedGuns: catalogues.pairedGuns, released, clock });
   const flow = createFlowJudge({ ...catalogues, clock, fleet, stored: usualFlows });
-  const sources = { ...catalogues, prices, store, jobs };
+  const sources = { ...catalogues, prices, store, jobs, bagTests };
   const needs = { ...sources, clock, fleet, presets, flags: flow.flags, onStored: stored.emit };
   const loop = new RecordingLoop(needs, leftOver);
   const recorder = createRecorder(needs, loop, leftOver);
   recorder.openRuns.watch((runs) => flow.followRacks(runs.map(rackOf)));
   const racks = createRackSource(tables);
   stored.on((change) => change === "runs" && numberOpenRacks(recorder, racks));
+  const mending = { ...sources, loop, onMended: () => stored.emit("runs") };
   const batches = createBatchSenders({ groups: catalogues.groups, fleet, presets });
 
   return {
@@ -140,10 +146,11 @@ export async function loadWorkspace(parts: WorkspaceParts): Promise<Workspace> {
     presets,
     jobs: createJobs(jobs, recorder),
     racks,
-    fleet,
+    fleet: withTrueFlow(fleet, bagTests),
     flow,
     recorder,
-    mender: createMender({ ...sources, loop, onMended: () => stored.emit("runs") }),
+    mender: createMender(mending),
+    bagTests: createBagTester(mending),
     unassigned: createUnassigned(createHeldSource(tables), catalogues.groups),
     plannedRacks: createSignal({}),
     runs: withOpenRuns(archive, recorder),

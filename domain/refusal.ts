@@ -7,7 +7,11 @@ type RefusalReason =
   | "samplesGone"
   | "takenMeanwhile"
   | "changedMeanwhile"
-  | "nothingToMend";
+  | "nothingToMend"
+  | "bagNoPowder"
+  | "bagGap"
+  | "bagTooLight"
+  | "bagTooHeavy";
 
 /** An action that the rules forbid for now, as opposed to one that failed. */
 export class Refusal extends Error {

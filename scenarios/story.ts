@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { SETPOINT_MAXIMA } from "@/domain/guns/gun";
 import { APPLY_STEP } from "@/scenarios/steps/apply";
+import { BAG_TEST_STEP } from "@/scenarios/steps/bag-test";
 import { DEVICE_STEPS } from "@/scenarios/steps/device";
 import { MEND_STEPS } from "@/scenarios/steps/mends";
 import { RECORDING_STEPS } from "@/scenarios/steps/recording";
@@ -12,6 +13,7 @@ const stepSchema = z.discriminatedUnion("do", [
   ...MEND_STEPS,
   ...DEVICE_STEPS,
   WEIGH_STEP,
+  BAG_TEST_STEP,
   APPLY_STEP,
 ]);
 

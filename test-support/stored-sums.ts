@@ -11,8 +11,13 @@ export function unpackStored({ connection }: NodeSqlite): void {
     ) WITHOUT ROWID;
     CREATE TEMP VIEW IF NOT EXISTS sample AS
     SELECT session.id AS sessionId, offsetMs - zeroMs AS offsetMs,
-      voltage, current, reading.powder, reading.air, power
-    FROM session CROSS JOIN reading ON reading.serial = session.serial AND at BETWEEN fromAt AND toAt`);
+      voltage, current, round(reading.powder * flowFactor, 4) * own AS powder,
+      reading.air * own AS air, power * own AS power
+    FROM session CROSS JOIN (
+      SELECT *, NOT EXISTS (
+        SELECT 1 FROM bagSpan WHERE bagSpan.serial = one.serial AND at >= fromAt AND at < toAt) AS own
+      FROM reading AS one
+    ) AS reading ON reading.serial = session.serial AND at BETWEEN fromAt AND toAt`);
   const insert = connection.prepare("INSERT INTO reading VALUES (?, ?, ?, ?, ?, ?, ?, ?)");
   const blocks = connection.prepare("SELECT *, hex(packed) AS packed FROM block").all();
   connection.transaction(() => {
@@ -35,7 +40,7 @@ const SUMS = "sum(powder) AS powder, sum(air) AS air, sum(energy) AS energy, sum
 // Written apart from the app's integrator, so that the two check each other.
 const INTERVALS = `
   SELECT runId, (startedAt + offsetMs) / 900000 AS quarter, ms AS countedMs,
-         s.powder * ms AS powder, s.air * ms AS air, s.power * ms AS energy
+         CAST(round(s.powder * ms) AS INT) AS powder, s.air * ms AS air, s.power * ms AS energy
   FROM (SELECT *, min(5000, lead(offsetMs) OVER (PARTITION BY sessionId ORDER BY offsetMs) - offsetMs) AS ms
         FROM sample) AS s
   JOIN session ON session.id = sessionId WHERE ms IS NOT NULL`;

@@ -9,7 +9,7 @@ export type BackupLabel = { kind: BackupKind; madeAt: number };
 export type Countable = "runs" | "guns" | "groups" | "recipes" | "setups" | "powders" | "jobs";
 
 /** What is told only as damaged or whole. */
-export type Uncounted = "settings" | "samples" | "marks" | "charts" | "unassigned";
+export type Uncounted = "settings" | "samples" | "marks" | "charts" | "unassigned" | "bagTests";
 
 /** The real records of a file. */
 export type Holdings = { counts: Partial<Record<Countable, number>>; lastRunAt: number | null };

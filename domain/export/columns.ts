@@ -124,6 +124,7 @@ const SUMMARY: Record<string, Read | Narrow> = {
   devices: ofRun(({ run }) => run.sessions.map(({ gun }) => gun.name).join(", ")),
   cost_per_part: ofRun(({ rack }) => rack.costPerPart),
   cost_per_m2: ofRun(({ rack }) => rack.costPerM2),
+  flow_factor: ofSession(({ flowFactor }) => flowFactor),
 };
 
 const columnsOf = (all: typeof SUMMARY, of: Narrow["of"]): Columns =>

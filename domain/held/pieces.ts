@@ -1,5 +1,6 @@
 import type { HeldChange } from "@/domain/ports/recording-store";
 import type { HeldPiece, StreamReader } from "@/domain/ports/stream-reader";
+import { withoutBagged } from "@/domain/samples/correction";
 import { countedMsOf, INTERVAL_CAP_MS, quantitiesOf, quarterOf } from "@/domain/samples/tally";
 import { overlap, without } from "@/domain/stream/gun-spans";
 import { replay } from "@/domain/stream/replay";
@@ -40,16 +41,17 @@ export class PieceCutter {
   }
 }
 
-/** The spraying in a span's stored intervals. */
+/** The spraying in a span's stored intervals, apart from bag tests. */
 export async function piecesIn(reader: StreamReader, span: GunSpan): Promise<HeldPiece[]> {
   const cutter = new PieceCutter(span.serial);
   const pieces = new Set<HeldPiece>();
+  const bagged = await reader.bagged(span);
   let earlier: StreamSample | null = null;
   // The last interval may end beyond the span.
   await replay(reader, { ...span, toAt: END_OF_STREAM }, (sample) => {
     const piece = earlier && cutter.add(earlier, sample);
     if (piece) pieces.add(piece);
-    earlier = sample;
+    earlier = withoutBagged(sample, bagged);
     return sample.at >= span.toAt;
   });
   return [...pieces];

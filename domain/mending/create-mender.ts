@@ -1,3 +1,4 @@
+import { withStartMoved } from "@/domain/bag-test/bag-test";
 import type { Stretch } from "@/domain/held/unassigned";
 import { haveSameGuns, joinRuns, needAllKept } from "@/domain/mending/join";
 import { type MendNeeds, mendBetween } from "@/domain/mending/mend";
@@ -82,10 +83,10 @@ export function createMender(needs: MendNeeds & RunSources): Mender {
     const joining = stretch.serials.filter((id) => !run.sessions.some(({ gun }) => gun.id === id));
     const sessions = [
       ...run.sessions.map((one) => ({
-        ...one,
+        ...withStartMoved(needs.bagTests.get(), one, { from: run.streamAt, to: streamAt }),
         didNotSpray: one.didNotSpray && !stretch.serials.includes(one.gun.id),
       })),
-      ...joining.map((serial) => newSession(needs, serial, startedAt)),
+      ...joining.map((serial) => newSession(needs, serial, { startedAt, streamAt })),
     ];
     const endsLater = stretch.toAt > streamEndOf(run);
     const end = {

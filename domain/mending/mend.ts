@@ -1,13 +1,14 @@
 import { heldChange } from "@/domain/held/pieces";
 import type { Mend } from "@/domain/mending/mender";
 import type { RecordingStore, RunWrite } from "@/domain/ports/recording-store";
+import type { RunSources } from "@/domain/recording/new-run";
 import type { RecordingLoop } from "@/domain/recording/recording-loop";
 import { ownedByOthers, spansOf } from "@/domain/recording/run-spans";
 import { Refusal } from "@/domain/refusal";
 import { overlap, without } from "@/domain/stream/gun-spans";
 import type { GunSpan } from "@/domain/stream/stream";
 
-export type MendNeeds = {
+export type MendNeeds = Pick<RunSources, "bagTests"> & {
   loop: RecordingLoop;
   store: RecordingStore;
   onMended(): void;
@@ -27,8 +28,14 @@ const intervalsOf = (side: Side): GunSpan[] => [
 export function mendBetween(needs: MendNeeds, from: Side, to: Side): Mend {
   const { loop, store } = needs;
   const [before, after] = [recordsOf(from), recordsOf(to)];
+  const knownTests = needs.bagTests.get().length;
 
   async function swap(): Promise<Mend> {
+    // Its runs were counted without the later bag tests.
+    const tested = needs.bagTests.get().slice(knownTests);
+    if (intervalsOf(to).some((span) => tested.some(({ serial }) => serial === span.serial))) {
+      throw new Refusal("changedMeanwhile");
+    }
     loop.ledger.seal();
     await loop.writer.flush();
     const taken = without(intervalsOf(to), intervalsOf(from));

@@ -22,7 +22,7 @@ export async function recut(
   const folds: SessionFold[] = [];
   const sessions: SessionRecord[] = [];
   for (const session of outline.sessions) {
-    const [span, fold] = [await spanFor(session), new SessionFold(outline)];
+    const [span, fold] = [await spanFor(session), new SessionFold(outline, session.flowFactor)];
     if (span) await fold.addStored(reader, { ...span, toAt: Math.min(span.toAt, end.at) });
     folds.push(fold);
     sessions.push({ ...session, ...fold.settled() });

@@ -1,4 +1,5 @@
 import { quotient } from "@/core/numbers";
+import { withStartMoved } from "@/domain/bag-test/bag-test";
 import type { Cut, PartKind } from "@/domain/mending/mender";
 import { recut } from "@/domain/mending/recut";
 import type { RunWrite } from "@/domain/ports/recording-store";
@@ -30,7 +31,10 @@ function nextRack(sources: RunSources, run: RunRecord, { at, ...changes }: Cut):
       ...(sameJob && !run.colourChange && { areaM2, targetFilmUm }),
     },
     deleted: run.deleted,
-    sessions: run.sessions.map((one, index) => ({ ...one, id: next.sessions[index]?.id ?? 0 })),
+    sessions: run.sessions.map((one, index) => ({
+      ...withStartMoved(sources.bagTests.get(), one, { from: run.streamAt, to: start.streamAt }),
+      id: next.sessions[index]?.id ?? 0,
+    })),
   };
 }
 

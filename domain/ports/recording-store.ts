@@ -1,3 +1,4 @@
+import type { BagTest } from "@/domain/bag-test/bag-test";
 import type { Prices } from "@/domain/costs/prices";
 import type { HeldPiece, StreamReader } from "@/domain/ports/stream-reader";
 import type { RunRecord } from "@/domain/runs/run";
@@ -44,6 +45,7 @@ export type MendWrite = {
   before: readonly RunRecord[];
   after: readonly RunWrite[];
   held: HeldChange;
+  bagTest?: { test: BagTest; span: GunSpan };
 };
 
 /** What the last launch left. */

@@ -13,5 +13,7 @@ export type StreamReader = {
   /** They begin with the latest of each kind before the span. */
   events(span: GunSpan): Promise<GunEvent[]>;
   owned(span: GunSpan): Promise<OwnedSpan[]>;
+  /** The spans of bag tests, in any order. They may lie within a session. */
+  bagged(span: GunSpan): Promise<GunSpan[]>;
   held(span: GunSpan): Promise<HeldPiece[]>;
 };

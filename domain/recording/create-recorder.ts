@@ -148,7 +148,7 @@ export function createRecorder(
       const run = open.find(runId);
       if (!run) return {};
       const leftOut = serials?.filter((id) => !run.sessionOf(id) && joins(admission(id))) ?? [];
-      for (const id of leftOut) run.add(newSession(needs, id, run.snapshot().startedAt));
+      for (const id of leftOut) run.add(newSession(needs, id, run.snapshot()));
       const idle = run.sessions.filter((session) => !session.isRecording && !session.awaited);
       const guns = resume(run, serials);
       for (const one of idle) if (joins(guns[one.serial])) one.stream.note({ kind: "resume" });

@@ -1,4 +1,5 @@
 import type { Signal } from "@/core/signal";
+import { type BagTest, factorAt } from "@/domain/bag-test/bag-test";
 import { type Prices, pricesWithPowder } from "@/domain/costs/prices";
 import type { JobList } from "@/domain/jobs/job";
 import { BLANK_PLAN, changePlan, planAfter } from "@/domain/jobs/rack-plan";
@@ -12,19 +13,21 @@ import { BLANK_WEIGH_IN, type WeighIn } from "@/domain/runs/weigh-in";
 
 export type RunSources = Pick<Catalogues, "pairedGuns" | "groups" | "powders"> & {
   prices: Signal<Prices>;
+  bagTests: Signal<readonly BagTest[]>;
   store: Pick<RecordingStore, "nextId">;
   jobs: Pick<JobList, "find" | "named">;
 };
 
 export function newSession(
-  { pairedGuns, store }: RunSources,
+  { pairedGuns, bagTests, store }: RunSources,
   id: string,
-  startedAt: number,
+  { startedAt, streamAt }: RunStart,
 ): SessionRecord {
   return {
     ...nothingRecorded(startedAt),
     id: store.nextId("session"),
     gun: { id, name: pairedGuns.find(id)?.name ?? id },
+    flowFactor: factorAt(bagTests.get(), id, streamAt),
     state: "notRecorded",
     endedAt: null,
     coated: true,
@@ -58,9 +61,7 @@ export function newRun(sources: RunSources, request: StartRequest, start: RunSta
     ),
     note: "",
     deleted: { sessions: 0, coatedKg: 0, hidPowder: false },
-    sessions: [...new Set(request.serials)].map((serial) =>
-      newSession(sources, serial, start.startedAt),
-    ),
+    sessions: [...new Set(request.serials)].map((serial) => newSession(sources, serial, start)),
   };
 }
 

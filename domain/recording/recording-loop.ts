@@ -20,13 +20,15 @@ import {
   isLatestOfItsGuns,
   lastRecordedAt,
   type RunEnd,
+  spanOf,
 } from "@/domain/recording/run-spans";
 import type { SessionRecorder } from "@/domain/recording/session-recorder";
 import { Streams, type StreamsNeeds } from "@/domain/recording/streams";
-import { planTakeIn, sessionsBehind } from "@/domain/recording/take-in";
+import { planTakeIn, recount, sessionsBehind } from "@/domain/recording/take-in";
 import { isOpenSession, type RunRecord } from "@/domain/runs/run";
+import { overlap } from "@/domain/stream/gun-spans";
 import type { GunStream } from "@/domain/stream/gun-stream";
-import type { StreamSample } from "@/domain/stream/stream";
+import type { GunSpan, StreamSample } from "@/domain/stream/stream";
 import { StreamClock } from "@/domain/stream/stream-clock";
 
 export type RecordingLoopNeeds = StreamsNeeds & {
@@ -93,6 +95,17 @@ export class RecordingLoop {
   async canReopen(run: RunRecord): Promise<boolean> {
     const latest = await isLatestOfItsGuns(this.needs.store.reader, run);
     return latest && !run.sessions.some(({ gun, span }) => span && this.open.holding(gun.id));
+  }
+
+  /** Within `whenStored`: open sessions give up what they have counted of a bag test's span. */
+  async recount(span: GunSpan): Promise<void> {
+    for (const run of this.open.all) {
+      const session = run.sessionOf(span.serial);
+      const has = session && spanOf(session.snapshot());
+      if (!has || !overlap(has, span)) continue;
+      await recount(run, session, this.needs.store.reader, () => this.writer.flush());
+      this.announce();
+    }
   }
 
   interruptLost(): void {

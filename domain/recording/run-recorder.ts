@@ -23,6 +23,8 @@ export class RunRecorder {
   /** More than its totals changed since the last write. */
   changed = true;
   recovered = false;
+  /** Its earlier roll-ups have changed too. */
+  recounted = false;
   private readonly around: RunSurroundings;
   private record: RunRecord;
   /** As of the last write. The run's row holds `incomplete` too, for the charts. */
@@ -105,7 +107,10 @@ export class RunRecorder {
     const { sessions: before } = this.written;
     const grown = before.filter((one, index) => one.samples !== run.sessions[index]?.samples);
     if (grown.length === 0 && !this.changed) return null;
-    const since = Math.min(...grown.map((one) => quarterOf(one.lastSampleAt ?? 0)));
+    const since = this.recounted
+      ? -Infinity
+      : Math.min(...grown.map((one) => quarterOf(one.lastSampleAt ?? 0)));
+    if (this.isCounted) this.recounted = false;
     const { incomplete } = runCoverage(run);
     const totalsOnly = !this.changed && incomplete === this.written.incomplete;
     this.written = { sessions: run.sessions, incomplete };

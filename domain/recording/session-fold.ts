@@ -1,6 +1,7 @@
 import type { StreamReader } from "@/domain/ports/stream-reader";
 import type { RunRecord, SessionRecord } from "@/domain/runs/run";
 import { isChange, type SettingsChange, settingsHeld } from "@/domain/runs/settings-held";
+import { isBagged, withFactor, withoutBagged } from "@/domain/samples/correction";
 import {
   countedMsOf,
   countInterval,
@@ -15,7 +16,10 @@ import { ConditionTrack, type GunSpan, type StreamSample } from "@/domain/stream
 export type RunStart = Pick<RunRecord, "startedAt" | "streamAt">;
 
 /** All of a session that follows from its readings. */
-type Recorded = Omit<SessionRecord, "id" | "gun" | "state" | "endedAt" | "coated" | "didNotSpray">;
+type Recorded = Omit<
+  SessionRecord,
+  "id" | "gun" | "flowFactor" | "state" | "endedAt" | "coated" | "didNotSpray"
+>;
 
 export const nothingRecorded = (startedAt: number): Recorded => ({
   startedAt,
@@ -36,6 +40,7 @@ export class SessionFold {
   quarters = new Map<number, Tally>();
   last: StreamSample | null = null;
   private readonly start: RunStart;
+  private readonly flowFactor: number;
   private first: StreamSample | null = null;
   /** Added to a sample's offset in the stream, it gives its instant. */
   private originAt = 0;
@@ -47,7 +52,8 @@ export class SessionFold {
   private inQuarter = emptyTally();
   private tally = emptyTally();
 
-  constructor({ startedAt, streamAt }: RunStart) {
+  constructor({ startedAt, streamAt }: RunStart, flowFactor: number) {
+    this.flowFactor = flowFactor;
     this.start = { startedAt, streamAt };
   }
 
@@ -55,10 +61,11 @@ export class SessionFold {
   copy(): SessionFold {
     const quarters = new Map([...this.quarters].map(([key, tally]) => [key, { ...tally }]));
     const own = { quarters, quarter: Number.NaN, tally: { ...this.tally } };
-    return Object.assign(new SessionFold(this.start), this, own);
+    return Object.assign(new SessionFold(this.start, this.flowFactor), this, own);
   }
 
-  add(sample: StreamSample): void {
+  add(reported: StreamSample): void {
+    const sample = withFactor(reported, this.flowFactor);
     const { last } = this;
     if (last) this.count(last, sample);
     else {
@@ -75,9 +82,11 @@ export class SessionFold {
     const span = this.last ? { ...whole, fromAt: this.last.at + 1 } : whole;
     if (span.fromAt > span.toAt) return this;
     const track = new ConditionTrack(await reader.events(span));
+    const bagged = await reader.bagged(span);
     await replay(reader, span, (sample) => {
       sample.condition = track.advanceTo(sample.at);
-      this.add(sample);
+      if (isBagged(sample.at, bagged)) sample.condition = { ...sample.condition, flow: undefined };
+      this.add(withoutBagged(sample, bagged));
     });
     return this;
   }

@@ -30,7 +30,7 @@ export class SessionRecorder {
     this.clocks = clocks;
     this.stream = stream;
     this.record = record;
-    this.fold = record.span ? null : new SessionFold(start);
+    this.fold = record.span ? null : new SessionFold(start, record.flowFactor);
     this.earliestAt = record.span?.fromAt ?? start.streamAt;
   }
 
@@ -68,6 +68,12 @@ export class SessionRecorder {
 
   settled(): SessionRecord {
     return { ...this.record, ...this.fold?.settled() };
+  }
+
+  /** Takes a new count of the same samples. */
+  recounted(fold: SessionFold): void {
+    if (this.fold) this.fold = fold;
+    else this.record = { ...this.record, ...fold.totals() };
   }
 
   change(fields: Partial<Pick<SessionRecord, "state" | "coated" | "didNotSpray">>): void {

@@ -27,6 +27,25 @@ export const sessionsBehind = ({ sessions, notes }: RunRecorder): SessionRecorde
         (!session.fold || (session.waitsForResume && session.lacks(session.stream.last)))),
   );
 
+/** Counts a session again from storage, and catches up with what it records meanwhile. */
+export async function recount(
+  run: RunRecorder,
+  session: SessionRecorder,
+  reader: StreamReader,
+  flush: () => Promise<void>,
+): Promise<void> {
+  const fold = new SessionFold(run.snapshot(), session.snapshot().flowFactor);
+  let countedTo: number | null = null;
+  const recorded = (): GunSpan | null => spanOf(session.snapshot());
+  for (let span = recorded(); span && span.toAt !== countedTo; span = recorded()) {
+    await flush();
+    await fold.addStored(reader, span);
+    countedTo = span.toAt;
+  }
+  session.recounted(fold);
+  run.changed = run.recounted = true;
+}
+
 /**
  * Notes how far the streams have got. Once that much is stored, the function that it returns reads
  * what the run's sessions have missed. Recording goes on meanwhile.
@@ -68,7 +87,10 @@ export function planTakeIn(run: RunRecorder, reader: StreamReader): () => Promis
     const end = stoppedAt === null ? null : await endOf(spans, stoppedAt);
     const folds: SessionFold[] = [];
     for (const [index, { session }] of parts.entries()) {
-      const [span, fold] = [spans[index], session.fold?.copy() ?? new SessionFold(record)];
+      const [span, fold] = [
+        spans[index],
+        session.fold?.copy() ?? new SessionFold(record, session.snapshot().flowFactor),
+      ];
       const toAt = end?.cutOff ? end.at : END_OF_STREAM;
       folds.push(span ? await fold.addStored(reader, common(span, { ...span, toAt })) : fold);
     }

@@ -22,6 +22,8 @@ export type SessionRecord = {
   lastSampleAt: number | null;
   samples: number;
   tally: Tally;
+  /** Its gun's factor at its Start. Its totals and samples are corrected by it. */
+  flowFactor: number;
   /** Its first and last sample in its gun's stream, and the stream's offset at `startedAt`. */
   span: { fromAt: number; toAt: number; zeroMs: number } | null;
   /** Counted time in which its flow was flagged low. */

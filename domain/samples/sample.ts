@@ -20,6 +20,9 @@ export const SAMPLE_CHANNELS = {
   powerW: { column: "power", scale: 10 },
 } as const satisfies Record<keyof Measures, { column: keyof Sample; scale: number }>;
 
+/** A corrected flow has this many steps to each of a reading's, so that no factor is rounded away. */
+export const FINE_STEPS = 10_000;
+
 const { kV, mA, powderGs, airM3h, powerW } = SAMPLE_CHANNELS;
 
 export function toSample(offsetMs: number, measures: Measures): Sample {
@@ -37,7 +40,7 @@ export function measuresOf(sample: Sample): Measures {
   return {
     kV: sample.voltage / kV.scale,
     mA: sample.current / mA.scale,
-    powderGs: sample.powder / powderGs.scale,
+    powderGs: Math.round(sample.powder * FINE_STEPS) / (powderGs.scale * FINE_STEPS),
     airM3h: sample.air / airM3h.scale,
     powerW: sample.power / powerW.scale,
   };

@@ -32,7 +32,7 @@ export const countedMsOf = (earlier: Sample, laterOffsetMs: number): number =>
 /** The one integrator: an interval counts the earlier sample's rates. */
 export function countInterval(tally: Tally, earlier: Sample, laterOffsetMs: number): void {
   const ms = countedMsOf(earlier, laterOffsetMs);
-  tally.powder += earlier.powder * ms;
+  tally.powder += Math.round(earlier.powder * ms);
   tally.air += earlier.air * ms;
   tally.energy += earlier.power * ms;
   tally.countedMs += ms;

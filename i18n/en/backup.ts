@@ -64,6 +64,7 @@ export const backup = {
       samples: "some samples (stopped runs keep their totals)",
       marks: "some timeline marks",
       charts: "part of the usage charts",
+      bagTests: "some bag tests",
       unassigned: "some unassigned spraying",
     },
   },

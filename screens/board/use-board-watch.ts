@@ -16,7 +16,8 @@ export function useFullScale(guns: readonly Gun[]): number {
   const [fullScaleGs, grow] = useState(SCALE_STEP_GS);
   useEffect(() => {
     const watches = guns.map((gun) =>
-      gun.onReading(({ powderGs }) => {
+      gun.state.watch(({ reading }) => {
+        const powderGs = reading?.powderGs ?? 0;
         if (powderGs > fullScaleGs) grow(Math.ceil(powderGs / SCALE_STEP_GS) * SCALE_STEP_GS);
       }),
     );

@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { expect, it } from "vitest";
 import { sumOf } from "@/core/numbers";
 import { NO_FILTER } from "@/domain/history/history-filter";
-import { runUsage } from "@/domain/runs/figures";
+import { quantitiesOf } from "@/domain/samples/tally";
 import { createSteadyShop, STEADY } from "@/test-support/steady-shop";
 
 const GUNS = ["A", "B"];
@@ -28,6 +28,23 @@ const story = fc.record({
   opening: fc.constantFrom("backDated", "never", "extended"),
   mistake: fc.constantFrom("none", "joined", "continued"),
   forgotStop: fc.boolean(),
+  // They fall before, within and across runs, and do not overlap.
+  bagTests: fc.tuple(
+    ...[
+      [0, 70],
+      [120, 220],
+      [270, 350],
+    ].map(([min, max]) =>
+      fc.option(
+        fc.record({
+          serial: fc.constantFrom(...GUNS),
+          from: halfSecond(min, max),
+          lastsMs: halfSecond(3, 40),
+          factor: fc.constantFrom(0.9, 0.9173, 1.37, 2),
+        }),
+      ),
+    ),
+  ),
 });
 
 function readingsOf(spells) {
@@ -43,8 +60,16 @@ function readingsOf(spells) {
     .filter((reading) => reading.at < END_MS);
 }
 
+const reportedKg = (readings) =>
+  sumOf(
+    readings
+      .slice(1)
+      .map(({ at }, n) => readings[n].powderGs * Math.min(5000, at - readings[n].at)),
+    (milligrams) => milligrams / 1e6,
+  );
+
 /** Plays the guns and the restarts with these taps. Start comes before the readings of its instant. */
-async function play({ guns, restarts }, taps) {
+async function play({ guns, restarts, bagTests }, taps) {
   // Half a minute before a quarter-hour, so that the roll-ups are tried too.
   const startsAt = Date.UTC(2027, 0, 11, 8, 12, 30);
   const shop = await createSteadyShop(GUNS, { autoReport: false, startsAt });
@@ -54,12 +79,26 @@ async function play({ guns, restarts }, taps) {
     gun.report({ ...STEADY, powderGs });
   };
   const restart = () => shop.workspace.recorder.flush().then(shop.restart);
+  const bagged = [];
+  async function test({ serial, from, lastsMs, factor }, { bagTests: tester }) {
+    const readings = readingsOf(guns[GUNS.indexOf(serial)]);
+    const bagKg =
+      factor * reportedKg(readings.filter(({ at }) => at >= from && at <= from + lastsMs));
+    const span = { serial, fromAt: startsAt + from, toAt: startsAt + from + lastsMs };
+    await tester.keep(span, bagKg).then(
+      () => bagged.push(bagKg / factor),
+      (error) => expect(error.reason).toMatch(/^bag/),
+    );
+  }
   const happenings = [
     ...taps.filter((tap) => tap.early),
     ...GUNS.flatMap((serial, index) =>
       readingsOf(guns[index]).map((one) => ({ at: one.at, take: () => report(serial, one) })),
     ),
     ...taps.filter((tap) => !tap.early),
+    ...bagTests
+      .filter(Boolean)
+      .map((one) => ({ at: one.from + one.lastsMs + 100, take: (space) => test(one, space) })),
     ...restarts.map((at) => ({ at: at + 250, take: restart })),
     { at: END_MS, take() {} },
   ];
@@ -68,7 +107,7 @@ async function play({ guns, restarts }, taps) {
     await take(shop.workspace, startsAt);
   }
   await shop.workspace.recorder.flush();
-  return Object.assign(shop, { startsAt });
+  return Object.assign(shop, { startsAt, bagged });
 }
 
 const openId = ({ recorder }) => recorder.openRuns.get()[0].record.id;
@@ -99,21 +138,15 @@ async function historyOf(shop) {
   return { runs, unassigned, charted };
 }
 
-/** Sessions and unassigned powder together, against the readings as they were scripted. */
+/** Sessions, bag tests and unassigned powder together, against the readings as they were scripted. */
 async function expectAllCounted(shop, { guns }) {
-  const reported = guns
-    .map(readingsOf)
-    .flatMap((readings) =>
-      readings
-        .slice(1)
-        .map(({ at }, n) => readings[n].powderGs * Math.min(5000, at - readings[n].at)),
-    );
   const held = sumOf(await shop.workspace.unassigned.days(ALL_TIME), (day) => day.powderKg);
-  const booked = sumOf(await runsOf(shop), (run) => runUsage(run).powderKg);
-  expect(booked + held).toBeCloseTo(
-    sumOf(reported, (milligrams) => milligrams / 1e6),
-    9,
-  );
+  const sessions = (await runsOf(shop)).flatMap((run) => run.sessions);
+  const booked = sumOf(sessions, (one) => quantitiesOf(one.tally).powderKg / one.flowFactor);
+  const tested = sumOf(shop.workspace.bagTests.get(), (test) => test.reportedKg);
+  expect(tested).toBeCloseTo(sumOf(shop.bagged, Number), 9);
+  // A corrected interval is rounded to 10 µg.
+  expect(booked + tested + held).toBeCloseTo(sumOf(guns.map(readingsOf), reportedKg), 6);
 }
 
 it("mends late, missed and mistaken taps into the history that timely ones give", async () => {

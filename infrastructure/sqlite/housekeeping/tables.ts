@@ -28,6 +28,7 @@ export const TABLES: Record<string, TableRule> = {
   recipe: { part: "setup", told: { count: "recipes" } },
   boothSetup: { part: "setup", told: { count: "setups" }, json: ["setpoints"] },
   powder: { part: "setup", told: { count: "powders" } },
+  bagTest: { part: "setup", told: { some: "bagTests" } },
   job: { part: "history", told: { count: "jobs" } },
   run: { part: "history", told: { count: "runs" }, json: ["weighIn", "coaters"] },
   session: { part: "history" },
@@ -39,6 +40,7 @@ export const TABLES: Record<string, TableRule> = {
   block: { part: "history", told: { some: "samples" } },
   gunEvent: { part: "history", told: { some: "marks" }, json: ["detail"] },
   heldPowder: { part: "history", told: { some: "unassigned" } },
+  bagSpan: { part: "history", told: { some: "bagTests" } },
   streamHead: { part: "history", told: { some: "samples" }, json: ["head"] },
 };
 

@@ -1,4 +1,5 @@
 import type { SqlDriver } from "@/infrastructure/sqlite/connection/driver";
+import { BAG_TESTS } from "@/infrastructure/sqlite/migrations/steps/bag-tests";
 import { FORMAT_1 } from "@/infrastructure/sqlite/migrations/steps/format-1";
 import { FORMAT_2 } from "@/infrastructure/sqlite/migrations/steps/format-2";
 import { FORMAT_3 } from "@/infrastructure/sqlite/migrations/steps/format-3";
@@ -40,4 +41,5 @@ export const MIGRATIONS: readonly Migration[] = [
   NUMBERED_RACKS,
   SEARCH,
   RECOVERY_AND_SETTINGS,
+  BAG_TESTS,
 ];

@@ -6,6 +6,7 @@ import type {
 } from "@/domain/ports/recording-store";
 import { Refusal } from "@/domain/refusal";
 import type { RunRecord } from "@/domain/runs/run";
+import { putBagTest } from "@/infrastructure/sqlite/bag-test/bag-tests";
 import type { Database, WorkspaceTables } from "@/infrastructure/sqlite/connection/database";
 import type { SqlDriver } from "@/infrastructure/sqlite/connection/driver";
 import { chargeColourChanges } from "@/infrastructure/sqlite/runs/jobs";
@@ -111,7 +112,7 @@ export function createRecordingStore(
         for (const run of runs) await putRun(sql, isDemo, run);
         if (head) await putHead(sql, isDemo, head);
       }),
-    mend: ({ before, after, held }) =>
+    mend: ({ before, after, held, bagTest }) =>
       database.write(async (sql) => {
         for (const run of before) {
           const stored = await readRun(sql, run.id);
@@ -119,6 +120,7 @@ export function createRecordingStore(
           await sql.run("DELETE FROM run WHERE id = ?", [run.id]);
         }
         await changeHeld(sql, isDemo, held);
+        if (bagTest) await putBagTest(sql, isDemo, bagTest);
         for (const write of after) await putRun(sql, isDemo, write);
         for (const run of before) await chargeColourChanges(sql, isDemo, run);
         const stored: RunRecord[] = [];

@@ -81,6 +81,7 @@ export const SESSION_COLUMNS = fields<SessionRecord>({
     countedMs: plain(),
     sprayingMs: plain(),
   }),
+  flowFactor: plain(),
   span: SPAN,
   lowFlowMs: plain(),
   unknownGap: flag,

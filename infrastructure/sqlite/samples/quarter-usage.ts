@@ -56,7 +56,7 @@ export async function subtractSessionUsage(
   await needWholeSamples(reader, { ...run, sessions: [session] });
   // From its own first sample, so that each interval falls in the quarter-hour that it was booked to.
   const start = { startedAt: session.firstSampleAt ?? 0, streamAt: span.fromAt };
-  const { quarters } = await new SessionFold(start).addStored(reader, span);
+  const { quarters } = await new SessionFold(start, session.flowFactor).addStored(reader, span);
   await runOnList(sql, SUBTRACT, isDemo, rowsOf(run.id, quarters));
   await sql.run("DELETE FROM quarterUsage WHERE runId = ? AND countedMs = 0", [run.id]);
 }

@@ -1,6 +1,7 @@
 import type { TracePoint, TraceRequest } from "@/domain/ports/run-archive";
 import { marksOf } from "@/domain/recording/marks";
 import type { Mark } from "@/domain/runs/run";
+import { withFactor, withoutBagged } from "@/domain/samples/correction";
 import { SAMPLE_CHANNELS, type Sample } from "@/domain/samples/sample";
 import { INTERVAL_CAP_MS } from "@/domain/samples/tally";
 import { columnsOf, unpack } from "@/domain/stream/block";
@@ -13,16 +14,25 @@ const ALL = -1;
 const SAMPLE_REACH_MS = 2 * INTERVAL_CAP_MS;
 
 /** A session's span, with the offsets of its first and last sample. */
-type Place = GunSpan & { isDemo: number; zeroMs: number; firstMs: number; lastMs: number };
+type Place = GunSpan & {
+  isDemo: number;
+  zeroMs: number;
+  firstMs: number;
+  lastMs: number;
+  flowFactor: number;
+  bagged: readonly GunSpan[];
+};
 
 async function placeOf(sql: SqlDriver, sessionId: number): Promise<Place | undefined> {
-  const [place] = await sql.rows<Place>(
-    `SELECT (SELECT isDemo FROM run WHERE run.id = runId) AS isDemo, serial, fromAt, toAt, zeroMs,
+  const [place] = await sql.rows<Omit<Place, "bagged">>(
+    `SELECT (SELECT isDemo FROM run WHERE run.id = runId) AS isDemo, serial, fromAt, toAt, zeroMs, flowFactor,
        firstSampleAt - startedAt AS firstMs, lastSampleAt - startedAt AS lastMs
      FROM session WHERE id = ? AND fromAt NOT NULL`,
     [sessionId],
   );
-  return place;
+  if (!place) return undefined;
+  const bagged = await createStreamReader((work) => work(sql), place.isDemo).bagged(place);
+  return { ...place, bagged };
 }
 
 /** The blocks that touch a range of the session's offsets. */
@@ -37,9 +47,10 @@ function blocksOf(
   return readBlocks(sql, place.isDemo, place, limit, offsets);
 }
 
-const samplesOf = (block: Block, { fromAt, toAt, zeroMs }: Place): Sample[] =>
+const samplesOf = (block: Block, { fromAt, toAt, zeroMs, flowFactor, bagged }: Place): Sample[] =>
   unpack(block)
     .filter(({ at }) => at >= fromAt && at <= toAt)
+    .map((sample) => withFactor(withoutBagged(sample, bagged), flowFactor))
     .map(({ offsetMs, voltage, current, powder, air, power }) => ({
       offsetMs: offsetMs - zeroMs,
       voltage,
@@ -94,7 +105,12 @@ export async function readTrace(sql: SqlDriver, request: TraceRequest): Promise<
   let slotEndsMs = -Infinity;
   for (const block of await blocksOf(sql, place, fromMs, toMs, ALL)) {
     const unpacked = columnsOf(block);
-    const [gaps, values] = [unpacked("gap"), unpacked(column)];
+    const gaps = unpacked("gap");
+    const values = place.bagged.some(
+      (span) => span.fromAt <= block.toAt && span.toAt > block.fromAt,
+    )
+      ? unpack(block).map((sample) => withoutBagged(sample, place.bagged)[column])
+      : unpacked(column);
     let offsetMs = block.fromMs - place.zeroMs;
     for (let index = 0; index < block.readings; index += 1) {
       offsetMs += gaps[index] ?? 0;
@@ -110,7 +126,9 @@ export async function readTrace(sql: SqlDriver, request: TraceRequest): Promise<
       else if (value > point.max) point.max = value;
     }
   }
-  return points.map((one) => ({ ...one, min: one.min / scale, max: one.max / scale }));
+  const factor = column === "powder" ? place.flowFactor : 1;
+  const measured = (value: number): number => (value * factor) / scale;
+  return points.map((one) => ({ ...one, min: measured(one.min), max: measured(one.max) }));
 }
 
 export async function readMarks(sql: SqlDriver, sessionId: number): Promise<Mark[]> {

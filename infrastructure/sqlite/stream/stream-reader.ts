@@ -38,6 +38,12 @@ const OWNED = `${SPANS}
   WHERE ${near("session")} AND (session.toAt >= span.fromAt OR session.endedAt IS NULL)
   ORDER BY session.fromAt, session.toAt`;
 
+export const BAG_TOUCHES = `bag.isDemo = span.isDemo AND bag.serial = span.serial
+  AND bag.fromAt <= span.toAt AND bag.toAt >= span.fromAt`;
+
+const BAGGED = `${SPANS}
+  SELECT bag.serial, bag.fromAt, bag.toAt FROM span CROSS JOIN bagSpan AS bag WHERE ${BAG_TOUCHES}`;
+
 const EVENTS = `
   SELECT kind, at, offsetMs, detail FROM json_each(?) AS kinds CROSS JOIN gunEvent
   WHERE isDemo = ? AND serial = ? AND kind = kinds.value AND at <= ? AND at >= coalesce((
@@ -57,6 +63,7 @@ export function createStreamReader(read: Database["read"], isDemo: number): Stre
     blocks: (span, limit) => read((sql) => readBlocks(sql, isDemo, span, limit)),
     held: (span) =>
       rowsIn<HeldPiece>(select("heldPowder", "serial, fromAt, toAt, wallAt, powder"), span),
+    bagged: (span) => rowsIn<GunSpan>(BAGGED, span),
     async owned(span) {
       const rows = await rowsIn<OwnedSpan>(OWNED, span);
       return rows.map((row) => ({ ...row, open: Boolean(row.open) }));
