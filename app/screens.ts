@@ -1,5 +1,6 @@
 // What opens over the tabs, by route. Metro inlines imports, so each first runs when it is opened.
 
+export { BagTestScreen as BagTest } from "@/screens/bag-test/bag-test-screen";
 export { GroupFormScreen as GroupForm } from "@/screens/groups/group-form-screen";
 export { RunListScreen as RunList } from "@/screens/history/run-list-screen";
 export { JobScreen as Job } from "@/screens/job-page/job-screen";

@@ -26,6 +26,7 @@ export type TabRoutes = {
 export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   LiveControl: { serial: string };
+  BagTest: { serial: string };
   Recipes: undefined;
   RecipeForm: { recipeId?: string } | undefined;
   Weighing: { groupId: string };

@@ -59,6 +59,8 @@ export const WEIGH_IN_RULES = {
   targetFilmUm: optional("film", 1, 5000),
 };
 
+export const BAG_RULE = optional("bagMass", 0, 50);
+
 export const QUOTE_RULES = {
   parts: asRequired({ ...PART_COUNT, min: 1, max: 10_000_000 }),
   colourChanges: { ...PART_COUNT, max: 10_000 },

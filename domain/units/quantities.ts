@@ -38,6 +38,7 @@ function everywhere<Name>(scale: Scale<Name>): Record<UnitSystem, Scale<Name>> {
 /** Stored as kg, m³, kWh, g/s, m³/h, W, kV, mA, %, m², µm and g/cm³; prices are per stored unit. */
 const SCALES = {
   mass: { metric: fixed("kg", 1, 2, 3), imperial: fixed("lb", LB_PER_KG, 2, 3) },
+  bagMass: { metric: trimmed("g", 1000, 1), imperial: trimmed("oz", 16 * LB_PER_KG, 2) },
   airVolume: { metric: fixed("m3", 1, 2, 3), imperial: fixed("ft3", FT3_PER_M3, 1, 2) },
   energy: everywhere(fixed("kWh", 1, 2, 4)),
   powderFlow: {

@@ -46,6 +46,7 @@ const pricePer = (amounts: Spellings): Spellings =>
 
 const TYPED_UNITS: Record<QuantityKind, Spellings> = {
   mass: MASS,
+  bagMass: MASS,
   airVolume: AIR_VOLUME,
   energy: ENERGY,
   powderFlow: [

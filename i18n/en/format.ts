@@ -8,6 +8,8 @@ export const format = {
     none: "",
     kg: "kg",
     lb: "lb",
+    g: "g",
+    oz: "oz",
     m3: "m³",
     ft3: "ft³",
     thousandFt3: "{{thousand}} ft³",

@@ -1,5 +1,6 @@
 import { analysis } from "@/i18n/en/analysis";
 import { backup } from "@/i18n/en/backup";
+import { bagTest } from "@/i18n/en/bag-test";
 import { batch } from "@/i18n/en/batch";
 import { common } from "@/i18n/en/common";
 import { demo } from "@/i18n/en/demo";
@@ -26,6 +27,7 @@ import { unassigned } from "@/i18n/en/unassigned";
 export const english = {
   analysis,
   backup,
+  bagTest,
   batch,
   common,
   demo,

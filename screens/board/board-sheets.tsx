@@ -9,6 +9,7 @@ import type { BatchPlan } from "@/domain/batch/plan";
 import type { GunGroup } from "@/domain/catalogue/entries";
 import type { RackPlan } from "@/domain/jobs/rack-plan";
 import type { StartReport, StartRequest } from "@/domain/recording/recorder";
+import { BagTestsSheet } from "@/screens/bag-test/bag-tests-sheet";
 import { ChangeSheet, type ChangeStep } from "@/screens/batch/change-sheet";
 import { SetupsSheet } from "@/screens/batch/setups-sheet";
 import { NextRackSheet } from "@/screens/board/next-rack-sheet";
@@ -19,6 +20,7 @@ import type { GunSelection } from "@/screens/board/use-selection";
 export type BoardSheet =
   | ChangeStep
   | { name: "setups" }
+  | { name: "bagTests" }
   | { name: "nextRack" }
   | { name: "started"; report: StartReport; next?: ChangeStep };
 
@@ -52,6 +54,7 @@ export function BoardSheets({ sheet, group, runs, selection, racks }: Props): Re
   const tell = useStartReport(sheet);
   const open = useSignal(sheet);
   const run = runs.own;
+  const serials = selection.ids?.length ? selection.ids : group.serials;
   const close = (): void => sheet.set(null);
 
   function send(plan: BatchPlan): void {
@@ -80,6 +83,14 @@ export function BoardSheets({ sheet, group, runs, selection, racks }: Props): Re
           onClose={close}
         />
       );
+    case "bagTests":
+      return (
+        <BagTestsSheet
+          serials={serials}
+          onPropose={(action) => sheet.set({ name: "preview", action })}
+          onClose={close}
+        />
+      );
     case "nextRack":
       return (
         run && (
@@ -100,13 +111,7 @@ export function BoardSheets({ sheet, group, runs, selection, racks }: Props): Re
       );
     default:
       return (
-        <ChangeSheet
-          step={open}
-          group={group}
-          serials={selection.ids ?? group.serials}
-          onStep={sheet.set}
-          onSend={send}
-        />
+        <ChangeSheet step={open} group={group} serials={serials} onStep={sheet.set} onSend={send} />
       );
   }
 }

@@ -17,6 +17,7 @@ import {
   useWindowClass,
 } from "@/design-system";
 import type { GunGroup } from "@/domain/catalogue/entries";
+import { BagTestChip } from "@/screens/bag-test/bag-tests-sheet";
 import { BoardFooter, SelectButton } from "@/screens/board/board-footer";
 import { type BoardSheet, BoardSheets, useStartReport } from "@/screens/board/board-sheets";
 import { RunAgainChip } from "@/screens/board/run-again";
@@ -79,6 +80,13 @@ export function Board({ group }: { group: GunGroup }): ReactNode {
         {...{ guns, sender, selection }}
         toTheRight={statusWidth !== undefined}
         onResults={() => sheet.set({ name: "results" })}
+        tools={
+          <BagTestChip
+            serials={group.serials}
+            selecting={selection.ids !== null}
+            onPress={() => sheet.set({ name: "bagTests" })}
+          />
+        }
       >
         <RunAgainChip job={rack.job} serials={group.serials} onPreview={sheet.set} />
       </StatusRow>

@@ -18,6 +18,8 @@ type Props = {
   onResults(): void;
   /** Chips that follow the warnings. */
   children?: ReactNode;
+  /** Chips that come last, also while guns are being selected. */
+  tools: ReactNode;
 };
 
 /** Warnings come first, so that good news never pushes one off a narrow screen. */
@@ -87,6 +89,7 @@ export function StatusRow(props: Props): ReactNode {
       ) : (
         <StatusChips {...props} />
       )}
+      {props.tools}
     </ScrollView>
   );
 }

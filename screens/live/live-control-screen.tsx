@@ -11,6 +11,7 @@ import { useServices, useWorkspace } from "@/composition/react";
 import { useSignal, useSignalPart } from "@/core/react/use-signal";
 import { Column, EmptyState, Page, TwoPane, useWindowClass } from "@/design-system";
 import type { Setpoints } from "@/domain/guns/gun";
+import { BagTestRow } from "@/screens/bag-test/bag-test-row";
 import { RadioNotices } from "@/screens/devices/radio-notices";
 import { AllFlowWarnings } from "@/screens/flow/flow-warning";
 import { useLeaveGuard } from "@/screens/hooks/use-leave-guard";
@@ -95,6 +96,7 @@ function GunPage({ serial }: { serial: string }): ReactNode {
         second={
           <>
             <LiveMeasures gun={gun} clock={clock} />
+            <BagTestRow serial={serial} />
             {practice && <PracticePanel practice={practice} serial={serial} />}
           </>
         }

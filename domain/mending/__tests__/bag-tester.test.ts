@@ -132,7 +132,7 @@ it("gives samples, traces and a raw export that add up to the totals, at an odd 
     slotMs: 1000,
   });
   const drawn = flows.bySession[sessionId];
-  expect([drawn[10].max, drawn[60].max]).toEqual([expect.closeTo(1.8333, 4), 0]);
+  expect([drawn[10].powderGs, drawn[60].powderGs]).toEqual([expect.closeTo(1.8333, 4), 0]);
 });
 
 it("neither raises nor hides a flow flag", async () => {

@@ -1,0 +1,88 @@
+import { expect, it } from "vitest";
+import { renderApp } from "@/test-support/app/render-app";
+import { STEADY } from "@/test-support/app/runs";
+
+const IDLE = { ...STEADY, powderGs: 0 };
+const ALL_TIME = { fromMs: 0, toMs: Number.MAX_SAFE_INTEGER };
+
+const openShop = (options = {}) =>
+  renderApp({
+    holdClock: true,
+    guns: ["A1", "A2"].map((name) => ({ name, steady: IDLE })),
+    ...options,
+  });
+
+/** 120 g, as the gun reports it. */
+async function spray(app, name = "A1") {
+  await app.rig.play(2000);
+  app.gun(name).set({ steady: STEADY });
+  await app.rig.fastForward(60_000);
+  app.gun(name).set({ steady: IDLE });
+  await app.rig.play(5000);
+}
+
+async function test(app, name, grams) {
+  await app.see("Waiting for the trigger");
+  await spray(app, name);
+  await app.type("Full bag", grams);
+  await app.press(/^Keep factor ×/);
+  await app.see(/now has the factor/);
+}
+
+it("finds the spraying, names what is wrong with a weight, and shows the factor before it is kept", async () => {
+  const app = await openShop();
+  await app.press(/^A1/);
+  await app.press(/^Bag test/);
+  await app.see("Waiting for the trigger");
+  await spray(app);
+  await app.type("Full bag", "193");
+  await app.see(/over 1.5 times what the gun reported/);
+  await app.type("Empty bag", "200");
+  await app.see("The full bag must weigh more than the empty one.");
+  await app.type("Empty bag", "0.085 kg");
+  await app.see("It gives 10% less than it reports.");
+  expect(app.rig.workspace().bagTests.get()).toEqual([]);
+  await app.press("Keep factor ×0.90");
+  await app.find("button", /^Bag test.*Tested/);
+  expect(await app.rig.workspace().unassigned.powderKg(ALL_TIME)).toBe(0);
+
+  await app.rig.fastForward(60_000);
+  await app.press(/^Bag test/);
+  await test(app, "A1", "97.2");
+  await app.press(/^Bag test/);
+  await app.see(/−10% since/);
+});
+
+it("offers a spraying from before the test was opened", async () => {
+  const app = await openShop();
+  await spray(app);
+  await app.press(/^A1/);
+  await app.press(/^Bag test/);
+  await app.press(/^Use the spraying of/);
+  await app.type("Full bag", "132");
+  await app.find("button", "Keep factor ×1.10");
+});
+
+it("proposes equal flow on the board, which shows nothing of tests until one is made", async () => {
+  const app = await openShop();
+  const { groups, pairedGuns } = app.rig.workspace();
+  await groups.save({ name: "Booth", serials: pairedGuns.get().map(({ id }) => id) });
+  for (const name of ["A1", "A2"]) app.gun(name).changeAtGun({ powderFlowPct: 48 });
+  await app.tab("Groups");
+  await app.press(/^Booth/);
+  await app.find("button", "Select");
+  await app.miss("Bag test");
+  await app.press("Select");
+  for (const [name, grams] of Object.entries({ A1: "96", A2: "144" })) {
+    await app.press("Bag test");
+    await app.press(new RegExp(`^${name}.*Not tested`));
+    await test(app, name, grams);
+    await app.rig.play(10_000);
+  }
+  await app.press("Bag test");
+  await app.press("Equal flow");
+  await app.see("Equal flow, 120 g/min each");
+  await app.press(/^(Send|Apply)/);
+  await app.rig.play(2000);
+  expect(["A1", "A2"].map((name) => app.gun(name).setpoints().powderFlowPct)).toEqual([60, 40]);
+});

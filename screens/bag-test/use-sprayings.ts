@@ -1,0 +1,39 @@
+import { useEffect, useState } from "react";
+import { useServices, useStoredQuery, useWorkspace } from "@/composition/react";
+import { repeatEvery } from "@/core/clock";
+import type { Spraying } from "@/domain/bag-test/spraying";
+
+const LOOK_EVERY_MS = 2000;
+const MOST_OTHERS = 3;
+
+type Sprayings = {
+  /** The first since the test was begun, unless the user has picked another. */
+  chosen: Spraying | undefined;
+  others: readonly Spraying[];
+  onChoose(spraying: Spraying): void;
+  onAgain(): void;
+};
+
+export function useSprayings(serial: string): Sprayings {
+  const { recorder } = useWorkspace();
+  const { clock } = useServices();
+  const [sinceAt, beginAt] = useState(recorder.streamNow);
+  const [pickedAt, pick] = useState<number | null>(null);
+  const [looks, setLooks] = useState(0);
+  useEffect(() => repeatEvery(clock, LOOK_EVERY_MS, () => setLooks((count) => count + 1)), [clock]);
+  const { data: found = [] } = useStoredQuery(
+    ["sprayings", serial, sinceAt, looks],
+    ({ bagTests }) => bagTests.sprayings(serial, sinceAt),
+    { keepPrevious: true },
+  );
+  const chosen = found.find(({ fromAt }) => fromAt >= (pickedAt ?? sinceAt));
+  return {
+    chosen,
+    others: found.filter((one) => one !== chosen && one.released).slice(-MOST_OTHERS),
+    onChoose: ({ fromAt }) => pick(fromAt),
+    onAgain() {
+      pick(null);
+      beginAt(recorder.streamNow());
+    },
+  };
+}
