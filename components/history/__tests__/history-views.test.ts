@@ -87,7 +87,7 @@ it("lists a day's unassigned powder above its runs, only as far back as both are
 it("offers today's names, then forgotten guns, and tells namesakes apart", () => {
   const named = (...pairs) => pairs.map(([id, name]) => ({ id, name }));
   const choices = filterChoices(
-    { guns: named(["1", "Left"]), groups: [] },
+    { guns: named(["1", "Left"]), groups: [], jobs: [] },
     {
       guns: named(["1", "Old name"], ["2", "Spare"], ["3", "Spare"]),
       groups: named(["g", "Booth"]),
