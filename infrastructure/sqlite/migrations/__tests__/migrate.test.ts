@@ -46,7 +46,9 @@ it("finishes long work and the rewrite of figures, though killed after every pie
   const { sql, all } = await shopAwaiting(spoil, noteHundredRuns);
   const before = all("SELECT * FROM run");
   expect(await openThroughKills(sql)).toBe(8);
-  expect(all("SELECT * FROM run")).toEqual(before.map((run) => ({ ...run, note: "x" })));
+  expect(all("SELECT * FROM run")).toEqual(
+    before.map((run) => ({ ...run, note: "x", searchText: "x" })),
+  );
   expect(all("PRAGMA user_version")).toEqual([{ user_version: MIGRATIONS.length }]);
 });
 
