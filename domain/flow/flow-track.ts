@@ -1,5 +1,5 @@
 import { median } from "@/core/numbers";
-import { type FlowFlag, isTriggered } from "@/domain/flow/flow-flag";
+import { type FlowFlag, isTriggered, SAME_FAULT_MS } from "@/domain/flow/flow-flag";
 import type { FlowMemory } from "@/domain/flow/flow-memory";
 import { isFirm, isOwn, LESSON_S, sideOf, standIn, usualAfter } from "@/domain/flow/usual-flow";
 import type { Reading } from "@/domain/guns/gun";
@@ -17,7 +17,7 @@ const secondOf = (reading: Reading): number => Math.floor(reading.tickMs / 1000)
 
 /** Judges one gun's flow with one powder, second by second on the gun's own tick. */
 export class FlowTrack {
-  /** It outlasts a pause, which unblocks no hose. */
+  /** It outlasts a pause, which unblocks no hose, and not a break, in which one may be cleaned. */
   verdict: FlowFlag | null = null;
   private readonly serial: string;
   private readonly memory: FlowMemory;
@@ -31,7 +31,9 @@ export class FlowTrack {
   /** Spraying time on this side of the usual. A pause neither adds to it nor resets it. */
   private sideMs = 0;
   private lastRate = 0;
-  private spraying = false;
+  private restMs = 0;
+  /** Whether this pull of the trigger has been judged yet. */
+  private judged = false;
 
   constructor(serial: string, memory: FlowMemory, peersRate: () => number | null) {
     this.serial = serial;
@@ -41,7 +43,7 @@ export class FlowTrack {
 
   /** Of the last reading; none with the trigger off. */
   get flag(): FlowFlag | null {
-    return this.spraying ? this.verdict : null;
+    return this.judged ? this.verdict : null;
   }
 
   /** Grams a second for each percent that this gun is known to give, by which peers are judged. */
@@ -60,8 +62,11 @@ export class FlowTrack {
     this.last = reading;
     // The first reading of a pull catches the flow on its way up.
     const pulled = last !== null && stepMs <= INTERVAL_CAP_MS && isTriggered(last);
-    this.spraying = pulled && setpointPct > 0 && isTriggered(reading);
-    if (this.spraying && this.settlingMs === 0) this.judge(reading.powderGs, setpointPct, stepMs);
+    const spraying = pulled && setpointPct > 0 && isTriggered(reading);
+    this.restMs = spraying ? 0 : this.restMs + stepMs;
+    if (this.restMs >= SAME_FAULT_MS) this.acquit();
+    if (!spraying) this.judged = false;
+    else if (this.settlingMs === 0) this.judge(reading.powderGs, setpointPct, stepMs);
   }
 
   /** False for a gun that gives no powder, which is always low. */
@@ -69,14 +74,19 @@ export class FlowTrack {
     if (this.lastRate === 0) return false;
     this.memory.setUsual(this.serial, standIn(this.lastRate), "news");
     this.lesson = [];
+    this.acquit();
+    return true;
+  }
+
+  private acquit(): void {
     this.side = null;
     this.verdict = null;
-    return true;
   }
 
   private judge(flowGs: number, pct: number, stepMs: number): void {
     const expected = this.expectedRate();
     const side = this.sideAgainst(expected, flowGs, pct);
+    this.judged = true;
     this.lastRate = flowGs / pct;
     this.sideMs = side === this.side ? this.sideMs + stepMs : stepMs;
     this.side = side;

@@ -191,7 +191,32 @@ describe("time", () => {
     expect(await spray(30, IDLE)).toEqual({ A: "low" });
     expect(shop.workspace.flow.flags.get()).toEqual({});
     expect(await spray(31, SILENT)).toEqual({});
-    expect(await spray(2, 1)).toEqual({ A: "low" });
+    expect(await spray(10, 1)).toEqual({});
+    expect(await spray(1, 1)).toEqual({ A: "low" });
+  });
+
+  it("adds up no dips that a break lies between", async () => {
+    const { spray, ever } = await booth(["A"]);
+    await spray(40, 2);
+    await spray(7, 1);
+    await spray(120, IDLE);
+    await spray(7, 1);
+    expect(ever()).toEqual([]);
+  });
+
+  it.each([
+    ["starts slowly after a break", 600, 45, (second) => (second < 4 ? 1 : 2)],
+    ["was turned down in the pause", 20, 30, 1.33],
+  ])("holds nothing against a cleaned gun that %s", async (_, pauseS, pct, flow) => {
+    const { shop, spray, setPct } = await booth(["A"]);
+    await spray(40, 2);
+    await spray(20, 1);
+    await spray(pauseS, IDLE);
+    setPct("A", pct);
+    const { runId } = shop.workspace.recorder.start({ serials: ["A"] });
+    await spray(30, flow);
+    await shop.workspace.recorder.stop(runId);
+    expect((await shop.workspace.runs.get(runId)).sessions[0].lowFlowMs).toBe(0);
   });
 });
 
