@@ -98,7 +98,7 @@ describe("links", () => {
     expect(linked()).toEqual(["B"]);
   });
 
-  it("are sought less and less often, and found within 10 s of a gun's return", async () => {
+  it("are sought less and less often, and found within 10 s of a gun's return, or 15 s at first", async () => {
     const { clock, booth, linked } = await createGunBench({ prepare: powerOff("A") });
     const starts = [];
     const { scan } = booth.radio.link;
@@ -108,6 +108,11 @@ describe("links", () => {
     };
     await clock.play(56_001);
     expect(starts).toEqual([4, 9, 16, 27, 40, 53]);
+    booth.gun("A").set({ powered: true });
+    await clock.play(15_000);
+    expect(linked()).toEqual(["A"]);
+    booth.gun("A").set({ powered: false });
+    await clock.play(60_000);
     booth.gun("A").set({ powered: true });
     await clock.play(10_000);
     expect(linked()).toEqual(["A"]);

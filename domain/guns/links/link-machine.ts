@@ -6,6 +6,8 @@ const LONGEST_ABSENT_MS = { recording: 2000, other: 10_000 };
 const LONGEST_REFUSED_MS = { recording: 8000, other: 30_000 };
 const FLAP_MS = 2000;
 const FLAPS_BEFORE_BACKOFF = 3;
+/** Long enough for a device that was recording a gun to take it back after a dropout. */
+const COURTESY_MS = 5000;
 const AT_ONCE = Number.NEGATIVE_INFINITY;
 
 /** What has gone wrong lately, which decides how soon the next try comes. */
@@ -18,6 +20,10 @@ type Setbacks = {
   flaps: number;
   /** Another gun gave up its link for this one, in vain. */
   wastedRoom: boolean;
+  /** It has had no link here yet, so while it was unheard another device may have held it. */
+  stranger: boolean;
+  /** Since when such a gun has been heard. */
+  freeSince: number | null;
 };
 
 type Phase =
@@ -44,7 +50,14 @@ export type LinkInput =
 
 type Moment = { now: number; recording: boolean };
 
-const NO_SETBACKS: Setbacks = { misses: 0, refusals: 0, flaps: 0, wastedRoom: false };
+const NO_SETBACKS: Setbacks = {
+  misses: 0,
+  refusals: 0,
+  flaps: 0,
+  wastedRoom: false,
+  stranger: false,
+  freeSince: null,
+};
 
 const searchNow = (setbacks: Setbacks): LinkState => ({
   phase: "waiting",
@@ -58,7 +71,7 @@ const queue = (heard: boolean, setbacks: Setbacks): LinkState => ({
   setbacks,
 });
 
-export const NEW_LINK = searchNow(NO_SETBACKS);
+export const NEW_LINK = searchNow({ ...NO_SETBACKS, stranger: true });
 
 function waitUntil(dueAt: number, setbacks: Setbacks): LinkState {
   return { phase: "waiting", dueAt, setbacks: { ...setbacks, misses: setbacks.misses + 1 } };
@@ -68,6 +81,15 @@ function backOff(setbacks: Setbacks, { now, recording }: Moment): LinkState {
   const longest = setbacks.refusals > 0 ? LONGEST_REFUSED_MS : LONGEST_ABSENT_MS;
   const delayMs = FIRST_BACKOFF_MS * 2 ** Math.max(setbacks.misses, setbacks.refusals);
   return waitUntil(now + Math.min(delayMs, longest[recording ? "recording" : "other"]), setbacks);
+}
+
+function afterHearing(setbacks: Setbacks, { now, recording }: Moment): LinkState {
+  const freeSince = setbacks.freeSince ?? now;
+  const dueAt = freeSince + COURTESY_MS;
+  const mayBeOwed = setbacks.stranger && setbacks.misses > 0 && setbacks.refusals === 0;
+  return mayBeOwed && !recording && now < dueAt
+    ? { phase: "waiting", dueAt, setbacks: { ...setbacks, freeSince } }
+    : queue(true, setbacks);
 }
 
 function afterLoss(heldMs: number, alone: boolean, before: Setbacks, at: Moment): LinkState {
@@ -125,10 +147,11 @@ export function stepLink(state: LinkState, input: LinkInput, at: Moment): LinkSt
     case "waiting": {
       const onlyAbsent = setbacks.refusals === 0 && setbacks.flaps <= FLAPS_BEFORE_BACKOFF;
       if (type === "hurry" || (type === "overheard" && onlyAbsent)) return searchNow(setbacks);
-      if (type === "heard" || type === "tryBlind") return queue(type === "heard", setbacks);
+      if (type === "heard") return afterHearing(setbacks, at);
+      if (type === "tryBlind") return queue(false, setbacks);
       // One search may have been held back by the phone, so it takes two to call a gun absent.
       const refusals = setbacks.refusals > 1 ? 1 : 0;
-      return type === "unheard" ? backOff({ ...setbacks, refusals }, at) : null;
+      return type === "unheard" ? backOff({ ...setbacks, refusals, freeSince: null }, at) : null;
     }
     case "queued":
       if (type === "dial") return { ...state, phase: "dialling" };

@@ -141,3 +141,24 @@ it("a release lasts over a restart until it is taken back, and spares an open ru
   await app.clock.play(5000);
   expect(held(app)).toEqual(FOUR);
 });
+
+describe.each(PLATFORMS)("a phone on %s that is in sight beside a recording tablet", (os) => {
+  it.each(PLATFORMS)("leaves a gun that drops out to the tablet on %s", async (tabletOs) => {
+    const tablet = await settled({ os: tabletOs });
+    tablet.recorder.start({ serials: FOUR });
+    const phone = await settled({ os, beside: tablet });
+    for (const offMs of [300, 2000, 5500, 9000, 13_000, 20_000]) {
+      for (const dropped of [["G02"], FOUR]) {
+        for (const serial of dropped) tablet.booth.gun(serial).set({ powered: false });
+        await tablet.clock.play(offMs);
+        for (const serial of dropped) tablet.booth.gun(serial).set({ powered: true });
+        await tablet.clock.play(15_000);
+        expect(FOUR.map(tablet.linkOf)).toEqual(FOUR.map(() => "live"));
+      }
+    }
+
+    tablet.close();
+    await phone.clock.play(25_000);
+    expect(FOUR.map(phone.linkOf)).toEqual(FOUR.map(() => "live"));
+  });
+});
