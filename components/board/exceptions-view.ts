@@ -17,6 +17,8 @@ type MemberGlance = NamedGun & Pick<GunState, "link" | "setpoints">;
 export type Exception = {
   key: string;
   mark: { label: string; icon: IconId; tone: InkTone };
+  /** The label with every name whole, for a screen reader. */
+  spoken: string;
   serials: string[];
 };
 
@@ -31,8 +33,17 @@ function namesOf(members: readonly NamedGun[], among: readonly NamedGun[], { t }
   return fits ? names : t("runs.guns", { count: members.length });
 }
 
-const entry = (key: string, who: NamedGun[], mark: Exception["mark"]): Exception[] =>
-  who.length > 0 ? [{ key, mark, serials: who.map((member) => member.id) }] : [];
+function entry(
+  key: string,
+  who: NamedGun[],
+  shown: string,
+  markFor: (guns: string) => Exception["mark"],
+): Exception[] {
+  const [first] = who;
+  if (!first) return [];
+  const spoken = markFor(who.length === 1 ? first.name : shown).label;
+  return [{ key, mark: markFor(shown), spoken, serials: who.map((member) => member.id) }];
+}
 
 export const isWarning = ({ tone }: Exception["mark"]): boolean =>
   tone === "loss" || tone === "powder";
@@ -45,7 +56,9 @@ export function flowExceptions(
 ): Exception[] {
   return FLOW_FLAGS.flatMap((flag) => {
     const who = guns.filter((gun) => gun.flag === flag);
-    return entry(flag, who, flagMark(flag, wording, namesOf(who, among, wording)));
+    return entry(flag, who, namesOf(who, among, wording), (names) =>
+      flagMark(flag, wording, names),
+    );
   });
 }
 
@@ -73,10 +86,12 @@ export function exceptionsView(
     who: MemberGlance[],
     icon: IconId,
     tone: InkTone,
-  ): Exception[] => {
-    const label = t(`groups.exception.${key}`, { guns: namesOf(who, members, wording) });
-    return entry(key, who, { label, icon, tone });
-  };
+  ): Exception[] =>
+    entry(key, who, namesOf(who, members, wording), (guns) => ({
+      label: t(`groups.exception.${key}`, { guns }),
+      icon,
+      tone,
+    }));
   const silent = members.filter((member) => member.link !== "live");
   const presets = [...byPreset].sort(([, a], [, b]) => a.holders.length - b.holders.length);
   const most = presets[presets.length - 1]?.[1].holders.length ?? 0;
@@ -87,13 +102,12 @@ export function exceptionsView(
     ...named("modified", modified, "tune", most > 0 ? "powder" : "muted"),
     ...presets.flatMap(([id, { name, holders }]) => {
       const odd = holders.length < most;
-      const guns = odd ? namesOf(holders, members, wording) : wording.format.number(holders.length);
-      const label = t("groups.exception.on", { guns, preset: name });
-      return entry(id, holders, {
-        label,
+      const count = wording.format.number(holders.length);
+      return entry(id, holders, namesOf(holders, members, wording), (names) => ({
+        label: t("groups.exception.on", { guns: odd ? names : count, preset: name }),
         icon: odd ? "palette" : "check",
         tone: odd ? "powder" : "ink",
-      });
+      }));
     }),
   ];
 }

@@ -27,10 +27,10 @@ function StatusChips({ guns, sender, selection, onResults, children }: Props): R
   const wording = useWording();
   const { t } = wording;
   const batch = useSignal(sender);
-  const chips = useExceptions(guns).map(({ key, mark, serials }) => ({
+  const chips = useExceptions(guns).map(({ key, mark, spoken, serials }) => ({
     key,
     mark,
-    spoken: t("groups.board.selectThese", { exception: mark.label }),
+    spoken: t("groups.board.selectThese", { exception: spoken }),
     onPress: () => selection.set(serials),
   }));
   const mark = batch && resultsMark(batch, wording);

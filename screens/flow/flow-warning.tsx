@@ -54,14 +54,17 @@ function WarningLine({ guns }: { guns: readonly FlaggedGun[] }): ReactNode {
   const { t } = wording;
   const [open, setOpen] = useState(false);
   const pairedGuns = useSignal(useWorkspace().pairedGuns);
-  const marks = flowExceptions(guns, pairedGuns, wording).map(({ mark }) => mark);
+  const exceptions = flowExceptions(guns, pairedGuns, wording);
+  const marks = exceptions.map(({ mark }) => mark);
   const warning = dotted(...marks.map((mark) => mark.label));
   return (
     <>
       <Panel
         testID="flow-warning"
         outline="powder"
-        accessibilityLabel={t("flow.show", { warning })}
+        accessibilityLabel={t("flow.show", {
+          warning: dotted(...exceptions.map((one) => one.spoken)),
+        })}
         onPress={() => setOpen(true)}
         style={styles.line}
       >

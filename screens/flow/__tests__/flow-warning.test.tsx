@@ -57,3 +57,12 @@ it("names the gun in the group list, and on the board ahead of good news", async
   // The board says it already, and needs the height.
   expect(app.text("flow-warning")).toBe("");
 });
+
+it("gives a screen reader the whole of a name that it shortens", async () => {
+  const name = "Gun 11 automatic reciprocator";
+  const app = await clogged(name, { guns: guns(name), groups: [{ name: "Line" }] });
+  await app.find("button", `${name} low flow: show`);
+  await app.tab("Groups");
+  await app.press(/^Line/);
+  await app.find("button", `${name} low flow: select`);
+});
