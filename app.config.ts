@@ -35,6 +35,7 @@ const config: ExpoConfig = {
     },
   },
   web: { output: "single", favicon: "./assets/favicon.png" },
+  experiments: { reactCompiler: true },
   plugins: [
     [
       "expo-splash-screen",

@@ -1,6 +1,16 @@
 import { defineConfig } from "vitest/config";
+import { compile, MAY_DRAW } from "./test-support/react-compiler.mts";
 
 const EXTENSIONS = [".ts", ".tsx", ".mjs", ".js", ".json"];
+
+const reactCompiler = {
+  name: "react-compiler",
+  enforce: "pre",
+  transform: {
+    filter: { id: { include: /\.tsx?$/, exclude: /node_modules|__tests__/ }, code: MAY_DRAW },
+    handler: (source, id) => compile(source, id),
+  },
+};
 
 export default defineConfig({
   resolve: { alias: { "@": import.meta.dirname } },
@@ -14,6 +24,7 @@ export default defineConfig({
       {
         // Components run as their web build does: on react-native-web, with `.web` twins.
         extends: true,
+        plugins: [reactCompiler],
         define: { __DEV__: "false" },
         resolve: {
           alias: { "react-native": "react-native-web", "victory-native/lib": "victory-native/src" },

@@ -1,8 +1,7 @@
-import { readdirSync, readFileSync } from "node:fs";
+import { readFileSync } from "node:fs";
 import ts from "typescript";
 import { afterEach, expect, it, vi } from "vitest";
-
-const FLOORS = "app screens composition components infrastructure domain design-system i18n core";
+import { APP_SOURCES } from "@/test-support/app-sources";
 
 /** What Node has and Hermes 250829098 lacks on Android, iOS or both, and Expo does not add. */
 const MISSING = [
@@ -38,17 +37,10 @@ function missingIn(source, fileName = "sample.ts") {
   return MISSING.flatMap(([, pattern]) => outputText.match(pattern)?.[0] ?? []);
 }
 
-function phoneSources() {
-  return readdirSync(".")
-    .filter((folder) => FLOORS.split(" ").includes(folder))
-    .flatMap((floor) => readdirSync(floor, { recursive: true }).map((file) => `${floor}/${file}`))
-    .filter((path) => /\.tsx?$/.test(path) && !/__tests__|\.(web|d)\.ts/.test(path));
-}
-
 afterEach(() => vi.unstubAllGlobals());
 
 it("finds nothing in the app that Hermes lacks", () => {
-  const sources = phoneSources();
+  const sources = APP_SOURCES.filter((path) => !path.includes(".web."));
   expect(sources).toContain("core/clock.ts");
   const uses = sources.flatMap((path) =>
     missingIn(readFileSync(path, "utf8"), path).map((api) => `${path}: ${api}`),

@@ -31,7 +31,11 @@ function BootGate({ appBoot }: Props): ReactNode {
     return (
       <AppFrame theme="auto" unitSystem="metric">
         {boot.status === "failed" ? (
-          <BootFailureScreen failure={boot} recovery={appBoot.recovery()} onRetry={appBoot.retry} />
+          <BootFailureScreen
+            failure={boot}
+            findRecovery={appBoot.recovery}
+            onRetry={appBoot.retry}
+          />
         ) : (
           boot.upgrade && <UpgradeScreen progress={boot.upgrade} />
         )}

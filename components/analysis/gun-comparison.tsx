@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo } from "react";
+import type { ReactNode } from "react";
 import { AnalysisChart } from "@/components/analysis/analysis-chart";
 import { gunRows } from "@/components/analysis/breakdown-view";
 import { NoPrices, NothingWeighed } from "@/components/analysis/chart-stand-ins";
@@ -25,7 +25,7 @@ function ComparisonCard({ chart, notes, onOpenRuns }: OpensRuns & GunChart): Rea
 
 export function GunComparison({ report, onOpenRuns, onSetPrices }: Props): ReactNode {
   const wording = useWording();
-  const view = useMemo(() => compareView(report, wording), [report, wording]);
+  const view = compareView(report, wording);
   const card = (one: GunChart): ReactNode => (
     <ComparisonCard key={one.chart.title} {...one} onOpenRuns={onOpenRuns} />
   );

@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { AnalysisChart } from "@/components/analysis/analysis-chart";
 import { NothingWeighed } from "@/components/analysis/chart-stand-ins";
@@ -10,7 +10,7 @@ import type { EfficiencyReport } from "@/domain/analysis/efficiency-report";
 
 export function Trend({ report, onOpenRuns }: OpensRuns & { report: EfficiencyReport }): ReactNode {
   const wording = useWording();
-  const chart = useMemo(() => trendView(report, wording), [report, wording]);
+  const chart = trendView(report, wording);
   if (!chart) return <NothingWeighed />;
   return (
     <Panel grow gap="s" label={chart.title} style={styles.card}>

@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo } from "react";
+import type { ReactNode } from "react";
 import { AnalysisChart } from "@/components/analysis/analysis-chart";
 import { NoPrices } from "@/components/analysis/chart-stand-ins";
 import type { OpensRuns } from "@/components/analysis/runs-link";
@@ -12,7 +12,7 @@ type Props = OpensRuns & { usage: PeriodUsage; onSetPrices(): void };
 
 export function UsageCharts({ usage, onSetPrices, onOpenRuns }: Props): ReactNode {
   const wording = useWording();
-  const view = useMemo(() => usageView(usage, wording), [usage, wording]);
+  const view = usageView(usage, wording);
   return (
     <>
       <CardGrid large>

@@ -12,6 +12,7 @@ export type TileMark = { label: string; icon: IconId; tone: InkTone };
 
 export type TileFacts = {
   link: LinkView;
+  /** The last one, which shows only while no data comes. */
   reading: Measures | null;
   /** The recipe that it holds, or "Modified". */
   badge: TileMark | undefined;
@@ -57,7 +58,7 @@ function memberMark(memberState: MemberState, wording: Wording): TileMark | null
 }
 
 function noDataOf({ link, reading }: TileFacts, wording: Wording): NoData | null {
-  if (reading && !link.stale) return null;
+  if (!link.stale) return null;
   return {
     headline: link.silence ?? link.mark.label,
     tone: link.caution ? "loss" : "muted",

@@ -1,10 +1,10 @@
 import { type TileFacts, type TileView, tileView } from "@/components/board/tile-view";
 import { linkView } from "@/components/guns/link-view";
 import { recipeBadgeView } from "@/components/guns/recipe-badge-view";
-import { useNow } from "@/components/guns/use-gun-state";
 import { useWording } from "@/components/wording";
 import type { TimeSource } from "@/core/clock";
-import { useSignalPart } from "@/core/react/use-signal";
+import { useNow } from "@/core/react/use-clock";
+import { useSignalPart, useSignalShape } from "@/core/react/use-signal";
 import type { Signal } from "@/core/signal";
 import { missedChange } from "@/domain/batch/batch";
 import type { BatchSender } from "@/domain/batch/batch-sender";
@@ -31,15 +31,16 @@ export function useTileView({
 }: TileSources): TileView {
   const wording = useWording();
   const { id } = gun;
-  const link = useSignalPart(gun.state, (state) => state.link);
-  const held = useSignalPart(gun.state, (state) => state.setpoints);
+  const { link, held, reading, lastSeenAt } = useSignalShape(gun.state, (state) => ({
+    link: state.link,
+    held: state.setpoints,
+    reading: state.link === "live" ? null : state.reading,
+    lastSeenAt: state.link === "live" ? null : state.lastSeenAt,
+  }));
   const flag = useSignalPart(flags, (all) => all[id]);
   const missed = useSignalPart(sender, (batch) => missedChange(batch, id, held));
-  const badgeIn = (book: PresetBook): TileFacts["badge"] =>
-    recipeBadgeView(book, id, held, wording)?.mark;
-  useSignalPart(presets, (book) => badgeIn(book)?.label);
-  const { reading, lastSeenAt } = gun.state.get();
-  const now = useNow(clock, link !== "live" && lastSeenAt !== null);
-  const facts = { memberState, flag, missed, reading, badge: badgeIn(presets.get()) };
+  const badge = useSignalShape(presets, (book) => recipeBadgeView(book, id, held, wording)?.mark);
+  const now = useNow(clock, lastSeenAt !== null);
+  const facts = { memberState, flag, missed, reading, badge };
   return tileView({ ...facts, link: linkView({ link, lastSeenAt }, now, wording) }, wording);
 }

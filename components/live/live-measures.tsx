@@ -70,6 +70,12 @@ function MeasureTile({ view, stale, chosen, onPress }: TileProps): ReactNode {
   );
 }
 
+/** Read at each redraw of the caller, who follows the gun's state. */
+function useRecentReadings(gun: Gun): ReturnType<Gun["recentReadings"]> {
+  "use no memo";
+  return gun.recentReadings();
+}
+
 /** The five live values, and the last minute of whichever was tapped. */
 export function LiveMeasures({ gun, clock }: { gun: Gun; clock: TimeSource }): ReactNode {
   const wording = useWording();
@@ -77,7 +83,7 @@ export function LiveMeasures({ gun, clock }: { gun: Gun; clock: TimeSource }): R
   const roomy = useWindowClass() !== "phone";
   const { state, link, now } = useGunState(gun, clock);
   const [chosen, choose] = useState<Measure>("powderGs");
-  const seconds = secondBySecond(gun.recentReadings(), now);
+  const seconds = secondBySecond(useRecentReadings(gun), now);
   const { name, figure, setTo, trace } = measureView(chosen, state, seconds, wording);
 
   return (

@@ -1,4 +1,4 @@
-import { type ReactNode, useCallback, useSyncExternalStore } from "react";
+import { type ReactNode, useSyncExternalStore } from "react";
 import { useWording } from "@/components/wording";
 import { AppText, Panel, SwitchRow } from "@/design-system";
 import { PRACTICE_FAULTS, type Practice, type PracticeFault } from "@/domain/guns/practice";
@@ -7,10 +7,7 @@ type Props = { practice: Practice; serial: string };
 
 function FaultSwitch({ practice, serial, fault }: Props & { fault: PracticeFault }): ReactNode {
   const { t } = useWording();
-  const watch = useCallback(
-    (listener: () => void) => practice.watch(serial, listener),
-    [practice, serial],
-  );
+  const watch = (listener: () => void) => practice.watch(serial, listener);
   return (
     <SwitchRow
       label={t(`demo.practice.${fault}`)}

@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useMemo } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { shortNames } from "@/components/guns/short-names";
@@ -8,13 +8,28 @@ import { AxisLabel, type PlotProps, TimePlot } from "@/components/timeline/time-
 import { TraceDrawing } from "@/components/timeline/trace-drawing";
 import { bandsNear, topOf } from "@/components/timeline/trace-shapes";
 import { useWording } from "@/components/wording";
-import { SPACE, useSize, useWindowClass } from "@/design-system";
+import type { Span } from "@/core/span";
+import { type Size, SPACE, useSize, useWindowClass } from "@/design-system";
 
 type Props = PlotProps & { lanes: readonly Lane[]; onOpen(serial: string): void };
 
 const LEAST_LANE_HEIGHT = 19;
 const LEAST_HEIGHT = 130;
 const NAME_LENGTHS = { phone: 8, tablet: 16, wide: 20 };
+
+type DrawingProps = { lanes: readonly Lane[]; size: Size; shown: Span };
+
+/** Scrubbing changes none of this, so the lanes are not drawn again. */
+function LanesDrawing({ lanes, size, shown }: DrawingProps): ReactNode {
+  const near = lanes.map(({ story, points }) => ({
+    story,
+    bands: bandsNear(flowBands(points), shown),
+  }));
+  const height = size.height / lanes.length;
+  const frame = { ...size, height, shown, top: topOf(near.flatMap((one) => one.bands)) };
+  const traces = near.map((lane, index) => ({ ...lane, frame: { ...frame, y: index * height } }));
+  return <TraceDrawing size={size} traces={traces} tone="powder" />;
+}
 
 /** Each gun's powder flow in a lane, all to one scale, between its name and its flow at the cursor. */
 export function LanesPlot({ lanes, onOpen, ...plot }: Props): ReactNode {
@@ -23,26 +38,10 @@ export function LanesPlot({ lanes, onOpen, ...plot }: Props): ReactNode {
   const nameLength = NAME_LENGTHS[useWindowClass()];
   const { shown, cursor } = plot.position;
   const height = size.height / lanes.length;
-  // Scrubbing changes none of this, so the lanes are not drawn again.
-  const { traces, names } = useMemo(() => {
-    const near = lanes.map(({ story, points }) => ({
-      story,
-      bands: bandsNear(flowBands(points), shown),
-    }));
-    const frame = {
-      width: size.width,
-      height,
-      shown,
-      top: topOf(near.flatMap((one) => one.bands)),
-    };
-    return {
-      traces: near.map((lane, index) => ({ ...lane, frame: { ...frame, y: index * height } })),
-      names: shortNames(
-        lanes.map(({ story }) => story.session.gun.name),
-        nameLength,
-      ),
-    };
-  }, [lanes, shown, size, height, nameLength]);
+  const names = shortNames(
+    lanes.map(({ story }) => story.session.gun.name),
+    nameLength,
+  );
   const flows = lanes.map(
     ({ points }) => format.figure("powderFlow", flowAt(points, cursor, CURSOR_REACH_MS)).value,
   );
@@ -80,7 +79,7 @@ export function LanesPlot({ lanes, onOpen, ...plot }: Props): ReactNode {
         </View>
       }
     >
-      <TraceDrawing size={size} traces={traces} tone="powder" />
+      <LanesDrawing {...{ lanes, size, shown }} />
     </TimePlot>
   );
 }

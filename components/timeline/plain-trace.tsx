@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { type Lane, totalBands } from "@/components/timeline/flow-bands";
 import { TraceDrawing } from "@/components/timeline/trace-drawing";
@@ -11,11 +11,9 @@ type Props = { whole: Span; lanes: readonly Lane[] };
 /** These guns' flow together, without axes. A single gun keeps its markers. It covers its parent. */
 export function PlainTrace({ whole, lanes }: Props): ReactNode {
   const [size, measure] = useSize();
-  const traces = useMemo(() => {
-    const bands = totalBands(lanes, whole);
-    const story = lanes.length === 1 ? lanes[0]?.story : undefined;
-    return [{ bands, story, frame: { ...size, shown: whole, top: topOf(bands) } }];
-  }, [size, whole, lanes]);
+  const bands = totalBands(lanes, whole);
+  const story = lanes.length === 1 ? lanes[0]?.story : undefined;
+  const traces = [{ bands, story, frame: { ...size, shown: whole, top: topOf(bands) } }];
   return (
     <View onLayout={measure} style={[StyleSheet.absoluteFill, styles.inert]}>
       {size.width > 0 && <TraceDrawing size={size} traces={traces} tone="powder" />}

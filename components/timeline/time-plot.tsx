@@ -1,4 +1,4 @@
-import { type ComponentProps, type ReactNode, useMemo, useRef } from "react";
+import { type ComponentProps, type ReactNode, useState } from "react";
 import { type LayoutChangeEvent, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Svg, { Path } from "react-native-svg";
@@ -8,6 +8,7 @@ import { markersPath, xOf } from "@/components/timeline/trace-shapes";
 import type { TimelinePosition } from "@/components/timeline/use-timeline-position";
 import { instantAt, lengthOf } from "@/components/timeline/viewport";
 import { useWording } from "@/components/wording";
+import { createSignal } from "@/core/signal";
 import { AppText, Guarded, SIZE, type Size, themedStyles, useColours } from "@/design-system";
 
 /** What both kinds of plot are given. `cuts` are the instants of a split that is being chosen. */
@@ -38,20 +39,22 @@ export function TimePlot({ position, cuts = [], cursor, size, ...plot }: Props):
   const wording = useWording();
   const { t, format } = wording;
   const { shown } = position;
-  const times = useMemo(() => timeTicks(shown, size.width, wording), [shown, size, wording]);
+  const times = timeTicks(shown, size.width, wording);
   const frame = { ...size, shown, top: 1 };
 
   const instantUnder = (x: number): number => instantAt(shown, x / size.width);
-  const pinched = useRef({ spanMs: 0, at: 0 });
+  // Not a ref: the compiler takes a gesture's handlers to run while drawing.
+  const [pinched] = useState(() => createSignal({ spanMs: 0, at: 0 }));
   const pinch = Gesture.Pinch()
     .runOnJS(true)
     .onStart(({ focalX, scale }) => {
-      pinched.current = { spanMs: lengthOf(shown) * scale, at: instantUnder(focalX) };
+      pinched.set({ spanMs: lengthOf(shown) * scale, at: instantUnder(focalX) });
     })
     .onUpdate(({ focalX, scale, numberOfPointers }) => {
       // As one finger lifts, the focus jumps to the other.
       if (numberOfPointers < 2) return;
-      position.frame(pinched.current.spanMs / scale, pinched.current.at, focalX / size.width);
+      const { spanMs, at } = pinched.get();
+      position.frame(spanMs / scale, at, focalX / size.width);
     });
   const pointing = pointingGesture((x) => position.point(instantUnder(x)));
 

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from "react";
+import { useState } from "react";
 import {
   holds,
   instantAt,
@@ -37,7 +37,7 @@ export type TimelinePosition = {
 export function useTimelinePosition(whole: Span, restsAt: number): TimelinePosition {
   const [zoom, setZoom] = useState<Zoom>(WHOLE);
   const [pointed, setPointed] = useState<number | null>(null);
-  const shown = useMemo(() => shownSpan(whole, zoom), [whole, zoom]);
+  const shown = shownSpan(whole, zoom);
   const spanMs = lengthOf(shown);
   const wanted = pointed ?? restsAt;
   const cursor = clamp(wanted, shown.fromMs, shown.toMs);
@@ -45,14 +45,11 @@ export function useTimelinePosition(whole: Span, restsAt: number): TimelinePosit
   const frame = (span: number, at: number, share?: number): void =>
     setZoom(zoomAround(whole, span, at, share));
   // It stays the same while the cursor moves, so the list of events is not drawn again.
-  const point = useCallback(
-    (at: number) => {
-      const inside = clamp(Math.round(at), whole.fromMs, whole.toMs);
-      setPointed(inside);
-      if (!holds(shown, inside)) setZoom(zoomAround(whole, lengthOf(shown), inside));
-    },
-    [whole, shown],
-  );
+  const point = (at: number) => {
+    const inside = clamp(Math.round(at), whole.fromMs, whole.toMs);
+    setPointed(inside);
+    if (!holds(shown, inside)) setZoom(zoomAround(whole, lengthOf(shown), inside));
+  };
   return {
     whole,
     shown,

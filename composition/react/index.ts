@@ -1,2 +1,3 @@
 export { useDeviceFeatures, useServices, useWorkspace } from "@/composition/react/services-context";
 export { useStoredPages, useStoredQuery } from "@/composition/react/use-stored-query";
+export { useToday } from "@/composition/react/use-today";

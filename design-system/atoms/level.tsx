@@ -48,7 +48,9 @@ export function Level({
           style={[
             styles[axis],
             { backgroundColor: colours.fill[tone] },
-            { [axis === "vertical" ? "height" : "width"]: percentLength(ratio) },
+            axis === "vertical"
+              ? { height: percentLength(ratio) }
+              : { width: percentLength(ratio) },
           ]}
         >
           <View

@@ -37,7 +37,8 @@ export function DayControl({
 }: DayProps & { text?: string; children: ReactNode }): ReactNode {
   const scheme = useScheme();
   const [open, setOpen] = useState(false);
-  const date = dateOf(value) ?? new Date();
+  const [mountedAt] = useState(() => new Date());
+  const date = dateOf(value) ?? mountedAt;
   const limits = { mode: "date", minimumDate: dateOf(min), maximumDate: dateOf(max) } as const;
 
   function pick(picked: Date): void {

@@ -1,7 +1,8 @@
 import Slider from "@react-native-community/slider";
-import { type ReactNode, useRef } from "react";
+import { type ReactNode, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { createSignal } from "@/core/signal";
 import { useSize } from "@/design-system/atoms/use-size";
 import { nearestStep, type SliderRange } from "@/design-system/molecules/slider-value";
 import { Guarded } from "@/design-system/taps/guarded";
@@ -35,7 +36,8 @@ export function ValueSlider({
 }: Props): ReactNode {
   const colours = useColours();
   const [{ width }, measure] = useSize();
-  const grabbed = useRef({ value, x: 0 });
+  // Not a ref: the compiler takes a gesture's handlers to run while drawing.
+  const [grabbed] = useState(() => createSignal({ value, x: 0 }));
   const moveTo = (wanted: number): void => {
     const next = nearestStep(wanted, range);
     if (!disabled && next !== value) onChange(next);
@@ -47,11 +49,11 @@ export function ValueSlider({
     .failOffsetY([-SLOP, SLOP])
     .onStart(({ translationX }) => {
       Keyboard.dismiss();
-      grabbed.current = { value, x: translationX };
+      grabbed.set({ value, x: translationX });
     })
     .onUpdate(({ translationX }) => {
-      const share = (translationX - grabbed.current.x) / (width - THUMB);
-      moveTo(grabbed.current.value + share * (range.max - range.min));
+      const share = (translationX - grabbed.get().x) / (width - THUMB);
+      moveTo(grabbed.get().value + share * (range.max - range.min));
     });
 
   return (

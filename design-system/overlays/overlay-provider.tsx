@@ -1,13 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import {
-  createContext,
-  type ReactNode,
-  useContext,
-  useEffect,
-  useId,
-  useMemo,
-  useState,
-} from "react";
+import { createContext, type ReactNode, useContext, useEffect, useId, useState } from "react";
 import { AccessibilityInfo, Keyboard } from "react-native";
 import { ConfirmDialog, type Question } from "@/design-system/overlays/confirm-dialog";
 import {
@@ -37,25 +29,22 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactNod
   const [questions, setQuestions] = useState<Asked[]>([]);
   const [outlets, setOutlets] = useState<string[]>([]);
 
-  const controls = useMemo<Controls>(
-    () => ({
-      toast: (text, kind = "done") => setToast({ text, kind }),
-      confirm: (question) =>
-        new Promise((resolve) => {
-          const answer = (confirmed: boolean): void => {
-            setQuestions((all) => all.filter((asked) => asked.answer !== answer));
-            resolve(confirmed);
-          };
-          Keyboard.dismiss();
-          setQuestions((all) => [...all, { question, answer }]);
-        }),
-      addOutlet: (id) => {
-        setOutlets((all) => [...all, id]);
-        return () => setOutlets((all) => all.filter((other) => other !== id));
-      },
-    }),
-    [],
-  );
+  const controls: Controls = {
+    toast: (text, kind = "done") => setToast({ text, kind }),
+    confirm: (question) =>
+      new Promise((resolve) => {
+        const answer = (confirmed: boolean): void => {
+          setQuestions((all) => all.filter((asked) => asked.answer !== answer));
+          resolve(confirmed);
+        };
+        Keyboard.dismiss();
+        setQuestions((all) => [...all, { question, answer }]);
+      }),
+    addOutlet: (id) => {
+      setOutlets((all) => [...all, id]);
+      return () => setOutlets((all) => all.filter((other) => other !== id));
+    },
+  };
 
   useEffect(() => {
     if (!toast) return;

@@ -10,7 +10,7 @@ const project = (platform) => ({
       {
         presets: ["babel-preset-expo"],
         plugins: [require.resolve("@babel/plugin-transform-dynamic-import")],
-        caller: { name: "metro", bundler: "jest", platform },
+        caller: { name: "metro", bundler: "jest", platform, supportsReactCompiler: true },
       },
     ],
   },

@@ -1,12 +1,8 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useState, useSyncExternalStore } from "react";
-import { useServices, useStoredQuery } from "@/composition/react";
-import { repeatEvery } from "@/core/clock";
+import { useState } from "react";
+import { useStoredQuery, useToday } from "@/composition/react";
 import { isWithin, type Span } from "@/core/span";
 import { type Grain, PERIOD_UNITS, type Period, periodAt } from "@/domain/analysis/periods";
-
-/** Not a deadline at midnight, since the clock or the zone may be changed before it. */
-const DATE_CHECK_MS = 60_000;
 
 export type PeriodProps = { period: Period; onGoTo(instant: number): void };
 
@@ -20,16 +16,6 @@ type PeriodChoice = {
   step(direction: -1 | 1): void;
 };
 
-function useToday(): number {
-  // Coming back to the tab draws it again, which reads the clock again.
-  useIsFocused();
-  const { clock } = useServices();
-  return useSyncExternalStore(
-    (check) => repeatEvery(clock, DATE_CHECK_MS, check),
-    () => periodAt("day", clock.now()).fromMs,
-  );
-}
-
 /** Where the span's last run ended, so that a finer range does not open on an empty part of it. */
 function useLastActive(span: Span | null): number | null {
   const { data } = useStoredQuery(
@@ -42,6 +28,8 @@ function useLastActive(span: Span | null): number | null {
 
 /** It follows today until the user leaves it, so a tablet left on overnight moves on. */
 export function usePeriod(): PeriodChoice {
+  // Coming back to the tab draws it again, which reads the clock again.
+  useIsFocused();
   const today = useToday();
   const [grain, setGrain] = useState<Grain>("day");
   const [chosen, setChosen] = useState<Span | null>(null);

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { boardLayout, SIDE_WIDTH } from "@/components/board/board-layout";
 import { interruptionView } from "@/components/recording/notice-view";
 import { useWording } from "@/components/wording";
-import { useServices, useWorkspace } from "@/composition/react";
+import { useToday, useWorkspace } from "@/composition/react";
 import { createSignal } from "@/core/signal";
 import {
   ActionButton,
@@ -40,7 +40,7 @@ import { WeighButton } from "@/screens/weighing/weigh-button";
 export function Board({ group }: { group: GunGroup }): ReactNode {
   const wording = useWording();
   const { t } = wording;
-  const { clock } = useServices();
+  const today = useToday();
   const navigation = useAppNavigation();
   const sender = useWorkspace().batches.of(group.id);
   const controls = useRunControls();
@@ -124,7 +124,7 @@ export function Board({ group }: { group: GunGroup }): ReactNode {
     plan
   );
   // A halted gun records nothing until Resume, so that button may not scroll out of sight.
-  const halted = run && interruptionView(run, clock.now(), wording);
+  const halted = run && interruptionView(run, today, wording);
   // Where height is short, one line stands for the totals and the interruption notice.
   const card = (
     <Pinned>{run ? <OpenRunCard run={run} onPress={() => openRun(run.record.id)} /> : plan}</Pinned>

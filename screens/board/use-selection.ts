@@ -1,4 +1,4 @@
-import { useCallback, useState } from "react";
+import { useState } from "react";
 
 export type GunSelection = {
   /** In the board's order; blank unless guns are being selected. */
@@ -9,12 +9,7 @@ export type GunSelection = {
 
 export function useGunSelection(memberIds: readonly string[]): GunSelection {
   const [picked, set] = useState<readonly string[] | null>(null);
-  const toggle = useCallback(
-    (id: string) =>
-      set((now) =>
-        now?.includes(id) ? now.filter((other) => other !== id) : [...(now ?? []), id],
-      ),
-    [],
-  );
+  const toggle = (id: string) =>
+    set((now) => (now?.includes(id) ? now.filter((other) => other !== id) : [...(now ?? []), id]));
   return { ids: picked && memberIds.filter((id) => picked.includes(id)), set, toggle };
 }

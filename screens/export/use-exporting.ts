@@ -31,8 +31,8 @@ export function useExporting(): Exporting {
     setFailure(null);
     setProgress({ rows: 0, of: rows });
     let shownPercent = -1;
-    try {
-      return await exporter.share(request, {
+    const outcome = await exporter
+      .share(request, {
         signal: running.current.signal,
         anchor,
         onProgress(next) {
@@ -40,14 +40,14 @@ export function useExporting(): Exporting {
           if (wholePercent(next) !== shownPercent) setProgress(next);
           shownPercent = wholePercent(next);
         },
+      })
+      .catch((error: unknown) => {
+        setFailure(causeOf(error));
+        return null;
       });
-    } catch (error) {
-      setFailure(causeOf(error));
-      return null;
-    } finally {
-      running.current = null;
-      setProgress(null);
-    }
+    running.current = null;
+    setProgress(null);
+    return outcome;
   }
 
   return { progress, failure, start, cancel: () => running.current?.abort() };

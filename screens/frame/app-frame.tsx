@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { WordingProvider } from "@/components/wording";
 import { useServices } from "@/composition/react";
+import { useClockPart } from "@/core/react/use-clock";
 import { useSignal } from "@/core/react/use-signal";
 import { AppearanceProvider, OverlayProvider, useColours, useScheme } from "@/design-system";
 import type { Units, UserPreferences } from "@/domain/preferences";
@@ -19,14 +20,14 @@ function Ground({ children }: Children): ReactNode {
   );
 }
 
-type Props = Children & Pick<UserPreferences, "theme"> & Partial<Units>;
+type Props = Children & Pick<UserPreferences, "theme"> & Partial<Units> & { zoneOffset?: number };
 
 /** The theme, wording, toasts and dialogs that every screen stands on. */
-export function AppFrame({ theme, children, ...units }: Props): ReactNode {
+export function AppFrame({ theme, children, ...wording }: Props): ReactNode {
   const [{ languageTag }] = useLocales();
   return (
     <AppearanceProvider mode={theme}>
-      <WordingProvider locale={languageTag} {...units}>
+      <WordingProvider locale={languageTag} {...wording}>
         <Ground>{children}</Ground>
       </WordingProvider>
     </AppearanceProvider>
@@ -34,10 +35,8 @@ export function AppFrame({ theme, children, ...units }: Props): ReactNode {
 }
 
 export function PreferredFrame({ children }: Children): ReactNode {
-  const { theme, unitSystem, currentUnit } = useSignal(useServices().preferences);
-  return (
-    <AppFrame theme={theme} unitSystem={unitSystem} currentUnit={currentUnit}>
-      {children}
-    </AppFrame>
-  );
+  const { preferences, clock } = useServices();
+  const { theme, unitSystem, currentUnit } = useSignal(preferences);
+  const zoneOffset = useClockPart(clock, (now) => new Date(now).getTimezoneOffset());
+  return <AppFrame {...{ theme, unitSystem, currentUnit, zoneOffset }}>{children}</AppFrame>;
 }

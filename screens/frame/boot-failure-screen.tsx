@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useWording } from "@/components/wording";
 import type { BootFailure } from "@/composition/boot";
 import { ActionButton, type IconId } from "@/design-system";
@@ -13,14 +13,15 @@ const ICONS: Record<BootFailure["cause"], IconId> = {
   unknown: "error",
 };
 
-type Props = { failure: BootFailure; recovery?: Recovery; onRetry: () => void };
+type Props = { failure: BootFailure; findRecovery(): Recovery | undefined; onRetry: () => void };
 
 export function BootFailureScreen({
   failure: { cause, detail },
-  recovery,
+  findRecovery,
   onRetry,
 }: Props): ReactNode {
   const { t } = useWording();
+  const [recovery] = useState(findRecovery);
   const canRescue = cause === "damaged" && recovery !== undefined;
   return (
     <TroublePage

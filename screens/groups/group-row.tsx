@@ -1,12 +1,14 @@
 import type { ReactNode } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
 import { resultsMark } from "@/components/batch/results-view";
+import { useGunStates } from "@/components/guns/use-gun-states";
 import { openRunState } from "@/components/runs/totals-view";
 import { useWording } from "@/components/wording";
 import { dotted } from "@/components/wording/dotted";
 import { useWorkspace } from "@/composition/react";
 import { useSignal } from "@/core/react/use-signal";
 import { IconButton, ListRow, Row, StatusMark } from "@/design-system";
+import { sameLinkAndSetpoints } from "@/domain/batch/gun-states";
 import type { GunGroup } from "@/domain/catalogue/entries";
 import { hasLink } from "@/domain/guns/gun";
 import { useExceptions } from "@/screens/groups/use-exceptions";
@@ -23,7 +25,8 @@ export function GroupRow({ group, style }: Props): ReactNode {
   const exceptions = useExceptions(guns);
   const { own } = useGroupRuns(group);
   const batch = useSignal(useWorkspace().batches.of(group.id));
-  const connected = guns.filter((gun) => hasLink(gun.state.get().link)).length;
+  const states = useGunStates(guns, sameLinkAndSetpoints);
+  const connected = states.filter(({ link }) => hasLink(link)).length;
   return (
     <ListRow
       title={group.name}

@@ -11,12 +11,10 @@ export function useExceptions(guns: readonly Gun[]): Exception[] {
   const { flow, presets } = useWorkspace();
   const flags = useSignal(flow.warnings);
   const nameOf = useGunNames();
-  useGunStates(guns, sameLinkAndSetpoints);
-  const members = guns.map(({ id, state }) => ({
-    ...state.get(),
-    id,
-    name: nameOf(id),
-    flag: flags[id],
-  }));
+  const states = useGunStates(guns, sameLinkAndSetpoints);
+  const members = guns.flatMap(({ id }, place) => {
+    const state = states[place];
+    return state ? { ...state, id, name: nameOf(id), flag: flags[id] } : [];
+  });
   return exceptionsView(members, useSignal(presets), useWording());
 }

@@ -20,5 +20,5 @@ export function useGuns(serials: readonly string[]): readonly Gun[] {
 
 export function useGroupRuns(group: GunGroup): GroupRuns {
   const openRuns = useSignal(useWorkspace().recorder.openRuns);
-  return useMemo(() => runsOfGroup(group, openRuns), [group, openRuns]);
+  return runsOfGroup(group, openRuns);
 }

@@ -1,5 +1,5 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { type ReactNode, useCallback, useRef, useState } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 import { useWording } from "@/components/wording";
 import { failureText } from "@/components/wording/failure-text";
@@ -24,24 +24,22 @@ export function DeletedRow({ runId, title, onKept }: Props): ReactNode {
   const decided = useRef(false);
   const [gone, setGone] = useState(false);
 
-  useFocusEffect(
-    useCallback(() => {
-      function remove(): void {
-        if (decided.current) return;
-        decided.current = true;
-        setGone(true);
-        runs.deleteRun(runId).catch((error: unknown) => {
-          toast(failureText(error, t, "delete"), "failed");
-          onKept();
-        });
-      }
-      const cancel = clock.after(UNDO_MS, remove);
-      return () => {
-        cancel();
-        remove();
-      };
-    }, [clock, runs, runId, toast, t, onKept]),
-  );
+  useFocusEffect(() => {
+    function remove(): void {
+      if (decided.current) return;
+      decided.current = true;
+      setGone(true);
+      runs.deleteRun(runId).catch((error: unknown) => {
+        toast(failureText(error, t, "delete"), "failed");
+        onKept();
+      });
+    }
+    const cancel = clock.after(UNDO_MS, remove);
+    return () => {
+      cancel();
+      remove();
+    };
+  });
 
   function undo(): void {
     decided.current = true;

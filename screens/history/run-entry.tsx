@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useCallback, useState } from "react";
+import { memo, type ReactNode, useState } from "react";
 import { OpenRunRow, RunRow } from "@/components/history/run-row";
 import type { RowContext } from "@/components/history/run-row-view";
 import { runTitle } from "@/components/runs/run-title-view";
@@ -22,7 +22,7 @@ export const RunEntry = memo(({ run, live, ...shown }: Props): ReactNode => {
   const wording = useWording();
   const navigation = useAppNavigation();
   const [stage, setStage] = useState<"listed" | "menu" | "deleted">("listed");
-  const list = useCallback(() => setStage("listed"), []);
+  const list = () => setStage("listed");
   const usual = useUsual(run, runEfficiency(run).plausible);
   const row = {
     ...shown,

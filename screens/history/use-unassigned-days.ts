@@ -1,7 +1,6 @@
 import { useState } from "react";
-import { useServices, useStoredQuery, useWorkspace } from "@/composition/react";
+import { useStoredQuery, useToday, useWorkspace } from "@/composition/react";
 import { useSignal } from "@/core/react/use-signal";
-import { periodAt } from "@/domain/analysis/periods";
 import type { UnassignedDay } from "@/domain/held/unassigned";
 import { ALL_DATES, type HistoryFilter, isFiltered } from "@/domain/history/history-filter";
 
@@ -19,7 +18,7 @@ export function useUnassignedDays(filter: HistoryFilter): UnassignedDays {
   const enabled = !isFiltered({ ...filter, ...ALL_DATES, serial: null, groupId: null });
   const [fromMs, toMs] = [filter.fromMs ?? 0, filter.toMs ?? Number.MAX_SAFE_INTEGER];
   // Only today's powder grows as guns report, so only that is read again every few seconds.
-  const todayMs = periodAt("day", useServices().clock.now()).fromMs;
+  const todayMs = useToday();
   const recent = { fromMs: Math.max(fromMs, todayMs), toMs };
   const former = { fromMs, toMs: Math.min(toMs, todayMs) };
   const today = useStoredQuery(

@@ -19,16 +19,16 @@ export function useAttempt(of?: "delete"): Attempt {
     if (running.current) return false;
     running.current = true;
     setBusy(true);
+    let worked = true;
     try {
       await action();
-      return true;
     } catch (error) {
       toast(failureText(error, t, of), "failed");
-      return false;
-    } finally {
-      running.current = false;
-      setBusy(false);
+      worked = false;
     }
+    running.current = false;
+    setBusy(false);
+    return worked;
   }
 
   return { busy, attempt };

@@ -15,9 +15,9 @@ export function useLeaveGuard(dirty: boolean): Leave {
     if (excused.current || (await mayDiscard())) navigation.dispatch(data.action);
   });
 
-  return (navigate = navigation.goBack) => {
+  return (navigate) => {
     excused.current = true;
-    navigate();
+    (navigate ?? navigation.goBack)();
     excused.current = false;
   };
 }

@@ -6,7 +6,7 @@ import { runTitle } from "@/components/runs/run-title-view";
 import { openRunState } from "@/components/runs/totals-view";
 import { useWording } from "@/components/wording";
 import { dotted } from "@/components/wording/dotted";
-import { useServices, useWorkspace } from "@/composition/react";
+import { useToday, useWorkspace } from "@/composition/react";
 import { useSignal } from "@/core/react/use-signal";
 import {
   ActionButton,
@@ -48,8 +48,8 @@ export function OpenRunCard({ run, onLeave, onPress, textScale = 1, style }: Pro
   const live = useSignal(run.live);
   const { record } = live;
   const fault = useSignal(recorder.fault);
-  const now = useServices().clock.now();
-  const notice = fault ? null : interruptionView(run, now, wording);
+  const today = useToday();
+  const notice = fault ? null : interruptionView(run, today, wording);
   const state = openRunState(live, wording);
   const title = runTitle(record, wording);
   const figures = barFigures(live, wording);

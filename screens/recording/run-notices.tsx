@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { faultView, interruptionView, noticeActions } from "@/components/recording/notice-view";
 import { useWording } from "@/components/wording";
-import { useServices, useWorkspace } from "@/composition/react";
+import { useToday, useWorkspace } from "@/composition/react";
 import { useSignal } from "@/core/react/use-signal";
 import { Banner } from "@/design-system";
 import type { OpenRun } from "@/domain/recording/recorder";
@@ -28,7 +28,7 @@ export function InterruptionNotice({ run }: { run: OpenRun }): ReactNode {
   const wording = useWording();
   const controls = useRunControls();
   const fault = useSignal(useWorkspace().recorder.fault);
-  const view = interruptionView(run, useServices().clock.now(), wording);
+  const view = interruptionView(run, useToday(), wording);
   if (!view || fault) return null;
   const { id } = run.record;
   const on = { stop: () => controls.stop(id), resume: () => controls.resume(id) };

@@ -3,7 +3,7 @@ import {
   type NavigationState,
   type PartialState,
 } from "@react-navigation/native";
-import { useCallback, useContext, useSyncExternalStore } from "react";
+import { useContext, useSyncExternalStore } from "react";
 import type { GroupRoutes } from "@/screens/routes";
 
 type State = NavigationState | PartialState<NavigationState> | undefined;
@@ -17,10 +17,7 @@ function boardIn(state: State): string | undefined {
 /** The group whose board is the open tab's screen, whatever covers the tabs. */
 export function useVisibleBoard(): string | undefined {
   const root = useContext(NavigationContainerRefContext);
-  const subscribe = useCallback(
-    (onChange: () => void) => root?.addListener("state", onChange) ?? (() => {}),
-    [root],
-  );
+  const subscribe = (onChange: () => void) => root?.addListener("state", onChange) ?? (() => {});
   return useSyncExternalStore(subscribe, () =>
     root?.isReady() ? boardIn(root.getRootState()?.routes[0]?.state) : undefined,
   );

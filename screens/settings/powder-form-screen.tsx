@@ -2,6 +2,7 @@ import { type ReactNode, useState } from "react";
 import { numberField, textField, useForm } from "@/components/forms";
 import { useWording } from "@/components/wording";
 import { useWorkspace } from "@/composition/react";
+import { useSignal } from "@/core/react/use-signal";
 import { ActionButton, Page, Panel, SwitchRow, TextField, useToaster } from "@/design-system";
 import { POWDER_RULES } from "@/domain/input/field-rules";
 import { nameRule } from "@/domain/input/text-rule";
@@ -27,7 +28,7 @@ export function PowderFormScreen({ route }: ScreenProps<"PowderForm">): ReactNod
     pricePerKg: numberField(
       POWDER_RULES.pricePerKg,
       powder?.pricePerKg ?? null,
-      prices.get().currency,
+      useSignal(prices).currency,
     ),
     densityGcm3: numberField(POWDER_RULES.densityGcm3, powder?.densityGcm3 ?? null),
   });

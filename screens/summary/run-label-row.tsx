@@ -41,8 +41,8 @@ export function RunLabelRow({ run }: { run: RunRecord }): ReactNode {
     const edit = relabel(run, plan, { jobs, powders });
     if (!(await attempt(() => runs.edit(run.id, edit)))) return;
     setEditing(false);
-    if (edit.powder?.id !== run.powder?.id && run.endedAt !== null)
-      await offerRepricing(plan.powderId);
+    const powderChanged = edit.powder?.id !== run.powder?.id;
+    if (powderChanged && run.endedAt !== null) await offerRepricing(plan.powderId);
   }
 
   return (

@@ -8,7 +8,7 @@ import { RunCosts } from "@/components/summary/run-costs";
 import { TimePanel } from "@/components/summary/time-panel";
 import { useWording } from "@/components/wording";
 import { dotted } from "@/components/wording/dotted";
-import { useServices, useWorkspace } from "@/composition/react";
+import { useToday, useWorkspace } from "@/composition/react";
 import {
   ActionButton,
   Column,
@@ -57,7 +57,7 @@ export function SummaryPage({ stored, stopped }: Props): ReactNode {
   const title = runTitle(stored, wording);
   const runId = stored.id;
   const canContinue = useOffers(runId)?.canContinue;
-  const today = format.instant("date", useServices().clock.now());
+  const today = format.instant("date", useToday());
   const dated = format.instant("date", stored.startedAt) !== today;
 
   const correctPrices = (): void => navigation.navigate("CorrectPrices", { runId });

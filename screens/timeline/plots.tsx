@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo } from "react";
+import type { ReactNode } from "react";
 import { LanesPlot } from "@/components/timeline/lanes-plot";
 import { PlotCard } from "@/components/timeline/plot-card";
 import type { CursorReading, Measure } from "@/components/timeline/readout-view";
@@ -66,7 +66,7 @@ export function OneGunPlot({ run, trace, reads, onMeasure, ...plot }: GunProps):
   const { t, format } = useWording();
   const { story, readout, measure, position } = plot;
   const bands = useBands(story.session, measure, position.shown);
-  const own = useMemo(() => trace.lanes.filter((one) => one.story === story), [trace.lanes, story]);
+  const own = trace.lanes.filter((one) => one.story === story);
   return (
     <>
       <ReadFailure reads={[...reads, bands]} />

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useCallback, useMemo, useRef, useState } from "react";
+import { type ReactElement, type ReactNode, useRef, useState } from "react";
 import type { FlatList } from "react-native";
 import { runTitle } from "@/components/runs/run-title-view";
 import type { Measure } from "@/components/timeline/readout-view";
@@ -40,20 +40,17 @@ export function TimelinePage({ run, firstSerial, mend, onMend, onMended }: Props
   const trace = useRunTrace(run);
   const several = run.sessions.length > 1;
   const story = trace.stories.find(({ session }) => !several || session.gun.id === serial);
-  const stories = useMemo(() => (story ? [story] : trace.stories), [story, trace.stories]);
+  const stories = story ? [story] : trace.stories;
   const newestAt = Math.max(...stories.map(({ sampled }) => sampled?.toMs ?? 0));
   const position = useTimelinePosition(trace.whole, newestAt || trace.whole.toMs);
   const readout = useReadout(story, position.cursor);
 
   const underPlot = useRef<FlatList<ReactElement>>(null);
   const { point } = position;
-  const onShow = useCallback(
-    (at: number) => {
-      point(at);
-      underPlot.current?.scrollToOffset({ offset: 0 });
-    },
-    [point],
-  );
+  const onShow = (at: number) => {
+    point(at);
+    underPlot.current?.scrollToOffset({ offset: 0 });
+  };
   const events = useEventList(stories, position.shown, onShow);
   const splits = mend === "split";
   const cursor = readout.value?.at ?? position.cursor;

@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 import { eventCounts } from "@/components/timeline/events-view";
 import { PlainTrace } from "@/components/timeline/plain-trace";
@@ -17,7 +17,7 @@ export function TracePreview({ run }: { run: RunRecord }): ReactNode {
   const { t, format } = wording;
   const navigation = useAppNavigation();
   const { whole, stories, lanes, kept, reads } = useRunTrace(run);
-  const events = useMemo(() => runEvents(stories), [stories]);
+  const events = runEvents(stories);
   const height = useWindowClass() === "phone" ? 60 : 110;
   const failed = reads.some((read) => read.error);
   const count = run.sessions.length;

@@ -23,7 +23,7 @@ export function useEventList(
 ): TimelineList {
   const { t } = useWording();
   const [onlyGaps, setOnlyGaps] = useState(false);
-  const events = useMemo(() => runEvents(stories), [stories]);
+  const events = runEvents(stories);
   const gunCount = stories.length;
   const { rows, gaps, mixed } = useMemo(() => {
     const inView = events.filter((event) => meets(event, shown));

@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { Footnotes } from "@/components/runs/footnotes";
 import {
   AT_EVERY_PAUSE,
@@ -44,11 +44,8 @@ export function useSplitting({ run, active, cursor, onShow, onPreview }: Needs):
     { enabled: active },
   );
   const pauses = found.data ?? NO_PAUSES;
-  const plan = useMemo(() => splitPlan(run, pauses, draft), [run, pauses, draft]);
-  const rows = useMemo(
-    () => splitRows({ draft, plan, pauses, onChange: setDraft, onShow }),
-    [draft, plan, pauses, onShow],
-  );
+  const plan = splitPlan(run, pauses, draft);
+  const rows = splitRows({ draft, plan, pauses, onChange: setDraft, onShow });
   const count = plan.parts.length;
   const second = cursor - (cursor % 1000);
 

@@ -1,4 +1,3 @@
-import { useMemo } from "react";
 import { type Lane, samplesKept } from "@/components/timeline/flow-bands";
 import {
   CURSOR_REACH_MS,
@@ -28,9 +27,8 @@ export function useStories(run: RunRecord): Read<SessionStory[]> {
     ({ runs }) => Promise.all(sessionIds.map((id) => runs.marks(id))),
     { followSamples: stillGrows(run) },
   );
-  const value = useMemo(
-    () => run.sessions.map((session, index) => sessionStory(run, session, data?.[index] ?? [])),
-    [run, data],
+  const value = run.sessions.map((session, index) =>
+    sessionStory(run, session, data?.[index] ?? []),
   );
   return { value, error, retry: refetch };
 }
@@ -47,10 +45,10 @@ export function useLanes(run: RunRecord, stories: readonly SessionStory[], shown
     ({ runs }) => runs.flows(request),
     { followSamples: stillGrows(run), keepPrevious: true },
   );
-  const value = useMemo(
-    () => stories.map((story) => ({ story, points: data?.bySession[story.session.id] ?? [] })),
-    [stories, data],
-  );
+  const value = stories.map((story) => ({
+    story,
+    points: data?.bySession[story.session.id] ?? [],
+  }));
   const settled = isSuccess && !isFetching;
   return { value, error, retry: refetch, meanOverMs: data?.meanOverMs ?? 0, settled };
 }
@@ -65,7 +63,7 @@ export type RunTrace = {
 };
 
 export function useRunTrace(run: RunRecord): RunTrace {
-  const whole = useMemo(() => wholeOf(run), [run]);
+  const whole = wholeOf(run);
   const stories = useStories(run);
   const lanes = useLanes(run, stories.value, whole);
   const kept = lanes.settled && !stillGrows(run) ? samplesKept(lanes.value) : "all";
