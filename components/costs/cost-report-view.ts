@@ -17,8 +17,10 @@ export type CostRowView = Pick<CostRow, "id" | "filter"> & {
 };
 
 export function usedStats(totals: RunTotals, wording: Wording): StatView[] {
+  const cost = wording.format.moneyByCurrency(totals.cost);
+  const detail = totals.netCost ? wording.t("efficiency.beforeReclaim", { cost }) : undefined;
   return [
-    { label: wording.t("jobPage.cost"), ...costFigureOf(totals, wording) },
+    { label: wording.t("jobPage.cost"), ...costFigureOf(totals, wording), detail },
     { label: wording.t("jobPage.powder"), ...powderFigureOf(totals, wording) },
   ];
 }

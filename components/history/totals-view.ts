@@ -3,9 +3,13 @@ import { dotted } from "@/components/wording/dotted";
 import type { FigureProps } from "@/design-system";
 import type { RunTotals } from "@/domain/history/run-totals";
 
-export function costFigureOf({ cost, atLeast }: RunTotals, { format }: Wording): FigureProps {
-  const value = format.moneyByCurrency(cost);
-  return { value, prefix: format.boundOf("atLeast", value, atLeast) };
+export function costFigureOf(
+  { cost, netCost, atLeast }: RunTotals,
+  { t, format }: Wording,
+): FigureProps {
+  const value = format.moneyByCurrency(netCost ?? cost);
+  const unit = netCost ? t("efficiency.netWord") : undefined;
+  return { value, unit, prefix: format.boundOf("atLeast", value, atLeast) };
 }
 
 export function powderFigureOf(totals: RunTotals, { format }: Wording): FigureProps {
@@ -18,8 +22,10 @@ export const powderTextOf = ({ powderKg, incomplete }: RunTotals, { format }: Wo
 
 /** "42.10 kg · €388.20" */
 function usedText(totals: RunTotals, wording: Wording): string {
-  const { format } = wording;
-  const cost = format.atLeast(format.moneyByCurrency(totals.cost), totals.atLeast);
+  const { t, format } = wording;
+  const { netCost } = totals;
+  const money = format.atLeast(format.moneyByCurrency(netCost ?? totals.cost), totals.atLeast);
+  const cost = netCost ? t("efficiency.net", { cost: money }) : money;
   return dotted(powderTextOf(totals, wording), cost);
 }
 

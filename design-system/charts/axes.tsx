@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { G, Path, Text } from "react-native-svg";
-import { type ChartFrame, LABEL_SIZE } from "@/design-system/charts/chart-frame";
+import { type ChartFrame, LABEL_SIZE, SLANT_DEGREES } from "@/design-system/charts/chart-frame";
 import { useColours } from "@/design-system/theme/appearance";
 import { FACE, SPACE } from "@/design-system/tokens";
 
@@ -24,7 +24,7 @@ export function Axes({ frame }: { frame: ChartFrame }): ReactNode {
       {labels.map(({ at, text }) => (
         <Text
           key={at}
-          transform={`translate(${slanted ? at + TO_BASELINE : at} ${baseline}) rotate(${slanted ? -60 : 0})`}
+          transform={`translate(${slanted ? at + TO_BASELINE : at} ${baseline}) rotate(${slanted ? -SLANT_DEGREES : 0})`}
           textAnchor={slanted ? "end" : "middle"}
         >
           {text}

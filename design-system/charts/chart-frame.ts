@@ -8,6 +8,7 @@ import {
 import { SPACE } from "@/design-system/tokens";
 
 export const LABEL_SIZE = 11;
+export const SLANT_DEGREES = 70;
 const LETTER_WIDTH = LABEL_SIZE * 0.62;
 
 /** A text on an axis, and how far along the drawing it stands. */
@@ -35,7 +36,7 @@ export function frameOf(kind: ChartKind, data: ChartData, { width, height }: Siz
   const labelWidth = textWidth(categories) + SPACE.s;
   const fitting = labelledIndexes(categories.length, labelWidth, width - left);
   const slanted = data.everyLabel === true && fitting.length < categories.length;
-  const bottom = slanted ? labelWidth * 0.87 + SPACE.l : 26;
+  const bottom = slanted ? labelWidth * Math.sin((SLANT_DEGREES * Math.PI) / 180) + SPACE.l : 26;
   const slot = (width - left - right) / categories.length;
   return {
     width,

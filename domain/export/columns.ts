@@ -125,6 +125,8 @@ const SUMMARY: Record<string, Read | Narrow> = {
   cost_per_part: ofRun(({ rack }) => rack.costPerPart),
   cost_per_m2: ofRun(({ rack }) => rack.costPerM2),
   flow_factor: ofSession(({ flowFactor }) => flowFactor),
+  recovery_pct: ({ run }) => run.prices.recoveryPct,
+  net_cost: oncePerRun(({ rack }) => rack.netCost),
 };
 
 const columnsOf = (all: typeof SUMMARY, of: Narrow["of"]): Columns =>

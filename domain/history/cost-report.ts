@@ -24,7 +24,8 @@ const FILTERS: Record<CostDimension, (ids: string[]) => RunFilter> = {
 };
 
 /** Only for the order of rows, where two currencies may stand for each other. */
-export const sizeOf = ({ cost }: RunTotals): number => sumOf(Object.values(cost), Number);
+export const sizeOf = ({ cost, netCost }: RunTotals): number =>
+  sumOf(Object.values(netCost ?? cost), Number);
 
 export async function readCostReport(
   history: RunHistory,

@@ -10,16 +10,24 @@ const SUMMED_AT_ONCE = 2000;
 /** `incomplete`: powder went unrecorded. `atLeast`: that, or a price is missing. */
 export type RunTotals = Pick<SumRow, "runs" | "durationMs" | "powderKg"> & {
   cost: MoneyByCurrency;
+  /** The cost less what was reclaimed; blank where nothing was. */
+  netCost: MoneyByCurrency | null;
   incomplete: boolean;
   atLeast: boolean;
 };
 
 export function totalsOf(rows: readonly SumRow[]): RunTotals {
+  const less = (credit: (row: SumRow) => number): MoneyByCurrency =>
+    rows.reduce(
+      (money, row) => addMoney(money, row.currency, row.cost && row.cost - credit(row)),
+      {},
+    );
   return {
     runs: sumOf(rows, (row) => row.runs),
     durationMs: sumOf(rows, (row) => row.durationMs),
     powderKg: sumOf(rows, (row) => row.powderKg),
-    cost: rows.reduce((money, row) => addMoney(money, row.currency, row.cost), {}),
+    cost: less(() => 0),
+    netCost: rows.some((row) => row.credit > 0) ? less((row) => row.credit) : null,
     incomplete: rows.some((row) => row.incomplete > 0),
     atLeast: rows.some((row) => row.incomplete + row.unpriced > 0),
   };

@@ -21,6 +21,8 @@ export type SumRow = NamedRef &
     currency: Currency;
     /** Blank when no run has a price. */
     cost: number | null;
+    /** What their reclaim is worth. A gun's share of a run has none. */
+    credit: number;
   };
 
 /** Lists of completed runs, the last to end first. */

@@ -76,11 +76,17 @@ export const needsOfKnownPart = (racks: Experience): PartNeeds | null =>
     ? { ...scaled(racks, 1 / racks.goodParts), reclaimShare: racks.reclaimShare }
     : null;
 
-/** Air and energy follow the powder as they do in the shop, and so does the reclaim the overspray. */
-export function needsOfNewPart(part: NewPart, shop: Experience): PartNeeds {
+/** Air and energy follow the powder as they do in the shop, and so does the reclaim, unless its share is set. */
+export function needsOfNewPart(
+  part: NewPart,
+  shop: Experience,
+  recoveryPct: number | null = null,
+): PartNeeds {
   const filmKg = filmMassKg({ ...BLANK_WEIGH_IN, ...part, parts: 1 }, part.filmUm) ?? 0;
   const powderKg = filmKg / (part.firstPassPct / 100);
-  const recovered = quotient(shop.reclaimShare, 100 - (shop.firstPassPct ?? 100));
+  const recovered =
+    quotient(recoveryPct, 100 * 100) ??
+    quotient(shop.reclaimShare, 100 - (shop.firstPassPct ?? 100));
   return {
     ...scaled(shop, quotient(powderKg, shop.powderKg) ?? 0),
     powderKg,

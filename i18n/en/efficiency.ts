@@ -13,6 +13,8 @@ export const efficiency = {
   netCost: "Net cost",
   netPerPart: "Net per good part",
   net: "{{cost}} net",
+  netWord: "net",
+  recovered: "{{share}} recovered",
   beforeReclaim: "{{cost}} before reclaim",
   eachGoodPart: "{{cost}} a good part",
   credit: {

@@ -55,7 +55,7 @@ export function NewPartQuote({ basis, like }: { basis: QuoteBasis; like?: JobDet
     <QuotePage
       title={name || t("quote.newPart")}
       basis={basis}
-      needs={part ? needsOfNewPart(part, basis.racks) : null}
+      needs={part ? needsOfNewPart(part, basis.racks, prices.recoveryPct) : null}
       prices={prices}
       firstParts={USUAL.parts}
       notes={newPartNotes(basis, wording)}

@@ -2,9 +2,10 @@ import { type ReactNode, useState } from "react";
 import { PlanButton } from "@/components/racks/plan-button";
 import { planText } from "@/components/racks/rack-plan-view";
 import { useWording } from "@/components/wording";
+import { dotted } from "@/components/wording/dotted";
 import { useWorkspace } from "@/composition/react";
 import { useConfirm } from "@/design-system";
-import { pricesWithPowder } from "@/domain/costs/prices";
+import { type Prices, pricesWithPowder } from "@/domain/costs/prices";
 import { planOf, type RackPlan } from "@/domain/jobs/rack-plan";
 import { relabel } from "@/domain/jobs/relabel";
 import type { RunRecord } from "@/domain/runs/run";
@@ -16,17 +17,23 @@ import { useAppNavigation } from "@/screens/routes";
 export function RunLabelRow({ run }: { run: RunRecord }): ReactNode {
   const wording = useWording();
   const { t, format } = wording;
-  const { runs, jobs, powders, prices } = useWorkspace();
+  const { runs, groups, jobs, powders, prices } = useWorkspace();
   const navigation = useAppNavigation();
   const confirm = useConfirm();
   const { attempt } = useAttempt();
   const [editing, setEditing] = useState(false);
 
-  /** A completed run keeps its price, so a powder that costs something else needs saying. */
+  /** A completed run keeps its price and its recovery share, so a powder with others needs saying. */
   async function offerRepricing(powderId: string | null): Promise<void> {
-    const listed = pricesWithPowder(prices.get(), powderId ? powders.find(powderId) : undefined);
-    const kept = format.pricePerUnit("powderPrice", run.prices.powderPerKg, run.prices.currency);
-    const today = format.pricePerUnit("powderPrice", listed.powderPerKg, listed.currency);
+    const group = groups.find(run.group?.id ?? "");
+    const listed = pricesWithPowder(prices.get(), powders.find(powderId ?? ""), group);
+    const worded = ({ powderPerKg, currency, recoveryPct }: Prices): string =>
+      dotted(
+        format.pricePerUnit("powderPrice", powderPerKg, currency),
+        recoveryPct !== null &&
+          t("efficiency.recovered", { share: format.amount("percent", recoveryPct) }),
+      );
+    const [kept, today] = [worded(run.prices), worded(listed)];
     if (listed.powderPerKg === null || kept === today) return;
     const reprice = await confirm({
       title: t("runs.prices.keptTitle"),

@@ -19,6 +19,7 @@ import { rackDepositKg } from "@/domain/efficiency/deposit";
 import type { WaitingRack } from "@/domain/jobs/weighing-queue";
 import { lastInstantOf, runUsage } from "@/domain/runs/figures";
 import type { RunRecord } from "@/domain/runs/run";
+import { RackStanding } from "@/screens/efficiency/rack-standing";
 import { useDiscardQuestion } from "@/screens/hooks/use-discard-question";
 import { useLeaveGuard } from "@/screens/hooks/use-leave-guard";
 import { useAppNavigation } from "@/screens/routes";
@@ -110,6 +111,7 @@ export function WeighingPage({ run, partsRecalled, others, onNext, onPick }: Pro
         </AppText>
       )}
       <WeighInCautions problems={form.headline.problems} />
+      <RackStanding run={form.draft.run} />
       {others.length > 0 && <SectionLabel>{t("jobs.queue.others")}</SectionLabel>}
       <Column gap="s">
         {others.map((other) => (

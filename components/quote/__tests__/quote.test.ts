@@ -77,11 +77,15 @@ it("quotes a new part at the shop's first pass, and reclaims the same share of i
     {},
   );
   expect(basis.racks.firstPassPct).toBeCloseTo(60);
-  const cardsAt = (firstPassPct) =>
+  const cardsAt = (firstPassPct, recoveryPct = null) =>
     cardsOf(
       basis,
       { parts: 100 },
-      needsOfNewPart({ areaM2: 0.5, filmUm: 80, densityGcm3: 1.5, firstPassPct }, basis.racks),
+      needsOfNewPart(
+        { areaM2: 0.5, filmUm: 80, densityGcm3: 1.5, firstPassPct },
+        basis.racks,
+        recoveryPct,
+      ),
     );
   expect(figures(cardsAt(60))).toEqual([
     ["10.00", "€80.00"],
@@ -90,6 +94,10 @@ it("quotes a new part at the shop's first pass, and reclaims the same share of i
   expect(figures(cardsAt(50))).toEqual([
     ["12.00", "€96.00"],
     ["9.00", "€72.00"],
+  ]);
+  expect([90, 0].map((recoveryPct) => figures(cardsAt(50, recoveryPct))[1][0])).toEqual([
+    "6.60",
+    "12.00",
   ]);
 });
 

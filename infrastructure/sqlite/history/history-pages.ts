@@ -62,7 +62,7 @@ export function createRunHistory({ database, isDemo }: WorkspaceTables): RunHist
       return rows(
         `SELECT ifnull(${id}, '') AS id, ${name} AS name, currency, max(endedAt) AS latest,
            count(*) AS runs, total(endedAt - startedAt) AS durationMs, total(${powderKg}) AS powderKg,
-           sum(${cost}) FILTER (WHERE costed) AS cost,
+           sum(${cost}) FILTER (WHERE costed) AS cost, ${filter.serial ? 0 : "total(credit)"} AS credit,
            total(incomplete) AS incomplete, total(${UNPRICED}) AS unpriced
          ${runsAdmitted} GROUP BY 1, currency ORDER BY latest`,
         values,

@@ -73,6 +73,7 @@ it("takes the recovery share of the powder, else the booth, else the shop, and l
   }
   expect(shares).toEqual([90, 50, 0]);
   await app.tab("History");
+  await app.see(/4 runs.*€3\.44 net/);
   await app.press(/€0\.64 net/);
   await app.seeIn("run-cost", /€0\.64/);
   await app.see(/€0\.32 a good part\s+€1\.00 before reclaim/);

@@ -1,12 +1,10 @@
 import { nameKey } from "@/domain/input/text-rule";
 import { reunitePowders } from "@/infrastructure/sqlite/catalogues/former-powders";
 import type { SqlDriver } from "@/infrastructure/sqlite/connection/driver";
+import { addColumns } from "@/infrastructure/sqlite/migrations/steps/add-columns";
 import { REWRITE_FIGURES } from "@/infrastructure/sqlite/migrations/steps/stale-runs";
 
 const NAMES_A_PIECE = 100;
-
-const addToRun = (names: string, type: string): string =>
-  names.replace(/\w+/g, (name) => `ALTER TABLE run ADD ${name} ${type};`);
 
 export const JOB_TABLES = `
   CREATE TABLE job (
@@ -19,10 +17,11 @@ export const JOB_TABLES = `
   );
   CREATE INDEX jobByTurn ON job (isDemo, turn);
   CREATE INDEX runByPowderName ON run (isDemo, powderId, powderName) WHERE powderId NOT NULL;
-  ${addToRun("jobId jobName", "TEXT")}
-  ${addToRun("rack", "INTEGER")}
-  ${addToRun("customer orderNumber lot operator", "TEXT NOT NULL DEFAULT ''")}
-  ${addToRun(
+  ${addColumns("run", "jobId jobName", "TEXT")}
+  ${addColumns("run", "rack", "INTEGER")}
+  ${addColumns("run", "customer orderNumber lot operator", "TEXT NOT NULL DEFAULT ''")}
+  ${addColumns(
+    "run",
     `colourChange chargedToNext colourChangeMs colourChangeKg colourChangeCost
      goodParts costedParts partsCost partsAtLeast`,
     "NUMERIC NOT NULL DEFAULT 0",
