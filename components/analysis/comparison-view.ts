@@ -74,6 +74,9 @@ export function comparisonView(comparison: Comparison, wording: Wording): Compar
     range: paddedRange(drawn),
     notes: [
       ...(rows.some((row) => row.band) ? [t("analysis.settings.legend")] : []),
+      ...(rows.some(({ all, sound }) => all.counts.weighed > sound.runs)
+        ? [t("analysis.settings.leftOutWhy")]
+        : []),
       ...(count > 0 ? [t("analysis.settings.notShown", { count })] : []),
     ],
   };

@@ -26,8 +26,9 @@ export function SettingsRows({ comparison, onOpenRuns }: Props): ReactNode {
             </AppText>
             <Figure size="small" {...figure} />
           </Row>
+          {differs && <AppText variant="caption">{differs}</AppText>}
           <AppText variant="mono" tone="muted">
-            {dotted(differs, ...facts.map(format.unbroken))}
+            {dotted(...facts.map(format.unbroken))}
           </AppText>
           {dots.length > 0 && (
             <DotStrip
@@ -41,7 +42,7 @@ export function SettingsRows({ comparison, onOpenRuns }: Props): ReactNode {
       ))}
       {rows.some((row) => row.dots.length > 0) && (
         <Column style={styles.scale}>
-          <StripScale range={range} formatTick={(tick) => format.amount("percent", tick)} />
+          <StripScale range={range} unit={format.unit("percent")} />
         </Column>
       )}
       <Footnotes notes={notes} />

@@ -1,6 +1,7 @@
 import type { CostRow, CostView } from "@/components/runs/cost-view";
 import { costFigure } from "@/components/runs/totals-view";
 import type { Wording } from "@/components/wording";
+import { dotted } from "@/components/wording/dotted";
 import { quotient } from "@/core/numbers";
 import { runEfficiency } from "@/domain/efficiency/run-efficiency";
 import { runUsage } from "@/domain/runs/figures";
@@ -11,7 +12,7 @@ export function netCostView(
   run: RunRecord,
   gross: CostView,
   wording: Wording,
-): { view: CostView; aside?: string } {
+): { view: CostView; aside?: string; detail?: string } {
   const { t, format } = wording;
   const { credit, netCost, netCostPerPart, reclaimedKg, reclaimEstimated } = runEfficiency(run);
   if (!credit) return { view: gross };
@@ -29,12 +30,12 @@ export function netCostView(
     cost: { value: money(-credit) },
   };
   const lines = [
-    t("efficiency.netCost"),
     netCostPerPart !== null && t("efficiency.eachGoodPart", { cost: money(netCostPerPart) }),
     t("efficiency.beforeReclaim", { cost: money(usage.costs.total) }),
   ];
   return {
     view: { ...gross, total: costFigure(netCost, usage, wording), rows: [...gross.rows, reclaim] },
-    aside: lines.filter(Boolean).join("\n"),
+    aside: t("efficiency.netCost"),
+    detail: dotted(...lines.map((line) => line && format.unbroken(line))),
   };
 }

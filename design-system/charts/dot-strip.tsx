@@ -72,17 +72,12 @@ export function DotStrip({ range, dots, band, tone }: Props): ReactNode {
   );
 }
 
-export function StripScale({
-  range,
-  formatTick,
-}: Pick<Props, "range"> & { formatTick(value: number): string }): ReactNode {
-  const ticks = roundTicks(...range);
-  const [low, high] = [Math.min(...ticks), Math.max(...ticks)];
+export function StripScale({ range, unit }: Pick<Props, "range"> & { unit: string }): ReactNode {
   return (
-    <Row aria-hidden justify="space-between">
-      {[low, (low + high) / 2, high].map((tick) => (
+    <Row aria-hidden gap="none" justify="space-between">
+      {roundTicks(...range).map((tick, index, all) => (
         <AppText key={tick} variant="mono" tone="muted">
-          {formatTick(tick)}
+          {index < all.length - 1 ? tick : `${tick}${unit}`}
         </AppText>
       ))}
     </Row>

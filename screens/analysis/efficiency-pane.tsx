@@ -6,8 +6,7 @@ import { useWording } from "@/components/wording";
 import { useStoredQuery, useWorkspace } from "@/composition/react";
 import { useSignal } from "@/core/react/use-signal";
 import { ListRow, TwoPane } from "@/design-system";
-import { readEfficiencyReport } from "@/domain/analysis/efficiency-report";
-import type { Period } from "@/domain/analysis/periods";
+import { type EfficiencyReport, readEfficiencyReport } from "@/domain/analysis/efficiency-report";
 import type { RunPool } from "@/domain/analysis/pool";
 import { Breakdown } from "@/screens/analysis/breakdown";
 import { NoSessions } from "@/screens/analysis/no-sessions";
@@ -15,9 +14,10 @@ import { OnceRead } from "@/screens/analysis/once-read";
 import type { PeriodProps } from "@/screens/analysis/use-period";
 import { showTab, useAppNavigation } from "@/screens/routes";
 
-function NeedsWeight({ period, count }: { period: Period; count: number }): ReactNode {
+function NeedsWeight({ report }: { report: EfficiencyReport }): ReactNode {
   const { t } = useWording();
   const navigation = useAppNavigation();
+  const { period, needingWeight: count, whole } = report;
   const { fromMs, toMs } = period;
   const review = (): void => showTab(navigation, "History", { needsWeight: true, fromMs, toMs });
   if (count === 0) return null;
@@ -26,6 +26,7 @@ function NeedsWeight({ period, count }: { period: Period; count: number }): Reac
       hatched
       icon="scale"
       title={t("analysis.efficiency.needWeight", { count })}
+      detail={whole.netCost ? t("analysis.efficiency.noCredit") : undefined}
       value={t("analysis.efficiency.review")}
       onPress={review}
     />
@@ -70,9 +71,9 @@ export function EfficiencyPane(props: PeriodProps): ReactNode {
             first={
               <>
                 <Overview pool={report.whole} />
-                <NeedsWeight period={report.period} count={report.needingWeight} />
                 <NeedsRecovery pool={report.whole} />
                 <Trend report={report} onOpenRuns={openRuns} />
+                <NeedsWeight report={report} />
               </>
             }
             second={<Breakdown period={period} onOpenRuns={openRuns} />}

@@ -76,6 +76,6 @@ it("takes the recovery share of the powder, else the booth, else the shop, and l
   await app.see(/4 runs.*€3\.44 net/);
   await app.press(/€0\.64 net/);
   await app.seeIn("run-cost", /€0\.64/);
-  await app.see(/€0\.32 a good part\s+€1\.00 before reclaim/);
+  await app.see("€0.32 a good part · €1.00 before reclaim");
   await app.seeIn("cost-powder", /€1\.00/);
 });
