@@ -7,6 +7,7 @@ import type { NativeStackNavigationProp } from "@react-navigation/native-stack";
 import type { Span } from "@/core/span";
 import type { Currency } from "@/domain/costs/prices";
 import type { RunFilter } from "@/domain/history/history-filter";
+import type { Place } from "@/domain/ports/rack-source";
 
 /** Inside the Groups tab, so that the tab bar stays under the board. */
 export type GroupRoutes = {
@@ -29,7 +30,7 @@ export type RootRoutes = {
   BagTest: { serial: string };
   Recipes: undefined;
   RecipeForm: { recipeId?: string } | undefined;
-  Weighing: { groupId: string };
+  Weighing: Place;
   GroupForm: { groupId?: string } | undefined;
   /** Live while the run is open, its summary afterwards. `stopped` says that Stop opened it. */
   Run: { runId: number; stopped?: boolean };

@@ -31,6 +31,8 @@ export type Tuner = {
   set(field: Field, value: number): void;
   /** Sends at once, in place of anything that waits. */
   applyRecipe(recipe: Recipe): void;
+  /** The same for values that have no name. */
+  apply(change: Partial<Setpoints>): void;
   /** Sends what was missed again. */
   retry(): void;
   /** Sends what waits now, for when its timer may not get its turn. */
@@ -69,6 +71,13 @@ export function createTuner(gun: Gun, clock: TimeSource, presets: Presets): Tune
   const timer = (): ReturnType<typeof debounce<typeof release>> => debounce(release, DEBOUNCE_MS);
   const timers = { kV: timer(), mA: timer(), powderFlowPct: timer(), airFlowM3h: timer() };
 
+  function sendInstead(request: Request): void {
+    for (const one of Object.values(timers)) one.cancel();
+    misses.clear();
+    void send(request);
+    waiting.set({});
+  }
+
   return {
     waiting,
     misses,
@@ -80,12 +89,10 @@ export function createTuner(gun: Gun, clock: TimeSource, presets: Presets): Tune
       timers[field](field, value, clock.elapsed());
     },
     applyRecipe(recipe) {
-      for (const one of Object.values(timers)) one.cancel();
-      misses.clear();
       presets.prefer([gun.id], recipe.id);
-      void send({ change: atGunResolution(recipe), recipe });
-      waiting.set({});
+      sendInstead({ change: atGunResolution(recipe), recipe });
     },
+    apply: (change) => sendInstead({ change }),
     retry() {
       const request = requestToRetry(misses.get(), presets.get().recipes);
       misses.clear();

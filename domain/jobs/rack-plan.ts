@@ -44,9 +44,12 @@ export function changePlan(plan: RackPlan, changes: Partial<RackPlan>, jobs: Nam
   };
 }
 
-/** What carries over to the next rack. The weight before coating does not. */
-export const planAfter = (run: RunRecord | null | undefined, jobs: Names): RackPlan =>
-  run ? changePlan(planOf(run), { colourChange: false }, jobs) : BLANK_PLAN;
+/** What carries over to the next rack: neither the weight before coating, nor a powder that was cleared out. */
+export function planAfter(run: RunRecord | null | undefined, jobs: Names): RackPlan {
+  if (!run) return BLANK_PLAN;
+  const cleared = run.colourChange && { powderId: null, lot: "" };
+  return changePlan({ ...planOf(run), ...cleared }, { colourChange: false }, jobs);
+}
 
 /** It clears out the last run's powder. It has a job from the start only if another one is planned. */
 export function colourChangeBetween(last: RunRecord | null, next: RackPlan, jobs: Names): RackPlan {

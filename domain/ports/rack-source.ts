@@ -15,6 +15,6 @@ export type RackSource = {
   numberOf(runId: number): Promise<number | null>;
   /** The ids of the powders used lately, the latest first. */
   recentPowders(): Promise<string[]>;
-  /** A group's racks that ended since `fromMs` and need a weight, the oldest first. */
-  awaitingWeight(groupId: string, fromMs: number): Promise<WaitingRack[]>;
+  /** The racks started there that ended since `fromMs` and need a weight, the oldest first. */
+  awaitingWeight(place: Place, fromMs: number): Promise<WaitingRack[]>;
 };

@@ -14,8 +14,8 @@ import { ChangeSheet, type ChangeStep } from "@/screens/batch/change-sheet";
 import { SetupsSheet } from "@/screens/batch/setups-sheet";
 import { NextRackSheet } from "@/screens/board/next-rack-sheet";
 import { StartedSheet } from "@/screens/board/started-sheet";
-import type { BoardRacks } from "@/screens/board/use-board-racks";
 import type { GunSelection } from "@/screens/board/use-selection";
+import type { RackWork } from "@/screens/racks/use-rack-work";
 
 export type BoardSheet =
   | ChangeStep
@@ -45,7 +45,7 @@ type Props = {
   group: GunGroup;
   runs: GroupRuns;
   selection: GunSelection;
-  racks: BoardRacks;
+  racks: RackWork;
 };
 
 export function BoardSheets({ sheet, group, runs, selection, racks }: Props): ReactNode {

@@ -20,16 +20,16 @@ import type { GunGroup } from "@/domain/catalogue/entries";
 import { BagTestChip } from "@/screens/bag-test/bag-tests-sheet";
 import { BoardFooter, SelectButton } from "@/screens/board/board-footer";
 import { type BoardSheet, BoardSheets, useStartReport } from "@/screens/board/board-sheets";
-import { RunAgainChip } from "@/screens/board/run-again";
 import { StatusRow } from "@/screens/board/status-row";
 import { TileGrid } from "@/screens/board/tile-grid";
-import { useBoardRacks } from "@/screens/board/use-board-racks";
 import { useBoardWatch } from "@/screens/board/use-board-watch";
 import { useGunSelection } from "@/screens/board/use-selection";
 import { RadioNotices } from "@/screens/devices/radio-notices";
 import { RackTotals } from "@/screens/efficiency/rack-totals";
 import { useGroupRuns, useGuns } from "@/screens/groups/use-members";
 import { RackPlanRow } from "@/screens/racks/rack-plan-row";
+import { RunAgainChip } from "@/screens/racks/run-again";
+import { useRackWork } from "@/screens/racks/use-rack-work";
 import { OpenRunCard } from "@/screens/recording/open-run-card";
 import { InterruptionNotice } from "@/screens/recording/run-notices";
 import { UnrecordedStrip } from "@/screens/recording/unrecorded-strip";
@@ -50,8 +50,11 @@ export function Board({ group }: { group: GunGroup }): ReactNode {
   const selection = useGunSelection(group.serials);
   const [sheet] = useState(() => createSignal<BoardSheet | null>(null));
   const tell = useStartReport(sheet);
+  const place = { groupId: group.id };
   // An offer that arrives late does not take the place of another sheet.
-  const rack = useBoardRacks(group, runs.own, (offer) => sheet.set(sheet.get() ?? offer));
+  const rack = useRackWork(place, { serials: group.serials, group }, runs.own, (action) =>
+    sheet.set(sheet.get() ?? { name: "preview", action }),
+  );
   const window = useWindowDimensions();
   const { left, right } = useSafeAreaInsets();
   const width = window.width - left - right;
@@ -88,9 +91,13 @@ export function Board({ group }: { group: GunGroup }): ReactNode {
           />
         }
       >
-        <RunAgainChip job={rack.job} serials={group.serials} onPreview={sheet.set} />
+        <RunAgainChip
+          job={rack.job}
+          serials={group.serials}
+          onPreview={(action) => sheet.set({ name: "preview", action })}
+        />
       </StatusRow>
-      <WeighButton groupId={group.id} iconOnly={form !== "tablet"} />
+      <WeighButton place={place} iconOnly={form !== "tablet"} />
       {form !== "tablet" && <SelectButton iconOnly selection={selection} />}
     </Row>
   );

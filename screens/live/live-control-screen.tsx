@@ -72,7 +72,7 @@ function GunPage({ serial }: { serial: string }): ReactNode {
         <>
           <AllFlowWarnings />
           <MissBanner gun={gun} tuner={tuner} recipes={book.recipes} />
-          <SessionButtons serial={serial} />
+          <SessionButtons serial={serial} tuner={tuner} />
         </>
       }
     >

@@ -9,11 +9,11 @@ import { NoRunPage } from "@/screens/runs/no-run-page";
 import { useWaitingRacks } from "@/screens/weighing/use-waiting-racks";
 import { WeighingPage } from "@/screens/weighing/weighing-page";
 
-/** A group's unweighed racks, one at a time and the oldest first. After the last it returns to the board. */
+/** Unweighed racks, one at a time and the oldest first. After the last it returns to the guns. */
 export function WeighingScreen({ route }: ScreenProps<"Weighing">): ReactNode {
   const { t } = useWording();
   const navigation = useAppNavigation();
-  const queue = useWaitingRacks(route.params.groupId);
+  const queue = useWaitingRacks(route.params);
   const [passed, setPassed] = useState<readonly number[]>([]);
   const [picked, pick] = useState<number>();
   const waiting = queue.data ?? [];

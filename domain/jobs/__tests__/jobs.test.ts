@@ -193,7 +193,7 @@ describe("a colour change", () => {
     expect([totals.efficiencyPct, totals.costPerPart[0].cost, totals.cost.EUR]).toEqual(
       [60, 0.1, 0.6].map((value) => expect.closeTo(value, 9)),
     );
-    expect(await shop.racks.awaitingWeight("booth", 0)).toEqual([]);
+    expect(await shop.racks.awaitingWeight({ groupId: "booth" }, 0)).toEqual([]);
   });
 });
 

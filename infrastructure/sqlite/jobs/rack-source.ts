@@ -18,10 +18,13 @@ const RECENT_POWDERS = `
   SELECT powderId FROM (SELECT id, powderId FROM run WHERE +isDemo = ? ORDER BY id DESC LIMIT 300)
   WHERE powderId NOT NULL GROUP BY powderId ORDER BY max(id) DESC`;
 
-const AWAITING_WEIGHT = `
+const OF_LONE_GUN =
+  "groupId IS NULL AND EXISTS (SELECT 1 FROM session WHERE runId = run.id AND +serial = ?)";
+
+const awaitingWeightAt = (place: string): string => `
   SELECT * FROM (
     SELECT id, jobId, jobName, rack, startedAt, streamAt FROM run
-    WHERE isDemo = ? AND groupId = ? AND endedAt >= ? AND +needsWeight ORDER BY endedAt DESC LIMIT 50
+    WHERE isDemo = ? AND ${place} AND endedAt >= ? AND +needsWeight ORDER BY endedAt DESC LIMIT 50
   ) ORDER BY streamAt`;
 
 const WAITING = fields<WaitingRack>({ id: plain(), job: ref(), rack: plain(), startedAt: plain() });
@@ -52,7 +55,10 @@ export function createRackSource({ database, isDemo }: WorkspaceTables): RackSou
 
     recentPowders: async () => (await rows(RECENT_POWDERS)).map((row) => String(row.powderId)),
 
-    awaitingWeight: async (groupId, fromMs) =>
-      (await rows(AWAITING_WEIGHT, groupId, fromMs)).map(WAITING.get),
+    async awaitingWeight(place, fromMs) {
+      const [there, id] =
+        "groupId" in place ? ["groupId = ?", place.groupId] : [OF_LONE_GUN, place.serial];
+      return (await rows(awaitingWeightAt(there), id, fromMs)).map(WAITING.get);
+    },
   };
 }

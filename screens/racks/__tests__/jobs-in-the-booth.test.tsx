@@ -154,3 +154,16 @@ it("makes a job in its form, finds it by customer, and carries lot and operator 
   const carried = { customer: "Müller", lot: "L7", operator: "Day shift" };
   expect(openRun(app)).toMatchObject({ ...carried, powder: { name: "RAL 7029" } });
 });
+
+it("does not hand the powder that a colour change cleared out, or its lot, to a new job", async () => {
+  const app = await renderApp(BOOTH);
+  await app.rig.recordRun({ ...GATES, edit: { lot: "L7", operator: "Day shift" } });
+  await openBoard(app);
+  await app.find("button", /^Job and powder: Gates/);
+  await app.press("Colour change");
+  await app.rig.fastForward(20_000);
+  await app.press("Next rack");
+  await app.type("Job", "Rims");
+  await app.press("Start next rack");
+  expect(openRun(app)).toMatchObject({ powder: null, lot: "", operator: "Day shift" });
+});

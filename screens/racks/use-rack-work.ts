@@ -1,14 +1,14 @@
 import { useDeviceFeatures, useWorkspace } from "@/composition/react";
-import type { GunGroup } from "@/domain/catalogue/entries";
+import type { BatchAction } from "@/domain/batch/plan";
 import { colourChangeBetween, planAfter, type RackPlan } from "@/domain/jobs/rack-plan";
-import type { OpenRun, StartReport } from "@/domain/recording/recorder";
-import type { ChangeStep } from "@/screens/batch/change-sheet";
-import { useRunAgainPreview } from "@/screens/board/run-again";
+import type { Place } from "@/domain/ports/rack-source";
+import type { OpenRun, StartReport, StartRequest } from "@/domain/recording/recorder";
+import { useRunAgainOffer } from "@/screens/racks/run-again";
 import { type NextRack, useRackPlan } from "@/screens/racks/use-rack-plan";
 import { useRunControls } from "@/screens/recording/use-run-controls";
 
-/** A plan that names another job offers that job's setpoints. */
-export type BoardRacks = NextRack & {
+/** The racks of a board or a lone gun. A plan that names another job offers that job's setpoints. */
+export type RackWork = NextRack & {
   /** The job of the open run, or else of the next. */
   job: string;
   offerSetpoints(next: RackPlan): void;
@@ -16,21 +16,22 @@ export type BoardRacks = NextRack & {
   startColourChange(next: RackPlan, serials?: readonly string[]): StartReport;
 };
 
-export function useBoardRacks(
-  group: GunGroup,
+export function useRackWork(
+  place: Place,
+  guns: Pick<StartRequest, "serials" | "group">,
   run: OpenRun | null,
-  onOffer: (preview: ChangeStep) => void,
-): BoardRacks {
+  onOffer: (action: BatchAction) => void,
+): RackWork {
   const { jobs, recorder } = useWorkspace();
   const { haptics } = useDeviceFeatures();
   const controls = useRunControls();
-  const rack = useRackPlan({ groupId: group.id }, run?.record);
-  const previewOf = useRunAgainPreview(group.serials);
+  const rack = useRackPlan(place, run?.record);
+  const offerFor = useRunAgainOffer(guns.serials);
   const job = run ? (run.record.job?.name ?? "") : rack.plan.job;
 
   function offerSetpoints(next: RackPlan): void {
     if (jobs.named(next.job) === jobs.named(job) && !run?.record.colourChange) return;
-    void previewOf(next.job).then((preview) => preview && onOffer(preview));
+    void offerFor(next.job).then((action) => action && onOffer(action));
   }
 
   return {
@@ -45,7 +46,7 @@ export function useBoardRacks(
       const plan = colourChangeBetween(rack.last, next, jobs);
       const report = run
         ? recorder.nextRack(run.record.id, { ...plan, serials })
-        : controls.start({ ...plan, serials: serials ?? group.serials, group });
+        : controls.start({ ...plan, ...guns, serials: serials ?? guns.serials });
       if (run) haptics.confirm();
       const carriedOver = JSON.stringify(next) === JSON.stringify(planAfter(rack.last, jobs));
       if (report.runId !== null) rack.change(carriedOver ? null : next);
