@@ -27,6 +27,7 @@ export function sprayingSession(id, powderKg, changes = {}) {
       sprayingMs: SPAN_MS,
     },
     span: { fromAt: 0, toAt: SPAN_MS, zeroMs: 0 },
+    flowFactor: 1,
     lowFlowMs: 0,
     unknownGap: false,
     setpoints: null,
