@@ -4,8 +4,6 @@ import type { DatabaseFolder } from "@/infrastructure/sqlite/files/database-fold
 import { withDatabase } from "@/infrastructure/sqlite/files/with-database";
 import { readNumber } from "@/infrastructure/sqlite/housekeeping/holdings";
 import { readShapes, type TableShape } from "@/infrastructure/sqlite/housekeeping/table-shapes";
-import { createTables } from "@/infrastructure/sqlite/migrations/migrate";
-import { MIGRATIONS } from "@/infrastructure/sqlite/migrations/schema";
 
 /** A few megabytes at most, so that Cancel is heard soon. */
 export const ROWS_A_PIECE = 4096;
@@ -13,13 +11,13 @@ export const ROWS_A_PIECE = 4096;
 export type Key = SqlValue[];
 
 /** The rows between two keys, without either. A blank key is the table's end. */
-export type Stretch = { after: Key | null; before: Key | null; backwards?: boolean };
+export type KeyRange = { after: Key | null; before: Key | null; backwards?: boolean };
 
 export const quoted = (columns: readonly string[]): string =>
   columns.map((column) => `"${column}"`).join();
 
-function clausesOf({ key }: TableShape, stretch: Stretch): [clauses: string, params: Key] {
-  const { after, before, backwards } = stretch;
+function clausesOf({ key }: TableShape, range: KeyRange): [clauses: string, params: Key] {
+  const { after, before, backwards } = range;
   const beyond = (bound: Key | null, sign: string): string =>
     bound ? `(${quoted(key.slice(0, bound.length))}) ${sign} (${bound.map(() => "?")})` : "TRUE";
   const order = key.map((column) => `"${column}" ${backwards ? "DESC" : "ASC"}`);
@@ -33,9 +31,9 @@ export async function readFirstKey(
   sql: SqlDriver,
   schema: "main" | "copy",
   shape: TableShape,
-  stretch: Stretch,
+  range: KeyRange,
 ): Promise<Key | null> {
-  const [clauses, params] = clausesOf(shape, stretch);
+  const [clauses, params] = clausesOf(shape, range);
   const [row] = await sql.rows<Record<string, SqlValue>>(
     `SELECT ${quoted(shape.key)} FROM ${schema}.${shape.name} NOT INDEXED WHERE ${clauses} LIMIT 1`,
     params,
@@ -53,14 +51,14 @@ export const realRows = ({ isFlagged, owners }: TableShape): string[] => [
   ),
 ];
 
-/** Copies the first real rows of a stretch, and gives what is left of it. Blank if there were none. */
+/** Copies the first real rows of a range, and gives what is left of it. Blank if there were none. */
 export async function copyPiece(
   sql: SqlDriver,
   shape: TableShape,
-  stretch: Stretch,
+  range: KeyRange,
   { rows = ROWS_A_PIECE, only = [] as string[] } = {},
-): Promise<Stretch | null> {
-  const [clauses, params] = clausesOf(shape, stretch);
+): Promise<KeyRange | null> {
+  const [clauses, params] = clausesOf(shape, range);
   const columns = quoted(shape.columns);
   const conditions = [...realRows(shape), ...only, clauses];
   await sql.run(
@@ -68,9 +66,9 @@ export async function copyPiece(
      FROM main.${shape.name} AS source NOT INDEXED WHERE ${conditions.join(" AND ")} LIMIT ${rows}`,
     params,
   );
-  const { backwards } = stretch;
-  const reached = await readFirstKey(sql, "copy", shape, { ...stretch, backwards: !backwards });
-  return reached && { ...stretch, [backwards ? "before" : "after"]: reached };
+  const { backwards } = range;
+  const reached = await readFirstKey(sql, "copy", shape, { ...range, backwards: !backwards });
+  return reached && { ...range, [backwards ? "before" : "after"]: reached };
 }
 
 /** Gives `work` another file of the folder under the name `copy`, with foreign keys off. */
@@ -89,14 +87,15 @@ export async function withAttached<T>(
 }
 
 /** An unfinished copy is thrown away. The first ordinary write after it makes the whole file safe. */
-const unsynced = (schema: string): string =>
+export const unsynced = (schema: string): string =>
   `PRAGMA ${schema}.journal_mode = MEMORY; PRAGMA ${schema}.synchronous = OFF;`;
 
 type Copying<T> = {
   folder: DatabaseFolder;
   into: string;
-  /** Today's if blank. */
-  format?: number;
+  format: number;
+  /** Gives the empty file that format's tables. */
+  layOut(fresh: SqlDriver): Promise<void>;
   pace: Pace;
   /** Calls `onPiece` after each piece. */
   fill(shapes: TableShape[], onPiece: () => Promise<void>): Promise<T>;
@@ -107,12 +106,12 @@ type Copying<T> = {
  * the demo and all that was ever deleted.
  */
 export async function copyRows<T>(sql: SqlDriver, copying: Copying<T>): Promise<T> {
-  const { folder, into, format = MIGRATIONS.length, pace, fill } = copying;
+  const { folder, into, format, layOut, pace, fill } = copying;
   const { shapes, triggers } = await withDatabase(folder, into, async (database) => {
     await database.maintain(`${unsynced("main")} PRAGMA auto_vacuum = INCREMENTAL;
       PRAGMA foreign_keys = OFF;`);
     return database.write(async (fresh) => {
-      await createTables(fresh, format);
+      await layOut(fresh);
       await fresh.script(`PRAGMA user_version = ${format}`);
       // What triggers would derive is copied too.
       const triggers = await fresh.rows<{ name: string; sql: string }>(
@@ -132,8 +131,9 @@ export async function copyRows<T>(sql: SqlDriver, copying: Copying<T>): Promise<
     );
   });
 
-  await withDatabase(folder, into, ({ write }) =>
-    write((copy) => copy.script(triggers.map((trigger) => `${trigger.sql};`).join(""))),
-  );
+  await withDatabase(folder, into, async ({ maintain, write }) => {
+    await maintain(unsynced("main"));
+    await write((copy) => copy.script(triggers.map((trigger) => `${trigger.sql};`).join("")));
+  });
   return result;
 }

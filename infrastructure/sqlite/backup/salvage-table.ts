@@ -2,10 +2,10 @@ import { causeOf } from "@/core/errors";
 import {
   copyPiece,
   type Key,
+  type KeyRange,
   ROWS_A_PIECE,
   readFirstKey,
   realRows,
-  type Stretch,
 } from "@/infrastructure/sqlite/backup/row-copy";
 import { isDamage } from "@/infrastructure/sqlite/connection/database";
 import type { SqlDriver } from "@/infrastructure/sqlite/connection/driver";
@@ -42,16 +42,16 @@ export async function salvageTable(
 
   // In a garbled page the keys may be out of order, and lead round in a circle.
   const visited = new Set<string>();
-  function isRepeat(place: Stretch | Key | null): boolean {
+  function isRepeat(place: KeyRange | Key | null): boolean {
     const name = JSON.stringify(place);
     return place !== null && visited.size === visited.add(name).size;
   }
 
   /** A piece that meets damage is rolled back whole, so pieces shrink. Gives what it could not copy. */
-  async function copyUpToDamage(stretch: Stretch): Promise<Stretch | null> {
-    let rest: Stretch | null = stretch;
+  async function copyUpToDamage(range: KeyRange): Promise<KeyRange | null> {
+    let rest: KeyRange | null = range;
     for (let rows = ROWS_A_PIECE; rest && rows >= 1; await onPiece()) {
-      const next: Stretch | null | "damaged" = await unlessDamaged(
+      const next: KeyRange | null | "damaged" = await unlessDamaged(
         copyPiece(sql, shape, rest, { rows, only }),
       );
       if (next === "damaged" || isRepeat(next)) rows /= 2;

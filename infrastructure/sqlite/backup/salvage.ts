@@ -8,6 +8,7 @@ import { withUpgraded } from "@/infrastructure/sqlite/files/with-database";
 import { countReal, readNumber } from "@/infrastructure/sqlite/housekeeping/holdings";
 import type { TableShape } from "@/infrastructure/sqlite/housekeeping/table-shapes";
 import { TABLES } from "@/infrastructure/sqlite/housekeeping/tables";
+import { createTables } from "@/infrastructure/sqlite/migrations/migrate";
 import { MIGRATIONS } from "@/infrastructure/sqlite/migrations/schema";
 import { INDEX_AGAIN } from "@/infrastructure/sqlite/runs/search-text";
 
@@ -83,6 +84,7 @@ export async function salvage(
       folder,
       into: spare,
       format,
+      layOut: (fresh) => createTables(fresh, format),
       pace: paceOf(effort, 0, COPIED),
       fill: (shapes, onPiece) => salvageTables(damaged, shapes, onPiece),
     });

@@ -2,12 +2,18 @@ import type { BackupLabel } from "@/domain/backup/backups";
 import { type Effort, paceOf } from "@/domain/backup/effort";
 import { writeLabel } from "@/infrastructure/sqlite/backup/backup-label";
 import { areTablesSound } from "@/infrastructure/sqlite/backup/read-back";
-import { copyPiece, copyRows, type Stretch } from "@/infrastructure/sqlite/backup/row-copy";
+import {
+  copyPiece,
+  copyRows,
+  type KeyRange,
+  unsynced,
+} from "@/infrastructure/sqlite/backup/row-copy";
 import { checksumOf, whileOpen } from "@/infrastructure/sqlite/backup/seal";
 import { inTransaction } from "@/infrastructure/sqlite/connection/database";
 import type { SqlDriver } from "@/infrastructure/sqlite/connection/driver";
 import type { LiveStorage } from "@/infrastructure/sqlite/files/live-storage";
 import { withDatabase } from "@/infrastructure/sqlite/files/with-database";
+import { MIGRATIONS } from "@/infrastructure/sqlite/migrations/schema";
 
 const COPIED = 0.6;
 const CHECKED = 0.8;
@@ -24,6 +30,15 @@ async function besideRecording(
   return noteDamage(withDatabase(folder, slots.roles().live, ({ read }) => read(work)));
 }
 
+/** Far quicker than taking every migration step again. */
+async function readSchema(sql: SqlDriver): Promise<string> {
+  const rows = await sql.rows<{ sql: string }>(
+    "SELECT sql FROM sqlite_master WHERE name NOT LIKE 'sqlite%' ORDER BY type <> 'table', rowid",
+    [],
+  );
+  return rows.map((row) => `${row.sql};`).join("");
+}
+
 /** Writes the real records of one instant into `spare`, reads them back, and seals the file. */
 export async function writeBackup(
   storage: LiveStorage,
@@ -36,6 +51,8 @@ export async function writeBackup(
     copyRows(sql, {
       folder,
       into: spare,
+      format: MIGRATIONS.length,
+      layOut: async (fresh) => fresh.script(await readSchema(sql)),
       pace: paceOf(effort, 0, COPIED),
       fill: (shapes, onPiece) =>
         inTransaction(
@@ -43,7 +60,7 @@ export async function writeBackup(
           async () => {
             for (const shape of shapes) {
               if (label.kind === "setup" && shape.part !== "setup") continue;
-              let rest: Stretch | null = { after: null, before: null };
+              let rest: KeyRange | null = { after: null, before: null };
               for (; rest; rest = await copyPiece(sql, shape, rest)) await onPiece();
             }
             await sql.script(`DELETE FROM copy.sqlite_sequence;
@@ -53,7 +70,8 @@ export async function writeBackup(
         ),
     }),
   );
-  await withDatabase(folder, spare, async ({ read, write }) => {
+  await withDatabase(folder, spare, async ({ maintain, read, write }) => {
+    await maintain(unsynced("main"));
     await write((sql) => writeLabel(sql, label));
     const pace = paceOf(effort, COPIED, CHECKED);
     const isSound = await read((sql) => areTablesSound(sql, "quick_check", pace));
@@ -62,5 +80,7 @@ export async function writeBackup(
   const seal = await whileOpen(folder.read(spare), (file) =>
     checksumOf(file, paceOf(effort, CHECKED)),
   );
-  await withDatabase(folder, spare, ({ maintain }) => maintain(`PRAGMA application_id = ${seal}`));
+  await withDatabase(folder, spare, ({ maintain }) =>
+    maintain(`PRAGMA journal_mode = MEMORY; PRAGMA application_id = ${seal}`),
+  );
 }
