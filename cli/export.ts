@@ -1,4 +1,5 @@
-import { writeSync } from "node:fs";
+import { realpathSync, statSync, writeSync } from "node:fs";
+import { constants } from "node:os";
 import { resolve } from "node:path";
 import { parseArgs } from "node:util";
 import { withIdleWorkspace } from "@/composition/backup/idle-workspace";
@@ -30,19 +31,33 @@ const STANDARD_OUTPUT: OutgoingFiles = {
   removeAll() {},
 };
 
+function pathOf(typed: string): string {
+  // npm runs scripts from the project's root, wherever the command was typed.
+  const path = resolve(process.env.INIT_CWD ?? "", typed);
+  if (!statSync(path, { throwIfNoEntry: false })?.isFile()) {
+    throw new Error(`There is no file at ${path}.`);
+  }
+  // A database's log lies beside the file itself, and not beside a link to it.
+  return realpathSync(path);
+}
+
 async function main(): Promise<void> {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
-    options: { content: { type: "string", default: "summaries" }, semicolons: { type: "boolean" } },
+    options: {
+      content: { type: "string", default: "summaries" },
+      semicolons: { type: "boolean" },
+      help: { type: "boolean", short: "h" },
+    },
   });
+  if (values.help) return print(`${USAGE}\n`);
   const [file, ...more] = positionals;
-  const content = EXPORT_CONTENTS.find((known) => known === values.content);
+  const content = EXPORT_CONTENTS.find((known) => known === values.content.toLowerCase());
   if (!file || more.length > 0 || !content) throw new Error(USAGE);
 
   // The work is done on a copy, which is checked and upgraded as for a restore.
   const folder = createNodeFolder();
-  // npm runs scripts from the project's root, wherever the command was typed.
-  await admitFile(folder, folder.fileAt(resolve(process.env.INIT_CWD ?? "", file)), FIRST_SLOT, {});
+  await admitFile(folder, folder.fileAt(pathOf(file)), FIRST_SLOT, {});
   const clock = createVirtualClock(Date.now());
   const dialect = values.semicolons ? "semicolon" : "comma";
   const { status } = await withIdleWorkspace(
@@ -51,6 +66,11 @@ async function main(): Promise<void> {
       exports.share({ ...ALL_DATES, serials: null, content, format: "csv", dialect }),
   );
   if (status === "empty") console.error("The file holds no runs.");
+}
+
+// Only an exit removes the working copy of the shop's records.
+for (const signal of ["SIGHUP", "SIGINT", "SIGTERM"] as const) {
+  process.once(signal, () => process.exit(128 + constants.signals[signal]));
 }
 
 main().catch((error: unknown) => {

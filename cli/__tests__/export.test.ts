@@ -1,17 +1,26 @@
-import { execFile } from "node:child_process";
-import { chmodSync, readdirSync, readFileSync } from "node:fs";
-import { dirname } from "node:path";
+import { execFile, spawn } from "node:child_process";
+import { once } from "node:events";
+import { chmodSync, readdirSync, readFileSync, symlinkSync } from "node:fs";
+import { dirname, resolve } from "node:path";
 import { expect, it } from "vitest";
 import { EXPORT_CONTENTS } from "@/domain/export/export-request";
 import { ALL_DATES } from "@/domain/history/history-filter";
-import { altered, backUp, createStockedShop, deviceOnDisk } from "@/test-support/backup-shop";
+import {
+  altered,
+  backUp,
+  createStockedShop,
+  deviceOnDisk,
+  scratchPath,
+} from "@/test-support/backup-shop";
 import { createKeptFiles } from "@/test-support/kept-files";
+import { scratchDirectory } from "@/test-support/node-folder";
 import { createVirtualShop } from "@/test-support/virtual-shop";
+
+const COMMAND = ["--import", "tsx", "cli/export.ts"];
 
 const exportCommand = (...args) =>
   new Promise((resolve) => {
-    const command = ["--import", "tsx", "cli/export.ts", ...args];
-    execFile(process.execPath, command, { maxBuffer: 1e8 }, (error, stdout, stderr) =>
+    execFile(process.execPath, [...COMMAND, ...args], { maxBuffer: 1e8 }, (error, stdout, stderr) =>
       resolve({ code: error?.code ?? 0, stdout, stderr }),
     );
   });
@@ -41,16 +50,32 @@ it("reads the first release's database, and leaves the file and its folder as th
   expect(readdirSync(dirname(path))).toHaveLength(1);
 });
 
-it("takes in the log that lies beside a database in use", async () => {
+it("takes in the log that lies beside a database in use, also through a link", async () => {
   const files = createKeptFiles();
   const shop = await createStockedShop({ files });
-  expect(await exportCommand(shop.device.path)).toEqual(await appsOwn(shop, files, "summaries"));
+  const link = scratchPath("Düse #1 100%.db");
+  symlinkSync(shop.device.path, link);
+  expect(await exportCommand(link)).toEqual(await appsOwn(shop, files, "summaries"));
 });
 
-it("prints nothing but the cause for a file that is no backup", async () => {
-  expect(await exportCommand("package.json")).toEqual({
+it("leaves no copy of the records behind after Ctrl-C", async () => {
+  const path = await backUp(await createStockedShop({ racks: 1, seconds: 3000 }));
+  const env = { ...process.env, TMPDIR: scratchDirectory() };
+  const child = spawn(process.execPath, [...COMMAND, path, "--content", "samples"], { env });
+  await once(child.stdout, "readable");
+  child.kill("SIGINT");
+  child.stdout.resume();
+  expect(await once(child, "exit")).toEqual([130, null]);
+  expect(readdirSync(env.TMPDIR).filter((name) => name.startsWith("coating-"))).toEqual([]);
+});
+
+it.each([
+  ["package.json", "The file is not a backup of this app."],
+  ["cli", `There is no file at ${resolve("cli")}.`],
+])("prints nothing but the cause for %s", async (path, cause) => {
+  expect(await exportCommand(path)).toEqual({
     code: 1,
     stdout: "",
-    stderr: "The export failed. The file is not a backup of this app.\n",
+    stderr: `The export failed. ${cause}\n`,
   });
 });
