@@ -44,7 +44,9 @@ async function eachPage(
   for (let left = session.samples; left > 0; left -= PAGE_SAMPLES) {
     const page = await source.samples(session.id, afterOffsetMs, Math.min(left, PAGE_SAMPLES));
     if (!page) throw new Halt("sessionDeleted");
-    afterOffsetMs = page[page.length - 1]?.offsetMs ?? afterOffsetMs;
+    const last = page[page.length - 1];
+    if (!last) return;
+    afterOffsetMs = last.offsetMs;
     await take(page);
   }
 }
@@ -84,10 +86,11 @@ export async function writeSessions(writing: Writing): Promise<number> {
     }
     for (const row of taken) {
       const text = layout.row(row);
-      await add(text.opening, row.samples > 0 ? 0 : 1);
+      const rowsBefore = rows;
+      await add(text.opening, 0);
       if (row.session)
         await eachPage(source, row.session, (page) => add(text.page(page), page.length));
-      await add(text.closing(), 0);
+      await add(text.closing(), rows > rowsBefore ? 0 : 1);
     }
   }
 

@@ -9,6 +9,13 @@ import { createVirtualShop } from "@/test-support/virtual-shop";
 
 const GUNS = ["A", "B", "C", "D"];
 const HOUR_MS = 3_600_000;
+const SAMPLES = {
+  ...ALL_DATES,
+  serials: null,
+  content: "samples",
+  format: "csv",
+  dialect: "comma",
+};
 
 const createShop = () =>
   createVirtualShop({ guns: GUNS, device: deviceOnDisk(), files: createKeptFiles() });
@@ -48,10 +55,31 @@ it("removes the samples before a date, and keeps every run, total and chart", as
   expect(await shown()).toEqual(figures);
   expect([await endsKept(shop, old), await endsKept(shop, straddling)]).toEqual([1, 2]);
   expect(bytes - (await bytesOf(shop))).toBeGreaterThan(3 * 3600 * GUNS.length * 3);
-  const request = { serials: null, content: "samples", format: "csv", dialect: "comma" };
-  const { rows } = await shop.workspace.exports.share({ ...ALL_DATES, ...request });
+  const { rows } = await shop.workspace.exports.share(SAMPLES);
   expect(rows / GUNS.length).toBeGreaterThanOrEqual(3600);
   expect(rows / GUNS.length).toBeLessThan(3600 + 600);
+});
+
+it("counts for an export only the samples that are left", async () => {
+  const files = createKeptFiles();
+  const shop = await createVirtualShop({ guns: GUNS, files });
+  await record(shop, 0.25);
+  const secondAt = shop.clock.now() + 1;
+  await record(shop, 0.25);
+  const before = shop.clock.now() + 1;
+  await record(shop, 0.25);
+  await shop.workspace.runs.removeSamples(before, {});
+
+  for (const narrowed of [{}, { serials: ["B"] }, { fromMs: secondAt }, { toMs: secondAt }]) {
+    const request = { ...SAMPLES, ...narrowed };
+    const { rows } = await shop.workspace.exports.share(request);
+    const lines = files.kept.at(-1).chunks.join("").trimEnd().split("\n").length - 1;
+    expect([(await shop.workspace.exports.count(request)).rows.samples, rows]).toEqual([
+      lines,
+      lines,
+    ]);
+    expect(lines).toBeLessThan(2 * 900 * GUNS.length);
+  }
 });
 
 it("deletes a long run with a log far smaller than the run, and gives the room back", async () => {

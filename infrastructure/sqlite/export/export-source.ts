@@ -4,6 +4,7 @@ import { lastInstantOf } from "@/domain/runs/figures";
 import type { RunRecord } from "@/domain/runs/run";
 import type { WorkspaceTables } from "@/infrastructure/sqlite/connection/database";
 import type { SqlDriver } from "@/infrastructure/sqlite/connection/driver";
+import { countRemovedRows } from "@/infrastructure/sqlite/export/removed-rows";
 import { whereRuns } from "@/infrastructure/sqlite/runs/run-filter";
 import { readOpenRuns, readRuns } from "@/infrastructure/sqlite/runs/run-rows";
 import { readSamples } from "@/infrastructure/sqlite/samples/samples";
@@ -34,7 +35,8 @@ async function readCount(
     [...values, JSON.stringify(openRuns.map((run) => run.id)), guns, guns],
   );
   const { runs = 0, summaries = 0, samples = 0, open = 0, unrecorded = 0 } = row ?? {};
-  return { rows: { runs, summaries, samples }, openSessions: open, unrecordedSessions: unrecorded };
+  const rows = { runs, summaries, samples: samples - (await countRemovedRows(sql, isDemo, scope)) };
+  return { rows, openSessions: open, unrecordedSessions: unrecorded };
 }
 
 export function createExportSource({ database, isDemo }: WorkspaceTables): ExportSource {
