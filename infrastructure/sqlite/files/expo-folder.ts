@@ -1,4 +1,4 @@
-import { Directory, File, FileMode, Paths } from "expo-file-system";
+import { Directory, File, FileMode } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { defaultDatabaseDirectory } from "expo-sqlite";
 import { sumOf } from "@/core/numbers";
@@ -34,17 +34,20 @@ function readable(file: File): ReadableFile {
 }
 
 function picked(original: File): PickedFile {
-  const copy = (): File => new File(Paths.cache, "picked.db");
+  // Among the outgoing files, so that what a kill leaves is cleared with them.
+  const folder = newOutgoingFolder();
+  const copy = (): File => new File(folder, "picked.db");
   return {
     async read() {
       // iOS hands over a copy of its own. Android lends the user's file, which may not be seekable.
       const take = original.uri.startsWith("file:") ? "move" : "copy";
-      await original[take](copy(), { overwrite: true });
+      folder.create({ intermediates: true });
+      await original[take](copy());
       return readable(copy());
     },
     placeAs: (name) => copy().move(fileOf(name)),
     release() {
-      if (copy().exists) copy().delete();
+      if (folder.exists) folder.delete();
     },
   };
 }

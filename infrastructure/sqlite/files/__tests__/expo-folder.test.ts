@@ -66,14 +66,18 @@ vi.mock("@/infrastructure/sqlite/connection/expo-driver", () => ({
   },
 }));
 
+async function launch() {
+  const clock = createVirtualClock(Date.UTC(2027, 0, 11));
+  const { radio } = createSimulatedBooth({ clock, seed: 1 });
+  const storage = await loadLiveStorage(expoFolder);
+  return createServices({ clock, storage, radio, files: outgoingFiles });
+}
+
 it.each([
   ["Android lends the user's own file", "content", true],
   ["iOS hands over a copy", "file", false],
 ])("backs up and restores on a phone, where %s", async (_, scheme, originalStays) => {
-  const clock = createVirtualClock(Date.UTC(2027, 0, 11));
-  const { radio } = createSimulatedBooth({ clock, seed: 1 });
-  const storage = await loadLiveStorage(expoFolder);
-  const services = await createServices({ clock, storage, radio, files: outgoingFiles });
+  const services = await launch();
   await services.workspace.get().prices.update({ powderPerKg: 9 });
   await services.backups.backUp("full");
   expect(phone.shared.at(-1)).toMatch(/cache\/exports\/.*\/coating-backup-.*\.db$/);
@@ -87,7 +91,17 @@ it.each([
 
   await services.close();
   expect(fs.existsSync(saved)).toBe(originalStays);
-  expect(fs.readdirSync(`${phone.root}/cache`)).toEqual([]);
+  expect(fs.readdirSync(`${phone.root}/cache/exports`)).toEqual([]);
   expect(fs.readdirSync(`${phone.root}/SQLite`)).toHaveLength(2);
   expect(phone.handles).toBe(0);
+});
+
+it("deletes with all data the copy that a killed restore left", async () => {
+  fs.writeFileSync(`${phone.root}/saved.db`, "a shop's history");
+  phone.picked = `content://${phone.root}/saved.db`;
+  (await (await expoFolder.pick()).read()).close();
+  const services = await launch();
+  await services.deleteAllData();
+  await services.close();
+  expect(fs.readdirSync(`${phone.root}/cache`)).toEqual([]);
 });
