@@ -37,7 +37,7 @@ import { createAnalysisSource } from "@/infrastructure/sqlite/analysis/analysis-
 import { loadBagTests } from "@/infrastructure/sqlite/bag-test/bag-tests";
 import { loadCatalogues } from "@/infrastructure/sqlite/catalogues/catalogues";
 import { loadPriceList } from "@/infrastructure/sqlite/catalogues/price-list";
-import { loadStored } from "@/infrastructure/sqlite/catalogues/stored-value";
+import { loadStored, RELEASED_SETTING } from "@/infrastructure/sqlite/catalogues/stored-value";
 import { borrow, type WorkspaceTables } from "@/infrastructure/sqlite/connection/database";
 import { createExportSource } from "@/infrastructure/sqlite/export/export-source";
 import { createRunHistory } from "@/infrastructure/sqlite/history/history-pages";
@@ -102,7 +102,7 @@ export async function loadWorkspace(parts: WorkspaceParts): Promise<Workspace> {
   const prices = await loadPriceList(tables, catalogues.powders);
   const presets = createPresets(catalogues, await loadStored(tables, "presets", {}));
   const usualFlows = await loadStored(tables, "usualFlows", {});
-  const released = await loadStored(tables, "releasedGuns", NONE_RELEASED);
+  const released = await loadStored(tables, RELEASED_SETTING, NONE_RELEASED);
   const jobs = await loadJobStore(tables, () => stored.emit("runs"));
   // A read or a write that fails is made up for by the next.
   const catchUp = (): Promise<void> => jobs.catchUp().catch(() => undefined);

@@ -32,7 +32,10 @@ function replacementText({ label, incoming, replaced }: RestorePreview, wording:
   if (!replaced) return t("backup.restore.replacesDamaged");
   if (label?.kind === "setup") {
     const holdings = listOf({ ...replaced.counts, runs: 0, jobs: 0 }, wording);
-    return t("backup.restore.replacesSetup", { holdings });
+    return paragraphs(
+      t("backup.restore.replacesSetup", { holdings }),
+      Boolean(incoming.counts.jobs) && t("backup.restore.addsJobs"),
+    );
   }
   const { lastRunAt } = replaced;
   return paragraphs(

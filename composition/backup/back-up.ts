@@ -18,6 +18,8 @@ export function createBackUp(
       await writeBackup(storage, spare, label, effort);
       const fileName = backupFileName(kind, label.madeAt);
       await storage.folder.share(spare, { fileName, anchor: effort.anchor });
-      if (kind === "full") await storage.database.write((sql) => writeLabel(sql, label));
+      if (kind === "setup") return;
+      // The backup is made, even if its date cannot be stored.
+      await storage.database.write((sql) => writeLabel(sql, label)).catch(() => undefined);
     });
 }

@@ -9,7 +9,8 @@ export type BackupLabel = { kind: BackupKind; madeAt: number };
 export type Countable = "runs" | "guns" | "groups" | "recipes" | "setups" | "powders" | "jobs";
 
 /** What is told only as damaged or whole. */
-export type Uncounted = "settings" | "samples" | "marks" | "charts" | "unassigned" | "bagTests";
+export type Uncounted =
+  "settings" | "samples" | "marks" | "charts" | "unassigned" | "bagTests" | "jobDetails";
 
 /** The real records of a file. */
 export type Holdings = { counts: Partial<Record<Countable, number>>; lastRunAt: number | null };

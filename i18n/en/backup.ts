@@ -6,7 +6,8 @@ export const backup = {
   kinds: { full: "Everything", setup: "Set-up only" },
   holds: {
     full: "One file with the set-up and the whole history. Save it somewhere other than this device. Guns can go on recording.",
-    setup: "Guns, groups, recipes, setups, powders and prices, for a second device. No history.",
+    setup:
+      "Guns, groups, recipes, setups, powders, jobs, prices and bag tests, for a second device. No history.",
   },
   noDemo: "A backup holds your real records, never the demo’s.",
   share: "Back up and share",
@@ -26,7 +27,9 @@ export const backup = {
     database: "The file holds {{holdings}}.",
     lastRun: "Its last run was on {{date}}.",
     replacesAll: "It replaces this device’s prices and {{holdings}}.",
-    replacesSetup: "It replaces this device’s prices and {{holdings}}. The history stays.",
+    replacesSetup:
+      "It replaces this device’s bag tests, prices and {{holdings}}. The history stays.",
+    addsJobs: "Its jobs are added to this device’s.",
     replacesPrices: "It replaces this device’s prices and settings.",
     newerHere: "This device has later runs, up to {{date}}, which will be lost.",
     replacesDamaged: "It replaces the damaged records. Their file is kept.",
@@ -60,6 +63,7 @@ export const backup = {
       setups: "an unknown number of setups",
       powders: "an unknown number of powders",
       jobs: "an unknown number of jobs",
+      jobDetails: "some details of jobs",
       settings: "some prices or settings",
       samples: "some samples (stopped runs keep their totals)",
       marks: "some timeline marks",
@@ -98,7 +102,7 @@ export const backup = {
     growth: "Grows by about {{size}} a month",
     free: "Free space",
     before: "Remove samples from before",
-    body: "Every run, total and usage chart stays. Those runs lose their timeline and their samples’ export, and can no longer be split or joined.",
+    body: "Every run, total and usage chart stays. Those runs lose their timeline and their samples’ export, and can no longer be split or joined. Unassigned spraying of that time can no longer become a run.",
     backUpFirst: "Back up first",
     remove: "Remove samples",
     title: "Remove the samples from before {{date}}?",

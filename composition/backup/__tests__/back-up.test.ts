@@ -120,6 +120,40 @@ it("gives a second tablet the set-up alone, and leaves that tablet's history", a
   expect(await second.services.backups.status()).toEqual(before.status);
 });
 
+it("adds a set-up's jobs by name, and keeps the second tablet's own jobs and its choice of guns", async () => {
+  const blank = { customer: "", orderNumber: "", powderId: null, areaM2: null, targetFilmUm: null };
+  const first = await createStockedShop({ racks: 0 });
+  await first.workspace.jobs.save({ ...blank, id: "rims", name: "GATES", customer: "Acme" });
+  await first.workspace.jobs.save({ ...blank, id: "gates", name: "Posts", areaM2: 2 });
+  await first.workspace.fleet.release(["B"]);
+
+  const second = await createStockedShop({ racks: 0 });
+  await second.workspace.jobs.save({ ...blank, id: "gates", name: "Gates", areaM2: 0.5 });
+  await second.workspace.jobs.save({ ...blank, id: "rims", name: "Rims" });
+  const runId = second.record({ job: "Gates" });
+  await second.workspace.recorder.stop(runId);
+  await restore(second, await backUp(first, "setup"));
+
+  expect(second.workspace.jobs.get()).toMatchObject([
+    { name: "Posts", areaM2: 2 },
+    { id: "gates", name: "Gates", customer: "Acme", areaM2: 0.5 },
+    { id: "rims", name: "Rims" },
+  ]);
+  expect(await second.workspace.runs.get(runId)).toMatchObject({ customer: "Acme", rack: 1 });
+  await second.seconds(5);
+  second.record();
+  await second.seconds(5);
+  expect(second.states()).toEqual(["recording", "recording"]);
+});
+
+it("does not call a shared backup a failure when its date cannot be stored", async () => {
+  const shop = await createStockedShop({ racks: 0 });
+  shop.device.beforeStep = () => {
+    if (shop.device.folder.shared.length > 0) throw new Error("database or disk is full");
+  };
+  await expect(shop.services.backups.backUp("full")).resolves.toBeUndefined();
+});
+
 it("leaves no file and no date when it is cancelled at any stage", async () => {
   const shop = await createStockedShop();
   for (const stopAt of [0, 0.3, 0.7, 0.8]) {

@@ -53,7 +53,7 @@ async function salvageTables(
     if (await salvageTable(sql, shape, onPiece)) continue;
     if (shape.name === "session") await dropBrokenRuns(sql);
     if (shape.rebuild) rebuilds.add(shape.rebuild);
-    if (shape.told && "some" in shape.told) lost[shape.told.some] = null;
+    if (shape.told?.some) lost[shape.told.some] = null;
   }
   for (const script of rebuilds) await sql.script(script);
   for (const { name, told, mentions } of shapes) {
@@ -61,7 +61,7 @@ async function salvageTables(
       await sql.script(`UPDATE OR IGNORE copy.${name} SET "${column}" = NULL
         WHERE "${column}" NOT IN (SELECT "${to}" FROM copy.${table})`);
     }
-    if (!told || !("count" in told)) continue;
+    if (!told?.count) continue;
     const count = await countLost(sql, name);
     if (count !== 0) lost[told.count] = count;
   }

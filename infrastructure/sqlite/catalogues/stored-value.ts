@@ -5,6 +5,8 @@ import type { Rereadable, WorkspaceTables } from "@/infrastructure/sqlite/connec
 import type { SqlDriver } from "@/infrastructure/sqlite/connection/driver";
 import { upsert } from "@/infrastructure/sqlite/connection/upsert";
 
+export const RELEASED_SETTING = "releasedGuns";
+
 export const writeStored = (
   sql: SqlDriver,
   isDemo: number,

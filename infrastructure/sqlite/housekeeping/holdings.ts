@@ -14,7 +14,7 @@ export const countReal = async (sql: SqlDriver, table: string): Promise<number> 
 export async function readHoldings(sql: SqlDriver): Promise<Holdings> {
   const counts: Holdings["counts"] = {};
   for (const [table, { told }] of Object.entries(TABLES)) {
-    if (told && "count" in told) counts[told.count] = await countReal(sql, table);
+    if (told?.count) counts[told.count] = await countReal(sql, table);
   }
   const lastRunAt = await readNumber(sql, "SELECT max(startedAt) FROM run WHERE isDemo = 0");
   return { counts, lastRunAt };

@@ -4,7 +4,7 @@ export type TableRule = {
   /** A set-up backup holds the first kind alone, so none of them may refer to the second. */
   part: "setup" | "history";
   /** What a restore's question and a repair's report call its rows. */
-  told?: { count: Countable } | { some: Uncounted };
+  told?: { count?: Countable; some?: Uncounted };
   /** Columns that name a row of another table without a foreign key, and that table. */
   follows?: Record<string, string>;
   /** For rows that follow from others: what a repair runs on `copy` to have them made again. */
@@ -16,6 +16,9 @@ export type TableRule = {
 const REWRITE_RUNS = "INSERT OR IGNORE INTO copy.staleRun SELECT id FROM copy.run;";
 const REINDEX_RUNS = `DELETE FROM copy.runText; DELETE FROM copy.textTail;
   UPDATE copy.run SET searchText = ''; ${REWRITE_RUNS}`;
+const JOBS_FROM_RUNS = `INSERT OR IGNORE INTO copy.job (isDemo, id, name, customer, orderNumber, turn)
+  SELECT 0, jobId, jobName, customer, orderNumber, max(id) FROM copy.run
+  WHERE jobId NOT NULL GROUP BY jobId; ${REWRITE_RUNS}`;
 
 /**
  * Every table, each after those that it follows. A row is real if its `isDemo` is 0, and the rows
@@ -29,7 +32,7 @@ export const TABLES: Record<string, TableRule> = {
   boothSetup: { part: "setup", told: { count: "setups" }, json: ["setpoints"] },
   powder: { part: "setup", told: { count: "powders" } },
   bagTest: { part: "setup", told: { some: "bagTests" } },
-  job: { part: "history", told: { count: "jobs" } },
+  job: { part: "setup", told: { count: "jobs", some: "jobDetails" }, rebuild: JOBS_FROM_RUNS },
   run: { part: "history", told: { count: "runs" }, json: ["weighIn", "coaters"] },
   session: { part: "history" },
   staleRun: { part: "history", follows: { id: "run" } },

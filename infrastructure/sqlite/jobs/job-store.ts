@@ -7,27 +7,12 @@ import { Refusal } from "@/domain/refusal";
 import { editRun, type RunEdit, type RunRecord } from "@/domain/runs/run";
 import { reunitePowders } from "@/infrastructure/sqlite/catalogues/former-powders";
 import type { WorkspaceTables } from "@/infrastructure/sqlite/connection/database";
-import { type SqlRow, upsert } from "@/infrastructure/sqlite/connection/upsert";
-import { fields, plain } from "@/infrastructure/sqlite/runs/columns";
-import { nextTurn } from "@/infrastructure/sqlite/runs/jobs";
+import type { SqlRow } from "@/infrastructure/sqlite/connection/upsert";
+import { JOB_COLUMNS, writeJob } from "@/infrastructure/sqlite/jobs/job-rows";
 import { readRuns, writeRun } from "@/infrastructure/sqlite/runs/run-rows";
-import { renameRuns } from "@/infrastructure/sqlite/runs/search-text";
 
 /** So many runs are corrected in one transaction, between the recorder's writes. */
 const RUNS_A_PIECE = 50;
-
-const JOB_COLUMNS = fields<Job>({
-  id: plain(),
-  name: plain(),
-  customer: plain(),
-  orderNumber: plain(),
-  powderId: plain(),
-  areaM2: plain(),
-  targetFilmUm: plain(),
-  areaM2From: plain(),
-  targetFilmUmFrom: plain(),
-  powderIdFrom: plain(),
-});
 
 /** Each change gives a job's row the next `turn`, so that only changed rows are read again. */
 export async function loadJobStore(
@@ -101,17 +86,7 @@ export async function loadJobStore(
       }
       // The runs go first: if this is cut short, the job still tells which values they took from it.
       if (correct) await correctRuns(job.id, correct);
-      await database.write(async (sql) => {
-        await upsert(sql, "job", [JOB_COLUMNS.put({ isDemo }, job)]);
-        const touch = `UPDATE job SET turn = ${nextTurn(isDemo)} WHERE isDemo = ? AND id = ?`;
-        await sql.run(touch, [isDemo, job.id]);
-        await renameRuns(
-          sql,
-          `UPDATE run SET jobName = ?, customer = ?
-           WHERE isDemo = ? AND jobId = ? AND (jobName, customer) <> (?, ?)`,
-          [job.name, job.customer, isDemo, job.id, job.name, job.customer],
-        );
-      });
+      await database.write((sql) => writeJob(sql, isDemo, job));
       await catchUp();
       onRunsChanged();
     },
