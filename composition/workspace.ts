@@ -92,12 +92,15 @@ export type WorkspaceParts = {
   files: OutgoingFiles;
 };
 
-export async function loadWorkspace(parts: WorkspaceParts): Promise<Workspace> {
+/** Whatever else writes to its tables says so through `stored`. */
+export async function loadWorkspace(
+  parts: WorkspaceParts,
+  stored = createEmitter<StoredChange>(),
+): Promise<Workspace> {
   const { clock, radio } = parts;
   // Writes still queued in a closed workspace's lists would bring records back after Delete all data.
   const { database, giveBack } = borrow(parts.tables.database);
   const tables = { ...parts.tables, database };
-  const stored = createEmitter<StoredChange>();
   const catalogues = await loadCatalogues(tables);
   const prices = await loadPriceList(tables, catalogues.powders);
   const presets = createPresets(catalogues, await loadStored(tables, "presets", {}));

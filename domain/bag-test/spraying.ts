@@ -1,4 +1,4 @@
-import { FACTOR_RANGE, factorOf } from "@/domain/bag-test/bag-test";
+import { type BagTest, FACTOR_RANGE, factorOf } from "@/domain/bag-test/bag-test";
 import { burstsOf, kgOf, piecesIn } from "@/domain/held/pieces";
 import type { StreamReader } from "@/domain/ports/stream-reader";
 import { countedMsOf, countInterval, emptyTally } from "@/domain/samples/tally";
@@ -38,6 +38,12 @@ export function problemOf(spraying: Spraying, bagKg: number | null): BagProblem 
   const factor = factorOf({ bagKg, reportedKg });
   if (factor < FACTOR_RANGE.min) return "bagTooLight";
   return factor > FACTOR_RANGE.max ? "bagTooHeavy" : null;
+}
+
+export function resultOf(spraying: Spraying, bagKg: number): Omit<BagTest, "testedAt" | "keptAt"> {
+  const { serial, reportedKg, pctSeconds } = spraying;
+  const gsPerPct = pctSeconds > 0 ? (bagKg * 1000) / pctSeconds : null;
+  return { serial, reportedKg, bagKg, gsPerPct };
 }
 
 export async function measure(reader: StreamReader, span: GunSpan): Promise<Spraying> {

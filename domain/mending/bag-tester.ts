@@ -1,6 +1,12 @@
 import type { Signal, WritableSignal } from "@/core/signal";
 import type { BagTest } from "@/domain/bag-test/bag-test";
-import { findSprayings, measure, problemOf, type Spraying } from "@/domain/bag-test/spraying";
+import {
+  findSprayings,
+  measure,
+  problemOf,
+  resultOf,
+  type Spraying,
+} from "@/domain/bag-test/spraying";
 import { heldChange } from "@/domain/held/pieces";
 import type { MendNeeds } from "@/domain/mending/mend";
 import { recut } from "@/domain/mending/recut";
@@ -50,14 +56,13 @@ export function createBagTester({ loop, store, bagTests, onMended }: Needs): Bag
     const spraying = await measure(reader, given);
     const problem = problemOf(spraying, bagKg);
     if (problem) throw new Refusal(problem);
-    const { serial, fromAt, toAt, reportedKg, pctSeconds } = spraying;
+    const { serial, fromAt, toAt } = spraying;
     const span = { serial, fromAt, toAt };
     const before = await completedOver(span);
     const after = await Promise.all(before.map((run) => countWithout(span, run)));
     const held = await heldChange(reader, [span]);
-    const gsPerPct = pctSeconds > 0 ? (bagKg * 1000) / pctSeconds : null;
     const kept = { testedAt: loop.clock.now(), keptAt: loop.time.settle() };
-    const test = { serial, ...kept, reportedKg, bagKg, gsPerPct };
+    const test = { ...resultOf(spraying, bagKg), ...kept };
     await store.mend({ before, after, held, bagTest: { test, span } });
     loop.ledger.follow(held);
     bagTests.set([...bagTests.get(), test]);
