@@ -4,8 +4,11 @@ import { addMoney, type MoneyByCurrency } from "@/domain/costs/costs";
 import type { RunFilter } from "@/domain/history/history-filter";
 import type { RunHistory, SumRow } from "@/domain/ports/run-history";
 
-/** So many runs are added up unasked, which keeps History as quick after years as after weeks. */
-const SUMMED_AT_ONCE = 2000;
+/**
+ * So many runs from before a list's latest month are added up unasked, which keeps History as quick
+ * after years as after weeks. A search's runs lie far apart, and are read at each pause in the typing.
+ */
+const OLDER_RUNS_SUMMED = { listed: 2000, searched: 120 };
 
 /** `incomplete`: powder went unrecorded. `atLeast`: that, or a price is missing. */
 export type RunTotals = Pick<SumRow, "runs" | "durationMs" | "powderKg"> & {
@@ -29,12 +32,20 @@ export function totalsOf(rows: readonly SumRow[]): RunTotals {
     cost: less(() => 0),
     netCost: rows.some((row) => row.credit > 0) ? less((row) => row.credit) : null,
     incomplete: rows.some((row) => row.incomplete > 0),
-    atLeast: rows.some((row) => row.incomplete + row.unpriced > 0),
+    atLeast: rows.some((row) => row.atLeast > 0),
   };
 }
 
 export const readTotals = async (history: RunHistory, filter: RunFilter): Promise<RunTotals> =>
   totalsOf(await history.sums(filter));
+
+async function latestMonthOfMany(history: RunHistory, filter: RunFilter): Promise<number | null> {
+  const latestAt = await history.latestEnd(filter);
+  if (latestAt === null) return null;
+  const monthAt = periodAt("month", latestAt).fromMs;
+  const most = OLDER_RUNS_SUMMED[filter.search ? "searched" : "listed"];
+  return (await history.admitsOver({ ...filter, toMs: monthAt }, most)) ? monthAt : null;
+}
 
 /** A very long list without a first day is added up for its latest month, unless `whole`. */
 export async function readListedTotals(
@@ -43,8 +54,7 @@ export async function readListedTotals(
   whole: boolean,
 ): Promise<RunTotals & { monthAt: number | null }> {
   const bounded = whole || typeof filter.fromMs === "number";
-  const latestAt = bounded ? null : await history.latestOfMany(filter, SUMMED_AT_ONCE);
-  const monthAt = latestAt === null ? null : periodAt("month", latestAt).fromMs;
+  const monthAt = bounded ? null : await latestMonthOfMany(history, filter);
   return {
     ...(await readTotals(history, { ...filter, fromMs: monthAt ?? filter.fromMs })),
     monthAt,

@@ -17,7 +17,7 @@ export type CostDimension = (typeof COST_DIMENSIONS)[number];
 
 /** The runs of one subject, whose id is empty for none, in one currency. */
 export type SumRow = NamedRef &
-  Record<"runs" | "durationMs" | "powderKg" | "incomplete" | "unpriced", number> & {
+  Record<"runs" | "durationMs" | "powderKg" | "incomplete" | "atLeast", number> & {
     currency: Currency;
     /** Blank when no run has a price. */
     cost: number | null;
@@ -30,8 +30,9 @@ export type RunHistory = {
   page(filter: RunFilter, after: HistoryKey | null): Promise<HistoryPage>;
   /** Oldest first. With a gun in the filter, powder and cost are that gun's own. */
   sums(filter: RunFilter, by?: CostDimension): Promise<SumRow[]>;
-  /** When the latest run ended, if the filter admits more than `count`. */
-  latestOfMany(filter: RunFilter, count: number): Promise<number | null>;
+  latestEnd(filter: RunFilter): Promise<number | null>;
+  /** It reads no more than `count` runs to tell. */
+  admitsOver(filter: RunFilter, count: number): Promise<boolean>;
   /** The order numbers of a job's racks, the latest first. */
   orders(jobId: string): Promise<string[]>;
   names(): Promise<RecordedNames>;

@@ -38,6 +38,7 @@ export const TABLES: Record<string, TableRule> = {
   staleRun: { part: "history", follows: { id: "run" } },
   gunFigures: { part: "history", rebuild: REWRITE_RUNS },
   runText: { part: "history", rebuild: REINDEX_RUNS },
+  textSlice: { part: "history", rebuild: REINDEX_RUNS },
   textTail: { part: "history", rebuild: REINDEX_RUNS },
   quarterUsage: { part: "history", told: { some: "charts" } },
   block: { part: "history", told: { some: "samples" } },

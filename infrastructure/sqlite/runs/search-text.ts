@@ -1,11 +1,10 @@
+import type { SpanBounds } from "@/core/span";
 import { plainKey } from "@/domain/input/search";
 import type { SqlDriver, SqlValue } from "@/infrastructure/sqlite/connection/driver";
 import type { SqlRow } from "@/infrastructure/sqlite/connection/upsert";
 
 /** The characters in each row of `textTail`. */
 const TAIL = 8;
-/** Counting stops here. */
-const COMMON = 300;
 const SEARCHED = ["jobName", "customer", "orderNumber", "lot", "note"];
 
 /** Folded here, since SQLite knows the capitals of ASCII alone. */
@@ -26,31 +25,40 @@ export async function renameRuns(
   );
 }
 
-/** A word's end is looked up too, since order numbers all begin alike. */
-export function searchWords(typed: string): { words: string[]; ends: string[] } {
-  const words = plainKey(typed).split(" ");
-  const ends = words.flatMap((word) => [[...word].slice(0, TAIL), [...word].slice(-TAIL)]);
-  return { words, ends: [...new Set(ends.map((letters) => letters.join("")))] };
-}
+export const searchWords = (typed: string): string[] => plainKey(typed).split(" ");
 
-const holdsAll = (text: string, asked: string): string =>
-  `NOT EXISTS (SELECT 1 FROM json_each(${asked}, '$.words') WHERE NOT instr(${text}, value))`;
+/** A condition with one `?`, for `searchWords`. It uses no index. */
+export const HOLDS_WORDS =
+  "NOT EXISTS (SELECT 1 FROM json_each(?) WHERE NOT instr(searchText, value))";
 
-/** A condition with one `?`, for `searchWords`. Only the texts that hold the rarest end are read. */
-export function holdsWords(isDemo: number, indexed: boolean): string {
-  if (!indexed) return holdsAll("searchText", "?");
-  const tailsFrom = (start: string): string =>
-    `FROM textTail WHERE isDemo = ${isDemo} AND tail BETWEEN ${start} AND ${start} || char(1114111)`;
-  return `searchText IN (
-    WITH search (asked) AS (SELECT ?), rarest (start) AS MATERIALIZED (
-      SELECT start FROM (
-        SELECT value AS start, (SELECT count(*) FROM (SELECT 1 ${tailsFrom("value")} LIMIT ${COMMON})) AS found
-        FROM search, json_each(asked, '$.ends')
-      ) ORDER BY found LIMIT 1)
-    SELECT text FROM search CROSS JOIN runText
-    WHERE id IN (SELECT textId ${tailsFrom("(SELECT start FROM rarest)")}) AND ${holdsAll("text", "asked")})`;
+/**
+ * In place of the table `run`: its completed rows that hold every word, each with its `slice`. They
+ * come a slice at a time, and a slice that lacks a word costs one look-up.
+ */
+export function searchedRuns(
+  isDemo: number,
+  typed: string,
+  { fromMs, toMs }: Partial<SpanBounds>,
+): [tables: string, values: SqlValue[]] {
+  const words = searchWords(typed).sort((a, b) => b.length - a.length);
+  // A word is looked up by its end, since order numbers all begin alike.
+  const ends = words.map((word) => [...word].slice(-TAIL).join(""));
+  const ranges = ends.flatMap((end) => [end, `${end}\u{10ffff}`]);
+  const tails = `SELECT textId FROM textTail
+    WHERE isDemo = ${isDemo} AND slice = searched.slice AND tail BETWEEN ? AND ?`;
+  // SQLite would make a join of EXISTS, and try it only after the runs were read.
+  const tables = `
+    (SELECT slice FROM textSlice AS searched
+      WHERE isDemo = ${isDemo} AND slice BETWEEN ? >> 31 AND ? >> 31
+      ${` AND (${tails}) NOT NULL`.repeat(words.length)}) AS searched
+    CROSS JOIN (SELECT id AS found, text FROM runText)
+      ON found IN (${tails}) ${" AND instr(text, ?)".repeat(words.length)}
+    CROSS JOIN run INDEXED BY runBySearchText ON run.endedAt >> 31 = +searched.slice AND searchText = +text`;
+  const span = [fromMs ?? Number.MIN_SAFE_INTEGER, toMs ?? Number.MAX_SAFE_INTEGER];
+  return [tables, [...span, ...ranges, ...ranges.slice(0, 2), ...words]];
 }
 
 /** A repair may have lost runs, or parts of the index. */
 export const INDEX_AGAIN = `DELETE FROM textTail; DELETE FROM runText;
-  INSERT INTO runText (isDemo, text) SELECT DISTINCT isDemo, searchText FROM run;`;
+  INSERT INTO runText (isDemo, slice, text)
+  SELECT DISTINCT isDemo, endedAt >> 31, searchText FROM run WHERE endedAt NOT NULL;`;

@@ -1,5 +1,7 @@
 import { describe, expect, it } from "vitest";
+import { createRandom } from "@/core/random";
 import { readCostReport } from "@/domain/history/cost-report";
+import { readLatestRuns } from "@/domain/history/read-runs";
 import { readListedTotals, readTotals } from "@/domain/history/run-totals";
 import { COST_DIMENSIONS } from "@/domain/ports/run-history";
 import { writeRun } from "@/infrastructure/sqlite/runs/run-rows";
@@ -42,6 +44,68 @@ describe("a search", async () => {
   it("narrows with a gun", async () => {
     expect(await found(history, "po-", { serial: "gun-2" })).toEqual([2]);
   });
+});
+
+describe("a search through three years", async () => {
+  const random = createRandom(7);
+  const pick = (list) => list[random.integer(0, list.length - 1)];
+  const day = (number) => Date.UTC(2027, 0, number);
+  const { sql, runs, history } = await storedHistory(
+    Array.from({ length: 300 }, (_, at) =>
+      run(
+        {
+          endedAt: day(random.integer(0, 200) * 5),
+          customer: pick(["acme", "brandt"]),
+          orderNumber: `po-2027-${1000 + (at % 40)}`,
+        },
+        pick([[1], [1, 1]]),
+      ),
+    ),
+  );
+
+  it.each(["po-", "acme", "1007", "brandt 101", "po-2027-1033"])(
+    "lists each run with %s once, newest first, under any other filter",
+    async (search) => {
+      for (const more of [{}, { serial: "gun-2" }, { fromMs: day(100), toMs: day(700) }]) {
+        const wanted = runs
+          .filter((one) => one.endedAt >= (more.fromMs ?? 0) && one.endedAt < (more.toMs ?? 1e15))
+          .filter((one) => !more.serial || one.sessions.length === 2)
+          .filter((one) =>
+            search.split(" ").every((word) => `${one.customer} ${one.orderNumber}`.includes(word)),
+          )
+          .sort((a, b) => b.endedAt - a.endedAt || b.id - a.id);
+        const listed = await readLatestRuns(history, { search, ...more });
+        expect(listed.map(({ id }) => id)).toEqual(wanted.map(({ id }) => id));
+        expect((await readTotals(history, { search, ...more })).runs).toBe(wanted.length);
+      }
+    },
+  );
+
+  it("adds up an order whole, and a broad match for its latest month", async () => {
+    const totals = (search) => readListedTotals(history, { search }, false);
+    expect(await totals("1007")).toMatchObject({ runs: 8, monthAt: null });
+    expect((await totals("po-")).monthAt).toBe(new Date(2029, 8, 1).getTime());
+  });
+
+  it("reads only the newest texts for the first page of a broad match", async () => {
+    let read = 0;
+    sql.connection.function("instr", (text, word) => {
+      read += 1;
+      return text.indexOf(word) + 1;
+    });
+    expect(await found(history, "po-")).toHaveLength(30);
+    expect(read).toBeGreaterThan(20);
+    expect(read).toBeLessThan(50);
+  });
+});
+
+it("finds a run whose end has moved, and one that is open again", async () => {
+  const { sql, runs, history } = await storedHistory([run({ note: "pinholes" })]);
+  await writeRun(sql, 0, { ...runs[0], endedAt: null });
+  expect(await history.page({ search: "pin" }, null)).toMatchObject({ runs: [], openIds: [1] });
+  await writeRun(sql, 0, { ...runs[0], endedAt: 1e12 });
+  expect(await found(history, "pin")).toEqual([1]);
+  expect(await sql.rows("SELECT text FROM runText", [])).toHaveLength(1);
 });
 
 it("keeps no word of an edited note or a deleted run", async () => {
@@ -136,12 +200,12 @@ it("sums a gun's own share, and says when a price is missing", async () => {
 });
 
 it("adds up the latest month of a very long list, and the rest when asked", async () => {
-  const endOf = (at) => Date.UTC(2027, at < 1990 ? 0 : 1, 10) + at;
+  const endOf = (at) => Date.UTC(2027, at < 2001 ? 0 : 1, 10) + at;
   const { history } = await storedHistory(
-    Array.from({ length: 2001 }, (_, at) => run({ endedAt: endOf(at) })),
+    Array.from({ length: 2012 }, (_, at) => run({ endedAt: endOf(at) })),
   );
   const monthAt = new Date(2027, 1, 1).getTime();
   expect(await readListedTotals(history, {}, false)).toMatchObject({ runs: 11, monthAt });
-  expect(await readListedTotals(history, {}, true)).toMatchObject({ runs: 2001, monthAt: null });
-  expect(await readListedTotals(history, { fromMs: 0 }, false)).toMatchObject({ runs: 2001 });
+  expect(await readListedTotals(history, {}, true)).toMatchObject({ runs: 2012, monthAt: null });
+  expect(await readListedTotals(history, { fromMs: 0 }, false)).toMatchObject({ runs: 2012 });
 });
