@@ -40,7 +40,9 @@ const SUMS = "sum(powder) AS powder, sum(air) AS air, sum(energy) AS energy, sum
 // Written apart from the app's integrator, so that the two check each other.
 const INTERVALS = `
   SELECT runId, (startedAt + offsetMs) / 900000 AS quarter, ms AS countedMs,
-         CAST(round(s.powder * ms) AS INT) AS powder, s.air * ms AS air, s.power * ms AS energy
+         CAST(round(s.powder * ((offsetMs + zeroMs) % 10000 + ms))
+           - round(s.powder * ((offsetMs + zeroMs) % 10000)) AS INT) AS powder,
+         s.air * ms AS air, s.power * ms AS energy
   FROM (SELECT *, min(5000, lead(offsetMs) OVER (PARTITION BY sessionId ORDER BY offsetMs) - offsetMs) AS ms
         FROM sample) AS s
   JOIN session ON session.id = sessionId WHERE ms IS NOT NULL`;

@@ -1,4 +1,4 @@
-import { SAMPLE_CHANNELS, type Sample } from "@/domain/samples/sample";
+import { FINE_STEPS, SAMPLE_CHANNELS, type Sample } from "@/domain/samples/sample";
 
 /** An interval counts for at most this long; the rest of it is missing time. */
 export const INTERVAL_CAP_MS = 5000;
@@ -32,7 +32,9 @@ export const countedMsOf = (earlier: Sample, laterOffsetMs: number): number =>
 /** The one integrator: an interval counts the earlier sample's rates. */
 export function countInterval(tally: Tally, earlier: Sample, laterOffsetMs: number): void {
   const ms = countedMsOf(earlier, laterOffsetMs);
-  tally.powder += Math.round(earlier.powder * ms);
+  // A corrected flow has decimals. Rounding at both ends keeps the errors of a steady one from adding up.
+  const from = earlier.offsetMs % FINE_STEPS;
+  tally.powder += Math.round(earlier.powder * (from + ms)) - Math.round(earlier.powder * from);
   tally.air += earlier.air * ms;
   tally.energy += earlier.power * ms;
   tally.countedMs += ms;
