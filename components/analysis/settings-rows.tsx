@@ -6,7 +6,7 @@ import { Footnotes } from "@/components/runs/footnotes";
 import { useWording } from "@/components/wording";
 import { dotted } from "@/components/wording/dotted";
 import { AppText, Column, Figure, Panel, Row, SPACE } from "@/design-system";
-import { DotStrip, StripScale } from "@/design-system/charts";
+import { DotStrip } from "@/design-system/charts";
 import type { Comparison } from "@/domain/analysis/comparison";
 
 type Props = OpensRuns & { comparison: Comparison };
@@ -33,6 +33,7 @@ export function SettingsRows({ comparison, onOpenRuns }: Props): ReactNode {
           {dots.length > 0 && (
             <DotStrip
               range={range}
+              unit={format.unit("percent")}
               dots={dots}
               band={band}
               tone={band ? "efficiency" : "neutral"}
@@ -40,11 +41,6 @@ export function SettingsRows({ comparison, onOpenRuns }: Props): ReactNode {
           )}
         </Panel>
       ))}
-      {rows.some((row) => row.dots.length > 0) && (
-        <Column style={styles.scale}>
-          <StripScale range={range} unit={format.unit("percent")} />
-        </Column>
-      )}
       <Footnotes notes={notes} />
     </Column>
   );
@@ -52,5 +48,4 @@ export function SettingsRows({ comparison, onOpenRuns }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: SPACE.m },
-  scale: { paddingHorizontal: SPACE.l },
 });

@@ -55,7 +55,7 @@ describe("a chart", () => {
     expect(valueTicks("line", data)).toEqual([55, 60, 65]);
   });
 
-  it("spreads its axes over the drawing, and slants names that would collide", () => {
+  it("spreads its axes over the drawing", () => {
     const size = { width: 300, height: 200 };
     const { padding, ticks, labels, slot } = frameOf("bar", data, size);
     expect([ticks[0], ticks[4]]).toEqual([
@@ -63,9 +63,16 @@ describe("a chart", () => {
       { text: "80", at: padding.top },
     ]);
     expect(labels[1].at).toBeCloseTo(300 - padding.right - slot / 2, 9);
-    const categories = Array.from({ length: 16 }, (_, at) => `Gun ${at}`);
-    const crowded = frameOf("bar", { ...data, categories, everyLabel: true }, size);
-    expect([crowded.slanted, crowded.labels.length]).toEqual([true, 16]);
+  });
+
+  it("gives each name a row where they would collide side by side", () => {
+    const categories = Array.from({ length: 32 }, (_, at) => `Booth 2 gun ${at}`);
+    const named = { ...data, categories, everyLabel: true };
+    const height = frameOf("bar", named, { width: 300, height: 200 }).leastHeight;
+    const { sideways, labels, ticks, padding } = frameOf("bar", named, { width: 300, height });
+    expect([sideways, labels.length, labels[1].at - labels[0].at]).toEqual([true, 32, 24]);
+    expect([ticks[0].at, ticks.at(-1).at]).toEqual([padding.left, 300 - padding.right]);
+    expect(frameOf("bar", named, { width: 4000, height }).sideways).toBe(false);
   });
 
   it("leaves out a last label that the edge would cut", () => {

@@ -8,8 +8,9 @@ import {
 import { SPACE } from "@/design-system/tokens";
 
 export const LABEL_SIZE = 11;
-export const SLANT_DEGREES = 70;
 const LETTER_WIDTH = LABEL_SIZE * 0.62;
+const MARGIN = { top: SPACE.m, right: SPACE.s, bottom: 26 };
+const ROW_HEIGHT = 24;
 
 /** A text on an axis, and how far along the drawing it stands. */
 type AxisText = { at: number; text: string };
@@ -18,42 +19,83 @@ type AxisText = { at: number; text: string };
 export type ChartFrame = Size & {
   padding: Record<"left" | "top" | "right" | "bottom", number>;
   domain: { x: [number, number]; y: [number, number] };
-  /** The width of one category. */
+  /** The room of one category, and where the middle of each lies. */
   slot: number;
+  middles: number[];
   ticks: AxisText[];
   labels: AxisText[];
-  slanted: boolean;
+  /** The bars lie in rows, which need this much height. */
+  sideways: boolean;
+  leastHeight: number;
 };
 
 const textWidth = (texts: readonly string[]): number =>
   Math.max(0, ...texts.map((text) => text.length)) * LETTER_WIDTH;
 
-export function frameOf(kind: ChartKind, data: ChartData, { width, height }: Size): ChartFrame {
-  const { categories, formatTick } = data;
+type Layout = Omit<ChartFrame, keyof Size | "domain">;
+
+/** A tick's text, and its share of the way up the value axis. */
+type Tick = { text: string; share: number };
+
+const textsOf = (ticks: readonly Tick[]): string[] => ticks.map(({ text }) => text);
+
+function slots(count: number, from: number, to: number): Pick<Layout, "slot" | "middles"> {
+  const slot = (to - from) / count;
+  return { slot, middles: Array.from({ length: count }, (_, at) => from + (at + 0.5) * slot) };
+}
+
+const labelsAt = (middles: readonly number[], categories: readonly string[]): AxisText[] =>
+  middles.map((at, index) => ({ at, text: categories[index] ?? "" }));
+
+function upright(categories: readonly string[], ticks: Tick[], { width, height }: Size): Layout {
+  const { top, right, bottom } = MARGIN;
+  const left = textWidth(textsOf(ticks)) + SPACE.m;
+  const fitting = labelledIndexes(categories.length, textWidth(categories) + SPACE.s, width - left);
+  const placed = slots(categories.length, left, width - right);
+  return {
+    ...placed,
+    padding: { ...MARGIN, left },
+    ticks: ticks.map(({ text, share }) => ({
+      text,
+      at: top + (1 - share) * (height - top - bottom),
+    })),
+    labels: labelsAt(placed.middles, categories).filter(
+      ({ at, text }, index) => fitting.includes(index) && at + textWidth([text]) / 2 <= width,
+    ),
+    sideways: false,
+    leastHeight: 0,
+  };
+}
+
+function sideways(categories: readonly string[], ticks: Tick[], { width, height }: Size): Layout {
+  const { bottom } = MARGIN;
+  const left = textWidth(categories) + SPACE.m;
+  const right = Math.max(MARGIN.right, textWidth(textsOf(ticks)) / 2);
+  const length = width - left - right;
+  const crowded = length / (ticks.length - 1) < textWidth(textsOf(ticks)) + SPACE.xs;
+  const placed = slots(categories.length, 0, height - bottom);
+  return {
+    ...placed,
+    padding: { left, top: 0, right, bottom },
+    ticks: ticks
+      .filter((_, index) => !crowded || index % 2 === 0)
+      .map(({ text, share }) => ({ text, at: left + share * length })),
+    labels: labelsAt(placed.middles, categories),
+    sideways: true,
+    leastHeight: categories.length * ROW_HEIGHT + bottom,
+  };
+}
+
+export function frameOf(kind: ChartKind, data: ChartData, size: Size): ChartFrame {
+  const { categories, formatTick, everyLabel } = data;
   const values = valueTicks(kind, data);
   const [low, high] = [Math.min(...values), Math.max(...values)];
-  const [left, top, right] = [textWidth(values.map(formatTick)) + SPACE.m, SPACE.m, SPACE.s];
-  const labelWidth = textWidth(categories) + SPACE.s;
-  const fitting = labelledIndexes(categories.length, labelWidth, width - left);
-  const slanted = data.everyLabel === true && fitting.length < categories.length;
-  const bottom = slanted ? labelWidth * Math.sin((SLANT_DEGREES * Math.PI) / 180) + SPACE.l : 26;
-  const slot = (width - left - right) / categories.length;
+  const ticks = values.map((one) => ({ text: formatTick(one), share: (one - low) / (high - low) }));
+  const standing = upright(categories, ticks, size);
+  const turned = everyLabel && size.width > 0 && standing.labels.length < categories.length;
   return {
-    width,
-    height,
-    padding: { left, top, right, bottom },
+    ...size,
     domain: { x: [-0.5, categories.length - 0.5], y: [low, high] },
-    slot,
-    ticks: values.map((value) => ({
-      at: top + ((high - value) / (high - low)) * (height - top - bottom),
-      text: formatTick(value),
-    })),
-    labels: categories
-      .map((text, index) => ({ at: left + (index + 0.5) * slot, text }))
-      .filter(
-        ({ at, text }, index) =>
-          slanted || (fitting.includes(index) && at + textWidth([text]) / 2 <= width),
-      ),
-    slanted,
+    ...(turned ? sideways(categories, ticks, size) : standing),
   };
 }

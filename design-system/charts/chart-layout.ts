@@ -15,7 +15,7 @@ export type ChartData = {
   series: readonly ChartSeries[];
   /** Words a value on the axis. */
   formatTick: (value: number) => string;
-  /** Slants the labels in place of skipping any, for names. */
+  /** For names: where any would be skipped, the bars lie in rows instead. */
   everyLabel?: boolean;
   /** Fixes the value axis. By default it fits the values, from 0 for bars. */
   range?: readonly [number, number];

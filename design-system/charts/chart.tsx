@@ -1,10 +1,10 @@
 import { lazy, type ReactNode, Suspense, useDeferredValue, useState } from "react";
-import { type GestureResponderEvent, StyleSheet, View } from "react-native";
+import { type GestureResponderEvent, StyleSheet, View, type ViewStyle } from "react-native";
 import { AppText } from "@/design-system/atoms/app-text";
 import { Column, Row } from "@/design-system/atoms/layout";
 import { Touch } from "@/design-system/atoms/touch";
 import { useSize } from "@/design-system/atoms/use-size";
-import { frameOf } from "@/design-system/charts/chart-frame";
+import { type ChartFrame, frameOf } from "@/design-system/charts/chart-frame";
 import type { ChartData, ChartKind } from "@/design-system/charts/chart-layout";
 import { type ChartReadout, indexesOf, Readout } from "@/design-system/charts/readout";
 import { Swatch } from "@/design-system/molecules/share-bar";
@@ -26,9 +26,20 @@ type Props = ChartData & {
   readout: ChartReadout;
 };
 
-/** A phone's touch has the first of these, and a browser's click the second. */
-const placeOf = ({ nativeEvent }: GestureResponderEvent): number =>
-  nativeEvent.locationX ?? (nativeEvent as { offsetX?: number }).offsetX ?? 0;
+/** A phone's touch has a location, and a browser's click an offset. */
+function placeOf({ nativeEvent }: GestureResponderEvent, axis: "X" | "Y"): number {
+  const click = nativeEvent as { offsetX?: number; offsetY?: number };
+  return nativeEvent[`location${axis}`] ?? click[`offset${axis}`] ?? 0;
+}
+
+/** The ground behind the chosen category. */
+function bandOf({ padding, slot, middles, sideways }: ChartFrame, index: number): ViewStyle {
+  const across = Math.min(slot, WIDEST_BAND);
+  const from = (middles[index] ?? 0) - across / 2;
+  return sideways
+    ? { left: 0, right: 0, top: from, height: across }
+    : { top: padding.top, bottom: padding.bottom, left: from, width: across };
+}
 
 function Chart(props: Props & { kind: ChartKind }): ReactNode {
   const { summary, unit, height = 200, readout, ...plot } = props;
@@ -38,7 +49,7 @@ function Chart(props: Props & { kind: ChartKind }): ReactNode {
   const [chosenName, setChosenName] = useState<string>();
   const chosen = readout.points.findIndex((point) => point !== null && point.name === chosenName);
   const choose = (index: number): void => setChosenName(readout.points[index]?.name);
-  const { padding, slot } = frameOf(plot.kind, plot, size);
+  const frame = frameOf(plot.kind, plot, size);
   const legend = plot.series.length > 1 ? plot.series : [];
   // Deferred, so that the figures around it show first and a tap can interrupt the drawing.
   const drawing = useDeferredValue(
@@ -46,14 +57,13 @@ function Chart(props: Props & { kind: ChartKind }): ReactNode {
   );
 
   function chooseNearest(tap: GestureResponderEvent): void {
-    const away = (index: number): number =>
-      Math.abs(padding.left + (index + 0.5) * slot - placeOf(tap));
+    const place = placeOf(tap, frame.sideways ? "Y" : "X");
+    const away = (index: number): number => Math.abs((frame.middles[index] ?? 0) - place);
     choose(indexesOf(readout).sort((a, b) => away(a) - away(b))[0] ?? -1);
   }
 
-  const { top, bottom } = padding;
-  const width = Math.min(slot, WIDEST_BAND);
-  const band = { top, bottom, width, left: padding.left + (chosen + 0.5) * slot - width / 2 };
+  const band = bandOf(frame, chosen);
+  const minHeight = Math.max(height, frame.leastHeight);
   return (
     <Column gap="xs" style={styles.grow}>
       {/* The value takes the unit's line, so that it is in view and moves nothing. */}
@@ -66,7 +76,7 @@ function Chart(props: Props & { kind: ChartKind }): ReactNode {
       >
         {readout.points[chosen]?.value ?? unit}
       </AppText>
-      <View onLayout={measure} style={[styles.grow, { minHeight: height }]}>
+      <View onLayout={measure} style={[styles.grow, { minHeight }]}>
         {chosen >= 0 && <View style={[styles.band, band, { backgroundColor: track }]} />}
         <View accessible role="img" aria-label={summary} style={StyleSheet.absoluteFill}>
           <View aria-hidden style={[StyleSheet.absoluteFill, styles.drawing]}>

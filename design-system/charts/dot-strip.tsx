@@ -15,8 +15,9 @@ const LANES = [0, -7, 7];
 type Range = readonly [low: number, high: number];
 
 type Props = {
-  /** Strips with the same range line up under one `StripScale`. */
+  /** Strips with the same range line up. */
   range: Range;
+  unit: string;
   dots: readonly number[];
   /** A band with a mark in it: an interval and its centre. */
   band: { span: Range; centre: number } | null;
@@ -24,7 +25,7 @@ type Props = {
 };
 
 /** Single values along a line. It says nothing to assistive technology: its row must. */
-export function DotStrip({ range, dots, band, tone }: Props): ReactNode {
+export function DotStrip({ range, unit, dots, band, tone }: Props): ReactNode {
   const colours = useColours();
   const ticks = roundTicks(...range);
   const [low, high] = [Math.min(...ticks), Math.max(...ticks)];
@@ -68,19 +69,14 @@ export function DotStrip({ range, dots, band, tone }: Props): ReactNode {
             />
           ))}
       </Svg>
+      <Row gap="none" justify="space-between">
+        {ticks.map((tick) => (
+          <AppText key={tick} variant="mono" tone="muted">
+            {tick === high ? `${tick}${unit}` : tick}
+          </AppText>
+        ))}
+      </Row>
     </View>
-  );
-}
-
-export function StripScale({ range, unit }: Pick<Props, "range"> & { unit: string }): ReactNode {
-  return (
-    <Row aria-hidden gap="none" justify="space-between">
-      {roundTicks(...range).map((tick, index, all) => (
-        <AppText key={tick} variant="mono" tone="muted">
-          {index < all.length - 1 ? tick : `${tick}${unit}`}
-        </AppText>
-      ))}
-    </Row>
   );
 }
 

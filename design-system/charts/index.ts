@@ -1,3 +1,3 @@
 export { BarChart, LineChart } from "./chart";
 export type { ChartSeries } from "./chart-layout";
-export { DotStrip, StripScale } from "./dot-strip";
+export { DotStrip } from "./dot-strip";

@@ -28,12 +28,14 @@ function Bars({ series, frame }: MarksProps): ReactNode {
   const colours = useColours();
   const patternId = useId();
   const bars = placeBars({ series }).map(({ x, y, tone, hatched }) => ({
-    x,
+    // Victory counts rows from the bottom.
+    x: frame.sideways ? frame.middles.length - 1 - x : x,
     y,
     fill: hatched ? `url(#${patternId}${tone})` : colours.fill[tone],
     stroke: colours.edge[tone],
   }));
   if (bars.length === 0) return null;
+  const widest = frame.sideways ? WIDEST_BAR / 2 : WIDEST_BAR;
   return (
     <>
       {series.map(
@@ -44,8 +46,9 @@ function Bars({ series, frame }: MarksProps): ReactNode {
       )}
       <VictoryBar
         {...placing(frame)}
+        horizontal={frame.sideways}
         data={bars}
-        barWidth={Math.min((frame.slot * BAR_SHARE) / series.length, WIDEST_BAR)}
+        barWidth={Math.min((frame.slot * BAR_SHARE) / series.length, widest)}
         style={{
           data: {
             fill: ({ datum }) => datum.fill,
