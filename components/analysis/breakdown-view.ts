@@ -29,6 +29,9 @@ export function costPerHourText({ cost, currency, atLeast }: Rate, wording: Word
   );
 }
 
+export const flowPerPctText = (flowGs: number, { t, format }: Wording): string =>
+  t("analysis.guns.perPct", { flow: format.amount("powderFlow", flowGs, 2) });
+
 /** "€1.73/m²", net of the reclaim where one is known. */
 export function areaFacts({ netCostPerM2, netCost }: RunPool, { t, format }: Wording): string[] {
   return netCostPerM2.map(({ cost, currency, atLeast }) => {
@@ -87,6 +90,10 @@ function gunRow(gun: GunSummary, wording: Wording): PoolRowView {
     t("analysis.runs", { count: gun.runs }),
     format.amount("mass", gun.powderKg),
     ...gun.costPerHour.map((rate) => costPerHourText(rate, wording)),
+    ...(gun.flowPerPct === null ? [] : [flowPerPctText(gun.flowPerPct, wording)]),
+    ...(gun.lowFlowMs > 0
+      ? [t("analysis.guns.lowFor", { time: format.duration(gun.lowFlowMs) })]
+      : []),
     count > 0 ? t("analysis.guns.aloneCount", { count }) : t("analysis.guns.neverAlone"),
   ];
   return rowOf({ title: gun.name, recordedBy: gun.id }, gun.alone, facts, wording);

@@ -1,4 +1,9 @@
-import { costPerHourText, crewName, crewRuns } from "@/components/analysis/breakdown-view";
+import {
+  costPerHourText,
+  crewName,
+  crewRuns,
+  flowPerPctText,
+} from "@/components/analysis/breakdown-view";
 import type { ChartView } from "@/components/analysis/chart-view";
 import { shortNames } from "@/components/guns/short-names";
 import type { Wording } from "@/components/wording";
@@ -19,10 +24,19 @@ type CompareView = {
   flow: GunChart[];
 };
 
-const NOTES = ["shared", "parts", "powders", "atLeast", "uncosted", "flow"] as const;
+const NOTES = [
+  "shared",
+  "parts",
+  "powders",
+  "atLeast",
+  "uncosted",
+  "flow",
+  "neverFlagged",
+  "othersUnflagged",
+] as const;
 type Note = (typeof NOTES)[number];
 
-const AXIS_NAME_LENGTH = 12;
+const AXIS_NAME_LENGTH = 16;
 
 /** `figure` is blank for a gun that has none. */
 type Bar = {
@@ -77,7 +91,10 @@ function byEfficiency({ guns, crews }: GunReport, wording: Wording): GunChart | 
   const bars: Bar[] = [
     ...crews.map((crew) => ({
       name: crewName(crew, wording),
-      axisName: t("analysis.guns.count", { count: crew.guns.length }),
+      axisName: t("analysis.guns.crewOnAxis", {
+        first: crew.guns[0]?.name ?? "",
+        others: crew.guns.length - 1,
+      }),
       runs: crewRuns(crew),
       figure: figureOf(crew.pool, true),
     })),
@@ -114,29 +131,33 @@ function byCost(report: GunReport, currency: Currency, title: string, wording: W
   return gunChart(bars, { title, unit, tone: "powder", notes }, wording);
 }
 
+const wasFlagged = (gun: GunSummary): boolean => gun.lowFlowMs > 0;
+
 function byFlow({ guns }: GunReport, wording: Wording): GunChart {
   const { t, format } = wording;
-  const perPct = (flow: string): string => t("analysis.guns.perPct", { flow });
   const bars = barsOf(guns, ({ flowPerPct }) =>
     flowPerPct === null
       ? null
       : {
           value: format.toShown("powderFlow", flowPerPct),
-          text: perPct(format.amount("powderFlow", flowPerPct, 2)),
+          text: flowPerPctText(flowPerPct, wording),
         },
   );
-  const [title, unit] = [t("analysis.guns.flow"), perPct(format.unit("powderFlow"))];
-  return gunChart(bars, { title, unit, tone: "air", notes: { flow: true } }, wording);
+  const title = t("analysis.guns.flow");
+  const unit = t("analysis.guns.perPct", { flow: format.unit("powderFlow") });
+  const notes = { flow: true, neverFlagged: !guns.some(wasFlagged) };
+  return gunChart(bars, { title, unit, tone: "air", notes }, wording);
 }
 
 function byTimeFlagged({ guns }: GunReport, wording: Wording): GunChart {
   const { t, format } = wording;
-  const bars = barsOf(guns, ({ lowFlowPct: value, lowFlowMs }) => {
+  const bars = barsOf(guns.filter(wasFlagged), ({ lowFlowPct: value, lowFlowMs }) => {
     const [share, time] = [format.amount("percent", value), format.duration(lowFlowMs)];
     return value === null ? null : { value, text: t("analysis.guns.flagged", { share, time }) };
   });
   const [title, unit] = [t("analysis.guns.lowFlow"), t("analysis.guns.ofSpraying")];
-  return gunChart(bars, { title, unit, tone: "loss", notes: {} }, wording);
+  const notes = { othersUnflagged: bars.length < guns.length };
+  return gunChart(bars, { title, unit, tone: "loss", notes }, wording);
 }
 
 export function compareView(report: GunReport, wording: Wording): CompareView {
@@ -153,7 +174,7 @@ export function compareView(report: GunReport, wording: Wording): CompareView {
     costs: currencies.map((currency) => byCost(report, currency, titleOf(currency), wording)),
     flow: [
       ...(guns.some((gun) => gun.flowPerPct !== null) ? [byFlow(report, wording)] : []),
-      ...(guns.some((gun) => gun.lowFlowMs > 0) ? [byTimeFlagged(report, wording)] : []),
+      ...(guns.some(wasFlagged) ? [byTimeFlagged(report, wording)] : []),
     ],
   };
 }

@@ -1,15 +1,24 @@
 import { settingsNames } from "@/components/analysis/comparison-view";
+import { gunNames } from "@/components/runs/run-title-view";
 import type { Wording } from "@/components/wording";
 import { sumOf } from "@/core/numbers";
 import type { IconId, InkTone } from "@/design-system";
 import type { Comparison, JobOutlook, SettingsRow } from "@/domain/analysis/comparison";
-import type { Contender, Win } from "@/domain/analysis/savings";
+import type { MoreRacks, NextStep, Win } from "@/domain/analysis/savings";
+import { retestedBetween } from "@/domain/bag-test/retested";
 import type { MoneyByCurrency } from "@/domain/costs/costs";
 
 /** A sentence whose end is stressed. */
 type Finding = { text: string; stressed: string };
 
-type Advice = { icon: IconId; tone: InkTone; lead?: string; findings: Finding[]; basis?: string };
+type Advice = {
+  icon: IconId;
+  tone: InkTone;
+  lead?: string;
+  findings: Finding[];
+  caution?: string;
+  basis?: string;
+};
 
 const scaled = (money: MoneyByCurrency, by: number): MoneyByCurrency =>
   Object.fromEntries(Object.entries(money).map(([currency, amount]) => [currency, amount * by]));
@@ -28,57 +37,118 @@ function lessText({ kg, share }: Win, { sound, worth }: SettingsRow, wording: Wo
   return t("analysis.save.lessAndNet", { mass, net: money(share * lostShare), cost: money(share) });
 }
 
-/** Blank where no job in the period has a sound rack. */
-export function savingsView(comparison: Comparison | null, wording: Wording): Advice {
+type Pair = Pick<Win, "better" | "worse">;
+
+const WAITING = { icon: "hourglass-empty", tone: "muted" } as const;
+
+const rowOf = ({ rows }: Comparison, { settings }: { settings: string }): SettingsRow | undefined =>
+  rows.find((row) => row.key === settings);
+
+function nameOf(comparison: Comparison, one: { settings: string }, wording: Wording): string {
+  const row = rowOf(comparison, one);
+  return row ? settingsNames(row, comparison.rows, wording).label : "";
+}
+
+const pairText = (
+  comparison: Comparison,
+  { better, worse }: Pair,
+  wording: Wording,
+): Record<"better" | "worse" | "high" | "low", string> => ({
+  better: nameOf(comparison, better, wording),
+  worse: nameOf(comparison, worse, wording),
+  high: wording.format.amount("percent", better.efficiencyPct),
+  low: wording.format.amount("percent", worse.efficiencyPct),
+});
+
+/** "7 on “41% powder” and 5 on “Black”" */
+function racksWanted(
+  comparison: Comparison,
+  more: MoreRacks,
+  wording: Wording,
+): { count: number; where: string } {
+  const { t } = wording;
+  const [first = "", second] = more.map((one) =>
+    t(more.length > 1 ? "analysis.save.racksOn" : "analysis.save.on", {
+      racks: one.racks,
+      name: nameOf(comparison, one, wording),
+    }),
+  );
+  return {
+    count: sumOf(more, ({ racks }) => racks),
+    where: second ? t("analysis.save.both", { first, second }) : first,
+  };
+}
+
+function tooFewText(comparison: Comparison | null, wording: Wording): string {
+  const { t } = wording;
+  if (!comparison) return t("analysis.save.nothingWeighed");
+  const { job, rows, racksNeeded: needed } = comparison;
+  if (!job) return t("analysis.save.noJob");
+  const tried = rows
+    .filter((row) => row.settings)
+    .map(({ key, sound }) => ({ settings: key, racks: needed - sound.runs }))
+    .sort((a, b) => a.racks - b.racks);
+  if (tried.length < 2) return t("analysis.save.needs", { needed });
+  const more = tried.slice(0, 2).filter(({ racks }) => racks > 0);
+  return t("analysis.save.lacks", racksWanted(comparison, more, wording));
+}
+
+function nextStepText(comparison: Comparison, step: NextStep, wording: Wording): string {
+  const { t } = wording;
+  if (step.kind === "none") {
+    return t("analysis.save.level", { count: Math.max(1, Math.ceil(step.widestGap)) });
+  }
+  const wanted = racksWanted(comparison, step.more, wording);
+  return t(`analysis.save.${step.kind}`, { ...wanted, gap: step.gap });
+}
+
+function findingOf(comparison: Comparison, win: Win, wording: Wording): Finding {
   const { t, format } = wording;
-  const waiting = { icon: "hourglass-empty", tone: "muted" } as const;
-  const plain = (text: string): Finding[] => [{ text, stressed: "" }];
-  const tooFew = { ...waiting, lead: t("analysis.save.tooFew") };
-  if (!comparison) return { ...tooFew, findings: plain(t("analysis.save.nothingWeighed")) };
-  const { saving, rows, racksNeeded: needed, racksToTell: count } = comparison;
-  if (!saving) return { ...tooFew, findings: plain(t("analysis.save.noJob")) };
-  if (saving.verdict === "tooFew") {
-    return { ...tooFew, findings: plain(t("analysis.save.needs", { needed })) };
+  const [pair, row] = [pairText(comparison, win, wording), rowOf(comparison, win.worse)];
+  if (win.withheld === null) {
+    const stressed = row ? lessText(win, row, wording) : "";
+    return { text: t("analysis.save.spared", pair), stressed };
   }
+  const uncounted = win.withheld === "rejects" && win.worse.rejectsPct === null;
+  return {
+    text: t("analysis.save.beats", pair),
+    stressed: t(`analysis.save.withheld.${uncounted ? "uncounted" : win.withheld}`, {
+      high: format.amount("percent", win.better.rejectsPct),
+      low: format.amount("percent", win.worse.rejectsPct),
+    }),
+  };
+}
 
-  const rowOf = ({ settings }: Contender): SettingsRow | undefined =>
-    rows.find((row) => row.key === settings);
-  function nameOf(one: Contender): string {
-    const row = rowOf(one);
-    return row ? settingsNames(row, rows, wording).label : "";
+function retestCaution({ rows }: Comparison, wording: Wording): string | undefined {
+  const retested = retestedBetween(rows.flatMap((row) => row.ends));
+  if (retested.length === 0) return undefined;
+  return wording.t("analysis.save.retested", { guns: gunNames(retested, wording) });
+}
+
+/** `comparison` is blank where no job in the period has a sound rack. */
+export function savingsView(comparison: Comparison | null, wording: Wording): Advice {
+  const { t } = wording;
+  if (!comparison?.saving || comparison.saving.verdict === "tooFew") {
+    const findings = [{ text: tooFewText(comparison, wording), stressed: "" }];
+    return { ...WAITING, lead: t("analysis.save.tooFew"), findings };
   }
-  const pairText = ({ better, worse }: Pick<Win, "better" | "worse">) => ({
-    better: nameOf(better),
-    worse: nameOf(worse),
-    high: format.amount("percent", better.efficiencyPct),
-    low: format.amount("percent", worse.efficiencyPct),
-  });
+  const { saving, nextStep } = comparison;
   const racks = sumOf(saving.contenders, ({ scatter }) => scatter.count);
-  const basis = t("analysis.save.basis", { count: racks });
-
+  const grounds = {
+    basis: t("analysis.save.basis", { count: racks }),
+    caution: retestCaution(comparison, wording),
+  };
   if (saving.verdict === "unclear") {
-    const text = t("analysis.save.scatter", pairText(saving.closest));
-    const stressed = count === null ? t("analysis.save.level") : t("analysis.save.more", { count });
-    return { ...waiting, lead: t("analysis.save.unclear"), findings: [{ text, stressed }], basis };
+    const text = t("analysis.save.scatter", pairText(comparison, saving.closest, wording));
+    const stressed = nextStep ? nextStepText(comparison, nextStep, wording) : "";
+    const lead = t("analysis.save.unclear");
+    return { ...WAITING, ...grounds, lead, findings: [{ text, stressed }] };
   }
-
-  const findings = saving.wins.map((win): Finding => {
-    const [pair, row] = [pairText(win), rowOf(win.worse)];
-    if (win.withheld === null) {
-      const stressed = row ? lessText(win, row, wording) : "";
-      return { text: t("analysis.save.spared", pair), stressed };
-    }
-    return {
-      text: t("analysis.save.beats", pair),
-      stressed: t(`analysis.save.withheld.${win.withheld}`, {
-        high: format.amount("percent", win.better.rejectsPct),
-        low: format.amount("percent", win.worse.rejectsPct),
-      }),
-    };
-  });
-  return saving.verdict === "found"
-    ? { icon: "savings", tone: "efficiency", findings, basis }
-    : { icon: "warning-amber", tone: "powder", lead: t("analysis.save.worse"), findings, basis };
+  const findings = saving.wins.map((win) => findingOf(comparison, win, wording));
+  if (saving.verdict === "found")
+    return { icon: "savings", tone: "efficiency", findings, ...grounds };
+  const lead = t("analysis.save.worse");
+  return { icon: "warning-amber", tone: "powder", lead, findings, ...grounds };
 }
 
 /** The other jobs that have a saving, the largest first. */

@@ -6,7 +6,7 @@ import type { Comparison } from "@/domain/analysis/comparison";
 
 export function WhereToSave({ comparison }: { comparison: Comparison | null }): ReactNode {
   const wording = useWording();
-  const { icon, tone, lead, findings, basis } = savingsView(comparison, wording);
+  const { icon, tone, lead, findings, caution, basis } = savingsView(comparison, wording);
   const label = wording.t("analysis.save.title");
   return (
     <Panel testID="where-to-save" gap="s" icon={icon} tone={tone} label={label}>
@@ -17,6 +17,7 @@ export function WhereToSave({ comparison }: { comparison: Comparison | null }): 
           <AppText variant="strong">{stressed}</AppText>
         </AppText>
       ))}
+      {caution && <AppText tone="powder">{caution}</AppText>}
       {basis && (
         <AppText variant="mono" tone="muted">
           {basis}

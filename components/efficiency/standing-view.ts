@@ -1,12 +1,14 @@
 import { settingsText } from "@/components/efficiency/settings-text";
+import { gunNames } from "@/components/runs/run-title-view";
 import type { Wording } from "@/components/wording";
 import { quotient } from "@/core/numbers";
 import type { IconId, Tone } from "@/design-system";
 import { type Standing, standingOf, type Usual } from "@/domain/analysis/usual";
+import { retestedBetween } from "@/domain/bag-test/retested";
 import { runEfficiency } from "@/domain/efficiency/run-efficiency";
 import { runUsage } from "@/domain/runs/figures";
 import type { RunRecord } from "@/domain/runs/run";
-import { settingsKeyOf, settingsOf } from "@/domain/runs/run-settings";
+import { coatersOf, settingsKeyOf, settingsOf } from "@/domain/runs/run-settings";
 
 /** Differences smaller than these explain nothing. */
 const IDLE_SHARE_APART = 0.1;
@@ -16,6 +18,7 @@ const MARKS: Record<Standing, { icon: IconId; tone: Tone }> = {
   low: { icon: "trending-down", tone: "loss" },
   usual: { icon: "donut-large", tone: "efficiency" },
   high: { icon: "trending-up", tone: "efficiency" },
+  overstated: { icon: "warning-amber", tone: "powder" },
 };
 
 /** A first pass with nothing to hold it against is neither good nor bad. */
@@ -37,7 +40,7 @@ export function standingView(
   const standing = standingOf(run, usual);
   if (!usual || !standing) return null;
   const count = Math.round(Math.abs((runEfficiency(run).efficiencyPct ?? 0) - usual.passPct));
-  const pct = format.amount("percent", usual.passPct, 0);
+  const pct = format.amount("percent", usual.passPct);
   return {
     ...MARKS[standing],
     standing,
@@ -48,18 +51,18 @@ export function standingView(
 
 export type Difference = { icon: IconId; label: string };
 
-/** What the recording says was different, apart from flow flags. `example` had the usual settings. */
+/** What the recording says was different, apart from flow flags. */
 export function differencesOf(
   run: RunRecord,
   usual: Usual,
-  example: RunRecord,
+  { example, halfway }: Record<"example" | "halfway", RunRecord>,
   wording: Wording,
 ): Difference[] {
   const { t, format } = wording;
   const found: Difference[] = [];
   const add = (
     icon: IconId,
-    name: "settings" | "idle" | "parts" | "lot" | "powder",
+    name: "settings" | "guns" | "idle" | "parts" | "lot" | "powder",
     own: string,
     usually: string,
   ): void => {
@@ -80,6 +83,15 @@ export function differencesOf(
       settingsText(own, [theirs], wording),
       settingsText(theirs, [own], wording),
     );
+  }
+  const [guns, usualGuns] = [coatersOf(run).length, coatersOf(example).length];
+  if (guns !== usualGuns && guns !== coatersOf(halfway).length) {
+    add("sensors", "guns", format.number(guns), format.number(usualGuns));
+  }
+  const retested = retestedBetween([run, halfway]);
+  if (retested.length > 0) {
+    const label = t("efficiency.differed.retested", { guns: gunNames(retested, wording) });
+    found.push({ icon: "scale", label });
   }
   if (Math.abs(idleShare - usual.idleShare) > IDLE_SHARE_APART) {
     add("timer", "idle", share(idleShare), share(usual.idleShare));

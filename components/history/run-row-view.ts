@@ -46,7 +46,7 @@ function outcomeOf(
   const standing = standingOf(run, usual);
   const label = dotted(
     efficiencyHeadline(run, wording).text,
-    standing && standing !== "usual" && t(`efficiency.standing.${standing}Word`),
+    (standing === "low" || standing === "high") && t(`efficiency.standing.${standing}Word`),
     result.estimate && t("efficiency.marker.estimate"),
     result.over100 && t("efficiency.marker.over100"),
   );

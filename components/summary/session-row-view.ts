@@ -71,6 +71,8 @@ export function sessionRows(
       ),
       detail: dotted(
         recipeOf(session, wording),
+        session.flowFactor !== 1 &&
+          t("bagTest.ofSession", { factor: format.figure("count", session.flowFactor, 2).value }),
         share !== null && t("runs.gun.share", { share: format.amount("percent", share * 100) }),
         // A gun's rate is over its counted time, so a gap does not lower it.
         share !== null &&

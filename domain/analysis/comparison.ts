@@ -4,12 +4,19 @@ import { groupBy } from "@/domain/analysis/grouping";
 import { bucketsOf, type Period } from "@/domain/analysis/periods";
 import { poolRuns, powderWorth, type RunPool } from "@/domain/analysis/pool";
 import type { RunFacts } from "@/domain/analysis/run-facts";
-import { RACKS_NEEDED, racksToTell, type Saving, savingWithin } from "@/domain/analysis/savings";
+import {
+  type NextStep,
+  nextStepOf,
+  RACKS_NEEDED,
+  type Saving,
+  savingWithin,
+} from "@/domain/analysis/savings";
 import { intervalOf } from "@/domain/analysis/welch";
 import type { NamedRef } from "@/domain/catalogue/entries";
 import type { MoneyByCurrency } from "@/domain/costs/costs";
 import type { AnalysisSource } from "@/domain/ports/analysis-source";
 import type { RunArchive } from "@/domain/ports/run-archive";
+import type { RunRecord } from "@/domain/runs/run";
 import { type RunSettings, settingsOf } from "@/domain/runs/run-settings";
 
 const DOTS = 40;
@@ -31,6 +38,8 @@ export type SettingsRow = {
   worth: MoneyByCurrency;
   /** The first passes of the latest sound racks. */
   dots: number[];
+  /** The latest and the earliest of them, if they take part. */
+  ends: RunRecord[];
   /** The mean of the racks' first passes, and its 95 % interval, if they take part. */
   band: { centre: number; span: [number, number] } | null;
   /** Admits its runs. */
@@ -42,7 +51,7 @@ export type Comparison = Pick<JobOutlook, "job" | "saving"> & {
   rows: SettingsRow[];
   runsNotShown: number;
   racksNeeded: number;
-  racksToTell: number | null;
+  nextStep: NextStep | null;
 };
 
 const URGENCY = ["tooFew", "unclear", "worseParts", "found"];
@@ -74,6 +83,8 @@ async function readRow(
   const example = latest && (await runs.get(latest.id));
   const sound = own.filter((run) => run.sound);
   const scatter = saving.contenders.find((one) => one.settings === filter.settings)?.scatter;
+  const earliest = scatter && racks.at(-1);
+  const ends = earliest ? [example, await runs.get(earliest.id)] : [];
   return {
     key: filter.settings,
     recipe: own.flatMap((run) => run.recipe ?? []).at(-1) ?? null,
@@ -82,6 +93,7 @@ async function readRow(
     sound: poolRuns(sound),
     worth: powderWorth(sound, (run) => run.weighedCost),
     dots: racks.map((rack) => rack.passPct),
+    ends: ends.flatMap((run) => run ?? []),
     band: scatter ? { centre: scatter.mean, span: intervalOf(scatter) } : null,
     filter,
   };
@@ -114,6 +126,6 @@ export async function readComparison(
     rows,
     runsNotShown: sumOf(notShown.flat(), (run) => run.runs),
     racksNeeded: RACKS_NEEDED,
-    racksToTell: racksToTell(saving),
+    nextStep: nextStepOf(saving),
   };
 }

@@ -3,11 +3,12 @@ import { groupBy } from "@/domain/analysis/grouping";
 import type { TRIAL_SUMS, TrialFacts } from "@/domain/analysis/run-facts";
 import {
   ALPHA,
-  moreToTell,
+  countToTell,
   passingHolm,
   type Scatter,
   scatterOf,
   welchP,
+  widestGap,
 } from "@/domain/analysis/welch";
 import { MIXED } from "@/domain/runs/run-settings";
 
@@ -16,6 +17,8 @@ export const RACKS_NEEDED = 3;
 const REJECTS_TOLERATED = 2;
 /** A difference that takes more racks than this on each side is too small to chase. */
 const LONGEST_TRIAL = 40;
+/** Points of first pass that are worth a trial, however alike the first racks look. */
+const WORTHWHILE_GAP = 5;
 const NOISE = 1e-9;
 
 /** Settings that take part, with their sound racks. */
@@ -24,7 +27,8 @@ export type Contender = {
   scatter: Scatter;
   powderKg: number;
   efficiencyPct: number;
-  rejectsPct: number;
+  /** Blank where no parts were counted. */
+  rejectsPct: number | null;
   filmUnderTarget: boolean;
 };
 
@@ -48,7 +52,7 @@ function contenderOf(own: readonly [TrialFacts, ...TrialFacts[]]): Contender {
     scatter: scatterOf(sum("runs"), sum("passPct"), sum("passSquares")),
     powderKg: sum("weighedKg"),
     efficiencyPct: (100 * sum("onPartsKg")) / sum("weighedKg"),
-    rejectsPct: 100 * (quotient(sum("rejects"), sum("parts")) ?? 0),
+    rejectsPct: quotient(100 * sum("rejects"), sum("parts")),
     filmUnderTarget: sum("filmKg") < sum("targetKg") * (1 - NOISE),
   };
 }
@@ -56,7 +60,7 @@ function contenderOf(own: readonly [TrialFacts, ...TrialFacts[]]): Contender {
 function winOf(pair: Pair): Win {
   const { better, worse } = pair;
   const share = 1 - worse.efficiencyPct / better.efficiencyPct;
-  const rejects = better.rejectsPct - worse.rejectsPct > REJECTS_TOLERATED + NOISE;
+  const rejects = (better.rejectsPct ?? 0) - (worse.rejectsPct ?? 0) > REJECTS_TOLERATED + NOISE;
   const film = better.filmUnderTarget && !worse.filmUnderTarget;
   const withheld = rejects ? "rejects" : film ? "film" : null;
   return { ...pair, share, kg: worse.powderKg * share, withheld };
@@ -94,10 +98,31 @@ export function savingWithin(trials: readonly TrialFacts[]): Saving {
     : { contenders, verdict: "found", wins, kg: sumOf(standing, (win) => win.kg) };
 }
 
-/** About how many more racks would settle an unclear comparison; blank if no fair number would. */
-export function racksToTell(saving: Saving): number | null {
+export type MoreRacks = { settings: string; racks: number }[];
+
+/** What would settle an unclear comparison. Gaps are in points of first pass. */
+export type NextStep =
+  | { kind: "asItLooks" | "worthwhile"; gap: number; more: MoreRacks }
+  | { kind: "none"; widestGap: number };
+
+export function nextStepOf(saving: Saving): NextStep | null {
   if (saving.verdict !== "unclear") return null;
-  const { closest, contenders } = saving;
-  const pairs = (contenders.length * (contenders.length - 1)) / 2;
-  return moreToTell(closest.better.scatter, closest.worse.scatter, ALPHA / pairs, LONGEST_TRIAL);
+  const { better, worse } = saving.closest;
+  const sides = [better.scatter, worse.scatter] as const;
+  const alpha = ALPHA / ((saving.contenders.length * (saving.contenders.length - 1)) / 2);
+
+  function trial(kind: "asItLooks" | "worthwhile", gap: number): NextStep | null {
+    const each = countToTell(sides, { gap, alpha, most: LONGEST_TRIAL });
+    if (each === null) return null;
+    const more = [better, worse]
+      .map(({ settings, scatter }) => ({ settings, racks: each - scatter.count }))
+      .filter(({ racks }) => racks > 0);
+    return { kind, gap, more };
+  }
+
+  const widest = widestGap(...sides);
+  const step =
+    trial("asItLooks", Math.abs(better.scatter.mean - worse.scatter.mean)) ??
+    (widest > WORTHWHILE_GAP ? trial("worthwhile", WORTHWHILE_GAP) : null);
+  return step ?? { kind: "none", widestGap: widest };
 }

@@ -21,9 +21,12 @@ export type Usual = Pick<RackFacts, "passPct" | "idleShare" | "lot" | "settings"
   estimate: boolean;
   /** The latest of them that had the usual settings. */
   exampleId: number;
+  /** The one halfway back: what has changed since, the usual does not show yet. */
+  halfwayId: number;
 };
 
-export type Standing = "low" | "usual" | "high";
+/** `overstated` reads high, but with data missing, which raises a first pass. */
+export type Standing = "low" | "usual" | "high" | "overstated";
 
 /** `racks` come latest first, which also breaks a tie for the most common. */
 export function usualOf(racks: readonly RackFacts[]): Usual | null {
@@ -44,6 +47,7 @@ export function usualOf(racks: readonly RackFacts[]): Usual | null {
     lot: commonest("lot")?.lot ?? "",
     settings: example.settings,
     exampleId: example.id,
+    halfwayId: (racks[Math.floor(racks.length / 2)] ?? example).id,
   };
 }
 
@@ -71,5 +75,5 @@ export function standingOf(run: RunRecord, usual: Usual | null): Standing | null
   if (above < -usual.margin) return "low";
   // With data missing, the true figure may be any lower one.
   if (above <= usual.margin) return atMost ? null : "usual";
-  return "high";
+  return atMost ? "overstated" : "high";
 }

@@ -45,16 +45,23 @@ export function intervalOf({ count, mean, variance }: Scatter): [low: number, hi
   return [mean - reach, mean + reach];
 }
 
-/** How many more in all would tell, if the difference is as it looks; blank past `most` for each. */
-export function moreToTell(a: Scatter, b: Scatter, alpha: number, most: number): number | null {
+/** The far end of the 95 % interval of the difference. */
+export function widestGap(a: Scatter, b: Scatter): number {
+  const { error, freedom } = errorBetween(a, b);
+  return Math.abs(a.mean - b.mean) + tQuantile(1 - ALPHA / 2, freedom) * error;
+}
+
+/** How many each side needs for a true `gap` to show; blank if that takes over `most` more. */
+export function countToTell(
+  [a, b]: readonly [Scatter, Scatter],
+  { gap, alpha, most }: Record<"gap" | "alpha" | "most", number>,
+): number | null {
   const fewer = Math.min(a.count, b.count);
   for (let count = fewer + 1; count <= fewer + most; count += 1) {
     const grown = (one: Scatter): Scatter => ({ ...one, count: Math.max(one.count, count) });
     const { error, freedom } = errorBetween(grown(a), grown(b));
     const needed = tQuantile(1 - alpha / 2, freedom) + tQuantile(POWER, freedom);
-    if (Math.abs(a.mean - b.mean) >= needed * error) {
-      return grown(a).count + grown(b).count - a.count - b.count;
-    }
+    if (gap >= needed * error) return count;
   }
   return null;
 }

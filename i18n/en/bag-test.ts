@@ -1,6 +1,7 @@
 export const bagTest = {
   title: "Bag test",
   factor: "×{{factor}}",
+  ofSession: "flow ×{{factor}}",
   untested: "Check its flow reading on a scale",
   notTested: "Not tested",
   tested: "Tested {{date}}",

@@ -35,6 +35,8 @@ export const efficiency = {
     low: "{{points, number}} points under this job’s usual {{usual}}",
     usual: "In line with this job’s usual {{usual}}",
     high: "{{points, number}} points over this job’s usual {{usual}}",
+    overstated:
+      "Reads {{points, number}} points over this job’s usual {{usual}}, with data missing",
     basis: "From the {{count, number}} weighed racks before it.",
     lowWord: "low",
     highWord: "high",
@@ -45,6 +47,8 @@ export const efficiency = {
   differed: {
     title: "What differed",
     settings: "Settings: {{own}}, usually {{usually}}",
+    guns: "Guns that coated it: {{own}}, usually {{usually}}",
+    retested: "A bag test changed the factor of {{guns}}, which alone moves first pass",
     idle: "Guns idle for {{own}} of the time, usually {{usually}}",
     parts: "Parts: {{own}}, usually {{usually}}",
     powder: "Powder: {{own}}, usually {{usually}}",

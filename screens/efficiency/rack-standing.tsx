@@ -13,16 +13,18 @@ function WhatDiffered({ run, usual }: { run: RunRecord; usual: Usual }): ReactNo
   const wording = useWording();
   const { t } = wording;
   const sessionIds = run.sessions.map((session) => session.id);
-  const { data } = useStoredQuery(["differed", sessionIds, usual.exampleId], async ({ runs }) => ({
+  const { data } = useStoredQuery(["differed", sessionIds, usual], async ({ runs }) => ({
+    halfway: await runs.get(usual.halfwayId),
     example: await runs.get(usual.exampleId),
     marks: await Promise.all(sessionIds.map((id) => runs.marks(id))),
   }));
-  if (!data?.example) return null;
+  if (!data?.example || !data.halfway) return null;
+  const { example, halfway } = data;
   const differences = [
     ...run.sessions.flatMap((session, index) =>
       flaggedMarks(session.gun.name, flaggedSpans(session, data.marks[index] ?? []), wording),
     ),
-    ...differencesOf(run, usual, data.example, wording),
+    ...differencesOf(run, usual, { example, halfway }, wording),
   ];
   if (differences.length === 0) return <AppText>{t("efficiency.differed.nothing")}</AppText>;
   return (

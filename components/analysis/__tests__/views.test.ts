@@ -192,6 +192,19 @@ describe("a job's settings", () => {
     expect(await labels(booth(50), booth(35))).toEqual(["50% powder on A3", "35% powder on A3"]);
   });
 
+  it("differ in name where their ranges are the same", async () => {
+    const booth = (...pcts) => weighedRun(pcts.map((pct, at) => atFlow(at + 1, 1, pct)));
+    expect(await labels(booth(30, 50), booth(50, 30))).toEqual([
+      "30% powder on A1; 50% powder on A2",
+      "50% powder on A1; 30% powder on A2",
+    ]);
+    expect(await labels(booth(30, 40, 50), booth(30, 42, 50), booth(45, 45, 45))).toEqual([
+      "40% powder on A2",
+      "42% powder on A2",
+      "45% powder",
+    ]);
+  });
+
   it("give the mass and the money, after reclaim where that is known", async () => {
     expect(await advice(racksAt(45, USUAL, { recipe: "Usual" }), racksAt(35, LOW))).toBe(
       "At the 64% of “35% powder”, the racks on “Usual” (48%) would have needed 7.50 kg less powder (€75.00 before reclaim).",
@@ -204,13 +217,36 @@ describe("a job's settings", () => {
 
   it("say why there is no saving, and what would tell", async () => {
     const usual = racksAt(45, [51, 55, 59]);
-    expect(await advice(usual, racksAt(35, [64]))).toMatch(/^Too few racks.*Weigh 3 racks/);
-    expect(await advice(usual, racksAt(35, [57, 61, 65]))).toMatch(/^Not clear yet.*About 12 more/);
-    expect(await advice(usual, racksAt(35, [51, 55, 60]))).toMatch(/^Not clear yet.*too close/);
-    const scrap = { weighIn: { parts: 5, rejects: 5 } };
-    expect(await advice(racksAt(45, USUAL), racksAt(35, LOW, scrap))).toMatch(
+    expect(await advice(usual)).toMatch(/^Too few racks.*Weigh 3 racks/);
+    expect(await advice(usual, racksAt(35, [64]))).toBe(
+      "Too few racks to say. Weigh 2 more racks, on “35% powder”.",
+    );
+    expect(await advice(usual, racksAt(35, [57, 61, 65]))).toMatch(
+      /^Not clear yet.*About 12 more.*, 6 on “35% powder” and 6 on “45% powder”\.$/,
+    );
+    expect(await advice(...Array(5).fill(usual), racksAt(35, [57, 61, 65]))).toMatch(
+      /racks would tell, on “35% powder”\.$/,
+    );
+    expect(await advice(usual, racksAt(35, [51, 55, 60]))).toMatch(/a real gap of 5 points/);
+    expect(await advice(racksAt(45, USUAL), racksAt(35, USUAL))).toMatch(/likely under 3 points/);
+    const scrap = racksAt(35, LOW, { weighIn: { parts: 5, rejects: 5 } });
+    expect(await advice(racksAt(45, USUAL, { weighIn: { parts: 5 } }), scrap)).toMatch(
       /^Less powder, but worse parts.*100% rejects against 0%/,
     );
+    expect(await advice(racksAt(45, USUAL), scrap)).toMatch(/100% rejects\. .* not counted/);
+  });
+
+  it("warn of a saving that a bag test alone would give", async () => {
+    const racks = (gunId, flowPct, flowFactor) =>
+      [5.4, 5.5, 5.6].map((depositedKg) =>
+        weighedRun([atFlow(gunId, 10 * flowFactor, flowPct, { flowFactor })], { depositedKg }),
+      );
+    const caution = async (...runs) => savingsView(await comparisonOf(...runs), metric).caution;
+    const warning = /^A bag test changed the factor of A1/;
+    expect(await caution(racks(1, 45, 1), racks(1, 50, 0.9))).toMatch(warning);
+    expect(await caution(racks(1, 45, 1), racks(1, 45, 0.9), racks(1, 50, 0.9))).toMatch(warning);
+    expect(await caution(racks(1, 45, 0.91), racks(1, 50, 0.9))).toBeUndefined();
+    expect(await caution(racks(1, 45, 1.1), racks(2, 50, 0.9))).toBeUndefined();
   });
 });
 
@@ -232,10 +268,10 @@ describe("the comparison", () => {
 
   it("keeps long names apart on the axis", () => {
     const guns = [1, 12].map((id) =>
-      sprayingSession(id, 1, { gun: { id, name: `Reciprocator north ${id}` } }),
+      sprayingSession(id, 1, { gun: { id, name: `Reciprocator north wall ${id}` } }),
     );
     const [cost] = compareView(gunsOf([weighedRun(guns)]), metric).costs;
-    expect(cost.chart.categories).toEqual(["Reciprocat…1", "Reciproca…12"]);
+    expect(cost.chart.categories).toEqual(["Reciprocator n…1", "Reciprocator…12"]);
   });
 
   it("counts no unticked gun's powder as shared", () => {
@@ -252,8 +288,22 @@ describe("the comparison", () => {
     const run = weighedRun([atFlow(1, 0.5, 40), atFlow(2, 0.4, 40, { lowFlowMs: 50_000 })]);
     expect(compareView(gunsOf([run]), metric).flow.map(({ chart }) => chart.summary)).toEqual([
       "Flow for the setpoint. A1: 3.00 g/min per %; A2: 2.40 g/min per %.",
-      "Time flagged low flow. A1: 0% (0 s); A2: 20% (50 s).",
+      "Time flagged low flow. A2: 20% (50 s).",
     ]);
+    expect(gunRows(gunsOf([run]), metric)[1].facts).toEqual(
+      expect.arrayContaining(["2.40 g/min per %", "low flow for 50 s"]),
+    );
+  });
+
+  it("tells two booths of one size apart, and says when no gun was flagged", () => {
+    const booth = (...ids) =>
+      weighedRun(
+        ids.map((id) => atFlow(id, 1, 40)),
+        { depositedKg: 1 },
+      );
+    const { efficiency, flow } = compareView(gunsOf([booth(1, 2), booth(3, 4)]), metric);
+    expect(efficiency.chart.categories).toEqual(["A1 +1", "A3 +1"]);
+    expect(flow[0].notes).toContain("No gun was flagged for low flow.");
   });
 
   it("gives guns that shared racks one hatched bar", () => {

@@ -2,7 +2,7 @@ import { describe, expect, it } from "vitest";
 import { createRandom } from "@/core/random";
 import { readOutlooks } from "@/domain/analysis/comparison";
 import { factsOf } from "@/domain/analysis/run-facts";
-import { racksToTell, savingWithin } from "@/domain/analysis/savings";
+import { nextStepOf, savingWithin } from "@/domain/analysis/savings";
 import { intervalOf, passingHolm, welchP } from "@/domain/analysis/welch";
 import { atFlow, comparisonOf, racksAt, storedRuns } from "@/test-support/analysed-runs";
 import { jobRef, weighedRun } from "@/test-support/weighed-run";
@@ -101,19 +101,31 @@ describe("a saving", () => {
     expect(savingOf(racksAt(45, flat(48)), racksAt(35, flat(64))).verdict).toBe("found");
   });
 
-  it("asks for more racks the smaller the gap, and for none where it is too small", () => {
-    const more = (gap) =>
-      racksToTell(
-        savingOf(
-          racksAt(45, [51, 55, 59]),
-          racksAt(
-            35,
-            [51, 55, 59].map((pct) => pct + gap),
-          ),
+  const SCATTERED = [51, 55, 59];
+  const stepFor = (usual, trial, gap) =>
+    nextStepOf(
+      savingOf(
+        racksAt(45, usual),
+        racksAt(
+          35,
+          trial.map((pct) => pct + gap),
         ),
-      );
-    // Power tables give 17 a side for one standard deviation, and 9 for one and a half.
-    expect([more(6), more(4), more(1)]).toEqual([12, 28, null]);
+      ),
+    );
+  const racksOf = ({ more }) => more.map(({ racks }) => racks);
+
+  it("asks for more racks the smaller the gap", () => {
+    // Power tables give 9 a side for one and a half standard deviations, and 17 for one.
+    expect(racksOf(stepFor(SCATTERED, SCATTERED, 6))).toEqual([6, 6]);
+    expect(racksOf(stepFor(SCATTERED, SCATTERED, 4))).toEqual([14, 14]);
+  });
+
+  it("does not take a few racks that agree for proof that settings are level", () => {
+    const step = stepFor(SCATTERED, SCATTERED, 1);
+    // 12 a side for one and a quarter.
+    expect([step.kind, step.gap, racksOf(step)]).toEqual(["worthwhile", 5, [9, 9]]);
+    // 0.25 + t(4) × √(2 ÷ 3)
+    expect(stepFor(USUAL, USUAL, 0.25)).toEqual({ kind: "none", widestGap: near(2.517, 3) });
   });
 });
 

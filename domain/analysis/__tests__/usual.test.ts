@@ -25,8 +25,13 @@ it("is not moved by one bad rack, and takes none that is doubtful", async () => 
 });
 
 it("gives no all-clear to a rack with impossible weights or missing data", async () => {
-  const racks = [...racksAt(45, [1360]), gapped(10, 5.8), gapped(10, 3)];
-  expect(await standings(racksAt(45, [58, 58, 58]), racks)).toEqual([null, null, "low"]);
+  const racks = [...racksAt(45, [1360]), gapped(10, 5.8), gapped(10, 3), gapped(10, 8)];
+  expect(await standings(racksAt(45, [58, 58, 58]), racks)).toEqual([
+    null,
+    null,
+    "low",
+    "overstated",
+  ]);
 });
 
 it("looks only at the racks before it", async () => {

@@ -36,6 +36,21 @@ it("holds a rack against its job's usual, and says what differed", async () => {
   await app.miss("What differed");
 });
 
+it("names a bag test and a gun fewer as what moved a first pass", async () => {
+  const app = await renderApp({ ...SHOP, guns: ["A1", "A2"].map((name) => ({ name, steady })) });
+  for (const grams of [114, 116, 120]) await coat(app, grams);
+  const { recorder, bagTests, pairedGuns } = app.rig.workspace();
+  const fromAt = recorder.streamNow() + 1;
+  await app.rig.fastForward(11_000);
+  await bagTests.keep({ serial: pairedGuns.get()[0].id, fromAt, toAt: recorder.streamNow() }, 0.08);
+  await coat(app, 56, { guns: ["A1"] });
+
+  await app.tab("History");
+  await app.press(/70% · high/);
+  await app.seeIn("rack-standing", /coated it: 1, usually 2.*bag test changed the factor of A1/s);
+  await app.see(/flow ×0\.80/);
+});
+
 it("shows the usual powder on the board while a known job records", async () => {
   const app = await renderApp(SHOP);
   for (const pct of [57, 58, 60]) await coat(app, pct, { group: "Booth 1" });
