@@ -49,6 +49,13 @@ export class HeldLedger {
     return this.of(serial).spell;
   }
 
+  /** What the wall clock added to stream time, in the guns' first spraying from `at` on. */
+  wallShiftAt(serials: readonly string[], at: number): number | null {
+    const pieces = serials.flatMap((serial) => this.of(serial).pieces);
+    const [first] = pieces.filter(({ toAt }) => toAt > at).sort((a, b) => a.fromAt - b.fromAt);
+    return first ? first.wallAt - first.fromAt : null;
+  }
+
   hold(serial: string, earlier: StreamSample, later: StreamSample): void {
     const gun = this.of(serial);
     const piece = gun.cutter.add(earlier, later);

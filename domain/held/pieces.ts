@@ -1,5 +1,7 @@
+import { sumOf } from "@/core/numbers";
 import type { HeldChange } from "@/domain/ports/recording-store";
 import type { HeldPiece, StreamReader } from "@/domain/ports/stream-reader";
+import { Refusal } from "@/domain/refusal";
 import { withoutBagged } from "@/domain/samples/correction";
 import { countedMsOf, INTERVAL_CAP_MS, quantitiesOf, quarterOf } from "@/domain/samples/tally";
 import { overlap, without } from "@/domain/stream/gun-spans";
@@ -55,6 +57,19 @@ export async function piecesIn(reader: StreamReader, span: GunSpan): Promise<Hel
     return sample.at >= span.toAt;
   });
   return [...pieces];
+}
+
+/** Refuses unassigned spraying whose readings have been removed or lost. */
+export async function needHeldSamples(
+  reader: StreamReader,
+  spans: readonly GunSpan[],
+): Promise<void> {
+  for (const span of spans) {
+    for (const piece of (await reader.held(span)).filter((one) => overlap(one, span))) {
+      const stored = sumOf(await piecesIn(reader, piece), (one) => one.powder);
+      if (stored < piece.powder) throw new Refusal("samplesGone");
+    }
+  }
 }
 
 /** What happens to unassigned powder when some intervals find an owner, and others lose theirs. */

@@ -1,11 +1,12 @@
 import { withStartMoved } from "@/domain/bag-test/bag-test";
+import { needHeldSamples } from "@/domain/held/pieces";
 import type { Stretch } from "@/domain/held/unassigned";
 import { haveSameGuns, joinRuns, needAllKept } from "@/domain/mending/join";
 import { type MendNeeds, mendBetween } from "@/domain/mending/mend";
 import type { Claim, Mend, Mender, Neighbours } from "@/domain/mending/mender";
 import { recut, stretchOver } from "@/domain/mending/recut";
 import { splitRun } from "@/domain/mending/split";
-import { nearestRuns, pausesOf, sprayingEndOf } from "@/domain/mending/surroundings";
+import { LONG_IDLE_MS, nearestRuns, pausesOf, sprayingEndOf } from "@/domain/mending/surroundings";
 import type { RunWrite } from "@/domain/ports/recording-store";
 import { newRun, newSession, type RunSources } from "@/domain/recording/new-run";
 import {
@@ -24,8 +25,6 @@ import type { RunRecord } from "@/domain/runs/run";
 import { INTERVAL_CAP_MS } from "@/domain/samples/tally";
 import { common, overlap } from "@/domain/stream/gun-spans";
 import type { GunSpan } from "@/domain/stream/stream";
-
-const LONG_IDLE_MS = 5 * 60_000;
 
 type RunsOf<Ids extends readonly number[]> = { [Index in keyof Ids]: RunRecord };
 
@@ -66,6 +65,7 @@ export function createMender(needs: MendNeeds & RunSources): Mender {
   async function claim(given: Claim): Promise<RunWrite> {
     const toAt = Math.min(given.toAt, loop.time.now());
     const spans = spansIn({ ...given, toAt });
+    await needHeldSamples(reader, spans);
     const heard = await Promise.all(spans.map((span) => reader.heads(span)));
     const [first] = heard.flat().sort((a, b) => a.fromAt - b.fromAt);
     if (!first || toAt <= given.fromAt) throw new Refusal("nothingToMend");
@@ -78,8 +78,9 @@ export function createMender(needs: MendNeeds & RunSources): Mender {
   }
 
   async function extend(run: RunRecord, stretch: Stretch): Promise<RunWrite> {
+    await needHeldSamples(reader, spansIn(stretch));
     const streamAt = Math.min(run.streamAt, stretch.fromAt);
-    const startedAt = run.startedAt - (run.streamAt - streamAt);
+    const { startedAt } = streamAt < run.streamAt ? stretch : run;
     const joining = stretch.serials.filter((id) => !run.sessions.some(({ gun }) => gun.id === id));
     const sessions = [
       ...run.sessions.map((one) => ({

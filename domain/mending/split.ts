@@ -2,18 +2,25 @@ import { quotient } from "@/core/numbers";
 import { withStartMoved } from "@/domain/bag-test/bag-test";
 import type { Cut, PartKind } from "@/domain/mending/mender";
 import { recut } from "@/domain/mending/recut";
+import { startWithin } from "@/domain/mending/surroundings";
 import type { RunWrite } from "@/domain/ports/recording-store";
 import type { StreamReader } from "@/domain/ports/stream-reader";
 import { newRun, type RunSources, requestAfter } from "@/domain/recording/new-run";
+import type { RackChanges } from "@/domain/recording/recorder";
 import { carriesOver, inStreamTime, spanOf, streamEndOf } from "@/domain/recording/run-spans";
+import type { RunStart } from "@/domain/recording/session-fold";
 import { Refusal } from "@/domain/refusal";
 import { lastInstantOf, runUsage } from "@/domain/runs/figures";
 import type { RunRecord, SessionRecord } from "@/domain/runs/run";
 import type { GunSpan } from "@/domain/stream/stream";
 
 /** The run that Next rack would have opened, with the prices and the names of the one that is split. */
-function nextRack(sources: RunSources, run: RunRecord, { at, ...changes }: Cut): RunRecord {
-  const start = { startedAt: at, streamAt: inStreamTime(run, at) };
+function nextRack(
+  sources: RunSources,
+  run: RunRecord,
+  start: RunStart,
+  changes: RackChanges,
+): RunRecord {
   const request = requestAfter(sources, run, changes);
   const next = newRun(sources, request, start);
   const samePowder = request.powderId === (run.powder?.id ?? null);
@@ -60,7 +67,12 @@ export async function splitRun(
     throw new Refusal("nothingToMend");
   }
 
-  const unweighed = nextRack(needs.sources, whole, { at: whole.startedAt }).weighIn;
+  const unweighed = nextRack(
+    needs.sources,
+    whole,
+    { startedAt: whole.startedAt, streamAt: whole.streamAt },
+    {},
+  ).weighIn;
   let outline: RunRecord = { ...whole, ...first, weighIn: unweighed };
   const parts: RunWrite[] = [];
   for (const cut of [...cuts, null]) {
@@ -80,7 +92,13 @@ export async function splitRun(
       ? { at: inStreamTime(whole, cut.at), cutOff: false }
       : { at: streamEndOf(whole), cutOff: whole.cutOff };
     parts.push(await recut(needs.reader, outline, spanFor, end));
-    if (cut) outline = nextRack(needs.sources, outline, cut);
+    if (!cut) break;
+    outline = nextRack(
+      needs.sources,
+      outline,
+      await startWithin(needs.reader, outline, end.at),
+      cut,
+    );
   }
   return parts.map((part, at) => ({ ...part, run: withWeights(part.run, whole, at === weighed) }));
 }

@@ -2,12 +2,19 @@ import { burstsOf, piecesIn } from "@/domain/held/pieces";
 import type { Pause } from "@/domain/mending/mender";
 import type { HeldPiece, OwnedSpan, StreamReader } from "@/domain/ports/stream-reader";
 import { spansOf } from "@/domain/recording/run-spans";
+import type { RunStart } from "@/domain/recording/session-fold";
 import type { RunRecord } from "@/domain/runs/run";
+import { steadyShift } from "@/domain/stream/block";
 import { common } from "@/domain/stream/gun-spans";
-import type { GunSpan } from "@/domain/stream/stream";
+import type { BlockHead, GunSpan } from "@/domain/stream/stream";
 
 /** Runs further apart than this are not offered as neighbours. */
 const NEIGHBOURHOOD_MS = 4 * 3_600_000;
+
+/** This long without powder is a break, and no part of a rack. */
+export const LONG_IDLE_MS = 5 * 60_000;
+/** After a break, a rack begins this long before its first powder. */
+const LEAD_MS = 1000;
 
 const onTimeline = (run: RunRecord, at: number): number => run.startedAt + at - run.streamAt;
 
@@ -18,8 +25,28 @@ export async function pausesOf(reader: StreamReader, run: RunRecord): Promise<Pa
     const next = bursts[index + 1];
     if (!next) return [];
     const [fromAt, toAt] = [onTimeline(run, burst.toAt), onTimeline(run, next.fromAt)];
-    return { fromAt, toAt, splitAt: Math.round((fromAt + toAt) / 2) };
+    // All of a break goes to the earlier part, whose summary offers to cut it off.
+    const isBreak = toAt - fromAt >= LONG_IDLE_MS;
+    return { fromAt, toAt, splitAt: isBreak ? toAt - LEAD_MS : Math.round((fromAt + toAt) / 2) };
   });
+}
+
+/** A Start at this stream time. The wall clock may have been set since the run began. */
+export async function startWithin(
+  reader: StreamReader,
+  run: RunRecord,
+  streamAt: number,
+): Promise<RunStart> {
+  const heads: BlockHead[] = [];
+  for (const { serial } of spansOf(run)) {
+    heads.push(...(await reader.heads({ serial, fromAt: run.streamAt, toAt: streamAt + LEAD_MS })));
+  }
+  const [latest] = heads.sort((a, b) => b.fromAt - a.fromAt);
+  const ownShiftMs = run.startedAt - run.streamAt;
+  return {
+    streamAt,
+    startedAt: streamAt + steadyShift(latest?.wallShiftMs ?? ownShiftMs, ownShiftMs),
+  };
 }
 
 /** Reads from the end, and only blocks with powder. Blank for a run that sprayed nothing. */

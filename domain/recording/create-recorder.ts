@@ -18,8 +18,10 @@ import type {
 import type { RecordingLoop, RecordingLoopNeeds } from "@/domain/recording/recording-loop";
 import { RunRecorder } from "@/domain/recording/run-recorder";
 import { carriesOver, needWholeSamples } from "@/domain/recording/run-spans";
+import type { RunStart } from "@/domain/recording/session-fold";
 import { Refusal } from "@/domain/refusal";
 import { isOpenSession, type RunEdit, type RunRecord } from "@/domain/runs/run";
+import { steadyShift } from "@/domain/stream/block";
 
 export type RecorderNeeds = RecordingLoopNeeds & RunSources;
 
@@ -59,10 +61,16 @@ export function createRecorder(
     return holder || hasLink(link) ? WAITING : { status: "notConnected" };
   }
 
+  /** A back-dated one goes by the wall clock as it was then. */
+  function startOf({ serials, fromAt = Infinity }: StartRequest, now: number): RunStart {
+    if (fromAt >= now) return { startedAt: clock.now(), streamAt: now };
+    const shiftMs = clock.now() - now;
+    const thenMs = loop.ledger.wallShiftAt(serials, fromAt) ?? shiftMs;
+    return { startedAt: fromAt + steadyShift(thenMs, shiftMs), streamAt: fromAt };
+  }
+
   function begin(request: StartRequest, now: number): RunRecorder {
-    const streamAt = Math.min(now, request.fromAt ?? now);
-    const record = newRun(needs, request, { startedAt: clock.now() - (now - streamAt), streamAt });
-    const run = new RunRecorder(loop, record);
+    const run = new RunRecorder(loop, newRun(needs, request, startOf(request, now)));
     for (const session of request.fromAt === undefined ? run.sessions : []) {
       session.earliestAt = Math.max(now, (session.stream.last?.at ?? 0) + 1);
     }

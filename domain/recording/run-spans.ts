@@ -76,7 +76,8 @@ export async function freeSpan(
 ): Promise<GunSpan | null> {
   const pieces: GunSpan[] = [];
   let { fromAt } = wanted;
-  for (const owner of await ownedByOthers(reader, wanted, own.runIds)) {
+  const owners = await ownedByOthers(reader, wanted, own.runIds);
+  for (const owner of owners) {
     pieces.push({ ...wanted, fromAt, toAt: owner.fromAt });
     fromAt = Math.max(fromAt, owner.toAt);
   }
@@ -85,9 +86,11 @@ export async function freeSpan(
     .filter((piece) => piece.fromAt <= piece.toAt && piece.fromAt < END_OF_STREAM)
     .filter((piece) => !has || (piece.fromAt <= has.fromAt && piece.toAt >= has.toAt));
   const [longest] = free.sort((a, b) => b.toAt - b.fromAt - (a.toAt - a.fromAt));
-  if (!longest || has || pieces.length === 0 || longest.toAt === END_OF_STREAM)
-    return longest ?? has;
-  // A neighbour's first or last reading alone makes no session.
+  const wasElsewhere = owners.some(
+    (owner) => owner.toAt > wanted.fromAt && !carriesOver(owner.fromAt, wanted.toAt),
+  );
+  if (!longest || has || !wasElsewhere || longest.toAt === END_OF_STREAM) return longest ?? has;
+  // The first or last reading of that other run alone makes no session.
   return (await countReadings(reader, longest)) > 1 ? longest : null;
 }
 

@@ -16,6 +16,7 @@ export class StreamClock {
   /** Where the app was closed, if the wall clock then went back and no tick has told for how long. */
   private lostTrackAt: number | null;
   private readonly clock: TimeSource;
+  private readonly closedAt: ClockMark | null;
   private baseMs: number;
   /** Blank once it is no longer in doubt. */
   private downtimeMs: number | null = null;
@@ -25,6 +26,7 @@ export class StreamClock {
 
   constructor(clock: TimeSource, last: ClockMark | null) {
     this.clock = clock;
+    this.closedAt = last;
     const closedMs = last ? clock.now() - last.wallAt : 0;
     this.lostTrackAt = last && closedMs < 0 ? last.at : null;
     if (last) this.downtimeMs = closedMs < 0 ? UNKNOWN_DOWNTIME_MS : closedMs;
@@ -36,7 +38,9 @@ export class StreamClock {
     return this.baseMs + this.clock.elapsed();
   }
 
+  /** A guess is not stored, so that a tick can still correct it after another launch. */
   mark(): ClockMark {
+    if (this.closedAt && this.downtimeMs !== null) return this.closedAt;
     return { at: this.now(), wallAt: this.clock.now() };
   }
 

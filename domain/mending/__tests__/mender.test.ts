@@ -51,9 +51,22 @@ it("proposes a split in each pause, previews the racks, and gives the weigh-in t
   ]);
   expect(await runs.get(after[1].id)).toBeNull();
   await Promise.all([apply(), apply()]);
-  expect(await runs.get(after[1].id)).toEqual(after[1]);
+  expect(await runs.get(after[1].id)).toEqual({ ...after[1], rack: 2 });
   expect((await mender.offers(after[1].id)).later.id).toBe(after[2].id);
   await expect(mender.join(after[0].id, after[2].id)).rejects.toThrow("takenMeanwhile");
+});
+
+it("leaves a break out of the rack after it, and offers to cut it off the one before", async () => {
+  const { run, mender } = await recorded([
+    [100, 2],
+    [1200, 0],
+    [100, 2],
+  ]);
+  const [{ splitAt }] = await mender.pauses(run.id);
+  const { after, apply } = await mender.split(run.id, [{ at: splitAt }]);
+  expect(runUsage(after[1])).toMatchObject({ spanMs: 100_000, powderKg: 0.396, missingMs: 0 });
+  await apply();
+  expect((await mender.offers(run.id)).idleSince).toBe(run.startedAt + 101_000);
 });
 
 it("offers Continue after a Stop, until the guns are in another run", async () => {
@@ -143,6 +156,17 @@ describe("a mend is refused", () => {
     await expect(mender.sprayingHadEnded(run.id)).rejects.toThrow("nothingToMend");
     shop.sql.connection.exec("DELETE FROM block WHERE rowid = 3");
     await expect(mender.split(run.id, [{ at: run.startedAt + 9 }])).rejects.toThrow("samplesGone");
+  });
+
+  it.each([1, 3])("for unassigned spraying that has lost %i of its 3 blocks", async (blocks) => {
+    const { shop, run, mender, spray, stretchesNow } = await recorded([[300, 0]], ["A"]);
+    await spray(700, 2);
+    const [stretch] = await stretchesNow();
+    shop.sql.connection.exec(`DELETE FROM block WHERE rowid BETWEEN 2 AND ${1 + blocks}`);
+    await expect(mender.claim(stretch)).rejects.toThrow("samplesGone");
+    await expect(mender.extend(run.id, stretch)).rejects.toThrow("samplesGone");
+    await (await mender.discard([stretch])).apply();
+    expect(await stretchesNow()).toEqual([]);
   });
 
   it("for readings that an interrupted run is still to take in", async () => {

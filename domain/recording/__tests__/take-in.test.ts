@@ -43,7 +43,8 @@ it("counts each interval once when readings and taps come while the disk is bein
 it("completes a Next rack at the next launch, if a kill came before its intake", async () => {
   const { shop, runId } = await withGunBack();
   const { rows } = shop.sql;
-  shop.sql.rows = () => new Promise(() => {});
+  shop.sql.rows = (query, params) =>
+    query.includes("FROM block") ? new Promise(() => {}) : rows(query, params);
   const next = shop.workspace.recorder.nextRack(runId);
   await shop.clock.play(0);
   shop.sql.rows = rows;
@@ -128,4 +129,17 @@ it("leaves a dead gun out of later racks, which are then exact", async () => {
   await shop.seconds(60);
   await recorder.stop(third);
   expect(runUsage(await runs.get(third))).toMatchObject({ powderKg: 0.12, incomplete: false });
+});
+
+it("gives both racks the reading of a gun that first reports just before Next rack", async () => {
+  const shop = await createSteadyShop();
+  const { recorder, runs } = shop.workspace;
+  shop.booth.gun("A").set({ silent: true });
+  const runId = shop.record();
+  await shop.seconds(40);
+  shop.booth.gun("A").set({ silent: false });
+  await shop.seconds(1);
+  const next = recorder.nextRack(runId);
+  await recorder.stop(next.runId);
+  for (const id of [runId, next.runId]) expect((await runs.get(id)).sessions[0].samples).toBe(1);
 });

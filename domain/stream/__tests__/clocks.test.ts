@@ -109,3 +109,29 @@ it("changes nothing when the clock goes forward an hour while the app is hidden"
   expect(shop.states()).toEqual(["recording"]);
   expect(await stop()).toMatchObject({ spanMs: 300_000, powderKg: 0.6, incomplete: false });
 });
+
+it.each([-HOUR_MS, HOUR_MS])(
+  "still goes by the tick after a move of %i ms and a launch that heard no gun",
+  async (shiftMs) => {
+    const { spray, dead, stop } = await recording();
+    await dead(30, shiftMs);
+    await dead(29, 0);
+    await spray(41);
+    expect(await stop()).toMatchObject({ spanMs: 200_000, countedMs: 145_000, missingMs: 55_000 });
+  },
+);
+
+it("dates a back-dated Start and a split by the clock as it stood then", async () => {
+  const shop = await createSteadyShop();
+  const { recorder, mender, runs } = shop.workspace;
+  await shop.seconds(50);
+  const { since, fromAt } = recorder.spellOf("A").get();
+  shop.clock.shiftWall(-HOUR_MS);
+  const runId = shop.record({ fromAt });
+  await shop.seconds(100);
+  await recorder.stop(runId);
+  expect((await runs.get(runId)).startedAt).toBe(since);
+  const { after } = await mender.split(runId, [{ at: since + 20_000 }, { at: since + 80_000 }]);
+  expect(after.map((run) => run.startedAt - since)).toEqual([0, 20_000, 80_000 - HOUR_MS]);
+  expect(after.map((run) => runUsage(run).spanMs)).toEqual([20_000, 60_000, 69_000]);
+});
