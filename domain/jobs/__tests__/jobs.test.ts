@@ -254,7 +254,7 @@ it("keeps a powder as one, under its present name, when it is renamed or added a
   expect(await listed()).toEqual([{ id: first.id, name: "Black" }]);
   await shop.rack({ job: "Gates" });
   await shop.powders.remove(first.id);
-  const again = await shop.addPowder("BLACK", 4);
+  const again = await shop.powders.save({ ...(await shop.addPowder("New", 4)), name: "BLACK" });
   await shop.seconds(1);
   await shop.rack({ job: "Gates" });
   expect(new Set((await listed()).map(({ id, name }) => `${id} ${name}`))).toEqual(
@@ -262,4 +262,22 @@ it("keeps a powder as one, under its present name, when it is renamed or added a
   );
   expect((await shop.runs.get(runId)).powder).toEqual({ id: again.id, name: "Blakc" });
   expect(shop.jobs.named("Gates").powderId).toBe(again.id);
+});
+
+it("gives a powder that is added again its open run, and a job that has no run yet", async () => {
+  const shop = await createJobShop();
+  const first = await shop.addPowder("Black", 3);
+  await shop.jobs.save({ ...jobCalled(shop.jobs, "Gates"), powderId: first.id });
+  await shop.powders.remove(first.id);
+  const second = await shop.addPowder("black", 4);
+  const runId = shop.record({ job: "Gates" });
+  await shop.seconds(5);
+  await shop.powders.remove(second.id);
+  const third = await shop.addPowder("Black", 5);
+  await shop.seconds(5);
+  await shop.recorder.stop(runId);
+  expect(await shop.runs.get(runId)).toMatchObject({
+    powder: { id: third.id },
+    prices: { powderPerKg: 5 },
+  });
 });

@@ -1,9 +1,11 @@
 import { createQueue } from "@/core/queue";
 import { createSignal } from "@/core/signal";
 import type { BoothSetup, GunGroup, Powder, Recipe } from "@/domain/catalogue/entries";
+import { NONE_DELETED, withLastingIds } from "@/domain/catalogue/lasting-ids";
 import { byName } from "@/domain/catalogue/name-order";
 import type { PairedGun } from "@/domain/guns/paired-gun";
 import type { Catalogue, Catalogues } from "@/domain/ports/catalogue";
+import { loadStored } from "@/infrastructure/sqlite/catalogues/stored-value";
 import type { Rereadable, WorkspaceTables } from "@/infrastructure/sqlite/connection/database";
 import { type SqlRow, upsert } from "@/infrastructure/sqlite/connection/upsert";
 import {
@@ -65,6 +67,12 @@ async function loadCatalogue<Entry extends { id: string; name: string }>(
 export async function loadCatalogues(
   tables: WorkspaceTables,
 ): Promise<Catalogues & { powders: Rereadable }> {
+  const powders = await loadCatalogue<Powder>(tables, "powder", {
+    pricePerKg: plain(),
+    densityGcm3: plain(),
+    recoveryPct: optional(),
+  });
+  const deletedPowders = await loadStored(tables, "deletedPowders", NONE_DELETED);
   return {
     pairedGuns: await loadCatalogue<PairedGun>(tables, "gun", {
       bleId: plain(),
@@ -86,10 +94,6 @@ export async function loadCatalogues(
       groupId: plain(),
       setpoints: json(),
     }),
-    powders: await loadCatalogue<Powder>(tables, "powder", {
-      pricePerKg: plain(),
-      densityGcm3: plain(),
-      recoveryPct: optional(),
-    }),
+    powders: { ...powders, ...withLastingIds(powders, deletedPowders) },
   };
 }
