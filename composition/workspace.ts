@@ -113,6 +113,7 @@ export async function loadWorkspace(
   catalogues.powders.watch(() => jobs.followPowders().catch(() => undefined));
   catalogues.groups.watch(() => stored.emit("runs"));
   const archive = createRunArchive(tables, () => catchUp().then(() => stored.emit("runs")));
+  const history = createRunHistory(tables);
   const exportSource = createExportSource(tables);
   const store = createRecordingStore(tables, parts.nextId);
   const bagTests = createSignal(await loadBagTests(tables));
@@ -158,8 +159,15 @@ export async function loadWorkspace(
     plannedRacks: createSignal({}),
     runs: withOpenRuns(archive, recorder),
     analysis: withPresentNames(createAnalysisSource(tables), catalogues),
-    history: createRunHistory(tables),
-    exports: createExporter({ ...parts, recorder, source: exportSource }),
+    history,
+    exports: createExporter({
+      ...parts,
+      ...catalogues,
+      recorder,
+      jobs,
+      history,
+      source: exportSource,
+    }),
     readRecord: createRecordReader({ marks: archive.marks, samples: exportSource.samples }),
     onStored: stored.on,
     close() {

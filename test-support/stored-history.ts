@@ -15,5 +15,6 @@ export async function storedHistory(runs) {
   await database.write(async (writing) => {
     for (const run of numbered) await writeRun(writing, 0, run);
   });
-  return { sql, runs: numbered, history: createRunHistory({ database, isDemo: 0 }) };
+  const tables = { database, isDemo: 0 };
+  return { sql, tables, runs: numbered, history: createRunHistory(tables) };
 }

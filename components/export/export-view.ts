@@ -38,16 +38,21 @@ export function countView(
   if (!count) return { rows: 0, headline: t("exporting.counting"), notes: [] };
   const rows = count.rows[request.content];
   if (rows === 0) return { rows, headline: t("exporting.nothing"), notes: [] };
-  const { openSessions, unrecordedSessions } = count;
+  const { openSessions, unrecordedSessions, atLeast } = count;
   const ofRuns = request.content === "runs";
-  const overflows = request.format === "csv" && rows > SPREADSHEET_ROWS;
+  const mayOverflow = atLeast && request.content === "samples";
+  const overflows = request.format === "csv" && (rows > SPREADSHEET_ROWS || mayOverflow);
+  const counted = t(`exporting.rows.${request.content}`, { count: rows });
   return {
     rows,
-    headline: t(`exporting.rows.${request.content}`, { count: rows }),
+    headline: atLeast ? t("exporting.atLeast", { rows: counted }) : counted,
     notes: [
       openSessions > 0 && t("exporting.open", { count: openSessions }),
       ofRuns && request.serials !== null && t("exporting.wholeRuns"),
-      !ofRuns && unrecordedSessions > 0 && t("exporting.unrecorded", { count: unrecordedSessions }),
+      !ofRuns &&
+        !atLeast &&
+        unrecordedSessions > 0 &&
+        t("exporting.unrecorded", { count: unrecordedSessions }),
       overflows && t("exporting.tooLong", { max: SPREADSHEET_ROWS }),
     ].filter((note) => note !== false),
   };

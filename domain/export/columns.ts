@@ -45,6 +45,8 @@ const blankUnless =
 
 const ifSampled = blankUnless((row) => row.samples > 0);
 const ifWeighed = blankUnless((row) => row.share.efficiencyPct !== null);
+/** What was typed on a run before it was marked as a colour change counts nowhere. */
+const ifRack = blankUnless(({ run }) => !run.colourChange);
 /** So that the column can be summed. */
 const oncePerRun = blankUnless((row) => row.first);
 
@@ -89,7 +91,7 @@ const SUMMARY: Record<string, Read | Narrow> = {
   powder_price_per_kg: ({ run }) => run.prices.powderPerKg,
   air_price_per_m3: ({ run }) => run.prices.airPerM3,
   energy_price_per_kWh: ({ run }) => run.prices.energyPerKWh,
-  coated_rack: ofSession(({ coated }) => coated),
+  coated_rack: ofSession(({ coated }, { run }) => coated && !run.colourChange),
   deposited_kg: ({ share }) => share.depositedKg,
   reclaimed_kg: ({ share }) => share.reclaimedKg,
   efficiency_pct: ({ share }) => share.efficiencyPct,
@@ -97,8 +99,8 @@ const SUMMARY: Record<string, Read | Narrow> = {
   efficiency_estimate: ifWeighed(({ rack }) => rack.estimate),
   efficiency_at_most: ifWeighed(({ run, rack }) => run.endedAt === null || rack.atMost),
   efficiency_capped: ifWeighed(({ rack }) => rack.over100),
-  parts: oncePerRun(({ run }) => run.weighIn.parts),
-  rejects: oncePerRun(({ run }) => run.weighIn.rejects),
+  parts: oncePerRun(ifRack(({ run }) => run.weighIn.parts)),
+  rejects: oncePerRun(ifRack(({ run }) => run.weighIn.rejects)),
   run_sessions: oncePerRun(({ run }) => run.sessions.length),
   run_sessions_deleted: oncePerRun(({ run }) => run.deleted.sessions),
   note: ({ run }) => run.note,
@@ -117,9 +119,9 @@ const SUMMARY: Record<string, Read | Narrow> = {
   set_current_mA: ({ setpoints }) => setpoints?.mA ?? null,
   set_powder_pct: ({ setpoints }) => setpoints?.powderFlowPct ?? null,
   set_air_m3_per_h: ({ setpoints }) => setpoints?.airFlowM3h ?? null,
-  part_area_m2: ({ run }) => run.weighIn.areaM2,
-  coated_area_m2: oncePerRun(({ run }) => coatedAreaM2(run.weighIn)),
-  target_film_um: ({ run }) => run.weighIn.targetFilmUm,
+  part_area_m2: ifRack(({ run }) => run.weighIn.areaM2),
+  coated_area_m2: oncePerRun(ifRack(({ run }) => coatedAreaM2(run.weighIn))),
+  target_film_um: ifRack(({ run }) => run.weighIn.targetFilmUm),
   film_um: ({ rack }) => rack.filmUm,
   devices: ofRun(({ run }) => run.sessions.map(({ gun }) => gun.name).join(", ")),
   cost_per_part: ofRun(({ rack }) => rack.costPerPart),

@@ -25,6 +25,8 @@ export type ExportCount = {
   rows: Record<ExportContent, number>;
   openSessions: number;
   unrecordedSessions: number;
+  /** Only the latest runs were counted. */
+  atLeast: boolean;
 };
 
 export const takesGun = ({ serials }: ExportScope, serial: string): boolean =>

@@ -34,6 +34,12 @@ function commonSetpoints({ sessions }: RunRecord): Setpoints | null {
   return first && others.every((other) => other && sameSetpoints(other, first)) ? first : null;
 }
 
+/** The column holds weights, so an estimate from the recovery share stays out of it. */
+function typedReclaimKg({ sessions }: RunEfficiency): number | null {
+  const shares = Object.values(sessions).flatMap(({ reclaimedKg }) => reclaimedKg ?? []);
+  return shares.length > 0 ? sumOf(shares, Number) : null;
+}
+
 export function runRow(run: RunRecord, times: Timestamps): ExportRow {
   const [rack, usage] = [runEfficiency(run), runUsage(run)];
   return {
@@ -43,7 +49,7 @@ export function runRow(run: RunRecord, times: Timestamps): ExportRow {
     rack,
     runIncomplete: run.endedAt === null || usage.incomplete,
     usage,
-    share: rack,
+    share: { ...rack, reclaimedKg: typedReclaimKg(rack) },
     samples: sumOf(run.sessions, ({ samples }) => samples),
     setpoints: commonSetpoints(run),
     start: stampOf(run.startedAt, times),

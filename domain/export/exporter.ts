@@ -4,8 +4,11 @@ import { outgoingName } from "@/domain/export/file-name";
 import { csvLayout, type FileLayout, jsonLayout } from "@/domain/export/layouts";
 import { createTimestamps, type Timestamps } from "@/domain/export/timestamps";
 import { Halt, writeSessions } from "@/domain/export/write-sessions";
+import type { JobList } from "@/domain/jobs/job";
+import type { Catalogues } from "@/domain/ports/catalogue";
 import type { OutgoingFile, OutgoingFiles } from "@/domain/ports/device-features";
 import type { ExportSnapshot, ExportSource } from "@/domain/ports/export-source";
+import type { RunHistory } from "@/domain/ports/run-history";
 import type { Recorder } from "@/domain/recording/recorder";
 
 const MIME_TYPES = { csv: "text/csv", json: "application/json" };
@@ -33,18 +36,25 @@ type Needs = {
   files: OutgoingFiles;
   clock: TimeSource;
   recorder: Pick<Recorder, "flush">;
+  jobs: Pick<JobList, "find">;
+  groups: Catalogues["groups"];
+  history: Pick<RunHistory, "names">;
 };
 
-export function createExporter({ source, files, clock, recorder }: Needs): Exporter {
+export function createExporter(needs: Needs): Exporter {
+  const { source, files, clock, recorder, jobs, history } = needs;
   const { isDemo } = source;
 
-  async function snapshotOf(scope: ExportScope): Promise<ExportSnapshot> {
-    // When storage fails, what it holds can still be saved; a run that it lags behind is open there.
-    await recorder.flush().catch(() => undefined);
-    return source.snapshot(scope);
+  // When storage fails, what it holds can still be saved; a run that it lags behind is open there.
+  const flush = (): Promise<void> => recorder.flush().catch(() => undefined);
+
+  async function groupName(id: string): Promise<string> {
+    const group =
+      needs.groups.find(id) ?? (await history.names()).groups.find((one) => one.id === id);
+    return group?.name ?? id;
   }
 
-  function layoutOf(request: ExportRequest, times: Timestamps): FileLayout {
+  async function layoutOf(request: ExportRequest, times: Timestamps): Promise<FileLayout> {
     if (request.format === "csv") return csvLayout(request.content, request.dialect, times);
     const about = {
       format_version: 1,
@@ -55,11 +65,15 @@ export function createExporter({ source, files, clock, recorder }: Needs): Expor
       from_utc: request.fromMs === null ? null : times.utc(request.fromMs),
       until_utc: request.toMs === null ? null : times.utc(request.toMs),
       device_serials: request.serials,
+      job: request.jobId ? (jobs.find(request.jobId)?.name ?? request.jobId) : null,
+      group: request.groupId ? await groupName(request.groupId) : null,
+      search: request.search ?? null,
+      needs_weight: request.needsWeight ?? false,
     };
     return jsonLayout(request.content, about, times);
   }
 
-  function fill(
+  async function fill(
     file: OutgoingFile,
     snapshot: ExportSnapshot,
     request: ExportRequest,
@@ -70,7 +84,7 @@ export function createExporter({ source, files, clock, recorder }: Needs): Expor
       request,
       source,
       snapshot,
-      layout: layoutOf(request, times),
+      layout: await layoutOf(request, times),
       times,
       file,
       isCancelled: () => signal?.aborted === true,
@@ -83,7 +97,8 @@ export function createExporter({ source, files, clock, recorder }: Needs): Expor
     controls: ExportControls = {},
   ): Promise<ExportOutcome> {
     files.removeAll();
-    const snapshot = await snapshotOf(request);
+    await flush();
+    const snapshot = await source.snapshot(request);
     const kind = request.content === "summaries" ? "sessions" : request.content;
     const fileName = outgoingName(kind, request.format, isDemo, clock.now());
     const file = files.create(fileName, MIME_TYPES[request.format]);
@@ -103,5 +118,5 @@ export function createExporter({ source, files, clock, recorder }: Needs): Expor
     }
   }
 
-  return { count: async (scope) => (await snapshotOf(scope)).count, share };
+  return { count: (scope) => flush().then(() => source.count(scope)), share };
 }

@@ -11,6 +11,8 @@ export type ExportSnapshot = {
 
 export type ExportSource = {
   isDemo: boolean;
+  /** Quick, and so a lower bound for a long history without a first day. */
+  count(scope: ExportScope): Promise<ExportCount>;
   snapshot(scope: ExportScope): Promise<ExportSnapshot>;
   /** One page, in order; blank once the session has been deleted. */
   samples(sessionId: number, afterOffsetMs: number, limit: number): Promise<Sample[] | null>;

@@ -18,6 +18,7 @@ export const exporting = {
     samples_one: "{{count, number}} row of samples",
     samples_other: "{{count, number}} rows of samples",
   },
+  atLeast: "At least {{rows}}",
   open_one: "{{count, number}} session is still open, and is marked incomplete.",
   open_other: "{{count, number}} sessions are still open, and are marked incomplete.",
   unrecorded_one: "{{count, number}} gun was not recorded, and has a row without figures.",

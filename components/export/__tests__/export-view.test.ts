@@ -39,3 +39,18 @@ it("says what is incomplete, and when a spreadsheet would cut the file short", (
   });
   expect(countView({ ...request, format: "json" }, count, wording).notes).toHaveLength(2);
 });
+
+it("gives a lower bound where only the latest runs were counted, and still warns of many samples", () => {
+  const wording = wordingIn("en-GB");
+  const request = { ...firstRequest(NO_FILTER, wording), content: "samples" };
+  const count = {
+    rows: { samples: 600_000 },
+    openSessions: 0,
+    unrecordedSessions: 1,
+    atLeast: true,
+  };
+  expect(countView(request, count, wording)).toMatchObject({
+    headline: "At least 600,000 rows of samples",
+    notes: [expect.stringMatching(/first 1,048,575 rows/)],
+  });
+});

@@ -143,6 +143,7 @@ it("marks open runs and unrecorded guns, and gives those guns no figures", async
     rows: { runs: 3, summaries: 5, samples: 44 },
     openSessions: 1,
     unrecordedSessions: 1,
+    atLeast: false,
   });
   const raw = await shop.csv({ content: "samples" });
   expect(raw).toHaveLength(44);
@@ -205,4 +206,52 @@ it("writes a row for each run, which adds up to its sessions' rows", async () =>
     expect(total(runs)).toBeCloseTo(total(sessions), 10);
   }
   expect((await shop.json({ content: "runs", serials: ["A"] })).runs).toHaveLength(1);
+});
+
+it("keeps the columns of the first release under their names and in their places", async () => {
+  const released = `run_id session_id device device_serial state incomplete run_incomplete group job
+    powder_name recipe start_local end_local start_utc end_utc samples_count missing_s duration_s
+    counted_s spraying_s powder_kg air_m3 energy_kWh powder_cost air_cost energy_cost total_cost
+    price_missing currency powder_price_per_kg air_price_per_m3 energy_price_per_kWh coated_rack
+    deposited_kg reclaimed_kg efficiency_pct efficiency_shared efficiency_estimate efficiency_at_most
+    efficiency_capped parts rejects run_sessions run_sessions_deleted note`.split(/\s+/);
+  const shop = await createExportShop();
+  await shop.rack(3);
+  expect(Object.keys((await shop.csv())[0]).slice(0, released.length)).toEqual(released);
+});
+
+it.each(["runs", "summaries"])(
+  "sums %s to no estimated reclaim, and to no parts on a colour change",
+  async (content) => {
+    const shop = await createExportShop();
+    await shop.workspace.prices.update({ recoveryPct: 80 });
+    const weighIn = { depositedKg: 0.01, parts: 4, areaM2: 0.5 };
+    await shop.rack(60, {}, { weighIn });
+    await shop.rack(60, {}, { weighIn: { ...weighIn, reclaimedKg: 0.02 } });
+    await shop.rack(60, {}, { weighIn, colourChange: true });
+    const rows = await shop.csv({ content });
+    const total = (column) => sumOf(rows, (row) => Number(row[column]));
+    expect(["reclaimed_kg", "parts", "coated_area_m2"].map(total)).toEqual([
+      expect.closeTo(0.02, 9),
+      8,
+      4,
+    ]);
+  },
+);
+
+it("names every filter at the head of a JSON file", async () => {
+  const shop = await createExportShop();
+  const group = await shop.workspace.groups.save({ name: "Booth 1", serials: ["A", "B", "C"] });
+  await shop.rack(20, { job: "Gates", group, lot: "L7" });
+  await shop.workspace.groups.remove(group.id);
+  const jobId = shop.workspace.jobs.named("Gates").id;
+  expect(
+    await shop.json({ jobId, groupId: group.id, search: "l7", needsWeight: true }),
+  ).toMatchObject({ job: "Gates", group: "Booth 1", search: "l7", needs_weight: true });
+  expect(await shop.json()).toMatchObject({
+    job: null,
+    group: null,
+    search: null,
+    needs_weight: false,
+  });
 });

@@ -1,78 +1,71 @@
-import type { ExportContent, ExportCount, ExportScope } from "@/domain/export/export-request";
+import { sumOf } from "@/core/numbers";
+import { type ExportScope, takesGun } from "@/domain/export/export-request";
 import type { ExportSnapshot, ExportSource } from "@/domain/ports/export-source";
-import { lastInstantOf } from "@/domain/runs/figures";
-import type { RunRecord } from "@/domain/runs/run";
 import type { WorkspaceTables } from "@/infrastructure/sqlite/connection/database";
 import type { SqlDriver } from "@/infrastructure/sqlite/connection/driver";
-import { countRemovedRows } from "@/infrastructure/sqlite/export/removed-rows";
-import { whereRuns } from "@/infrastructure/sqlite/runs/run-filter";
-import { readOpenRuns, readRuns } from "@/infrastructure/sqlite/runs/run-rows";
+import { countRows } from "@/infrastructure/sqlite/export/export-count";
+import { admittedRuns, whereRuns } from "@/infrastructure/sqlite/runs/run-filter";
+import { readRuns } from "@/infrastructure/sqlite/runs/run-rows";
 import { readSamples } from "@/infrastructure/sqlite/samples/samples";
 
 const PAGE_RUNS = 25;
+/** Without a first day, the sheet counts no more runs than this, however long the history. */
+const COUNTED_AT_ONCE = 2000;
+const NO_LIMIT = Number.MAX_SAFE_INTEGER;
 
 const IN_LIST = "IN (SELECT value FROM json_each(?))";
 
-async function readCount(
+/** The latest completed runs of a scope, the newest first. */
+async function readRunIds(
   sql: SqlDriver,
   isDemo: number,
-  scope: ExportScope,
-  openRuns: readonly RunRecord[],
-): Promise<ExportCount> {
-  const guns = scope.serials && JSON.stringify(scope.serials);
-  const [completed, values] = whereRuns(isDemo, "completed", scope);
-  // This visits every session in the range, where a FILTER costs less than a function would.
-  const [row] = await sql.rows<Record<ExportContent | "open" | "unrecorded", number>>(
-    `SELECT count(DISTINCT runId) AS runs, count(*) AS summaries,
-       total(samples) + count(*) FILTER (WHERE samples = 0) AS samples,
-       count(*) FILTER (WHERE isOpen) AS open,
-       count(*) FILTER (WHERE state = 'notRecorded' AND NOT didNotSpray) AS unrecorded
-     FROM (
-       SELECT id AS taken, FALSE AS isOpen FROM run ${completed}
-       UNION ALL SELECT value, TRUE FROM json_each(?)
-     ) CROSS JOIN session ON runId = taken
-     WHERE ? IS NULL OR serial ${IN_LIST}`,
-    [...values, JSON.stringify(openRuns.map((run) => run.id)), guns, guns],
+  { serials, ...filter }: ExportScope,
+  most: number,
+): Promise<number[]> {
+  const serial = serials?.length === 1 ? serials[0] : null;
+  const [runs, values, newestFirst] = admittedRuns(isDemo, { ...filter, serial });
+  const guns = serials && JSON.stringify(serials);
+  const ofGuns = `? IS NULL OR EXISTS (SELECT 1 FROM session WHERE runId = run.id AND +serial ${IN_LIST})`;
+  const rows = await sql.rows<{ id: number }>(
+    `SELECT id ${runs} AND (${ofGuns}) ${newestFirst} LIMIT ${most}`,
+    [...values, guns, guns],
   );
-  const { runs = 0, summaries = 0, samples = 0, open = 0, unrecorded = 0 } = row ?? {};
-  const rows = { runs, summaries, samples: samples - (await countRemovedRows(sql, isDemo, scope)) };
-  return { rows, openSessions: open, unrecordedSessions: unrecorded };
+  return rows.map(({ id }) => id);
 }
 
-export function createExportSource({ database, isDemo }: WorkspaceTables): ExportSource {
-  async function takeSnapshot(sql: SqlDriver, scope: ExportScope): Promise<ExportSnapshot> {
-    const allOpen = await readOpenRuns(sql, isDemo);
-    const openIds = JSON.stringify(allOpen.map((run) => run.id));
-    const openRuns = await readRuns(sql, ...whereRuns(isDemo, "open", scope));
-    const [newest] = await sql.rows<{ id: number | null }>("SELECT max(id) AS id FROM run", []);
-    let after = { fromMs: scope.fromMs ?? Number.MIN_SAFE_INTEGER, id: 0 };
+export function createExportSource(tables: WorkspaceTables): ExportSource {
+  const { database, isDemo } = tables;
 
+  async function snapshotOfLatest(scope: ExportScope, most: number): Promise<ExportSnapshot> {
+    const { ids, openRuns } = await database.read(async (sql) => ({
+      ids: await readRunIds(sql, isDemo, scope, most),
+      openRuns: await readRuns(sql, ...whereRuns(isDemo, "open", scope)),
+    }));
+    const openSessions = sumOf(
+      openRuns,
+      ({ sessions }) => sessions.filter(({ gun }) => takesGun(scope, gun.id)).length,
+    );
+    const counted = await countRows(tables, [...ids, ...openRuns.map(({ id }) => id)], scope);
     return {
-      count: await readCount(sql, isDemo, scope, openRuns),
+      count: { ...counted, openSessions, atLeast: ids.length === most },
       async nextRuns() {
-        const [completed, values] = whereRuns(isDemo, "completed", {
-          ...scope,
-          fromMs: after.fromMs,
-        });
-        const runs = await database.read((later) =>
-          readRuns(
-            later,
-            `${completed} AND (endedAt, id) > (?, ?)
-             AND id <= ? AND id NOT ${IN_LIST} ORDER BY endedAt, id LIMIT ${PAGE_RUNS}`,
-            [...values, after.fromMs, after.id, newest?.id ?? 0, openIds],
-          ),
-        );
-        const last = runs[runs.length - 1];
-        if (!last) return openRuns.splice(0);
-        after = { fromMs: lastInstantOf(last), id: last.id };
-        return runs;
+        // All the runs of a page may have been deleted since.
+        while (ids.length > 0) {
+          const page = JSON.stringify(ids.splice(-PAGE_RUNS));
+          const inOrder = `WHERE id ${IN_LIST} ORDER BY endedAt, id`;
+          const runs = await database.read((sql) => readRuns(sql, inOrder, [page]));
+          if (runs.length > 0) return runs;
+        }
+        return openRuns.splice(0);
       },
     };
   }
 
   return {
     isDemo: isDemo === 1,
-    snapshot: (scope) => database.read((sql) => takeSnapshot(sql, scope)),
+    count: async (scope) =>
+      (await snapshotOfLatest(scope, scope.fromMs === null ? COUNTED_AT_ONCE : NO_LIMIT)).count,
+    snapshot: (scope) => snapshotOfLatest(scope, NO_LIMIT),
     samples: (sessionId, afterOffsetMs, limit) =>
       database.read(async (sql) => {
         const page = await readSamples(sql, sessionId, afterOffsetMs, limit);

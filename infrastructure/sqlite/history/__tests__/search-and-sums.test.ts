@@ -4,6 +4,7 @@ import { readCostReport } from "@/domain/history/cost-report";
 import { readLatestRuns } from "@/domain/history/read-runs";
 import { readListedTotals, readTotals } from "@/domain/history/run-totals";
 import { COST_DIMENSIONS } from "@/domain/ports/run-history";
+import { createExportSource } from "@/infrastructure/sqlite/export/export-source";
 import { writeRun } from "@/infrastructure/sqlite/runs/run-rows";
 import { createSteadyShop } from "@/test-support/steady-shop";
 import { storedHistory } from "@/test-support/stored-history";
@@ -199,13 +200,25 @@ it("sums a gun's own share, and says when a price is missing", async () => {
   expect((await readTotals(history, { search: "x" })).cost).toEqual({});
 });
 
-it("adds up the latest month of a very long list, and the rest when asked", async () => {
+describe("a very long list", async () => {
   const endOf = (at) => Date.UTC(2027, at < 2001 ? 0 : 1, 10) + at;
-  const { history } = await storedHistory(
+  const { history, tables } = await storedHistory(
     Array.from({ length: 2012 }, (_, at) => run({ endedAt: endOf(at) })),
   );
-  const monthAt = new Date(2027, 1, 1).getTime();
-  expect(await readListedTotals(history, {}, false)).toMatchObject({ runs: 11, monthAt });
-  expect(await readListedTotals(history, {}, true)).toMatchObject({ runs: 2012, monthAt: null });
-  expect(await readListedTotals(history, { fromMs: 0 }, false)).toMatchObject({ runs: 2012 });
+
+  it("is added up for its latest month, and whole when asked", async () => {
+    const monthAt = new Date(2027, 1, 1).getTime();
+    expect(await readListedTotals(history, {}, false)).toMatchObject({ runs: 11, monthAt });
+    expect(await readListedTotals(history, {}, true)).toMatchObject({ runs: 2012, monthAt: null });
+    expect(await readListedTotals(history, { fromMs: 0 }, false)).toMatchObject({ runs: 2012 });
+  });
+
+  it("is counted in part for the export's sheet, and whole from a first day or for the file", async () => {
+    const source = createExportSource(tables);
+    const all = { fromMs: null, toMs: null, serials: null };
+    const whole = { rows: { runs: 2012, summaries: 2012 }, atLeast: false };
+    expect(await source.count(all)).toMatchObject({ rows: { runs: 2000 }, atLeast: true });
+    expect(await source.count({ ...all, fromMs: 0 })).toMatchObject(whole);
+    expect((await source.snapshot(all)).count).toMatchObject(whole);
+  });
 });
