@@ -44,6 +44,8 @@ export const SEARCH = `
   CREATE TRIGGER tailsOfDeletedText AFTER DELETE ON runText BEGIN
     DELETE FROM textTail WHERE isDemo = old.isDemo AND slice = old.slice
       AND tail IN (${tailsOf("old.text")}) AND textId = old.id;
+    DELETE FROM textSlice WHERE isDemo = old.isDemo AND slice = old.slice
+      AND NOT EXISTS (SELECT 1 FROM runText WHERE isDemo = old.isDemo AND slice = old.slice);
   END;
   ${REWRITE_FIGURES}
 `;
