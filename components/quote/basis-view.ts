@@ -1,5 +1,4 @@
 import type { Wording } from "@/components/wording";
-import type { Powder } from "@/domain/catalogue/entries";
 import type { Prices } from "@/domain/costs/prices";
 import type { QuoteBasis } from "@/domain/quote/quote-basis";
 
@@ -10,10 +9,10 @@ function changesNote({ changes }: QuoteBasis, { t }: Wording): string | false {
   return changes.runs > 0 && t("quote.changesBasis", { count: changes.runs });
 }
 
-/** What a quote for a known part rests on. `powder` is the one that it is priced with. */
+/** What a quote for a known part rests on. */
 export function knownPartNotes(
   basis: QuoteBasis,
-  list: { prices: Prices; powder: Powder | undefined },
+  list: { prices: Prices; powderGone: boolean },
   wording: Wording,
 ): string[] {
   const { t, format } = wording;
@@ -33,7 +32,7 @@ export function knownPartNotes(
     leftOut > 0 && t("quote.leftOut", { count: leftOut }),
     rejectPct > 0 && t("quote.rejects", { rate: format.amount("percent", rejectPct) }),
     today && frozen && today !== frozen && t("quote.repriced", { today, frozen }),
-    latest?.powder && !list.powder && t("quote.powderGone", { name: latest.powder.name }),
+    latest?.powder && list.powderGone && t("quote.powderGone", { name: latest.powder.name }),
     racks.reclaimShare === null && t("quote.noReclaim"),
     changesNote(basis, wording),
     t("quote.leavesOut"),

@@ -27,6 +27,7 @@ export type QuoteLine = Quantities & { costs: Costs };
 
 export type Quote = {
   withoutReclaim: QuoteLine;
+  /** Blank where the reclaim is unknown, or the powder is sprayed to waste. */
   withReclaim: QuoteLine | null;
   /** In neither of the others, since they do not grow with the order. */
   colourChanges: QuoteLine | null;
@@ -105,7 +106,7 @@ export function quoteFor(order: Order, needs: PartNeeds, changes: Experience): Q
   return {
     withoutReclaim: line(used),
     withReclaim:
-      reclaimShare === null
+      reclaimShare === null || order.prices.recoveryPct === 0
         ? null
         : line({ ...used, powderKg: used.powderKg * (1 - reclaimShare) }),
     colourChanges: changeShare ? line(scaled(changes, changeShare)) : null,

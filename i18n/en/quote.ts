@@ -10,7 +10,6 @@ export const quote = {
   filmUm: "Film",
   densityGcm3: "Powder density",
   firstPassPct: "First pass",
-  defaultPowder: "Default price",
   parts: "Good parts to deliver",
   colourChanges: "Colour changes",
   fillIn: "Fill in each figure to see the quote",

@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from "react";
 import { numberField, textField, useForm } from "@/components/forms";
-import { SearchSelect } from "@/components/pickers/search-select";
 import { newPartNotes } from "@/components/quote/basis-view";
 import { useWording } from "@/components/wording";
 import { useWorkspace } from "@/composition/react";
@@ -13,12 +12,12 @@ import type { JobDetails } from "@/domain/jobs/job";
 import { needsOfNewPart } from "@/domain/quote/quote";
 import type { QuoteBasis } from "@/domain/quote/quote-basis";
 import { roundHalfUp } from "@/domain/units/rounding";
+import { PowderField } from "@/screens/jobs/powder-field";
 import { QuotePage } from "@/screens/quote/quote-page";
 
 const FIGURES = ["areaM2", "filmUm", "densityGcm3", "firstPassPct"] as const;
 /** Typical of powder coatings, and shown in a field that can be changed. */
 const USUAL = { filmUm: 80, densityGcm3: 1.5, parts: 100 };
-const DEFAULT_POWDER = "*";
 
 /** From the part's area, film and powder. `like` fills them in from a job. */
 export function NewPartQuote({ basis, like }: { basis: QuoteBasis; like?: JobDetails }): ReactNode {
@@ -43,7 +42,7 @@ export function NewPartQuote({ basis, like }: { basis: QuoteBasis; like?: JobDet
     densityGcm3 &&
     firstPassPct && { areaM2, filmUm, densityGcm3, firstPassPct };
 
-  function pickPowder(id: string): void {
+  function pickPowder(id: string | null): void {
     setPowderId(id);
     form.fill(
       "densityGcm3",
@@ -71,18 +70,7 @@ export function NewPartQuote({ basis, like }: { basis: QuoteBasis; like?: JobDet
       ]}
     >
       <TextField label={t("quote.name")} hint={form.advice("name")} {...form.field("name")} />
-      {powders.length > 0 && (
-        <SearchSelect
-          label={t("record.powder")}
-          options={[
-            { value: DEFAULT_POWDER, label: t("quote.defaultPowder") },
-            ...powders.map(({ id, name: label }) => ({ value: id, label })),
-          ]}
-          value={powder?.id ?? DEFAULT_POWDER}
-          doneLabel={t("common.done")}
-          onChange={pickPowder}
-        />
-      )}
+      <PowderField label={t("record.powder")} value={powder?.id ?? null} onChange={pickPowder} />
       {FIGURES.map((one) => (
         <TextField
           key={one}

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { knownPartNotes } from "@/components/quote/basis-view";
 import { runTitle } from "@/components/runs/run-title-view";
 import { useWording } from "@/components/wording";
@@ -9,6 +9,7 @@ import { pricesWithPowder } from "@/domain/costs/prices";
 import { needsOfKnownPart } from "@/domain/quote/quote";
 import { readQuoteBasis } from "@/domain/quote/quote-basis";
 import { OnceRead } from "@/screens/analysis/once-read";
+import { PowderField } from "@/screens/jobs/powder-field";
 import { NewPartQuote } from "@/screens/quote/new-part-quote";
 import { QuotePage } from "@/screens/quote/quote-page";
 import { type ScreenProps, useAppNavigation } from "@/screens/routes";
@@ -26,6 +27,7 @@ export function QuoteScreen({ route }: ScreenProps<"Quote">): ReactNode {
   const query = useStoredQuery(["quote", jobId, runId], ({ history }) =>
     readQuoteBasis(history, { jobId, runId }, clock.now()),
   );
+  const [picked, pick] = useState<string | null>();
   const basis = query.data;
   if (basis && jobId === undefined && runId === undefined) {
     return <NewPartQuote basis={basis} like={job} />;
@@ -34,7 +36,8 @@ export function QuoteScreen({ route }: ScreenProps<"Quote">): ReactNode {
   const needs = basis && needsOfKnownPart(basis.racks);
   const latest = basis?.latest;
   if (basis && needs && latest) {
-    const powder = powders.find(({ id }) => id === (job?.powderId ?? latest.powder?.id));
+    const wanted = picked === undefined ? [job?.powderId, latest.powder?.id] : [picked];
+    const [powder] = wanted.flatMap((powderId) => powders.filter(({ id }) => id === powderId));
     const prices = pricesWithPowder(defaults, powder);
     return (
       <QuotePage
@@ -43,12 +46,18 @@ export function QuoteScreen({ route }: ScreenProps<"Quote">): ReactNode {
         needs={needs}
         prices={prices}
         firstParts={basis.racks.goodParts}
-        notes={knownPartNotes(basis, { prices, powder }, wording)}
+        notes={knownPartNotes(
+          basis,
+          { prices, powderGone: !powder && picked === undefined },
+          wording,
+        )}
         facts={[
           [t("record.customer"), job?.customer ?? null],
           [t("record.powder"), powder?.name ?? null],
         ]}
-      />
+      >
+        <PowderField label={t("record.powder")} value={powder?.id ?? null} onChange={pick} />
+      </QuotePage>
     );
   }
 
