@@ -26,7 +26,7 @@ export type Paper = {
 };
 
 const STYLE = `
-  @page { size: A4; margin: 36pt }
+  @page { size: A4; margin: 36pt; @bottom-right { content: counter(page) " / " counter(pages); font: 7.5pt Helvetica, Arial, sans-serif } }
   body { margin: 0; font: 9pt/1.35 Helvetica, Arial, sans-serif; color: #121416; overflow-wrap: anywhere }
   h1 { margin: 0 0 8pt; font-size: 20pt; line-height: 1.15 }
   h2 { margin: 16pt 0 6pt; padding-top: 6pt; border-top: 1.5pt solid; font-size: 12pt }

@@ -1,6 +1,7 @@
 import { setpointsText } from "@/components/guns/setpoints-text";
 import type { PaperTable } from "@/components/paper/paper-html";
-import { eventWords } from "@/components/timeline/events-view";
+import { placeInJob } from "@/components/runs/run-title-view";
+import { eventWords, isGap } from "@/components/timeline/events-view";
 import { runEvents } from "@/components/timeline/run-events";
 import { sessionStory } from "@/components/timeline/story";
 import type { Wording } from "@/components/wording";
@@ -30,7 +31,12 @@ function gunRow(run: RunRecord, gun: GunEvidence, wording: Wording): PaperTable[
     .filter(({ first }) => first.kind !== "start")
     .map((event) => {
       const { title, detail } = eventWords(event, 1, wording);
-      return dotted(format.instant("timeWithSeconds", event.fromMs), title, detail);
+      // How a gap is costed is the shop's affair.
+      return dotted(
+        format.instant("timeWithSeconds", event.fromMs),
+        title,
+        !isGap(event) && detail,
+      );
     });
   const notes = [
     session.samples === 0 && t(session.didNotSpray ? "record.didNotSpray" : "record.notRecorded"),
@@ -56,7 +62,8 @@ export function gunTable({ run, guns }: RackEvidence, wording: Wording): PaperTa
   const { t, format } = wording;
   return {
     head: [
-      t("record.gun"),
+      // The head is repeated on each page that the table runs onto.
+      dotted(t("record.gun"), placeInJob(run, wording)),
       t("record.setpoints"),
       ...RANGED_MEASURES.map((name) =>
         t(`record.measures.${name}`, { unit: format.unit(MEASURE_KINDS[name]) }),
