@@ -34,7 +34,19 @@ export function colourChangeStats(changes: RunTotals, wording: Wording): StatVie
   ];
 }
 
-/** `listed` gives today's names. Each row is filled to its share of the cost, or without one of the powder. */
+/** It is filled to its share of the cost, or without one of the powder. */
+export function costRowView(row: CostRow, whole: RunTotals, wording: Wording): CostRowView {
+  return {
+    id: row.id,
+    filter: row.filter,
+    label: row.name,
+    facts: dotted(wording.t("analysis.runs", { count: row.runs }), powderTextOf(row, wording)),
+    cost: costFigureOf(row, wording),
+    ratio: quotient(sizeOf(row), sizeOf(whole)) ?? quotient(row.powderKg, whole.powderKg),
+  };
+}
+
+/** `listed` gives today's names. */
 export function costRows(
   { by, rows, whole }: CostReport,
   listed: readonly NamedRef[],
@@ -45,12 +57,5 @@ export function costRows(
     id === null
       ? t(`jobPage.costs.none.${by}`)
       : (listed.find((one) => one.id === id)?.name ?? name);
-  return rows.map((row) => ({
-    id: row.id,
-    filter: row.filter,
-    label: nameOf(row),
-    facts: dotted(t("analysis.runs", { count: row.runs }), powderTextOf(row, wording)),
-    cost: costFigureOf(row, wording),
-    ratio: quotient(sizeOf(row), sizeOf(whole)) ?? quotient(row.powderKg, whole.powderKg),
-  }));
+  return rows.map((row) => costRowView({ ...row, name: nameOf(row) }, whole, wording));
 }

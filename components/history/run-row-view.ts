@@ -77,7 +77,7 @@ function titleOf(run: RunRecord, { inJob }: RowContext, wording: Wording): strin
 /** The time leads, since that is what the eye runs down. The title is not repeated. */
 function detailOf(run: RunRecord, { inJob }: RowContext, wording: Wording): string {
   const named = run.job || run.colourChange;
-  const { parts } = run.weighIn;
+  const parts = run.colourChange ? null : run.weighIn.parts;
   return dotted(
     spanOf(run, wording),
     run.cutOff && wording.t("mending.cutOff.mark"),
@@ -109,7 +109,9 @@ export function runRowView(run: RunRecord, wording: Wording, context: RowFacts =
   const powder = format.amount("mass", powderKg);
   const { credit, netCost } = runEfficiency(run);
   const net =
-    credit && !own && t("efficiency.net", { cost: format.money(netCost, costs.currency) });
+    credit &&
+    !context.serial &&
+    t("efficiency.net", { cost: format.money(netCost, costs.currency) });
   const money = net || format.money(costs.total, costs.currency);
   const cost = format.atLeast(money, incomplete || costs.unpriced);
   const outcome = outcomeOf(run, context, wording);

@@ -1,5 +1,10 @@
 import { pooledFigure } from "@/components/analysis/overview-view";
-import { type StatView, usedStats } from "@/components/costs/cost-report-view";
+import {
+  type CostRowView,
+  costRowView,
+  type StatView,
+  usedStats,
+} from "@/components/costs/cost-report-view";
 import type { Wording } from "@/components/wording";
 import { dotted } from "@/components/wording/dotted";
 import type { FigureProps } from "@/design-system";
@@ -58,4 +63,21 @@ export function jobPageView(
       },
     ],
   };
+}
+
+/** What each order of a repeated job cost. A single order's cost is the job's. */
+export function orderRows(
+  jobId: string,
+  { orders, whole }: JobReport,
+  wording: Wording,
+): CostRowView[] {
+  const { t } = wording;
+  if (orders.length < 2) return [];
+  return orders.map(({ orderNumber, ...totals }) => {
+    const name = orderNumber
+      ? t("jobPage.orderTitle", { order: orderNumber })
+      : t("record.noOrder");
+    const row = { ...totals, id: orderNumber, name, filter: { jobId, orderNumber } };
+    return costRowView(row, whole, wording);
+  });
 }

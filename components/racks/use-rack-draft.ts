@@ -10,6 +10,7 @@ type Choices = Partial<Pick<RackPlan, "powderId" | "colourChange" | "chargedToNe
 export type RackDraft = {
   job: Form<{ job: FormField<string> }>;
   form: Form<{
+    orderNumber: FormField<string>;
     lot: FormField<string>;
     operator: FormField<string>;
     beforeKg: FormField<number | null>;
@@ -27,12 +28,16 @@ export function useRackDraft(start: RackPlan, jobs: Pick<JobList, "named">): Rac
   const [chosen, setChosen] = useState<Choices>({});
   const job = useForm({ job: textField(LABEL_RULE, start.job) });
   const brought = changePlan(start, { ...job.values, ...chosen }, jobs);
+  const named = jobs.named(brought.job);
+  const order = named === jobs.named(start.job) ? start.orderNumber : named?.orderNumber;
   const form = useForm({
+    orderNumber: textField(LABEL_RULE, order ?? ""),
     lot: textField(LABEL_RULE, brought.lot),
     operator: textField(LABEL_RULE, start.operator),
     beforeKg: numberField(WEIGH_IN_RULES.beforeKg, start.beforeKg),
   });
-  const plan = { ...brought, ...form.values };
+  const { orderNumber, ...typed } = form.values;
+  const plan = { ...brought, ...typed, ...(start.orderNumber !== undefined && { orderNumber }) };
   const choices = Object.keys(chosen) as (keyof Choices)[];
   return {
     job,

@@ -34,9 +34,10 @@ export type JobList = Signal<readonly Job[]> & {
 export type Jobs = JobList & {
   /**
    * Its runs take its name and customer. With `correctRuns`, completed runs that have its former
-   * order number, area or target, or none, take the new one; open runs always do.
+   * order number, area or target, or none, take the new one; open runs always do. `fromMs` spares
+   * the runs that ended before it, such as those of an earlier order.
    */
-  save(job: JobDetails, options?: { correctRuns: boolean }): Promise<void>;
+  save(job: JobDetails, options?: { correctRuns: boolean; fromMs?: number | null }): Promise<void>;
   /** Refused with `jobHasRuns`. */
   remove(id: string): Promise<void>;
 };

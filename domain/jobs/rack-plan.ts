@@ -6,6 +6,8 @@ export type RackPlan = Pick<RunRecord, "lot" | "operator" | "colourChange" | "ch
   job: string;
   powderId: string | null;
   beforeKg: number | null;
+  /** Only in a correction. A new run takes its job's. */
+  orderNumber?: string;
 };
 
 type Names = Pick<JobList, "named">;

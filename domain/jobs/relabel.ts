@@ -57,7 +57,7 @@ export function relabel(run: Labelled, plan: RackPlan, lists: Lists): Labels {
   const { job, customer, orderNumber, powder, weighIn } = samePowder
     ? named
     : withPowder(named, powderId, lists);
-  return { ...own, job, customer, orderNumber, powder, weighIn };
+  return { ...own, job, customer, orderNumber: own.orderNumber ?? orderNumber, powder, weighIn };
 }
 
 /** What a run of the job takes from an edit of it. A value of the run's own stays. */

@@ -29,7 +29,7 @@ export type SumRow = NamedRef &
 export type RunHistory = {
   page(filter: RunFilter, after: HistoryKey | null): Promise<HistoryPage>;
   /** Oldest first. With a gun in the filter, powder and cost are that gun's own. */
-  sums(filter: RunFilter, by?: CostDimension): Promise<SumRow[]>;
+  sums(filter: RunFilter, by?: CostDimension | "order"): Promise<SumRow[]>;
   latestEnd(filter: RunFilter): Promise<number | null>;
   /** It reads no more than `count` runs to tell. */
   admitsOver(filter: RunFilter, count: number): Promise<boolean>;

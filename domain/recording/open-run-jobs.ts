@@ -6,8 +6,12 @@ import type { RunEdit, RunRecord } from "@/domain/runs/run";
 
 export type JobStore = JobList &
   Pick<Jobs, "remove"> & {
-    /** Its runs take its name and customer, and the completed ones then `correct`. */
-    store(job: JobDetails, correct?: (run: RunRecord) => RunEdit): Promise<void>;
+    /** Its runs take its name and customer, and the completed ones since `fromMs` then `correct`. */
+    store(
+      job: JobDetails,
+      correct?: (run: RunRecord) => RunEdit,
+      fromMs?: number | null,
+    ): Promise<void>;
     /** Reads the jobs that stored runs have made or changed. */
     catchUp(): Promise<void>;
     /** Gives a deleted powder's runs and jobs to the one that now has its name. */
@@ -23,7 +27,7 @@ export function createJobs(stored: JobStore, recorder: Recorder): Jobs {
       await catchUp();
       const before = list.find(job.id) ?? job;
       const follow = (run: RunRecord): RunEdit => followJob(run, before, job);
-      await store(job, options?.correctRuns ? follow : undefined);
+      await store(job, options?.correctRuns ? follow : undefined, options?.fromMs);
       for (const { record } of recorder.openRuns.get()) {
         if (record.job?.id === job.id) recorder.amend(record.id, follow(record));
       }

@@ -7,6 +7,7 @@ export const jobPage = {
   gone: "This job has been deleted",
   noRuns: "No runs yet",
   order: "order {{order}}",
+  orderTitle: "Order {{order}}",
   cost: "Cost",
   powder: "Powder",
   racksTitle: "Racks",

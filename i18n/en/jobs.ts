@@ -10,6 +10,7 @@ export const jobs = {
   field: {
     isNew: "A new job",
     details: "Customer, order, area and film",
+    orderNumber: "Order of this run",
     lot: "Powder lot",
     operator: "Operator",
     addTrace: "Lot and operator",
@@ -24,6 +25,7 @@ export const jobs = {
     areaM2: "Area of one part",
     targetFilmUm: "Target film",
     correctRuns: "Change its recorded racks too",
+    correctFrom: "Only racks from",
     erase: "Delete job",
     eraseTitle: "Delete “{{name}}”?",
     eraseBody: "No run belongs to it.",

@@ -1,16 +1,22 @@
 import type { ReactNode } from "react";
+import { ShowMore } from "@/components/analysis/show-more";
 import { colourChangeStats } from "@/components/costs/cost-report-view";
+import { CostRow } from "@/components/costs/cost-row";
 import { StatPanel } from "@/components/costs/stat-panel";
-import { jobPageView } from "@/components/job-page/job-page-view";
+import { jobPageView, orderRows } from "@/components/job-page/job-page-view";
 import { Footnotes } from "@/components/runs/footnotes";
 import { useWording } from "@/components/wording";
 import { useStoredQuery } from "@/composition/react";
 import { readJobReport } from "@/domain/history/job-report";
 import { OnceRead } from "@/screens/analysis/once-read";
+import { useAppNavigation } from "@/screens/routes";
+
+const FIRST_ORDERS = 3;
 
 export function JobFigures({ jobId }: { jobId: string }): ReactNode {
   const wording = useWording();
   const { t } = wording;
+  const navigation = useAppNavigation();
   const query = useStoredQuery(["job", jobId], (workspace) => readJobReport(workspace, jobId));
   return (
     <OnceRead query={query}>
@@ -30,6 +36,19 @@ export function JobFigures({ jobId }: { jobId: string }): ReactNode {
                 <Footnotes notes={[t("jobPage.changesIncluded")]} />
               </StatPanel>
             )}
+            <ShowMore
+              items={orderRows(jobId, report, wording)}
+              first={FIRST_ORDERS}
+              draw={(row) => (
+                <CostRow
+                  key={row.id}
+                  row={row}
+                  onPress={() =>
+                    navigation.navigate("RunList", { ...row.filter, title: row.label })
+                  }
+                />
+              )}
+            />
           </>
         );
       }}

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from "react";
 import { numberField, textField, useForm } from "@/components/forms";
 import { useWording } from "@/components/wording";
 import { useServices, useStoredQuery, useWorkspace } from "@/composition/react";
-import { ActionButton, Column, Sheet, SwitchRow, TextField } from "@/design-system";
+import { ActionButton, Column, DateField, Sheet, SwitchRow, TextField } from "@/design-system";
 import { WEIGH_IN_RULES } from "@/domain/input/field-rules";
 import { LABEL_RULE, nameRule } from "@/domain/input/text-rule";
 import { JOB_FIGURES, type JobDetails } from "@/domain/jobs/job";
@@ -24,7 +24,7 @@ type Props = {
 
 /** A job's form. Mount it only while it is open. */
 export function JobSheet({ job, onChanged, onClose }: Props): ReactNode {
-  const { t } = useWording();
+  const { t, format } = useWording();
   const { jobs } = useWorkspace();
   const known = useJobs();
   const mayDiscard = useDiscardQuestion();
@@ -37,6 +37,7 @@ export function JobSheet({ job, onChanged, onClose }: Props): ReactNode {
   }).data;
   const [powderId, setPowderId] = useState(job.powderId);
   const [corrects, setCorrects] = useState<boolean>();
+  const [fromMs, setFromMs] = useState<number | null>(null);
   const isTaken = (name: string): boolean => (known.named(name)?.id ?? job.id) !== job.id;
   const form = useForm({
     name: textField({ ...nameRule(), isTaken }, job.name),
@@ -59,7 +60,7 @@ export function JobSheet({ job, onChanged, onClose }: Props): ReactNode {
     const values = form.submit();
     if (!values) return;
     const saved = { ...values, id: job.id, powderId };
-    const options = { correctRuns: correctRuns && (newOrder || newFigures) };
+    const options = { correctRuns: correctRuns && (newOrder || newFigures), fromMs };
     if (await attempt(() => jobs.save(saved, options))) finish(saved);
   }
 
@@ -90,6 +91,16 @@ export function JobSheet({ job, onChanged, onClose }: Props): ReactNode {
       footer={
         <Column gap="xs">
           {correction}
+          {correction && correctRuns && (
+            <DateField
+              label={t("jobs.form.correctFrom")}
+              value={fromMs}
+              text={fromMs === null ? t("history.filter.anyDate") : format.instant("date", fromMs)}
+              confirmLabel={t("common.done")}
+              cancelLabel={t("common.cancel")}
+              onChange={setFromMs}
+            />
+          )}
           <ActionButton label={t("common.save")} busy={busy} onPress={save} />
         </Column>
       }

@@ -63,6 +63,9 @@ export function RackFields({ draft, run }: Props & { run?: RunRecord }): ReactNo
     <>
       {run && <ColourChangeFields draft={draft} />}
       {!draft.plan.chargedToNext && <JobField draft={draft} />}
+      {run && draft.plan.job !== "" && !draft.plan.chargedToNext && (
+        <TextField label={t("jobs.field.orderNumber")} {...draft.form.field("orderNumber")} />
+      )}
       <PowderField
         label={t("runs.plan.powder")}
         ownPowder={run?.powder}

@@ -63,7 +63,7 @@ export function RunLabelRow({ run }: { run: RunRecord }): ReactNode {
           run={run}
           title={t("runs.plan.title")}
           confirmLabel={t("common.done")}
-          plan={planOf(run)}
+          plan={{ ...planOf(run), orderNumber: run.orderNumber }}
           onConfirm={save}
           onClose={() => setEditing(false)}
         />

@@ -37,5 +37,14 @@ export const area: Area = {
     await look("colour-change-summary");
     await peek(/^Job and powder/, "colour-change-labels");
     await back();
+    await app.rig.recordRun({ seconds: 30, guns: [NAMES.manual], job: NAMES.job });
+    await app.gun(NAMES.manual).changeAtGun({ kV: 35 });
+    await app.rig.play(3000);
+    await app.tab("Devices");
+    await tap(starting(NAMES.manual));
+    await look("live-job");
+    await peek(/^Run again/, "live-run-again");
+    await tap("Colour change");
+    await look("live-colour-change");
   },
 };

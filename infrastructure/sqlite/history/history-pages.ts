@@ -8,9 +8,10 @@ import { readRuns } from "@/infrastructure/sqlite/runs/run-rows";
 
 const PAGE_RUNS = 30;
 
-const SUBJECTS: Record<CostDimension, [id: string, name: string]> = {
+const SUBJECTS: Record<CostDimension | "order", [id: string, name: string]> = {
   job: ["jobId", "jobName"],
   customer: ["customer", "customer"],
+  order: ["orderNumber", "orderNumber"],
   powder: ["powderId", "powderName"],
   booth: ["groupId", "groupName"],
 };

@@ -1,5 +1,6 @@
 import { createQueue } from "@/core/queue";
 import { createSignal } from "@/core/signal";
+import type { RunFilter } from "@/domain/history/history-filter";
 import { nameKey } from "@/domain/input/text-rule";
 import { type Job, LEARNT, NO_SOURCES } from "@/domain/jobs/job";
 import type { JobStore } from "@/domain/recording/open-run-jobs";
@@ -9,6 +10,7 @@ import { reunitePowders } from "@/infrastructure/sqlite/catalogues/former-powder
 import type { WorkspaceTables } from "@/infrastructure/sqlite/connection/database";
 import type { SqlRow } from "@/infrastructure/sqlite/connection/upsert";
 import { JOB_COLUMNS, writeJob } from "@/infrastructure/sqlite/jobs/job-rows";
+import { whereRuns } from "@/infrastructure/sqlite/runs/run-filter";
 import { readRuns, writeRun } from "@/infrastructure/sqlite/runs/run-rows";
 
 /** So many runs are corrected in one transaction, between the recorder's writes. */
@@ -47,10 +49,13 @@ export async function loadJobStore(
       if (rows.length > 0) publish();
     });
 
-  async function correctRuns(jobId: string, correct: (run: RunRecord) => RunEdit): Promise<void> {
-    const completed = "WHERE isDemo = ? AND jobId = ? AND endedAt NOT NULL";
+  async function correctRuns(
+    filter: RunFilter,
+    correct: (run: RunRecord) => RunEdit,
+  ): Promise<void> {
+    const [completed, values] = whereRuns(isDemo, "completed", filter);
     const rows = await database.read((sql) =>
-      sql.rows<{ id: number }>(`SELECT id FROM run ${completed}`, [isDemo, jobId]),
+      sql.rows<{ id: number }>(`SELECT id FROM run ${completed}`, values),
     );
     while (rows.length > 0) {
       const ids = JSON.stringify(rows.splice(0, RUNS_A_PIECE).map(({ id }) => id));
@@ -78,14 +83,14 @@ export async function loadJobStore(
       onRunsChanged();
     },
 
-    async store(details, correct) {
+    async store(details, correct, fromMs) {
       const before = byId.get(details.id);
       const job: Job = { ...details, ...NO_SOURCES };
       for (const one of LEARNT) {
         job[`${one}From`] = before?.[one] === job[one] ? before[`${one}From`] : null;
       }
       // The runs go first: if this is cut short, the job still tells which values they took from it.
-      if (correct) await correctRuns(job.id, correct);
+      if (correct) await correctRuns({ jobId: job.id, fromMs }, correct);
       await database.write((sql) => writeJob(sql, isDemo, job));
       await catchUp();
       onRunsChanged();

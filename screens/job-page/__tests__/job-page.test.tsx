@@ -56,7 +56,14 @@ it("adds up a job, with its colour change apart", async () => {
   await app.seeIn("job-parts", /16.*€1\.25.*€2\.00.*60\.0\s?%/s);
   await app.seeIn("job-colour-changes", /count\s*1.*51\ss.*0\.20\skg.*€2\.00/is);
   expect(app.names("button", / kg/).map((name) => name.split(" · ")[0].replace(/\s/, " "))).toEqual(
-    ["Rack 2", "Rack 1", "Colour change"],
+    [
+      "Order A-2 €10.00 1 run",
+      "Order A-1 €10.00 1 run",
+      "No order number €2.00 1 run",
+      "Rack 2",
+      "Rack 1",
+      "Colour change",
+    ],
   );
 });
 
@@ -94,7 +101,8 @@ it("records a run's change of setpoints and its gap, and says that it was mended
   await app.tab("History");
   await app.press(/^Gates/);
   const { textContent } = pageOf(await shared(app, /^Process record/));
-  expect(textContent).toMatch(/Mended.*not recorded.*A1.*55\skV.*A2.*No data/s);
+  expect(textContent).toMatch(/Mended.*not recorded.*Gun · Rack\s1.*A1.*55\skV.*A2.*No data/s);
+  expect(textContent).not.toContain("last rate");
 });
 
 it("quotes a job and a new part, and shares what it shows", async () => {
