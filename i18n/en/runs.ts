@@ -127,7 +127,6 @@ export const runs = {
     sessionTitle: "Delete the session of {{gun}}?",
     sessionBody:
       "Its samples, its costs and its share of the weight are deleted for good. The other guns keep theirs, and the figures per part become blank.",
-    done: "Deleted",
   },
   prices: {
     title: "Correct prices",

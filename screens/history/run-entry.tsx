@@ -7,9 +7,9 @@ import { runEfficiency } from "@/domain/efficiency/run-efficiency";
 import type { OpenRun } from "@/domain/recording/recorder";
 import type { RunRecord } from "@/domain/runs/run";
 import { useUsual } from "@/screens/efficiency/use-usual";
-import { DeletedRow } from "@/screens/history/deleted-row";
 import { RunMenu } from "@/screens/history/run-menu";
 import { useAppNavigation } from "@/screens/routes";
+import { DeletedRow } from "@/screens/runs/deleted-row";
 
 type Props = RowContext & {
   run: RunRecord;

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { WeighInCautions } from "@/components/efficiency/headline";
 import { RunResult } from "@/components/efficiency/run-result";
 import { MainAction } from "@/components/recording/main-action";
@@ -8,7 +8,7 @@ import { RunCosts } from "@/components/summary/run-costs";
 import { TimePanel } from "@/components/summary/time-panel";
 import { useWording } from "@/components/wording";
 import { dotted } from "@/components/wording/dotted";
-import { useToday, useWorkspace } from "@/composition/react";
+import { useToday } from "@/composition/react";
 import {
   ActionButton,
   Column,
@@ -16,7 +16,6 @@ import {
   ListRow,
   Page,
   TwoPane,
-  useToaster,
   useWindowClass,
 } from "@/design-system";
 import type { RunRecord } from "@/domain/runs/run";
@@ -29,6 +28,7 @@ import { StorageFaultNotice } from "@/screens/recording/run-notices";
 import { UnrecordedStrip } from "@/screens/recording/unrecorded-strip";
 import { showTab, useAppNavigation } from "@/screens/routes";
 import { ContinueButton } from "@/screens/summary/continue-button";
+import { DeletedRunPage } from "@/screens/summary/deleted-run-page";
 import { RunEndings } from "@/screens/summary/run-endings";
 import { RunFlags } from "@/screens/summary/run-flags";
 import { RunGuns } from "@/screens/summary/run-guns";
@@ -47,13 +47,12 @@ type Props = {
 export function SummaryPage({ stored, stopped }: Props): ReactNode {
   const wording = useWording();
   const { t, format } = wording;
-  const { runs } = useWorkspace();
   const navigation = useAppNavigation();
-  const toast = useToaster();
   const { askAndDelete } = useDeletion();
   const onPhone = useWindowClass() === "phone";
   const form = useSummaryForm(stored);
-  const leave = useLeaveGuard(form.dirty);
+  const [deleted, setDeleted] = useState(false);
+  const leave = useLeaveGuard(form.dirty && !deleted);
   const title = runTitle(stored, wording);
   const runId = stored.id;
   const canContinue = useOffers(runId)?.canContinue;
@@ -77,10 +76,11 @@ export function SummaryPage({ stored, stopped }: Props): ReactNode {
       title: t("runs.remove.runTitle", { run: title }),
       message: t("runs.remove.runBody"),
     };
-    if (!(await askAndDelete(question, () => runs.deleteRun(runId)))) return;
-    toast(t("runs.remove.done"));
-    leave();
+    await askAndDelete(question, async () => setDeleted(true));
   }
+
+  const keep = (): void => setDeleted(false);
+  if (deleted) return <DeletedRunPage runId={runId} title={title} onKept={keep} />;
 
   const details = (
     <>

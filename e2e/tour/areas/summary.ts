@@ -10,6 +10,10 @@ export const area: Area = {
     await look("summary");
     await visit(/timeline/i, "timeline");
     await visit(/^Correct prices/, "correct-prices");
+    await tap("Delete run");
+    await tap("Delete");
+    await look("summary-deleted");
+    await tap("Undo");
     await tap(/efficiency/i);
     await look("weigh-in");
     await choose(/^Before/);

@@ -115,6 +115,30 @@ it("reads at least until an unrecorded gun did not spray, and deletes a session 
   await expect.poll(() => app.text("run-cost")).toBe("€5.01");
   await app.press("Delete run");
   await app.press("Delete");
+  await app.see("Deleted “Gates”");
+  await app.press("Close");
   await expect.poll(app.currentTab).toBe("History");
-  expect(await storedRun(app)).toBeNull();
+  await expect.poll(() => storedRun(app)).toBeNull();
+});
+
+it("can undo a deletion for a moment, with what was typed, and then leaves", async () => {
+  const app = await renderApp({ guns: 2, holdClock: true });
+  await app.rig.recordRun({ seconds: 30, job: "Gates" });
+  await openFromHistory(app, "Gates");
+  await app.type("Note", "Hooks cleaned");
+  async function deleteAndWait(ms) {
+    await app.press("Delete run");
+    await app.press("Delete");
+    await app.see("Deleted “Gates”");
+    await app.rig.play(ms);
+  }
+  await deleteAndWait(7000);
+  await app.press("Undo");
+  await app.rig.play(10_000);
+  expect(await storedRun(app)).not.toBeNull();
+  expect((await app.find("textbox", "Note")).value).toBe("Hooks cleaned");
+
+  await deleteAndWait(8000);
+  await expect.poll(app.currentTab).toBe("History");
+  await expect.poll(() => storedRun(app)).toBeNull();
 });

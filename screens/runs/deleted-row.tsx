@@ -6,7 +6,7 @@ import { failureText } from "@/components/wording/failure-text";
 import { useServices, useWorkspace } from "@/composition/react";
 import { ActionButton, ListRow, SPACE, useToaster } from "@/design-system";
 
-const UNDO_MS = 8000;
+export const UNDO_MS = 8000;
 
 type Props = {
   runId: number;
