@@ -4,6 +4,7 @@ import { playStory } from "@/scenarios/play";
 import { parseStory } from "@/scenarios/story";
 
 const folder = new URL("../stories/", import.meta.url);
+const read = (file) => JSON.parse(readFileSync(new URL(file, folder), "utf8"));
 
 /** `expect` names a part of the report, and numbers match to one part in a million. */
 function differences(actual, expected, path = "") {
@@ -22,9 +23,19 @@ function differences(actual, expected, path = "") {
 
 describe("booth stories", () => {
   it.each(readdirSync(folder))("%s gives its answers", async (file) => {
-    const { expect: answers, ...story } = JSON.parse(readFileSync(new URL(file, folder), "utf8"));
+    const { expect: answers, ...story } = read(file);
     expect(differences(await playStory(parseStory(story)), answers)).toEqual([]);
   });
+
+  it.each(["bag-reads-high", "mend-stopped-by-mistake", "job-colour-change"])(
+    "%s gives the same answers if the shop moves to a new device after its first Stop",
+    async (name) => {
+      const { expect: answers, ...story } = read(`${name}.json`);
+      const stop = story.steps.findIndex((step) => step.do === "stop");
+      story.steps.splice(stop + 1, 0, { at: story.steps[stop].at, do: "newDevice" });
+      expect(differences(await playStory(parseStory(story)), answers)).toEqual([]);
+    },
+  );
 
   it("names the place of a mistake in a story", async () => {
     const guns = { A: {} };
