@@ -28,7 +28,7 @@ function listOf(amounts: RepairReport["lost"], { t }: Wording): string {
 }
 
 function replacementText({ label, incoming, replaced }: RestorePreview, wording: Wording): string {
-  const { t, format } = wording;
+  const { t } = wording;
   if (!replaced) return t("backup.restore.replacesDamaged");
   if (label?.kind === "setup") {
     const holdings = listOf({ ...replaced.counts, runs: 0, jobs: 0 }, wording);
@@ -37,13 +37,16 @@ function replacementText({ label, incoming, replaced }: RestorePreview, wording:
       Boolean(incoming.counts.jobs) && t("backup.restore.addsJobs"),
     );
   }
-  const { lastRunAt } = replaced;
-  return paragraphs(
-    t("backup.restore.replacesAll", { holdings: listOf(replaced.counts, wording) }),
-    lastRunAt !== null &&
-      lastRunAt > (incoming.lastRunAt ?? 0) &&
-      t("backup.restore.newerHere", { date: format.instant("dateTime", lastRunAt) }),
-  );
+  return t("backup.restore.replacesAll", { holdings: listOf(replaced.counts, wording) });
+}
+
+function lossText(
+  { label, incoming, replaced }: RestorePreview,
+  { t, format }: Wording,
+): string | null {
+  const lastRunAt = replaced?.lastRunAt ?? 0;
+  if (label?.kind === "setup" || lastRunAt <= (incoming.lastRunAt ?? 0)) return null;
+  return t("backup.restore.newerHere", { date: format.instant("dateTime", lastRunAt) });
 }
 
 const isEmpty = (holdings: Holdings | null): boolean =>
@@ -58,6 +61,8 @@ export function restoreQuestion(preview: RestorePreview, wording: Wording): Ques
   return {
     title: t(`backup.restore.title.${isFresh ? "fresh" : kind}`),
     message: paragraphs(
+      // First, since the rest scrolls on a small phone.
+      lossText(preview, wording),
       label
         ? t("backup.restore.backupOf", { date: format.instant("dateTime", label.madeAt), holdings })
         : t("backup.restore.database", { holdings }),
@@ -92,17 +97,19 @@ export function faultText(error: unknown, { t }: Wording): string {
 export const lastBackupText = ({ madeAt }: BackupStatus, { t, format }: Wording): string =>
   madeAt === null ? t("backup.never") : t("backup.last", { date: format.instant("date", madeAt) });
 
-export const storageSize = (bytes: number, { t, format }: Wording): string =>
-  t("backup.space.size", { megabytes: format.number(bytes / 1e6, bytes < 1e7 ? 1 : 0) });
+/** Only nothing reads as 0. */
+export function storageSize(bytes: number, { t, format }: Wording): string {
+  const megabytes = bytes && Math.max(0.1, bytes / 1e6);
+  return t("backup.space.size", { megabytes: format.number(megabytes, megabytes < 10 ? 1 : 0) });
+}
 
 export function freeSpaceQuestion(
   before: number,
-  status: BackupStatus,
+  { madeAt }: BackupStatus,
   wording: Wording,
 ): Question {
   const { t, format } = wording;
-  const { madeAt, unsavedSince } = status;
-  const isSaved = madeAt !== null && (unsavedSince === null || unsavedSince >= before);
+  const isSaved = madeAt !== null && madeAt >= before;
   return {
     title: t("backup.space.title", { date: format.instant("date", before) }),
     message: isSaved

@@ -43,7 +43,9 @@ export const routesInFront = () =>
     ({ props }) => ({ name: props.route.name, among: props.navigation.getState().routeNames }),
   );
 
-export function driveNative(layOut: () => void): Omit<Driver, "rig" | "gun" | "reload"> {
+export function driveNative(
+  layOut: () => void,
+): Omit<Driver, "rig" | "gun" | "reload" | "pickLastShared"> {
   async function until<Found>(wanted: string, find: () => Found) {
     for (const deadline = Date.now() + 15_000; Date.now() < deadline; await pause(25)) {
       layOut();

@@ -29,6 +29,9 @@ describe.each(["phone", "tablet"])("%s:", (viewport) => {
     const install = installApp(setup, createTestDevice(connectNodeSqlite(file)));
     const app = Object.assign(install, driveNative(stage.layOut), {
       gun: (gun: string) => install.rig.gun(gun),
+      pickLastShared() {
+        install.disk.folder.toPick = install.disk.folder.shared.at(-1);
+      },
       async reload() {
         await screen.unmountAsync();
         install.kill();

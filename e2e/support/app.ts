@@ -1,5 +1,5 @@
 import path from "node:path";
-import type { BrowserContext, Locator, Page } from "playwright-core";
+import type { BrowserContext, Download, Locator, Page } from "playwright-core";
 import { expect, onTestFinished } from "vitest";
 import { stage } from "@/e2e/support/browser";
 import { controlsOf } from "@/e2e/support/controls";
@@ -72,6 +72,8 @@ function remote<Target>(call: (method: string, args: unknown[]) => Promise<unkno
 }
 
 function drive(page: Page) {
+  const downloads: Download[] = [];
+  page.on("download", (download) => downloads.push(download));
   return {
     page,
     ...controlsOf(page),
@@ -108,6 +110,9 @@ function drive(page: Page) {
         .filter({ visible: true })
         .first()
         .waitFor({ state: "detached" }),
+    pickLastShared() {
+      page.once("filechooser", async (chooser) => chooser.setFiles(await downloads.at(-1).path()));
+    },
     shot: (name: string) => shoot(page, name),
     /** Restarts the app. The database stays, and the guns carry on. */
     async reload() {

@@ -18,6 +18,8 @@ export type Driver = {
   see(text: Name): Promise<unknown>;
   miss(text: Name): Promise<unknown>;
   reload(): Promise<void>;
+  /** The next file picker gives the file that was shared last. */
+  pickLastShared(): void;
   /** Chromium reaches these across the page's edge: await each call, and pass only plain data. */
   rig: Omit<Rig, "services" | "workspace" | "gun">;
   gun: Rig["gun"];

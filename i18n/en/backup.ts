@@ -1,7 +1,7 @@
 export const backup = {
   backUp: "Back up",
   never: "No backup yet",
-  last: "Last made {{date}}",
+  last: "Last backup {{date}}",
   kind: "What to back up",
   kinds: { full: "Everything", setup: "Set-up only" },
   holds: {
@@ -102,12 +102,12 @@ export const backup = {
     growth: "Grows by about {{size}} a month",
     free: "Free space",
     before: "Remove samples from before",
-    body: "Every run, total and usage chart stays. Those runs lose their timeline and their samples’ export, and can no longer be split or joined. Unassigned spraying of that time can no longer become a run.",
+    body: "Every run, total and usage chart stays. Those days lose their timelines and raw samples, and nothing in them can be split, joined or made into a run.",
     backUpFirst: "Back up first",
     remove: "Remove samples",
     title: "Remove the samples from before {{date}}?",
     saved: "The backup of {{date}} has them.",
-    unsaved: "Some of them are in no backup, and go for good.",
+    unsaved: "No backup was made since that date, so they may go for good.",
     confirm: "Remove",
     working: "Removing samples",
     failed: "Not all samples were removed",

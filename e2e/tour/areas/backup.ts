@@ -13,7 +13,18 @@ export const area: Area = {
     await app.see(/in no backup/);
     await look("backup-reminder");
     await app.tab("Settings");
-    await peek(/^Back up/, "back-up");
+    await tap(/^Back up/);
+    await look("back-up");
+    await tap("Back up and share");
+    await app.see(/^Last backup/);
+    await app.miss("Back up and share");
+    await app.rig.recordRun({ seconds: 10 });
+    app.pickLastShared();
+    await tap("Restore");
+    await app.see(/later runs/);
+    await look("restore-question");
+    await tap("Cancel");
+    await app.miss("Checking the file");
     await peek(/^Free space/, "free-space");
 
     await app.rig.sql("UPDATE run SET weighIn = '{' WHERE id = 1");

@@ -21,9 +21,10 @@ it("backs up from Settings, and shows what a restore holds and replaces before i
   await app.rig.recordRun({ seconds: 30, job: "Gates" });
   await app.tab("Settings");
   await app.see("No backup yet");
+  await app.see("Grows by about 0.1 MB a month");
   await app.press(/^Back up/);
   const path = await backUp(app);
-  await app.see("Last made 11 Jan 2027");
+  await app.see("Last backup 11 Jan 2027");
   await app.rig.recordRun({ seconds: 30, job: "Frames" });
 
   app.disk.folder.toPick = altered(path, (bytes) => bytes.subarray(0, 9000));
@@ -35,7 +36,7 @@ it("backs up from Settings, and shows what a restore holds and replaces before i
   app.disk.folder.toPick = path;
   await app.press("Restore");
   await app.see("Replace all records?");
-  expect(app.text("question")).toMatch(/holds 1 run, 2 guns, 1 job.*2 runs, 2 guns.*later runs/s);
+  expect(app.text("question")).toMatch(/later runs.*holds 1 run, 2 guns, 1 job.*2 runs, 2 guns/s);
   await app.press("Restore");
   await app.see("Restored");
   await app.tab("History");
@@ -95,10 +96,10 @@ it("frees space after offering a backup, and keeps the run's figures", async () 
   await app.press("Free space");
   await app.pickDate("Remove samples from before", "2027-01-11");
   await app.press("Remove samples");
-  await app.see("in no backup");
+  await app.see("may go for good");
   await app.press("Cancel");
   await app.press("Back up first");
-  await app.see("Last made 11 Jan 2027");
+  await app.see("Last backup 11 Jan 2027");
   await app.miss("Writing and checking");
   await app.press("Remove samples");
   await app.see("The backup of 11 Jan 2027 has them");
