@@ -59,6 +59,6 @@ export function searchedRuns(
 }
 
 /** A repair may have lost runs, or parts of the index. */
-export const INDEX_AGAIN = `DELETE FROM textTail; DELETE FROM runText;
+export const INDEX_AGAIN = `DELETE FROM textTail; DELETE FROM runText; DELETE FROM textSlice;
   INSERT INTO runText (isDemo, slice, text)
   SELECT DISTINCT isDemo, endedAt >> 31, searchText FROM run WHERE endedAt NOT NULL;`;
