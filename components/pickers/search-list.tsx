@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from "react";
 import { useWording } from "@/components/wording";
 import { AppText, TextField } from "@/design-system";
-import { NAME_MAX_LENGTH } from "@/domain/catalogue/entries";
 import { search } from "@/domain/input/search";
+import { NAME_MAX_LENGTH } from "@/domain/input/text-rule";
 
 /** A list no longer than this is taken in at a glance. */
 export const SHORT_LIST = 6;

@@ -1,6 +1,5 @@
 import type { Setpoints } from "@/domain/guns/gun";
 
-export const NAME_MAX_LENGTH = 40;
 export const FAVOURITES_MAX = 8;
 
 export type Recipe = Setpoints & { id: string; name: string };

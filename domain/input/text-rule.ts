@@ -1,6 +1,7 @@
-import { NAME_MAX_LENGTH } from "@/domain/catalogue/entries";
 import type { Verdict } from "@/domain/input/parse-number";
 import { NOTE_MAX_LENGTH } from "@/domain/runs/run";
+
+export const NAME_MAX_LENGTH = 40;
 
 export type TextRule = {
   maxLength: number;
