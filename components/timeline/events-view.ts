@@ -1,6 +1,6 @@
 import { flaggedMark } from "@/components/flow/flag-view";
 import { setpointsText } from "@/components/guns/setpoints-text";
-import type { GunEvent, RunEvent } from "@/components/timeline/run-events";
+import type { LaneEvent, RunEvent } from "@/components/timeline/run-events";
 import type { Gap } from "@/components/timeline/story";
 import { lengthOf } from "@/components/timeline/viewport";
 import type { Wording } from "@/components/wording";
@@ -12,7 +12,7 @@ import { SETPOINT_KINDS } from "@/domain/units/quantities";
 
 type Words = { title: string; guns?: string; detail?: string; icon: IconId; tone: InkTone };
 
-function valuesText(event: GunEvent, wording: Wording): string {
+function valuesText(event: LaneEvent, wording: Wording): string {
   const { t, format } = wording;
   if (event.kind === "start") return setpointsText(event.now.setpoints, wording);
   if (event.kind !== "change") return "";

@@ -6,7 +6,7 @@ import type { FlowFlag } from "@/domain/flow/flow-flag";
 const TOGETHER_MS = 5000;
 
 /** What happened to one gun. */
-export type GunEvent = Span & { gun: string } & (
+export type LaneEvent = Span & { gun: string } & (
     | { kind: "start"; now: Setting }
     | { kind: "change"; now: Setting; before: Setting }
     | ({ kind: "gap" } & Gap)
@@ -15,31 +15,31 @@ export type GunEvent = Span & { gun: string } & (
   );
 
 /** The same thing at the same time, on one gun or several. Its span is that of the first. */
-export type RunEvent = Span & { key: string; first: GunEvent; all: GunEvent[] };
+export type RunEvent = Span & { key: string; first: LaneEvent; all: LaneEvent[] };
 
-function eventsOf({ session, settings, gaps, flagged, resumes }: SessionStory): GunEvent[] {
+function eventsOf({ session, settings, gaps, flagged, resumes }: SessionStory): LaneEvent[] {
   const gun = session.gun.name;
   const moment = (at: number): Span & { gun: string } => ({ gun, fromMs: at, toMs: at });
   return [
-    ...settings.map((now, index): GunEvent => {
+    ...settings.map((now, index): LaneEvent => {
       const before = settings[index - 1];
       return before
         ? { ...moment(now.at), kind: "change", now, before }
         : { ...moment(now.at), kind: "start", now };
     }),
-    ...gaps.map((gap): GunEvent => ({ ...gap, gun, kind: "gap" })),
-    ...flagged.map((span): GunEvent => ({ ...span, gun, kind: "flow" })),
-    ...resumes.map((at): GunEvent => ({ ...moment(at), kind: "resume" })),
+    ...gaps.map((gap): LaneEvent => ({ ...gap, gun, kind: "gap" })),
+    ...flagged.map((span): LaneEvent => ({ ...span, gun, kind: "flow" })),
+    ...resumes.map((at): LaneEvent => ({ ...moment(at), kind: "resume" })),
   ];
 }
 
-function likenessOf(event: GunEvent): string {
+function likenessOf(event: LaneEvent): string {
   if ("now" in event) return `${event.kind} ${event.now.recipe?.id ?? ""}`;
   if (event.kind === "gap") return `gap ${event.countedMs}`;
   return event.kind === "flow" ? `flow ${event.flag}` : event.kind;
 }
 
-const goesWith = (event: GunEvent, { fromMs, toMs, all }: RunEvent): boolean =>
+const goesWith = (event: LaneEvent, { fromMs, toMs, all }: RunEvent): boolean =>
   event.fromMs - fromMs <= TOGETHER_MS &&
   Math.abs(event.toMs - toMs) <= TOGETHER_MS &&
   all.every(({ gun }) => gun !== event.gun);

@@ -22,7 +22,7 @@ export type GunFrame =
   | { kind: "setpoints"; setpoints: Setpoints }
   | { kind: "echo"; echo: Echo };
 
-export type AppFrame = { kind: "request" } | { kind: "command"; command: Command };
+export type FrameToGun = { kind: "request" } | { kind: "command"; command: Command };
 
 export const BOOT_SPAN = 2 ** 16;
 export const TICK_SPAN = 2 ** 32;
@@ -189,7 +189,7 @@ export function encodeGunFrame(frame: GunFrame): Uint8Array {
   return withSetpoints(blankFrame(SETPOINTS), SETPOINTS.block, frame.setpoints);
 }
 
-export function decodeAppFrame(bytes: Uint8Array): AppFrame | null {
+export function decodeAppFrame(bytes: Uint8Array): FrameToGun | null {
   if (isFrame(bytes, REQUEST)) return { kind: "request" };
   const values = isFrame(bytes, COMMAND) ? setpointsAt(bytes, COMMAND.block) : null;
   if (!values) return null;
@@ -198,7 +198,7 @@ export function decodeAppFrame(bytes: Uint8Array): AppFrame | null {
   return { kind: "command", command: { sequence: wordAt(bytes, COMMAND.sequence), change } };
 }
 
-export function encodeAppFrame(frame: AppFrame): Uint8Array {
+export function encodeAppFrame(frame: FrameToGun): Uint8Array {
   if (frame.kind === "request") return blankFrame(REQUEST);
   const { sequence, change } = frame.command;
   const bytes = blankFrame(COMMAND);

@@ -9,7 +9,7 @@ import type {
   GunChannel,
   GunPort,
 } from "@/domain/ports/gun-port";
-import { type AppFrame, decodeGunFrame, encodeAppFrame } from "@/infrastructure/profile/codec";
+import { decodeGunFrame, encodeAppFrame, type FrameToGun } from "@/infrastructure/profile/codec";
 
 // A monitor gives no sign of being ready, so the first answers can be lost.
 const REQUEST_EVERY_MS = 500;
@@ -35,7 +35,7 @@ function dialGun(link: GunLink, bleId: string, clock: TimeSource, onPrompt: () =
     settle = resolve;
   });
 
-  function write(frame: AppFrame): void {
+  function write(frame: FrameToGun): void {
     // A failed write is the same as a lost one: the missing answer reports it.
     if (phase !== "ended") link.write(bleId, encodeAppFrame(frame)).catch(() => {});
   }

@@ -37,7 +37,7 @@ type Phase =
   /** Left alone until the user acts, since each dial would raise the prompt or fail again. */
   | { phase: "unbonded"; fault: BondFault };
 
-export type LinkState = Phase & { setbacks: Setbacks };
+export type LinkStage = Phase & { setbacks: Setbacks };
 
 export type LinkInput =
   | { type: "heard" | "unheard" | "tryBlind" | "dial" | "prompted" | "opened" | "abandoned" }
@@ -59,13 +59,13 @@ const NO_SETBACKS: Setbacks = {
   freeSince: null,
 };
 
-const searchNow = (setbacks: Setbacks): LinkState => ({
+const searchNow = (setbacks: Setbacks): LinkStage => ({
   phase: "waiting",
   dueAt: AT_ONCE,
   setbacks,
 });
 
-const queue = (heard: boolean, setbacks: Setbacks): LinkState => ({
+const queue = (heard: boolean, setbacks: Setbacks): LinkStage => ({
   phase: "queued",
   heard,
   setbacks,
@@ -73,17 +73,17 @@ const queue = (heard: boolean, setbacks: Setbacks): LinkState => ({
 
 export const NEW_LINK = searchNow({ ...NO_SETBACKS, stranger: true });
 
-function waitUntil(dueAt: number, setbacks: Setbacks): LinkState {
+function waitUntil(dueAt: number, setbacks: Setbacks): LinkStage {
   return { phase: "waiting", dueAt, setbacks: { ...setbacks, misses: setbacks.misses + 1 } };
 }
 
-function backOff(setbacks: Setbacks, { now, recording }: Moment): LinkState {
+function backOff(setbacks: Setbacks, { now, recording }: Moment): LinkStage {
   const longest = setbacks.refusals > 0 ? LONGEST_REFUSED_MS : LONGEST_ABSENT_MS;
   const delayMs = FIRST_BACKOFF_MS * 2 ** Math.max(setbacks.misses, setbacks.refusals);
   return waitUntil(now + Math.min(delayMs, longest[recording ? "recording" : "other"]), setbacks);
 }
 
-function afterHearing(setbacks: Setbacks, { now, recording }: Moment): LinkState {
+function afterHearing(setbacks: Setbacks, { now, recording }: Moment): LinkStage {
   const freeSince = setbacks.freeSince ?? now;
   const dueAt = freeSince + COURTESY_MS;
   const mayBeOwed = setbacks.stranger && setbacks.misses > 0 && setbacks.refusals === 0;
@@ -92,7 +92,7 @@ function afterHearing(setbacks: Setbacks, { now, recording }: Moment): LinkState
     : queue(true, setbacks);
 }
 
-function afterLoss(heldMs: number, alone: boolean, before: Setbacks, at: Moment): LinkState {
+function afterLoss(heldMs: number, alone: boolean, before: Setbacks, at: Moment): LinkStage {
   const setbacks = { ...before, flaps: heldMs < FLAP_MS ? before.flaps + 1 : 0 };
   const flapsOver = setbacks.flaps - FLAPS_BEFORE_BACKOFF;
   if (flapsOver > 0) return backOff({ ...setbacks, misses: flapsOver - 1 }, at);
@@ -101,10 +101,10 @@ function afterLoss(heldMs: number, alone: boolean, before: Setbacks, at: Moment)
 }
 
 function afterFailure(
-  state: LinkState,
+  state: LinkStage,
   { hadDonor = false, roomToMake = false, bond }: LinkInput & { type: "failed" },
   at: Moment,
-): LinkState {
+): LinkStage {
   const { refusals, wastedRoom } = state.setbacks;
   // Android can report a declined prompt as a mere drop, so the second such end counts as one.
   const fault = bond ?? (state.phase === "confirming" && refusals > 0 ? "bondRefused" : null);
@@ -122,16 +122,16 @@ function afterFailure(
   return againAtOnce ? queue(true, setbacks) : backOff(setbacks, at);
 }
 
-export const isInRange = (state: LinkState): boolean =>
+export const isInRange = (state: LinkStage): boolean =>
   state.phase === "confirming" || ("heard" in state && state.heard);
 
 /** Whether a link is expected any moment, as opposed to hoped for. */
-export const isConnecting = (state: LinkState): boolean =>
+export const isConnecting = (state: LinkStage): boolean =>
   state.phase !== "unbonded" &&
   (state.setbacks.misses === 0 || (isInRange(state) && state.setbacks.refusals === 0));
 
 /** Null when the input changes nothing. */
-export function stepLink(state: LinkState, input: LinkInput, at: Moment): LinkState | null {
+export function stepLink(state: LinkStage, input: LinkInput, at: Moment): LinkStage | null {
   const { setbacks } = state;
   const { type } = input;
   if (type === "opened") {

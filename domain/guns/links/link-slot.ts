@@ -1,5 +1,5 @@
 import type { LinkedGun } from "@/domain/guns/linked-gun";
-import type { LinkState } from "@/domain/guns/links/link-machine";
+import type { LinkStage } from "@/domain/guns/links/link-machine";
 
 /** Lower goes first. */
 export const LINK_RANK = { recording: 0, focused: 1, other: 2 };
@@ -12,7 +12,7 @@ export type LinkSlot = {
   readonly rank: number;
   /** False while it may keep a link that it has, and is given no new one. */
   readonly sought: boolean;
-  readonly state: LinkState;
+  readonly state: LinkStage;
 };
 
 export const isLinked = (slot: LinkSlot): boolean => slot.state.phase === "linked";

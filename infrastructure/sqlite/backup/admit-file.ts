@@ -7,7 +7,7 @@ import { isDamage } from "@/infrastructure/sqlite/connection/database";
 import type { SqlDriver } from "@/infrastructure/sqlite/connection/driver";
 import type { DatabaseFolder, PickedFile } from "@/infrastructure/sqlite/files/database-folder";
 import { withDatabase, withUpgraded } from "@/infrastructure/sqlite/files/with-database";
-import { readHoldings, readNumber } from "@/infrastructure/sqlite/housekeeping/holdings";
+import { queryNumber, readHoldings } from "@/infrastructure/sqlite/housekeeping/holdings";
 import { MIGRATIONS } from "@/infrastructure/sqlite/migrations/schema";
 
 const SUMMED = 0.4;
@@ -21,7 +21,7 @@ async function requireOwnFormat(sql: SqlDriver): Promise<void> {
   if (!OWN_TABLES.every((table) => found.some(({ name }) => name === table))) {
     throw new UnusableBackup("foreign");
   }
-  const format = (await readNumber(sql, "PRAGMA user_version")) ?? 0;
+  const format = (await queryNumber(sql, "PRAGMA user_version")) ?? 0;
   if (format > MIGRATIONS.length) throw new UnusableBackup("newer");
 }
 

@@ -1,7 +1,7 @@
 import { type BackupLabel, type BackupStatus, MONTH_MS } from "@/domain/backup/backups";
 import { writeStored } from "@/infrastructure/sqlite/catalogues/stored-value";
 import type { SqlDriver } from "@/infrastructure/sqlite/connection/driver";
-import { readNumber } from "@/infrastructure/sqlite/housekeeping/holdings";
+import { queryNumber } from "@/infrastructure/sqlite/housekeeping/holdings";
 
 /** In a backup this setting describes the file, and on a device its last backup. */
 export const LABEL_SETTING = "backup";
@@ -20,7 +20,7 @@ export async function readLabel(sql: SqlDriver): Promise<BackupLabel | null> {
 export async function readBackupStatus(sql: SqlDriver, now: number): Promise<BackupStatus> {
   const label = await readLabel(sql);
   const madeAt = label?.kind === "full" ? label.madeAt : null;
-  const unsavedSince = await readNumber(
+  const unsavedSince = await queryNumber(
     sql,
     `SELECT min(endedAt) FROM run WHERE isDemo = 0 AND endedAt > ${Number(madeAt)}`,
   );

@@ -2,7 +2,7 @@ import type { Pace } from "@/domain/backup/effort";
 import type { SqlDriver, SqlValue } from "@/infrastructure/sqlite/connection/driver";
 import type { DatabaseFolder } from "@/infrastructure/sqlite/files/database-folder";
 import { withDatabase } from "@/infrastructure/sqlite/files/with-database";
-import { readNumber } from "@/infrastructure/sqlite/housekeeping/holdings";
+import { queryNumber } from "@/infrastructure/sqlite/housekeeping/holdings";
 import { readShapes, type TableShape } from "@/infrastructure/sqlite/housekeeping/table-shapes";
 
 /** A few megabytes at most, so that Cancel is heard soon. */
@@ -125,9 +125,9 @@ export async function copyRows<T>(sql: SqlDriver, copying: Copying<T>): Promise<
 
   const result = await withAttached(sql, folder.pathOf(into), async () => {
     await sql.script(unsynced("copy"));
-    const pages = await readNumber(sql, "PRAGMA main.page_count").catch(() => null);
+    const pages = await queryNumber(sql, "PRAGMA main.page_count").catch(() => null);
     return fill(shapes, async () =>
-      pace(((await readNumber(sql, "PRAGMA copy.page_count")) ?? 0) / (pages || 1)),
+      pace(((await queryNumber(sql, "PRAGMA copy.page_count")) ?? 0) / (pages || 1)),
     );
   });
 

@@ -9,7 +9,7 @@ import {
 } from "@/infrastructure/sqlite/backup/row-copy";
 import { isDamage } from "@/infrastructure/sqlite/connection/database";
 import type { SqlDriver } from "@/infrastructure/sqlite/connection/driver";
-import { readNumber } from "@/infrastructure/sqlite/housekeeping/holdings";
+import { queryNumber } from "@/infrastructure/sqlite/housekeeping/holdings";
 import type { TableShape } from "@/infrastructure/sqlite/housekeeping/table-shapes";
 
 const LONGEST_LEAP = 2 ** 50;
@@ -87,5 +87,5 @@ export async function salvageTable(
   }
   const missing = `SELECT count(*) - (SELECT count(*) FROM copy.${shape.name})
     FROM main.${shape.name} AS source NOT INDEXED WHERE ${realRows(shape).join(" AND ")}`;
-  return (await unlessDamaged(readNumber(sql, missing))) === 0;
+  return (await unlessDamaged(queryNumber(sql, missing))) === 0;
 }

@@ -5,7 +5,7 @@ import { salvageTable, unlessDamaged } from "@/infrastructure/sqlite/backup/salv
 import type { SqlDriver } from "@/infrastructure/sqlite/connection/driver";
 import type { DatabaseFolder } from "@/infrastructure/sqlite/files/database-folder";
 import { withUpgraded } from "@/infrastructure/sqlite/files/with-database";
-import { countReal, readNumber } from "@/infrastructure/sqlite/housekeeping/holdings";
+import { countReal, queryNumber } from "@/infrastructure/sqlite/housekeeping/holdings";
 import type { TableShape } from "@/infrastructure/sqlite/housekeeping/table-shapes";
 import { TABLES } from "@/infrastructure/sqlite/housekeeping/tables";
 import { createTables } from "@/infrastructure/sqlite/migrations/migrate";
@@ -78,7 +78,7 @@ export async function salvage(
   async function copyWhatIsLeft(): Promise<Lost> {
     // Damage in the list of tables then costs only those after it, and a garbled page is not trusted.
     await damaged.script("PRAGMA writable_schema = ON; PRAGMA cell_size_check = ON;");
-    const format = await unlessDamaged(readNumber(damaged, "PRAGMA user_version"));
+    const format = await unlessDamaged(queryNumber(damaged, "PRAGMA user_version"));
     if (typeof format !== "number" || format < 1 || format > MIGRATIONS.length) return ALL_LOST;
     return copyRows(damaged, {
       folder,

@@ -2,7 +2,7 @@ import { type Effort, paceOf } from "@/domain/backup/effort";
 import { INTERVAL_CAP_MS } from "@/domain/samples/tally";
 import type { GunSpan } from "@/domain/stream/stream";
 import type { WorkspaceTables } from "@/infrastructure/sqlite/connection/database";
-import { readNumber } from "@/infrastructure/sqlite/housekeeping/holdings";
+import { queryNumber } from "@/infrastructure/sqlite/housekeeping/holdings";
 import { giveBackRoom, writePiece } from "@/infrastructure/sqlite/housekeeping/room";
 import { sweepBlocks } from "@/infrastructure/sqlite/stream/stream-writes";
 
@@ -20,7 +20,7 @@ export async function removeSamples(
   effort: Effort,
 ): Promise<void> {
   const numberOf = (query: string): Promise<number | null> =>
-    database.read((sql) => readNumber(sql, query));
+    database.read((sql) => queryNumber(sql, query));
   const firstKeptAt = await numberOf(`SELECT min(streamAt) - ${INTERVAL_CAP_MS} FROM run
     WHERE isDemo = ${isDemo} AND (endedAt IS NULL OR endedAt >= ${before})`);
   const limits = [isDemo, before, firstKeptAt ?? Number.MAX_SAFE_INTEGER];

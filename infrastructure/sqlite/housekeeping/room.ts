@@ -1,7 +1,7 @@
 import type { Pace } from "@/domain/backup/effort";
 import type { Database } from "@/infrastructure/sqlite/connection/database";
 import type { SqlDriver } from "@/infrastructure/sqlite/connection/driver";
-import { readNumber } from "@/infrastructure/sqlite/housekeeping/holdings";
+import { queryNumber } from "@/infrastructure/sqlite/housekeeping/holdings";
 
 const PAGES_A_PIECE = 128;
 
@@ -20,7 +20,7 @@ export const emptyLog = (database: Database): Promise<void> =>
   database.maintain("PRAGMA wal_checkpoint(TRUNCATE)").catch(() => undefined);
 
 const countFreePages = async (database: Database): Promise<number> =>
-  (await database.read((sql) => readNumber(sql, "PRAGMA freelist_count"))) ?? 0;
+  (await database.read((sql) => queryNumber(sql, "PRAGMA freelist_count"))) ?? 0;
 
 /** Shrinks the file by its free pages. What a kill or a failure leaves, the next call takes. */
 export async function giveBackRoom(database: Database, pace?: Pace): Promise<void> {
