@@ -1,7 +1,8 @@
 import { type ReactNode, useState } from "react";
-import { type FilterChoices, filterTags } from "@/components/history/filter-view";
+import { type FilterChoices, filterTags, searchesInView } from "@/components/history/filter-view";
 import { JobSelect } from "@/components/history/job-select";
 import { RangeFields } from "@/components/history/range-fields";
+import { SearchField } from "@/components/history/search-field";
 import { useWording } from "@/components/wording";
 import {
   ActionButton,
@@ -78,39 +79,49 @@ export function FilterPanel(props: Props): ReactNode {
   );
 }
 
-/** Above the list: what is set, and a sheet to set more. */
+/** Above the list: the search, what is set, and a sheet to set more. */
 export function FilterBar(props: Props): ReactNode {
   const wording = useWording();
   const { t } = wording;
   const { filter, choices, onChange } = props;
   const [open, setOpen] = useState(false);
   const close = (): void => setOpen(false);
+  const search = (
+    <SearchField
+      search={filter.search}
+      onChange={(text) => onChange({ ...filter, search: text })}
+    />
+  );
   return (
-    <Row wrap gap="s">
-      <Chip icon="filter-list" label={t("history.filter.open")} onPress={() => setOpen(true)} />
-      <Chip
-        label={t("history.needsWeight")}
-        selected={filter.needsWeight}
-        onPress={() => onChange({ ...filter, needsWeight: !filter.needsWeight })}
-      />
-      {filterTags(filter, choices, wording).map(({ key, label, without }) => (
+    <>
+      {searchesInView(choices) && search}
+      <Row wrap gap="s">
+        <Chip icon="filter-list" label={t("history.filter.open")} onPress={() => setOpen(true)} />
         <Chip
-          key={key}
-          icon="close"
-          label={label}
-          accessibilityLabel={t("history.filter.remove", { name: label })}
-          onPress={() => onChange(without)}
+          label={t("history.needsWeight")}
+          selected={filter.needsWeight}
+          onPress={() => onChange({ ...filter, needsWeight: !filter.needsWeight })}
         />
-      ))}
-      <Sheet
-        open={open}
-        onClose={close}
-        title={t("history.filter.title")}
-        closeLabel={t("common.close")}
-        footer={<ActionButton label={t("common.done")} onPress={close} />}
-      >
-        <FilterFields {...props} />
-      </Sheet>
-    </Row>
+        {filterTags(filter, choices, wording).map(({ key, label, without }) => (
+          <Chip
+            key={key}
+            icon="close"
+            label={label}
+            accessibilityLabel={t("history.filter.remove", { name: label })}
+            onPress={() => onChange(without)}
+          />
+        ))}
+        <Sheet
+          open={open}
+          onClose={close}
+          title={t("history.filter.title")}
+          closeLabel={t("common.close")}
+          footer={<ActionButton label={t("common.done")} onPress={close} />}
+        >
+          {!searchesInView(choices) && search}
+          <FilterFields {...props} />
+        </Sheet>
+      </Row>
+    </>
   );
 }

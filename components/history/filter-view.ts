@@ -66,6 +66,9 @@ function rangeText(range: SpanBounds, wording: Wording): string | null {
   return to ? t("history.filter.until", { date: to }) : null;
 }
 
+/** A shop without jobs has little to search for, so a narrow window keeps its search in the sheet. */
+export const searchesInView = ({ jobs }: FilterChoices): boolean => jobs.length > 0;
+
 type FilterTag = { key: string; label: string; without: HistoryFilter };
 
 /** The filters that are set in the sheet, each with the filter that is left without it. */
@@ -76,7 +79,9 @@ export function filterTags(
 ): FilterTag[] {
   const nameOf = (among: Choice<string>[], id: string | null): string | null =>
     id && (among.find(({ value }) => value === id)?.label ?? wording.t("history.filter.unknown"));
+  const search = searchesInView(choices) ? null : filter.search;
   const tags: [string, string | null, Partial<HistoryFilter>][] = [
+    ["search", search && wording.t("history.filter.searched", { search }), { search: null }],
     ["job", nameOf(choices.jobs, filter.jobId), { jobId: null }],
     ["device", nameOf(choices.guns, filter.serial), { serial: null }],
     ["group", nameOf(choices.groups, filter.groupId), { groupId: null }],

@@ -74,7 +74,7 @@ function titleOf(run: RunRecord, { inJob }: RowContext, wording: Wording): strin
   return run.colourChange ? name : place || name;
 }
 
-/** The time leads, since that is what the eye runs down. The title is not repeated. */
+/** The time leads, since that is what the eye runs down. A job stands for its guns and powder. */
 function detailOf(run: RunRecord, { inJob }: RowContext, wording: Wording): string {
   const named = run.job || run.colourChange;
   const parts = run.colourChange ? null : run.weighIn.parts;
@@ -82,11 +82,11 @@ function detailOf(run: RunRecord, { inJob }: RowContext, wording: Wording): stri
     spanOf(run, wording),
     run.cutOff && wording.t("mending.cutOff.mark"),
     named && run.group?.name,
-    (named || run.group) && gunNames(run.sessions, wording),
+    (run.group ? !named : named) && gunNames(run.sessions, wording),
     !inJob && run.customer,
     run.orderNumber,
-    run.powder?.name,
-    !!parts && wording.format.unbroken(wording.t("history.parts", { count: parts })),
+    (!run.job || run.colourChange) && run.powder?.name,
+    inJob && !!parts && wording.format.unbroken(wording.t("history.parts", { count: parts })),
   );
 }
 

@@ -25,6 +25,9 @@ export function SearchField({ search, onChange }: Props): ReactNode {
     const timer = setTimeout(() => send(wanted), PAUSE_MS);
     return () => clearTimeout(timer);
   }, [wanted, search]);
+  // Its sheet may be closed before the pause is over.
+  const finish = useEffectEvent(() => wanted !== search && onChange(wanted));
+  useEffect(() => () => void finish(), []);
   return (
     <TextField
       hideLabel

@@ -12,7 +12,7 @@ export const analysis = {
   loading: "Adding up",
   unreadable: "This period could not be read",
   empty: "No sessions in this period",
-  emptyBody: "Choose another period, or record a session from a gun or a group.",
+  emptyBody: "Choose another period, or record a run from a gun or a group.",
   emptyEnded: "A run counts here once it is stopped, in the period in which it ended.",
   emptyJob: "No run of this job ended in it. Choose another period, or all jobs.",
   chart: {
@@ -21,7 +21,7 @@ export const analysis = {
     next: "Next value",
     open: "Runs",
   },
-  showLatest: "Show the latest session",
+  showLatest: "Show the latest run",
   runs_one: "{{count, number}} run",
   runs_other: "{{count, number}} runs",
   usage: {

@@ -9,10 +9,10 @@ export const common = {
   saveFailed: "Not saved: {{cause}}",
   deleteFailed: "Not deleted: {{cause}}",
   refused: {
-    openSession: "A session is still open. Stop it first.",
+    openSession: "A run is still open. Stop it first.",
     jobHasRuns: "This job has runs. Give them another job first.",
     favouritesFull: "You can have {{max}} favourites. Remove one first.",
-    runDeleted: "This recording has been deleted.",
+    runDeleted: "This run has been deleted.",
     samplesGone: "Its samples are no longer stored, so it cannot be counted again.",
     takenMeanwhile: "These guns have been in another run in between.",
     changedMeanwhile: "It has been changed since. Look at it again.",

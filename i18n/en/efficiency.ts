@@ -132,8 +132,8 @@ export const efficiency = {
     saveAnyway: "Save anyway",
     saved: "Weigh-in saved",
   },
-  loading: "Opening the recording",
-  unreadable: "This recording could not be read",
-  gone: "This recording was deleted",
+  loading: "Opening the run",
+  unreadable: "This run could not be read",
+  gone: "This run was deleted",
   goneBody: "Go back and choose another from History.",
 } as const;

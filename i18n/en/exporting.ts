@@ -7,7 +7,7 @@ export const exporting = {
   allDevices: "All devices",
   counting: "Counting rows…",
   uncounted: "The rows could not be counted: {{cause}}",
-  nothing: "No sessions for these choices.",
+  nothing: "No runs for these choices.",
   metric: "Files are metric: kg, m³, m², µm.",
   wholeRuns: "A run’s row holds all of its guns.",
   rows: {

@@ -6,8 +6,8 @@ export const flow = {
   moreTimes: "{{times}} and {{count, number}} more",
   show: "{{warning}}: show",
   advice: {
-    low: "It gives at least 15 % less powder than usual for its setpoint. Check the hopper, the pump and the hose.",
-    high: "It gives at least 15 % more powder than usual for its setpoint. Check the fluidising air, and which powder the run names.",
+    low: "It gives at least 15% less powder than usual for its setpoint. Check the hopper, the pump and the hose.",
+    high: "It gives at least 15% more powder than usual for its setpoint. Check the fluidising air, and which powder the run names.",
   },
   accept: "Take as usual",
   acceptFor: "Take as usual for {{gun}}",

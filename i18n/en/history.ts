@@ -14,12 +14,12 @@ export const history = {
   parts_other: "{{count, number}} parts",
   note: "Note: {{note}}",
   empty: {
-    title: "No sessions yet",
-    body: "Start a session on a gun or a group, and it is kept here.",
+    title: "No runs yet",
+    body: "Start a session on a gun or a group, and its run is kept here.",
     action: "Go to Devices",
-    filtered: "No sessions match",
+    filtered: "No runs match",
     filteredBody: "Try other words or dates, or clear the filters.",
-    showAll: "Show all sessions",
+    showAll: "Show all runs",
     gone: "These runs have been deleted",
   },
   filter: {

@@ -14,7 +14,7 @@ export const jobPage = {
   racks_one: "{{count, number}} rack",
   racks_other: "{{count, number}} racks",
   goodParts: "Good parts",
-  perPart: "Per part",
+  perPart: "Per good part",
   perArea: "Per {{unit}}",
   weighed: "{{count, number}} of {{racks, number}} weighed",
   colourChangesTitle: "Colour changes",

@@ -55,6 +55,6 @@ export const jobs = {
     partsRecalled: "The part count is that of this job’s last weighed rack.",
     saved: "Saved: {{rack}}",
     empty: "No rack is waiting",
-    emptyBody: "Racks from more than three days ago are in History, under Needs weight.",
+    emptyBody: "Racks from more than three days ago are in History, under Needs a weight.",
   },
 } as const;

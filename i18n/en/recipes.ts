@@ -13,7 +13,7 @@ export const recipes = {
   remove: {
     action: "Delete recipe",
     title: "Delete {{name}}?",
-    body: "Guns keep their setpoints, and recorded sessions keep its name.",
+    body: "Guns keep their setpoints, and recorded runs keep its name.",
     done: "{{name}} deleted",
   },
 } as const;

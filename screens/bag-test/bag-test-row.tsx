@@ -24,7 +24,7 @@ export function BagTestRow({ serial, name, onLeave }: Props): ReactNode {
   const untested = t(name ? "bagTest.notTested" : "bagTest.untested");
   return (
     <ListRow
-      icon={name ? undefined : "scale"}
+      icon={name ? undefined : "shopping-bag"}
       title={name ?? t("bagTest.title")}
       detail={
         last ? t("bagTest.tested", { date: format.instant("date", last.testedAt) }) : untested

@@ -17,7 +17,9 @@ export function BagTestChip({ serials, selecting, onPress }: ChipProps): ReactNo
   const { t } = useWording();
   const tested = useSignal(useWorkspace().bagTests).some(({ serial }) => serials.includes(serial));
   return (
-    (tested || selecting) && <Chip icon="scale" label={t("bagTest.title")} onPress={onPress} />
+    (tested || selecting) && (
+      <Chip icon="shopping-bag" label={t("bagTest.title")} onPress={onPress} />
+    )
   );
 }
 

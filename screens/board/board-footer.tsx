@@ -14,6 +14,7 @@ import {
 } from "@/design-system";
 import type { OpenRun } from "@/domain/recording/recorder";
 import type { GunSelection } from "@/screens/board/use-selection";
+import { useNamesItsWork } from "@/screens/racks/use-names-its-work";
 
 const ONE_ROW_FROM = 1100;
 
@@ -46,6 +47,7 @@ export function SelectButton({ selection, iconOnly, grow }: SelectProps): ReactN
 export function BoardFooter({ run, selection, tight, ...on }: Props): ReactNode {
   const { t } = useWording();
   const stacked = useWindowDimensions().width < ONE_ROW_FROM;
+  const changesColour = useNamesItsWork();
   const count = selection.ids?.length;
   const change = { variant: "outline", disabled: count === 0 } as const;
   const changing: ActionButtonProps[] = [
@@ -81,14 +83,18 @@ export function BoardFooter({ run, selection, tight, ...on }: Props): ReactNode 
   };
   const note = run && <StopNote guns={run.record.sessions.length} align="right" />;
 
-  const narrowColourChange = <ActionButton {...colourChange} compact style={styles.narrow} />;
+  const narrowColourChange = changesColour && (
+    <ActionButton {...colourChange} compact style={styles.narrow} />
+  );
 
   if (tight) {
     return (
       <Column gap="xs">
-        <ButtonRow buttons={[...changing, ...(run ? [] : [colourChange]), ...recording]} />
+        <ButtonRow
+          buttons={[...changing, ...(changesColour && !run ? [colourChange] : []), ...recording]}
+        />
         {run && (
-          <Row gap="s" justify="space-between">
+          <Row gap="s" justify={changesColour ? "space-between" : "flex-end"}>
             {narrowColourChange}
             {note}
           </Row>
@@ -105,7 +111,7 @@ export function BoardFooter({ run, selection, tight, ...on }: Props): ReactNode 
       <Row gap="s">
         {changing.map(draw)}
         <SelectButton selection={selection} grow={stacked} />
-        {stacked ? draw(colourChange) : narrowColourChange}
+        {stacked && changesColour ? draw(colourChange) : narrowColourChange}
       </Row>
       <Row gap="s" style={styles.shrink}>
         {note}

@@ -94,11 +94,14 @@ export function HistoryScreen({ route }: ScreenProps<"History">): ReactNode {
           </ScrollView>
         )}
         <Column grow gap="s">
-          <SearchField
-            search={filter.search}
-            onChange={(search) => setFilter({ ...filter, search })}
-          />
-          {!wide && <FilterBar {...controls} />}
+          {wide ? (
+            <SearchField
+              search={filter.search}
+              onChange={(search) => setFilter({ ...filter, search })}
+            />
+          ) : (
+            <FilterBar {...controls} />
+          )}
           <RunPages
             key={JSON.stringify([filter, saved.arrivals])}
             days={days}

@@ -36,7 +36,8 @@ function GunPage({ serial }: { serial: string }): ReactNode {
   const tuner = useTuner(gun);
   const [unsent, setUnsent] = useState<Partial<Record<keyof Setpoints, boolean>>>({});
   useLeaveGuard(Object.values(unsent).includes(true));
-  const upright = useWindowClass() === "tablet";
+  const windowClass = useWindowClass();
+  const upright = windowClass === "tablet";
   const back = { label: t("common.back"), onPress: navigation.goBack };
   useFocusEffect(useCallback(() => fleet.focus([serial]), [fleet, serial]));
 
@@ -55,6 +56,8 @@ function GunPage({ serial }: { serial: string }): ReactNode {
       ))}
     </Column>
   );
+  // On a phone, all four setpoints would push them two screens down.
+  const measures = <LiveMeasures gun={gun} clock={clock} />;
 
   if (name === undefined) {
     return (
@@ -90,12 +93,13 @@ function GunPage({ serial }: { serial: string }): ReactNode {
               onOpenRecipes={() => navigation.navigate("Recipes")}
             />
             {controls(["kV", "mA"])}
+            {windowClass === "phone" && measures}
             {controls(["powderFlowPct", "airFlowM3h"])}
           </>
         }
         second={
           <>
-            <LiveMeasures gun={gun} clock={clock} />
+            {windowClass !== "phone" && measures}
             <BagTestRow serial={serial} />
             {practice && <PracticePanel practice={practice} serial={serial} />}
           </>

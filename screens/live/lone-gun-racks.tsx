@@ -5,7 +5,6 @@ import { MainAction, MainActions } from "@/components/recording/main-action";
 import { StopNote } from "@/components/recording/stop-note";
 import { useWording } from "@/components/wording";
 import { useDeviceFeatures, useWorkspace } from "@/composition/react";
-import { useSignalPart } from "@/core/react/use-signal";
 import { type ActionButtonProps, Column, Row, useWindowClass } from "@/design-system";
 import type { BatchAction } from "@/domain/batch/plan";
 import type { RackPlan } from "@/domain/jobs/rack-plan";
@@ -14,24 +13,22 @@ import { RunAgainSheet } from "@/screens/live/run-again-sheet";
 import { RackPlanRow } from "@/screens/racks/rack-plan-row";
 import { RackSheet } from "@/screens/racks/rack-sheet";
 import { RunAgainChip } from "@/screens/racks/run-again";
+import { useNamesItsWork } from "@/screens/racks/use-names-its-work";
 import { useRackWork } from "@/screens/racks/use-rack-work";
 import { UnrecordedStrip } from "@/screens/recording/unrecorded-strip";
 import { useRunControls } from "@/screens/recording/use-run-controls";
 import { WeighButton } from "@/screens/weighing/weigh-button";
-
-const hasAny = (list: readonly unknown[]): boolean => list.length > 0;
 
 type Props = { serial: string; run: OpenRun | null; tuner: Tuner };
 
 /** Start and Stop for one gun. The board's other ways with racks join them once the shop has a job or a powder. */
 export function LoneGunRacks({ serial, run, tuner }: Props): ReactNode {
   const { t } = useWording();
-  const { jobs, powders, recorder } = useWorkspace();
+  const { recorder } = useWorkspace();
   const { haptics } = useDeviceFeatures();
   const controls = useRunControls();
   const across = useWindowClass() !== "phone";
-  const hasJobs = useSignalPart(jobs, hasAny);
-  const namesItsWork = useSignalPart(powders, hasAny) || hasJobs;
+  const namesItsWork = useNamesItsWork();
   const [planning, setPlanning] = useState(false);
   const [offer, setOffer] = useState<BatchAction | null>(null);
   const serials = [serial];

@@ -13,11 +13,9 @@ const wording = createWording({ locale: "en-GB", unitSystem: "metric" });
 const spoken = (run) => runRowView(run, wording).spoken;
 const DAY = 86_400_000;
 
-it("gives a run's time, guns, powder, cost and efficiency", () => {
+it("gives a run's time, booth, powder, cost and efficiency", () => {
   const run = weighedRun([2, 2, 1], { depositedKg: 3 }, { group: { id: "g", name: "Booth 1" } });
-  expect(spoken(run)).toBe(
-    "Garden gates · 00:00–00:04 · Booth 1 · 3 guns · 5.00 kg · €50.00 · 60%",
-  );
+  expect(spoken(run)).toBe("Garden gates · 00:00–00:04 · Booth 1 · 5.00 kg · €50.00 · 60%");
   expect(spoken({ ...run, job: null })).toMatch(/^Booth 1 · 00:00–00:04 · 3 guns · 5/);
 });
 

@@ -35,7 +35,7 @@ it("is empty at first, follows each save, and steps through periods", async () =
   expect((await app.find("button", "Next day")).ariaDisabled).toBe("true");
   await app.press("Previous day");
   await app.see("No sessions in this period");
-  await app.press("Show the latest session");
+  await app.press("Show the latest run");
   await app.see("11 Jan 2027");
 
   await app.pickDate("Period", "2026-09-30");

@@ -70,7 +70,7 @@ it("says that the database is damaged when a screen meets it, and what a repair 
   await app.see(/Saved: 2 guns, 1 job\.\s+Lost: 1 run\./);
   await app.press("Done");
   await app.miss("The database is damaged");
-  await app.see("No sessions yet");
+  await app.see("No runs yet");
 });
 
 it("offers a repair when the damage stops the app from starting", async () => {

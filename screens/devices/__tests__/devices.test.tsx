@@ -97,7 +97,7 @@ it("will not forget a gun that is recording", async () => {
   app.rig.workspace().recorder.start({ serials: ["RIG-1"] }).runId;
   await app.press("More for A1");
   await app.press("Forget");
-  await app.see("A session is still open");
+  await app.see("A run is still open");
 });
 
 it("keeps a lost gun's last values in its row", async () => {

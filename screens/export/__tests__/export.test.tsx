@@ -58,7 +58,7 @@ it("counts raw samples first, and writes as many for the chosen gun and days", a
   await app.tap("checkbox", "A2");
   await app.see("121 rows of samples");
   await app.pickDate("From", "2027-01-12");
-  await app.see("No sessions for these choices.");
+  await app.see("No runs for these choices.");
   await app.press("All dates");
   await app.see("121 rows of samples");
 

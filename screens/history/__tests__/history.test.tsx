@@ -32,7 +32,7 @@ async function recordThreeRuns(app: App) {
 it("starts empty, and says what to do", async () => {
   const app = await renderApp({ viewport: "small" });
   await app.tab("History");
-  await app.see("No sessions yet");
+  await app.see("No runs yet");
   await app.press("Go to Devices");
   await app.see("No guns yet");
 });
@@ -42,7 +42,7 @@ it("lists a group's run as one entry with its figures, and opens it", async () =
   await recordThreeRuns(app);
   await expectTitles(app, [LONG_JOB, "Brackets", "Gates"]);
   expect(await entryText(app, /^Gates/)).toMatch(
-    /Rack 1 09:00–09:04 · Booth 1 · A1, A2.*1\.00 kg.*€10\.00.*60(\.0)?%/s,
+    /Rack 1 09:00–09:04 · Booth 1 1\.00 kg.*€10\.00.*60(\.0)?%/s,
   );
   expect(await entryText(app, /^Brackets/)).toContain("Needs a weight");
   await app.press(/^Gates/);
@@ -59,8 +59,8 @@ it("filters by a forgotten gun, a group, dates and a missing weight", async () =
   await app.select("Group", "Booth 1");
   await expectTitles(app, ["Gates"]);
   await app.tap("checkbox", "Needs a weight");
-  await app.see("No sessions match");
-  await app.press("Show all sessions");
+  await app.see("No runs match");
+  await app.press("Show all runs");
 
   await app.pickDate("To", "2027-01-11");
   await expectTitles(app, ["Gates"]);

@@ -72,7 +72,7 @@ it("refuses the demo switch and Delete all data during a session, and deletes af
   const runId = app.rig.workspace().recorder.start({ serials: ["RIG-1"] }).runId;
   await app.tab("Settings");
   await app.tap("switch", /Demo mode/);
-  await app.see(/A session is still open/);
+  await app.see(/A run is still open/);
   await app.press("Delete all data");
   await app.miss("Delete all data?");
 

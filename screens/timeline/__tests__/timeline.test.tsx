@@ -37,11 +37,11 @@ it("splits a morning at its longer pauses, with a colour change and the weigh-in
   await recordMorning(app, [60, 120, 100, 40, 100, 120, 150]);
   const [whole] = await stored(app, 1);
   await app.press("Split this run");
-  await app.see("4 parts, divided at the blue lines");
+  await app.see("4 runs, divided at the blue lines");
   await app.tap("checkbox", /^From 1.min/);
-  await app.tap("checkbox", "Part 1 is a colour change");
+  await app.tap("checkbox", "Run 1 is a colour change");
   await app.press("Preview");
-  await app.select("The weigh-in belongs to", "Part 3 · 08:08–08:11");
+  await app.select("The weigh-in belongs to", "Run 3 · 08:08–08:11");
   await app.see(/Efficiency.50(\.\d)?%/);
   expect(await stored(app, 1)).toEqual([whole]);
   await app.press("Split into 3");

@@ -96,7 +96,7 @@ it("keeps the run that was just saved in view, whatever History's filter is", as
   const app = await renderApp({ ...SHOP, guns: [{ name: "Booth A", steady: STEADY }] });
   await app.tab("History");
   await app.type(/^Search/, "railings");
-  await app.see("No sessions match");
+  await app.see("No runs match");
   await app.tab("Devices");
   await recordAtGun(app, 250);
   await app.press("Save");
