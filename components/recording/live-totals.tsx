@@ -35,7 +35,7 @@ export function LiveTotals({ run, onPress, compact, usualKg, style }: Props): Re
   const view = totalsView(live, wording, usualKg);
   const windowClass = useWindowClass();
   const spoken = [view.heading, ...Object.values(view.totals).map(spokenTotal)].join(", ");
-  const open = wording.t("runs.totals.open", { count: live.record.sessions.length });
+  const open = wording.t("runs.totals.open");
   return (
     <Panel
       testID="live-totals"

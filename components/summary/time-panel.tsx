@@ -1,12 +1,11 @@
 import type { ReactNode } from "react";
-import { Footnotes } from "@/components/runs/footnotes";
 import { timeView } from "@/components/summary/time-view";
 import { useWording } from "@/components/wording";
 import { Panel, Row, ShareBar, Stat } from "@/design-system";
 import type { RunRecord } from "@/domain/runs/run";
 
 export function TimePanel({ run }: { run: RunRecord }): ReactNode {
-  const { stats, parts, notes } = timeView(run, useWording());
+  const { stats, parts } = timeView(run, useWording());
   return (
     <Panel testID="run-time">
       {/* While the run is open, its live totals have both. */}
@@ -18,7 +17,6 @@ export function TimePanel({ run }: { run: RunRecord }): ReactNode {
         </Row>
       )}
       <ShareBar parts={parts} />
-      <Footnotes notes={notes} />
     </Panel>
   );
 }

@@ -4,7 +4,7 @@ import type { SharePart } from "@/design-system";
 import { runUsage } from "@/domain/runs/figures";
 import type { RunRecord } from "@/domain/runs/run";
 
-type TimeView = { stats: Total[]; parts: SharePart[]; notes: string[] };
+type TimeView = { stats: Total[]; parts: SharePart[] };
 
 /** Summed over guns, so that it is not taken for the time on the clock. */
 function gunTime(ms: number, { t, format }: Wording): string {
@@ -29,7 +29,10 @@ export function timeView(run: RunRecord, wording: Wording): TimeView {
       { label: t("runs.summary.duration"), value: format.duration(usage.spanMs) },
       { label: t("runs.totals.perHour"), ...costFigure(usage.costPerHour, usage, wording) },
     ],
-    parts: [part("spraying", "powder"), part("idle", "neutral"), part("missing", "loss")],
-    notes: count > 1 ? [t("runs.summary.summedOver", { count })] : [],
+    parts: [
+      part("spraying", "powder"),
+      part("idle", "neutral"),
+      ...(usage.missingMs > 0 ? [part("missing", "loss")] : []),
+    ],
   };
 }

@@ -23,8 +23,7 @@ export const runs = {
     cost: "Cost",
     costAtLeast: "At least",
     perHour: "Per hour",
-    open_one: "Open this session",
-    open_other: "Open this run",
+    open: "Open this run",
   },
   plan: {
     title: "Job and powder",
@@ -89,7 +88,6 @@ export const runs = {
     spraying: "Spraying",
     idle: "Idle",
     missing: "Missing",
-    summedOver: "Spraying, idle and missing time are summed over the {{count, number}} guns.",
     missingTime_one: "{{time}} of the recording is missing, so the real cost may be higher.",
     missingTime_other:
       "{{time}} is missing, summed over {{count, number}} guns, so the real cost may be higher.",
@@ -104,7 +102,7 @@ export const runs = {
     note: "Note",
     addNote: "Add a note",
     fixFields: "Not saved. Check the marked fields.",
-    storing: "Storing the recording",
+    storing: "Storing the run",
     weighIn: "Weigh-in",
   },
   gun: {
@@ -120,7 +118,6 @@ export const runs = {
   },
   remove: {
     run: "Delete run",
-    session: "Delete session",
     ofGun: "Delete the session of {{gun}}",
     runTitle: "Delete “{{run}}”?",
     runBody: "Its samples, costs and weigh-in are deleted for good, and leave the charts.",
@@ -131,12 +128,11 @@ export const runs = {
   prices: {
     title: "Correct prices",
     currency: "Currency",
-    scope_one: "These prices apply to this session alone.",
-    scope_other: "These prices apply to this run alone.",
+    scope: "These prices apply to this run alone.",
     notConverted: "The numbers are not converted. Check that each is in {{currency}}.",
     useToday: "Use today’s prices",
-    forNewRuns: "Prices for new sessions",
-    alsoForNewRuns: "Use them for new sessions and quotes too",
+    forNewRuns: "Prices for new runs",
+    alsoForNewRuns: "Use them for new runs and quotes too",
     was: "was {{cost}}",
     saved: "Prices corrected",
     keptTitle: "The price has not changed",

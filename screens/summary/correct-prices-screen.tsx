@@ -108,9 +108,7 @@ function PricesOfRun({ run }: { run: RunRecord }): ReactNode {
                   onChange={setKeepTicked}
                 />
               )}
-              {!keeps && (
-                <Footnotes notes={[t("runs.prices.scope", { count: run.sessions.length })]} />
-              )}
+              {!keeps && <Footnotes notes={[t("runs.prices.scope")]} />}
             </Panel>
             {offersToday && (
               <ActionButton

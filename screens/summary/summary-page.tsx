@@ -35,6 +35,7 @@ import { RunGuns } from "@/screens/summary/run-guns";
 import { RunLabelRow } from "@/screens/summary/run-label-row";
 import { useOffers } from "@/screens/summary/use-offers";
 import { useSummaryForm } from "@/screens/summary/use-summary-form";
+import { MendLinks } from "@/screens/timeline/mend-links";
 import { TracePreview } from "@/screens/timeline/trace-preview";
 
 type Props = {
@@ -144,12 +145,13 @@ export function SummaryPage({ stored, stopped }: Props): ReactNode {
               <RunLabelRow run={stored} />
               <RunLinks run={stored} saveFirst={() => form.save()} />
               <ListRow icon="sell" title={t("runs.prices.title")} onPress={correctPrices} />
+              <MendLinks run={stored} />
             </Column>
             <ActionButton
               compact
               variant="danger"
               icon="delete-outline"
-              label={t(stored.sessions.length > 1 ? "runs.remove.run" : "runs.remove.session")}
+              label={t("runs.remove.run")}
               onPress={remove}
             />
           </>

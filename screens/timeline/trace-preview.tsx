@@ -5,13 +5,12 @@ import { PlainTrace } from "@/components/timeline/plain-trace";
 import { runEvents } from "@/components/timeline/run-events";
 import { useWording } from "@/components/wording";
 import { dotted } from "@/components/wording/dotted";
-import { AppText, Banner, Column, Icon, Panel, Row, useWindowClass } from "@/design-system";
+import { AppText, Banner, Icon, Panel, Row, useWindowClass } from "@/design-system";
 import type { RunRecord } from "@/domain/runs/run";
 import { useAppNavigation } from "@/screens/routes";
-import { MendButtons } from "@/screens/timeline/mend-buttons";
 import { useRunTrace } from "@/screens/timeline/use-traces";
 
-/** The powder flow of the run's guns together. It leads to the timeline, and to Split and Join. */
+/** The powder flow of the run's guns together. It leads to the timeline. */
 export function TracePreview({ run }: { run: RunRecord }): ReactNode {
   const wording = useWording();
   const { t, format } = wording;
@@ -25,36 +24,31 @@ export function TracePreview({ run }: { run: RunRecord }): ReactNode {
   if (!stories.some((story) => story.sampled)) return null;
   if (kept === "none") return <Banner hatched icon="auto-delete" title={t("timeline.gone")} />;
   return (
-    <Column gap="s">
-      <Panel
-        gap="xs"
-        accessibilityLabel={t("timeline.openPreview")}
-        onPress={() => navigation.navigate("Timeline", { runId })}
-      >
-        <Row gap="xs">
-          <AppText grow variant="label">
-            {dotted(t("timeline.preview"), count > 1 && t("runs.guns", { count }))}
-          </AppText>
-          <Icon name="chevron-right" tone="muted" size={20} />
-        </Row>
-        <View style={{ height }}>
-          <PlainTrace whole={whole} lanes={lanes} />
-        </View>
-        <Row gap="s" justify="space-between">
-          <AppText variant="mono" tone="muted">
-            {format.instant("time", whole.fromMs)}
-          </AppText>
-          <AppText grow variant="mono" align="center" tone={failed ? "loss" : "muted"}>
-            {failed ? t("timeline.unreadable") : eventCounts(events, wording)}
-          </AppText>
-          <AppText variant="mono" tone="muted">
-            {format.instant("time", whole.toMs)}
-          </AppText>
-        </Row>
-      </Panel>
-      {run.endedAt !== null && kept === "all" && (
-        <MendButtons onPress={(mend) => navigation.navigate("Timeline", { runId, mend })} />
-      )}
-    </Column>
+    <Panel
+      gap="xs"
+      accessibilityLabel={t("timeline.openPreview")}
+      onPress={() => navigation.navigate("Timeline", { runId })}
+    >
+      <Row gap="xs">
+        <AppText grow variant="label">
+          {dotted(t("timeline.preview"), count > 1 && t("runs.guns", { count }))}
+        </AppText>
+        <Icon name="chevron-right" tone="muted" size={20} />
+      </Row>
+      <View style={{ height }}>
+        <PlainTrace whole={whole} lanes={lanes} />
+      </View>
+      <Row gap="s" justify="space-between">
+        <AppText variant="mono" tone="muted">
+          {format.instant("time", whole.fromMs)}
+        </AppText>
+        <AppText grow variant="mono" align="center" tone={failed ? "loss" : "muted"}>
+          {failed ? t("timeline.unreadable") : eventCounts(events, wording)}
+        </AppText>
+        <AppText variant="mono" tone="muted">
+          {format.instant("time", whole.toMs)}
+        </AppText>
+      </Row>
+    </Panel>
   );
 }

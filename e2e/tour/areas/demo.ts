@@ -1,19 +1,32 @@
 import type { Area } from "@/e2e/tour/tour";
 
 export const area: Area = {
-  setup: {},
-  async walk({ app, look, tap, choose }) {
+  setup: { now: "2027-09-22T12:00:00Z" },
+  async walk({ app, look, tap, choose, visit }) {
     await tap(/demo/i);
     await app.see(/^Demo ·/);
     await look("demo");
+    await app.tab("History");
+    await app.see(/^130 runs/);
+    await app.rig.holdClock();
+    await look("demo-history");
+    await app.tab("Devices");
+    await visit(/^Gun 2/, "demo-live");
     await app.tab("Groups");
     await look("demo-groups");
-    await app.tab("History");
-    await app.see("Garden gates");
-    await look("demo-history");
+    await tap(/^Demo booth/);
+    await app.find("button", "Weigh 2 racks");
+    await look("demo-board");
     await app.tab("Analysis");
     await look("demo-usage");
+    await choose(/^Costs/);
+    await app.see("Colour changes");
+    await look("demo-costs");
     await choose(/^Efficiency/);
+    await app.see(/less powder/);
     await look("demo-efficiency");
+    await app.select("Within the job", "Cabinet doors");
+    await app.see(/Not clear yet/);
+    await look("demo-trial-unclear");
   },
 };

@@ -81,7 +81,7 @@ it("shows a failed write everywhere, and loses nothing once the disk has room", 
 
   await app.press(/^Open Booth A/);
   await app.press("Stop session");
-  await app.see("Storing the recording");
+  await app.see("Storing the run");
   app.rig.failWrites(false);
   await app.press("Try again");
   await app.see("application cost");

@@ -66,9 +66,9 @@ it("leads from No price set to Correct prices, which changes this run alone", as
   expect((await storedRun(app)).prices).toMatchObject({ powderPerKg: 8.5, currency: "USD" });
 });
 
-it("offers to keep a shop's first prices for new sessions, and only those", async () => {
+it("offers to keep a shop's first prices for new runs, and only those", async () => {
   const app = await renderApp(BOOTH_A);
-  const offer = /for new sessions/;
+  const offer = /for new runs/;
   await recordAtGun(app, 250);
   await app.press("Correct prices");
   await app.type("Powder price", "8.5");
@@ -78,7 +78,7 @@ it("offers to keep a shop's first prices for new sessions, and only those", asyn
   expect((await storedRun(app)).prices.powderPerKg).toBe(8.5);
 
   await app.press("Correct prices");
-  await app.see("These prices apply to this session alone.");
+  await app.see("These prices apply to this run alone.");
   expect(app.names("checkbox", offer)).toEqual([]);
 });
 
