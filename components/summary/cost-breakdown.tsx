@@ -52,7 +52,7 @@ function CostLevel({ row, onSetPrice }: { row: CostRow; onSetPrice?: () => void 
         <Icon name={row.icon} size={24} />
         <Column grow gap="none">
           <Row wrap gap="s" justify="space-between" style={{ rowGap: 0 }}>
-            <Row gap="s">
+            <Row wrap gap="s" style={styles.item}>
               <AppText variant="label">{label}</AppText>
               <AppText variant="strong">{quantity}</AppText>
             </Row>
@@ -68,6 +68,7 @@ function CostLevel({ row, onSetPrice }: { row: CostRow; onSetPrice?: () => void 
 
 const styles = StyleSheet.create({
   aside: { flexGrow: 1, flexBasis: 84, paddingBottom: SPACE.xs },
+  item: { flexShrink: 1, rowGap: 0 },
   level: {
     justifyContent: "center",
     minHeight: 64,

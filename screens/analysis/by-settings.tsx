@@ -75,7 +75,7 @@ function Jobs({ outlooks, ...props }: Props & { outlooks: readonly JobOutlook[] 
             icon="savings"
             tone="efficiency"
             title={name}
-            value={value}
+            detail={value}
             onPress={() => props.onChooseJob(id)}
           />
         )}

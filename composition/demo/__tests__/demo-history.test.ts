@@ -135,7 +135,7 @@ describe("the demo's history", () => {
     const [stretch] = await unassigned.stretches(yesterday);
     const mend = await mender.claim(stretch);
     await mend.apply();
-    expect(mend.after[0].startedAt).toBe(Date.parse("2027-01-19T12:12:00+01:00"));
+    expect(mend.after[0].startedAt).toBe(Date.parse("2027-01-19T11:18:00+01:00"));
     expect(runUsage(mend.after[0]).powderKg).toBeCloseTo(stretch.powderKg, 0);
     expect(await unassigned.stretches(yesterday)).toEqual([]);
   });

@@ -21,14 +21,9 @@ export const area: Area = {
     await tap("Start session");
     await pass({ trigger: "on" }, 30);
     await look("plain-recording");
-    await pass({ trigger: "off", silent: true }, 31 * 60);
+    await pass({ trigger: "off" }, 40);
     await tap("Stop session");
-    await app.see(/^Cut off at/);
-    await look("summary-cut-off");
-    await tap("Spraying had ended");
-    await app.see("Afterwards");
-    await look("spraying-had-ended");
-    await dismiss();
+    await look("plain-summary");
     await back();
 
     for (const _ of ["one stretch", "another"]) {
@@ -45,5 +40,18 @@ export const area: Area = {
     await tap(/^Add to the run before/);
     await app.see("Afterwards");
     await look("stretch-added");
+    await dismiss();
+    await back();
+
+    await app.tab("Groups");
+    await tap("Start session");
+    await pass({ trigger: "on" }, 30);
+    await pass({ trigger: "off", silent: true }, 31 * 60);
+    await tap("Stop session");
+    await app.see(/^Cut off at/);
+    await look("summary-cut-off");
+    await tap("Spraying had ended");
+    await app.see("Afterwards");
+    await look("spraying-had-ended");
   },
 };
