@@ -36,30 +36,32 @@ export async function loadIdSource(database: Database): Promise<IdSource> {
   return (kind) => ++last[kind];
 }
 
+// As JSONB, each row is parsed once for all its cells.
 const UPDATE_TOTALS = `
+  WITH totals AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
   UPDATE session SET
     firstSampleAt = value ->> 1, lastSampleAt = value ->> 2, samples = value ->> 3,
     powder = value ->> 4, air = value ->> 5, energy = value ->> 6,
     countedMs = value ->> 7, sprayingMs = value ->> 8, lowFlowMs = value ->> 9,
     unknownGap = value ->> 10, fromAt = value ->> 11, toAt = value ->> 12, zeroMs = value ->> 13
-  FROM json_each(?) WHERE session.id = value ->> 0`;
+  FROM totals WHERE session.id = value ->> 0`;
 
 function writeTotals(sql: SqlDriver, { sessions }: RunRecord): Promise<void> {
-  const rows = sessions.map(({ tally, span, ...session }) => [
+  const rows = sessions.map((session) => [
     session.id,
     session.firstSampleAt,
     session.lastSampleAt,
     session.samples,
-    tally.powder,
-    tally.air,
-    tally.energy,
-    tally.countedMs,
-    tally.sprayingMs,
+    session.tally.powder,
+    session.tally.air,
+    session.tally.energy,
+    session.tally.countedMs,
+    session.tally.sprayingMs,
     session.lowFlowMs,
     session.unknownGap,
-    span?.fromAt,
-    span?.toAt,
-    span?.zeroMs,
+    session.span?.fromAt,
+    session.span?.toAt,
+    session.span?.zeroMs,
   ]);
   return sql.run(UPDATE_TOTALS, [JSON.stringify(rows)]);
 }
