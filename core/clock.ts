@@ -48,6 +48,8 @@ function countThroughSleep(visibility?: Visibility): Pick<TimeSource, "elapsed" 
 export function createDeviceClock(visibility?: Visibility): TimeSource {
   const deadlines = new Set<Deadline>();
   const { elapsed, slept } = countThroughSleep(visibility);
+  /** No deadline is earlier, so most frames need not look at any. */
+  let clearUntil = Infinity;
   return {
     now: () => Date.now(),
     elapsed,
@@ -66,14 +68,17 @@ export function createDeviceClock(visibility?: Visibility): TimeSource {
       };
       const timer = setTimeout(deadline.fire, delayMs);
       deadlines.add(deadline);
+      clearUntil = Math.min(clearUntil, deadline.dueAt);
       return cancel;
     },
     runOverdue() {
       const now = elapsed();
+      if (now < clearUntil) return;
       const overdue = [...deadlines].filter((deadline) => deadline.dueAt <= now);
       for (const deadline of overdue.sort((a, b) => a.dueAt - b.dueAt)) {
         if (deadlines.has(deadline)) deadline.fire();
       }
+      clearUntil = Math.min(...[...deadlines].map((deadline) => deadline.dueAt));
     },
   };
 }

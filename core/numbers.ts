@@ -19,7 +19,7 @@ export const clamp = (value: number, min: number, max: number): number =>
 
 /** Blank for no values; of an even number, halfway between the two in the middle. */
 export function median(values: readonly number[]): number | null {
-  const sorted = [...values].sort((a, b) => a - b);
+  const sorted = new Float64Array(values).sort();
   const lower = sorted[Math.ceil(sorted.length / 2) - 1];
   const upper = sorted[Math.floor(sorted.length / 2)];
   return lower === undefined || upper === undefined ? null : (lower + upper) / 2;

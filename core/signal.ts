@@ -28,7 +28,9 @@ export function createEmitter<T = void>(): Emitter<T> {
       };
     },
     emit(event) {
-      for (const listener of listeners) listener(event);
+      // Each reading passes here three times, and without a JIT an iterator costs more than the calls.
+      const all = listeners;
+      for (let index = 0; index < all.length; index += 1) all[index]?.(event);
     },
   };
 }

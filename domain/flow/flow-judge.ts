@@ -65,8 +65,11 @@ export function createFlowJudge(needs: JudgeNeeds): FlowJudge {
   }
 
   function trackOf(serial: string): FlowTrack {
-    const track = tracks.get(serial) ?? new FlowTrack(serial, memory, () => peersRate(serial));
-    tracks.set(serial, track);
+    let track = tracks.get(serial);
+    if (!track) {
+      track = new FlowTrack(serial, memory, () => peersRate(serial));
+      tracks.set(serial, track);
+    }
     return track;
   }
 
@@ -82,9 +85,10 @@ export function createFlowJudge(needs: JudgeNeeds): FlowJudge {
       if (!setpoints) return;
       const track = trackOf(serial);
       track.hear(reading, setpoints.powderFlowPct);
-      show(flags, serial, track.flag);
-      if (track.flag || !track.verdict) show(warnings, serial, track.flag);
-      if (!track.flag) return;
+      const { flag, verdict } = track;
+      show(flags, serial, flag);
+      if (flag || !verdict) show(warnings, serial, flag);
+      if (!flag) return;
       lapses.get(serial)?.();
       lapses.set(
         serial,

@@ -38,8 +38,9 @@ export class FlowMemory {
     return this.of(serial).powderId;
   }
 
-  usualOf(serial: string, powderId = this.powderOf(serial)): UsualFlow | undefined {
-    return this.of(serial).usuals[powderId];
+  usualOf(serial: string, powderId?: string): UsualFlow | undefined {
+    const gun = this.of(serial);
+    return gun.usuals[powderId ?? gun.powderId];
   }
 
   setPowder(serial: string, powderId: string): void {

@@ -23,6 +23,7 @@ export class FlowTrack {
   private readonly memory: FlowMemory;
   private readonly peersRate: () => number | null;
   private last: Reading | null = null;
+  private triggered = false;
   private setpointPct: number | null = null;
   private settlingMs = 0;
   /** Rates of unflagged seconds that the usual has not taken in yet. */
@@ -61,8 +62,9 @@ export class FlowTrack {
     this.setpointPct = setpointPct;
     this.last = reading;
     // The first reading of a pull catches the flow on its way up.
-    const pulled = last !== null && stepMs <= INTERVAL_CAP_MS && isTriggered(last);
-    const spraying = pulled && setpointPct > 0 && isTriggered(reading);
+    const pulled = this.triggered && stepMs <= INTERVAL_CAP_MS;
+    this.triggered = isTriggered(reading);
+    const spraying = pulled && setpointPct > 0 && this.triggered;
     this.restMs = spraying ? 0 : this.restMs + stepMs;
     if (this.restMs >= SAME_FAULT_MS) this.acquit();
     if (!spraying) this.judged = false;
@@ -96,7 +98,8 @@ export class FlowTrack {
   }
 
   private expectedRate(): number | null {
-    if (this.memory.usualOf(this.serial)) return this.knownRate;
+    const usual = this.memory.usualOf(this.serial);
+    if (usual) return usual.gsPerPct;
     const own = this.lesson.length >= FIRST_IMPRESSION_S ? this.knownRate : null;
     const peers = this.peersRate();
     return own === null || peers === null ? (own ?? peers) : Math.max(own, peers);

@@ -11,10 +11,14 @@ type ReadingTrail = {
 
 /** A gun's last minute of readings, which only ever moves forwards. */
 export function createReadingTrail(clock: TimeSource): ReadingTrail {
-  const kept: { elapsed: number; reading: Reading }[] = [];
+  let kept: { elapsed: number; reading: Reading }[] = [];
+  let trimmedAt = 0;
   let newest: Reading | null = null;
   let earlierBoot: number | null = null;
   let doubted: Reading | null = null;
+
+  const recent = (now: number): typeof kept =>
+    kept.filter(({ elapsed }) => elapsed >= now - TRAIL_MS);
 
   return {
     admit(reading, elapsed, starved) {
@@ -32,15 +36,19 @@ export function createReadingTrail(clock: TimeSource): ReadingTrail {
       newest = reading;
       doubted = null;
       kept.push({ elapsed, reading });
-      while ((kept[0]?.elapsed ?? elapsed) < elapsed - TRAIL_MS) kept.shift();
+      if (elapsed - trimmedAt > TRAIL_MS) {
+        kept = recent(elapsed);
+        trimmedAt = elapsed;
+      }
       return true;
     },
     lastMinute() {
       const elapsed = clock.elapsed();
       const wallAtZero = clock.now() - elapsed;
-      return kept
-        .filter((entry) => entry.elapsed >= elapsed - TRAIL_MS)
-        .map((entry) => ({ at: wallAtZero + entry.elapsed, reading: entry.reading }));
+      return recent(elapsed).map((entry) => ({
+        at: wallAtZero + entry.elapsed,
+        reading: entry.reading,
+      }));
     },
   };
 }

@@ -67,19 +67,26 @@ export class OpenRuns {
       .filter((id) => (this.holding(id) ?? run) === run);
   }
 
+  private gracesLeftMs(): number[] {
+    return this.all.flatMap((run) => run.sessions.map((one) => one.graceLeftMs()));
+  }
+
   /** Comes once a second, and at the moment that a gun's grace runs out. */
-  private awaitBeat(): void {
+  private awaitBeat(graces = this.gracesLeftMs()): void {
     const { clock } = this.needs;
     const since = clock.elapsed();
-    const graces = this.all.flatMap((run) => run.sessions.map((one) => one.graceLeftMs()));
-    this.stopBeat = clock.after(Math.min(BEAT_MS, ...graces.filter((ms) => ms > 0)), () => {
-      this.awaitBeat();
-      if (clock.elapsed() - since >= STALL_MS) this.stalledAt = clock.elapsed();
-      if (clock.elapsed() - this.stalledAt >= CATCH_UP_MS) this.needs.interruptLost();
-      const shown = this.shown.get().map((run) => [run.gunsBack, run.silent]);
-      const now = this.all.map((run) => [this.gunsBack(run), run.silent]);
-      if (JSON.stringify(now) !== JSON.stringify(shown)) this.show();
-      else for (const run of this.all) run.publish();
-    });
+    const waitMs = Math.min(BEAT_MS, ...graces.filter((ms) => ms > 0));
+    this.stopBeat = clock.after(waitMs, () => this.beat(since));
+  }
+
+  private beat(since: number): void {
+    const [now, graces] = [this.needs.clock.elapsed(), this.gracesLeftMs()];
+    this.awaitBeat(graces);
+    if (now - since >= STALL_MS) this.stalledAt = now;
+    if (now - this.stalledAt >= CATCH_UP_MS && Math.min(...graces) <= 0) this.needs.interruptLost();
+    const shown = this.shown.get().map((run) => [run.gunsBack, run.silent]);
+    const found = this.all.map((run) => [this.gunsBack(run), run.silent]);
+    if (JSON.stringify(found) !== JSON.stringify(shown)) this.show();
+    else for (const run of this.all) run.publish();
   }
 }

@@ -22,7 +22,7 @@ import {
   type RunEnd,
   spanOf,
 } from "@/domain/recording/run-spans";
-import type { SessionRecorder } from "@/domain/recording/session-recorder";
+import { LOST_AFTER_MS, type SessionRecorder } from "@/domain/recording/session-recorder";
 import { Streams, type StreamsNeeds } from "@/domain/recording/streams";
 import { planTakeIn, recount, sessionsBehind } from "@/domain/recording/take-in";
 import { isOpenSession, type RunRecord } from "@/domain/runs/run";
@@ -37,6 +37,8 @@ export type RecordingLoopNeeds = StreamsNeeds & {
   onStored(change: StoredChange): void;
 };
 
+type Fed = { run: RunRecorder; session: SessionRecorder };
+
 /** Gives each reading to its gun's session, or else holds it, and tells screens and storage. */
 export class RecordingLoop {
   readonly clock: TimeSource;
@@ -48,7 +50,7 @@ export class RecordingLoop {
   private readonly streams: Streams;
   private readonly inTurn = createQueue();
   /** By serial, the session that was last started or resumed. */
-  private readonly fed = new Map<string, { run: RunRecorder; session: SessionRecorder }>();
+  private readonly fed = new Map<string, Fed>();
   /** Stopped, and still taking in what their guns reported. */
   private stopping: readonly RunRecorder[] = [];
   private readonly ended: RunWrite[] = [];
@@ -150,21 +152,31 @@ export class RecordingLoop {
   }
 
   private hear({ gun }: GunStream, sample: StreamSample, earlier: StreamSample | null): void {
-    const { run, session } = this.fed.get(gun.id) ?? {};
-    const state = session?.state;
-    if (run && session) {
-      const silentMs = earlier ? sample.offsetMs - earlier.offsetMs : 0;
-      if (session.graceLeftMs(silentMs) <= 0) session.interrupt();
-      else if (session.awaited) this.follow(run, session, earlier);
-    }
+    const fed = this.fed.get(gun.id);
+    const session = fed?.session;
+    const changed = fed && this.keepUp(fed, sample, earlier);
     if (session?.take(sample)) this.ledger.endSpell(gun.id);
     else if (earlier) this.ledger.hold(gun.id, earlier, sample);
     // A piece that reached across the start of what is being taken in could not be taken out whole.
     if (session?.backlog) this.ledger.seal(gun.id);
     this.writer.noteReading(session?.isRecording ?? false);
-    if (!run || session?.state === state) return;
-    run.changed = true;
+    if (!changed) return;
+    fed.run.changed = true;
     this.announce();
+  }
+
+  /** Whether the reading has interrupted its session, by coming too late, or set it recording. */
+  private keepUp(
+    { run, session }: Fed,
+    sample: StreamSample,
+    earlier: StreamSample | null,
+  ): boolean {
+    const silentMs = earlier ? sample.offsetMs - earlier.offsetMs : 0;
+    if (!session.awaited && silentMs <= LOST_AFTER_MS) return false;
+    const { state } = session;
+    if (session.graceLeftMs(silentMs) <= 0) session.interrupt();
+    else if (session.awaited) this.follow(run, session, earlier);
+    return session.state !== state;
   }
 
   private interrupt(affects: (session: SessionRecorder) => boolean): void {

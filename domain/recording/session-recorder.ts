@@ -6,7 +6,7 @@ import type { StreamSample } from "@/domain/stream/stream";
 import type { StreamClock } from "@/domain/stream/stream-clock";
 
 /** A gun lost for longer than this interrupts its session. */
-const LOST_AFTER_MS = 30_000;
+export const LOST_AFTER_MS = 30_000;
 
 export type Clocks = { clock: TimeSource; time: StreamClock };
 

@@ -37,7 +37,7 @@ export class ColumnPacker {
 
   packed(): string {
     // `join` makes one flat string, where `+` would leave a chain that each write walks again.
-    this.digits = [this.digits, this.added].join("");
+    if (this.added) this.digits = [this.digits, this.added].join("");
     this.added = "";
     return this.stays === 0 ? this.digits : this.digits + this.staying();
   }
