@@ -28,7 +28,8 @@ export const racksAt = (flowPct, passes, { recipe = "", weighIn = {}, ...changes
     ),
   );
 
-const oneByOne = (runs) => runs.map((run) => ({ ...factsOf(run), runs: 1, endedAt: run.endedAt }));
+export const oneByOne = (runs) =>
+  runs.map((run) => ({ ...factsOf(run), runs: 1, endedAt: run.endedAt }));
 export const pooled = (runs) => poolRuns(oneByOne(runs));
 export const gunsOf = (runs) => gunReport(runs.flatMap(gunFactsOf), oneByOne(runs));
 
@@ -62,8 +63,8 @@ export async function expectAnalysisOf(source, runs) {
   expectSame((await readEfficiencyReport(source, period)).whole, pooled(runs));
   expectSame(await readGunReport(source, period), gunsOf(runs));
   for (const by of ["job", "powder"] as const) {
-    for (const { subject, pool } of await readBreakdown(source, period, by)) {
-      expectSame(pool, pooled(runs.filter((run) => run[by]?.id === subject?.id)));
+    for (const { subject, runs: sums } of await readBreakdown(source, period, by)) {
+      expectSame(poolRuns(sums), pooled(runs.filter((run) => run[by]?.id === subject?.id)));
     }
   }
 }

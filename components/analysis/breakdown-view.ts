@@ -4,7 +4,7 @@ import type { Wording } from "@/components/wording";
 import type { FigureProps } from "@/design-system";
 import type { BreakdownRow } from "@/domain/analysis/efficiency-report";
 import type { Crew, GunReport, GunSummary } from "@/domain/analysis/gun-report";
-import type { RunPool } from "@/domain/analysis/pool";
+import { poolRuns, type RunPool } from "@/domain/analysis/pool";
 import type { Rate } from "@/domain/analysis/rates";
 import type { RunFilter } from "@/domain/history/history-filter";
 
@@ -64,23 +64,22 @@ function rowOf(link: RunsLink, pool: RunPool, facts: string[], wording: Wording)
   };
 }
 
-export function breakdownRows(
-  rows: readonly BreakdownRow[],
+export function breakdownRow(
+  { subject, runs: sums }: BreakdownRow,
   by: "job" | "powder",
   wording: Wording,
-): PoolRowView[] {
+): PoolRowView {
   const { t, format } = wording;
-  return rows.map(({ subject, pool }) => {
-    const title = subject?.name ?? t(`analysis.efficiency.none.${by}`);
-    const runs =
-      by === "job" ? { jobId: subject?.id, noJob: !subject } : { powderId: subject?.id ?? "" };
-    const facts = [
-      runsText(pool, wording),
-      format.amount("mass", pool.powderKg),
-      ...areaFacts(pool, wording),
-    ];
-    return rowOf({ title, ...runs }, pool, facts, wording);
-  });
+  const pool = poolRuns(sums);
+  const title = subject?.name ?? t(`analysis.efficiency.none.${by}`);
+  const runs =
+    by === "job" ? { jobId: subject?.id, noJob: !subject } : { powderId: subject?.id ?? "" };
+  const facts = [
+    runsText(pool, wording),
+    format.amount("mass", pool.powderKg),
+    ...areaFacts(pool, wording),
+  ];
+  return rowOf({ title, ...runs }, pool, facts, wording);
 }
 
 function gunRow(gun: GunSummary, wording: Wording): PoolRowView {

@@ -39,7 +39,7 @@ export function GunComparison({ report, onOpenRuns, onSetPrices }: Props): React
         )}
         {view.flow.map(card)}
       </CardGrid>
-      <PoolRows rows={gunRows(report, wording)} onOpenRuns={onOpenRuns} />
+      <PoolRows items={gunRows(report, wording)} viewOf={(row) => row} onOpenRuns={onOpenRuns} />
     </>
   );
 }

@@ -33,14 +33,20 @@ function PoolRow({ row, onOpenRuns }: OpensRuns & { row: PoolRowView }): ReactNo
   );
 }
 
+/** Only the rows that show are put into words, since a year can have thousands of jobs. */
+type Props<Item> = OpensRuns & { items: readonly Item[]; viewOf(item: Item): PoolRowView };
+
 /** Each row is filled to its first pass, and leads to its runs. */
-export function PoolRows({ rows, onOpenRuns }: OpensRuns & { rows: PoolRowView[] }): ReactNode {
+export function PoolRows<Item>({ items, viewOf, onOpenRuns }: Props<Item>): ReactNode {
   return (
     <Column gap="s">
       <ShowMore
-        items={rows}
+        items={items}
         first={FIRST_ROWS}
-        draw={(row) => <PoolRow key={row.key} row={row} onOpenRuns={onOpenRuns} />}
+        draw={(item) => {
+          const row = viewOf(item);
+          return <PoolRow key={row.key} row={row} onOpenRuns={onOpenRuns} />;
+        }}
       />
     </Column>
   );

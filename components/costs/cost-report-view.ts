@@ -47,15 +47,16 @@ export function costRowView(row: CostRow, whole: RunTotals, wording: Wording): C
 }
 
 /** `listed` gives today's names. */
-export function costRows(
-  { by, rows, whole }: CostReport,
+export function reportRowView(
+  row: CostRow,
+  { by, whole }: CostReport,
   listed: readonly NamedRef[],
   wording: Wording,
-): CostRowView[] {
+): CostRowView {
   const { t } = wording;
   const nameOf = ({ id, name }: CostRow): string =>
     id === null
       ? t(`jobPage.costs.none.${by}`)
       : (listed.find((one) => one.id === id)?.name ?? name);
-  return rows.map((row) => costRowView({ ...row, name: nameOf(row) }, whole, wording));
+  return costRowView({ ...row, name: nameOf(row) }, whole, wording);
 }

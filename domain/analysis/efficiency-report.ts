@@ -3,6 +3,7 @@ import { isWithin, type Span } from "@/core/span";
 import { groupBy } from "@/domain/analysis/grouping";
 import { bucketsOf, type Period } from "@/domain/analysis/periods";
 import { poolRuns, type RunPool } from "@/domain/analysis/pool";
+import type { RunFacts } from "@/domain/analysis/run-facts";
 import type { NamedRef } from "@/domain/catalogue/entries";
 import type { AnalysisSource } from "@/domain/ports/analysis-source";
 
@@ -13,8 +14,8 @@ export type EfficiencyReport = {
   needingWeight: number;
 };
 
-/** A blank subject is no job, or the default powder. */
-export type BreakdownRow = { subject: NamedRef | null; pool: RunPool };
+/** A blank subject is no job, or the default powder. Its runs are pooled once it shows. */
+export type BreakdownRow = { subject: NamedRef | null; runs: readonly RunFacts[] };
 
 export async function readEfficiencyReport(
   source: AnalysisSource,
@@ -39,8 +40,10 @@ export async function readBreakdown(
   period: Period,
   by: "job" | "powder",
 ): Promise<BreakdownRow[]> {
-  const runs = await source.runs(bucketsOf(period), [by]);
+  // Month by month, each of thousands of jobs would come out of storage several times.
+  const runs = await source.runs(by === "job" ? [period] : bucketsOf(period), [by]);
   return groupBy(runs, (run) => run[by]?.id)
-    .map((own) => ({ subject: own.at(-1)?.[by] ?? null, pool: poolRuns(own) }))
-    .sort((a, b) => b.pool.powderKg - a.pool.powderKg);
+    .map((own) => ({ own, powderKg: sumOf(own, (run) => run.powderKg) }))
+    .sort((a, b) => b.powderKg - a.powderKg)
+    .map(({ own }) => ({ subject: own.at(-1)?.[by] ?? null, runs: own }));
 }

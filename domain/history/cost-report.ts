@@ -1,5 +1,6 @@
 import { sumOf } from "@/core/numbers";
 import type { Span } from "@/core/span";
+import { groupBy } from "@/domain/analysis/grouping";
 import type { RunFilter } from "@/domain/history/history-filter";
 import { type RunTotals, readTotals, totalsOf } from "@/domain/history/run-totals";
 import { nameKey } from "@/domain/input/text-rule";
@@ -27,6 +28,12 @@ const FILTERS: Record<CostDimension, (ids: string[]) => RunFilter> = {
 export const sizeOf = ({ cost, netCost }: RunTotals): number =>
   sumOf(Object.values(netCost ?? cost), Number);
 
+const largestFirst = (rows: readonly CostRow[]): CostRow[] =>
+  rows
+    .map((row) => ({ row, size: sizeOf(row) }))
+    .sort((a, b) => b.size - a.size || b.row.powderKg - a.row.powderKg)
+    .map(({ row }) => row);
+
 export async function readCostReport(
   history: RunHistory,
   { fromMs, toMs }: Span,
@@ -34,21 +41,18 @@ export async function readCostReport(
 ): Promise<CostReport> {
   const span = { fromMs, toMs };
   const sums = await history.sums(span, by);
-  const groups = new Map<string, SumRow[]>();
-  for (const row of sums) {
-    // A customer is typed on each job, so its spellings are gathered.
-    const key = by === "customer" ? nameKey(row.id) : row.id;
-    groups.set(key, [...(groups.get(key) ?? []), row]);
-  }
-  const rows = [...groups].map(([key, own]): CostRow => {
-    const filter = { ...span, ...FILTERS[by](own.map(({ id }) => id)) };
+  // A customer is typed on each job, so its spellings are gathered.
+  const keyOf = ({ id }: SumRow): string => (by === "customer" ? nameKey(id) : id);
+  const rows = groupBy(sums, keyOf).map((own): CostRow => {
+    const key = keyOf(own[0]);
+    const filter = { fromMs, toMs, ...FILTERS[by](own.map(({ id }) => id)) };
     const name = own.at(-1)?.name ?? "";
-    return { ...totalsOf(own), id: key || null, name, filter: key ? filter : null };
+    return { id: key || null, name, filter: key ? filter : null, ...totalsOf(own) };
   });
   return {
     by,
     whole: totalsOf(sums),
-    rows: rows.sort((a, b) => sizeOf(b) - sizeOf(a) || b.powderKg - a.powderKg),
+    rows: largestFirst(rows),
     colourChanges: await readTotals(history, { ...span, colourChange: true }),
   };
 }

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from "react";
-import { breakdownRows, gunRows } from "@/components/analysis/breakdown-view";
+import { breakdownRow, gunRows } from "@/components/analysis/breakdown-view";
 import { PoolRows } from "@/components/analysis/pool-rows";
 import type { OpensRuns } from "@/components/analysis/runs-link";
 import { Footnotes } from "@/components/runs/footnotes";
@@ -25,7 +25,13 @@ function ByLabel({ period, by, onOpenRuns }: Props & { by: "job" | "powder" }): 
   );
   return (
     <OnceRead query={query}>
-      {(rows) => <PoolRows rows={breakdownRows(rows, by, wording)} onOpenRuns={onOpenRuns} />}
+      {(rows) => (
+        <PoolRows
+          items={rows}
+          viewOf={(row) => breakdownRow(row, by, wording)}
+          onOpenRuns={onOpenRuns}
+        />
+      )}
     </OnceRead>
   );
 }
@@ -36,7 +42,11 @@ function ByGun({ period, onOpenRuns }: Props): ReactNode {
     <OnceRead query={useGunReport(period)}>
       {(report) => (
         <>
-          <PoolRows rows={gunRows(report, wording)} onOpenRuns={onOpenRuns} />
+          <PoolRows
+            items={gunRows(report, wording)}
+            viewOf={(row) => row}
+            onOpenRuns={onOpenRuns}
+          />
           <Footnotes notes={report.crews.length > 0 ? [wording.t("efficiency.note.shared")] : []} />
         </>
       )}

@@ -3,7 +3,7 @@ import { ShowMore } from "@/components/analysis/show-more";
 import {
   type CostRowView,
   colourChangeStats,
-  costRows,
+  reportRowView,
   usedStats,
 } from "@/components/costs/cost-report-view";
 import { CostRow } from "@/components/costs/cost-row";
@@ -91,9 +91,12 @@ export function CostsPane(props: PeriodProps): ReactNode {
           />
           <ShowMore
             key={report.by}
-            items={costRows(report, listed[report.by], wording)}
+            items={report.rows}
             first={FIRST_ROWS}
-            draw={(row) => <CostRow key={row.id ?? ""} row={row} onPress={opener(row)} />}
+            draw={(one) => {
+              const row = reportRowView(one, report, listed[report.by], wording);
+              return <CostRow key={row.id ?? ""} row={row} onPress={opener(row)} />;
+            }}
           />
         </Column>
       }

@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { breakdownRows, gunRows } from "@/components/analysis/breakdown-view";
+import { breakdownRow, gunRows } from "@/components/analysis/breakdown-view";
 import { compareView } from "@/components/analysis/compare-view";
 import { comparisonView } from "@/components/analysis/comparison-view";
 import { overviewView } from "@/components/analysis/overview-view";
@@ -9,7 +9,14 @@ import { createWording } from "@/components/wording";
 import { periodAt } from "@/domain/analysis/periods";
 import { readUsage } from "@/domain/analysis/usage";
 import { NO_PRICES } from "@/domain/costs/prices";
-import { atFlow, comparisonOf, gunsOf, pooled, racksAt } from "@/test-support/analysed-runs";
+import {
+  atFlow,
+  comparisonOf,
+  gunsOf,
+  oneByOne,
+  pooled,
+  racksAt,
+} from "@/test-support/analysed-runs";
 import { manualRack, sprayingSession, weighedRun } from "@/test-support/weighed-run";
 
 const metric = createWording({ locale: "en-GB", unitSystem: "metric" });
@@ -72,7 +79,7 @@ describe("usage", () => {
 });
 
 const rowFor = (runs, wording = metric) =>
-  breakdownRows([{ subject: null, pool: pooled(runs) }], "powder", wording)[0];
+  breakdownRow({ subject: null, runs: oneByOne(runs) }, "powder", wording);
 
 describe("efficiency", () => {
   const spoken = ({ label, detail, ...figure }) =>

@@ -27,7 +27,7 @@ const conditions = (end: string, wide: "+" | ""): Record<keyof RunFilter, string
   recordedBy: `EXISTS (${WITH_GUN} AND samples > 0)`,
   runId: "id = ?",
   powderId: "ifnull(powderId, '') = ?",
-  sound: "sound = ?",
+  sound: `${wide}sound = ?`,
   search: HOLDS_WORDS,
   customers: "customer IN (SELECT value FROM json_each(?))",
   orderNumber: "orderNumber = ?",

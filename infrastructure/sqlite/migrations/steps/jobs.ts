@@ -80,6 +80,7 @@ export const NUMBERED_RACKS = `
   CREATE INDEX runInJobOrder ON run (isDemo, jobId, streamAt) WHERE jobId NOT NULL;
   CREATE INDEX runInGroupOrder ON run (isDemo, groupId, streamAt) WHERE groupId NOT NULL;
   CREATE INDEX runChargedToNext ON run (isDemo, streamAt) WHERE chargedToNext;
+  CREATE INDEX colourChangeByEnd ON run (isDemo, endedAt) WHERE colourChange = 1;
 
   UPDATE run SET jobName = name, rack = place FROM (
     SELECT run.id AS runId, name,

@@ -14,5 +14,10 @@ export const RECOVERY_AND_SETTINGS = `
     SUM,
   )}
   ${addColumns("gunFigures", "sprayingMs lowFlowMs steadyKg steadyPctMs", SUM)}
+  -- All that a period's trials add up, so that they need not read the wide rows.
+  CREATE INDEX soundRunByEnd ON run (
+    isDemo, endedAt, sound, jobId, jobName, settings,
+    weighedKg, onPartsKg, passPct, passSquares, parts, rejects, filmKg, targetKg
+  ) WHERE sound = 1;
   ${REWRITE_FIGURES}
 `;
