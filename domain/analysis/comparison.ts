@@ -1,7 +1,7 @@
 import { sumOf } from "@/core/numbers";
 import type { Span } from "@/core/span";
 import { groupBy } from "@/domain/analysis/grouping";
-import { bucketsOf, type Period } from "@/domain/analysis/periods";
+import type { Period } from "@/domain/analysis/periods";
 import { poolRuns, powderWorth, type RunPool } from "@/domain/analysis/pool";
 import type { RunFacts } from "@/domain/analysis/run-facts";
 import {
@@ -60,7 +60,7 @@ const savedKg = ({ saving }: JobOutlook): number => (saving?.verdict === "found"
 
 /** The jobs with the most to save come first, then those with a trial, then the largest. */
 export async function readOutlooks(source: AnalysisSource, period: Period): Promise<JobOutlook[]> {
-  return groupBy(await source.trials(bucketsOf(period)), (trial) => trial.job?.id)
+  return groupBy(await source.trials(period), (trial) => trial.job?.id)
     .map((own) => ({
       job: own[0].job,
       powderKg: sumOf(own, (trial) => trial.weighedKg),
@@ -106,7 +106,7 @@ export async function readComparison(
   job: NamedRef | null,
 ): Promise<Comparison> {
   const filter = { fromMs, toMs, jobId: job?.id, noJob: job === null };
-  const saving = savingWithin(await sources.analysis.trials([filter]));
+  const saving = savingWithin(await sources.analysis.trials(filter));
   const runs = await sources.analysis.runs([filter], ["settings", "recipe", "sound"]);
   const order = saving.contenders.map((one) => one.settings);
   const place = (key: string): number => (order.includes(key) ? order.indexOf(key) : order.length);

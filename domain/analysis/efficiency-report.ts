@@ -1,7 +1,7 @@
 import { sumOf } from "@/core/numbers";
 import { isWithin, type Span } from "@/core/span";
 import { groupBy } from "@/domain/analysis/grouping";
-import { bucketsOf, type Period } from "@/domain/analysis/periods";
+import { bucketsOf, type Period, piecesOf } from "@/domain/analysis/periods";
 import { poolRuns, type RunPool } from "@/domain/analysis/pool";
 import type { RunFacts } from "@/domain/analysis/run-facts";
 import type { NamedRef } from "@/domain/catalogue/entries";
@@ -22,7 +22,7 @@ export async function readEfficiencyReport(
   period: Period,
 ): Promise<EfficiencyReport> {
   const spans = bucketsOf(period);
-  const runs = await source.runs(spans, []);
+  const runs = await (period.grain === "month" ? source.runs(spans, []) : source.byBucket(spans));
   return {
     period,
     whole: poolRuns(runs),
@@ -41,7 +41,7 @@ export async function readBreakdown(
   by: "job" | "powder",
 ): Promise<BreakdownRow[]> {
   // Month by month, each of thousands of jobs would come out of storage several times.
-  const runs = await source.runs(by === "job" ? [period] : bucketsOf(period), [by]);
+  const runs = await source.runs(by === "job" ? [period] : piecesOf(period), [by]);
   return groupBy(runs, (run) => run[by]?.id)
     .map((own) => ({ own, powderKg: sumOf(own, (run) => run.powderKg) }))
     .sort((a, b) => b.powderKg - a.powderKg)

@@ -1,5 +1,5 @@
 import { cappedPct, quotient, sumOf } from "@/core/numbers";
-import { bucketsOf, type Period } from "@/domain/analysis/periods";
+import { type Period, piecesOf } from "@/domain/analysis/periods";
 import { poolRuns, type RunPool } from "@/domain/analysis/pool";
 import { type Rate, ratesOf } from "@/domain/analysis/rates";
 import type { GUN_SUMS, GunFacts, RunFacts } from "@/domain/analysis/run-facts";
@@ -86,8 +86,8 @@ export async function readGunReport(
   period: Period,
   jobId?: string,
 ): Promise<GunReport> {
-  const spans = bucketsOf(period).map((span) => ({ ...span, jobId }));
+  const spans = jobId === undefined ? piecesOf(period) : [{ ...period, jobId }];
   const racks = await source.runs(spans, ["coaters", "shared", "powder"]);
   const currencies = new Set(racks.map((rack) => rack.currency));
-  return gunReport(await source.guns({ ...period, jobId }, [...currencies]), racks);
+  return gunReport(await source.guns(spans, [...currencies]), racks);
 }

@@ -59,3 +59,7 @@ export function bucketsOf(period: Period): Span[] {
   }
   return buckets;
 }
+
+/** A year by its months, so that reading it does not hold up the recorder's writes; less, whole. */
+export const piecesOf = (period: Period): Span[] =>
+  period.grain === "month" ? bucketsOf(period) : [period];

@@ -30,10 +30,15 @@ export type AnalysisSource = {
     spans: readonly RunFilter[],
     by: readonly Label[],
   ): Promise<RunFacts<Label>[]>;
-  /** The sound racks of each span, or other filter, summed by job and settings. */
-  trials(spans: readonly RunFilter[]): Promise<TrialFacts[]>;
+  /** The completed runs of many short spans in one read, summed by span and currency. */
+  byBucket(buckets: readonly Span[]): Promise<RunFacts[]>;
+  /** The sound racks, summed by job and settings. */
+  trials(filter: RunFilter): Promise<TrialFacts[]>;
   /** The completed runs that ended last, the latest first. */
   racks(filter: RunFilter, limit: number): Promise<RackFacts[]>;
-  /** Each gun's part of the runs that ended in the span, under the name that it had last. */
-  guns(span: Span & { jobId?: string }, currencies: readonly Currency[]): Promise<GunFacts[]>;
+  /** Each gun's part of the runs that ended in each span, under the name that it had last. */
+  guns(
+    spans: readonly (Span & { jobId?: string })[],
+    currencies: readonly Currency[],
+  ): Promise<GunFacts[]>;
 };

@@ -13,11 +13,13 @@ import type { RunFilter } from "@/domain/history/history-filter";
 import type { AnalysisSource } from "@/domain/ports/analysis-source";
 import { QUARTER_MS, quantitiesOf, type Tally } from "@/domain/samples/tally";
 import type { WorkspaceTables } from "@/infrastructure/sqlite/connection/database";
+import type { SqlValue } from "@/infrastructure/sqlite/connection/driver";
 import type { SqlRow } from "@/infrastructure/sqlite/connection/upsert";
 import { readGunNames } from "@/infrastructure/sqlite/history/history-names";
 import { LABEL_COLUMNS } from "@/infrastructure/sqlite/runs/run-columns";
 import { whereRuns } from "@/infrastructure/sqlite/runs/run-filter";
 
+type GunRow = GunFacts & { serial: string };
 type UsageRow = Prices &
   Pick<Tally, "powder" | "air" | "energy"> & { bucket: number; incomplete: number; open: number };
 
@@ -35,9 +37,18 @@ const USAGE = `
 const totals = (names: readonly string[]): string =>
   names.map((name) => `total(${name}) AS ${name}`).join();
 
-// One range of the key, where grouping by gun or by currency would sort a year's rows.
-const GUN = `SELECT ${totals(GUN_SUMS)} FROM gunFigures
-  WHERE isDemo = ? AND serial = ? AND endedAt >= ? AND endedAt < ? AND currency = ?`;
+const sumsOf = (names: readonly string[]): string =>
+  `${totals(names)}, count(*) AS runs, max(endedAt) AS endedAt`;
+
+const BY_BUCKET = `SELECT currency, ${sumsOf(RUN_SUMS)} FROM json_each(?) AS bucket CROSS JOIN run
+  ON isDemo = ? AND endedAt >= bucket.value ->> 'fromMs' AND endedAt < bucket.value ->> 'toMs'
+  GROUP BY bucket.key, currency`;
+
+// In the order of the key, where grouping by currency too would sort the rows.
+const GUNS = `SELECT serial, currency, ${totals(GUN_SUMS)} FROM gunFigures
+  WHERE isDemo = ? AND serial IN (SELECT value FROM json_each(?))
+    AND endedAt >= ? AND endedAt < ? AND currency = ?
+  GROUP BY serial`;
 
 const GUNS_OF_JOB = `SELECT serial, currency, ${totals(GUN_SUMS)} FROM gunFigures
   WHERE runId IN (SELECT id FROM run WHERE isDemo = ? AND jobId = ? AND endedAt >= ? AND endedAt < ?)
@@ -46,7 +57,6 @@ const GUNS_OF_JOB = `SELECT serial, currency, ${totals(GUN_SUMS)} FROM gunFigure
 const columnsOf = (labels: readonly (keyof RunLabels)[]): string[] =>
   labels.flatMap((label) => (LABEL_COLUMNS[label].endings ?? [""]).map((ending) => label + ending));
 
-/** A year is read a span or a gun at a time, so that it does not hold up the recorder's writes. */
 export function createAnalysisSource({ database, isDemo }: WorkspaceTables): AnalysisSource {
   function select<Row = SqlRow>(columns: string, filter: RunFilter, rest = ""): Promise<Row[]> {
     const [completed, values] = whereRuns(isDemo, "completed", filter);
@@ -60,7 +70,7 @@ export function createAnalysisSource({ database, isDemo }: WorkspaceTables): Ana
     sums: readonly string[],
   ): Promise<Record<string, unknown>[]> {
     const columns = columnsOf(labels);
-    const selected = `${columns}, ${totals(sums)}, count(*) AS runs, max(endedAt) AS endedAt`;
+    const selected = `${columns}, ${sumsOf(sums)}`;
     if (labels.join() === "currency") {
       // Grouping sorts every row, and most spans have one currency.
       const rows = await select(`${selected}, min(currency) <> max(currency) AS several`, filter);
@@ -95,36 +105,28 @@ export function createAnalysisSource({ database, isDemo }: WorkspaceTables): Ana
       return found.flat() as RunFacts<(typeof by)[number]>[];
     },
 
-    async trials(spans) {
-      const found = [];
-      for (const span of spans) {
-        found.push(await summed({ ...span, sound: true }, ["job", "settings"], TRIAL_SUMS));
-      }
-      return found.flat() as TrialFacts[];
-    },
+    trials: (filter) =>
+      summed({ ...filter, sound: true }, ["job", "settings"], TRIAL_SUMS) as Promise<TrialFacts[]>,
+
+    byBucket: (buckets) =>
+      database.read((sql) => sql.rows(BY_BUCKET, [JSON.stringify(buckets), isDemo])),
 
     racks: (filter, limit) =>
       select(`${RACK_FACTS}, settings, lot`, filter, `ORDER BY endedAt DESC LIMIT ${limit}`),
 
-    async guns({ fromMs, toMs, jobId }, currencies) {
-      const guns = await database.read((sql) => readGunNames(sql, isDemo, toMs));
-      if (jobId !== undefined) {
-        const rows = await database.read((sql) =>
-          sql.rows<GunFacts & { serial: string }>(GUNS_OF_JOB, [isDemo, jobId, fromMs, toMs]),
-        );
-        return guns.flatMap((gun) =>
-          rows.filter((row) => row.serial === gun.id).map((sums) => ({ ...sums, gun })),
-        );
+    async guns(spans, currencies) {
+      const guns = await database.read((sql) => readGunNames(sql, isDemo, spans.at(-1)?.toMs));
+      const serials = JSON.stringify(guns.map(({ id }) => id));
+      const rows: GunRow[] = [];
+      const read = async (query: string, ...values: SqlValue[]): Promise<number> =>
+        rows.push(...(await database.read((sql) => sql.rows<GunRow>(query, [isDemo, ...values]))));
+      for (const { fromMs, toMs, jobId } of spans) {
+        if (jobId !== undefined) await read(GUNS_OF_JOB, jobId, fromMs, toMs);
+        else for (const currency of currencies) await read(GUNS, serials, fromMs, toMs, currency);
       }
-      const found: GunFacts[] = [];
-      for (const gun of guns) {
-        for (const currency of currencies) {
-          const values = [isDemo, gun.id, fromMs, toMs, currency];
-          const [sums] = await database.read((sql) => sql.rows<GunFacts>(GUN, values));
-          if (sums) found.push({ ...sums, gun, currency });
-        }
-      }
-      return found;
+      return guns.flatMap((gun) =>
+        rows.filter((row) => row.serial === gun.id).map((sums) => ({ ...sums, gun })),
+      );
     },
   };
 }

@@ -149,6 +149,21 @@ describe("stored analysis", () => {
     await expectAnalysisOf(workspace.analysis, runs);
   });
 
+  it("reads a month's trend, trials and guns in five statements", async () => {
+    const shop = await openShop("UTC", "2027-01-11T08:00:00Z");
+    await storeBusyDays(shop.sql, Date.UTC(2026, 11, 31), 3);
+    const steps = [];
+    shop.device.beforeStep = (step) => steps.push(step);
+    const { analysis } = shop.workspace;
+    const month = periodAt("month", shop.clock.now());
+    const { trend } = await readEfficiencyReport(analysis, month);
+    expect(trend.map(({ pool }) => pool.runs)).toEqual([22, 22, ...Array(29).fill(0)]);
+    await readOutlooks(analysis, month);
+    const { guns } = await readGunReport(analysis, month);
+    expect(guns.map(({ runs }) => runs)).toEqual(Array(8).fill(44));
+    expect(steps).toHaveLength(5);
+  });
+
   it("reads a year's runs once each, by ranges of an index", async () => {
     const shop = await openShop("UTC", "2027-01-11T08:00:00Z");
     await storeBusyDays(shop.sql, Date.UTC(2026, 11, 30), 40);
@@ -171,6 +186,9 @@ describe("stored analysis", () => {
     await usageOf(shop, "month");
     expect([...steps]).toContain(
       "SEARCH run USING INDEX runByEnd (isDemo=? AND endedAt>? AND endedAt<?)",
+    );
+    expect([...steps]).toContain(
+      "SEARCH run USING COVERING INDEX soundRunByEnd (isDemo=? AND endedAt>? AND endedAt<?)",
     );
     const bounded = /^SEARCH .*(rowid=|runId=|endedAt<|quarter<|serial>|PRIMARY KEY \(isDemo=\?\))/;
     expect([...steps].filter((step) => !bounded.test(step))).toEqual([]);
