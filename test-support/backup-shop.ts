@@ -68,6 +68,9 @@ export function rowsOf({ connection }) {
   return Object.fromEntries(Object.keys(TABLES).map((table) => [table, rows(table)]));
 }
 
+export const schemaOf = ({ connection }) =>
+  connection.prepare("SELECT sql FROM sqlite_master ORDER BY name").pluck().all();
+
 /** A changed copy of a file, by its bytes or by a script. */
 export function altered(path: string, change: string | ((bytes: Buffer) => Uint8Array)): string {
   const copy = scratchPath();

@@ -8,15 +8,13 @@ import {
   deviceOnDisk,
   restore,
   rowsOf,
+  schemaOf,
 } from "@/test-support/backup-shop";
 import { connectNodeSqlite } from "@/test-support/node-sqlite";
 import { createSteadyShop } from "@/test-support/steady-shop";
 import { createTestDevice } from "@/test-support/test-device";
 
 const DAY_MS = 86_400_000;
-
-const schemaOf = ({ connection }) =>
-  connection.prepare("SELECT sql FROM sqlite_master ORDER BY name").pluck().all();
 
 it.each([
   ["with a log, as on a phone", deviceOnDisk],
