@@ -29,7 +29,7 @@ export type Usual = Pick<RackFacts, "passPct" | "idleShare" | "lot" | "settings"
 export type Standing = "low" | "usual" | "high" | "overstated";
 
 /** `racks` come latest first, which also breaks a tie for the most common. */
-export function usualOf(racks: readonly RackFacts[]): Usual | null {
+function usualOf(racks: readonly RackFacts[]): Usual | null {
   const middle = (figure: (rack: RackFacts) => number): number => median(racks.map(figure)) ?? 0;
   const commonest = (label: "settings" | "lot"): RackFacts | undefined =>
     groupBy(racks, (rack) => rack[label]).sort((a, b) => b.length - a.length)[0]?.[0];

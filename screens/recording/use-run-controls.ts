@@ -3,13 +3,13 @@ import { useWording } from "@/components/wording";
 import { failureText } from "@/components/wording/failure-text";
 import { useDeviceFeatures, useWorkspace } from "@/composition/react";
 import { useToaster } from "@/design-system";
+import type { RackPlan } from "@/domain/jobs/rack-plan";
 import type { JoinResult, StartReport, StartRequest } from "@/domain/recording/recorder";
-import type { NextRack } from "@/screens/racks/use-rack-plan";
 import { useAppNavigation } from "@/screens/routes";
 
 /** Each says why when no gun could join. Where only some could not, the caller has the results. */
 type RunControls = {
-  start(request: StartRequest, rack?: NextRack): StartReport;
+  start(request: StartRequest, rack?: { plan: RackPlan; change(plan: null): void }): StartReport;
   resume(runId: number, serials?: readonly string[]): Record<string, JoinResult>;
   /** Opens the summary at once, which waits for storage by itself. */
   stop(runId: number): void;
