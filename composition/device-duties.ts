@@ -1,18 +1,19 @@
 import { followWorkspace } from "@/composition/follow-workspace";
 import type { Services } from "@/composition/services";
 import type { DeviceFeatures, RecordingNotice } from "@/domain/ports/device-features";
-import type { OpenRun } from "@/domain/recording/recorder";
+import { type OpenRun, recordingNow } from "@/domain/recording/recorder";
 import { translator } from "@/i18n/translator";
 
 /** It stays for as long as a run is open, so that an interruption is seen on a locked phone. */
 function noticeOf(runs: readonly OpenRun[]): RecordingNotice | null {
   if (runs.length === 0) return null;
   const sessions = runs.flatMap((run) => run.record.sessions);
-  const count = sessions.filter((session) => session.state === "interrupted").length;
-  const recording = sessions.some((session) => session.state === "recording");
-  const kind = !recording ? "interrupted" : count > 0 ? "partly" : "recording";
+  const expected = new Set(sessions.filter((one) => !one.didNotSpray).map((one) => one.gun.id));
+  const [recording, all] = [runs.flatMap(recordingNow).length, expected.size];
+  const halted = sessions.some(({ state }) => state === "recording") ? "noData" : "interrupted";
+  const kind = recording === 0 ? halted : recording < all ? "partly" : "recording";
   return {
-    title: translator.t(`shell.notice.${kind}.title`, { count }),
+    title: translator.t(`shell.notice.${kind}.title`, { recording, all }),
     text: translator.t(`shell.notice.${kind}.text`),
   };
 }

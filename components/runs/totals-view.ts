@@ -4,6 +4,7 @@ import { dotted } from "@/components/wording/dotted";
 import type { IconId, InkTone } from "@/design-system";
 import type { Currency } from "@/domain/costs/prices";
 import type { LiveRun, RunNow } from "@/domain/recording/recorder";
+import { recordingNow } from "@/domain/recording/recorder";
 import { runUsage, type UsageFigures } from "@/domain/runs/figures";
 
 export type StateMark = { label: string; icon: IconId; tone: InkTone };
@@ -22,12 +23,6 @@ export type TotalsView = {
   powderPrice: string;
   totals: Record<TotalName, Total>;
 };
-
-/** The guns from which samples are arriving. */
-const recordingNow = ({ record, silent }: RunNow): string[] =>
-  record.sessions
-    .filter(({ state, gun }) => state === "recording" && !silent.includes(gun.id))
-    .map(({ gun }) => gun.id);
 
 export function openRunState(run: RunNow, { t }: Wording): StateMark {
   const { sessions } = run.record;

@@ -30,14 +30,18 @@ it("keeps the screen on and the app running from Start to Stop", async () => {
   expect(device).toEqual({ screenOn: false, notice: null });
 });
 
-it("keeps the notice while a run is open, and says what is interrupted", async () => {
+it("keeps the notice while a run is open, and calls no silent gun recording", async () => {
   const { shop, device, start } = await openOnDevice();
   start();
   await shop.clock.play(3000);
   shop.booth.gun("A1").set({ powered: false });
-  await shop.clock.play(40_000);
-  expect(device.notice).toBe("Recording, 1 gun interrupted");
-  shop.booth.gun("A2").set({ powered: false });
+  for (const ms of [8000, 40_000]) {
+    await shop.clock.play(ms);
+    expect(device.notice).toBe("1 of 2 guns recording");
+  }
+  shop.booth.gun("A2").set({ silent: true });
+  await shop.clock.play(8000);
+  expect(device.notice).toBe("No data");
   await shop.clock.play(40_000);
   expect(device).toEqual({ screenOn: true, notice: "Recording interrupted" });
 });

@@ -31,6 +31,12 @@ export type RunNow = {
   silent: readonly string[];
 };
 
+/** The guns from which samples are arriving. */
+export const recordingNow = ({ record, silent }: RunNow): string[] =>
+  record.sessions
+    .filter(({ state, gun }) => state === "recording" && !silent.includes(gun.id))
+    .map(({ gun }) => gun.id);
+
 export type LiveRun = RunNow & { elapsedMs: number };
 
 /** As of the last change of state. The totals that move are in `live`. */

@@ -11,10 +11,10 @@ export const shell = {
   notice: {
     recording: { title: "Recording", text: "Open the app to see the guns or to stop the run." },
     partly: {
-      title_one: "Recording, {{count}} gun interrupted",
-      title_other: "Recording, {{count}} guns interrupted",
+      title: "{{recording, number}} of {{all, number}} guns recording",
       text: "Open the app to resume or to stop the run.",
     },
+    noData: { title: "No data", text: "The run is still open, and no gun is reporting." },
     interrupted: {
       title: "Recording interrupted",
       text: "The run is still open. Open the app to resume or to stop it.",
