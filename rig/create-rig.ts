@@ -24,6 +24,7 @@ export function createRig({ setup, device, world, onReady }: Host): AppAdapters 
   const { clock, booth, setRadio, save } = createRigBooth(setup, world);
   const deviceCalls: string[] = [];
   let writesFail = false;
+  let stalls = false;
 
   const note = (call: string): void => void deviceCalls.push(call);
 
@@ -67,6 +68,9 @@ export function createRig({ setup, device, world, onReady }: Host): AppAdapters 
       failWrites(failing) {
         writesFail = failing;
       },
+      stallNextLaunch() {
+        stalls = true;
+      },
       sql: storage.database.maintain,
       deviceCalls: () => deviceCalls,
     };
@@ -75,6 +79,7 @@ export function createRig({ setup, device, world, onReady }: Host): AppAdapters 
   return {
     features,
     async servicesOn(storage) {
+      if (world?.stalls) await new Promise(() => {});
       const { radio } = booth;
       const services = await createServices({
         clock,
@@ -89,7 +94,7 @@ export function createRig({ setup, device, world, onReady }: Host): AppAdapters 
     },
     end() {
       clock.stop();
-      return save();
+      return { ...save(), stalls };
     },
   };
 }

@@ -18,6 +18,7 @@ export type World = RadioSwitches & {
   held: boolean;
   savedAt: number;
   guns: readonly RigGun[];
+  stalls?: boolean;
 };
 
 type RigBooth = {

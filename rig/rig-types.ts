@@ -64,6 +64,8 @@ export type Rig = {
   recordRun(run: RunToRecord): Promise<number>;
   /** Makes every write fail, as on a full disk. */
   failWrites(failing: boolean): void;
+  /** The next launch stands still once its storage is ready, on the last screen that it showed. */
+  stallNextLaunch(): void;
   /** Runs statements on the app's database, behind the app's back. */
   sql(script: string): Promise<void>;
   /** The haptics, wakefulness and settings calls so far, such as "haptics.fail". */

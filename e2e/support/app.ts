@@ -43,7 +43,12 @@ const shoot = (page: Page, name: string) =>
   page.screenshot({ path: path.join(ROOT, "e2e/output", `${name}.png`) });
 
 const untilBooted = (page: Page) =>
-  page.getByRole("tablist").or(page.getByRole("alert")).first().waitFor({ timeout: 40_000 });
+  page
+    .getByRole("tablist")
+    .or(page.getByRole("alert"))
+    .or(page.getByRole("progressbar", { name: /^Step/ }))
+    .first()
+    .waitFor({ timeout: 40_000 });
 
 /** Playwright takes a no-break space for a plain one in a string, but not in a pattern. */
 const anySpace = (text: string | RegExp) =>
