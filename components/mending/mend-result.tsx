@@ -20,15 +20,15 @@ function Lines({ label, lines, testID }: LinesProps): ReactNode {
   );
 }
 
-/** The runs as they are, and as the mend would leave them. */
+/** The runs as the mend would leave them, where a small phone shows them, and then as they are. */
 export function MendResult({ mend }: { mend: Mend }): ReactNode {
   const wording = useWording();
   const { before, after, balance } = mendView(mend, wording);
   return (
     <>
-      <Lines testID="mend-before" label={wording.t("mending.now")} lines={before} />
       <Lines testID="mend-after" label={wording.t("mending.afterwards")} lines={after} />
       {balance && <AppText tone="muted">{balance}</AppText>}
+      <Lines testID="mend-before" label={wording.t("mending.replaced")} lines={before} />
     </>
   );
 }

@@ -17,6 +17,9 @@ import {
 
 type TabsProps = { readout: CursorReading; chosen: Measure; onChoose(measure: Measure): void };
 
+/** "100.0" and "0.021". */
+const LONGEST: readonly Measure[] = ["kV", "mA"];
+
 /** The five values under the cursor. Each is also the button that draws its measure. */
 export function MeasureTabs({ readout, chosen, onChoose }: TabsProps): ReactNode {
   const styles = useControlStyles();
@@ -37,12 +40,14 @@ export function MeasureTabs({ readout, chosen, onChoose }: TabsProps): ReactNode
             aria-checked={on}
             aria-label={`${label} ${value} ${unit}`}
             onPress={() => onChoose(measure)}
-            style={[styles.tab, measure === "mA" && styles.wide, on && styles.chosen]}
+            style={[styles.tab, LONGEST.includes(measure) && styles.wide, on && styles.chosen]}
           >
             <AppText variant="status" {...small}>
               {label}
             </AppText>
-            <Figure size="small" tone={on ? "onInk" : "ink"} value={value} />
+            <AppText variant="heading" {...small} tone={on ? "onInk" : "ink"}>
+              {value}
+            </AppText>
             <AppText variant="mono" {...small}>
               {unit}
             </AppText>
@@ -124,8 +129,7 @@ const useControlStyles = themedStyles((colours) => ({
     backgroundColor: colours.track,
   },
   tab: { flex: 1, alignItems: "center", paddingVertical: SPACE.xs, borderRadius: RADIUS.inner },
-  // "0.021" is the longest figure.
-  wide: { flex: 1.3 },
+  wide: { flex: 1.2 },
   chosen: { backgroundColor: colours.ink },
   grow: { flexGrow: 1 },
 }));

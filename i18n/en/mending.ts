@@ -1,9 +1,9 @@
 export const mending = {
-  now: "Now",
+  replaced: "In place of",
   afterwards: "Afterwards",
   working: "Counting the samples",
   unreadable: "The result could not be worked out: {{cause}}",
-  takes: "It takes in {{powder}} that was unassigned.",
+  takes: "It takes in {{powder}} that was in no run.",
   releases: "{{powder}} becomes unassigned.",
   undo: "Undo",
   undone: "Undone",

@@ -13,7 +13,6 @@ import {
   Icon,
   Level,
   Pinned,
-  RADIUS,
   SIZE,
   SPACE,
   useWindowClass,
@@ -58,7 +57,13 @@ function Strip({ serials, onStartFrom, onAdd, style }: Props): ReactNode {
   const names = paired.filter(({ id }) => serials.includes(id)).map(({ name }) => name);
   const time = format.instant("time", spell.since);
   return (
-    <Level testID="unrecorded" ratio={1} tone="loss" outline="loss" style={[styles.strip, style]}>
+    <Level
+      testID="unrecorded"
+      ratio={1}
+      tone="loss"
+      outline="loss"
+      style={[styles.strip, large && styles.roomy, style]}
+    >
       {large && <Icon name="warning" size={28} />}
       <Column gap="none" style={styles.words}>
         <AppText role="status" variant={large ? "heading" : "action"}>
@@ -111,11 +116,11 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: SPACE.s,
     minHeight: SIZE.booth,
-    padding: 6,
     paddingLeft: SPACE.m,
-    borderRadius: RADIUS.card,
   },
-  words: { flex: 1 },
+  roomy: { paddingVertical: 6, paddingRight: 6 },
+  words: { flex: 1, paddingVertical: SPACE.xs },
   button: { minHeight: SIZE.booth },
-  narrow: { maxWidth: "36%", paddingHorizontal: SPACE.s },
+  // It is the strip's whole end, so that the strip is no taller than a button.
+  narrow: { alignSelf: "stretch", maxWidth: "32%", paddingHorizontal: SPACE.s, borderRadius: 0 },
 });

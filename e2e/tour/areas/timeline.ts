@@ -2,9 +2,12 @@ import { BLANK_WEIGH_IN } from "@/domain/runs/weigh-in";
 import { FULL_BOOTH, NAMES } from "@/e2e/tour/shop";
 import { type Area, starting } from "@/e2e/tour/tour";
 
+const LONGEST_FIGURES = { kV: 100, mA: 0.088, powderGs: 9.8, airM3h: 10.4, powerW: 120 };
+
 export const area: Area = {
   setup: FULL_BOOTH,
   async walk({ app, look, tap, peek }) {
+    await app.gun("A3").set({ steady: LONGEST_FIGURES });
     const edit = { weighIn: { ...BLANK_WEIGH_IN, depositedKg: 0.6 } };
     for (let racks = 0; racks < 2; racks += 1) {
       await app.rig.recordRun({ seconds: 40, group: NAMES.group, job: NAMES.job, edit });
