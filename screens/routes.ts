@@ -34,7 +34,8 @@ export type RootRoutes = {
   GroupForm: { groupId?: string } | undefined;
   /** Live while the run is open, its summary afterwards. `stopped` says that Stop opened it. */
   Run: { runId: number; stopped?: boolean };
-  Unassigned: Span;
+  /** Of these guns, or of all. */
+  Unassigned: Span & { serials?: readonly string[] };
   WeighIn: { runId: number };
   /** With neither a job nor a run, for a new part. */
   Quote: { jobId?: string; runId?: number; likeJobId?: string } | undefined;

@@ -5,16 +5,27 @@ import type { Stretch } from "@/domain/held/unassigned";
 
 type StretchView = { time: string; detail: string; powder: string };
 
+type NameOf = (serial: string) => string;
+
+export const namesOf = (serials: readonly string[], nameOf: NameOf, wording: Wording): string =>
+  gunNames(
+    serials.map((serial) => ({ gun: { name: nameOf(serial) } })),
+    wording,
+  );
+
 export function stretchView(
   { group, serials, startedAt, endedAt, powderKg }: Stretch,
-  nameOf: (serial: string) => string,
+  nameOf: NameOf,
   wording: Wording,
 ): StretchView {
   const { format } = wording;
-  const guns = serials.map((serial) => ({ gun: { name: nameOf(serial) } }));
   return {
     time: format.timeRange(startedAt, endedAt),
-    detail: dotted(group?.name, gunNames(guns, wording), format.duration(endedAt - startedAt)),
+    detail: dotted(
+      group?.name,
+      namesOf(serials, nameOf, wording),
+      format.duration(endedAt - startedAt),
+    ),
     powder: format.amount("mass", powderKg),
   };
 }

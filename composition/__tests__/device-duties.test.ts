@@ -23,6 +23,7 @@ async function openOnDevice() {
 
 it("keeps the screen on and the app running from Start to Stop", async () => {
   const { shop, device, start } = await openOnDevice();
+  await shop.clock.play(1000);
   const runId = start();
   expect(device).toEqual({ screenOn: true, notice: "Recording" });
 

@@ -28,8 +28,8 @@ export type Unassigned = {
   powderKg(span: Span): Promise<number>;
   /** The local days that have any, newest first and `limit` at most; of these guns, or of all. */
   days(span: Span, serials?: readonly string[], limit?: number): Promise<UnassignedDay[]>;
-  /** In the order in which they were sprayed. */
-  stretches(span: Span): Promise<Stretch[]>;
+  /** In the order in which they were sprayed; of these guns, or of all. */
+  stretches(span: Span, serials?: readonly string[]): Promise<Stretch[]>;
 };
 
 function stretchesOf(pieces: readonly HeldPiece[], groups: readonly GunGroup[]): Stretch[] {
@@ -73,6 +73,12 @@ export function createUnassigned(
       }
       return days;
     },
-    stretches: async (span) => stretchesOf(await source.pieces(span), groups.get()),
+    async stretches(span, serials) {
+      const pieces = await source.pieces(span);
+      return stretchesOf(
+        pieces.filter(({ serial }) => serials?.includes(serial) ?? true),
+        groups.get(),
+      );
+    },
   };
 }

@@ -11,6 +11,8 @@ export const unassigned = {
   lineDetail: "Sprayed outside any run",
   usage: "Sprayed outside any run, and in none of these totals",
   about: "{{powder}} was sprayed outside any run, so it is in no cost or chart.",
+  only: "Only {{guns}}",
+  allGuns: "Show all guns",
   loading: "Reading",
   unreadable: "It could not be read",
   none: { title: "Nothing is unassigned", body: "All of this powder is in a run, or discarded." },

@@ -115,6 +115,7 @@ export function RunPages(props: Props): ReactNode {
             ) : (
               <UnassignedLine
                 span={item.unassigned.day}
+                serials={days?.serials}
                 powderKg={item.unassigned.powderKg}
                 detail={t("unassigned.lineDetail")}
                 style={styles.spaced}

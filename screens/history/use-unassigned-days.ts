@@ -6,7 +6,12 @@ import { ALL_DATES, type HistoryFilter, isFiltered } from "@/domain/history/hist
 
 const PAGE_DAYS = 14;
 
-export type UnassignedDays = { read: UnassignedDay[]; more: boolean; readMore(): void };
+export type UnassignedDays = {
+  read: UnassignedDay[];
+  serials?: readonly string[];
+  more: boolean;
+  readMore(): void;
+};
 
 /** The days of unassigned powder that a filter admits. It has guns and dates, and no job or weight. */
 export function useUnassignedDays(filter: HistoryFilter): UnassignedDays {
@@ -34,6 +39,7 @@ export function useUnassignedDays(filter: HistoryFilter): UnassignedDays {
   const more = enabled && data !== undefined && data.days.length === data.limit;
   return {
     read: enabled ? [...(today.data ?? []), ...(data?.days ?? [])] : [],
+    serials,
     more,
     readMore: () => more && setLimit(data.limit + PAGE_DAYS),
   };

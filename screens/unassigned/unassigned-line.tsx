@@ -5,10 +5,16 @@ import type { Span } from "@/core/span";
 import { ListRow } from "@/design-system";
 import { useAppNavigation } from "@/screens/routes";
 
-type Props = { span: Span; powderKg: number; detail: string; style?: StyleProp<ViewStyle> };
+type Props = {
+  span: Span;
+  serials?: readonly string[];
+  powderKg: number;
+  detail: string;
+  style?: StyleProp<ViewStyle>;
+};
 
 /** Names the unassigned powder of a day or a period, and leads to its stretches. */
-export function UnassignedLine({ span, powderKg, detail, style }: Props): ReactNode {
+export function UnassignedLine({ span, serials, powderKg, detail, style }: Props): ReactNode {
   const { t, format } = useWording();
   const navigation = useAppNavigation();
   const { fromMs, toMs } = span;
@@ -20,7 +26,7 @@ export function UnassignedLine({ span, powderKg, detail, style }: Props): ReactN
       tone="powder"
       title={t("unassigned.line", { powder: format.amount("mass", powderKg) })}
       detail={detail}
-      onPress={() => navigation.push("Unassigned", { fromMs, toMs })}
+      onPress={() => navigation.push("Unassigned", { fromMs, toMs, serials })}
       style={style}
     />
   );

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { FlatList, StyleSheet } from "react-native";
-import { stretchView } from "@/components/unassigned/stretch-view";
+import { namesOf, stretchView } from "@/components/unassigned/stretch-view";
 import { useWording } from "@/components/wording";
 import { useStoredQuery } from "@/composition/react";
 import { sumOf } from "@/core/numbers";
@@ -9,6 +9,7 @@ import type { Span } from "@/core/span";
 import {
   ActionButton,
   AppText,
+  Banner,
   EmptyState,
   ListRow,
   LoadingState,
@@ -78,14 +79,14 @@ function Days({ span }: { span: Span }): ReactNode {
   );
 }
 
-function Stretches({ day }: { day: Span }): ReactNode {
+function Stretches({ day, serials }: { day: Span; serials?: readonly string[] }): ReactNode {
   const wording = useWording();
   const nameOf = useGunNames();
   const [chosen, choose] = useState<Stretch | null>(null);
   const [discarding, setDiscarding] = useState<Stretch[] | null>(null);
   const query = useStoredQuery(
-    ["unassigned", "stretches", day],
-    ({ unassigned }) => unassigned.stretches(day),
+    ["unassigned", "stretches", day, serials],
+    ({ unassigned }) => unassigned.stretches(day, serials),
     { followSamples: true },
   );
   const stretches = query.data ?? [];
@@ -120,9 +121,12 @@ function Stretches({ day }: { day: Span }): ReactNode {
 
 /** A day's stretches of unassigned spraying, or the days of a longer period that have any. */
 export function UnassignedScreen({ route }: ScreenProps<"Unassigned">): ReactNode {
-  const span = route.params;
-  const { t, format } = useWording();
+  const { serials: filtered, ...span } = route.params;
+  const [serials, setSerials] = useState(filtered);
   const navigation = useAppNavigation();
+  const wording = useWording();
+  const { t, format } = wording;
+  const nameOf = useGunNames();
   const oneDay = periodAt("day", span.fromMs).toMs >= span.toMs;
   return (
     <Page
@@ -132,7 +136,19 @@ export function UnassignedScreen({ route }: ScreenProps<"Unassigned">): ReactNod
       subtitle={oneDay ? format.instant("weekdayDate", span.fromMs) : undefined}
       back={{ label: t("common.back"), onPress: navigation.goBack }}
     >
-      {oneDay ? <Stretches day={span} /> : <Days span={span} />}
+      {serials && (
+        <Banner
+          icon="filter-list"
+          title={t("unassigned.only", { guns: namesOf(serials, nameOf, wording) })}
+          actions={[
+            {
+              label: t("unassigned.allGuns"),
+              onPress: () => setSerials(undefined),
+            },
+          ]}
+        />
+      )}
+      {oneDay ? <Stretches day={span} serials={serials} /> : <Days span={span} />}
     </Page>
   );
 }

@@ -76,6 +76,21 @@ it("is named by Usage, from where it joins the run before it", async () => {
   await app.miss(/unassigned/);
 });
 
+it("keeps to the gun that History is filtered by, until all are asked for", async () => {
+  const app = await renderApp(SHOP);
+  await spray(app, 100);
+  await app.rig.recordRun({ seconds: 10 });
+  await app.tab("History");
+  await app.press("Filter");
+  await app.select("Device", "A2");
+  await app.press("Done");
+  await app.press(/^0\.20.kg unassigned/);
+  await app.see("Only A2");
+  await app.see(/^0\.20 kg was sprayed/);
+  await app.press("Show all guns");
+  await app.see(/^0\.40 kg was sprayed/);
+});
+
 it("changes nothing when the disk is full, and says so", async () => {
   const app = await renderApp(SHOP);
   await spray(app, 100);
