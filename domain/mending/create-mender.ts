@@ -97,8 +97,10 @@ export function createMender(needs: MendNeeds & RunSources): Mender {
     const made = await stretchOver(reader, { ...run, startedAt, streamAt, sessions }, [run], end);
     needAllKept([run], made);
     const has = (span: GunSpan): boolean => spansOf(made.run).some((own) => overlap(own, span));
-    if (!spansIn(stretch).some(has)) throw new Refusal("takenMeanwhile");
-    return made;
+    if (spansIn(stretch).some(has)) return made;
+    // What follows a gun's last reading before a silence can end no run.
+    const isOneInterval = stretch.toAt - stretch.fromAt <= INTERVAL_CAP_MS;
+    throw new Refusal(isOneInterval ? "nothingToMend" : "takenMeanwhile");
   }
 
   async function neighbours(spans: readonly GunSpan[], own?: RunRecord): Promise<Neighbours> {

@@ -169,6 +169,17 @@ describe("a mend is refused", () => {
     expect(await stretchesNow()).toEqual([]);
   });
 
+  it("for the one interval into a silence, without blaming another run", async () => {
+    const { shop, run, mender, spray, stretchesNow } = await recorded([[10, 2]], ["A"]);
+    shop.booth.gun("A").set({ silent: true });
+    await spray(60, 0);
+    shop.booth.gun("A").set({ silent: false });
+    await spray(2, 0);
+    const [stretch] = await stretchesNow();
+    expect(stretch.powderKg).toBe(0.01);
+    await expect(mender.extend(run.id, stretch)).rejects.toThrow("nothingToMend");
+  });
+
   it("for readings that an interrupted run is still to take in", async () => {
     const { shop, mender, spray, stretchesNow } = await recorded([[10, 0]], ["A"]);
     shop.record();
