@@ -6,7 +6,7 @@ import { type MendNeeds, mendBetween } from "@/domain/mending/mend";
 import type { Claim, Mend, Mender, Neighbours } from "@/domain/mending/mender";
 import { recut, stretchOver } from "@/domain/mending/recut";
 import { splitRun } from "@/domain/mending/split";
-import { LONG_IDLE_MS, nearestRuns, pausesOf, sprayingEndOf } from "@/domain/mending/surroundings";
+import { idleSinceOf, nearestRuns, pausesOf } from "@/domain/mending/surroundings";
 import type { RunWrite } from "@/domain/ports/recording-store";
 import { newRun, newSession, type RunSources } from "@/domain/recording/new-run";
 import {
@@ -152,14 +152,11 @@ export function createMender(needs: MendNeeds & RunSources): Mender {
     async offers(runId) {
       const { run } = await completed(runId);
       const recent = loop.time.now() - streamEndOf(run) <= LONG_SILENCE_MS;
-      const sprayedUntil = await sprayingEndOf(reader, run);
-      const idleMs =
-        sprayedUntil === null ? 0 : lastRecordedAt(run) - inStreamTime(run, sprayedUntil);
       return {
         ...(await neighbours(spansOf(run), run)),
         canContinue: recent && (await loop.canReopen(run)),
         canSayEnded: wasSilentAtStop(run),
-        idleSince: idleMs >= LONG_IDLE_MS ? sprayedUntil : null,
+        idleSince: await idleSinceOf(reader, run),
       };
     },
 

@@ -1,7 +1,7 @@
 import { burstsOf, piecesIn } from "@/domain/held/pieces";
 import type { Pause } from "@/domain/mending/mender";
 import type { HeldPiece, OwnedSpan, StreamReader } from "@/domain/ports/stream-reader";
-import { spansOf } from "@/domain/recording/run-spans";
+import { lastRecordedAt, spansOf } from "@/domain/recording/run-spans";
 import type { RunStart } from "@/domain/recording/session-fold";
 import type { RunRecord } from "@/domain/runs/run";
 import { steadyShift } from "@/domain/stream/block";
@@ -12,7 +12,7 @@ import type { BlockHead, GunSpan } from "@/domain/stream/stream";
 const NEIGHBOURHOOD_MS = 4 * 3_600_000;
 
 /** This long without powder is a break, and no part of a rack. */
-export const LONG_IDLE_MS = 5 * 60_000;
+const LONG_IDLE_MS = 5 * 60_000;
 /** After a break, a rack begins this long before its first powder. */
 const LEAD_MS = 1000;
 
@@ -49,8 +49,8 @@ export async function startWithin(
   };
 }
 
-/** Reads from the end, and only blocks with powder. Blank for a run that sprayed nothing. */
-export async function sprayingEndOf(reader: StreamReader, run: RunRecord): Promise<number | null> {
+/** Where a long idle end begins. Blank for a run without one, or that sprayed nothing. */
+export async function idleSinceOf(reader: StreamReader, run: RunRecord): Promise<number | null> {
   let endAt = -Infinity;
   for (const span of spansOf(run)) {
     const heads = (await reader.heads(span)).filter((head) => head.sprays);
@@ -59,6 +59,8 @@ export async function sprayingEndOf(reader: StreamReader, run: RunRecord): Promi
       endAt = Math.max(endAt, ...pieces.map((piece) => piece.toAt));
       if (pieces.length > 0) break;
     }
+    // One gun that sprayed to the end settles it, and the others need not be read.
+    if (lastRecordedAt(run) - endAt < LONG_IDLE_MS) return null;
   }
   return endAt === -Infinity ? null : onTimeline(run, endAt);
 }

@@ -35,6 +35,8 @@ export type RunArchive = {
   /** Of the runs that ended before this instant. Their totals and usage stay. */
   removeSamples(before: number, effort: Effort): Promise<void>;
   marks(sessionId: number): Promise<Mark[]>;
+  /** Those of several sessions in one read, in the order asked. */
+  marksOfEach(sessionIds: readonly number[]): Promise<Mark[][]>;
   trace(request: TraceRequest): Promise<TracePoint[]>;
   flows(request: FlowRequest): Promise<RunFlows>;
   /** The sample at or shortly before this offset. */

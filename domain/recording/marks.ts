@@ -10,7 +10,7 @@ export function marksOf(
   { fromAt, zeroMs }: Span,
   firstOffsetMs: number,
   events: readonly GunEvent[],
-  heads: readonly BlockHead[],
+  heads: readonly Pick<BlockHead, "fromMs" | "toMs">[],
 ): Mark[] {
   const marks: Mark[] = [];
   for (const [index, { fromMs }] of heads.entries()) {

@@ -16,7 +16,7 @@ function WhatDiffered({ run, usual }: { run: RunRecord; usual: Usual }): ReactNo
   const { data } = useStoredQuery(["differed", sessionIds, usual], async ({ runs }) => ({
     halfway: await runs.get(usual.halfwayId),
     example: await runs.get(usual.exampleId),
-    marks: await Promise.all(sessionIds.map((id) => runs.marks(id))),
+    marks: await runs.marksOfEach(sessionIds),
   }));
   if (!data?.example || !data.halfway) return null;
   const { example, halfway } = data;

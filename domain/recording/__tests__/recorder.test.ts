@@ -99,6 +99,12 @@ describe("a run's life", () => {
       { kind: "dropout", offsetMs: 10_000, untilMs: 51_000 },
       { kind: "resume", offsetMs: 61_000 },
     ]);
+    const ofEach = await runs.marksOfEach([run.sessions[1].id, 999, run.sessions[0].id]);
+    expect(ofEach.map((marks) => marks.map(({ kind }) => kind))).toEqual([
+      ["setpoints", "dropout", "resume"],
+      [],
+      ["setpoints"],
+    ]);
     expect(runUsage(run).incomplete).toBe(true);
   });
 

@@ -82,7 +82,9 @@ export function createRunArchive(
 
     removeSamples: (before, effort) => removeSamples(tables, before, effort).finally(onChange),
 
-    marks: (sessionId) => database.read((sql) => readMarks(sql, sessionId)),
+    marks: (sessionId) => database.read(async (sql) => (await readMarks(sql, [sessionId])).flat()),
+
+    marksOfEach: (sessionIds) => database.read((sql) => readMarks(sql, sessionIds)),
 
     trace: (request) => database.read((sql) => readTrace(sql, request)),
 

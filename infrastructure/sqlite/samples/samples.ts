@@ -7,7 +7,12 @@ import { INTERVAL_CAP_MS } from "@/domain/samples/tally";
 import { columnsOf, unpack } from "@/domain/stream/block";
 import type { Block, GunSpan } from "@/domain/stream/stream";
 import type { SqlDriver } from "@/infrastructure/sqlite/connection/driver";
-import { createStreamReader, readBlocks } from "@/infrastructure/sqlite/stream/stream-reader";
+import {
+  createStreamReader,
+  EVENTS_OF_SPAN,
+  readBlocks,
+  touches,
+} from "@/infrastructure/sqlite/stream/stream-reader";
 
 const PAGE_BLOCKS = 5;
 const ALL = -1;
@@ -131,9 +136,24 @@ export async function readTrace(sql: SqlDriver, request: TraceRequest): Promise<
   return points.map((one) => ({ ...one, min: measured(one.min), max: measured(one.max) }));
 }
 
-export async function readMarks(sql: SqlDriver, sessionId: number): Promise<Mark[]> {
-  const place = await placeOf(sql, sessionId);
-  if (!place) return [];
-  const reader = createStreamReader((work) => work(sql), place.isDemo);
-  return marksOf(place, place.firstMs, await reader.events(place), await reader.heads(place));
+type MarksRow = Pick<Place, "fromAt" | "toAt" | "zeroMs" | "firstMs"> &
+  Record<"events" | "blocks", string> & { id: number };
+
+// One statement for all the sessions, since each statement is five calls into native code.
+const MARKS = `
+  WITH span AS MATERIALIZED (
+    SELECT (SELECT isDemo FROM run WHERE run.id = runId) AS isDemo, id, serial, fromAt, toAt, zeroMs,
+      firstSampleAt - startedAt AS firstMs
+    FROM session WHERE id IN (SELECT value FROM json_each(?)) AND fromAt NOT NULL)
+  SELECT id, fromAt, toAt, zeroMs, firstMs, (${EVENTS_OF_SPAN}) AS events, (
+    SELECT json_group_array(json_object('fromMs', fromMs, 'toMs', toMs) ORDER BY block.fromAt)
+    FROM block WHERE ${touches("block")}
+  ) AS blocks FROM span`;
+
+export async function readMarks(sql: SqlDriver, sessionIds: readonly number[]): Promise<Mark[][]> {
+  const rows = await sql.rows<MarksRow>(MARKS, [JSON.stringify(sessionIds)]);
+  return sessionIds.map((sessionId) => {
+    const row = rows.find(({ id }) => id === sessionId);
+    return row ? marksOf(row, row.firstMs, JSON.parse(row.events), JSON.parse(row.blocks)) : [];
+  });
 }

@@ -44,12 +44,18 @@ export const BAG_TOUCHES = `bag.isDemo = span.isDemo AND bag.serial = span.seria
 const BAGGED = `${SPANS}
   SELECT bag.serial, bag.fromAt, bag.toAt FROM span CROSS JOIN bagSpan AS bag WHERE ${BAG_TOUCHES}`;
 
-const EVENTS = `
-  SELECT kind, at, offsetMs, detail FROM json_each(?) AS kinds CROSS JOIN gunEvent
-  WHERE isDemo = ? AND serial = ? AND kind = kinds.value AND at <= ? AND at >= coalesce((
-    SELECT max(at) FROM gunEvent AS earlier
-    WHERE earlier.isDemo = ? AND earlier.serial = ? AND earlier.kind = kinds.value AND earlier.at <= ?), 0)
-  ORDER BY at`;
+/** A JSON list of the events within `span`, and of each kind the last one before it. */
+export const EVENTS_OF_SPAN = `
+  SELECT json_group_array(json_set(detail, '$.kind', kind, '$.at', at, '$.offsetMs', offsetMs)
+    ORDER BY at, kinds.key)
+  FROM json_each('${JSON.stringify(EVENT_KINDS)}') AS kinds CROSS JOIN gunEvent AS event
+  WHERE event.isDemo = span.isDemo AND event.serial = span.serial AND kind = kinds.value
+    AND at <= span.toAt AND at >= coalesce((
+      SELECT max(at) FROM gunEvent AS earlier
+      WHERE earlier.isDemo = span.isDemo AND earlier.serial = span.serial
+        AND earlier.kind = kinds.value AND earlier.at <= span.fromAt), 0)`;
+
+const EVENTS = `${SPANS} SELECT (${EVENTS_OF_SPAN}) AS events FROM span`;
 
 const withFlags = <Head extends BlockHead>(rows: Head[]): Head[] =>
   rows.map((row) => ({ ...row, sprays: Boolean(row.sprays) }));
@@ -68,10 +74,9 @@ export function createStreamReader(read: Database["read"], isDemo: number): Stre
       const rows = await rowsIn<OwnedSpan>(OWNED, span);
       return rows.map((row) => ({ ...row, open: Boolean(row.open) }));
     },
-    async events({ serial, fromAt, toAt }) {
-      const params = [JSON.stringify(EVENT_KINDS), isDemo, serial, toAt, isDemo, serial, fromAt];
-      const rows = await read((sql) => sql.rows<GunEvent & { detail: string }>(EVENTS, params));
-      return rows.map(({ detail, ...event }) => ({ ...JSON.parse(detail), ...event }));
+    async events(span) {
+      const rows = await rowsIn<{ events: string }>(EVENTS, span);
+      return rows.flatMap(({ events }) => JSON.parse(events));
     },
   };
 }
