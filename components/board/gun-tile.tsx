@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import shallowEqual from "shallowequal";
 import type { TileSize } from "@/components/board/grid-layout";
 import { FlowLevel, LiveFigures } from "@/components/board/tile-figures";
 import type { NoData } from "@/components/board/tile-view";
@@ -143,6 +144,12 @@ function TileFace({
 
 type Props = FaceProps & { onPress(serial: string): void; onLongPress(serial: string): void };
 
+/** Each change of a run makes every member's state anew, and most are as they were. */
+const sameTile = (a: Props, b: Props): boolean =>
+  shallowEqual(a, b, (one, other, key) =>
+    key === "memberState" ? shallowEqual(one, other) : undefined,
+  );
+
 /** Three layers, each redrawn more often than the last: the button, its face, and the figures. */
 export const GunTile = memo(function GunTile({ onPress, onLongPress, ...face }: Props): ReactNode {
   const { gun, name, selected, width, height } = face;
@@ -159,7 +166,7 @@ export const GunTile = memo(function GunTile({ onPress, onLongPress, ...face }: 
       <TileFace {...face} />
     </Touch>
   );
-});
+}, sameTile);
 
 const FILLING = { flexGrow: 1, justifyContent: "space-between" } as const;
 const LINE = { flexDirection: "row", alignItems: "center" } as const;

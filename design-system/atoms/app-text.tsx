@@ -1,6 +1,6 @@
 import { memo, type ReactNode, useContext } from "react";
 import { Platform, StyleSheet, Text, type TextProps } from "react-native";
-import { useInk } from "@/design-system/theme/backing";
+import { useInkStyle } from "@/design-system/theme/backing";
 import type { InkTone } from "@/design-system/theme/ink";
 import { ScaleLimitContext } from "@/design-system/theme/pinned";
 import { FACE, MAX_SCALE, type TextVariant, TYPE } from "@/design-system/tokens";
@@ -28,7 +28,7 @@ export const AppText = memo(function AppText({
   children,
   ...rest
 }: Props): ReactNode {
-  const color = useInk(tone);
+  const ink = useInkStyle(tone);
   const limit = useContext(ScaleLimitContext);
   const units = "textTransform" in TYPE[variant] ? POWER_OR_CASED_UNIT : POWER;
   return (
@@ -38,7 +38,8 @@ export const AppText = memo(function AppText({
       style={[
         VARIANTS[variant],
         grow ? styles.grow : styles.shrink,
-        { color, textAlign: align },
+        ink,
+        align && styles[align],
         style,
       ]}
     >
@@ -67,6 +68,9 @@ function keepUnits(text: string, pattern: RegExp): ReactNode {
 const styles = StyleSheet.create({
   grow: { flex: 1 },
   shrink: { flexShrink: 1 },
+  left: { textAlign: "left" },
+  center: { textAlign: "center" },
+  right: { textAlign: "right" },
   power: { ...INLINE_SPAN, fontFamily: FACE.bold, fontSize: 15 },
   asTyped: { textTransform: "none" },
 });

@@ -1,14 +1,15 @@
 import type { ReactNode } from "react";
 import { Text, type TextStyle } from "react-native";
 import { INLINE_SPAN } from "@/design-system/atoms/app-text";
-import { useInk } from "@/design-system/theme/backing";
+import { useInkStyle } from "@/design-system/theme/backing";
 import type { InkTone } from "@/design-system/theme/ink";
+import { stylesBy } from "@/design-system/theme/styles-by";
 import { FACE, FIGURE, type FigureSize, MAX_SCALE } from "@/design-system/tokens";
 
 /** More characters than this do not fit across a small phone at the hero's size. */
 const HERO_LENGTH = 9;
 
-function figureStyle(size: FigureSize): TextStyle {
+const figureStyle = stylesBy((size: FigureSize): TextStyle => {
   const fontSize = FIGURE[size].value;
   return {
     fontFamily: FACE.heavy,
@@ -16,8 +17,15 @@ function figureStyle(size: FigureSize): TextStyle {
     lineHeight: Math.round(fontSize * 1.12),
     letterSpacing: fontSize * -0.03,
     fontVariant: ["tabular-nums"],
+    flexShrink: 1,
   };
-}
+});
+
+const unitStyle = stylesBy((size: FigureSize) => ({
+  ...INLINE_SPAN,
+  fontSize: FIGURE[size].unit,
+  letterSpacing: 0,
+}));
 
 export type FigureProps = {
   value: string;
@@ -37,17 +45,17 @@ export function Figure({
   tone = "ink",
   testID,
 }: Omit<FigureProps, "value"> & { value: ReactNode }): ReactNode {
-  const color = useInk(tone);
+  const ink = useInkStyle(tone);
   const size =
     wanted === "hero" && (typeof value === "string" ? value.length : 0) > HERO_LENGTH
       ? "large"
       : wanted;
-  const small = { ...INLINE_SPAN, fontSize: FIGURE[size].unit, letterSpacing: 0 };
+  const small = unitStyle(size);
   return (
     <Text
       testID={testID}
       maxFontSizeMultiplier={size === "hero" ? 1 : MAX_SCALE.figure}
-      style={[figureStyle(size), { color, flexShrink: 1 }]}
+      style={[figureStyle(size), ink]}
     >
       {prefix ? <Text style={small}>{`${prefix} `}</Text> : null}
       {value}

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
-import { View, type ViewProps, type ViewStyle } from "react-native";
+import { StyleSheet, View, type ViewProps, type ViewStyle } from "react-native";
+import { stylesBy } from "@/design-system/theme/styles-by";
 import { type Gap, SPACE } from "@/design-system/tokens";
 
 type Props = ViewProps & {
@@ -10,20 +11,28 @@ type Props = ViewProps & {
   grow?: boolean;
 };
 
-export function Column({ gap = "m", align, justify, grow, style, ...rest }: Props): ReactNode {
-  const layout = { gap: SPACE[gap], alignItems: align, justifyContent: justify };
-  return <View {...rest} style={[layout, grow && GROW, style]} />;
+const spaced = stylesBy((gap: Gap) => ({ gap: SPACE[gap] }));
+const aligned = stylesBy((alignItems: Props["align"]) => ({ alignItems }));
+const justified = stylesBy((justifyContent: Props["justify"]) => ({ justifyContent }));
+
+function stack(
+  { gap = "m", align, justify, grow, style, ...rest }: Props,
+  flow?: ViewStyle,
+): ReactNode {
+  const layout = [spaced(gap), align && aligned(align), justify && justified(justify)];
+  return <View {...rest} style={[layout, grow && styles.grow, flow, style]} />;
 }
 
-export function Row({
-  wrap,
-  align = "center",
-  style,
-  ...rest
-}: Props & { wrap?: boolean }): ReactNode {
-  return <Column {...rest} align={align} style={[ACROSS, wrap && WRAP, style]} />;
+export function Column(props: Props): ReactNode {
+  return stack(props);
 }
 
-const GROW: ViewStyle = { flex: 1 };
-const ACROSS: ViewStyle = { flexDirection: "row" };
-const WRAP: ViewStyle = { flexWrap: "wrap" };
+export function Row({ wrap, align = "center", ...rest }: Props & { wrap?: boolean }): ReactNode {
+  return stack({ align, ...rest }, wrap ? styles.wrapped : styles.across);
+}
+
+const styles = StyleSheet.create({
+  grow: { flex: 1 },
+  across: { flexDirection: "row" },
+  wrapped: { flexDirection: "row", flexWrap: "wrap" },
+});

@@ -5,12 +5,16 @@ import { Stripes } from "@/design-system/atoms/stripes";
 import { MaybeTouch, type PressProps } from "@/design-system/atoms/touch";
 import { useColours } from "@/design-system/theme/appearance";
 import { BackingContext, useSurface } from "@/design-system/theme/backing";
+import { stylesBy } from "@/design-system/theme/styles-by";
 import { RADIUS, SIZE, type Tone } from "@/design-system/tokens";
 
 /** A level this low stays within the card's padding. */
 const MARGIN_SHARE = 0.015;
 /** The edge shows as a mark at each end, within the padding, so that it never strikes out a word. */
 const MARK = 9;
+
+const filled = stylesBy((backgroundColor: string) => ({ backgroundColor }));
+const edged = stylesBy((borderColor: string) => ({ borderColor }));
 
 export type LevelProps = PressProps & {
   /** From 0 to 1; null draws no fill. */
@@ -41,13 +45,13 @@ export function Level({
   // An empty level keeps the colours of a filled one, or its words would blink with a trigger.
   const measured = !hatched && ratio !== null;
   return (
-    <MaybeTouch {...press} style={[styles.card, { backgroundColor: surface.colour }, style]}>
+    <MaybeTouch {...press} style={[styles.card, filled(surface.colour), style]}>
       {hatched && <Stripes />}
       {measured && ratio > 0 && (
         <View
           style={[
             styles[axis],
-            { backgroundColor: colours.fill[tone] },
+            filled(colours.fill[tone]),
             axis === "vertical"
               ? { height: percentLength(ratio) }
               : { width: percentLength(ratio) },
@@ -56,8 +60,8 @@ export function Level({
           <View
             style={[
               edges[axis],
-              { borderColor: colours.edge[tone] },
-              (wholeEdge || ratio < MARGIN_SHARE) && { backgroundColor: colours.edge[tone] },
+              edged(colours.edge[tone]),
+              (wholeEdge || ratio < MARGIN_SHARE) && filled(colours.edge[tone]),
             ]}
           />
         </View>
@@ -68,7 +72,7 @@ export function Level({
           style={[
             StyleSheet.absoluteFill,
             styles.outline,
-            { borderColor: outline === "ink" ? colours.ink : colours.edge[outline] },
+            edged(outline === "ink" ? colours.ink : colours.edge[outline]),
           ]}
         />
       )}

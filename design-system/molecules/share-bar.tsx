@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/design-system/atoms/app-text";
-import { Column, Row } from "@/design-system/atoms/layout";
+import { Column } from "@/design-system/atoms/layout";
 import { useColours } from "@/design-system/theme/appearance";
 import { RADIUS, SIZE, SPACE, type Tone } from "@/design-system/tokens";
 
@@ -37,11 +37,11 @@ export function ShareBar({ parts, inline }: Props): ReactNode {
       </View>
       <Column gap="s" style={inline && styles.inline}>
         {parts.map(({ label, tone, value }) => (
-          <Row key={label} wrap gap="s" style={[styles.entry, inline && styles.spaced]}>
+          <View key={label} style={[styles.entry, inline && styles.spaced]}>
             <Swatch tone={tone} />
             <AppText style={!inline && styles.name}>{label}</AppText>
             <AppText variant="readout">{value}</AppText>
-          </Row>
+          </View>
         ))}
       </Column>
     </Column>
@@ -56,7 +56,13 @@ export function Swatch({ tone }: { tone: Tone }): ReactNode {
 const styles = StyleSheet.create({
   bar: { flexDirection: "row", gap: SIZE.edge, borderRadius: RADIUS.inner, overflow: "hidden" },
   inline: { flexDirection: "row", flexWrap: "wrap" },
-  entry: { rowGap: 0, justifyContent: "flex-end" },
+  entry: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: SPACE.s,
+    justifyContent: "flex-end",
+  },
   name: { flexGrow: 1 },
   spaced: { marginRight: SPACE.m },
   swatch: { width: 13, height: 13, borderWidth: 1, borderRadius: RADIUS.swatch },

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { AppText } from "@/design-system/atoms/app-text";
 import { Figure, type FigureProps } from "@/design-system/atoms/figure";
@@ -13,7 +13,7 @@ const CHARACTER_WIDTH = 12;
 type Props = FigureProps & { label: string; detail?: string };
 
 /** A labelled figure with no surface of its own, for a row of totals in a card. */
-export function Stat({ label, detail, ...figure }: Props): ReactNode {
+export const Stat = memo(function Stat({ label, detail, ...figure }: Props): ReactNode {
   return (
     <Column
       accessible
@@ -33,7 +33,7 @@ export function Stat({ label, detail, ...figure }: Props): ReactNode {
       ) : null}
     </Column>
   );
-}
+});
 
 /** A small card with one figure. Tiles share the width of their row. */
 export function FigureTile({

@@ -1,6 +1,8 @@
 import { createContext, useContext } from "react";
+import type { TextStyle } from "react-native";
 import { useColours } from "@/design-system/theme/appearance";
 import { type InkTone, inkColour } from "@/design-system/theme/ink";
+import { stylesBy } from "@/design-system/theme/styles-by";
 
 type Backing = "ground" | "card" | "fill";
 
@@ -15,4 +17,10 @@ export function useSurface(): { backing: Backing; colour: string } {
 
 export function useInk(tone: InkTone): string {
   return inkColour(useColours(), tone, useContext(BackingContext) === "fill");
+}
+
+const inked = stylesBy((color: string) => ({ color }));
+
+export function useInkStyle(tone: InkTone): TextStyle {
+  return inked(useInk(tone));
 }
