@@ -1,4 +1,5 @@
 export { ActionButton, type ActionButtonProps, IconButton } from "./atoms/action-button";
+export { AfterPaint, RowsAfterPaint, useAfterPaint } from "./atoms/after-paint";
 export { AppText } from "./atoms/app-text";
 export { Figure, type FigureProps } from "./atoms/figure";
 export { Icon, type IconId } from "./atoms/icon";

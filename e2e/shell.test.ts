@@ -14,6 +14,17 @@ it("opens each of the five tabs, and shows only that one", async () => {
   }
 });
 
+it("reads and draws Analysis out of sight, before its first visit", async () => {
+  const app = await launchApp({ guns: 1 });
+  await app.rig.recordRun({ seconds: 30 });
+  await app.reload();
+  const chart = app.page.locator("[role=img] svg").first();
+  await chart.waitFor({ state: "attached" });
+  expect(await chart.isVisible()).toBe(false);
+  await app.tab("Analysis");
+  await chart.waitFor();
+});
+
 it("turns a second tab away until the first one closes", async () => {
   const first = await launchApp();
   const second = await first.openAnotherTab();

@@ -7,14 +7,22 @@ const Through = vi.hoisted(() => (props) => props.children);
 
 // These ship font files or uncompiled source that only Metro can load.
 vi.mock("@/design-system/theme/fonts", () => ({ FONT_FILES: {} }));
-vi.mock("@expo/vector-icons/MaterialIcons", () => ({ default: () => null }));
+vi.mock("@/design-system/atoms/icon", () => ({ Icon: () => null }));
 vi.mock("@react-native-community/slider", () => ({ default: () => null }));
 vi.mock("expo-font", () => ({ useFonts: () => [true, null] }));
 vi.mock("expo-localization", () => ({ useLocales: vi.fn(() => [{ languageTag: "en-GB" }]) }));
 vi.mock("expo-splash-screen", () => ({ hide() {} }));
 vi.mock("expo-status-bar", () => ({ StatusBar: () => null }));
 
+// It draws tabs that a test may never open, by the real clock.
+vi.mock("@/screens/frame/use-tab-preloading", () => ({ useTabPreloading() {} }));
+
 // These only move things, which jsdom cannot show, and they are slow to load.
+vi.mock("@/design-system/atoms/after-paint", () => ({
+  AfterPaint: Through,
+  RowsAfterPaint: Through,
+  useAfterPaint: (value) => value,
+}));
 vi.mock("@gorhom/bottom-sheet", () => ({ default: Through }));
 vi.mock("react-native-gesture-handler/ReanimatedSwipeable", () => ({ default: Through }));
 vi.mock("react-native-gesture-handler", () => {

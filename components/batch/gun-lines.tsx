@@ -1,14 +1,15 @@
 import { memo, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import {
   AppText,
   Icon,
   type IconId,
   type InkTone,
-  Panel,
   RADIUS,
   SIZE,
   SPACE,
+  themedStyles,
+  useAfterPaint,
   useWindowClass,
 } from "@/design-system";
 
@@ -35,10 +36,11 @@ const Line = memo(function Line({
   detail,
   half,
 }: LineProps): ReactNode {
+  const styles = useLineStyles();
   return (
-    <Panel
-      gap="s"
-      accessibilityLabel={`${name}: ${verdict}`}
+    <View
+      role="group"
+      aria-label={`${name}: ${verdict}`}
       style={[styles.line, half && styles.half]}
     >
       <Icon name={icon} tone={tone} size={24} />
@@ -58,13 +60,16 @@ const Line = memo(function Line({
           </AppText>
         ) : null}
       </View>
-    </Panel>
+    </View>
   );
 });
 
 const ONE_COLUMN_UP_TO = 5;
 
-export function GunLines({ lines }: { lines: readonly GunLine[] }): ReactNode {
+/** For a sheet, whose title and buttons answer a tap before the lines follow. */
+export function GunLines(props: { lines: readonly GunLine[] }): ReactNode {
+  const styles = useLineStyles();
+  const lines = useAfterPaint(props.lines);
   const half = useWindowClass() !== "phone" && lines.length > ONE_COLUMN_UP_TO;
   return (
     <View style={styles.lines}>
@@ -77,16 +82,18 @@ export function GunLines({ lines }: { lines: readonly GunLine[] }): ReactNode {
 
 const WRAPPING = { flexDirection: "row", flexWrap: "wrap" } as const;
 
-const styles = StyleSheet.create({
+const useLineStyles = themedStyles((colours) => ({
   lines: { ...WRAPPING, justifyContent: "space-between", rowGap: SPACE.s },
   line: {
     flexDirection: "row",
     alignItems: "center",
+    gap: SPACE.s,
     width: "100%",
     minHeight: SIZE.booth,
     paddingHorizontal: SPACE.m,
     paddingVertical: SPACE.s,
     borderRadius: RADIUS.control,
+    backgroundColor: colours.ground,
   },
   half: { width: "49.3%" },
   words: {
@@ -97,4 +104,4 @@ const styles = StyleSheet.create({
     columnGap: SPACE.s,
   },
   detail: { width: "100%" },
-});
+}));

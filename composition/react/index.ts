@@ -1,3 +1,8 @@
 export { useDeviceFeatures, useServices, useWorkspace } from "@/composition/react/services-context";
-export { useStoredPages, useStoredQuery } from "@/composition/react/use-stored-query";
+export {
+  type StoredRead,
+  useReadAhead,
+  useStoredPages,
+  useStoredQuery,
+} from "@/composition/react/use-stored-query";
 export { useToday } from "@/composition/react/use-today";

@@ -6,6 +6,7 @@ import {
   type UseQueryResult,
   useInfiniteQuery,
   useQuery,
+  useQueryClient,
 } from "@tanstack/react-query";
 import { createContext, useContext } from "react";
 import { useWorkspace } from "@/composition/react/services-context";
@@ -48,6 +49,16 @@ export function useStoredQuery<Result>(
 ): UseQueryResult<Result> {
   const workspace = useWorkspace();
   return useQuery({ ...useSharedOptions(key, options), queryFn: () => read(workspace) });
+}
+
+export type StoredRead<Result> = [key: QueryKey, read: (workspace: Workspace) => Promise<Result>];
+
+/** Reads what a screen is about to ask for, so that it is drawn once, and whole. It never fails. */
+export function useReadAhead(): (...what: StoredRead<unknown>) => Promise<void> {
+  const cache = useQueryClient();
+  const workspace = useWorkspace();
+  return (key, read) =>
+    cache.prefetchQuery({ queryKey: [workspace.key, ...key], queryFn: () => read(workspace) });
 }
 
 /** The same for a paged list. The first page's cursor is null, and so is the one after the last. */

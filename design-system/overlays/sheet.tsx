@@ -1,10 +1,10 @@
-import BottomSheet from "@gorhom/bottom-sheet";
-import { type ReactNode, type Ref, useRef } from "react";
+import type { ReactNode, Ref } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "@/design-system/atoms/action-button";
+import { AfterPaint } from "@/design-system/atoms/after-paint";
 import { AppText } from "@/design-system/atoms/app-text";
 import { Column, Row } from "@/design-system/atoms/layout";
 import { Title } from "@/design-system/atoms/title";
@@ -12,14 +12,13 @@ import { Touch } from "@/design-system/atoms/touch";
 import { useSize } from "@/design-system/atoms/use-size";
 import { FullScreenModal } from "@/design-system/overlays/full-screen-modal";
 import { OverlayOutlet } from "@/design-system/overlays/overlay-provider";
+import { GRIP_HEIGHT, SlidingCard } from "@/design-system/overlays/sliding-card";
 import { themedStyles } from "@/design-system/theme/appearance";
 import { Pinned } from "@/design-system/theme/pinned";
-import { MAX_SCALE, RADIUS, SIZE, SPACE } from "@/design-system/tokens";
+import { MAX_SCALE, SIZE, SPACE } from "@/design-system/tokens";
 
-const GRIP_HEIGHT = 20;
 /** With this much free above the sheet, a toast goes there: under the title bar, and off the sheet. */
 const TOAST_ROOM = 180;
-const SLIDE = { duration: 200 };
 
 type Props = {
   /** Asks to close. The sheet stays until `open` turns false, so its owner can ask a question first. */
@@ -61,7 +60,6 @@ function RisingSheet({
   // The sheet's library hears only the activity's keyboard, and Android's modal has its own window.
   const keyboard = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   const bottomInset = keyboard > 0 ? 0 : insets.bottom;
-  const sheet = useRef<BottomSheet>(null);
   const [room, measureRoom] = useSize();
   const [head, measureHead] = useSize();
   const [body, measureBody] = useSize();
@@ -82,88 +80,53 @@ function RisingSheet({
         style={StyleSheet.absoluteFill}
       />
       <View onLayout={measureRoom} style={[styles.room, { marginBottom: keyboard }]}>
-        <BottomSheet
-          ref={sheet}
-          snapPoints={[height]}
-          topInset={topInset}
-          animationConfigs={SLIDE}
-          // Attached, its frame clips, and a browser scrolls that frame towards a field that takes focus.
-          detached
-          enableDynamicSizing={false}
-          enableOverDrag={false}
-          enableContentPanningGesture={false}
-          enablePanDownToClose={!persistent}
-          onClose={() => {
-            onClose();
-            sheet.current?.expand();
-          }}
-          // By default the sheet is one accessible element, which hides all that it holds.
-          accessible={false}
-          accessibilityRole="none"
-          accessibilityLabel={null}
-          backgroundComponent={null}
-          handleComponent={persistent ? BlankGrip : Grip}
-          style={styles.sheet}
-        >
-          <Row onLayout={measureHead} style={styles.head}>
-            <Column grow gap="none">
-              {eyebrow ? (
-                <AppText variant="label" tone="muted" maxFontSizeMultiplier={MAX_SCALE.crowded}>
-                  {eyebrow}
-                </AppText>
+        <AfterPaint>
+          <SlidingCard {...{ height, topInset }} draggable={!persistent} onDraggedDown={onClose}>
+            <Row onLayout={measureHead} style={styles.head}>
+              <Column grow gap="none">
+                {eyebrow ? (
+                  <AppText variant="label" tone="muted" maxFontSizeMultiplier={MAX_SCALE.crowded}>
+                    {eyebrow}
+                  </AppText>
+                ) : null}
+                <Title room={titleRoom}>{title}</Title>
+              </Column>
+              {closeLabel ? (
+                <IconButton
+                  icon="close"
+                  label={closeLabel}
+                  onPress={onClose}
+                  style={styles.close}
+                />
               ) : null}
-              <Title room={titleRoom}>{title}</Title>
-            </Column>
-            {closeLabel ? (
-              <IconButton icon="close" label={closeLabel} onPress={onClose} style={styles.close} />
-            ) : null}
-          </Row>
-          <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" style={styles.scroller}>
-            <Column onLayout={measureBody} style={styles.body}>
-              {children}
-            </Column>
-          </ScrollView>
-          <View onLayout={measureFoot}>
-            <OverlayOutlet lift={room.height - height >= TOAST_ROOM ? height - foot.height : 0} />
-            <Column
-              gap="s"
-              style={[
-                styles.body,
-                { paddingTop: SPACE.l, paddingBottom: bottomInset + (footer ? SPACE.l : 0) },
-              ]}
-            >
-              <Pinned>{footer}</Pinned>
-            </Column>
-          </View>
-        </BottomSheet>
+            </Row>
+            <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" style={styles.scroller}>
+              <Column onLayout={measureBody} style={styles.body}>
+                {children}
+              </Column>
+            </ScrollView>
+            <View onLayout={measureFoot}>
+              <OverlayOutlet lift={room.height - height >= TOAST_ROOM ? height - foot.height : 0} />
+              <Column
+                gap="s"
+                style={[
+                  styles.body,
+                  { paddingTop: SPACE.l, paddingBottom: bottomInset + (footer ? SPACE.l : 0) },
+                ]}
+              >
+                <Pinned>{footer}</Pinned>
+              </Column>
+            </View>
+          </SlidingCard>
+        </AfterPaint>
       </View>
     </GestureHandlerRootView>
   );
 }
 
-function Grip(): ReactNode {
-  const styles = useSheetStyles();
-  return (
-    <View style={styles.grip}>
-      <View style={styles.gripBar} />
-    </View>
-  );
-}
-
-function BlankGrip(): ReactNode {
-  return <View style={useSheetStyles().grip} />;
-}
-
 const useSheetStyles = themedStyles((colours) => ({
   scrim: { flex: 1, alignItems: "center", backgroundColor: colours.scrim },
   room: { flex: 1, width: "100%", maxWidth: SIZE.column, pointerEvents: "box-none" },
-  sheet: {
-    borderTopLeftRadius: RADIUS.sheet,
-    borderTopRightRadius: RADIUS.sheet,
-    backgroundColor: colours.card,
-  },
-  grip: { height: GRIP_HEIGHT, alignItems: "center", justifyContent: "center" },
-  gripBar: { width: 40, height: 4, borderRadius: RADIUS.round, backgroundColor: colours.rule },
   head: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.m },
   close: { marginRight: -SPACE.s },
   scroller: { flex: 1 },

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useWording } from "@/components/wording";
 import { useWorkspace } from "@/composition/react";
 import { useSignalPart } from "@/core/react/use-signal";
-import { EmptyState, Page } from "@/design-system";
+import { EmptyState, Page, useAfterPaint } from "@/design-system";
 import { Board } from "@/screens/board/board";
 import { type ScreenProps, useAppNavigation } from "@/screens/routes";
 
@@ -11,7 +11,16 @@ export function BoardScreen({ route }: ScreenProps<"Board">): ReactNode {
   const { t } = useWording();
   const navigation = useAppNavigation();
   const group = useSignalPart(useWorkspace().groups, (all) => all.find(({ id }) => id === groupId));
-  if (group && group.serials.length > 0) return <Board group={group} />;
+  const back = { label: t("common.back"), onPress: navigation.goBack };
+  // The title answers the tap, and the screen starts to slide in while the board is drawn.
+  const answered = useAfterPaint(true, false);
+  if (group && group.serials.length > 0) {
+    return answered ? (
+      <Board group={group} />
+    ) : (
+      <Page scroll={false} title={group.name} back={back} />
+    );
+  }
 
   const action = group
     ? {
@@ -20,10 +29,7 @@ export function BoardScreen({ route }: ScreenProps<"Board">): ReactNode {
       }
     : { label: t("groups.gone.action"), onPress: navigation.goBack };
   return (
-    <Page
-      title={group?.name ?? t("groups.title")}
-      back={{ label: t("common.back"), onPress: navigation.goBack }}
-    >
+    <Page title={group?.name ?? t("groups.title")} back={back}>
       <EmptyState
         icon="grid-view"
         title={t(group ? "groups.board.noMembers" : "groups.gone.title")}

@@ -1,11 +1,11 @@
-import { type ReactNode, useCallback, useMemo } from "react";
+import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import type { BoardForm } from "@/components/board/board-layout";
 import { TILE_GAP, tileSizeFor } from "@/components/board/grid-layout";
 import { GunTile, nameRoom } from "@/components/board/gun-tile";
 import { shortNames } from "@/components/guns/short-names";
 import { useServices, useWorkspace } from "@/composition/react";
-import { MAX_SCALE, useFontScale, useSize } from "@/design-system";
+import { MAX_SCALE, useAfterPaint, useFontScale, useSize } from "@/design-system";
 import type { BatchSender } from "@/domain/batch/batch-sender";
 import { type GroupRuns, memberStateOf } from "@/domain/batch/group-runs";
 import type { Gun } from "@/domain/guns/gun";
@@ -25,7 +25,9 @@ type Props = {
 };
 
 export function TileGrid(props: Props): ReactNode {
-  const { guns, runs, sender, selection, form, children } = props;
+  const { guns, sender, selection, form, children } = props;
+  // The buttons and the totals answer Start and Stop, and the tiles follow.
+  const runs = useAfterPaint(props.runs);
   const navigation = useAppNavigation();
   const { clock } = useServices();
   const { presets, flow } = useWorkspace();
@@ -33,16 +35,10 @@ export function TileGrid(props: Props): ReactNode {
   const fullScaleGs = useFullScale(guns);
   const window = useWindowDimensions();
   const [room, measure] = useSize();
-  const members = useMemo(
-    () => guns.map((gun) => ({ gun, memberState: memberStateOf(gun.id, runs) })),
-    [guns, runs],
-  );
-  const openLive = useCallback(
-    (serial: string) => navigation.navigate("LiveControl", { serial }),
-    [navigation],
-  );
+  const fontScale = useFontScale(MAX_SCALE.text);
+  const openLive = (serial: string): void => navigation.navigate("LiveControl", { serial });
   const size = tileSizeFor(guns.length, form, room, window);
-  const letters = nameRoom(size.width, useFontScale(MAX_SCALE.text), selection.ids !== null);
+  const letters = nameRoom(size.width, fontScale, selection.ids !== null);
   const labels = shortNames(
     guns.map(({ id }) => nameOf(id)),
     letters,
@@ -59,11 +55,12 @@ export function TileGrid(props: Props): ReactNode {
       {children}
       <View style={styles.grid}>
         {room.width > 0 &&
-          members.map(({ gun, memberState }, index) => (
+          guns.map((gun, index) => (
             <GunTile
               key={gun.id}
               {...size}
-              {...{ gun, memberState, clock, presets, sender, fullScaleGs }}
+              {...{ gun, clock, presets, sender, fullScaleGs }}
+              memberState={memberStateOf(gun.id, runs)}
               flags={flow.warnings}
               name={nameOf(gun.id)}
               label={labels[index] ?? ""}

@@ -77,7 +77,10 @@ export function BottomBar({ state, navigation, insets }: BottomTabBarProps): Rea
   useTabPreloading(navigation);
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };
   return (
-    <View onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}>
+    // A covered bar measures nothing, and to report that would draw every tab again.
+    <View
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && reportHeight?.(layout.height)}
+    >
       <View style={sides}>
         <ErrorFence
           fallback={(_, retry) => (

@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { type ReactNode, Suspense, use, useDeferredValue, useEffect, useState } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View, type ViewStyle } from "react-native";
 import { useWording } from "@/components/wording";
 import { ScreenShownContext } from "@/composition/react/use-stored-query";
 import { ActionButton, ScreenToast } from "@/design-system";
@@ -14,6 +14,9 @@ export const NATIVE_FREEZE = Platform.OS === "ios";
 /** Long enough for a transition to end, and for a sheet on the screen to close. */
 const FREEZE_AFTER_MS = 700;
 
+/** Long enough for a tab that is mounted out of sight to read its figures and draw them. */
+const PRELOAD_MS = 2000;
+
 const NEVER = new Promise<never>(() => {});
 
 type Children = { children: ReactNode };
@@ -24,8 +27,11 @@ function Freezer({ frozen, children }: Children & { frozen: boolean }): ReactNod
 }
 
 /** Stops the renders and stored reads of what cannot be seen; it catches up when it shows again. */
-export function RestWhileHidden({ children }: Children): ReactNode {
-  const shown = useIsFocused();
+export function RestWhileHidden({
+  preloading = false,
+  children,
+}: Children & { preloading?: boolean }): ReactNode {
+  const shown = useIsFocused() || preloading;
   // Starting or stopping its reads renders a screen, which can wait until the tap is answered.
   const reading = useDeferredValue(shown);
   const [longHidden, setLongHidden] = useState(false);
@@ -68,15 +74,26 @@ function ScreenError({ detail, onRetry }: { detail: string; onRetry: () => void 
 }
 
 export function ScreenFrame({ children }: Children): ReactNode {
+  const focused = useIsFocused();
+  const [preloading, setPreloading] = useState(!focused);
+  useEffect(() => {
+    if (!preloading) return;
+    const timer = setTimeout(() => setPreloading(false), PRELOAD_MS);
+    return () => clearTimeout(timer);
+  }, [preloading]);
   // A browser's hidden tabs are only stacked behind, where the keyboard would still reach them.
-  const hidden = !useIsFocused() && Platform.OS === "web";
+  const hidden = !focused && Platform.OS === "web";
   return (
-    <View style={hidden ? styles.hidden : styles.shown}>
+    <View style={[styles.screen, hidden && (preloading ? styles.laidOutUnseen : styles.hidden)]}>
       <ErrorFence fallback={(detail, retry) => <ScreenError detail={detail} onRetry={retry} />}>
-        <RestWhileHidden>{children}</RestWhileHidden>
+        <RestWhileHidden preloading={preloading}>{children}</RestWhileHidden>
       </ErrorFence>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ shown: { flex: 1 }, hidden: { display: "none" } });
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  laidOutUnseen: { visibility: "hidden" } as ViewStyle,
+  hidden: { display: "none" },
+});

@@ -3,9 +3,9 @@ import { useEffect } from "react";
 import type { TabRoutes } from "@/screens/routes";
 
 /** Not Devices: iOS does not freeze a preloaded tab, and that one redraws with each reading. */
-const PRELOADED: readonly (keyof TabRoutes)[] = ["Groups", "Analysis", "History", "Settings"];
+const PRELOADED: readonly (keyof TabRoutes)[] = ["Groups", "History", "Analysis", "Settings"];
 /** Far enough apart that a tap never waits behind more than one. */
-const GAP_MS = 500;
+const GAP_MS = 800;
 
 /** Mounts tabs out of sight after launch, so that a first visit is as quick as a later one. */
 export function useTabPreloading(navigation: BottomTabBarProps["navigation"]): void {

@@ -1,3 +1,4 @@
+import { type NavigationProp, useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
 import { resultsMark } from "@/components/batch/results-view";
@@ -13,14 +14,14 @@ import type { GunGroup } from "@/domain/catalogue/entries";
 import { hasLink } from "@/domain/guns/gun";
 import { useExceptions } from "@/screens/groups/use-exceptions";
 import { useGroupRuns, useGuns } from "@/screens/groups/use-members";
-import { showBoard, useAppNavigation } from "@/screens/routes";
+import type { GroupRoutes, RootRoutes } from "@/screens/routes";
 
 type Props = { group: GunGroup; style?: StyleProp<ViewStyle> };
 
 export function GroupRow({ group, style }: Props): ReactNode {
   const wording = useWording();
   const { t } = wording;
-  const navigation = useAppNavigation();
+  const navigation = useNavigation<NavigationProp<GroupRoutes & RootRoutes>>();
   const guns = useGuns(group.serials);
   const exceptions = useExceptions(guns);
   const { own } = useGroupRuns(group);
@@ -31,7 +32,7 @@ export function GroupRow({ group, style }: Props): ReactNode {
     <ListRow
       title={group.name}
       detail={dotted(t("runs.guns", { count: guns.length }), t("groups.connected", { connected }))}
-      onPress={() => showBoard(navigation, group.id)}
+      onPress={() => navigation.navigate("Board", { groupId: group.id })}
       style={style}
       actions={
         <IconButton

@@ -13,6 +13,7 @@ import {
   Page,
   Row,
   SPACE,
+  useAfterPaint,
   useWindowClass,
 } from "@/design-system";
 import { isFiltered, NO_FILTER } from "@/domain/history/history-filter";
@@ -40,10 +41,12 @@ export function HistoryScreen({ route }: ScreenProps<"History">): ReactNode {
   const groups = useSignal(workspace.groups);
   const jobs = useSignal(workspace.jobs);
   const recorded = useStoredQuery(["historyNames"], ({ history }) => history.names());
-  const choices = filterChoices({ guns, groups, jobs }, recorded.data, wording);
   const { query, openRuns } = useRunPages(filter);
   const days = useUnassignedDays(filter);
   const saved = useSavedRun(route.params?.savedRun, filter);
+  // The list starts again from its top, once Save has been answered.
+  const arrivals = useAfterPaint(saved.arrivals);
+  const choices = filterChoices({ guns, groups, jobs }, recorded.data, wording);
   const gun = choices.guns.find(({ value }) => value === filter.serial)?.label;
   const controls = { filter, choices, onChange: setFilter };
 
@@ -103,7 +106,7 @@ export function HistoryScreen({ route }: ScreenProps<"History">): ReactNode {
             <FilterBar {...controls} />
           )}
           <RunPages
-            key={JSON.stringify([filter, saved.arrivals])}
+            key={JSON.stringify([filter, arrivals])}
             days={days}
             saved={saved.run}
             query={query}

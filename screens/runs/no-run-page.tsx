@@ -15,6 +15,7 @@ export function NoRunPage({ title, query }: Props): ReactNode {
   const { t } = useWording();
   const navigation = useAppNavigation();
   const fault = useSignal(useWorkspace().recorder.fault);
+  const reading = query.isPending || query.isFetching;
 
   function reason(): ReactNode {
     if (query.isError) {
@@ -30,15 +31,19 @@ export function NoRunPage({ title, query }: Props): ReactNode {
     }
     if (fault || query.data?.endedAt === null)
       return <LoadingState label={t("runs.summary.storing")} />;
-    if (query.isPending || query.isFetching)
-      return <LoadingState label={t("efficiency.loading")} />;
+    if (reading) return <LoadingState label={t("efficiency.loading")} />;
     return (
       <EmptyState icon="delete" title={t("efficiency.gone")} message={t("efficiency.goneBody")} />
     );
   }
 
   return (
-    <Page title={title} back={{ label: t("common.back"), onPress: navigation.goBack }}>
+    // A spinner has nothing to scroll, and a page that scrolls takes longer to draw.
+    <Page
+      scroll={fault !== null || !(reading || query.data)}
+      title={title}
+      back={{ label: t("common.back"), onPress: navigation.goBack }}
+    >
       <StorageFaultNotice />
       {reason()}
     </Page>

@@ -3,7 +3,7 @@ import { SessionRow } from "@/components/summary/session-row";
 import { sessionRows } from "@/components/summary/session-row-view";
 import { useWording } from "@/components/wording";
 import { useWorkspace } from "@/composition/react";
-import { Column, SectionLabel } from "@/design-system";
+import { Column, RowsAfterPaint, SectionLabel } from "@/design-system";
 import type { RunRecord, SessionRecord } from "@/domain/runs/run";
 import { useAttempt } from "@/screens/hooks/use-attempt";
 import { useDeletion } from "@/screens/hooks/use-deletion";
@@ -40,20 +40,22 @@ export function RunGuns({
       <SectionLabel>
         {t(run.sessions.length > 1 ? "runs.gun.heading" : "timeline.gun")}
       </SectionLabel>
-      {sessionRows(run, wording, silent).map((row) => {
-        const { id: sessionId, gun } = row.session;
-        return (
-          <SessionRow
-            key={sessionId}
-            row={row}
-            onOpen={() => navigation.navigate("Timeline", { runId: run.id, sessionId })}
-            onDidNotSpray={(said) =>
-              attempt(() => runs.edit(run.id, { didNotSpray: { [gun.id]: said } }))
-            }
-            onDelete={deletable ? () => remove(row.session) : undefined}
-          />
-        );
-      })}
+      <RowsAfterPaint>
+        {sessionRows(run, wording, silent).map((row) => {
+          const { id: sessionId, gun } = row.session;
+          return (
+            <SessionRow
+              key={sessionId}
+              row={row}
+              onOpen={() => navigation.navigate("Timeline", { runId: run.id, sessionId })}
+              onDidNotSpray={(said) =>
+                attempt(() => runs.edit(run.id, { didNotSpray: { [gun.id]: said } }))
+              }
+              onDelete={deletable ? () => remove(row.session) : undefined}
+            />
+          );
+        })}
+      </RowsAfterPaint>
     </Column>
   );
 }

@@ -8,6 +8,7 @@ import type { ScreenProps } from "@/screens/routes";
 import { NoRunPage } from "@/screens/runs/no-run-page";
 import { OpenRunPage } from "@/screens/summary/open-run-page";
 import { SummaryPage } from "@/screens/summary/summary-page";
+import { useTraceAhead } from "@/screens/timeline/use-traces";
 
 /** A run: live while it is open, and its summary from the moment that its end is stored. */
 export function RunScreen({ route }: ScreenProps<"Run">): ReactNode {
@@ -15,7 +16,16 @@ export function RunScreen({ route }: ScreenProps<"Run">): ReactNode {
   const runId = heirOf(route.params.runId, useSignal(useMendLog().heirs));
   const { t } = useWording();
   const open = useOpenRun(({ record }) => record.id === runId);
-  const stored = useStoredQuery(["run", runId], ({ runs }) => runs.get(runId), { enabled: !open });
+  const readTrace = useTraceAhead();
+  const stored = useStoredQuery(
+    ["run", runId],
+    async ({ runs }) => {
+      const run = await runs.get(runId);
+      if (run?.endedAt) await readTrace(run);
+      return run;
+    },
+    { enabled: !open },
+  );
   if (open) return <OpenRunPage run={open} />;
   if (stored.data && stored.data.endedAt !== null) {
     return <SummaryPage key={runId} stored={stored.data} stopped={stopped} />;

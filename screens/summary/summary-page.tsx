@@ -11,6 +11,7 @@ import { dotted } from "@/components/wording/dotted";
 import { useToday } from "@/composition/react";
 import {
   ActionButton,
+  AfterPaint,
   Column,
   FieldError,
   ListRow,
@@ -84,10 +85,10 @@ export function SummaryPage({ stored, stopped }: Props): ReactNode {
   if (deleted) return <DeletedRunPage runId={runId} title={title} onKept={keep} />;
 
   const details = (
-    <>
+    <AfterPaint>
       <TimePanel run={stored} />
       <RunGuns run={stored} />
-    </>
+    </AfterPaint>
   );
 
   return (
@@ -141,19 +142,21 @@ export function SummaryPage({ stored, stopped }: Props): ReactNode {
             <RackStanding run={form.draft.run} />
             <RunResult run={form.draft.run} />
             {onPhone && details}
-            <Column gap="s">
-              <RunLabelRow run={stored} />
-              <RunLinks run={stored} saveFirst={() => form.save()} />
-              <ListRow icon="sell" title={t("runs.prices.title")} onPress={correctPrices} />
-              <MendLinks run={stored} />
-            </Column>
-            <ActionButton
-              compact
-              variant="danger"
-              icon="delete-outline"
-              label={t("runs.remove.run")}
-              onPress={remove}
-            />
+            <AfterPaint>
+              <Column gap="s">
+                <RunLabelRow run={stored} />
+                <RunLinks run={stored} saveFirst={() => form.save()} />
+                <ListRow icon="sell" title={t("runs.prices.title")} onPress={correctPrices} />
+                <MendLinks run={stored} />
+              </Column>
+              <ActionButton
+                compact
+                variant="danger"
+                icon="delete-outline"
+                label={t("runs.remove.run")}
+                onPress={remove}
+              />
+            </AfterPaint>
           </>
         }
       />

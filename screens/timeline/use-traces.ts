@@ -9,9 +9,10 @@ import { type SessionStory, sessionStory, wholeOf } from "@/components/timeline/
 import type { Band } from "@/components/timeline/trace-shapes";
 import { readingPlan } from "@/components/timeline/viewport";
 import { useWording } from "@/components/wording";
-import { useStoredQuery } from "@/composition/react";
+import { type StoredRead, useReadAhead, useStoredQuery } from "@/composition/react";
 import type { Span } from "@/core/span";
-import type { RunRecord, SessionRecord } from "@/domain/runs/run";
+import type { RunFlows } from "@/domain/ports/run-archive";
+import type { Mark, RunRecord, SessionRecord } from "@/domain/runs/run";
 
 /** A read that may have failed, with what can be drawn meanwhile. */
 export type Read<Value> = { value: Value; error: Error | null; retry(): void };
@@ -20,13 +21,28 @@ const NO_BANDS: readonly Band[] = [];
 
 const stillGrows = (one?: RunRecord | SessionRecord): boolean => one?.endedAt === null;
 
-export function useStories(run: RunRecord): Read<SessionStory[]> {
+function marksRead(run: RunRecord): StoredRead<Mark[][]> {
   const sessionIds = run.sessions.map((session) => session.id);
-  const { data, error, refetch } = useStoredQuery(
-    ["runMarks", sessionIds],
-    ({ runs }) => Promise.all(sessionIds.map((id) => runs.marks(id))),
-    { followSamples: stillGrows(run) },
-  );
+  return [["runMarks", sessionIds], ({ runs }) => runs.marksOfEach(sessionIds)];
+}
+
+function flowsRead(run: RunRecord, shown: Span): StoredRead<RunFlows> {
+  const originAt = wholeOf(run).fromMs;
+  const { fromMs, toMs, slotMs } = readingPlan(shown, originAt);
+  const request = { runId: run.id, fromMs: originAt + fromMs, toMs: originAt + toMs, slotMs };
+  return [["flows", request], ({ runs }) => runs.flows(request)];
+}
+
+/** Reads all that `useRunTrace` will ask for. */
+export function useTraceAhead(): (run: RunRecord) => Promise<unknown> {
+  const readAhead = useReadAhead();
+  return (run) =>
+    Promise.all([readAhead(...marksRead(run)), readAhead(...flowsRead(run, wholeOf(run)))]);
+}
+
+export function useStories(run: RunRecord): Read<SessionStory[]> {
+  const [key, read] = marksRead(run);
+  const { data, error, refetch } = useStoredQuery(key, read, { followSamples: stillGrows(run) });
   const value = run.sessions.map((session, index) =>
     sessionStory(run, session, data?.[index] ?? []),
   );
@@ -37,14 +53,11 @@ type Lanes = Read<Lane[]> & { meanOverMs: number; settled: boolean };
 
 /** While a new part loads, the last one is drawn where it belongs. */
 export function useLanes(run: RunRecord, stories: readonly SessionStory[], shown: Span): Lanes {
-  const originAt = wholeOf(run).fromMs;
-  const { fromMs, toMs, slotMs } = readingPlan(shown, originAt);
-  const request = { runId: run.id, fromMs: originAt + fromMs, toMs: originAt + toMs, slotMs };
-  const { data, error, refetch, isFetching, isSuccess } = useStoredQuery(
-    ["flows", request],
-    ({ runs }) => runs.flows(request),
-    { followSamples: stillGrows(run), keepPrevious: true },
-  );
+  const [key, read] = flowsRead(run, shown);
+  const { data, error, refetch, isFetching, isSuccess } = useStoredQuery(key, read, {
+    followSamples: stillGrows(run),
+    keepPrevious: true,
+  });
   const value = stories.map((story) => ({
     story,
     points: data?.bySession[story.session.id] ?? [],

@@ -7,7 +7,9 @@ export function createGlove() {
   const LOADING = "[role=status] > [role=progressbar], [aria-busy=true]";
 
   const seen = (selector: string, within: Element) =>
-    [...within.querySelectorAll<HTMLElement>(selector)].filter((one) => one.checkVisibility());
+    [...within.querySelectorAll<HTMLElement>(selector)].filter((one) =>
+      one.checkVisibility({ visibilityProperty: true }),
+    );
   const top = () => seen("[aria-modal]", document.body).at(-1) ?? document.body;
   const firstWords = (one: Element) =>
     [...one.querySelectorAll("[dir]"), one].find((part) => /\w/.test(part.textContent))

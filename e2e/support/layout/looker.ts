@@ -19,7 +19,11 @@ const untilStill = (page: Page) =>
         await new Promise(requestAnimationFrame);
         const now = document.body.innerHTML;
         const awaited = [...document.querySelectorAll(loading)];
-        still = now === before && !awaited.some((one) => one.checkVisibility()) ? still + 1 : 0;
+        still =
+          now === before &&
+          !awaited.some((one) => one.checkVisibility({ visibilityProperty: true }))
+            ? still + 1
+            : 0;
         before = now;
       }
     },

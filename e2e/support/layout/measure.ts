@@ -6,7 +6,8 @@ export type Measured = ReturnType<typeof measurePage>;
 export function measurePage() {
   const style = (element: Element) => getComputedStyle(element);
   const boxOf = (of: Element | Range): Box => of.getBoundingClientRect().toJSON();
-  const shown = (element: Element) => element.checkVisibility({ opacityProperty: true });
+  const shown = (element: Element) =>
+    element.checkVisibility({ opacityProperty: true, visibilityProperty: true });
   const scope = [...document.querySelectorAll("[aria-modal]")].at(-1) ?? document.body;
   const within = (selector: string) => [...scope.querySelectorAll(selector)].filter(shown);
   const lineage = (element: Element | null): Element[] =>

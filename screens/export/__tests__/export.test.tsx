@@ -72,7 +72,7 @@ it("shows a long export's progress, and offers no file once it is cancelled", as
   await app.rig.sql(`
     WITH RECURSIVE copy (ms) AS (SELECT 1000000 UNION ALL SELECT ms + 300000 FROM copy LIMIT 1400)
     INSERT INTO block
-    SELECT isDemo, serial, fromAt + ms, toAt + ms, fromMs + ms, toMs + ms, 0, readings, sprays, packed
+    SELECT isDemo, serial, fromAt + ms, toAt + ms, fromMs + ms, toMs + ms, 0, readings, sprays, outline, packed
     FROM (SELECT * FROM block ORDER BY fromAt LIMIT 1), copy;
     UPDATE session SET samples = 399907, toAt = toAt + 5e8, lastSampleAt = lastSampleAt + 5e8;`);
   await openSheet(app);
