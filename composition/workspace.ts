@@ -34,7 +34,7 @@ import type { StoredChange } from "@/domain/recording/recording-writer";
 import { withOpenRuns } from "@/domain/recording/with-open-runs";
 import { Refusal } from "@/domain/refusal";
 import { createAnalysisSource } from "@/infrastructure/sqlite/analysis/analysis-source";
-import { loadBagTests } from "@/infrastructure/sqlite/bag-test/bag-tests";
+import { deleteBagTest, loadBagTests } from "@/infrastructure/sqlite/bag-test/bag-tests";
 import { loadCatalogues } from "@/infrastructure/sqlite/catalogues/catalogues";
 import { loadPriceList } from "@/infrastructure/sqlite/catalogues/price-list";
 import { loadStored, RELEASED_SETTING } from "@/infrastructure/sqlite/catalogues/stored-value";
@@ -154,7 +154,7 @@ export async function loadWorkspace(
     flow,
     recorder,
     mender: createMender(mending),
-    bagTests: createBagTester(mending),
+    bagTests: createBagTester({ ...mending, erase: (test) => deleteBagTest(tables, test) }),
     unassigned: createUnassigned(createHeldSource(tables), catalogues.groups),
     plannedRacks: createSignal({}),
     runs: withOpenRuns(archive, recorder),

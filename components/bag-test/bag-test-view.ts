@@ -46,7 +46,7 @@ export function resultView(
   };
 }
 
-type TestRow = { key: number; title: string; value: string; detail: string };
+type TestRow = { key: number; test: BagTest; title: string; detail: string };
 
 /** Newest first. Wear shows as less powder for the same setpoint, against the first test. */
 export function testRows(tests: readonly BagTest[], wording: Wording): TestRow[] {
@@ -69,8 +69,8 @@ export function testRows(tests: readonly BagTest[], wording: Wording): TestRow[]
   return tests
     .map((test, key) => ({
       key,
-      title: format.instant("date", test.testedAt),
-      value: factorText(test, wording),
+      test,
+      title: dotted(factorText(test, wording), format.instant("date", test.testedAt)),
       detail: dotted(weightsText(test, wording), output(test), wear(test)),
     }))
     .reverse();

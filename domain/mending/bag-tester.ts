@@ -24,11 +24,16 @@ export type BagTester = Signal<readonly BagTest[]> & {
   sprayings(serial: string, sinceAt: number): Promise<Spraying[]>;
   /** Takes the span from whatever had it, all of it or none. Refused with a `BagProblem`. */
   keep(span: GunSpan, bagKg: number): Promise<void>;
+  /** The gun's latest test that is left gives its factor. Sessions keep theirs. */
+  remove(test: BagTest): Promise<void>;
 };
 
-type Needs = MendNeeds & { bagTests: WritableSignal<readonly BagTest[]> };
+type Needs = MendNeeds & {
+  bagTests: WritableSignal<readonly BagTest[]>;
+  erase(test: BagTest): Promise<void>;
+};
 
-export function createBagTester({ loop, store, bagTests, onMended }: Needs): BagTester {
+export function createBagTester({ loop, store, bagTests, erase, onMended }: Needs): BagTester {
   const { reader } = store;
 
   async function completedOver(span: GunSpan): Promise<RunRecord[]> {
@@ -74,5 +79,9 @@ export function createBagTester({ loop, store, bagTests, onMended }: Needs): Bag
     watch: bagTests.watch,
     sprayings: (serial, sinceAt) => loop.flush().then(() => findSprayings(reader, serial, sinceAt)),
     keep: (span, bagKg) => loop.whenStored(() => keep(span, bagKg)),
+    async remove(test) {
+      await erase(test);
+      bagTests.set(bagTests.get().filter((other) => other !== test));
+    },
   };
 }

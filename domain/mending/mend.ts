@@ -28,11 +28,11 @@ const intervalsOf = (side: Side): GunSpan[] => [
 export function mendBetween(needs: MendNeeds, from: Side, to: Side): Mend {
   const { loop, store } = needs;
   const [before, after] = [recordsOf(from), recordsOf(to)];
-  const knownTests = needs.bagTests.get().length;
+  const knownTests = needs.bagTests.get();
 
   async function swap(): Promise<Mend> {
     // Its runs were counted without the later bag tests.
-    const tested = needs.bagTests.get().slice(knownTests);
+    const tested = needs.bagTests.get().filter((test) => !knownTests.includes(test));
     if (intervalsOf(to).some((span) => tested.some(({ serial }) => serial === span.serial))) {
       throw new Refusal("changedMeanwhile");
     }

@@ -42,6 +42,13 @@ export const bagTest = {
     atHalf: "{{flow}} at 50%",
     wear: "{{change}} since {{date}}",
   },
+  remove: {
+    label: "Delete the test {{test}}",
+    title: "Delete this test?",
+    leaves: "The gun’s factor will be {{factor}}. What is already recorded stays as it is.",
+    leavesNone:
+      "The gun’s flow will count as it reports it. What is already recorded stays as it is.",
+  },
   equal: {
     open: "Equal flow",
     label: "Equal flow, {{flow}} each",

@@ -1,6 +1,6 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { type ReactNode, useCallback } from "react";
-import { factorText, resultView, testRows } from "@/components/bag-test/bag-test-view";
+import { factorText, resultView } from "@/components/bag-test/bag-test-view";
 import { SprayPanel } from "@/components/bag-test/spray-panel";
 import { numberField, useForm } from "@/components/forms";
 import { useWording } from "@/components/wording";
@@ -10,16 +10,15 @@ import {
   ActionButton,
   AppText,
   Figure,
-  ListRow,
   Page,
   Panel,
-  SectionLabel,
   TextField,
   TwoPane,
   useToaster,
 } from "@/design-system";
 import { testsOf } from "@/domain/bag-test/bag-test";
 import { BAG_RULE } from "@/domain/input/field-rules";
+import { EarlierTests } from "@/screens/bag-test/earlier-tests";
 import { useSprayings } from "@/screens/bag-test/use-sprayings";
 import { useAttempt } from "@/screens/hooks/use-attempt";
 import { useLeaveGuard } from "@/screens/hooks/use-leave-guard";
@@ -57,6 +56,12 @@ function BagTestPage({ serial }: { serial: string }): ReactNode {
     if (!spraying || !found || !(await attempt(() => bagTests.keep(spraying, found.bagKg)))) return;
     toast(t("bagTest.kept", { name, factor: found.factor }));
     leave();
+  }
+
+  // The last bag's weight would give the next spraying a factor that looks right.
+  function sprayAgain(): void {
+    form.fill("fullKg", null);
+    sprayings.onAgain();
   }
 
   const weighing = (
@@ -105,7 +110,7 @@ function BagTestPage({ serial }: { serial: string }): ReactNode {
       <TwoPane
         first={
           <>
-            <SprayPanel live={live} {...sprayings} />
+            <SprayPanel live={live} {...sprayings} onAgain={sprayAgain} />
             {inRun && <AppText tone="muted">{t("bagTest.spray.inRun")}</AppText>}
             {weighing}
           </>
@@ -113,10 +118,7 @@ function BagTestPage({ serial }: { serial: string }): ReactNode {
         second={
           <>
             {factor}
-            {former && <SectionLabel>{t("bagTest.earlier.title")}</SectionLabel>}
-            {testRows(tests, wording).map(({ key, ...row }) => (
-              <ListRow key={key} {...row} />
-            ))}
+            <EarlierTests tests={tests} />
           </>
         }
       />

@@ -5,7 +5,7 @@ const IDLE = { kV: 0, mA: 0, powderGs: 0, airM3h: 0, powerW: 10 };
 
 export const area: Area = {
   setup: SHOP,
-  async walk({ app, look, tap }) {
+  async walk({ app, look, tap, peek }) {
     const flow = (name: string, powderGs: number) =>
       app.gun(name).set({ steady: { ...IDLE, powderGs } });
 
@@ -30,7 +30,10 @@ export const area: Area = {
       await tap(/^Bag test/);
       if (grams === "114") await look("bag-test");
       await test(name, grams);
-      if (grams === "108") await look("bag-test-factor");
+      if (grams === "108") {
+        await look("bag-test-factor");
+        await peek(/^Delete the test/, "delete-bag-test");
+      }
       await tap(/^Keep factor/);
       await app.find("button", /^Bag test.*Tested/);
       await tap("Back");

@@ -24,3 +24,13 @@ export async function putBagTest(
   await upsert(sql, "bagTest", [{ isDemo, turn, ...result }]);
   await upsert(sql, "bagSpan", [{ isDemo, turn, testedAt: test.testedAt, keptAt, ...span }]);
 }
+
+const DELETE = "DELETE FROM bagTest WHERE isDemo = ? AND serial = ? AND testedAt = ? AND bagKg = ?";
+
+/** Its span stays: that powder went into a bag, whatever the bag weighed. */
+export async function deleteBagTest(
+  { database, isDemo }: WorkspaceTables,
+  { serial, testedAt, bagKg }: BagTest,
+): Promise<void> {
+  await database.write((sql) => sql.run(DELETE, [isDemo, serial, testedAt, bagKg]));
+}

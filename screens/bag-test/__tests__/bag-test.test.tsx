@@ -53,6 +53,42 @@ it("finds the spraying, names what is wrong with a weight, and shows the factor 
   await app.see(/−10% since/);
 });
 
+it("takes back a mistyped test, for good, and keeps its powder out of the totals", async () => {
+  const app = await openShop();
+  await app.press(/^A1/);
+  for (const grams of ["108", "180"]) {
+    await app.press(/^Bag test/);
+    await test(app, "A1", grams);
+    await app.rig.fastForward(60_000);
+  }
+  await app.press(/^Bag test/);
+  await app.press(/^Delete the test ×1.50/);
+  await app.see(/factor will be ×0.90/);
+  await app.press("Delete");
+  await app.miss(/×1.50/);
+  await app.reload();
+  const { bagTests, unassigned, runs } = app.rig.workspace();
+  expect(bagTests.get().map(({ bagKg }) => bagKg)).toEqual([0.108]);
+  expect(await unassigned.powderKg(ALL_TIME)).toBe(0);
+  const run = await runs.get(await app.rig.recordRun({ seconds: 5, guns: ["A1"] }));
+  expect(run.sessions[0].flowFactor).toBe(0.9);
+});
+
+it("asks for a new weight after Spray again", async () => {
+  const app = await openShop();
+  await app.press(/^A1/);
+  await app.press(/^Bag test/);
+  await app.see("Waiting for the trigger");
+  await spray(app);
+  await app.type("Full bag", "108");
+  await app.press("Spray again");
+  await app.see("Waiting for the trigger");
+  await spray(app);
+  await app.find("button", "Spray again");
+  await app.find("button", "Keep factor");
+  await app.miss(/It gives/);
+});
+
 it("offers a spraying from before the test was opened", async () => {
   const app = await openShop();
   await spray(app);
