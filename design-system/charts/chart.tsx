@@ -9,7 +9,7 @@ import type { ChartData, ChartKind } from "@/design-system/charts/chart-layout";
 import { type ChartReadout, indexesOf, Readout } from "@/design-system/charts/readout";
 import { Swatch } from "@/design-system/molecules/share-bar";
 import { useColours } from "@/design-system/theme/appearance";
-import { RADIUS } from "@/design-system/tokens";
+import { RADIUS, SPACE } from "@/design-system/tokens";
 
 // Victory is large, so it loads with the first chart and not at launch.
 const Plot = lazy(async () => ({ default: (await import("@/design-system/charts/plot")).Plot }));
@@ -83,6 +83,14 @@ function Chart(props: Props & { kind: ChartKind }): ReactNode {
             <Suspense>{drawing}</Suspense>
           </View>
         </View>
+        {chosen >= 0 && frame.sideways && (
+          // Many rows scroll the line above out of view.
+          <View aria-hidden style={[styles.band, styles.rowValue, band]}>
+            <AppText variant="mono" style={[styles.tag, { backgroundColor: track }]}>
+              {readout.points[chosen]?.value}
+            </AppText>
+          </View>
+        )}
         <Touch
           repeats
           aria-label={readout.labels.show}
@@ -115,5 +123,7 @@ const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
   unit: { minHeight: 22 },
   drawing: { pointerEvents: "none" },
+  rowValue: { alignItems: "flex-end", justifyContent: "center" },
+  tag: { paddingHorizontal: SPACE.xs },
   band: { position: "absolute", borderRadius: RADIUS.swatch },
 });

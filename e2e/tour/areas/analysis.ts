@@ -3,13 +3,14 @@ import { type Area, starting } from "@/e2e/tour/tour";
 
 export const area: Area = {
   setup: SHOP,
-  async walk({ app, look, choose, visit }) {
+  async walk({ app, look, tap, choose, visit }) {
     await recordRacks(app);
     await app.tab("Analysis");
     await look("usage");
     await choose(/^Costs/);
     await look("costs");
     await choose(/^Compare/);
+    await tap(/^Show the values of Cost/);
     await look("compare");
     await choose(/^Efficiency/);
     await choose(/^Job/);
