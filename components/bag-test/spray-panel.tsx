@@ -1,20 +1,38 @@
 import type { ReactNode } from "react";
 import { useWording } from "@/components/wording";
 import { dotted } from "@/components/wording/dotted";
-import { ActionButton, AppText, ListRow, Panel, Row, Stat, StatusMark } from "@/design-system";
+import {
+  ActionButton,
+  AppText,
+  CheckRow,
+  ListRow,
+  Panel,
+  Row,
+  Stat,
+  StatusMark,
+} from "@/design-system";
 import type { Spraying } from "@/domain/bag-test/spraying";
 
 const SURE_FROM_MS = 30_000;
 
+/** Of a spraying in which the trigger was pulled more than once. */
+export type Pulls = {
+  count: number;
+  longestMs: number;
+  onlyLongest: boolean;
+  setOnlyLongest(only: boolean): void;
+};
+
 type Props = {
   live: boolean;
   chosen: Spraying | undefined;
+  pulls: Pulls | null;
   others: readonly Spraying[];
   onChoose(spraying: Spraying): void;
   onAgain(): void;
 };
 
-export function SprayPanel({ live, chosen, others, onChoose, onAgain }: Props): ReactNode {
+export function SprayPanel({ live, chosen, pulls, others, onChoose, onAgain }: Props): ReactNode {
   const { t, format } = useWording();
   const state = chosen ? "spraying" : "waiting";
   return (
@@ -39,6 +57,16 @@ export function SprayPanel({ live, chosen, others, onChoose, onAgain }: Props): 
               {...format.figure("bagMass", chosen.reportedKg)}
             />
           </Row>
+          {pulls && (
+            <>
+              <AppText tone="powder">{t("bagTest.spray.pulls", { times: pulls.count })}</AppText>
+              <CheckRow
+                label={t("bagTest.spray.onlyLongest", { time: format.stopwatch(pulls.longestMs) })}
+                checked={pulls.onlyLongest}
+                onChange={pulls.setOnlyLongest}
+              />
+            </>
+          )}
           {chosen.released && chosen.sprayingMs < SURE_FROM_MS && (
             <AppText tone="muted">
               {t("bagTest.spray.short", { least: format.duration(SURE_FROM_MS) })}

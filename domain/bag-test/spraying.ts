@@ -12,6 +12,8 @@ import {
 
 /** Spraying this long before a test was begun is still offered for it. */
 const LOOK_BACK_MS = 30 * 60_000;
+/** A trigger that had been held for longer when the test was begun was coating a rack. */
+const HEAD_START_MS = 90_000;
 const MISSING_SHARE = 0.02;
 
 /** What a gun reported, uncorrected, from the first reading of a span to its last. */
@@ -25,7 +27,12 @@ export type Spraying = GunSpan & {
   pctSeconds: number;
   /** Its last reading has no powder. */
   released: boolean;
+  /** Each time that the trigger was held. */
+  pulls: GunSpan[];
 };
+
+/** A squirt just before or after the bag joins its spraying, so the longest of several pulls is offered too. */
+export type FoundSpraying = Spraying & { longestPull: Spraying | null };
 
 export type BagProblem = "bagNoPowder" | "bagGap" | "bagTooLight" | "bagTooHeavy";
 
@@ -44,6 +51,17 @@ export function resultOf(spraying: Spraying, bagKg: number): Omit<BagTest, "test
   const { serial, reportedKg, pctSeconds } = spraying;
   const gsPerPct = pctSeconds > 0 ? (bagKg * 1000) / pctSeconds : null;
   return { serial, reportedKg, bagKg, gsPerPct };
+}
+
+function pullsIn(serial: string, samples: readonly StreamSample[]): GunSpan[] {
+  const pulls: GunSpan[] = [];
+  samples.forEach(({ at, powder }, index) => {
+    if (powder === 0) return;
+    const [last, toAt] = [pulls[pulls.length - 1], samples[index + 1]?.at ?? at];
+    if (last?.toAt === at) last.toAt = toAt;
+    else pulls.push({ serial, fromAt: at, toAt });
+  });
+  return pulls;
 }
 
 export async function measure(reader: StreamReader, span: GunSpan): Promise<Spraying> {
@@ -74,20 +92,39 @@ export async function measure(reader: StreamReader, span: GunSpan): Promise<Spra
     missingMs: first && last ? last.offsetMs - first.offsetMs - tally.countedMs : 0,
     pctSeconds,
     released: last?.powder === 0,
+    pulls: pullsIn(span.serial, samples),
   };
 }
 
-/** Each spraying from `sinceAt` on, after the last unassigned one that had ended by then. */
+async function withLongestPull(reader: StreamReader, span: GunSpan): Promise<FoundSpraying> {
+  const whole = await measure(reader, span);
+  const [longest, next] = [...whole.pulls].sort((a, b) => b.toAt - b.fromAt - (a.toAt - a.fromAt));
+  return { ...whole, longestPull: longest && next ? await measure(reader, longest) : null };
+}
+
+/** A test that is begun with the trigger already held starts where it was pulled. */
+async function startOfTest(reader: StreamReader, serial: string, at: number): Promise<number> {
+  const before = await measure(reader, { serial, fromAt: at - HEAD_START_MS, toAt: at });
+  const pulledAt = before.pulls.pop()?.fromAt ?? at;
+  return !before.released && before.toAt >= at && pulledAt > before.fromAt
+    ? Math.min(pulledAt, at)
+    : at;
+}
+
+/** Each spraying from `begunAt` on, after the last unassigned one that had ended by then. */
 export async function findSprayings(
   reader: StreamReader,
   serial: string,
-  sinceAt: number,
-): Promise<Spraying[]> {
+  begunAt: number,
+): Promise<FoundSpraying[]> {
+  const sinceAt = await startOfTest(reader, serial, begunAt);
   const held = await reader.held({ serial, fromAt: sinceAt - LOOK_BACK_MS, toAt: sinceAt });
   const earlier = burstsOf(
     held.filter(({ toAt }) => toAt <= sinceAt && toAt > sinceAt - LOOK_BACK_MS),
   );
   const since = burstsOf(await piecesIn(reader, { serial, fromAt: sinceAt, toAt: END_OF_STREAM }));
   const bursts = [...earlier.slice(-1), ...since];
-  return Promise.all(bursts.map(({ fromAt, toAt }) => measure(reader, { serial, fromAt, toAt })));
+  return Promise.all(
+    bursts.map(({ fromAt, toAt }) => withLongestPull(reader, { serial, fromAt, toAt })),
+  );
 }

@@ -1,11 +1,11 @@
 import type { Signal, WritableSignal } from "@/core/signal";
 import type { BagTest } from "@/domain/bag-test/bag-test";
 import {
+  type FoundSpraying,
   findSprayings,
   measure,
   problemOf,
   resultOf,
-  type Spraying,
 } from "@/domain/bag-test/spraying";
 import { heldChange } from "@/domain/held/pieces";
 import type { MendNeeds } from "@/domain/mending/mend";
@@ -21,7 +21,7 @@ import type { GunSpan } from "@/domain/stream/stream";
 /** Every test that was kept, each gun's oldest first. */
 export type BagTester = Signal<readonly BagTest[]> & {
   /** What may have gone into the bag of a test that was begun at this stream time. */
-  sprayings(serial: string, sinceAt: number): Promise<Spraying[]>;
+  sprayings(serial: string, sinceAt: number): Promise<FoundSpraying[]>;
   /** Takes the span from whatever had it, all of it or none. Refused with a `BagProblem`. */
   keep(span: GunSpan, bagKg: number): Promise<void>;
   /** The gun's latest test that is left gives its factor. Sessions keep theirs. */

@@ -15,9 +15,12 @@ export const bagTest = {
     time: "Sprayed for",
     reported: "Gun reported",
     other: "Use the spraying of {{time}}",
+    pulls:
+      "The trigger was pulled {{times, number}} times. Powder that missed the bag spoils the factor.",
+    onlyLongest: "Only the longest pull ({{time}}) went into the bag",
     again: "Spray again",
     short: "Under {{least}}, a second more or less shifts the factor. A full minute is surer.",
-    inRun: "This gun is in an open run. The test's powder will be taken out of it.",
+    inRun: "This gun is in an open run. The test’s powder will be taken out of it.",
   },
   weigh: {
     title: "2 · Weigh the bag",

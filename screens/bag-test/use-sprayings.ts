@@ -1,4 +1,5 @@
 import { useEffect, useState } from "react";
+import type { Pulls } from "@/components/bag-test/spray-panel";
 import { useServices, useStoredQuery, useWorkspace } from "@/composition/react";
 import { repeatEvery } from "@/core/clock";
 import type { Spraying } from "@/domain/bag-test/spraying";
@@ -9,6 +10,7 @@ const MOST_OTHERS = 3;
 type Sprayings = {
   /** The first since the test was begun, unless the user has picked another. */
   chosen: Spraying | undefined;
+  pulls: Pulls | null;
   others: readonly Spraying[];
   onChoose(spraying: Spraying): void;
   onAgain(): void;
@@ -19,6 +21,7 @@ export function useSprayings(serial: string): Sprayings {
   const { clock } = useServices();
   const [sinceAt, beginAt] = useState(recorder.streamNow);
   const [pickedAt, pick] = useState<number | null>(null);
+  const [onlyLongest, setOnlyLongest] = useState(false);
   const [looks, setLooks] = useState(0);
   useEffect(() => repeatEvery(clock, LOOK_EVERY_MS, () => setLooks((count) => count + 1)), [clock]);
   const { data: found = [] } = useStoredQuery(
@@ -26,13 +29,18 @@ export function useSprayings(serial: string): Sprayings {
     ({ bagTests }) => bagTests.sprayings(serial, sinceAt),
     { keepPrevious: true },
   );
-  const chosen = found.find(({ fromAt }) => fromAt >= (pickedAt ?? sinceAt));
+  const whole = found.find(({ toAt }) => toAt > (pickedAt ?? sinceAt));
+  const longest = whole?.longestPull;
   return {
-    chosen,
-    others: found.filter((one) => one !== chosen && one.released).slice(-MOST_OTHERS),
+    chosen: onlyLongest && longest ? longest : whole,
+    pulls: longest
+      ? { count: whole.pulls.length, longestMs: longest.sprayingMs, onlyLongest, setOnlyLongest }
+      : null,
+    others: found.filter((one) => one !== whole && one.released).slice(-MOST_OTHERS),
     onChoose: ({ fromAt }) => pick(fromAt),
     onAgain() {
       pick(null);
+      setOnlyLongest(false);
       beginAt(recorder.streamNow());
     },
   };

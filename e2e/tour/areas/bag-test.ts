@@ -10,10 +10,12 @@ export const area: Area = {
       app.gun(name).set({ steady: { ...IDLE, powderGs } });
 
     async function test(name: string, grams: string) {
-      await app.rig.play(2000);
-      await flow(name, 2);
-      await app.rig.fastForward(60_000);
-      await flow(name, 0);
+      for (const pullMs of [2000, 58_000]) {
+        await app.rig.play(2000);
+        await flow(name, 2);
+        await app.rig.fastForward(pullMs);
+        await flow(name, 0);
+      }
       await app.rig.play(4000);
       await app.type("Full bag", grams);
       await app.find("button", /^Keep factor ×/);

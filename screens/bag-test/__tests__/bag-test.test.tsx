@@ -12,11 +12,11 @@ const openShop = (options = {}) =>
     ...options,
   });
 
-/** 120 g, as the gun reports it. */
-async function spray(app, name = "A1") {
+/** 120 g a minute, as the gun reports it. */
+async function spray(app, name = "A1", ms = 60_000) {
   await app.rig.play(2000);
   app.gun(name).set({ steady: STEADY });
-  await app.rig.fastForward(60_000);
+  await app.rig.fastForward(ms);
   app.gun(name).set({ steady: IDLE });
   await app.rig.play(5000);
 }
@@ -87,6 +87,35 @@ it("asks for a new weight after Spray again", async () => {
   await app.find("button", "Spray again");
   await app.find("button", "Keep factor");
   await app.miss(/It gives/);
+});
+
+it("points out a squirt beside the test, and can leave it out", async () => {
+  const app = await openShop();
+  await app.press(/^A1/);
+  await app.press(/^Bag test/);
+  await app.see("Waiting for the trigger");
+  await spray(app, "A1", 6000);
+  await spray(app);
+  await app.type("Full bag", "108");
+  await app.see(/pulled 2 times/);
+  await app.find("button", "Keep factor ×0.82");
+  await app.tap("checkbox", /^Only the longest pull \(1:00\)/);
+  await app.press("Keep factor ×0.90");
+  await app.see(/now has the factor/);
+  expect(await app.rig.workspace().unassigned.powderKg(ALL_TIME)).toBe(0.012);
+});
+
+it("counts the whole pull when the test is opened in the middle of it", async () => {
+  const app = await openShop();
+  await app.rig.play(2000);
+  app.gun("A1").set({ steady: STEADY });
+  await app.rig.fastForward(10_000);
+  await app.press(/^A1/);
+  await app.press(/^Bag test/);
+  await app.find("textbox", "Full bag");
+  await spray(app, "A1", 48_000);
+  await app.type("Full bag", "108");
+  await app.find("button", "Keep factor ×0.90");
 });
 
 it("offers a spraying from before the test was opened", async () => {
