@@ -69,10 +69,10 @@ export function DotStrip({ range, unit, dots, band, tone }: Props): ReactNode {
             />
           ))}
       </Svg>
-      <Row gap="none" justify="space-between">
-        {ticks.map((tick) => (
-          <AppText key={tick} variant="mono" tone="muted">
-            {tick === high ? `${tick}${unit}` : tick}
+      <Row gap="none" style={{ paddingHorizontal: `${50 / (ticks.length - 1)}%` }}>
+        {ticks.slice(1, -1).map((tick) => (
+          <AppText key={tick} variant="mono" tone="muted" align="center" style={styles.tick}>
+            {tick + unit}
           </AppText>
         ))}
       </Row>
@@ -80,4 +80,4 @@ export function DotStrip({ range, unit, dots, band, tone }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ strip: { pointerEvents: "none" } });
+const styles = StyleSheet.create({ strip: { pointerEvents: "none" }, tick: { flex: 1 } });
