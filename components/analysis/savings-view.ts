@@ -5,7 +5,7 @@ import { sumOf } from "@/core/numbers";
 import type { IconId, InkTone } from "@/design-system";
 import type { Comparison, JobOutlook, SettingsRow } from "@/domain/analysis/comparison";
 import type { MoreRacks, NextStep, Win } from "@/domain/analysis/savings";
-import { retestedBetween } from "@/domain/bag-test/retested";
+import { couldExplain, retestBetween } from "@/domain/bag-test/retest";
 import type { MoneyByCurrency } from "@/domain/costs/costs";
 
 /** A sentence whose end is stressed. */
@@ -119,10 +119,20 @@ function findingOf(comparison: Comparison, win: Win, wording: Wording): Finding 
   };
 }
 
-function retestCaution({ rows }: Comparison, wording: Wording): string | undefined {
-  const retested = retestedBetween(rows.flatMap((row) => row.ends));
-  if (retested.length === 0) return undefined;
-  return wording.t("analysis.save.retested", { guns: gunNames(retested, wording) });
+function retestCaution(
+  comparison: Comparison,
+  wins: readonly Win[],
+  wording: Wording,
+): string | undefined {
+  for (const { better, worse } of wins) {
+    const retest = retestBetween(
+      [better, worse].flatMap((one) => rowOf(comparison, one)?.ends ?? []),
+    );
+    if (couldExplain(retest, better.efficiencyPct, worse.efficiencyPct)) {
+      return wording.t("analysis.save.retested", { guns: gunNames(retest.sessions, wording) });
+    }
+  }
+  return undefined;
 }
 
 /** `comparison` is blank where no job in the period has a sound rack. */
@@ -134,21 +144,18 @@ export function savingsView(comparison: Comparison | null, wording: Wording): Ad
   }
   const { saving, nextStep } = comparison;
   const racks = sumOf(saving.contenders, ({ scatter }) => scatter.count);
-  const grounds = {
-    basis: t("analysis.save.basis", { count: racks }),
-    caution: retestCaution(comparison, wording),
-  };
+  const basis = t("analysis.save.basis", { count: racks });
   if (saving.verdict === "unclear") {
     const text = t("analysis.save.scatter", pairText(comparison, saving.closest, wording));
     const stressed = nextStep ? nextStepText(comparison, nextStep, wording) : "";
     const lead = t("analysis.save.unclear");
-    return { ...WAITING, ...grounds, lead, findings: [{ text, stressed }] };
+    return { ...WAITING, basis, lead, findings: [{ text, stressed }] };
   }
   const findings = saving.wins.map((win) => findingOf(comparison, win, wording));
-  if (saving.verdict === "found")
-    return { icon: "savings", tone: "efficiency", findings, ...grounds };
-  const lead = t("analysis.save.worse");
-  return { icon: "warning-amber", tone: "powder", lead, findings, ...grounds };
+  const advice = { findings, basis, caution: retestCaution(comparison, saving.wins, wording) };
+  return saving.verdict === "found"
+    ? { ...advice, icon: "savings", tone: "efficiency" }
+    : { ...advice, icon: "warning-amber", tone: "powder", lead: t("analysis.save.worse") };
 }
 
 /** The other jobs that have a saving, the largest first. */

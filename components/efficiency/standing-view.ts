@@ -4,7 +4,7 @@ import type { Wording } from "@/components/wording";
 import { quotient } from "@/core/numbers";
 import type { IconId, Tone } from "@/design-system";
 import { type Standing, standingOf, type Usual } from "@/domain/analysis/usual";
-import { retestedBetween } from "@/domain/bag-test/retested";
+import { couldExplain, retestBetween } from "@/domain/bag-test/retest";
 import { runEfficiency } from "@/domain/efficiency/run-efficiency";
 import { runUsage } from "@/domain/runs/figures";
 import type { RunRecord } from "@/domain/runs/run";
@@ -69,7 +69,7 @@ export function differencesOf(
     found.push({ icon, label: t(`efficiency.differed.${name}`, { own, usually }) });
   };
   const { idleMs, countedMs, missingMs, incomplete } = runUsage(run);
-  const { estimate } = runEfficiency(run);
+  const { estimate, efficiencyPct } = runEfficiency(run);
   const { parts } = run.weighIn;
   const idleShare = quotient(idleMs, countedMs) ?? 0;
   const share = (of: number): string => format.amount("percent", of * 100, 0);
@@ -88,9 +88,9 @@ export function differencesOf(
   if (guns !== usualGuns && guns !== coatersOf(halfway).length) {
     add("sensors", "guns", format.number(guns), format.number(usualGuns));
   }
-  const retested = retestedBetween([run, halfway]);
-  if (retested.length > 0) {
-    const label = t("efficiency.differed.retested", { guns: gunNames(retested, wording) });
+  const retest = retestBetween([run, halfway]);
+  if (couldExplain(retest, efficiencyPct ?? 0, usual.passPct)) {
+    const label = t("efficiency.differed.retested", { guns: gunNames(retest.sessions, wording) });
     found.push({ icon: "scale", label });
   }
   if (Math.abs(idleShare - usual.idleShare) > IDLE_SHARE_APART) {
