@@ -27,9 +27,9 @@ type Props = ChartData & {
 };
 
 /** A phone's touch has a location, and a browser's click an offset. */
-function placeOf({ nativeEvent }: GestureResponderEvent, axis: "X" | "Y"): number {
-  const click = nativeEvent as { offsetX?: number; offsetY?: number };
-  return nativeEvent[`location${axis}`] ?? click[`offset${axis}`] ?? 0;
+function placeOf(tap: GestureResponderEvent | undefined, axis: "X" | "Y"): number {
+  const click = tap?.nativeEvent as { offsetX?: number; offsetY?: number } | undefined;
+  return tap?.nativeEvent[`location${axis}`] ?? click?.[`offset${axis}`] ?? 0;
 }
 
 /** The ground behind the chosen category. */
