@@ -36,6 +36,19 @@ function plainDigits(value: number): string {
   return text.slice(0, text[end - 1] === "." ? end - 1 : end);
 }
 
+/** A gun repeats few values, and spelling each of millions anew fills the heap with their texts. */
+function spelledOnce(spell: (value: number) => string): (value: number) => string {
+  const texts = new Map<number, string>();
+  return (value) => {
+    let text = texts.get(value);
+    if (text === undefined) {
+      text = spell(value);
+      texts.set(value, text);
+    }
+    return text;
+  };
+}
+
 const startOf = ({ run, session }: ExportRow): number => (session ?? run).startedAt;
 
 const whole = (text: string): RowText => ({ opening: text, page: () => "", closing: () => "" });
@@ -48,6 +61,7 @@ export function csvLayout(
   const [delimiter, decimalMark] = dialect === "comma" ? [",", "."] : [";", ","];
   const marked = (digits: string): string =>
     decimalMark === "." ? digits : digits.replace(".", decimalMark);
+  const shown = spelledOnce((reading) => marked(String(reading)));
 
   // Only text goes through papaparse, which would take "-1,5" for a formula.
   function cellText(cell: Cell): string {
@@ -87,9 +101,9 @@ export function csvLayout(
         for (const sample of samples) {
           const at = startedAt + sample.offsetMs;
           const { kV, mA, powderGs, airM3h, powerW } = measuresOf(sample);
-          const readings = `${kV}${d}${mA}${d}${powderGs}${d}${airM3h}${d}${powerW}`;
           text += `${lead}${d}${times.local(at)}${d}${times.utc(at)}${d}${sample.offsetMs}${d}`;
-          text += (decimalMark === "." ? readings : readings.replace(/\./g, decimalMark)) + NEWLINE;
+          text += `${shown(kV)}${d}${shown(mA)}${d}${shown(powderGs)}${d}`;
+          text += `${shown(airM3h)}${d}${shown(powerW)}${NEWLINE}`;
           empty = false;
         }
         return text;
@@ -113,6 +127,7 @@ export function csvLayout(
 /** `about` holds the keys that stand before the list of sessions or runs. */
 export function jsonLayout(content: ExportContent, about: object, times: Timestamps): FileLayout {
   const unclosed = (object: object): string => JSON.stringify(object).slice(0, -1);
+  const shown = spelledOnce(String);
   let beforeRow = `${unclosed(about)},"${content === "runs" ? "runs" : "sessions"}":[\n`;
 
   function sampleObjects(lead: string, startedAt: number): RowText {
@@ -125,8 +140,8 @@ export function jsonLayout(content: ExportContent, about: object, times: Timesta
           const at = startedAt + sample.offsetMs;
           const { kV, mA, powderGs, airM3h, powerW } = measuresOf(sample);
           text += `${beforeSample}{"time_local":"${times.local(at)}","time_utc":"${times.utc(at)}",`;
-          text += `"offset_ms":${sample.offsetMs},"voltage_kV":${kV},"current_mA":${mA},`;
-          text += `"powder_g_per_s":${powderGs},"air_m3_per_h":${airM3h},"power_W":${powerW}}`;
+          text += `"offset_ms":${sample.offsetMs},"voltage_kV":${shown(kV)},"current_mA":${shown(mA)},`;
+          text += `"powder_g_per_s":${shown(powderGs)},"air_m3_per_h":${shown(airM3h)},"power_W":${shown(powerW)}}`;
           beforeSample = ",\n";
         }
         return text;
