@@ -60,7 +60,10 @@ export function JobSheet({ job, onChanged, onClose }: Props): ReactNode {
     const values = form.submit();
     if (!values) return;
     const saved = { ...values, id: job.id, powderId };
-    const options = { correctRuns: correctRuns && (newOrder || newFigures), fromMs };
+    const options = {
+      correctRuns: correctRuns && (newOrder || newFigures),
+      fromMs: newOrder ? fromMs : null,
+    };
     if (await attempt(() => jobs.save(saved, options))) finish(saved);
   }
 
@@ -91,21 +94,21 @@ export function JobSheet({ job, onChanged, onClose }: Props): ReactNode {
       footer={
         <Column gap="xs">
           {correction}
-          {correction && correctRuns && (
-            <DateField
-              label={t("jobs.form.correctFrom")}
-              value={fromMs}
-              text={fromMs === null ? t("history.filter.anyDate") : format.instant("date", fromMs)}
-              confirmLabel={t("common.done")}
-              cancelLabel={t("common.cancel")}
-              onChange={setFromMs}
-            />
-          )}
           <ActionButton label={t("common.save")} busy={busy} onPress={save} />
         </Column>
       }
     >
       {WORDS.map(input)}
+      {correction && correctRuns && newOrder && (
+        <DateField
+          label={t("jobs.form.correctFrom")}
+          value={fromMs}
+          text={fromMs === null ? t("history.filter.anyDate") : format.instant("date", fromMs)}
+          confirmLabel={t("common.done")}
+          cancelLabel={t("common.cancel")}
+          onChange={setFromMs}
+        />
+      )}
       <PowderField label={t("jobs.form.powder")} value={powderId} onChange={setPowderId} />
       {JOB_FIGURES.map(input)}
       {last === "never" && known.find(job.id) && (
