@@ -53,11 +53,12 @@ export function LiveTotals({ run, onPress, compact, usualKg, style }: Props): Re
   );
 }
 
-function Heading({ view: { state, heading } }: { view: TotalsView }): ReactNode {
+function Heading({ view, lines = 1 }: { view: TotalsView; lines?: number }): ReactNode {
+  const { state, heading } = view;
   return (
     <Row gap="xs" style={styles.heading}>
       <Icon name={state.icon} tone={state.tone} size={14} />
-      <AppText variant="label" tone={state.tone} numberOfLines={1}>
+      <AppText variant="label" tone={state.tone} numberOfLines={lines}>
         {heading}
       </AppText>
     </Row>
@@ -70,7 +71,7 @@ function Stacked({ view }: { view: TotalsView }): ReactNode {
   const rateBelow = width / fontScale < ONE_LINE_FROM;
   return (
     <>
-      <Heading view={view} />
+      <Heading view={view} lines={rateBelow ? 2 : 1} />
       <Row wrap gap="s" justify="space-between" align="flex-start">
         {main.map((total) => (
           <Stat key={total.label} size="small" {...total} />
