@@ -39,14 +39,6 @@ export function totalsOf(rows: readonly SumRow[]): RunTotals {
 export const readTotals = async (history: RunHistory, filter: RunFilter): Promise<RunTotals> =>
   totalsOf(await history.sums(filter));
 
-async function latestMonthOfMany(history: RunHistory, filter: RunFilter): Promise<number | null> {
-  const latestAt = await history.latestEnd(filter);
-  if (latestAt === null) return null;
-  const monthAt = periodAt("month", latestAt).fromMs;
-  const most = OLDER_RUNS_SUMMED[filter.search ? "searched" : "listed"];
-  return (await history.admitsOver({ ...filter, toMs: monthAt }, most)) ? monthAt : null;
-}
-
 /** A very long list without a first day is added up for its latest month, unless `whole`. */
 export async function readListedTotals(
   history: RunHistory,
@@ -54,9 +46,13 @@ export async function readListedTotals(
   whole: boolean,
 ): Promise<RunTotals & { monthAt: number | null }> {
   const bounded = whole || typeof filter.fromMs === "number";
-  const monthAt = bounded ? null : await latestMonthOfMany(history, filter);
-  return {
-    ...(await readTotals(history, { ...filter, fromMs: monthAt ?? filter.fromMs })),
-    monthAt,
-  };
+  if (bounded) return { ...(await readTotals(history, filter)), monthAt: null };
+  const latestAt = await history.latestEnd(filter);
+  if (latestAt === null) return { ...totalsOf([]), monthAt: null };
+  const monthAt = periodAt("month", latestAt).fromMs;
+  const most = OLDER_RUNS_SUMMED[filter.search ? "searched" : "listed"];
+  const older = await history.count({ ...filter, toMs: monthAt }, most + 1);
+  const fromMs = older === 0 || older > most ? monthAt : null;
+  const totals = await readTotals(history, { ...filter, fromMs });
+  return { ...totals, monthAt: older > most ? monthAt : null };
 }

@@ -31,8 +31,8 @@ export type RunHistory = {
   /** Oldest first. With a gun in the filter, powder and cost are that gun's own. */
   sums(filter: RunFilter, by?: CostDimension | "order"): Promise<SumRow[]>;
   latestEnd(filter: RunFilter): Promise<number | null>;
-  /** It reads no more than `count` runs to tell. */
-  admitsOver(filter: RunFilter, count: number): Promise<boolean>;
+  /** Counting stops at `most`. */
+  count(filter: RunFilter, most: number): Promise<number>;
   /** The order numbers of a job's racks, the latest first. */
   orders(jobId: string): Promise<string[]>;
   names(): Promise<RecordedNames>;

@@ -59,9 +59,10 @@ export function createRunHistory({ database, isDemo }: WorkspaceTables): RunHist
       return (await rows<{ endedAt: number }>(latest, values))[0]?.endedAt ?? null;
     },
 
-    async admitsOver(filter, count) {
+    async count(filter, most) {
       const [runs, values] = admittedRuns(isDemo, filter);
-      return (await rows(`SELECT 1 ${runs} LIMIT 1 OFFSET ${count}`, values)).length > 0;
+      const counted = `SELECT count(*) AS runs FROM (SELECT 1 ${runs} LIMIT ${most})`;
+      return (await rows<{ runs: number }>(counted, values))[0]?.runs ?? 0;
     },
 
     async orders(jobId) {
