@@ -3,7 +3,7 @@ import { type Form, type FormField, numberField, textField, useForm } from "@/co
 import { WEIGH_IN_RULES } from "@/domain/input/field-rules";
 import { LABEL_RULE } from "@/domain/input/text-rule";
 import type { JobList } from "@/domain/jobs/job";
-import { changePlan, type RackPlan } from "@/domain/jobs/rack-plan";
+import { changePlan, orderUnder, type RackPlan } from "@/domain/jobs/rack-plan";
 
 type Choices = Partial<Pick<RackPlan, "powderId" | "colourChange" | "chargedToNext">>;
 
@@ -28,10 +28,8 @@ export function useRackDraft(start: RackPlan, jobs: Pick<JobList, "named">): Rac
   const [chosen, setChosen] = useState<Choices>({});
   const job = useForm({ job: textField(LABEL_RULE, start.job) });
   const brought = changePlan(start, { ...job.values, ...chosen }, jobs);
-  const named = jobs.named(brought.job);
-  const order = named === jobs.named(start.job) ? start.orderNumber : named?.orderNumber;
   const form = useForm({
-    orderNumber: textField(LABEL_RULE, order ?? ""),
+    orderNumber: textField(LABEL_RULE, orderUnder(start, brought.job, jobs)),
     lot: textField(LABEL_RULE, brought.lot),
     operator: textField(LABEL_RULE, start.operator),
     beforeKg: numberField(WEIGH_IN_RULES.beforeKg, start.beforeKg),

@@ -46,6 +46,12 @@ export function changePlan(plan: RackPlan, changes: Partial<RackPlan>, jobs: Nam
   };
 }
 
+/** A corrected run keeps its order within its job, and takes another job's. */
+export function orderUnder(plan: RackPlan, jobName: string, jobs: Names): string {
+  const job = jobs.named(jobName);
+  return (job === jobs.named(plan.job) ? plan.orderNumber : job?.orderNumber) ?? "";
+}
+
 /** What carries over to the next rack: neither the weight before coating, nor a powder that was cleared out. */
 export function planAfter(run: RunRecord | null | undefined, jobs: Names): RackPlan {
   if (!run) return BLANK_PLAN;
