@@ -89,11 +89,13 @@ it("lists a gun's runs at the cost that their total adds up, and no parts on a c
   await app.rig.recordRun({ ...GATES, edit: { weighIn } });
   await app.rig.recordRun({ ...GATES, edit: { weighIn, colourChange: true } });
   await app.tab("History");
-  await app.find("button", /^Gates.*10\sparts.*€1\.60\snet/);
+  await app.find("button", /^Gates.*€1\.60\snet/);
   await app.press("Filter");
   await app.select("Device", "A1");
   await app.press("Done");
   await app.seeIn("listed-totals", /€4\.00/);
   await app.find("button", /^Gates.*€2\.00/);
+  await openGates(app);
+  await app.find("button", /^Rack\s1.*10\sparts/);
   expect(app.names("button", /^Colour change/)).toEqual([expect.not.stringMatching(/parts/)]);
 });
