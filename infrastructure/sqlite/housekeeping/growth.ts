@@ -2,8 +2,8 @@ import { MONTH_MS } from "@/domain/backup/backups";
 import type { SqlDriver } from "@/infrastructure/sqlite/connection/driver";
 import { queryNumber } from "@/infrastructure/sqlite/housekeeping/holdings";
 
-/** What a row takes with its indexes, apart from packed readings. */
-const ROW_BYTES = { session: 300, block: 100 };
+/** What a row takes with its indexes and the room that it leaves unused, apart from packed readings. */
+const ROW_BYTES = { session: 380, block: 300 };
 /** A shorter history is not scaled up further than a week's would be. */
 const LEAST_SPAN_MS = MONTH_MS / 4;
 
