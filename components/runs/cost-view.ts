@@ -42,7 +42,7 @@ const MORE_PLACES = [0, 1, 2, 3, 4, 5]
   .flatMap((quantity, _, all) => all.map((price) => ({ quantity, price })))
   .sort((a, b) => a.quantity + a.price - (b.quantity + b.price));
 
-export type CostRow = {
+export type CostLine = {
   label: string;
   icon: IconId;
   tone: Tone;
@@ -54,7 +54,7 @@ export type CostRow = {
   cost: CostFigure | null;
 };
 
-export type CostView = { total: CostFigure | null; rows: CostRow[]; notes: string[] };
+export type CostView = { total: CostFigure | null; rows: CostLine[]; notes: string[] };
 
 type Factors = { kind: QuantityKind; per: PriceKind; used: number; price: number };
 
@@ -117,7 +117,7 @@ export function costView(run: RunRecord, wording: Wording): CostView {
   const usage = runUsage(run);
   const { costs } = usage;
 
-  const rows = COST_ITEMS.map(({ name, icon, kind, per, ...keys }): CostRow => {
+  const rows = COST_ITEMS.map(({ name, icon, kind, per, ...keys }): CostLine => {
     const [used, price, cost] = [usage[keys.used], run.prices[keys.price], costs[name]];
     return {
       label: t(`runs.totals.${name}`),

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import type { CostRow, CostView } from "@/components/runs/cost-view";
+import type { CostLine, CostView } from "@/components/runs/cost-view";
 import { Footnotes } from "@/components/runs/footnotes";
 import { useWording } from "@/components/wording";
 import { AppText, Column, Figure, Icon, Level, Row, SPACE } from "@/design-system";
@@ -35,7 +35,7 @@ export function CostRows({ view, onSetPrice }: Props): ReactNode {
   );
 }
 
-function CostLevel({ row, onSetPrice }: { row: CostRow; onSetPrice?: () => void }): ReactNode {
+function CostLevel({ row, onSetPrice }: { row: CostLine; onSetPrice?: () => void }): ReactNode {
   const { t } = useWording();
   const { label, quantity } = row;
   return (

@@ -1,4 +1,4 @@
-import type { CostRow, CostView } from "@/components/runs/cost-view";
+import type { CostLine, CostView } from "@/components/runs/cost-view";
 import { costFigure } from "@/components/runs/totals-view";
 import type { Wording } from "@/components/wording";
 import { dotted } from "@/components/wording/dotted";
@@ -18,7 +18,7 @@ export function netCostView(
   if (!credit) return { view: gross };
   const usage = runUsage(run);
   const money = (amount: number | null): string => format.money(amount, usage.costs.currency);
-  const reclaim: CostRow = {
+  const reclaim: CostLine = {
     label: t("efficiency.reclaimed"),
     icon: "recycling",
     tone: "air",

@@ -8,7 +8,6 @@ import type {
   RecordingWrite,
   RunWrite,
 } from "@/domain/ports/recording-store";
-import { OpenRuns } from "@/domain/recording/open-runs";
 import {
   createRecordingWriter,
   type RecordingWriter,
@@ -22,6 +21,7 @@ import {
   type RunEnd,
   spanOf,
 } from "@/domain/recording/run-spans";
+import { RunWatch } from "@/domain/recording/run-watch";
 import { LOST_AFTER_MS, type SessionRecorder } from "@/domain/recording/session-recorder";
 import { Streams, type StreamsNeeds } from "@/domain/recording/streams";
 import { planTakeIn, recount, sessionsBehind } from "@/domain/recording/take-in";
@@ -43,7 +43,7 @@ type Fed = { run: RunRecorder; session: SessionRecorder };
 export class RecordingLoop {
   readonly clock: TimeSource;
   readonly time: StreamClock;
-  readonly open: OpenRuns;
+  readonly open: RunWatch;
   readonly ledger: HeldLedger;
   readonly writer: RecordingWriter;
   private readonly needs: RecordingLoopNeeds;
@@ -62,7 +62,7 @@ export class RecordingLoop {
     this.time = new StreamClock(clock, head?.clock ?? null);
     this.ledger = new HeldLedger(clock, this.time, recentlyHeld);
     this.writer = createRecordingWriter({ ...needs, takeWrite: () => this.takeWrite() });
-    this.open = new OpenRuns({
+    this.open = new RunWatch({
       clock,
       canResume: () => !this.writer.fault.get(),
       interruptLost: () => this.interruptLost(),

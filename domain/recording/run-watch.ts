@@ -13,7 +13,7 @@ const CATCH_UP_MS = 2000;
 type Needs = { clock: TimeSource; canResume(): boolean; interruptLost(): void };
 
 /** The open runs as screens see them, kept fresh by a beat that also watches for lost guns. */
-export class OpenRuns {
+export class RunWatch {
   readonly shown = createSignal<readonly OpenRun[]>([]);
   all: readonly RunRecorder[] = [];
   private readonly needs: Needs;
