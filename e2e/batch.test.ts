@@ -57,7 +57,7 @@ it.each([
   [844, 390],
 ])("shows a whole row of tiles, Resume and Stop at %i × %i", async (width, height) => {
   const groups = [{ name: "Booth 1", guns: ["A1", "A2", "A3", "A4"] }];
-  const app = await openBoard({ guns: 5, groups });
+  const app = await openBoard({ guns: 5, groups, powders: [{ name: "Black" }] });
   await app.page.setViewportSize({ width, height });
   await app.inPage((rig) => rig.workspace().recorder.start({ serials: ["RIG-5"] }));
   await app.gun("A4").set({ powered: false });

@@ -12,6 +12,8 @@ const strokes = (app: App, name: string) => async () =>
 const measure = (app: App, name: string | RegExp) => app.page.getByRole("radio", { name });
 
 async function dragAcross(app: App, target, from: number, to: number) {
+  // It waits until the guard against second taps has opened.
+  await target.hover();
   const { x, y, width, height } = await target.boundingBox();
   await app.page.mouse.move(x + width * from, y + height / 2);
   await app.page.mouse.down();

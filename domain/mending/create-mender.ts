@@ -24,6 +24,7 @@ import { lastInstantOf } from "@/domain/runs/figures";
 import type { RunRecord } from "@/domain/runs/run";
 import { INTERVAL_CAP_MS } from "@/domain/samples/tally";
 import { common, overlap } from "@/domain/stream/gun-spans";
+import { countReadings } from "@/domain/stream/replay";
 import type { GunSpan } from "@/domain/stream/stream";
 
 type RunsOf<Ids extends readonly number[]> = { [Index in keyof Ids]: RunRecord };
@@ -97,10 +98,8 @@ export function createMender(needs: MendNeeds & RunSources): Mender {
     const made = await stretchOver(reader, { ...run, startedAt, streamAt, sessions }, [run], end);
     needAllKept([run], made);
     const has = (span: GunSpan): boolean => spansOf(made.run).some((own) => overlap(own, span));
-    if (spansIn(stretch).some(has)) return made;
-    // What follows a gun's last reading before a silence can end no run.
-    const isOneInterval = stretch.toAt - stretch.fromAt <= INTERVAL_CAP_MS;
-    throw new Refusal(isOneInterval ? "nothingToMend" : "takenMeanwhile");
+    if (!spansIn(stretch).some(has)) throw new Refusal("takenMeanwhile");
+    return made;
   }
 
   async function neighbours(spans: readonly GunSpan[], own?: RunRecord): Promise<Neighbours> {
@@ -160,6 +159,10 @@ export function createMender(needs: MendNeeds & RunSources): Mender {
       };
     },
 
-    neighboursOf: (stretch) => neighbours(spansIn(stretch)),
+    async offersFor(stretch) {
+      const spans = spansIn(stretch);
+      const counts = await Promise.all(spans.map((span) => countReadings(reader, span)));
+      return { ...(await neighbours(spans)), isLastReading: Math.max(...counts) === 1 };
+    },
   };
 }

@@ -47,6 +47,11 @@ export type Offers = Neighbours & {
   idleSince: number | null;
 };
 
+type StretchOffers = Neighbours & {
+  /** It is only what the last reading before a silence counts for, which no run can end with. */
+  isLastReading: boolean;
+};
+
 /**
  * Each mend gives its result first, and reads in pages while recording goes on. It is refused with
  * `runDeleted`, `openSession`, `samplesGone`, `takenMeanwhile` or `nothingToMend`.
@@ -68,5 +73,5 @@ export type Mender = {
   /** Between its first and its last spraying. */
   pauses(runId: number): Promise<Pause[]>;
   offers(runId: number): Promise<Offers>;
-  neighboursOf(stretch: Stretch): Promise<Neighbours>;
+  offersFor(stretch: Stretch): Promise<StretchOffers>;
 };

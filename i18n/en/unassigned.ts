@@ -17,6 +17,10 @@ export const unassigned = {
   unreadable: "It could not be read",
   none: { title: "Nothing is unassigned", body: "All of this powder is in a run, or discarded." },
   inOpenRun: "“{{run}}” is still open. Resume or Stop takes this in.",
+  lastReading: {
+    title: "The last seconds before a silence",
+    body: "No reading follows them, so they cannot be a run or end one.",
+  },
   claim: {
     action: "Make it a run",
     detail: "At today’s prices",

@@ -29,14 +29,14 @@ export function StretchSheet({ stretch, ...sheet }: Props): ReactNode {
   const [choice, choose] = useState<Choice | null>(null);
   const { time, detail, powder } = stretchView(stretch, useGunNames(), wording);
   const open = useOpenRun(({ record }) => waitsFor(record, stretch));
-  const { data: neighbours, isPending } = useStoredQuery(
-    ["unassigned", "neighbours", stretch],
-    ({ mender }) => mender.neighboursOf(stretch),
+  const { data: offers, isPending } = useStoredQuery(
+    ["unassigned", "offers", stretch],
+    ({ mender }) => mender.offersFor(stretch),
   );
 
   if (choice === "discard") return <DiscardSheet {...sheet} stretches={[stretch]} />;
   if (choice === "claim") {
-    return <ClaimSheet {...sheet} stretch={stretch} earlier={neighbours?.earlier ?? null} />;
+    return <ClaimSheet {...sheet} stretch={stretch} earlier={offers?.earlier ?? null} />;
   }
   if (choice) {
     const { side, run } = choice;
@@ -53,7 +53,7 @@ export function StretchSheet({ stretch, ...sheet }: Props): ReactNode {
   }
 
   const joining = (["earlier", "later"] as const).map((side) => {
-    const run = neighbours?.[side];
+    const run = offers?.[side];
     if (!run) return null;
     const line = runLine(run, wording);
     return (
@@ -75,13 +75,23 @@ export function StretchSheet({ stretch, ...sheet }: Props): ReactNode {
     if (isPending) return <LoadingState label={t("unassigned.loading")} />;
     return (
       <>
-        <ListRow
-          icon="add"
-          title={t("unassigned.claim.action")}
-          detail={t("unassigned.claim.detail")}
-          onPress={() => choose("claim")}
-        />
-        {joining}
+        {offers?.isLastReading ? (
+          <Banner
+            icon="link-off"
+            title={t("unassigned.lastReading.title")}
+            message={t("unassigned.lastReading.body")}
+          />
+        ) : (
+          <>
+            <ListRow
+              icon="add"
+              title={t("unassigned.claim.action")}
+              detail={t("unassigned.claim.detail")}
+              onPress={() => choose("claim")}
+            />
+            {joining}
+          </>
+        )}
         <ListRow
           icon="delete-outline"
           tone="loss"

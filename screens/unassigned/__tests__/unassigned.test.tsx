@@ -91,6 +91,27 @@ it("keeps to the gun that History is filtered by, until all are asked for", asyn
   await app.see(/^0\.40 kg was sprayed/);
 });
 
+it("offers only to discard the seconds before a silence, and adds what came after it", async () => {
+  const app = await renderApp(SHOP);
+  setGuns(app, STEADY);
+  await app.rig.recordRun({ seconds: 100, group: "Booth 1" });
+  for (const name of ["A1", "A2"]) app.gun(name).set({ silent: true });
+  await app.rig.fastForward(31 * 60_000);
+  for (const name of ["A1", "A2"]) app.gun(name).set({ silent: false });
+  await spray(app, 100);
+  await app.tab("History");
+  await app.press(/unassigned/);
+  await app.press(/^10:01/);
+  await app.see("The last seconds before a silence");
+  await app.miss(/^(Make it a run|Add to the run before)/);
+  await app.press("Close");
+  await app.press(/^10:3\d–/);
+  await app.press(/^Add to the run before/);
+  await app.seeIn("mend-after", "at least");
+  await app.press("Add it");
+  await app.see("Nothing is unassigned");
+});
+
 it("changes nothing when the disk is full, and says so", async () => {
   const app = await renderApp(SHOP);
   await spray(app, 100);
