@@ -94,7 +94,7 @@ export function BoardFooter({ run, selection, tight, ...on }: Props): ReactNode 
           buttons={[...changing, ...(changesColour && !run ? [colourChange] : []), ...recording]}
         />
         {run && (
-          <Row gap="s" justify={changesColour ? "space-between" : "flex-end"}>
+          <Row gap="s" align="flex-start" justify={changesColour ? "space-between" : "flex-end"}>
             {narrowColourChange}
             {note}
           </Row>

@@ -131,7 +131,9 @@ it("changes nothing when the disk is full, and says so", async () => {
 it("keeps the run that was just saved in view, whatever History's filter is", async () => {
   const app = await renderApp({ ...SHOP, guns: [{ name: "Booth A", steady: STEADY }] });
   await app.tab("History");
+  await app.press("Filter");
   await app.type(/^Search/, "railings");
+  await app.press("Done");
   await app.see("No runs match");
   await app.tab("Devices");
   await recordAtGun(app, 250);
