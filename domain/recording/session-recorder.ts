@@ -83,7 +83,8 @@ export class SessionRecorder {
   /** Begins with the previous rack's last sample, so that no second is lost between them. */
   openWith(sample: StreamSample): void {
     this.earliestAt = sample.at;
-    this.fold?.add(sample);
+    // One from before the launch is taken in from storage, which has its setpoints and flow flag.
+    if (Number.isFinite(this.stream.heardAt)) this.fold?.add(sample);
     this.change({ state: "interrupted" });
   }
 

@@ -1,6 +1,6 @@
 import { expect, it } from "vitest";
 import { runUsage } from "@/domain/runs/figures";
-import { createSteadyShop } from "@/test-support/steady-shop";
+import { createSteadyShop, STEADY } from "@/test-support/steady-shop";
 
 const HOUR_MS = 3_600_000;
 
@@ -142,4 +142,18 @@ it("gives both racks the reading of a gun that first reports just before Next ra
   const next = recorder.nextRack(runId);
   await recorder.stop(next.runId);
   for (const id of [runId, next.runId]) expect((await runs.get(id)).sessions[0].samples).toBe(1);
+});
+
+it("keeps the low flow of the sample that Next rack carries over a restart", async () => {
+  const shop = await createSteadyShop();
+  shop.booth.gun("A").set({ steady: { ...STEADY, powderGs: 0 } });
+  const runId = shop.record();
+  await shop.seconds(20);
+  await shop.workspace.recorder.flush();
+  await shop.restart();
+  const { recorder, runs } = shop.workspace;
+  const next = recorder.nextRack(runId);
+  await shop.seconds(1);
+  await recorder.stop(next.runId);
+  expect((await runs.get(next.runId)).sessions[0].lowFlowMs).toBe(1000);
 });
