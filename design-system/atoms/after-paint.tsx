@@ -14,7 +14,7 @@ export function useAfterPaint<Value>(value: Value, first: Value = value): Value 
   return painted;
 }
 
-/** For what starts out of view. */
+/** Mounts a frame late. Nothing may lie under it, or that would move. */
 export function AfterPaint({ children }: { children: ReactNode }): ReactNode {
   return useAfterPaint(true, false) ? children : null;
 }

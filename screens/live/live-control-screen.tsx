@@ -9,7 +9,7 @@ import { SetpointControl } from "@/components/live/setpoint-control";
 import { useWording } from "@/components/wording";
 import { useServices, useWorkspace } from "@/composition/react";
 import { useSignal, useSignalPart } from "@/core/react/use-signal";
-import { Column, EmptyState, Page, TwoPane, useWindowClass } from "@/design-system";
+import { AfterPaint, Column, EmptyState, Page, TwoPane, useWindowClass } from "@/design-system";
 import type { Setpoints } from "@/domain/guns/gun";
 import { BagTestRow } from "@/screens/bag-test/bag-test-row";
 import { RadioNotices } from "@/screens/devices/radio-notices";
@@ -79,32 +79,34 @@ function GunPage({ serial }: { serial: string }): ReactNode {
         </>
       }
     >
-      <RadioNotices serials={[serial]} />
-      <LostLinkBanner gun={gun} clock={clock} />
-      <SessionStatus serial={serial} />
-      <TwoPane
-        share={0.42}
-        first={
-          <>
-            <RecipePicker
-              gun={gun}
-              book={book}
-              onApply={tuner.applyRecipe}
-              onOpenRecipes={() => navigation.navigate("Recipes")}
-            />
-            {controls(["kV", "mA"])}
-            {windowClass === "phone" && measures}
-            {controls(["powderFlowPct", "airFlowM3h"])}
-          </>
-        }
-        second={
-          <>
-            {windowClass !== "phone" && measures}
-            <BagTestRow serial={serial} />
-            {practice && <PracticePanel practice={practice} serial={serial} />}
-          </>
-        }
-      />
+      <AfterPaint>
+        <RadioNotices serials={[serial]} />
+        <LostLinkBanner gun={gun} clock={clock} />
+        <SessionStatus serial={serial} />
+        <TwoPane
+          share={0.42}
+          first={
+            <>
+              <RecipePicker
+                gun={gun}
+                book={book}
+                onApply={tuner.applyRecipe}
+                onOpenRecipes={() => navigation.navigate("Recipes")}
+              />
+              {controls(["kV", "mA"])}
+              {windowClass === "phone" && measures}
+              {controls(["powderFlowPct", "airFlowM3h"])}
+            </>
+          }
+          second={
+            <>
+              {windowClass !== "phone" && measures}
+              <BagTestRow serial={serial} />
+              {practice && <PracticePanel practice={practice} serial={serial} />}
+            </>
+          }
+        />
+      </AfterPaint>
     </Page>
   );
 }

@@ -17,11 +17,12 @@ export type NextRack = {
 export function useRackPlan(place: Place, open?: RunRecord): NextRack {
   const { plannedRacks } = useWorkspace();
   const key = "groupId" in place ? place.groupId : place.serial;
+  const planned = useSignal(plannedRacks)[key];
+  const jobs = useJobs();
   const stored = useStoredQuery(["lastRun", place], ({ racks }) => racks.lastOf(place));
   const last = open ?? stored.data ?? null;
-  const proposed = planAfter(last, useJobs());
   return {
-    plan: useSignal(plannedRacks)[key] ?? proposed,
+    plan: planned ?? planAfter(last, jobs),
     last,
     change: (plan) => plannedRacks.set({ ...plannedRacks.get(), [key]: plan }),
   };

@@ -11,12 +11,12 @@ import { dotted } from "@/components/wording/dotted";
 import { useToday } from "@/composition/react";
 import {
   ActionButton,
-  AfterPaint,
   Column,
   FieldError,
   ListRow,
   Page,
   TwoPane,
+  useAfterPaint,
   useWindowClass,
 } from "@/design-system";
 import type { RunRecord } from "@/domain/runs/run";
@@ -52,6 +52,8 @@ export function SummaryPage({ stored, stopped }: Props): ReactNode {
   const navigation = useAppNavigation();
   const { askAndDelete } = useDeletion();
   const onPhone = useWindowClass() === "phone";
+  // The costs are drawn first, then the trace once it is measured, and then what lies under them.
+  const whole = useAfterPaint(useAfterPaint(true, false));
   const form = useSummaryForm(stored);
   const [deleted, setDeleted] = useState(false);
   const leave = useLeaveGuard(form.dirty && !deleted);
@@ -84,11 +86,11 @@ export function SummaryPage({ stored, stopped }: Props): ReactNode {
   const keep = (): void => setDeleted(false);
   if (deleted) return <DeletedRunPage runId={runId} title={title} onKept={keep} />;
 
-  const details = (
-    <AfterPaint>
+  const details = whole && (
+    <>
       <TimePanel run={stored} />
       <RunGuns run={stored} />
-    </AfterPaint>
+    </>
   );
 
   return (
@@ -142,21 +144,23 @@ export function SummaryPage({ stored, stopped }: Props): ReactNode {
             <RackStanding run={form.draft.run} />
             <RunResult run={form.draft.run} />
             {onPhone && details}
-            <AfterPaint>
-              <Column gap="s">
-                <RunLabelRow run={stored} />
-                <RunLinks run={stored} saveFirst={() => form.save()} />
-                <ListRow icon="sell" title={t("runs.prices.title")} onPress={correctPrices} />
-                <MendLinks run={stored} />
-              </Column>
-              <ActionButton
-                compact
-                variant="danger"
-                icon="delete-outline"
-                label={t("runs.remove.run")}
-                onPress={remove}
-              />
-            </AfterPaint>
+            {whole && (
+              <>
+                <Column gap="s">
+                  <RunLabelRow run={stored} />
+                  <RunLinks run={stored} saveFirst={() => form.save()} />
+                  <ListRow icon="sell" title={t("runs.prices.title")} onPress={correctPrices} />
+                  <MendLinks run={stored} />
+                </Column>
+                <ActionButton
+                  compact
+                  variant="danger"
+                  icon="delete-outline"
+                  label={t("runs.remove.run")}
+                  onPress={remove}
+                />
+              </>
+            )}
           </>
         }
       />
