@@ -1,4 +1,4 @@
-import { type ComponentProps, type ReactNode, useEffect } from "react";
+import { type ComponentProps, type ReactNode, useLayoutEffect } from "react";
 import { useWording } from "@/components/wording";
 import { useServices } from "@/composition/react";
 import { Page } from "@/design-system";
@@ -10,7 +10,8 @@ export function DeletedRunPage(row: ComponentProps<typeof DeletedRow>): ReactNod
   const { t } = useWording();
   const { clock } = useServices();
   const { goBack } = useAppNavigation();
-  useEffect(() => clock.after(UNDO_MS, goBack), [clock, goBack]);
+  // The moment starts as the page is drawn, however busy the app is.
+  useLayoutEffect(() => clock.after(UNDO_MS, goBack), [clock, goBack]);
   return (
     <Page title={row.title} back={{ label: t("common.close"), icon: "close", onPress: goBack }}>
       <DeletedRow {...row} />
