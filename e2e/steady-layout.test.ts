@@ -46,15 +46,34 @@ it.each([
   expect(await growthOnDropout(await startBooth({ viewport }), testId)).toBe(0);
 });
 
-it.each(["tabletUpright", "tablet"] as const)("moves no tile at Start: %s", async (viewport) => {
-  const app = await launchApp({ ...BOOTH, viewport });
+it.each(["tabletUpright", "tablet"] as const)(
+  "moves no tile at Start or Next rack: %s",
+  async (viewport) => {
+    const app = await launchApp({ ...BOOTH, viewport });
+    await app.tab("Groups");
+    await app.press(/^Booth 1/);
+    const tile = app.page.getByTestId("tile-A1");
+    const before = await tile.boundingBox();
+    await app.press("Start session");
+    await app.see("Next rack");
+    expect(await tile.boundingBox()).toEqual(before);
+    await app.rig.play(3000);
+    await app.press("Next rack");
+    await app.press("Start next rack");
+    await app.see("Weigh 1 rack");
+    expect(await tile.boundingBox()).toEqual(before);
+  },
+);
+
+it("keeps a job that is being typed when the phone is turned", async () => {
+  const app = await launchApp(BOOTH);
   await app.tab("Groups");
   await app.press(/^Booth 1/);
-  const tile = app.page.getByTestId("tile-A1");
-  const before = await tile.boundingBox();
-  await app.press("Start session");
-  await app.see("Next rack");
-  expect(await tile.boundingBox()).toEqual(before);
+  await app.press(/^Job and powder/);
+  await app.type("Job", "Railings");
+  await app.page.setViewportSize({ width: 844, height: 390 });
+  await app.press("Done");
+  await app.find("button", "Job and powder: Railings");
 });
 
 it.each([

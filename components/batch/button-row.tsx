@@ -18,6 +18,7 @@ type Props = { buttons: readonly ActionButtonProps[] };
 /** Booth buttons that share a narrow row: no icons, and labels on two lines. Large text wraps the row. */
 export function ButtonRow({ buttons }: Props): ReactNode {
   const flexBasis = LEAST_WIDTH * useFontScale(MAX_SCALE.pinned);
+  const paddingHorizontal = buttons.length > 3 ? SPACE.xs : SPACE.s;
   return (
     <Row wrap gap="s" align="stretch">
       {buttons.map((button) => (
@@ -27,7 +28,7 @@ export function ButtonRow({ buttons }: Props): ReactNode {
           grow
           compact
           icon={undefined}
-          style={[styles.button, { flexBasis }]}
+          style={[styles.button, { flexBasis, paddingHorizontal }]}
         />
       ))}
     </Row>
@@ -35,5 +36,5 @@ export function ButtonRow({ buttons }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  button: { minHeight: SIZE.booth, paddingHorizontal: SPACE.xs },
+  button: { minHeight: SIZE.booth },
 });

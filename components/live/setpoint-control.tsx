@@ -52,6 +52,7 @@ export function SetpointControl({ field, gun, tuner, unsent, onUnsent }: Props):
       gap="s"
       label={name}
       hatched={view.stale}
+      style={{ flexGrow: 1 }}
       accessibilityLabel={name}
       trailing={
         view.unconfirmed ? (

@@ -54,7 +54,7 @@ export const efficiency = {
     powder: "Powder: {{own}}, usually {{usually}}",
     lot: "Lot: {{own}}, usually {{usually}}",
     unnamed: "not named",
-    gaps: "{{time}} of the recording is missing",
+    gaps: "{{time}} of gun time is missing",
     estimated: "The deposit is from film thickness, and usually weighed",
     weighed: "The deposit was weighed, and is usually from film thickness",
     nothing:

@@ -6,7 +6,7 @@ export const shell = {
     History: "History",
     Settings: "Settings",
   },
-  showOpenRuns: "Show the open sessions again",
+  showOpenRuns: "Show the open runs again",
   demoBand: "Demo · simulated guns and records",
   notice: {
     recording: { title: "Recording", text: "Open the app to see the guns or to stop the run." },

@@ -15,12 +15,14 @@ import { SetupsSheet } from "@/screens/batch/setups-sheet";
 import { NextRackSheet } from "@/screens/board/next-rack-sheet";
 import { StartedSheet } from "@/screens/board/started-sheet";
 import type { GunSelection } from "@/screens/board/use-selection";
+import { RackPlanSheet } from "@/screens/racks/rack-plan-row";
 import type { RackWork } from "@/screens/racks/use-rack-work";
 
 export type BoardSheet =
   | ChangeStep
   | { name: "setups" }
   | { name: "bagTests" }
+  | { name: "plan" }
   | { name: "nextRack" }
   | { name: "started"; report: StartReport; next?: ChangeStep };
 
@@ -91,6 +93,8 @@ export function BoardSheets({ sheet, group, runs, selection, racks }: Props): Re
           onClose={close}
         />
       );
+    case "plan":
+      return <RackPlanSheet rack={racks} onClose={close} />;
     case "nextRack":
       return (
         run && (

@@ -27,7 +27,7 @@ import { useGunSelection } from "@/screens/board/use-selection";
 import { RadioNotices } from "@/screens/devices/radio-notices";
 import { RackTotals } from "@/screens/efficiency/rack-totals";
 import { useGroupRuns, useGuns } from "@/screens/groups/use-members";
-import { RackPlanRow } from "@/screens/racks/rack-plan-row";
+import { RackPlanButton } from "@/screens/racks/rack-plan-row";
 import { RunAgainChip } from "@/screens/racks/run-again";
 import { useRackWork } from "@/screens/racks/use-rack-work";
 import { OpenRunCard } from "@/screens/recording/open-run-card";
@@ -115,7 +115,9 @@ export function Board({ group }: { group: GunGroup }): ReactNode {
     />
   );
   const strip = stripHeight ? { minHeight: stripHeight } : undefined;
-  const plan = <RackPlanRow rack={rack} style={strip} />;
+  const plan = (
+    <RackPlanButton rack={rack} style={strip} onPress={() => sheet.set({ name: "plan" })} />
+  );
   // It comes and goes under the tiles, or beside the plan, so that no tile moves.
   const unrecorded = (
     <UnrecordedStrip

@@ -4,7 +4,7 @@ import { resultsMark } from "@/components/batch/results-view";
 import { isWarning } from "@/components/board/exceptions-view";
 import { useWording } from "@/components/wording";
 import { useSignal } from "@/core/react/use-signal";
-import { AppText, Chip, SPACE } from "@/design-system";
+import { AppText, Chip, SIZE, SPACE } from "@/design-system";
 import type { BatchSender } from "@/domain/batch/batch-sender";
 import type { Gun } from "@/domain/guns/gun";
 import type { GunSelection } from "@/screens/board/use-selection";
@@ -95,6 +95,6 @@ export function StatusRow(props: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  chips: { flexGrow: 1, alignItems: "center", gap: SPACE.s },
+  chips: { flexGrow: 1, minHeight: SIZE.touch, alignItems: "center", gap: SPACE.s },
   toTheRight: { justifyContent: "flex-end" },
 });

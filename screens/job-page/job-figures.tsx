@@ -26,7 +26,9 @@ export function JobFigures({ jobId }: { jobId: string }): ReactNode {
         return (
           <>
             <StatPanel testID="job-cost" stats={view.used} />
-            <StatPanel testID="job-parts" stats={view.made} />
+            {view.made.some(({ value }) => value !== t("format.blank")) && (
+              <StatPanel testID="job-parts" stats={view.made} />
+            )}
             {report.colourChanges.runs > 0 && (
               <StatPanel
                 testID="job-colour-changes"

@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from "react";
 import { ButtonRow } from "@/components/batch/button-row";
 import type { Tuner } from "@/components/live/tuner";
-import { MainAction, MainActions } from "@/components/recording/main-action";
+import { MainActions } from "@/components/recording/main-action";
 import { StopNote } from "@/components/recording/stop-note";
 import { useWording } from "@/components/wording";
 import { useDeviceFeatures, useWorkspace } from "@/composition/react";
-import { type ActionButtonProps, Column, Row, useWindowClass } from "@/design-system";
+import { ActionButton, type ActionButtonProps, Column, Row, useWindowClass } from "@/design-system";
 import type { BatchAction } from "@/domain/batch/plan";
 import type { RackPlan } from "@/domain/jobs/rack-plan";
 import type { OpenRun } from "@/domain/recording/recorder";
@@ -79,15 +79,17 @@ export function LoneGunRacks({ serial, run, tuner }: Props): ReactNode {
   return (
     <>
       {!run && <UnrecordedStrip serials={serials} onStartFrom={start} />}
-      {namesItsWork ? (
-        <MainActions
-          actions={<ButtonRow buttons={[colourChange, ...(run ? [nextRack] : []), main]} />}
-        >
-          {aside}
-        </MainActions>
-      ) : (
-        <MainAction {...main}>{aside}</MainAction>
-      )}
+      <MainActions
+        actions={
+          namesItsWork ? (
+            <ButtonRow buttons={[colourChange, ...(run ? [nextRack] : []), main]} />
+          ) : (
+            <ActionButton {...main} />
+          )
+        }
+      >
+        {aside}
+      </MainActions>
       {run && planning && (
         <RackSheet
           title={nextRack.label}

@@ -8,36 +8,38 @@ import { useSignal } from "@/core/react/use-signal";
 import { RackSheet } from "@/screens/racks/rack-sheet";
 import type { NextRack } from "@/screens/racks/use-rack-plan";
 
-type Props = { rack: NextRack; style?: StyleProp<ViewStyle> };
+type Props = { rack: NextRack };
+type ButtonProps = Props & { onPress(): void; style?: StyleProp<ViewStyle> };
 
-/** Goes beside Start: what it will record, and a sheet to change that. */
-export function RackPlanRow({ rack, style }: Props): ReactNode {
-  const wording = useWording();
-  const powders = useSignal(useWorkspace().powders);
+/** Goes beside Start, and says what it will record. */
+export function RackPlanButton({ rack: { plan }, ...button }: ButtonProps): ReactNode {
+  const powder = useSignal(useWorkspace().powders).find(({ id }) => id === plan.powderId);
+  return <PlanButton text={planText(plan, powder?.name, useWording())} {...button} />;
+}
+
+export function RackPlanSheet({ rack, onClose }: Props & { onClose(): void }): ReactNode {
+  const { t } = useWording();
+  return (
+    <RackSheet
+      title={t("runs.plan.title")}
+      confirmLabel={t("common.done")}
+      plan={rack.plan}
+      onConfirm={(plan) => {
+        onClose();
+        rack.change(plan);
+      }}
+      onClose={onClose}
+    />
+  );
+}
+
+/** The two together, for a place that stays the same when the device is turned. */
+export function RackPlanRow({ rack }: Props): ReactNode {
   const [editing, setEditing] = useState(false);
   return (
     <>
-      <PlanButton
-        text={planText(
-          rack.plan,
-          powders.find(({ id }) => id === rack.plan.powderId)?.name,
-          wording,
-        )}
-        onPress={() => setEditing(true)}
-        style={style}
-      />
-      {editing && (
-        <RackSheet
-          title={wording.t("runs.plan.title")}
-          confirmLabel={wording.t("common.done")}
-          plan={rack.plan}
-          onConfirm={(plan) => {
-            rack.change(plan);
-            setEditing(false);
-          }}
-          onClose={() => setEditing(false)}
-        />
-      )}
+      <RackPlanButton rack={rack} onPress={() => setEditing(true)} />
+      {editing && <RackPlanSheet rack={rack} onClose={() => setEditing(false)} />}
     </>
   );
 }
