@@ -8,6 +8,7 @@ import {
   totalsView,
 } from "@/components/runs/totals-view";
 import { useWording } from "@/components/wording";
+import { dotted } from "@/components/wording/dotted";
 import { useSignal } from "@/core/react/use-signal";
 import { AppText, Column, Icon, Panel, Row, SPACE, Stat, useWindowClass } from "@/design-system";
 import type { OpenRun } from "@/domain/recording/recorder";
@@ -32,9 +33,13 @@ const ONE_LINE_FROM = 350;
 export function LiveTotals({ run, onPress, compact, usualKg, style }: Props): ReactNode {
   const wording = useWording();
   const live = useSignal(run.live);
-  const view = totalsView(live, wording, usualKg);
   const windowClass = useWindowClass();
-  const spoken = [view.heading, ...Object.values(view.totals).map(spokenTotal)].join(", ");
+  const wide = windowClass === "wide" && !compact;
+  const view = totalsView(live, wording, usualKg, wide);
+  const spoken = [
+    dotted(view.heading, view.detail),
+    ...Object.values(view.totals).map(spokenTotal),
+  ].join(", ");
   const open = wording.t("runs.totals.open");
   return (
     <Panel
@@ -47,7 +52,7 @@ export function LiveTotals({ run, onPress, compact, usualKg, style }: Props): Re
       {compact || windowClass === "phone" ? (
         <Stacked view={view} />
       ) : (
-        <Spread view={view} wide={windowClass === "wide"} />
+        <Spread view={view} wide={wide} />
       )}
     </Panel>
   );
@@ -105,9 +110,9 @@ function Spread({ view, wide }: { view: TotalsView; wide: boolean }): ReactNode 
       >
         <Heading view={view} />
         <Row gap="s" style={styles.heading}>
-          {view.powder ? (
+          {view.detail ? (
             <AppText variant="mono" tone="muted" numberOfLines={1}>
-              {view.powder}
+              {view.detail}
             </AppText>
           ) : null}
           <AppText variant="mono" tone="muted" style={styles.whole}>

@@ -18,7 +18,8 @@ export type TotalsView = {
   state: StateMark;
   /** "Recording · Rack 3 · Garden gates" */
   heading: string;
-  powder: string | undefined;
+  /** "RAL 9005 matte" */
+  detail: string;
   /** "€9.20/kg" */
   powderPrice: string;
   totals: Record<TotalName, Total>;
@@ -78,13 +79,15 @@ export function totalsView(
   live: LiveRun,
   wording: Wording,
   usualKg: number | null = null,
+  /** The heading stands beside the figures, where the job's name needs all of its line. */
+  beside = false,
 ): TotalsView {
   const { record: run, elapsedMs } = live;
   const { t, format } = wording;
   const usage = runUsage(run);
   const state = openRunState(live, wording);
   // A state that names a trouble needs the room of the rack's number.
-  const allIsWell = state.tone === "efficiency";
+  const place = state.tone === "efficiency" && !run.colourChange && placeInJob(run, wording);
   const { powderPerKg, currency } = run.prices;
   // As a prefix the words are set small, and take no more room than a figure.
   const cost =
@@ -95,8 +98,8 @@ export function totalsView(
     state,
     heading: run.colourChange
       ? dotted(runTitle(run, wording), state.label)
-      : dotted(state.label, allIsWell && placeInJob(run, wording), run.job?.name),
-    powder: run.powder?.name,
+      : dotted(state.label, !beside && place, run.job?.name),
+    detail: dotted(beside && place, run.powder?.name),
     powderPrice: format.pricePerUnit("powderPrice", powderPerKg, currency),
     totals: {
       time: { label: t("runs.totals.time"), value: format.stopwatch(elapsedMs) },
