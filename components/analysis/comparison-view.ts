@@ -48,9 +48,10 @@ function factsOf({ all, sound, band }: SettingsRow, wording: Wording): string[] 
 }
 
 function intervalText([low, high]: [number, number], { t, format }: Wording): string {
+  const decimals = high - low < 2 ? 1 : 0;
   return t("analysis.settings.interval", {
-    low: format.number(Math.max(0, low), 0),
-    high: format.amount("percent", Math.min(100, high), 0),
+    low: format.number(Math.max(0, low), decimals),
+    high: format.amount("percent", Math.min(100, high), decimals),
   });
 }
 

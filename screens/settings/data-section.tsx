@@ -12,9 +12,6 @@ import { useAttempt } from "@/screens/hooks/use-attempt";
 import { useDeletion } from "@/screens/hooks/use-deletion";
 import { useStorageUsed } from "@/screens/settings/use-storage-used";
 
-/** Less would read "0 MB a month". */
-const LEAST_GROWTH_BYTES = 50_000;
-
 export function DataSection(): ReactNode {
   const wording = useWording();
   const { t } = wording;
@@ -24,7 +21,7 @@ export function DataSection(): ReactNode {
   const { attempt } = useAttempt();
   const { busy, askAndDelete } = useDeletion();
   const { data: used, refetch } = useStorageUsed();
-  const growth = useStoredQuery(["growth"], services.space.bytesAMonth).data ?? 0;
+  const growth = useStoredQuery(["growth"], services.space.bytesAMonth).data;
   const status = useBackupStatus().data;
   const restore = useRestore(services.backups);
   const [sheet, setSheet] = useState<"backup" | "space" | null>(null);
@@ -58,11 +55,7 @@ export function DataSection(): ReactNode {
       <ListRow
         icon="storage"
         title={t("backup.space.used")}
-        detail={
-          growth >= LEAST_GROWTH_BYTES
-            ? t("backup.space.growth", { size: size(growth) })
-            : undefined
-        }
+        detail={growth ? t("backup.space.growth", { size: size(growth) }) : undefined}
         value={used && size(used.bytes)}
       />
       {!isDemo && (

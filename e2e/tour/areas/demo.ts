@@ -7,8 +7,12 @@ export const area: Area = {
     await app.see(/^Demo ·/);
     await look("demo");
     await app.tab("History");
-    await app.see(/^130 runs/);
     await app.rig.holdClock();
+    // The history fills in as the clock is played. Its latest forty runs hold both trials.
+    for (const listed of [/^\d\d+ runs/, /^([4-9]|1\d)\d runs/]) {
+      await app.rig.play(100);
+      await app.see(listed);
+    }
     await look("demo-history");
     await app.tab("Devices");
     await visit(/^Gun 2/, "demo-live");

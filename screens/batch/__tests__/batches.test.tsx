@@ -161,7 +161,7 @@ it("records a group through a late gun, a dropout and a change of rack", async (
   await app.see(/60\s→\s90\skV/);
   await app.press("Start next rack");
   await app.press("Done");
-  await app.see("Recording · Rack 1 · Railings");
+  await app.seeIn("live-totals", /Recording · Railings Rack 1/);
   await app.rig.play(5000);
   await app.press("Stop session");
   await app.find("heading", "Railings");
