@@ -29,6 +29,22 @@ it("takes a deleted session out of the roll-ups and the weight, and leaves the o
   await expect(runs.edit(run.id, { note: "late" })).rejects.toMatchObject({ reason: "runDeleted" });
 });
 
+it("deletes a session whose samples were removed, and leaves the roll-ups to the others", async () => {
+  async function quartersLeft(isFreed) {
+    const { shop, runs, run } = await recorded(["A", "B", "C"], 2000);
+    await shop.seconds(10);
+    if (isFreed) await runs.removeSamples(shop.clock.now() + 1, {});
+    const { id } = run.sessions[1];
+    expect((await runs.sampleAt(id, 1000)) === null).toBe(isFreed);
+    await runs.deleteSession(run.id, id);
+    expect((await runs.get(run.id)).sessions.map(({ gun }) => gun.id)).toEqual(["A", "C"]);
+    return shop.sql.rows("SELECT * FROM quarterUsage", []);
+  }
+  const counted = await quartersLeft(false);
+  expect(counted.length).toBeGreaterThan(2);
+  expect(await quartersLeft(true)).toEqual(counted);
+});
+
 it("edits an open run through the recorder, and refuses to delete it", async () => {
   const shop = await createSteadyShop();
   const { runs, recorder } = shop.workspace;
