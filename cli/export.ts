@@ -28,6 +28,8 @@ function print(text: string): void {
 
 const STANDARD_OUTPUT: OutgoingFiles = {
   create: () => ({ append: print, async share() {}, discard() {} }),
+  bytes: () => 0,
+  expireLeftovers() {},
   removeAll() {},
 };
 

@@ -74,6 +74,10 @@ export async function createServices({
   const workspace = createSignal(await open());
   // A kill may have come between a deletion and the shrinking of the file.
   giveBackRoom(database).catch(() => undefined);
+  // A cache that cannot be listed is no reason to fail the launch.
+  Promise.resolve()
+    .then(files.expireLeftovers)
+    .catch(() => undefined);
 
   const flush = (): Promise<void> => workspace.get().recorder.flush();
 

@@ -25,6 +25,8 @@ export function createKeptFiles() {
     async sharePdf(name, html) {
       files.kept.push({ name, mimeType: "application/pdf", chunks: [html], shared: true });
     },
+    bytes: (): number => files.kept.flatMap(({ chunks }) => chunks).join("").length,
+    expireLeftovers() {},
     removeAll() {
       files.kept = [];
     },

@@ -40,6 +40,8 @@ export const NO_FILES: OutgoingFiles = {
   create() {
     throw new Error("This shop was opened without files");
   },
+  bytes: () => 0,
+  expireLeftovers() {},
   removeAll() {},
 };
 

@@ -120,3 +120,14 @@ export function freeSpaceQuestion(
     destructive: true,
   };
 }
+
+/** What is said under Storage used. */
+export function storageDetail(
+  bytesAMonth: number | undefined,
+  sharedBytes: number | undefined,
+  wording: Wording,
+): string | undefined {
+  const line = (key: "growth" | "shared", bytes = 0): string[] =>
+    bytes > 0 ? [wording.t(`backup.space.${key}`, { size: storageSize(bytes, wording) })] : [];
+  return [...line("growth", bytesAMonth), ...line("shared", sharedBytes)].join(". ") || undefined;
+}

@@ -75,7 +75,7 @@ it("shows demo records or real ones, and deletes the demo's alone", async () => 
 });
 
 it("clears every table, the space and old exports on Delete all data", async () => {
-  const files = { removeAll: vi.fn() };
+  const files = { bytes: () => 0, removeAll: vi.fn() };
   const { shop } = await withOneRun(["A", "B"], { files, device: deviceOnDisk() });
   const bytesBefore = (await shop.services.space.read()).bytes;
   files.removeAll.mockClear();

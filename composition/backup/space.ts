@@ -3,7 +3,7 @@ import { backupFileName } from "@/domain/backup/file-name";
 import type { Space } from "@/domain/backup/space";
 import { readGrowth } from "@/infrastructure/sqlite/housekeeping/growth";
 
-export function createSpace({ storage, clock }: RecoveryParts): Space {
+export function createSpace({ storage, clock, files }: RecoveryParts): Space {
   const { folder, slots, database } = storage;
   return {
     read: () =>
@@ -13,6 +13,7 @@ export function createSpace({ storage, clock }: RecoveryParts): Space {
         return {
           bytes: await folder.bytesOf(live),
           damagedBytes: damaged ? await folder.bytesOf(damaged) : 0,
+          sharedBytes: files.bytes(),
         };
       }),
     bytesAMonth: () => database.read((sql) => readGrowth(sql, clock.now())),

@@ -21,12 +21,15 @@ type StoredQueryOptions = {
   followSamples?: boolean;
   /** Shows the last key's result while a new key loads. */
   keepPrevious?: boolean;
+  /** Also reads again each time that its screen shows, for what changes outside the database. */
+  onEachShow?: boolean;
 };
 
 type SharedOptions = {
   queryKey: QueryKey;
   enabled: boolean;
   subscribed: boolean;
+  refetchOnMount: true | "always";
   meta: { followSamples: boolean };
   placeholderData: typeof keepPreviousData | undefined;
 };
@@ -36,6 +39,7 @@ function useSharedOptions(key: QueryKey, options: StoredQueryOptions): SharedOpt
     queryKey: [useWorkspace().key, ...key],
     enabled: options.enabled ?? true,
     subscribed: useContext(ScreenShownContext),
+    refetchOnMount: options.onEachShow ? "always" : true,
     meta: { followSamples: options.followSamples ?? false },
     placeholderData: options.keepPrevious ? keepPreviousData : undefined,
   };

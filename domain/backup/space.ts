@@ -5,6 +5,8 @@ export type SpaceUsed = {
   bytes: number;
   /** Of the file that a repair or a restore has kept. 0 if there is none. */
   damagedBytes: number;
+  /** Of the backups and exports that were shared in the last hour. */
+  sharedBytes: number;
 };
 
 export type Space = {

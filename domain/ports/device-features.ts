@@ -15,7 +15,11 @@ export type OutgoingFile = {
 
 export type OutgoingFiles = {
   create(name: string, mimeType: string): OutgoingFile;
-  /** Removes the files of earlier exports. */
+  /** The room that shared files take. Each stays for an hour, for the app that is reading it. */
+  bytes(): number;
+  /** Lets the files of an earlier launch go when their hour is up. */
+  expireLeftovers(): void;
+  /** Removes the files of earlier exports and backups. */
   removeAll(): void;
 };
 

@@ -100,6 +100,7 @@ export const backup = {
     used: "Storage used",
     size: "{{megabytes}}\u00a0MB",
     growth: "Grows by about {{size}} a month",
+    shared: "Includes {{size}} of shared files, which go within an hour",
     free: "Free space",
     before: "Remove samples from before",
     body: "Every run, total and usage chart stays. Those days lose their timelines and raw samples, and nothing in them can be split, joined or made into a run.",

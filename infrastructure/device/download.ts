@@ -1,3 +1,6 @@
+/** Long enough for any Save dialog. */
+const KEPT_MS = 3_600_000;
+
 const downloads: string[] = [];
 
 /** In a browser only. */
@@ -7,6 +10,7 @@ export function download(content: Blob, name: string): void {
   link.download = name;
   link.click();
   downloads.push(link.href);
+  setTimeout(() => URL.revokeObjectURL(link.href), KEPT_MS);
 }
 
 export function releaseDownloads(): void {

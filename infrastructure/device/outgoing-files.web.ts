@@ -16,4 +16,10 @@ function create(name: string, mimeType: string): OutgoingFile {
   };
 }
 
-export const outgoingFiles: OutgoingFiles = { create, removeAll: releaseDownloads };
+// A download is no file of the app's, and goes with the page.
+export const outgoingFiles: OutgoingFiles = {
+  create,
+  bytes: () => 0,
+  expireLeftovers() {},
+  removeAll: releaseDownloads,
+};

@@ -1,8 +1,7 @@
 import { File } from "expo-file-system";
 import { printToFileAsync } from "expo-print";
-import { shareAsync } from "expo-sharing";
 import type { SharePdf } from "@/domain/ports/device-features";
-import { newOutgoingFolder } from "@/infrastructure/device/outgoing-files";
+import { newOutgoingFolder, shareFrom } from "@/infrastructure/device/outgoing-files";
 
 /** In points. Android takes its margins from the page's own style, and iOS from here. */
 const A4 = { width: 595, height: 842, margins: { left: 36, right: 36, top: 36, bottom: 36 } };
@@ -14,5 +13,5 @@ export const sharePdf: SharePdf = async (name, html, anchor) => {
   folder.create({ intermediates: true });
   const file = new File(folder, name);
   await printed.move(file);
-  await shareAsync(file.uri, { mimeType: "application/pdf", UTI: "com.adobe.pdf", anchor });
+  await shareFrom(folder, file, { mimeType: "application/pdf", UTI: "com.adobe.pdf", anchor });
 };

@@ -5,6 +5,7 @@ import { useServices, useStoredQuery, useWorkspace } from "@/composition/react";
 import type { BackupKind, BackupStatus } from "@/domain/backup/backups";
 import { useLongTask } from "@/screens/backup/use-long-task";
 import { useShareAnchor } from "@/screens/hooks/use-share-anchor";
+import { useRemeasure } from "@/screens/settings/use-storage-used";
 
 const STATUS = "backupStatus";
 
@@ -17,13 +18,14 @@ export function useBackUp(): { sheet: ReactNode; start(kind: BackupKind): Promis
   const { backups } = useServices();
   const { key } = useWorkspace();
   const cache = useQueryClient();
+  const remeasure = useRemeasure();
   const anchor = useShareAnchor();
   const { sheet, run } = useLongTask({ working: t("backup.writing"), failed: t("backup.failed") });
   return {
     sheet,
     start: (kind) =>
       run(async (effort) => {
-        await backups.backUp(kind, { ...effort, anchor });
+        await backups.backUp(kind, { ...effort, anchor }).finally(remeasure);
         await cache.invalidateQueries({ queryKey: [key, STATUS] });
       }),
   };

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from "react";
-import { lastBackupText, storageSize } from "@/components/backup/backup-view";
+import { lastBackupText, storageDetail, storageSize } from "@/components/backup/backup-view";
 import { useWording } from "@/components/wording";
 import { useServices, useStoredQuery, useWorkspace } from "@/composition/react";
 import { ActionButton, AppText, ListRow, Panel, useToaster } from "@/design-system";
@@ -26,7 +26,6 @@ export function DataSection(): ReactNode {
   const restore = useRestore(services.backups);
   const [sheet, setSheet] = useState<"backup" | "space" | null>(null);
   const close = (): void => setSheet(null);
-  const size = (bytes: number): string => storageSize(bytes, wording);
 
   async function erase(): Promise<void> {
     if (!(await attempt(services.checkDeleteAll))) return;
@@ -55,8 +54,8 @@ export function DataSection(): ReactNode {
       <ListRow
         icon="storage"
         title={t("backup.space.used")}
-        detail={growth ? t("backup.space.growth", { size: size(growth) }) : undefined}
-        value={used && size(used.bytes)}
+        detail={storageDetail(growth, used?.sharedBytes, wording)}
+        value={used && storageSize(used.bytes + used.sharedBytes, wording)}
       />
       {!isDemo && (
         <ListRow

@@ -5,7 +5,10 @@ import type { SpaceUsed } from "@/domain/backup/space";
 const STORAGE = "storage";
 
 export function useStorageUsed(): UseQueryResult<SpaceUsed> {
-  return useStoredQuery([STORAGE], useServices().space.read, { followSamples: true });
+  return useStoredQuery([STORAGE], useServices().space.read, {
+    followSamples: true,
+    onEachShow: true,
+  });
 }
 
 /** For a change that no run tells of. It reaches whichever workspace is open by then. */

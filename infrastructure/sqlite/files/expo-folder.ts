@@ -1,8 +1,7 @@
 import { Directory, File, FileMode } from "expo-file-system";
-import { shareAsync } from "expo-sharing";
 import { defaultDatabaseDirectory } from "expo-sqlite";
 import { sumOf } from "@/core/numbers";
-import { newOutgoingFolder } from "@/infrastructure/device/outgoing-files";
+import { newOutgoingFolder, shareFrom } from "@/infrastructure/device/outgoing-files";
 import { connectExpoDriver } from "@/infrastructure/sqlite/connection/expo-driver";
 import {
   DATABASE_MIME_TYPE,
@@ -65,7 +64,7 @@ export const expoFolder: DatabaseFolder = {
     folder.create({ intermediates: true });
     const outgoing = new File(folder, fileName);
     await fileOf(name)[keep ? "copy" : "move"](outgoing);
-    await shareAsync(outgoing.uri, { mimeType: DATABASE_MIME_TYPE, UTI: "public.data", anchor });
+    await shareFrom(folder, outgoing, { mimeType: DATABASE_MIME_TYPE, UTI: "public.data", anchor });
   },
   async pick() {
     const { result } = await File.pickFileAsync({ mimeTypes: "*/*" });

@@ -44,6 +44,22 @@ it("backs up from Settings, and shows what a restore holds and replaces before i
   await app.miss("Frames");
 });
 
+it("counts shared files in Storage used for as long as they stay", async () => {
+  const app = await renderApp(SHOP);
+  app.files.create("samples.csv", "text/csv").append("x".repeat(20e6));
+  await app.tab("Settings");
+  await app.see("Includes 20 MB of shared files");
+  await app.see(/^20.MB$/);
+  app.files.removeAll();
+  // For a moment after launch a tab counts as shown even when it is left.
+  async function onComingBack() {
+    await app.tab("History");
+    await app.tab("Settings");
+    return document.body.textContent;
+  }
+  await expect.poll(onComingBack, { timeout: 15_000 }).toMatch(/Storage used0\.\d.MB/);
+});
+
 it("reminds History of a month's runs that are in no backup, until one is made", async () => {
   const app = await renderApp(SHOP);
   await app.rig.recordRun({ seconds: 30, job: "Gates" });

@@ -1,6 +1,6 @@
 import * as fs from "node:fs";
-import { dirname } from "node:path";
-import { expect, it, vi } from "vitest";
+import { basename, dirname } from "node:path";
+import { afterEach, expect, it, vi } from "vitest";
 import { createServices } from "@/composition/services";
 import { createVirtualClock } from "@/core/virtual-clock";
 import { outgoingFiles } from "@/infrastructure/device/outgoing-files";
@@ -28,8 +28,13 @@ vi.mock("expo-file-system", () => {
       return fs.existsSync(this.path);
     }
     get size() {
-      return fs.statSync(this.path).size;
+      const stat = fs.statSync(this.path);
+      return stat.isFile() ? stat.size : this.list().reduce((sum, { size }) => sum + size, 0);
     }
+    get name() {
+      return basename(this.path);
+    }
+    list = () => fs.readdirSync(this.path).map((name) => new Entry(this, name));
     create = ({ intermediates }) => fs.mkdirSync(this.path, { recursive: intermediates });
     delete = () => fs.rmSync(this.path, { recursive: true });
     async copy(to, { overwrite } = {}) {
@@ -65,6 +70,8 @@ vi.mock("@/infrastructure/sqlite/connection/expo-driver", () => ({
     return connectNodeSqlite(path);
   },
 }));
+
+afterEach(() => vi.useRealTimers());
 
 async function launch() {
   const clock = createVirtualClock(Date.UTC(2027, 0, 11));
@@ -104,4 +111,41 @@ it("deletes with all data the copy that a killed restore left", async () => {
   await services.deleteAllData();
   await services.close();
   expect(fs.readdirSync(`${phone.root}/cache`)).toEqual([]);
+});
+
+async function backedUp() {
+  vi.useFakeTimers({ toFake: ["setTimeout", "Date"], shouldAdvanceTime: true });
+  const services = await launch();
+  await services.backups.backUp("full");
+  const shared = new URL(phone.shared.at(-1));
+  function isKeptAfter(minutes) {
+    vi.advanceTimersByTime(minutes * 60_000);
+    return fs.existsSync(shared);
+  }
+  return { services, shared, isKeptAfter };
+}
+
+it("counts a shared backup as used, and removes it after an hour", async () => {
+  const { services, shared, isKeptAfter } = await backedUp();
+  expect((await services.space.read()).sharedBytes).toBe(fs.statSync(shared).size);
+  expect([isKeptAfter(55), isKeptAfter(6)]).toEqual([true, false]);
+  expect((await services.space.read()).sharedBytes).toBe(0);
+  await services.close();
+});
+
+it("gives a shared backup the rest of its hour after a new launch", async () => {
+  const { services, isKeptAfter } = await backedUp();
+  await services.close();
+  const sharedAt = Date.now();
+  vi.clearAllTimers();
+  vi.setSystemTime(sharedAt + 40 * 60_000);
+  await (await launch()).close();
+  expect([isKeptAfter(15), isKeptAfter(6)]).toEqual([true, false]);
+});
+
+it("deletes a shared backup with all data", async () => {
+  const { services, isKeptAfter } = await backedUp();
+  await services.deleteAllData();
+  await services.close();
+  expect(isKeptAfter(0)).toBe(false);
 });
