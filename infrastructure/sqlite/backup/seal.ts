@@ -28,9 +28,12 @@ export async function readSeal(file: ReadableFile): Promise<number> {
 
 /** Each step can be undone, so no change to a single word leaves the sum as it was. */
 function mix(sum: number, words: Int32Array): number {
+  // A phone has no JIT to move these look-ups out of the loop.
+  const { imul } = Math;
+  const { length } = words;
   let mixed = sum;
-  for (let index = 0; index < words.length; index += 1) {
-    mixed = Math.imul(mixed ^ (words[index] as number), 0x9e3779b1);
+  for (let index = 0; index < length; index += 1) {
+    mixed = imul(mixed ^ (words[index] as number), 0x9e3779b1 | 0);
     mixed ^= mixed >>> 15;
   }
   return mixed;
