@@ -4,8 +4,8 @@ import { useWording } from "@/components/wording";
 import { useServices, useStoredQuery, useWorkspace } from "@/composition/react";
 import type { BackupKind, BackupStatus } from "@/domain/backup/backups";
 import { useLongTask } from "@/screens/backup/use-long-task";
+import { useRemeasure } from "@/screens/backup/use-storage-used";
 import { useShareAnchor } from "@/screens/hooks/use-share-anchor";
-import { useRemeasure } from "@/screens/settings/use-storage-used";
 
 const STATUS = "backupStatus";
 

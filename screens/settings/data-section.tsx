@@ -8,9 +8,9 @@ import { DamagedFileRow } from "@/screens/backup/damaged-file-row";
 import { FreeSpaceSheet } from "@/screens/backup/free-space-sheet";
 import { useBackupStatus } from "@/screens/backup/use-back-up";
 import { useRestore } from "@/screens/backup/use-recovery";
+import { useStorageUsed } from "@/screens/backup/use-storage-used";
 import { useAttempt } from "@/screens/hooks/use-attempt";
 import { useDeletion } from "@/screens/hooks/use-deletion";
-import { useStorageUsed } from "@/screens/settings/use-storage-used";
 
 export function DataSection(): ReactNode {
   const wording = useWording();
