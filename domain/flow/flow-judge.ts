@@ -84,7 +84,9 @@ export function createFlowJudge(needs: JudgeNeeds): FlowJudge {
       const { setpoints } = gun.state.get();
       if (!setpoints) return;
       const track = trackOf(serial);
+      const wasHealthy = !track.verdict;
       track.hear(reading, setpoints.powderFlowPct);
+      if (wasHealthy && !track.verdict) return;
       const { flag, verdict } = track;
       show(flags, serial, flag);
       if (flag || !verdict) show(warnings, serial, flag);

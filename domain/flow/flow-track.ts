@@ -13,8 +13,6 @@ const SETTLE_MS = 3000;
 /** A gun is not held to fewer of its own seconds than this, which may be one spurt. */
 const FIRST_IMPRESSION_S = 5;
 
-const secondOf = (reading: Reading): number => Math.floor(reading.tickMs / 1000);
-
 /** Judges one gun's flow with one powder, second by second on the gun's own tick. */
 export class FlowTrack {
   /** It outlasts a pause, which unblocks no hose, and not a break, in which one may be cleaned. */
@@ -23,6 +21,7 @@ export class FlowTrack {
   private readonly memory: FlowMemory;
   private readonly peersRate: () => number | null;
   private last: Reading | null = null;
+  private second = 0;
   private triggered = false;
   private setpointPct: number | null = null;
   private settlingMs = 0;
@@ -55,7 +54,9 @@ export class FlowTrack {
   hear(reading: Reading, setpointPct: number): void {
     const { last } = this;
     const sameTick = last?.boot === reading.boot;
-    if (sameTick && secondOf(last) === secondOf(reading)) return;
+    const second = Math.floor(reading.tickMs / 1000);
+    if (sameTick && second === this.second) return;
+    this.second = second;
     const stepMs = sameTick ? Math.abs(reading.tickMs - last.tickMs) : Infinity;
     const changed = (this.setpointPct ?? setpointPct) !== setpointPct;
     this.settlingMs = changed ? SETTLE_MS : Math.max(0, this.settlingMs - stepMs);

@@ -25,7 +25,7 @@ export async function recut(
     const [span, fold] = [await spanFor(session), new SessionFold(outline, session.flowFactor)];
     if (span) await fold.addStored(reader, { ...span, toAt: Math.min(span.toAt, end.at) });
     folds.push(fold);
-    sessions.push({ ...session, ...fold.settled() });
+    sessions.push(fold.settled(session));
   }
   const counted = { ...outline, mended: true, sessions };
   const stop = endAfter(lastRecordedAt(counted), [], end.at);

@@ -9,7 +9,7 @@ import type { ClockMark } from "@/domain/stream/stream-clock";
 
 export type RunWrite = {
   run: RunRecord;
-  /** Nothing but its sessions' totals has changed. */
+  /** Its sessions have only grown: none has begun, and nothing else has changed. */
   totalsOnly: boolean;
   /** Each replaces the run's stored roll-up for that quarter-hour. */
   quarters: ReadonlyMap<number, Tally>;

@@ -57,12 +57,12 @@ export class RunRecorder {
     return { ...this.record, sessions: this.sessions.map((session) => session.snapshot()) };
   }
 
-  publish(): void {
+  publish(silent = this.silent): void {
     const record = this.snapshot();
     const elapsedMs = this.isRecording
       ? this.around.time.now() - record.streamAt
       : lastInstantOf(record) - record.startedAt;
-    this.live.set({ record, elapsedMs, silent: this.silent });
+    this.live.set({ record, elapsedMs, silent });
   }
 
   sessionOf(serial: string): SessionRecorder | undefined {
@@ -112,7 +112,8 @@ export class RunRecorder {
       : Math.min(...grown.map((one) => quarterOf(one.lastSampleAt ?? 0)));
     if (this.isCounted) this.recounted = false;
     const { incomplete } = runCoverage(run);
-    const totalsOnly = !this.changed && incomplete === this.written.incomplete;
+    const begun = grown.some((one) => one.span === null);
+    const totalsOnly = !this.changed && !begun && incomplete === this.written.incomplete;
     this.written = { sessions: run.sessions, incomplete };
     this.changed = false;
     return { run, totalsOnly, quarters: this.quartersSince(since) };

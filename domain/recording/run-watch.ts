@@ -12,6 +12,9 @@ const CATCH_UP_MS = 2000;
 
 type Needs = { clock: TimeSource; canResume(): boolean; interruptLost(): void };
 
+const sameGuns = (a?: readonly string[], b?: readonly string[]): boolean =>
+  a?.join(" ") === b?.join(" ");
+
 /** The open runs as screens see them, kept fresh by a beat that also watches for lost guns. */
 export class RunWatch {
   readonly shown = createSignal<readonly OpenRun[]>([]);
@@ -67,8 +70,16 @@ export class RunWatch {
       .filter((id) => (this.holding(id) ?? run) === run);
   }
 
+  /** Only those that have run out, or will before the next beat. */
   private gracesLeftMs(): number[] {
-    return this.all.flatMap((run) => run.sessions.map((one) => one.graceLeftMs()));
+    const graces: number[] = [];
+    for (const run of this.all) {
+      for (const session of run.sessions) {
+        const leftMs = session.graceLeftMs();
+        if (leftMs < BEAT_MS) graces.push(leftMs);
+      }
+    }
+    return graces;
   }
 
   /** Comes once a second, and at the moment that a gun's grace runs out. */
@@ -84,9 +95,14 @@ export class RunWatch {
     this.awaitBeat(graces);
     if (now - since >= STALL_MS) this.stalledAt = now;
     if (now - this.stalledAt >= CATCH_UP_MS && Math.min(...graces) <= 0) this.needs.interruptLost();
-    const shown = this.shown.get().map((run) => [run.gunsBack, run.silent]);
-    const found = this.all.map((run) => [this.gunsBack(run), run.silent]);
-    if (JSON.stringify(found) !== JSON.stringify(shown)) this.show();
-    else for (const run of this.all) run.publish();
+    const shown = this.shown.get();
+    const silent = this.all.map((run) => run.silent);
+    const asShown = this.all.every(
+      (run, at) =>
+        sameGuns(silent[at], shown[at]?.silent) &&
+        sameGuns(this.gunsBack(run), shown[at]?.gunsBack),
+    );
+    if (!asShown || shown.length !== this.all.length) this.show();
+    else for (const [at, run] of this.all.entries()) run.publish(silent[at]);
   }
 }

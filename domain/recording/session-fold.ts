@@ -6,9 +6,11 @@ import {
   countedMsOf,
   countInterval,
   emptyTally,
+  QUARTER_MS,
   quarterOf,
   sumTallies,
   type Tally,
+  tallySince,
 } from "@/domain/samples/tally";
 import { replay } from "@/domain/stream/replay";
 import { ConditionTrack, type GunSpan, type StreamSample } from "@/domain/stream/stream";
@@ -36,8 +38,6 @@ export const nothingRecorded = (startedAt: number): Recorded => ({
 
 /** Makes a session of a span of readings. Live recording and every mend go through it. */
 export class SessionFold {
-  /** An interval belongs to the quarter-hour of its earlier sample. */
-  quarters = new Map<number, Tally>();
   last: StreamSample | null = null;
   private readonly start: RunStart;
   private readonly flowFactor: number;
@@ -48,8 +48,9 @@ export class SessionFold {
   private lowFlowMs = 0;
   private unknownGap = false;
   private changes: readonly SettingsChange[] = [];
-  private quarter = Number.NaN;
-  private inQuarter = emptyTally();
+  /** The tally as each quarter-hour began. An interval belongs to that of its earlier sample. */
+  private quarterStarts: readonly { quarter: number; before: Tally }[] = [];
+  private quarterEndsAt = -Infinity;
   private tally = emptyTally();
 
   constructor({ startedAt, streamAt }: RunStart, flowFactor: number) {
@@ -57,10 +58,13 @@ export class SessionFold {
     this.start = { startedAt, streamAt };
   }
 
+  get quarters(): Map<number, Tally> {
+    return quartersOf([this]);
+  }
+
   /** It can go on while this one is still shown and stored. */
   copy(): SessionFold {
-    const quarters = new Map([...this.quarters].map(([key, tally]) => [key, { ...tally }]));
-    const own = { quarters, quarter: Number.NaN, tally: { ...this.tally } };
+    const own = { tally: { ...this.tally } };
     return Object.assign(new SessionFold(this.start, this.flowFactor), this, own);
   }
 
@@ -91,14 +95,21 @@ export class SessionFold {
     return this;
   }
 
-  /** As it stands while it is open. */
-  totals(): Recorded {
+  /** The session as it stands while it is open. Each gun needs it every second, so nothing is spread. */
+  totals(session: SessionRecord): SessionRecord {
     const { first, last, originAt, samples, lowFlowMs, unknownGap } = this;
-    if (!first || !last) return nothingRecorded(this.start.startedAt);
+    if (!first || !last) return { ...session, ...nothingRecorded(this.start.startedAt) };
     const firstSampleAt = originAt + first.offsetMs;
     // The sample that Next rack carries over is a little older than its run.
     const startedAt = Math.min(this.start.startedAt, firstSampleAt);
     return {
+      id: session.id,
+      gun: session.gun,
+      flowFactor: session.flowFactor,
+      state: session.state,
+      endedAt: session.endedAt,
+      coated: session.coated,
+      didNotSpray: session.didNotSpray,
       startedAt,
       firstSampleAt,
       lastSampleAt: originAt + last.offsetMs,
@@ -113,21 +124,30 @@ export class SessionFold {
   }
 
   /** As it stands at Stop. */
-  settled(): Recorded {
-    const totals = this.totals();
+  settled(session: SessionRecord): SessionRecord {
+    const totals = this.totals(session);
     const held = settingsHeld(this.changes, totals.tally.powder);
     return held === "mixed" ? { ...totals, recipe: held } : { ...totals, ...held };
   }
 
+  /** What it counted in each quarter-hour from `since` on, oldest first. */
+  quartersSince(since: number): { quarter: number; tally: Tally }[] {
+    return this.quarterStarts
+      .filter(({ quarter }) => quarter >= since)
+      .map(({ quarter, before }, at, all) => ({
+        quarter,
+        tally: tallySince(before, all[at + 1]?.before ?? this.tally),
+      }));
+  }
+
   private count(earlier: StreamSample, later: StreamSample): void {
-    const quarter = quarterOf(this.originAt + earlier.offsetMs);
-    if (quarter !== this.quarter) {
-      this.quarter = quarter;
-      this.inQuarter = this.quarters.get(quarter) ?? emptyTally();
-      this.quarters.set(quarter, this.inQuarter);
+    const instant = this.originAt + earlier.offsetMs;
+    if (instant >= this.quarterEndsAt) {
+      const quarter = quarterOf(instant);
+      this.quarterStarts = [...this.quarterStarts, { quarter, before: { ...this.tally } }];
+      this.quarterEndsAt = (quarter + 1) * QUARTER_MS;
     }
     countInterval(this.tally, earlier, later.offsetMs);
-    countInterval(this.inQuarter, earlier, later.offsetMs);
     if (earlier.condition.flow?.flag === "low") {
       this.lowFlowMs += countedMsOf(earlier, later.offsetMs);
     }
@@ -146,8 +166,7 @@ export class SessionFold {
 export function quartersOf(folds: Iterable<SessionFold>, since = -Infinity): Map<number, Tally> {
   const parts = new Map<number, Tally[]>();
   for (const fold of folds) {
-    for (const [quarter, tally] of fold.quarters) {
-      if (quarter < since) continue;
+    for (const { quarter, tally } of fold.quartersSince(since)) {
       if (!parts.get(quarter)?.push(tally)) parts.set(quarter, [tally]);
     }
   }

@@ -63,17 +63,17 @@ export class SessionRecorder {
   }
 
   snapshot(): SessionRecord {
-    return { ...this.record, ...this.fold?.totals() };
+    return this.fold?.totals(this.record) ?? this.record;
   }
 
   settled(): SessionRecord {
-    return { ...this.record, ...this.fold?.settled() };
+    return this.fold?.settled(this.record) ?? this.record;
   }
 
   /** Takes a new count of the same samples. */
   recounted(fold: SessionFold): void {
     if (this.fold) this.fold = fold;
-    else this.record = { ...this.record, ...fold.totals() };
+    else this.record = fold.totals(this.record);
   }
 
   change(fields: Partial<Pick<SessionRecord, "state" | "coated" | "didNotSpray">>): void {

@@ -4,6 +4,7 @@ import type { Fleet } from "@/domain/guns/fleet";
 import type { Catalogues } from "@/domain/ports/catalogue";
 import type { RecordingStore, RecordingWrite, StreamHead } from "@/domain/ports/recording-store";
 import { GunStream, type StreamSurroundings, type StreamTail } from "@/domain/stream/gun-stream";
+import type { Block } from "@/domain/stream/stream";
 
 const DAY_MS = 86_400_000;
 /** Readings that are in no session and hold no unassigned powder are kept this long. */
@@ -47,18 +48,15 @@ export class Streams {
   }
 
   takeWrite(): Pick<RecordingWrite, "blocks" | "events"> & Pick<StreamHead, "tails"> {
-    const streams = [...this.streams];
-    for (const [serial, stream] of streams) {
+    const blocks: Block[] = [];
+    const events: RecordingWrite["events"][number][] = [];
+    this.streams.forEach((stream, serial) => {
       const tail = stream.tail();
       if (tail) this.tails[serial] = tail;
-    }
-    return {
-      blocks: streams.flatMap(([, stream]) => stream.takeBlocks()),
-      events: streams.flatMap(([serial, one]) =>
-        one.takeEvents().map((event) => ({ serial, event })),
-      ),
-      tails: { ...this.tails },
-    };
+      blocks.push(...stream.takeBlocks());
+      for (const event of stream.takeEvents()) events.push({ serial, event });
+    });
+    return { blocks, events, tails: { ...this.tails } };
   }
 
   close(): void {

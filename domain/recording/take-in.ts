@@ -95,10 +95,9 @@ export function planTakeIn(run: RunRecorder, reader: StreamReader): () => Promis
       folds.push(span ? await fold.addStored(reader, common(span, { ...span, toAt })) : fold);
     }
     const gained = (): GunSpan[] => {
-      const sessions = parts.map((one, at) => ({
-        ...one.session.snapshot(),
-        ...folds[at]?.totals(),
-      }));
+      const sessions = parts.flatMap(
+        ({ session }, at) => folds[at]?.totals(session.snapshot()) ?? [],
+      );
       return without(spansOf({ ...record, sessions }), spansOf(record));
     };
     const { add } = await heldChange(reader, gained());

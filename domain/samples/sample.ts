@@ -25,17 +25,6 @@ export const FINE_STEPS = 10_000;
 
 const { kV, mA, powderGs, airM3h, powerW } = SAMPLE_CHANNELS;
 
-export function toSample(offsetMs: number, measures: Measures): Sample {
-  return {
-    offsetMs,
-    voltage: Math.round(measures.kV * kV.scale),
-    current: Math.round(measures.mA * mA.scale),
-    powder: Math.round(measures.powderGs * powderGs.scale),
-    air: Math.round(measures.airM3h * airM3h.scale),
-    power: Math.round(measures.powerW * powerW.scale),
-  };
-}
-
 export function measuresOf(sample: Sample): Measures {
   return {
     kV: sample.voltage / kV.scale,

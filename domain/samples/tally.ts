@@ -53,6 +53,14 @@ export function sumTallies(tallies: Iterable<Tally>): Tally {
   return sum;
 }
 
+export const tallySince = (before: Tally, now: Tally): Tally => ({
+  powder: now.powder - before.powder,
+  air: now.air - before.air,
+  energy: now.energy - before.energy,
+  countedMs: now.countedMs - before.countedMs,
+  sprayingMs: now.sprayingMs - before.sprayingMs,
+});
+
 export function quantitiesOf(tally: Pick<Tally, "powder" | "air" | "energy">): Quantities {
   return {
     powderKg: tally.powder / (SAMPLE_CHANNELS.powderGs.scale * 1e6),

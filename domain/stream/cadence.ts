@@ -1,4 +1,5 @@
 import type { Reading } from "@/domain/guns/gun";
+import type { Place } from "@/domain/stream/stream";
 import { IN_STEP_MS, type StreamClock } from "@/domain/stream/stream-clock";
 
 /** No frame is later than this, so a tick that is further ahead of the clock has jumped. */
@@ -10,7 +11,6 @@ const SLEW = 1 / 50;
 const secondOf = (tickMs: number): number => Math.floor(tickMs / 1000);
 
 export type Tick = Pick<Reading, "boot" | "tickMs">;
-type Place = { at: number; offsetMs: number };
 
 /** Decides which of a gun's readings become samples, and where in its stream they lie. */
 export class Cadence {

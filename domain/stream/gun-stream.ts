@@ -1,9 +1,8 @@
 import type { TimeSource } from "@/core/clock";
 import { type Cancel, cancelAll, type Signal } from "@/core/signal";
 import { type PresetBook, presetHeld } from "@/domain/catalogue/presets";
-import type { FlowFlag, FlowFlags } from "@/domain/flow/flow-flag";
+import type { FlowFlags } from "@/domain/flow/flow-flag";
 import type { Gun, Reading, Setpoints } from "@/domain/guns/gun";
-import { toSample } from "@/domain/samples/sample";
 import { BlockWriter, steadyShift } from "@/domain/stream/block";
 import { Cadence, type Tick } from "@/domain/stream/cadence";
 import {
@@ -13,6 +12,7 @@ import {
   type GunNews,
   NO_CONDITION,
   type StreamSample,
+  toSample,
 } from "@/domain/stream/stream";
 import type { StreamClock } from "@/domain/stream/stream-clock";
 
@@ -44,7 +44,7 @@ export class GunStream {
   private setpoints: Setpoints | null = null;
   private told = "";
   /** Unknown at first, since the last launch may have left a flag standing. */
-  private flag: FlowFlag | null | undefined;
+  private flags: FlowFlags | undefined;
 
   constructor(around: StreamSurroundings, gun: Gun, tail?: StreamTail) {
     this.around = around;
@@ -106,24 +106,27 @@ export class GunStream {
     this.told = told;
   }
 
+  private noteFlag(): void {
+    const { flags: before, gun } = this;
+    this.flags = this.around.flags.get();
+    const flag = this.flags[gun.id];
+    if (!before || flag !== before[gun.id])
+      this.unplaced.push({ kind: "flow", flag: flag ?? null });
+  }
+
   private hear(reading: Reading): void {
     const { last, around, cadence } = this;
     const place = cadence.place(reading, last);
     this.heardAt = around.time.now();
     if (!place) return;
-    const flag = around.flags.get()[this.gun.id] ?? null;
-    if (flag !== this.flag) this.unplaced.push({ kind: "flow", flag });
-    this.flag = flag;
+    if (around.flags.get() !== this.flags) this.noteFlag();
     if (cadence.gapUnknown) this.unplaced.push({ kind: "unknownGap" });
     if (this.unplaced.length > 0) {
       for (const news of this.unplaced.splice(0)) this.keep({ ...news, ...place });
     }
 
-    const { offsetMs, voltage, current, powder, air, power } = toSample(place.offsetMs, reading);
-    const { at } = place;
     const wallShiftMs = steadyShift(around.clock.now() - this.heardAt, last?.wallShiftMs);
-    const condition = this.track.advanceTo(at);
-    const sample = { offsetMs, voltage, current, powder, air, power, at, wallShiftMs, condition };
+    const sample = toSample(reading, place, wallShiftMs, this.track.advanceTo(place.at));
     this.blocks.add(sample);
     this.last = sample;
     around.onSample(this, sample, last);

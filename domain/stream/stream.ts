@@ -1,7 +1,7 @@
 import type { NamedRef } from "@/domain/catalogue/entries";
 import type { FlowFlag } from "@/domain/flow/flow-flag";
-import type { Setpoints } from "@/domain/guns/gun";
-import type { Sample } from "@/domain/samples/sample";
+import type { Measures, Setpoints } from "@/domain/guns/gun";
+import { SAMPLE_CHANNELS, type Sample } from "@/domain/samples/sample";
 
 // A gun's stream is all that it has reported, recorded or not. A place in it is given twice:
 // `at` is stream time, which all guns share and which never goes back; `offsetMs` is by the gun's tick.
@@ -13,7 +13,9 @@ export type GunNews =
   /** Neither the tick nor a clock could say how long the gap before this place was. */
   | { kind: "unknownGap" };
 
-export type GunEvent = GunNews & { at: number; offsetMs: number };
+export type Place = { at: number; offsetMs: number };
+
+export type GunEvent = GunNews & Place;
 
 /** The latest event of each kind. */
 export type Condition = { readonly [Kind in GunEvent["kind"]]?: GunEvent & { kind: Kind } };
@@ -26,6 +28,26 @@ export type StreamSample = Sample & {
   wallShiftMs: number;
   condition: Condition;
 };
+
+const { kV, mA, powderGs, airM3h, powerW } = SAMPLE_CHANNELS;
+const { round } = Math;
+
+export const toSample = (
+  measures: Measures,
+  place: Place,
+  wallShiftMs: number,
+  condition: Condition,
+): StreamSample => ({
+  offsetMs: place.offsetMs,
+  voltage: round(measures.kV * kV.scale),
+  current: round(measures.mA * mA.scale),
+  powder: round(measures.powderGs * powderGs.scale),
+  air: round(measures.airM3h * airM3h.scale),
+  power: round(measures.powerW * powerW.scale),
+  at: place.at,
+  wallShiftMs,
+  condition,
+});
 
 /** As readings, it includes both ends. As intervals, it has those that begin before `toAt`. */
 export type GunSpan = { serial: string; fromAt: number; toAt: number };

@@ -40,16 +40,14 @@ export async function loadIdSource(database: Database): Promise<IdSource> {
 const UPDATE_TOTALS = `
   WITH totals AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
   UPDATE session SET
-    firstSampleAt = value ->> 1, lastSampleAt = value ->> 2, samples = value ->> 3,
-    powder = value ->> 4, air = value ->> 5, energy = value ->> 6,
-    countedMs = value ->> 7, sprayingMs = value ->> 8, lowFlowMs = value ->> 9,
-    unknownGap = value ->> 10, fromAt = value ->> 11, toAt = value ->> 12, zeroMs = value ->> 13
+    lastSampleAt = value ->> 1, samples = value ->> 2, powder = value ->> 3, air = value ->> 4,
+    energy = value ->> 5, countedMs = value ->> 6, sprayingMs = value ->> 7,
+    lowFlowMs = value ->> 8, unknownGap = value ->> 9, toAt = value ->> 10
   FROM totals WHERE session.id = value ->> 0`;
 
 function writeTotals(sql: SqlDriver, { sessions }: RunRecord): Promise<void> {
   const rows = sessions.map((session) => [
     session.id,
-    session.firstSampleAt,
     session.lastSampleAt,
     session.samples,
     session.tally.powder,
@@ -59,9 +57,7 @@ function writeTotals(sql: SqlDriver, { sessions }: RunRecord): Promise<void> {
     session.tally.sprayingMs,
     session.lowFlowMs,
     session.unknownGap,
-    session.span?.fromAt,
     session.span?.toAt,
-    session.span?.zeroMs,
   ]);
   return sql.run(UPDATE_TOTALS, [JSON.stringify(rows)]);
 }

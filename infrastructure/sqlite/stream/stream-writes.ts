@@ -5,10 +5,11 @@ import { SPANS, touches } from "@/infrastructure/sqlite/stream/stream-reader";
 
 // Rows travel as one JSON parameter: each bound value and each statement is a call into native code.
 const PUT_BLOCKS = `
+  WITH list AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
   INSERT INTO block
   SELECT ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5,
-    value ->> 6, value ->> 7, unhex(value ->> 8), unhex(value ->> 9)
-  FROM json_each(?) WHERE TRUE
+    value ->> 6, value ->> 7, unhex(value ->> 8), substr(unhex(?), value ->> 9, value ->> 10)
+  FROM list WHERE TRUE
   ON CONFLICT DO UPDATE SET toAt = excluded.toAt, toMs = excluded.toMs,
     readings = excluded.readings, sprays = excluded.sprays,
     outline = excluded.outline, packed = excluded.packed`;
@@ -42,20 +43,32 @@ export async function runOnList(
   if (list.length > 0) await sql.run(statement, [isDemo, JSON.stringify(list)]);
 }
 
-export function putBlocks(sql: SqlDriver, isDemo: number, blocks: readonly Block[]): Promise<void> {
-  const rows = blocks.map((block) => [
-    block.serial,
-    block.fromAt,
-    block.toAt,
-    block.fromMs,
-    block.toMs,
-    block.wallShiftMs,
-    block.readings,
-    block.sprays,
-    block.outline,
-    block.packed,
-  ]);
-  return runOnList(sql, PUT_BLOCKS, isDemo, rows);
+/** The packed readings are most of a write. They travel beside the JSON, so nothing parses them. */
+export async function putBlocks(
+  sql: SqlDriver,
+  isDemo: number,
+  blocks: readonly Block[],
+): Promise<void> {
+  if (blocks.length === 0) return;
+  let digits = "";
+  const rows = blocks.map((block) => {
+    const firstByte = digits.length / 2 + 1;
+    digits += block.packed;
+    return [
+      block.serial,
+      block.fromAt,
+      block.toAt,
+      block.fromMs,
+      block.toMs,
+      block.wallShiftMs,
+      block.readings,
+      block.sprays,
+      block.outline,
+      firstByte,
+      block.packed.length / 2,
+    ];
+  });
+  await sql.run(PUT_BLOCKS, [JSON.stringify(rows), isDemo, digits]);
 }
 
 export function putEvents(
