@@ -1,4 +1,3 @@
-import { sumOf } from "@/core/numbers";
 import { periodAt } from "@/domain/analysis/periods";
 import { addMoney, type MoneyByCurrency } from "@/domain/costs/costs";
 import type { RunFilter } from "@/domain/history/history-filter";
@@ -20,20 +19,27 @@ export type RunTotals = Pick<SumRow, "runs" | "durationMs" | "powderKg"> & {
 };
 
 export function totalsOf(rows: readonly SumRow[]): RunTotals {
-  const less = (credit: (row: SumRow) => number): MoneyByCurrency =>
-    rows.reduce(
-      (money, row) => addMoney(money, row.currency, row.cost && row.cost - credit(row)),
-      {},
-    );
-  return {
-    runs: sumOf(rows, (row) => row.runs),
-    durationMs: sumOf(rows, (row) => row.durationMs),
-    powderKg: sumOf(rows, (row) => row.powderKg),
-    cost: less(() => 0),
-    netCost: rows.some((row) => row.credit > 0) ? less((row) => row.credit) : null,
-    incomplete: rows.some((row) => row.incomplete > 0),
-    atLeast: rows.some((row) => row.atLeast > 0),
+  const totals: RunTotals = {
+    runs: 0,
+    durationMs: 0,
+    powderKg: 0,
+    cost: {},
+    netCost: null,
+    incomplete: false,
+    atLeast: false,
   };
+  let netCost: MoneyByCurrency = {};
+  for (const row of rows) {
+    totals.runs += row.runs;
+    totals.durationMs += row.durationMs;
+    totals.powderKg += row.powderKg;
+    totals.cost = addMoney(totals.cost, row.currency, row.cost);
+    netCost = addMoney(netCost, row.currency, row.cost && row.cost - row.credit);
+    if (totals.netCost || row.credit > 0) totals.netCost = netCost;
+    totals.incomplete ||= row.incomplete > 0;
+    totals.atLeast ||= row.atLeast > 0;
+  }
+  return totals;
 }
 
 export const readTotals = async (history: RunHistory, filter: RunFilter): Promise<RunTotals> =>

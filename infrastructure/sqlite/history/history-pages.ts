@@ -42,13 +42,16 @@ export function createRunHistory({ database, isDemo }: WorkspaceTables): RunHist
       const [runsAdmitted, values] = admittedRuns(isDemo, filter);
       const [id, name] = by ? SUBJECTS[by] : ["NULL", "NULL"];
       const [powderKg, cost] = filter.serial ? ["gunKg", "gunCost"] : ["powderKg", "cost"];
-      // Beside a single max(), SQLite takes the name from that row: the latest.
+      // Sorting takes most of the time, so it gets one key and no labels. Those come from the latest
+      // run, whose id SQLite gives beside a single max().
       return rows(
-        `SELECT ifnull(${id}, '') AS id, ${name} AS name, currency, max(endedAt) AS latest,
-           count(*) AS runs, total(endedAt - startedAt) AS durationMs, total(${powderKg}) AS powderKg,
-           sum(${cost}) FILTER (WHERE costed) AS cost, ${filter.serial ? 0 : "total(credit)"} AS credit,
-           total(incomplete) AS incomplete, total(costAtLeast) AS atLeast
-         ${runsAdmitted} GROUP BY 1, currency ORDER BY latest`,
+        `SELECT ifnull(${id}, '') AS id, ${name} AS name, currency, sums.* FROM (
+           SELECT id AS latestId, max(endedAt) AS latest,
+             count(*) AS runs, total(endedAt - startedAt) AS durationMs, total(${powderKg}) AS powderKg,
+             sum(${cost}) FILTER (WHERE costed) AS cost, ${filter.serial ? 0 : "total(credit)"} AS credit,
+             total(incomplete) AS incomplete, total(costAtLeast) AS atLeast
+           ${runsAdmitted} GROUP BY concat(currency, ${id})
+         ) AS sums CROSS JOIN run ON run.id = latestId ORDER BY latest`,
         values,
       );
     },
