@@ -61,7 +61,7 @@ export async function subtractSessionUsage(
   const start = { startedAt: session.firstSampleAt ?? 0, streamAt: span.fromAt };
   const fold = await new SessionFold(start, session.flowFactor).addStored(reader, span);
   const held = await readQuarters(sql, run.id);
-  const isExact = fold.totals().samples === session.samples && fitsIn(fold.quarters, held);
+  const isExact = fold.totals(session).samples === session.samples && fitsIn(fold.quarters, held);
   const isOwn = (at: number): boolean =>
     at >= quarterOf(start.startedAt) && at <= quarterOf(session.lastSampleAt ?? 0);
   const part = isExact ? fold.quarters : spreadUsage(session.tally, held, isOwn);
