@@ -8,7 +8,7 @@ import { useOffers } from "@/screens/summary/use-offers";
 
 /** Says why the run's end may be wrong, and offers to mend it. Nothing for a run stopped in time. */
 export function RunEndings({ run }: { run: RunRecord }): ReactNode {
-  const endings = endingsOf(run, useOffers(run.id), useWording());
+  const endings = endingsOf(run, useOffers(run), useWording());
   const [chosen, choose] = useState<Ending | null>(null);
   return (
     <>

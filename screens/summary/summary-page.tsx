@@ -59,7 +59,7 @@ export function SummaryPage({ stored, stopped }: Props): ReactNode {
   const leave = useLeaveGuard(form.dirty && !deleted);
   const title = runTitle(stored, wording);
   const runId = stored.id;
-  const canContinue = useOffers(runId)?.canContinue;
+  const canContinue = useOffers(stored)?.canContinue;
   const today = format.instant("date", useToday());
   const dated = format.instant("date", stored.startedAt) !== today;
 

@@ -1,4 +1,4 @@
-import { expect, it } from "vitest";
+import { expect, it, vi } from "vitest";
 import { encodeGunFrame } from "@/infrastructure/profile/codec";
 import { renderApp } from "@/test-support/app/render-app";
 import { BOOTH_A, openFromHistory, recordAtGun, STEADY, startAtGun } from "@/test-support/app/runs";
@@ -69,8 +69,13 @@ it("removes the idle tail of a forgotten Stop, and offers Undo until the run is 
   await app.press("Stop session");
   await app.seeIn("run-ending", /^No powder for the last (14 min 5\d s|15 min)/);
   await app.press("End at 16:04");
+  // The mended run is read sooner than what can be done with it.
+  const offers = vi.spyOn(app.rig.workspace().mender, "offers");
+  offers.mockReturnValue(new Promise(() => {}));
   await app.press("End it there");
   await app.seeIn("run-time", /Duration 4 min 1[01] s/);
+  expect(app.text("run-ending")).toBe("");
+  offers.mockRestore();
   await app.seeIn("run-cost", "€5.00");
   await app.seeIn("undo-notice", "The idle time is removed");
   await app.type("Note", "Left on over lunch");
