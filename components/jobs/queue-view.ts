@@ -8,5 +8,6 @@ export const rackName = ({ job, rack, startedAt }: WaitingRack, { t, format }: W
     ? t("jobs.rackOfJob", { job: job.name, number: String(rack) })
     : t("jobs.rackAt", { time: format.instant("dayTime", startedAt) });
 
+/** With its day, since the queue reaches over several. */
 export const waitingRackText = (rack: WaitingRack, wording: Wording): string =>
-  dotted(rackName(rack, wording), rack.job && wording.format.instant("time", rack.startedAt));
+  dotted(rackName(rack, wording), rack.job && wording.format.instant("dayTime", rack.startedAt));

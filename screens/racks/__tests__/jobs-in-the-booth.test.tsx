@@ -104,6 +104,7 @@ it("weighs the oldest rack first, each with its weight and one tap, and returns 
   await app.press("Weigh 3 racks");
   await app.see("last weighed rack");
   expect(document.activeElement.getAttribute("aria-label")).toBe("Deposited");
+  await app.find("button", /^Doors, rack\s1\s·\s\d+\s\w+,\s\d\d:\d\d$/);
   await app.type("Deposited", "0.11");
   await app.press("Save and next");
   await app.see("2 racks waiting");
