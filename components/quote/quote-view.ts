@@ -1,4 +1,9 @@
-import { COST_ITEMS, costArithmetic, rowsMissTotal } from "@/components/runs/cost-view";
+import {
+  amountsMissTotal,
+  COST_ITEMS,
+  costArithmetic,
+  rowsMissTotal,
+} from "@/components/runs/cost-view";
 import type { Wording } from "@/components/wording";
 import type { FigureProps } from "@/design-system";
 import type { Costs } from "@/domain/costs/costs";
@@ -79,14 +84,17 @@ export function quoteCards(quote: Quote, order: Order, wording: Wording): QuoteC
   const cards = lines.map(({ name, line }) => partsCard(t(`quote.${name}`), line, terms, wording));
   const changes = quote.colourChanges;
   if (!changes) return cards;
-  const items = lines.map(({ name, line }) => {
-    const total = line.costs.total === null ? null : line.costs.total + (changes.costs.total ?? 0);
-    return {
-      label: t(`quote.total.${name}`),
-      arithmetic: format.amount("mass", line.powderKg + changes.powderKg),
-      cost: format.atLeast(format.money(total, costs.currency), terms.understated),
-    };
-  });
+  const withChanges = ({ costs: { total } }: QuoteLine): number | null =>
+    total === null ? null : total + (changes.costs.total ?? 0);
+  const items = lines.map(({ name, line }) => ({
+    label: t(`quote.total.${name}`),
+    arithmetic: format.amount("mass", line.powderKg + changes.powderKg),
+    cost: format.atLeast(format.money(withChanges(line), costs.currency), terms.understated),
+  }));
+  const missesTotal = lines.some(({ line }) =>
+    amountsMissTotal([line.costs.total, changes.costs.total], withChanges(line)),
+  );
+  const note = missesTotal ? t("runs.summary.roundedOnce") : null;
   const label = t("jobPage.colourChanges", { count: order.colourChanges });
-  return [...cards, { label, ...headOf(changes, undefined, terms, wording), items, note: null }];
+  return [...cards, { label, ...headOf(changes, undefined, terms, wording), items, note }];
 }

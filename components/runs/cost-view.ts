@@ -85,14 +85,22 @@ export function costArithmetic(
   });
 }
 
-/** The rounded rows do not add up to the total, which is rounded once. */
-export function rowsMissTotal(costs: Costs): boolean {
+/** The rounded amounts do not add up to their total, which is rounded once. */
+export function amountsMissTotal(
+  amounts: readonly (number | null)[],
+  total: number | null,
+): boolean {
   // A row under a cent reads "<0.01", so it may stand for either 0 or 1 cent.
-  const cents = COST_ITEMS.map(({ name }) => (costs[name] ?? 0) * 100);
+  const cents = amounts.map((amount) => (amount ?? 0) * 100);
   const least = sumOf(cents, (part) => (part < 1 ? 0 : roundHalfUp(part, 0)));
   const most = sumOf(cents, (part) => (part < 1 ? Math.ceil(part) : roundHalfUp(part, 0)));
-  const totalCents = roundHalfUp((costs.total ?? 0) * 100, 0);
+  const totalCents = roundHalfUp((total ?? 0) * 100, 0);
   return totalCents < least || totalCents > most;
+}
+
+export function rowsMissTotal(costs: Costs): boolean {
+  const rows = COST_ITEMS.map(({ name }) => costs[name]);
+  return amountsMissTotal(rows, costs.total);
 }
 
 function missingNotes(run: RunRecord, wording: Wording): string[] {

@@ -67,6 +67,18 @@ it("keeps colour changes out of the parts, and gives them a line at the job's ow
   expect((await basisOf([rack(2, { parts: 10 }), elsewhere])).changes.powderKg).toBe(7);
 });
 
+it("says so when the parts and the colour changes, rounded, miss their total by a cent", async () => {
+  const basis = await basisOf([purge(0.1257), rack(2.0007, { parts: 10 })]);
+  const [parts, changes] = cardsOf(basis, { parts: 10, colourChanges: 1 });
+  expect([parts.cost.value, changes.cost.value, changes.items[0].cost]).toEqual([
+    "€16.01",
+    "€1.01",
+    "€17.01",
+  ]);
+  expect(changes.note).toContain("rounded once");
+  expect(cardsOf(basis, { parts: 20, colourChanges: 1 })[1].note).toBeNull();
+});
+
 it("quotes a new part at the shop's first pass, and reclaims the same share of its overspray", async () => {
   const weighed = [
     rack(1, { depositedKg: 0.9, reclaimedKg: 0.05 }),
