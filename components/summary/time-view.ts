@@ -3,6 +3,7 @@ import type { Wording } from "@/components/wording";
 import type { SharePart } from "@/design-system";
 import { runUsage } from "@/domain/runs/figures";
 import type { RunRecord } from "@/domain/runs/run";
+import { roundHalfUp } from "@/domain/units/rounding";
 
 type TimeView = { stats: Total[]; parts: SharePart[] };
 
@@ -10,7 +11,8 @@ type TimeView = { stats: Total[]; parts: SharePart[] };
 function gunTime(ms: number, { t, format }: Wording): string {
   const [unit, minutes] =
     ms < 3_600_000 ? (["gunMinutes", 1] as const) : (["gunHours", 60] as const);
-  return t(`efficiency.${unit}`, { time: format.number(ms / 60_000 / minutes, 1) });
+  const count = roundHalfUp(ms / 60_000 / minutes, 1);
+  return t(`efficiency.${unit}`, { count, time: format.number(count, 1) });
 }
 
 /** How long a run took, what that time was spent on, and what an hour of it costs. */

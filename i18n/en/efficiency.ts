@@ -21,8 +21,10 @@ export const efficiency = {
     weighed: "as weighed",
     estimated: "estimate: {{share}} of the overspray",
   },
-  gunHours: "{{time}} gun-hours",
-  gunMinutes: "{{time}} gun-minutes",
+  gunHours_one: "{{time}} gun-hour",
+  gunHours_other: "{{time}} gun-hours",
+  gunMinutes_one: "{{time}} gun-minute",
+  gunMinutes_other: "{{time}} gun-minutes",
   mixed: "Mixed",
   setpoints: {
     kV: "{{value}}",

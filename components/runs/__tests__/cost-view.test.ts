@@ -128,13 +128,21 @@ describe("a run's guns and time", () => {
   });
 
   it("sums spraying, idle and missing time over the guns, and says so", () => {
-    const { stats, parts, notes } = timeView(run, metric);
+    const { stats, parts } = timeView(run, metric);
     expect(stats.map((stat) => stat.value)).toEqual(["4 min 10 s", "€144.00"]);
     expect(parts.map((part) => part.value)).toEqual([
       "6.7 gun-minutes",
       "0.8 gun-minutes",
       "0.8 gun-minutes",
     ]);
-    expect(notes).toEqual([expect.stringContaining("2 guns")]);
+  });
+
+  it.each([
+    [30_500, "1 gun-minute"],
+    [1_800_000, "1 gun-hour"],
+    [2_700_000, "1.5 gun-hours"],
+  ])("words %i ms of spraying on each of two guns as %s", (sprayingMs, text) => {
+    const guns = [1, 2].map((id) => sprayingSession(id, 1, { tally: { ...tally, sprayingMs } }));
+    expect(timeView(weighedRun(guns), metric).parts[0].value).toBe(text);
   });
 });
