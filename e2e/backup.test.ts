@@ -85,6 +85,8 @@ it("hears of damage through expo-sqlite, repairs it, and records again", async (
   const app = await launchApp({ guns: GUNS });
   await app.rig.recordRun({ seconds: 30, job: "Gates" });
   await app.rig.sql(breaking("session"));
+  // History may have read the runs already, and hears only of the app's own writes.
+  await app.reload();
   await app.tab("History");
   await app.press("Repair");
   await app.press("Save and go on");

@@ -9,6 +9,8 @@ export const area: Area = {
   async walk({ app, look, peek, tap }) {
     await recordRacks(app);
     await app.rig.sql(MONTH_AGO);
+    // History may have read the runs already, and hears only of the app's own writes.
+    await app.reload();
     await app.tab("History");
     await app.see(/in no backup/);
     await look("backup-reminder");
