@@ -40,6 +40,9 @@ export type Form<F extends Fields> = {
 /** Text means something only in the units that were shown while it was typed. */
 type Typed = { text: string; wording: Wording };
 
+/** One object, so that resetting an untouched form draws nothing again. */
+const NOTHING_TYPED: Record<string, Typed> = {};
+
 type Entry = { text: string; verdict: Verdict<unknown, string>; changed: boolean };
 
 function entryOf(field: FormField<unknown>, typed: Typed | undefined, wording: Wording): Entry {
@@ -62,7 +65,7 @@ function entryOf(field: FormField<unknown>, typed: Typed | undefined, wording: W
  */
 export function useForm<F extends Fields>(fields: F): Form<F> {
   const wording = useWording();
-  const [typed, setTyped] = useState<Record<string, Typed>>({});
+  const [typed, setTyped] = useState(NOTHING_TYPED);
   const [attempted, setAttempted] = useState(false);
 
   const inputs = Object.entries(fields).map(([name, field]) => ({
@@ -109,7 +112,7 @@ export function useForm<F extends Fields>(fields: F): Form<F> {
       return null;
     },
     reset() {
-      setTyped({});
+      setTyped(NOTHING_TYPED);
       setAttempted(false);
     },
   };
