@@ -7,35 +7,32 @@ import { claimDatabase } from "@/infrastructure/sqlite/connection/tab-lock";
 const finalize = async (statement?: SQLiteStatement): Promise<void> =>
   statement?.finalizeAsync().catch(() => undefined);
 
-const execute = async <Row>(
-  statement: SQLiteStatement,
-  params: readonly SqlValue[],
-): Promise<Row[]> => (await statement.executeAsync<Row>([...params])).getAllAsync();
-
 export async function connectExpoDriver(name: string): Promise<SqlDriver> {
   await claimDatabase();
   // On Android, a connection shared with an earlier open can be closed under us.
   const database = await openDatabaseAsync(name, { useNewConnection: true });
-  const writes = new KeptStatements<SQLiteStatement>();
+  const kept = new KeptStatements<SQLiteStatement>();
+
+  async function rows<Row>(sql: string, params: readonly SqlValue[]): Promise<Row[]> {
+    const statement = kept.take(sql) ?? (await database.prepareAsync(sql));
+    try {
+      const all = await (await statement.executeAsync<Row>([...params])).getAllAsync();
+      await finalize(kept.keep(sql, statement));
+      return all;
+    } catch (error) {
+      await finalize(statement);
+      throw error;
+    }
+  }
 
   return {
     script: (sql) => database.execAsync(sql),
     async run(sql, params) {
-      const statement = writes.take(sql) ?? (await database.prepareAsync(sql));
-      try {
-        await execute(statement, params);
-      } catch (error) {
-        await finalize(statement);
-        throw error;
-      }
-      await finalize(writes.keep(sql, statement));
+      await rows(sql, params);
     },
-    async rows<Row>(sql: string, params: readonly SqlValue[]) {
-      const statement = await database.prepareAsync(sql);
-      return execute<Row>(statement, params).finally(() => finalize(statement));
-    },
+    rows,
     async close() {
-      for (const statement of writes.takeAll()) await finalize(statement);
+      for (const statement of kept.takeAll()) await finalize(statement);
       await database.closeAsync();
     },
   };

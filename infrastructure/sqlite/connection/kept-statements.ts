@@ -1,7 +1,7 @@
-/** Recording repeats four writes every few seconds, and each rack about ten more. */
-const MOST_KEPT = 24;
+/** Recording repeats four writes every few seconds, and each rack some forty writes and reads. */
+const MOST_KEPT = 64;
 
-/** The writes that were run last, still prepared. One that is in use is not among them. */
+/** The statements that were run last, still prepared. One that is in use is not among them. */
 export class KeptStatements<Statement> {
   private readonly bySql = new Map<string, Statement>();
 

@@ -39,10 +39,14 @@ beforeEach(async () => {
   await sql.script("CREATE TABLE rack (id INTEGER PRIMARY KEY)");
 });
 
-it("prepares a repeated write once", async () => {
-  for (const id of [1, 2, 4]) await sql.run(ADD, [id]);
-  expect(native.prepared).toBe(1);
-  expect(await total()).toBe(7);
+it("prepares a repeated write or read once", async () => {
+  const totals = [];
+  for (const id of [1, 2, 4]) {
+    await sql.run(ADD, [id]);
+    totals.push(await total());
+  }
+  expect(totals).toEqual([1, 3, 7]);
+  expect(native.prepared).toBe(2);
 });
 
 it("gives up a statement that failed, and writes again", async () => {
@@ -53,12 +57,12 @@ it("gives up a statement that failed, and writes again", async () => {
   expect(await total()).toBe(3);
 });
 
-it("keeps only the latest writes, and none once it is closed", async () => {
+it("keeps only the latest statements, and none once it is closed", async () => {
   for (let id = 1; id <= 100; id += 1) {
     await sql.run(`INSERT INTO rack VALUES (${-id})`, []);
     await sql.run(ADD, [id]);
   }
-  expect([native.prepared, native.open.size]).toEqual([101, 24]);
+  expect([native.prepared, native.open.size]).toEqual([101, 64]);
   await Promise.all([sql.run(ADD, [200]), sql.run(ADD, [300])]);
   expect(await total()).toBe(500);
   await sql.close();
