@@ -2,7 +2,7 @@ import { followWorkspace } from "@/composition/follow-workspace";
 import type { Services } from "@/composition/services";
 import type { DeviceFeatures, RecordingNotice } from "@/domain/ports/device-features";
 import { type OpenRun, recordingNow } from "@/domain/recording/recorder";
-import { translator } from "@/i18n/translator";
+import { translate } from "@/i18n/translator";
 
 /** It stays for as long as a run is open, so that an interruption is seen on a locked phone. */
 function noticeOf(runs: readonly OpenRun[]): RecordingNotice | null {
@@ -13,8 +13,8 @@ function noticeOf(runs: readonly OpenRun[]): RecordingNotice | null {
   const halted = sessions.some(({ state }) => state === "recording") ? "noData" : "interrupted";
   const kind = recording === 0 ? halted : recording < all ? "partly" : "recording";
   return {
-    title: translator.t(`shell.notice.${kind}.title`, { recording, all }),
-    text: translator.t(`shell.notice.${kind}.text`),
+    title: translate(`shell.notice.${kind}.title`, { recording, all }),
+    text: translate(`shell.notice.${kind}.text`),
   };
 }
 

@@ -18,3 +18,14 @@ export const translator = createInstance({
   interpolation: { escapeValue: false },
 });
 translator.init();
+
+const MOST_REMEMBERED = 2000;
+const remembered = new Map<string, unknown>();
+
+/** Sixteen guns ask for the same words at once, and a look-up costs far more than remembering it. */
+export const translate = ((...asked: Parameters<Translate>) => {
+  const key = JSON.stringify(asked);
+  if (remembered.size >= MOST_REMEMBERED) remembered.clear();
+  if (!remembered.has(key)) remembered.set(key, translator.t(...asked));
+  return remembered.get(key);
+}) as Translate;

@@ -2,7 +2,7 @@ import { createNumberFormat, type NumberFormat } from "@/components/wording/numb
 import { createTimeFormat, type TimeFormat } from "@/components/wording/time-format";
 import type { Unbroken } from "@/components/wording/unbroken";
 import type { Units } from "@/domain/preferences";
-import { type Translate, translator } from "@/i18n/translator";
+import { type Translate, translate as t } from "@/i18n/translator";
 
 /** The one place where stored values become text. */
 type Format = NumberFormat & TimeFormat & { unbroken: Unbroken };
@@ -17,7 +17,6 @@ export function createWording(
   { locale, unitSystem = "metric", currentUnit = "mA" }: WordingOptions,
   unbroken: Unbroken = (text) => text,
 ): Wording {
-  const t = translator.getFixedT(null, "translation");
   return {
     t,
     format: {
