@@ -9,9 +9,10 @@ import { runUsage } from "@/domain/runs/figures";
 import { storedSums } from "@/test-support/stored-sums";
 import { createVirtualShop } from "@/test-support/virtual-shop";
 
+const FIRST_PAUSE_MS = 500;
 const FILLED_MS = 5000;
 /** By then it has one of each kind of turn, on both sides of the bag test. */
-const THREE_SHIFTS_MS = 200;
+const THREE_SHIFTS_MS = FIRST_PAUSE_MS + 200;
 const runsPlanned = (now) => planHistory(now).filter((turn) => turn.kind !== "unassigned");
 const RUNS = runsPlanned(0).length;
 
@@ -174,7 +175,7 @@ describe("the demo's history", () => {
     const shop = await openDemo();
     const counts = new Set();
     for (let round = 0; round < 8; round += 1) {
-      await shop.clock.play(90 + round * 7);
+      await shop.clock.play(FIRST_PAUSE_MS + 90 + round * 7);
       if (round % 2) await shop.restart();
       else {
         await shop.services.setDemoMode(false);
@@ -193,7 +194,7 @@ describe("the demo's history", () => {
 
   it.each(["deleteDemoData", "deleteAllData"])("writes nothing after %s", async (erase) => {
     const shop = await openDemo();
-    await shop.clock.play(300);
+    await shop.clock.play(FIRST_PAUSE_MS + 300);
     expect(storedRuns(shop).length).toBeGreaterThan(0);
     await shop.services[erase]();
     await shop.clock.play(FILLED_MS);
@@ -205,7 +206,7 @@ describe("the demo's history", () => {
 
   it("keeps out of the way of a run that the user starts meanwhile", async () => {
     const shop = await openDemo();
-    await shop.clock.play(400);
+    await shop.clock.play(FIRST_PAUSE_MS + 400);
     const { recorder, runs } = shop.workspace;
     const { runId } = recorder.start({ serials: ["DEMO-1"], job: "Mine" });
     const shown = new Set();
