@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import {
   holds,
   instantAt,
@@ -37,7 +37,8 @@ export type TimelinePosition = {
 export function useTimelinePosition(whole: Span, restsAt: number): TimelinePosition {
   const [zoom, setZoom] = useState<Zoom>(WHOLE);
   const [pointed, setPointed] = useState<number | null>(null);
-  const shown = shownSpan(whole, zoom);
+  // By itself the compiler makes this anew with each cursor, and every trace would be drawn again.
+  const shown = useMemo(() => shownSpan(whole, zoom), [whole, zoom]);
   const spanMs = lengthOf(shown);
   const wanted = pointed ?? restsAt;
   const cursor = clamp(wanted, shown.fromMs, shown.toMs);
