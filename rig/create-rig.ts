@@ -25,6 +25,7 @@ export function createRig({ setup, device, world, onReady }: Host): AppAdapters 
   const deviceCalls: string[] = [];
   let writesFail = false;
   let stalls = false;
+  let sharingStalls = false;
 
   const note = (call: string): void => void deviceCalls.push(call);
 
@@ -47,7 +48,13 @@ export function createRig({ setup, device, world, onReady }: Host): AppAdapters 
       writesFail
         ? Promise.reject(new Error("database or disk is full"))
         : storage.database.write(work);
-    return { ...storage, database: { ...storage.database, write } };
+    const share: typeof storage.folder.share = (...what) =>
+      sharingStalls ? new Promise(() => {}) : storage.folder.share(...what);
+    return {
+      ...storage,
+      database: { ...storage.database, write },
+      folder: { ...storage.folder, share },
+    };
   }
 
   function rigOver(services: Services, storage: LiveStorage): Rig {
@@ -70,6 +77,9 @@ export function createRig({ setup, device, world, onReady }: Host): AppAdapters 
       },
       stallNextLaunch() {
         stalls = true;
+      },
+      stallBackupSharing() {
+        sharingStalls = true;
       },
       sql: storage.database.maintain,
       deviceCalls: () => deviceCalls,

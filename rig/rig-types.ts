@@ -66,6 +66,8 @@ export type Rig = {
   failWrites(failing: boolean): void;
   /** The next launch stands still once its storage is ready, on the last screen that it showed. */
   stallNextLaunch(): void;
+  /** A backup then never gets its share sheet, so its progress stays on screen. */
+  stallBackupSharing(): void;
   /** Runs statements on the app's database, behind the app's back. */
   sql(script: string): Promise<void>;
   /** The haptics, wakefulness and settings calls so far, such as "haptics.fail". */

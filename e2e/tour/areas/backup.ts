@@ -45,5 +45,6 @@ export const area: Area = {
     await app.tab("Settings");
     await app.see("Damaged file");
     await look("damaged-file");
+    await peek("Delete the damaged file", "delete-damaged-file");
   },
 };
