@@ -1,3 +1,4 @@
+const path = require("node:path");
 const { getDefaultConfig } = require("expo/metro-config");
 
 const config = getDefaultConfig(__dirname);
@@ -5,9 +6,16 @@ const config = getDefaultConfig(__dirname);
 // expo-sqlite runs as WebAssembly in a browser.
 config.resolver.assetExts.push("wasm");
 
-// A module first runs when it is first used, which keeps the launch short.
+// A module first runs when it is first used, which keeps the launch short. But a screen or a part
+// brings all that it imports, so that `useWarmUp` leaves nothing to load at a tap.
+const LOADED_WHOLE =
+  /^(screens|components|design-system\/\w+|node_modules\/(@gorhom|victory[\w-]*))\/(?!index\.ts$)/;
+const blockList = new Proxy(
+  {},
+  { has: (_, file) => LOADED_WHOLE.test(path.relative(__dirname, file).replaceAll(path.sep, "/")) },
+);
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+  transform: { experimentalImportSupport: true, inlineRequires: { blockList } },
 });
 
 const RIG_TWINS = {

@@ -1,12 +1,14 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { FunctionComponent, ReactElement, ReactNode } from "react";
+import { Platform } from "react-native";
 import * as screens from "@/app/screens";
 import { AnalysisScreen } from "@/screens/analysis/analysis-screen";
 import { BoardScreen } from "@/screens/board/board-screen";
 import { DevicesScreen } from "@/screens/devices/devices-screen";
 import { BottomBar } from "@/screens/frame/bottom-bar";
-import { NATIVE_FREEZE, ScreenFrame } from "@/screens/frame/screen-frame";
+import { NATIVE_FREEZE, OutOfReachWhileHidden } from "@/screens/frame/rest-while-hidden";
+import { ScreenFrame } from "@/screens/frame/screen-frame";
 import { GroupListScreen } from "@/screens/groups/group-list-screen";
 import { HistoryScreen } from "@/screens/history/history-screen";
 import type { GroupRoutes, RootRoutes, ScreenProps, TabRoutes } from "@/screens/routes";
@@ -23,6 +25,12 @@ const OPTIONS = {
   fullScreenGestureEnabled: false,
 };
 
+// Under any other screen, a browser's stack throws the covered one's layout away.
+const STACK_OPTIONS = {
+  ...OPTIONS,
+  ...Platform.select({ web: { presentation: "transparentModal" as const } }),
+};
+
 type Layout = (props: { route: { params?: object }; children: ReactElement }) => ReactElement;
 
 /** A screen that is pointed at another gun, group or run starts afresh, with nothing pending. */
@@ -35,11 +43,11 @@ const framed: Layout = ({ route, children }) => (
 );
 
 /** For a navigator, whose own screens are framed. */
-const bare: Layout = ({ children }) => children;
+const bare: Layout = ({ children }) => <OutOfReachWhileHidden>{children}</OutOfReachWhileHidden>;
 
 function Groups(): ReactNode {
   return (
-    <GroupStack.Navigator screenOptions={OPTIONS} screenLayout={framed}>
+    <GroupStack.Navigator screenOptions={STACK_OPTIONS} screenLayout={framed}>
       <GroupStack.Screen name="GroupList" getComponent={() => GroupListScreen} />
       <GroupStack.Screen name="Board" getComponent={() => BoardScreen} />
     </GroupStack.Navigator>
@@ -67,7 +75,7 @@ const OVER_TABS: { [Name in Route]: FunctionComponent<ScreenProps<Name>> } = scr
 
 export function RootStack(): ReactNode {
   return (
-    <Stack.Navigator screenOptions={OPTIONS} screenLayout={framed}>
+    <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={framed}>
       <Stack.Screen name="Tabs" component={Tabs} layout={bare} />
       {(Object.keys(OVER_TABS) as Route[]).map((name) => (
         <Stack.Screen key={name} name={name} getComponent={() => OVER_TABS[name] as never} />

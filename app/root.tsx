@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { AppNavigator } from "@/app/app-navigator";
+import { useWarmUp } from "@/app/use-warm-up";
 import type { AppBoot } from "@/composition/react/app-boot";
 import { ServicesProvider } from "@/composition/react/services-context";
 import { useSignal } from "@/core/react/use-signal";
@@ -22,6 +23,7 @@ function BootGate({ appBoot }: Props): ReactNode {
   const told = boot.status !== "opening" || boot.upgrade !== undefined;
   const settled = told && (fontsLoaded || fontError !== null);
 
+  useWarmUp();
   useEffect(() => {
     if (settled) SplashScreen.hide();
   }, [settled]);

@@ -1,4 +1,4 @@
-// What opens over the tabs, by route. Metro inlines imports, so each first runs when it is opened.
+// What opens over the tabs, by route. Each first runs when it is opened or warmed up.
 
 export { BagTestScreen as BagTest } from "@/screens/bag-test/bag-test-screen";
 export { GroupFormScreen as GroupForm } from "@/screens/groups/group-form-screen";

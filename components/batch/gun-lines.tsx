@@ -65,11 +65,12 @@ const Line = memo(function Line({
 });
 
 const ONE_COLUMN_UP_TO = 5;
+const NO_LINES: readonly GunLine[] = [];
 
 /** For a sheet, whose title and buttons answer a tap before the lines follow. */
 export function GunLines(props: { lines: readonly GunLine[] }): ReactNode {
   const styles = useLineStyles();
-  const lines = useAfterPaint(props.lines);
+  const lines = useAfterPaint(props.lines, NO_LINES);
   const half = useWindowClass() !== "phone" && lines.length > ONE_COLUMN_UP_TO;
   return (
     <View style={styles.lines}>

@@ -34,7 +34,7 @@ function LanesDrawing({ lanes, size, shown }: DrawingProps): ReactNode {
 /** Each gun's powder flow in a lane, all to one scale, between its name and its flow at the cursor. */
 export function LanesPlot({ lanes, onOpen, ...plot }: Props): ReactNode {
   const { t, format } = useWording();
-  const [size, measureSize] = useSize();
+  const [size, measureSize, measureAtOnce] = useSize();
   const nameLength = NAME_LENGTHS[useWindowClass()];
   const { shown, cursor } = plot.position;
   const height = size.height / lanes.length;
@@ -61,6 +61,7 @@ export function LanesPlot({ lanes, onOpen, ...plot }: Props): ReactNode {
       cursor={cursor}
       size={size}
       onLayout={measureSize}
+      drawingRef={measureAtOnce}
       minHeight={Math.max(LEAST_HEIGHT, lanes.length * LEAST_LANE_HEIGHT)}
       left={
         <GestureDetector gesture={tapOnName} touchAction="pan-y">

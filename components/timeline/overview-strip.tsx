@@ -6,7 +6,7 @@ import { pointingGesture } from "@/components/timeline/plot-gestures";
 import type { TimelinePosition } from "@/components/timeline/use-timeline-position";
 import { instantAt, lengthOf, shareAt } from "@/components/timeline/viewport";
 import { useWording } from "@/components/wording";
-import { Guarded, RADIUS, SIZE, themedStyles, useSize } from "@/design-system";
+import { AfterPaint, Guarded, RADIUS, SIZE, themedStyles, useSize } from "@/design-system";
 
 type Props = Omit<ComponentProps<typeof PlainTrace>, "whole"> & { position: TimelinePosition };
 
@@ -32,7 +32,9 @@ export function OverviewStrip({ position, ...trace }: Props): ReactNode {
           style={styles.strip}
         >
           <View style={styles.faded}>
-            <PlainTrace whole={whole} {...trace} />
+            <AfterPaint>
+              <PlainTrace whole={whole} {...trace} />
+            </AfterPaint>
           </View>
           <View style={[styles.window, { left, width: windowWidth }]} />
         </View>

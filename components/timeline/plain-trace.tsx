@@ -10,12 +10,12 @@ type Props = { whole: Span; lanes: readonly Lane[] };
 
 /** These guns' flow together, without axes. A single gun keeps its markers. It covers its parent. */
 export function PlainTrace({ whole, lanes }: Props): ReactNode {
-  const [size, measure] = useSize();
+  const [size, measure, measureAtOnce] = useSize();
   const bands = totalBands(lanes, whole);
   const story = lanes.length === 1 ? lanes[0]?.story : undefined;
   const traces = [{ bands, story, frame: { ...size, shown: whole, top: topOf(bands) } }];
   return (
-    <View onLayout={measure} style={[StyleSheet.absoluteFill, styles.inert]}>
+    <View ref={measureAtOnce} onLayout={measure} style={[StyleSheet.absoluteFill, styles.inert]}>
       {size.width > 0 && <TraceDrawing size={size} traces={traces} tone="powder" />}
     </View>
   );

@@ -1,4 +1,4 @@
-import { type ComponentProps, type ReactNode, useState } from "react";
+import { type ComponentProps, type ReactNode, type Ref, useState } from "react";
 import { type LayoutChangeEvent, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Svg, { Path } from "react-native-svg";
@@ -21,6 +21,7 @@ type Props = PlotProps & {
   cursor: number;
   size: Size;
   onLayout(event: LayoutChangeEvent): void;
+  drawingRef: Ref<View>;
   minHeight: number;
   /** As high as the drawing, on either side of it. */
   left: ReactNode;
@@ -33,7 +34,14 @@ export const LABEL_HEIGHT = 17;
 const ADJUSTMENTS = [{ name: "increment" }, { name: "decrement" }];
 
 /** A drawing over a time axis. One finger moves the cursor; two zoom and move the drawing. */
-export function TimePlot({ position, cuts = [], cursor, size, ...plot }: Props): ReactNode {
+export function TimePlot({
+  position,
+  cuts = [],
+  cursor,
+  size,
+  drawingRef,
+  ...plot
+}: Props): ReactNode {
   const styles = usePlotStyles();
   const { edge } = useColours();
   const wording = useWording();
@@ -77,6 +85,7 @@ export function TimePlot({ position, cuts = [], cursor, size, ...plot }: Props):
             onAccessibilityAction={({ nativeEvent }) =>
               position.point(cursor + (nativeEvent.actionName === "increment" ? 1000 : -1000))
             }
+            ref={drawingRef}
             onLayout={plot.onLayout}
             style={styles.middle}
           >

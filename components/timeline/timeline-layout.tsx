@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode, Ref } from "react";
 import { FlatList, ScrollView, StyleSheet, View } from "react-native";
-import { Column, SIZE, SPACE, useSize, useWindowClass } from "@/design-system";
+import { clamp } from "@/core/numbers";
+import { Column, SIZE, SPACE, useAfterPaint, useSize, useWindowClass } from "@/design-system";
 
 type Props = {
   plot: ReactNode;
@@ -14,6 +15,7 @@ type Props = {
 
 const TALLEST_UPRIGHT = 680;
 const FIRST_ROWS = 8;
+const NO_ROWS: readonly ReactElement[] = [];
 
 const drawRow = ({ item }: { item: ReactElement }): ReactElement => item;
 const keyOf = (row: ReactElement): string => String(row.key);
@@ -21,20 +23,26 @@ const keyOf = (row: ReactElement): string => String(row.key);
 /** The plot with a list: beside it in a wide window, and otherwise under it. */
 export function TimelineLayout({ plot, heading, rows, notes, underPlotRef }: Props): ReactNode {
   const wide = useWindowClass() === "wide";
-  const [room, measureRoom] = useSize();
+  const [room, measureRoom, measureAtOnce] = useSize();
   // Upright, the list's heading shows that there is more.
-  const minHeight = wide ? room.height : Math.min(room.height - SIZE.touch, TALLEST_UPRIGHT);
+  const minHeight = clamp(room.height - SIZE.touch, 0, TALLEST_UPRIGHT);
+  // The plot is what a tap asks for, and the list follows it.
+  const listed = useAfterPaint(rows, NO_ROWS);
   const plotted = (
-    <Column gap="s" style={{ minHeight: Math.max(0, minHeight) }}>
+    <Column gap="s" style={wide ? styles.filling : { minHeight }}>
       {plot}
     </Column>
   );
   return (
-    <View onLayout={measureRoom} style={styles.room}>
-      {wide && <ScrollView style={styles.main}>{plotted}</ScrollView>}
+    <View ref={measureAtOnce} onLayout={measureRoom} style={styles.room}>
+      {wide && (
+        <ScrollView style={styles.main} contentContainerStyle={styles.filling}>
+          {plotted}
+        </ScrollView>
+      )}
       <FlatList
         ref={wide ? null : underPlotRef}
-        data={rows}
+        data={listed}
         renderItem={drawRow}
         keyExtractor={keyOf}
         initialNumToRender={FIRST_ROWS}
@@ -56,6 +64,7 @@ export function TimelineLayout({ plot, heading, rows, notes, underPlotRef }: Pro
 const styles = StyleSheet.create({
   room: { flex: 1, flexDirection: "row", gap: SPACE.l },
   main: { flex: 1 },
+  filling: { flexGrow: 1 },
   side: { flexGrow: 0, width: 330 },
   rows: { gap: SPACE.s },
 });

@@ -28,7 +28,7 @@ const DOT = 12;
 export function TracePlot({ measure, bands, story, readout, ...plot }: Props): ReactNode {
   const styles = useTraceStyles();
   const wording = useWording();
-  const [size, measureSize] = useSize();
+  const [size, measureSize, measureAtOnce] = useSize();
   const { shown } = plot.position;
   // Scrubbing changes none of this, so the trace is not drawn again.
   const { grid, frame, traces, rules } = useMemo(() => {
@@ -52,6 +52,7 @@ export function TracePlot({ measure, bands, story, readout, ...plot }: Props): R
       cursor={readout.at}
       size={size}
       onLayout={measureSize}
+      drawingRef={measureAtOnce}
       minHeight={LEAST_HEIGHT}
       left={
         <View aria-hidden style={styles.axis}>

@@ -5,7 +5,16 @@ import type { Services } from "@/composition/services";
 
 const SAMPLES_REFRESH_MS = 3000;
 
-const followsSamples = (query: Query): boolean => query.meta?.followSamples === true;
+const followsSamples = (query: Query): boolean =>
+  query.observers.some(({ options }) => options.meta?.followSamples);
+
+const isBehind = ({ state, meta }: Query): boolean =>
+  state.isInvalidated || state.data === undefined || meta?.onEachShow === true;
+
+/** For a screen that has come into view: makes the reads that it missed. */
+export function readWhatWasMissed(cache: QueryClient): void {
+  cache.refetchQueries({ type: "active", predicate: isBehind }, { cancelRefetch: false });
+}
 
 /** A cache of stored reads that stay fresh until storage says that they changed. */
 export function createStoredCache(services: Services): QueryClient {

@@ -12,8 +12,8 @@ import { createContext, useContext } from "react";
 import { useWorkspace } from "@/composition/react/services-context";
 import type { Workspace } from "@/composition/workspace";
 
-/** False under a hidden tab or a covered screen, whose reads wait until it shows again. */
-export const ScreenShownContext = createContext(true);
+/** Says no under a hidden tab or a covered screen, whose reads wait until it shows again. */
+export const ScreenShownContext = createContext<() => boolean>(() => true);
 
 type StoredQueryOptions = {
   enabled?: boolean;
@@ -27,21 +27,21 @@ type StoredQueryOptions = {
 
 type SharedOptions = {
   queryKey: QueryKey;
-  enabled: boolean;
-  subscribed: boolean;
+  enabled(): boolean;
   refetchOnMount: true | "always";
-  meta: { followSamples: boolean };
+  meta: Pick<StoredQueryOptions, "followSamples" | "onEachShow">;
   placeholderData: typeof keepPreviousData | undefined;
 };
 
 function useSharedOptions(key: QueryKey, options: StoredQueryOptions): SharedOptions {
+  const { enabled = true, followSamples, keepPrevious, onEachShow } = options;
+  const isShown = useContext(ScreenShownContext);
   return {
     queryKey: [useWorkspace().key, ...key],
-    enabled: options.enabled ?? true,
-    subscribed: useContext(ScreenShownContext),
-    refetchOnMount: options.onEachShow ? "always" : true,
-    meta: { followSamples: options.followSamples ?? false },
-    placeholderData: options.keepPrevious ? keepPreviousData : undefined,
+    enabled: () => enabled && isShown(),
+    refetchOnMount: onEachShow ? "always" : true,
+    meta: { followSamples, onEachShow },
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
   };
 }
 

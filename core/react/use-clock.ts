@@ -1,5 +1,6 @@
-import { useEffect, useReducer, useSyncExternalStore } from "react";
+import { useCallback, useEffect, useReducer, useSyncExternalStore } from "react";
 import { repeatEvery, type TimeSource } from "@/core/clock";
+import { useGated } from "@/core/react/redraw-gate";
 
 const MINUTE_MS = 60_000;
 
@@ -7,7 +8,8 @@ const MINUTE_MS = 60_000;
 export function useNow(clock: TimeSource, ticking: boolean): number {
   "use no memo";
   const [, redraw] = useReducer((draws: number) => draws + 1, 0);
-  useEffect(() => (ticking ? repeatEvery(clock, 1000, redraw) : undefined), [clock, ticking]);
+  const eachSecond = useGated(useCallback((tick) => repeatEvery(clock, 1000, tick), [clock]));
+  useEffect(() => (ticking ? eachSecond(redraw) : undefined), [eachSecond, ticking]);
   return clock.now();
 }
 

@@ -1,16 +1,32 @@
-import { useState } from "react";
-import type { LayoutChangeEvent } from "react-native";
+import { type RefCallback, useState } from "react";
+import type { HostInstance, LayoutChangeEvent } from "react-native";
 
 export type Size = { width: number; height: number };
 
-/** A view's size, which is zero until it is laid out, and the `onLayout` that measures it. */
-export function useSize(): [Size, (event: LayoutChangeEvent) => void] {
+/** A browser rounds what `onLayout` tells, and not what a view says of itself. */
+const alike = (a: Size, b: Size): boolean =>
+  Math.abs(a.width - b.width) < 1 && Math.abs(a.height - b.height) < 1;
+
+/**
+ * A view's size, which is zero until it is laid out, and the `onLayout` that measures it. With the
+ * `ref` too, what depends on the size is in the view's first frame.
+ */
+export function useSize(): [
+  Size,
+  onLayout: (event: LayoutChangeEvent) => void,
+  ref: RefCallback<HostInstance>,
+] {
   const [size, setSize] = useState<Size>({ width: 0, height: 0 });
-  function measure({ nativeEvent }: LayoutChangeEvent): void {
-    const { width, height } = nativeEvent.layout;
-    // A browser measures a hidden screen as nothing, which would draw it again on each return.
-    const hidden = width === 0 && height === 0;
-    if (!hidden && (width !== size.width || height !== size.height)) setSize({ width, height });
+  function take({ width, height }: Size): void {
+    // A frozen screen measures as nothing, which would draw it again on each return.
+    if (width === 0 && height === 0) return;
+    setSize((former) => (alike(former, { width, height }) ? former : { width, height }));
   }
-  return [size, measure];
+  return [
+    size,
+    ({ nativeEvent }) => take(nativeEvent.layout),
+    (view) => {
+      if (view) take(view.getBoundingClientRect());
+    },
+  ];
 }

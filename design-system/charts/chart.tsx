@@ -11,8 +11,9 @@ import { Swatch } from "@/design-system/molecules/share-bar";
 import { useColours } from "@/design-system/theme/appearance";
 import { RADIUS, SPACE } from "@/design-system/tokens";
 
-// Victory is large, so it loads with the first chart and not at launch.
-const Plot = lazy(async () => ({ default: (await import("@/design-system/charts/plot")).Plot }));
+// Victory is large, so the launch does not wait for it.
+export const loadPlot = () => import("@/design-system/charts/plot");
+const Plot = lazy(async () => ({ default: (await loadPlot()).Plot }));
 
 const WIDEST_BAND = 80;
 
@@ -43,7 +44,7 @@ function bandOf({ padding, slot, middles, sideways }: ChartFrame, index: number)
 
 function Chart(props: Props & { kind: ChartKind }): ReactNode {
   const { summary, unit, height = 200, readout, ...plot } = props;
-  const [size, measure] = useSize();
+  const [size, measure, measureAtOnce] = useSize();
   const { track } = useColours();
   // By name, so that a choice does not pass to another period's bar in the same place.
   const [chosenName, setChosenName] = useState<string>();
@@ -76,7 +77,7 @@ function Chart(props: Props & { kind: ChartKind }): ReactNode {
       >
         {readout.points[chosen]?.value ?? unit}
       </AppText>
-      <View onLayout={measure} style={[styles.grow, { minHeight }]}>
+      <View ref={measureAtOnce} onLayout={measure} style={[styles.grow, { minHeight }]}>
         {chosen >= 0 && <View style={[styles.band, band, { backgroundColor: track }]} />}
         <View accessible role="img" aria-label={summary} style={StyleSheet.absoluteFill}>
           <View aria-hidden style={[StyleSheet.absoluteFill, styles.drawing]}>

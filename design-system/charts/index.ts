@@ -1,3 +1,3 @@
-export { BarChart, LineChart } from "./chart";
+export { BarChart, LineChart, loadPlot } from "./chart";
 export type { ChartSeries } from "./chart-layout";
 export { DotStrip } from "./dot-strip";

@@ -10,6 +10,7 @@ import {
   useState,
 } from "react";
 import { type GestureResponderEvent, StyleSheet, View, type ViewProps } from "react-native";
+import { useSignal } from "@/core/react/use-signal";
 import {
   addControl,
   type Control,
@@ -61,12 +62,7 @@ export function useTapGuard(
 export function Guarded({ style, ...rest }: ViewProps): ReactNode {
   const [view, counts] = useTapGuard(false, true);
   const [tapped, setTapped] = useState(false);
-  const [guarding, setGuarding] = useState(justTapped.get);
-  // A layout effect ends while its screen rests out of view, so no tap wakes that screen.
-  useLayoutEffect(() => {
-    setGuarding(justTapped.get());
-    return justTapped.watch(setGuarding);
-  }, []);
+  const guarding = useSignal(justTapped);
   if (tapped && !guarding) setTapped(false);
   const shut = guarding && !tapped;
   return (

@@ -1,8 +1,8 @@
-import { type ReactNode, useDeferredValue, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 import { periodText } from "@/components/analysis/period-view";
 import { useWording } from "@/components/wording";
-import { Page, PeriodStepper, Row, Segments, useWindowClass } from "@/design-system";
+import { Page, PeriodStepper, Row, Segments, useAfterPaint, useWindowClass } from "@/design-system";
 import { GRAINS } from "@/domain/analysis/periods";
 import { ComparePane } from "@/screens/analysis/compare-pane";
 import { CostsPane } from "@/screens/analysis/costs-pane";
@@ -28,7 +28,7 @@ export function AnalysisScreen(): ReactNode {
   const { grain } = period;
   const Pane = PANES[view];
   // The controls answer a tap at once, and the figures follow.
-  const pane = useDeferredValue<ReactNode>(<Pane period={period} onGoTo={goTo} />, null);
+  const drawn = useAfterPaint(period);
 
   const switches = (
     <>
@@ -76,7 +76,7 @@ export function AnalysisScreen(): ReactNode {
           {switches}
         </Row>
       )}
-      {pane}
+      <Pane period={drawn} onGoTo={goTo} />
     </Page>
   );
 }

@@ -12,15 +12,15 @@ import type { JobOutlook } from "@/domain/analysis/comparison";
 import type { Period } from "@/domain/analysis/periods";
 import { OnceRead } from "@/screens/analysis/once-read";
 
-// The t distribution is hundreds of modules, so it loads with the first comparison and not at launch.
-const comparing = () => import("@/domain/analysis/comparison");
+// The t distribution is hundreds of modules, so the launch does not wait for it.
+export const loadComparison = () => import("@/domain/analysis/comparison");
 
 type Props = OpensRuns & { period: Period; jobId: string | null; onChooseJob(id: string): void };
 
 function JobComparison({ period, job, onOpenRuns }: Props & Pick<JobOutlook, "job">): ReactNode {
   const query = useStoredQuery(
     ["analysis", "comparison", period, job],
-    async (workspace) => (await comparing()).readComparison(workspace, period, job),
+    async (workspace) => (await loadComparison()).readComparison(workspace, period, job),
     { keepPrevious: true },
   );
   return (
@@ -88,7 +88,7 @@ function Jobs({ outlooks, ...props }: Props & { outlooks: readonly JobOutlook[] 
 export function BySettings(props: Props): ReactNode {
   const query = useStoredQuery(
     ["analysis", "outlooks", props.period],
-    async ({ analysis }) => (await comparing()).readOutlooks(analysis, props.period),
+    async ({ analysis }) => (await loadComparison()).readOutlooks(analysis, props.period),
     { keepPrevious: true },
   );
   return <OnceRead query={query}>{(outlooks) => <Jobs {...props} outlooks={outlooks} />}</OnceRead>;

@@ -1,22 +1,16 @@
 import type { UseQueryResult } from "@tanstack/react-query";
-import { type ReactNode, useDeferredValue } from "react";
+import type { ReactNode } from "react";
 import { useWording } from "@/components/wording";
 import { causeOf } from "@/core/errors";
-import { EmptyState, LoadingState } from "@/design-system";
+import { EmptyState, LoadingState, useAfterPaint } from "@/design-system";
 
 type Props<Result> = { query: UseQueryResult<Result>; children(result: Result): ReactNode };
 
 /** A query's result, or why there is none yet. */
 export function OnceRead<Result>({ query, children }: Props<Result>): ReactNode {
   const { t } = useWording();
-  // A result arrives as an urgent update, which React would otherwise draw in one piece.
-  const content = useDeferredValue(
-    query.data === undefined ? (
-      <LoadingState label={t("analysis.loading")} />
-    ) : (
-      children(query.data)
-    ),
-  );
+  // A result that is at hand would otherwise be drawn before the tap is answered.
+  if (!useAfterPaint(true, false)) return null;
   if (query.isError) {
     return (
       <EmptyState
@@ -27,5 +21,6 @@ export function OnceRead<Result>({ query, children }: Props<Result>): ReactNode 
       />
     );
   }
-  return content;
+  if (query.data === undefined) return <LoadingState label={t("analysis.loading")} />;
+  return children(query.data);
 }

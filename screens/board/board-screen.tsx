@@ -2,8 +2,9 @@ import type { ReactNode } from "react";
 import { useWording } from "@/components/wording";
 import { useWorkspace } from "@/composition/react";
 import { useSignalPart } from "@/core/react/use-signal";
-import { EmptyState, Page, useAfterPaint } from "@/design-system";
+import { EmptyState, Page } from "@/design-system";
 import { Board } from "@/screens/board/board";
+import { TitleFirst } from "@/screens/frame/title-first";
 import { type ScreenProps, useAppNavigation } from "@/screens/routes";
 
 export function BoardScreen({ route }: ScreenProps<"Board">): ReactNode {
@@ -12,13 +13,11 @@ export function BoardScreen({ route }: ScreenProps<"Board">): ReactNode {
   const navigation = useAppNavigation();
   const group = useSignalPart(useWorkspace().groups, (all) => all.find(({ id }) => id === groupId));
   const back = { label: t("common.back"), onPress: navigation.goBack };
-  // The title answers the tap, and the screen starts to slide in while the board is drawn.
-  const answered = useAfterPaint(true, false);
   if (group && group.serials.length > 0) {
-    return answered ? (
-      <Board group={group} />
-    ) : (
-      <Page scroll={false} title={group.name} back={back} />
+    return (
+      <TitleFirst title={group.name}>
+        <Board group={group} />
+      </TitleFirst>
     );
   }
 

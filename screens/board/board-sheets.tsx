@@ -1,7 +1,6 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useSyncExternalStore } from "react";
 import { useWording } from "@/components/wording";
 import { useDeviceFeatures, useWorkspace } from "@/composition/react";
-import { useSignal } from "@/core/react/use-signal";
 import type { WritableSignal } from "@/core/signal";
 import { useToaster } from "@/design-system";
 import type { GroupRuns } from "@/domain/batch/group-runs";
@@ -54,7 +53,8 @@ export function BoardSheets({ sheet, group, runs, selection, racks }: Props): Re
   const { batches, recorder } = useWorkspace();
   const { haptics } = useDeviceFeatures();
   const tell = useStartReport(sheet);
-  const open = useSignal(sheet);
+  // Not held back under another screen, since a sheet that leads there must still close.
+  const open = useSyncExternalStore(sheet.watch, sheet.get);
   const run = runs.own;
   const serials = selection.ids?.length ? selection.ids : group.serials;
   const close = (): void => sheet.set(null);

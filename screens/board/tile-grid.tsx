@@ -34,7 +34,7 @@ export function TileGrid(props: Props): ReactNode {
   const nameOf = useGunNames();
   const fullScaleGs = useFullScale(guns);
   const window = useWindowDimensions();
-  const [room, measure] = useSize();
+  const [room, measure, measureAtOnce] = useSize();
   const fontScale = useFontScale(MAX_SCALE.text);
   const openLive = (serial: string): void => navigation.navigate("LiveControl", { serial });
   const size = tileSizeFor(guns.length, form, room, window);
@@ -47,8 +47,8 @@ export function TileGrid(props: Props): ReactNode {
   return (
     <ScrollView
       testID="tile-grid"
-      // A browser lays a covered board out at no size, which must not cost the tiles their places.
-      onLayout={(event) => event.nativeEvent.layout.width > 0 && measure(event)}
+      ref={(scroller) => measureAtOnce(scroller?.getNativeScrollRef() ?? null)}
+      onLayout={measure}
       showsVerticalScrollIndicator={false}
       contentContainerStyle={styles.content}
     >

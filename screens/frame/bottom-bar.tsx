@@ -18,7 +18,7 @@ import {
   themedStyles,
 } from "@/design-system";
 import { ErrorFence } from "@/screens/frame/error-fence";
-import { RestWhileHidden } from "@/screens/frame/screen-frame";
+import { RestWhileHidden } from "@/screens/frame/rest-while-hidden";
 import { useTabPreloading } from "@/screens/frame/use-tab-preloading";
 import { OpenRunsBar } from "@/screens/recording/open-runs-bar";
 import type { TabRoutes } from "@/screens/routes";

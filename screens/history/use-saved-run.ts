@@ -17,14 +17,21 @@ export function useSavedRun(asked: number | undefined, filter: HistoryFilter): S
   const navigation = useNavigation<BottomTabNavigationProp<TabRoutes, "History">>();
   const [saved, setSaved] = useState<{ runId: number; filter: HistoryFilter } | null>(null);
   const [arrivals, setArrivals] = useState(0);
+  const [heard, setHeard] = useState<number>();
+  if (asked !== heard) {
+    setHeard(asked);
+    if (asked !== undefined) {
+      setSaved({ runId: asked, filter });
+      setArrivals(arrivals + 1);
+    }
+  }
 
   useEffect(() => {
     if (asked === undefined) return;
-    setSaved({ runId: asked, filter });
-    setArrivals((count) => count + 1);
-    // Used up, or a later visit to the tab would bring it back.
-    navigation.setParams({ savedRun: undefined });
-  }, [asked, filter, navigation]);
+    // Used up, so that the same run can arrive again. That redraws the navigators, so Save is answered first.
+    const timer = setTimeout(() => navigation.setParams({ savedRun: undefined }));
+    return () => clearTimeout(timer);
+  }, [asked, navigation]);
   useEffect(() => navigation.addListener("tabPress", () => setSaved(null)), [navigation]);
 
   const runId = saved?.filter === filter ? saved.runId : null;

@@ -9,11 +9,12 @@ import { SetpointControl } from "@/components/live/setpoint-control";
 import { useWording } from "@/components/wording";
 import { useServices, useWorkspace } from "@/composition/react";
 import { useSignal, useSignalPart } from "@/core/react/use-signal";
-import { AfterPaint, Column, EmptyState, Page, TwoPane, useWindowClass } from "@/design-system";
+import { Column, EmptyState, Page, TwoPane, useWindowClass } from "@/design-system";
 import type { Setpoints } from "@/domain/guns/gun";
 import { BagTestRow } from "@/screens/bag-test/bag-test-row";
 import { RadioNotices } from "@/screens/devices/radio-notices";
 import { AllFlowWarnings } from "@/screens/flow/flow-warning";
+import { TitleFirst } from "@/screens/frame/title-first";
 import { useLeaveGuard } from "@/screens/hooks/use-leave-guard";
 import { SessionButtons, SessionStatus } from "@/screens/live/session-controls";
 import { useTuner } from "@/screens/live/use-tuner";
@@ -21,16 +22,30 @@ import { type ScreenProps, useAppNavigation } from "@/screens/routes";
 
 export function LiveControlScreen({ route }: ScreenProps<"LiveControl">): ReactNode {
   const { serial } = route.params;
-  // The route can be given another gun, which must inherit nothing typed or pending.
-  return <GunPage key={serial} serial={serial} />;
-}
-
-function GunPage({ serial }: { serial: string }): ReactNode {
   const { t } = useWording();
   const navigation = useAppNavigation();
-  const { pairedGuns, fleet, presets, practice } = useWorkspace();
-  const { clock } = useServices();
+  const { pairedGuns } = useWorkspace();
   const name = useSignalPart(pairedGuns, () => pairedGuns.find(serial)?.name);
+  if (name === undefined) {
+    return (
+      <Page title={t("live.title")} back={{ label: t("common.back"), onPress: navigation.goBack }}>
+        <EmptyState icon="link-off" title={t("live.gone.title")} message={t("live.gone.body")} />
+      </Page>
+    );
+  }
+  return (
+    <TitleFirst title={name}>
+      {/* The route can be given another gun, which must inherit nothing typed or pending. */}
+      <GunPage key={serial} serial={serial} name={name} />
+    </TitleFirst>
+  );
+}
+
+function GunPage({ serial, name }: { serial: string; name: string }): ReactNode {
+  const { t } = useWording();
+  const navigation = useAppNavigation();
+  const { fleet, presets, practice } = useWorkspace();
+  const { clock } = useServices();
   const book = useSignal(presets);
   const gun = fleet.gun(serial);
   const tuner = useTuner(gun);
@@ -59,13 +74,6 @@ function GunPage({ serial }: { serial: string }): ReactNode {
   // On a phone, all four setpoints would push them two screens down.
   const measures = <LiveMeasures gun={gun} clock={clock} />;
 
-  if (name === undefined) {
-    return (
-      <Page title={t("live.title")} back={back}>
-        <EmptyState icon="link-off" title={t("live.gone.title")} message={t("live.gone.body")} />
-      </Page>
-    );
-  }
   return (
     <Page
       title={name}
@@ -79,34 +87,32 @@ function GunPage({ serial }: { serial: string }): ReactNode {
         </>
       }
     >
-      <AfterPaint>
-        <RadioNotices serials={[serial]} />
-        <LostLinkBanner gun={gun} clock={clock} />
-        <SessionStatus serial={serial} />
-        <TwoPane
-          share={0.42}
-          first={
-            <>
-              <RecipePicker
-                gun={gun}
-                book={book}
-                onApply={tuner.applyRecipe}
-                onOpenRecipes={() => navigation.navigate("Recipes")}
-              />
-              {controls(["kV", "mA"])}
-              {windowClass === "phone" && measures}
-              {controls(["powderFlowPct", "airFlowM3h"])}
-            </>
-          }
-          second={
-            <>
-              {windowClass !== "phone" && measures}
-              <BagTestRow serial={serial} />
-              {practice && <PracticePanel practice={practice} serial={serial} />}
-            </>
-          }
-        />
-      </AfterPaint>
+      <RadioNotices serials={[serial]} />
+      <LostLinkBanner gun={gun} clock={clock} />
+      <SessionStatus serial={serial} />
+      <TwoPane
+        share={0.42}
+        first={
+          <>
+            <RecipePicker
+              gun={gun}
+              book={book}
+              onApply={tuner.applyRecipe}
+              onOpenRecipes={() => navigation.navigate("Recipes")}
+            />
+            {controls(["kV", "mA"])}
+            {windowClass === "phone" && measures}
+            {controls(["powderFlowPct", "airFlowM3h"])}
+          </>
+        }
+        second={
+          <>
+            {windowClass !== "phone" && measures}
+            <BagTestRow serial={serial} />
+            {practice && <PracticePanel practice={practice} serial={serial} />}
+          </>
+        }
+      />
     </Page>
   );
 }

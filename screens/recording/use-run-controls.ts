@@ -47,8 +47,9 @@ export function useRunControls(): RunControls {
       return guns;
     },
     stop(runId) {
-      recorder.stop(runId).catch((error) => fail(failureText(error, wording.t)));
+      // In this order, the screen that is being covered is not redrawn for the run's end.
       navigation.navigate("Run", { runId, stopped: true });
+      recorder.stop(runId).catch((error) => fail(failureText(error, wording.t)));
     },
   };
 }

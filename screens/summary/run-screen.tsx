@@ -19,7 +19,9 @@ export function RunScreen({ route }: ScreenProps<"Run">): ReactNode {
   const readTrace = useTraceAhead();
   const stored = useStoredQuery(
     ["run", runId],
-    async ({ runs }) => {
+    async ({ runs, recorder }) => {
+      // A read ahead of Stop's write would only hold it up. Stop itself tells of a failure.
+      if (stopped) await recorder.flush().catch(() => undefined);
       const run = await runs.get(runId);
       if (run?.endedAt) await readTrace(run);
       return run;

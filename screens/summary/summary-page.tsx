@@ -52,8 +52,8 @@ export function SummaryPage({ stored, stopped }: Props): ReactNode {
   const navigation = useAppNavigation();
   const { askAndDelete } = useDeletion();
   const onPhone = useWindowClass() === "phone";
-  // The costs are drawn first, then the trace once it is measured, and then what lies under them.
-  const whole = useAfterPaint(useAfterPaint(true, false));
+  // The costs and the trace are drawn first, and then what lies under them.
+  const whole = useAfterPaint(true, false);
   const form = useSummaryForm(stored);
   const [deleted, setDeleted] = useState(false);
   const leave = useLeaveGuard(form.dirty && !deleted);

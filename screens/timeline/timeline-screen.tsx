@@ -2,6 +2,7 @@ import { type ReactNode, useState } from "react";
 import { useWording } from "@/components/wording";
 import { useStoredQuery } from "@/composition/react";
 import type { RunRecord } from "@/domain/runs/run";
+import { TitleFirst } from "@/screens/frame/title-first";
 import type { RootRoutes, ScreenProps } from "@/screens/routes";
 import { NoRunPage } from "@/screens/runs/no-run-page";
 import type { MendName } from "@/screens/timeline/mend-buttons";
@@ -12,20 +13,22 @@ export function TimelineScreen({ route }: ScreenProps<"Timeline">): ReactNode {
   // A mend may remove the run, so the screen goes on to the first that it leaves.
   const [{ runId, sessionId, mend }, setShown] = useState<RootRoutes["Timeline"]>(route.params);
   // The stored run and not the live one, so that seconds on their way to disk do not look like a gap.
-  const query = useStoredQuery(["runAsStored", runId], ({ runs }) => runs.get(runId), {
+  const query = useStoredQuery(["run", runId], ({ runs }) => runs.get(runId), {
     followSamples: true,
   });
   const run = query.data;
   if (!run) return <NoRunPage title={t("timeline.title")} query={query} />;
   return (
-    <TimelinePage
-      // A mended run starts afresh, with no zoom or split of its former span.
-      key={`${run.id} ${run.startedAt} ${run.mended && run.endedAt}`}
-      run={run}
-      firstSerial={run.sessions.find(({ id }) => id === sessionId)?.gun.id ?? null}
-      mend={mend}
-      onMend={(next?: MendName) => setShown((shown) => ({ ...shown, mend: next }))}
-      onMended={([first]: readonly RunRecord[]) => setShown({ runId: first?.id ?? runId })}
-    />
+    <TitleFirst title={t("timeline.title")}>
+      <TimelinePage
+        // A mended run starts afresh, with no zoom or split of its former span.
+        key={`${run.id} ${run.startedAt} ${run.mended && run.endedAt}`}
+        run={run}
+        firstSerial={run.sessions.find(({ id }) => id === sessionId)?.gun.id ?? null}
+        mend={mend}
+        onMend={(next?: MendName) => setShown((shown) => ({ ...shown, mend: next }))}
+        onMended={([first]: readonly RunRecord[]) => setShown({ runId: first?.id ?? runId })}
+      />
+    </TitleFirst>
   );
 }

@@ -8,10 +8,13 @@ const TAGS = {
   date: "input[type=date]",
 };
 
+const hides = ({ style }: CSSStyleRule) =>
+  style?.display === "none" || style?.getPropertyValue("content-visibility") === "hidden";
+
 function unseenSelector() {
   const rules = [...document.styleSheets].flatMap((sheet) => [...sheet.cssRules]) as CSSStyleRule[];
   const classes = rules
-    .filter((rule) => rule.style?.display === "none" && /^\.[\w-]+$/.test(rule.selectorText))
+    .filter((rule) => hides(rule) && /^\.[\w-]+$/.test(rule.selectorText))
     .map((rule) => rule.selectorText);
   return [...classes, '[style*="display: none"]'].join();
 }

@@ -19,10 +19,7 @@ const Broken = () => {
   throw new Error("No such tile");
 };
 
-afterEach(() => {
-  vi.useRealTimers();
-  vi.restoreAllMocks();
-});
+afterEach(() => vi.restoreAllMocks());
 
 async function showStack(Below, Above = Blank) {
   const shop = await createVirtualShop({ guns: ["A1"] });
@@ -87,9 +84,7 @@ it("does not render a covered screen, which keeps its state and catches up", asy
     rendered();
     return <Text role="heading">{`${first} to ${now}`}</Text>;
   });
-  vi.useFakeTimers({ toFake: ["setTimeout", "clearTimeout"] });
   cover();
-  await act(() => vi.advanceTimersByTimeAsync(1000));
   rendered.mockClear();
 
   for (const value of [1, 2, 3]) await act(async () => reading.set(value));

@@ -55,6 +55,7 @@ it("adds up a job, with its colour change apart", async () => {
   await app.seeIn("job-cost", /€22\.00.*2\.20\skg.*racks\s*2/is);
   await app.seeIn("job-parts", /16.*€1\.25.*€2\.00.*60\.0\s?%/s);
   await app.seeIn("job-colour-changes", /count\s*1.*51\ss.*0\.20\skg.*€2\.00/is);
+  await app.find("button", /^Rack\s1/);
   expect(app.names("button", / kg/).map((name) => name.split(" · ")[0].replace(/\s/, " "))).toEqual(
     [
       "Order A-2 €10.00 1 run",
