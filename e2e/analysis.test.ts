@@ -1,5 +1,4 @@
 import { expect, it } from "vitest";
-import { BLANK_WEIGH_IN } from "@/domain/runs/weigh-in";
 import { type App, launchApp } from "@/e2e/support/app";
 
 const steady = { kV: 70, mA: 0.06, powderGs: 2, airM3h: 3.6, powerW: 36 };
@@ -10,13 +9,13 @@ const SHOP = {
   prices: { powderPerKg: 10, airPerM3: 0, energyPerKWh: 0 },
 };
 
-const _weighing = (depositedKg) => ({ weighIn: { ...BLANK_WEIGH_IN, depositedKg } });
 const choose = (app: App, name) => app.page.getByRole("radio", { name, exact: true }).click();
 const seeFigure = (app: App, name) => app.page.getByRole("group", { name }).waitFor();
 const seeChart = (app: App, name) =>
   app.page.getByRole("img", { name }).locator("svg path").first().waitFor({ state: "attached" });
+// By their cost, since a line of unassigned powder has a weight too.
 const listedRuns = (app: App) =>
-  app.page.getByTestId("run-list").getByRole("button", { name: / kg/ });
+  app.page.getByTestId("run-list").getByRole("button", { name: /€/ });
 const expectListed = (app: App, count) =>
   expect.poll(() => listedRuns(app).count(), { timeout: 15_000 }).toBe(count);
 

@@ -12,7 +12,7 @@ export const area: Area = {
     await tap(starting(NAMES.job));
     await tap(/^Job and powder/);
     await app.select("Powder", CHEAPER.name);
-    await tap("Save");
+    await tap("Done");
     await app.see("The price has not changed");
     await look("price-kept");
     await tap("Keep the price");
