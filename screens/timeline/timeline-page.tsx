@@ -1,7 +1,6 @@
 import { type ReactElement, type ReactNode, useRef, useState } from "react";
 import type { FlatList } from "react-native";
 import { runTitle } from "@/components/runs/run-title-view";
-import type { Measure } from "@/components/timeline/readout-view";
 import type { SplitPart } from "@/components/timeline/split-draft";
 import { TimelineLayout } from "@/components/timeline/timeline-layout";
 import { useTimelinePosition } from "@/components/timeline/use-timeline-position";
@@ -18,7 +17,7 @@ import { AllGunsPlot, OneGunPlot } from "@/screens/timeline/plots";
 import { SplitSheet } from "@/screens/timeline/split-sheet";
 import { useEventList } from "@/screens/timeline/use-event-list";
 import { useSplitting } from "@/screens/timeline/use-splitting";
-import { useReadout, useRunTrace } from "@/screens/timeline/use-traces";
+import { FIRST_MEASURE, useReadout, useRunTrace } from "@/screens/timeline/use-traces";
 
 type Props = {
   run: RunRecord;
@@ -35,7 +34,7 @@ export function TimelinePage({ run, firstSerial, mend, onMend, onMended }: Props
   const { t, format } = wording;
   const navigation = useAppNavigation();
   const [serial, setSerial] = useState(firstSerial);
-  const [measure, setMeasure] = useState<Measure>("powderGs");
+  const [measure, setMeasure] = useState(FIRST_MEASURE);
   const [previewed, setPreviewed] = useState<readonly SplitPart[] | null>(null);
   const trace = useRunTrace(run);
   const several = run.sessions.length > 1;

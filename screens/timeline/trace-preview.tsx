@@ -8,7 +8,7 @@ import { dotted } from "@/components/wording/dotted";
 import { AppText, Banner, Icon, Panel, Row, useWindowClass } from "@/design-system";
 import type { RunRecord } from "@/domain/runs/run";
 import { useAppNavigation } from "@/screens/routes";
-import { useRunTrace } from "@/screens/timeline/use-traces";
+import { useRunTrace, useTimelineAhead } from "@/screens/timeline/use-traces";
 
 /** The powder flow of the run's guns together. It leads to the timeline. */
 export function TracePreview({ run }: { run: RunRecord }): ReactNode {
@@ -16,6 +16,7 @@ export function TracePreview({ run }: { run: RunRecord }): ReactNode {
   const { t, format } = wording;
   const navigation = useAppNavigation();
   const { whole, stories, lanes, kept, reads } = useRunTrace(run);
+  useTimelineAhead(run);
   const events = runEvents(stories);
   const height = useWindowClass() === "phone" ? 60 : 110;
   const failed = reads.some((read) => read.error);

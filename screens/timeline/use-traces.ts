@@ -1,3 +1,4 @@
+import { useEffect } from "react";
 import { type Lane, samplesKept } from "@/components/timeline/flow-bands";
 import {
   CURSOR_REACH_MS,
@@ -17,6 +18,7 @@ import type { Mark, RunRecord, SessionRecord } from "@/domain/runs/run";
 /** A read that may have failed, with what can be drawn meanwhile. */
 export type Read<Value> = { value: Value; error: Error | null; retry(): void };
 
+export const FIRST_MEASURE: Measure = "powderGs";
 const NO_BANDS: readonly Band[] = [];
 
 const stillGrows = (one?: RunRecord | SessionRecord): boolean => one?.endedAt === null;
@@ -31,6 +33,38 @@ function flowsRead(run: RunRecord, shown: Span): StoredRead<RunFlows> {
   const { fromMs, toMs, slotMs } = readingPlan(shown, originAt);
   const request = { runId: run.id, fromMs: originAt + fromMs, toMs: originAt + toMs, slotMs };
   return [["flows", request], ({ runs }) => runs.flows(request)];
+}
+
+type SessionBands = { sessionId: number; measure: Measure; bands: Band[] };
+
+function bandsRead(
+  session: SessionRecord,
+  measure: Measure,
+  shown: Span,
+): StoredRead<SessionBands> {
+  const { id: sessionId, startedAt } = session;
+  const request = { sessionId, measure, ...readingPlan(shown, startedAt) };
+  return [
+    ["trace", request],
+    async ({ runs }) => {
+      const bands = (await runs.trace(request)).map((point) => ({
+        ...point,
+        fromMs: startedAt + point.fromMs,
+        toMs: startedAt + point.toMs,
+      }));
+      return { sessionId, measure, bands };
+    },
+  ];
+}
+
+/** A lone gun's timeline opens on its own trace, which the run's trace does not hold. */
+export function useTimelineAhead(run: RunRecord): void {
+  const readAhead = useReadAhead();
+  useEffect(() => {
+    const [only, second] = run.sessions;
+    if (only && !second && !stillGrows(run))
+      readAhead(...bandsRead(only, FIRST_MEASURE, wholeOf(run)));
+  }, [run, readAhead]);
 }
 
 /** Reads all that `useRunTrace` will ask for. */
@@ -89,21 +123,12 @@ export function useBands(
   measure: Measure,
   shown: Span,
 ): Read<readonly Band[]> {
-  const { id: sessionId, startedAt } = session;
-  const request = { sessionId, measure, ...readingPlan(shown, startedAt) };
-  const { data, error, refetch } = useStoredQuery(
-    ["trace", request],
-    async ({ runs }) => {
-      const bands = (await runs.trace(request)).map((point) => ({
-        ...point,
-        fromMs: startedAt + point.fromMs,
-        toMs: startedAt + point.toMs,
-      }));
-      return { sessionId, measure, bands };
-    },
-    { followSamples: stillGrows(session), keepPrevious: true },
-  );
-  const own = data?.sessionId === sessionId && data.measure === measure;
+  const [key, read] = bandsRead(session, measure, shown);
+  const { data, error, refetch } = useStoredQuery(key, read, {
+    followSamples: stillGrows(session),
+    keepPrevious: true,
+  });
+  const own = data?.sessionId === session.id && data.measure === measure;
   return { value: own ? data.bands : NO_BANDS, error, retry: refetch };
 }
 
