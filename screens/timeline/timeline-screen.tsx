@@ -7,15 +7,15 @@ import type { RootRoutes, ScreenProps } from "@/screens/routes";
 import { NoRunPage } from "@/screens/runs/no-run-page";
 import type { MendName } from "@/screens/timeline/mend-buttons";
 import { TimelinePage } from "@/screens/timeline/timeline-page";
+import { storedRunRead } from "@/screens/timeline/use-traces";
 
 export function TimelineScreen({ route }: ScreenProps<"Timeline">): ReactNode {
   const { t } = useWording();
   // A mend may remove the run, so the screen goes on to the first that it leaves.
   const [{ runId, sessionId, mend }, setShown] = useState<RootRoutes["Timeline"]>(route.params);
   // The stored run and not the live one, so that seconds on their way to disk do not look like a gap.
-  const query = useStoredQuery(["run", runId], ({ runs }) => runs.get(runId), {
-    followSamples: true,
-  });
+  const [key, read] = storedRunRead(runId);
+  const query = useStoredQuery(key, read, { followSamples: true });
   const run = query.data;
   if (!run) return <NoRunPage title={t("timeline.title")} query={query} />;
   return (

@@ -23,6 +23,11 @@ const NO_BANDS: readonly Band[] = [];
 
 const stillGrows = (one?: RunRecord | SessionRecord): boolean => one?.endedAt === null;
 
+/** Not under the summary's key: a mend would take the run from the covered summary, and its typing. */
+export function storedRunRead(runId: number): StoredRead<RunRecord | null> {
+  return [["runAsStored", runId], ({ runs }) => runs.get(runId)];
+}
+
 function marksRead(run: RunRecord): StoredRead<Mark[][]> {
   const sessionIds = run.sessions.map((session) => session.id);
   return [["runMarks", sessionIds], ({ runs }) => runs.marksOfEach(sessionIds)];
@@ -57,13 +62,14 @@ function bandsRead(
   ];
 }
 
-/** A lone gun's timeline opens on its own trace, which the run's trace does not hold. */
+/** Reads what a completed run's timeline opens on: the run, and a lone gun's own trace. */
 export function useTimelineAhead(run: RunRecord): void {
   const readAhead = useReadAhead();
   useEffect(() => {
+    if (stillGrows(run)) return;
+    readAhead(...storedRunRead(run.id));
     const [only, second] = run.sessions;
-    if (only && !second && !stillGrows(run))
-      readAhead(...bandsRead(only, FIRST_MEASURE, wholeOf(run)));
+    if (only && !second) readAhead(...bandsRead(only, FIRST_MEASURE, wholeOf(run)));
   }, [run, readAhead]);
 }
 

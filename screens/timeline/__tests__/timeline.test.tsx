@@ -91,6 +91,22 @@ it("joins the run before, keeping the weigh-in that is chosen, and goes on to th
   expect(await stored(app, 1, 2)).toMatchObject([weight(0.3), null]);
 });
 
+it("keeps what was typed on the summary through a join that is undone", async () => {
+  const app = await twoGuns();
+  await app.rig.recordRun({ seconds: 100, job: "Gates" });
+  await app.rig.recordRun({ seconds: 100, job: "Posts" });
+  await openFromHistory(app, "Posts");
+  await app.type("Note", "Second coat");
+  await app.press("Open the timeline");
+  await app.press("Join two runs");
+  await app.press("Join");
+  await app.press("Undo");
+  await app.see("Undone");
+  await app.press("Back");
+  await app.see("application cost");
+  expect(app.value("Note")).toBe("Second coat");
+});
+
 it("says why a run has nothing to join", async () => {
   const app = await twoGuns();
   await app.rig.recordRun({ seconds: 20, guns: ["A1"] });
