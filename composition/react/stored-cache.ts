@@ -5,8 +5,8 @@ import type { Services } from "@/composition/services";
 
 const SAMPLES_REFRESH_MS = 3000;
 
-const followsSamples = (query: Query): boolean =>
-  query.observers.some(({ options }) => options.meta?.followSamples);
+/** Asked of the read and not of its observers, since it stays cached after its screen has closed. */
+const followsSamples = ({ meta }: Query): boolean => meta?.followSamples === true;
 
 const isBehind = ({ state, meta }: Query): boolean =>
   state.isInvalidated || state.data === undefined || meta?.onEachShow === true;

@@ -55,6 +55,19 @@ it("has one line for the day in History, whose stretches become a run or are dis
   await app.seeIn("run-list", /0\.10 kg unassigned.*Booth 1.*0\.40 kg/);
 });
 
+it("has grown in Usage by what was sprayed while another view showed", async () => {
+  const app = await renderApp(SHOP);
+  await spray(app, 100);
+  await app.tab("Analysis");
+  await app.seeIn("unassigned-line", /^0\.40 kg unassigned/);
+  await app.choose("Costs");
+  await spray(app, 25);
+  // Until the last refresh for these samples is over.
+  await new Promise((resolve) => setTimeout(resolve, 3500));
+  await app.choose("Usage");
+  await app.seeIn("unassigned-line", /^0\.50 kg unassigned/);
+});
+
 it("is named by Usage, from where it joins the run before it", async () => {
   const app = await renderApp(SHOP);
   setGuns(app, STEADY);
