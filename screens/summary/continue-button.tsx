@@ -1,3 +1,4 @@
+import { useQueryClient } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useWording } from "@/components/wording";
 import { useDeviceFeatures, useWorkspace } from "@/composition/react";
@@ -14,13 +15,16 @@ type Props = {
 /** Takes back a mistaken Stop. */
 export function ContinueButton({ runId, keepTyping, onContinued }: Props): ReactNode {
   const { t } = useWording();
-  const { recorder } = useWorkspace();
+  const { recorder, key } = useWorkspace();
+  const cache = useQueryClient();
   const { haptics } = useDeviceFeatures();
   const { busy, attempt } = useAttempt();
 
   async function goOn(): Promise<void> {
     if (!(await keepTyping())) return;
     await recorder.reopen(runId);
+    // Or the next Stop would show this summary until its own is stored.
+    cache.resetQueries({ queryKey: [key, "run", runId] });
     haptics.confirm();
     onContinued();
   }

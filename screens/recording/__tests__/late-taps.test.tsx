@@ -1,7 +1,7 @@
 import { expect, it } from "vitest";
 import { runUsage } from "@/domain/runs/figures";
 import { renderApp } from "@/test-support/app/render-app";
-import { BOOTH_A, STEADY, startAtGun } from "@/test-support/app/runs";
+import { BOOTH_A, recordAtGun, STEADY, startAtGun } from "@/test-support/app/runs";
 
 const PRICES = { powderPerKg: 10, airPerM3: 0, energyPerKWh: 0 };
 const ALL_TIME = { fromMs: 0, toMs: Number.MAX_SAFE_INTEGER };
@@ -81,6 +81,21 @@ it("takes back a mistaken Stop with what was typed and sprayed meanwhile", async
   await app.press("Stop session");
   await app.seeIn("run-cost", /^€5\.00$/);
   expect(app.value("Note")).toBe("Second coat");
+});
+
+it("never shows the cost at a mistaken Stop as that of the run that went on", async () => {
+  const app = await renderApp({ ...BOOTH_A, prices: PRICES });
+  await recordAtGun(app, 100);
+  await app.press("Continue run");
+  await app.seeIn("live-totals", /^Recording/);
+  await app.rig.fastForward(150_000);
+  const costs = new Set<string>();
+  const watcher = new MutationObserver(() => costs.add(app.text("run-cost")));
+  watcher.observe(document.body, { subtree: true, childList: true, characterData: true });
+  await app.press("Stop session");
+  await app.seeIn("run-cost", /^€5\.00$/);
+  watcher.disconnect();
+  expect([...costs].filter(Boolean)).toEqual(["€5.00"]);
 });
 
 it("says that nothing records after a restart, until Next rack takes the guns along", async () => {
