@@ -150,7 +150,7 @@ export function SummaryPage({ stored, stopped }: Props): ReactNode {
                   <RunLabelRow run={stored} />
                   <RunLinks run={stored} saveFirst={() => form.save()} />
                   <ListRow icon="sell" title={t("runs.prices.title")} onPress={correctPrices} />
-                  <MendLinks run={stored} />
+                  <MendLinks run={stored} saveFirst={() => form.save()} />
                 </Column>
                 <ActionButton
                   compact
