@@ -1,5 +1,6 @@
 export { useDeviceFeatures, useServices, useWorkspace } from "@/composition/react/services-context";
 export {
+  type StoredPages,
   type StoredRead,
   useReadAhead,
   useStoredPages,

@@ -65,18 +65,34 @@ export function useReadAhead(): (...what: StoredRead<unknown>) => Promise<void> 
     cache.prefetchQuery({ queryKey: [workspace.key, ...key], queryFn: () => read(workspace) });
 }
 
+export type StoredPages<Page> = Pick<
+  UseInfiniteQueryResult<InfiniteData<Page>>,
+  "data" | "error" | "hasNextPage" | "isFetching" | "refetch"
+> & {
+  /** Does nothing while the pages wait to be read again: one more would pass them off as fresh. */
+  readNextPage(): void;
+};
+
 /** The same for a paged list. The first page's cursor is null, and so is the one after the last. */
 export function useStoredPages<Page, Cursor>(
   key: QueryKey,
   read: (workspace: Workspace, cursor: Cursor | null) => Promise<Page>,
   cursorAfter: (page: Page) => Cursor | null,
   options: StoredQueryOptions = {},
-): UseInfiniteQueryResult<InfiniteData<Page>> {
+): StoredPages<Page> {
+  const cache = useQueryClient();
   const workspace = useWorkspace();
-  return useInfiniteQuery<Page, Error, InfiniteData<Page>, QueryKey, Cursor | null>({
-    ...useSharedOptions(key, options),
+  const shared = useSharedOptions(key, options);
+  const query = useInfiniteQuery<Page, Error, InfiniteData<Page>, QueryKey, Cursor | null>({
+    ...shared,
     queryFn: ({ pageParam }) => read(workspace, pageParam as Cursor | null),
     initialPageParam: null,
     getNextPageParam: cursorAfter,
   });
+  const { data, error, hasNextPage, isFetching, refetch, fetchNextPage } = query;
+  function readNextPage(): void {
+    if (!cache.getQueryState(shared.queryKey)?.isInvalidated)
+      fetchNextPage({ cancelRefetch: false });
+  }
+  return { data, error, hasNextPage, isFetching, refetch, readNextPage };
 }

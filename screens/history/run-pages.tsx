@@ -1,10 +1,10 @@
-import type { InfiniteData, UseInfiniteQueryResult } from "@tanstack/react-query";
 import { type ReactElement, type ReactNode, useDeferredValue, useEffect, useState } from "react";
 import { FlatList, StyleSheet, useWindowDimensions } from "react-native";
 import { entriesOf, headingAbove, keyOf } from "@/components/history/entries-view";
 import { COLUMNS_FROM_WIDTH } from "@/components/history/run-row";
 import type { RowContext } from "@/components/history/run-row-view";
 import { useWording } from "@/components/wording";
+import type { StoredPages } from "@/composition/react";
 import { Column, EmptyState, LoadingState, SectionLabel, SPACE } from "@/design-system";
 import type { HistoryPage } from "@/domain/ports/run-history";
 import type { OpenRun } from "@/domain/recording/recorder";
@@ -19,7 +19,7 @@ const FRAME_HEIGHT = 140;
 const LARGE_TEXT = 1.15;
 
 type Props = RowContext & {
-  query: UseInfiniteQueryResult<InfiniteData<HistoryPage>>;
+  query: StoredPages<HistoryPage>;
   /** Listed above the stored ones. */
   openRuns?: readonly OpenRun[];
   /** A line for each, above its runs. */
@@ -39,7 +39,7 @@ export function RunPages(props: Props): ReactNode {
   const wording = useWording();
   const { t } = wording;
   const { width, height, fontScale } = useWindowDimensions();
-  const { data, hasNextPage, isFetching, isError, fetchNextPage } = query;
+  const { data, hasNextPage, isFetching, error, readNextPage } = query;
   // A page arrives as an urgent update, which React would otherwise draw in one piece.
   const drawn = useDeferredValue(data);
   const pages = drawn?.pages ?? [];
@@ -54,22 +54,21 @@ export function RunPages(props: Props): ReactNode {
   const [pagesWanted, setPagesWanted] = useState(1);
   const wantsMore = hasNextPage && (data?.pages.length ?? 0) < pagesWanted;
   useEffect(() => {
-    if (data && wantsMore && !isFetching && !isError) fetchNextPage();
-  }, [data, wantsMore, isFetching, isError, fetchNextPage]);
+    if (data && wantsMore && !isFetching && !error) readNextPage();
+  }, [data, wantsMore, isFetching, error, readNextPage]);
 
   const listWidth = width - besideWidth - 2 * SPACE.l;
   const inColumns = fontScale < LARGE_TEXT && listWidth >= COLUMNS_FROM_WIDTH;
   const rowHeight = inColumns ? ROW_HEIGHT.inColumns : ROW_HEIGHT.stacked;
 
   function footer(): ReactElement | null {
-    if (query.isError) {
+    if (error) {
       const retry = { label: t("common.tryAgain"), onPress: () => query.refetch() };
-      const { message } = query.error;
       return (
         <EmptyState
           icon="error"
           title={t("history.unreadable")}
-          message={message}
+          message={error.message}
           actions={[retry]}
         />
       );

@@ -1,5 +1,4 @@
-import type { InfiniteData, UseInfiniteQueryResult } from "@tanstack/react-query";
-import { useStoredPages, useWorkspace } from "@/composition/react";
+import { type StoredPages, useStoredPages, useWorkspace } from "@/composition/react";
 import { useSignal } from "@/core/react/use-signal";
 import { isFiltered, type RunFilter } from "@/domain/history/history-filter";
 import type { HistoryKey, HistoryPage } from "@/domain/ports/run-history";
@@ -7,7 +6,7 @@ import type { OpenRun } from "@/domain/recording/recorder";
 
 /** The stored and the open runs that a filter admits. */
 export function useRunPages(filter: RunFilter): {
-  query: UseInfiniteQueryResult<InfiniteData<HistoryPage>>;
+  query: StoredPages<HistoryPage>;
   openRuns: OpenRun[];
 } {
   const query = useStoredPages(
