@@ -6,6 +6,7 @@ import type { OpenRun, StartReport, StartRequest } from "@/domain/recording/reco
 import { useRunAgainOffer } from "@/screens/racks/run-again";
 import { type NextRack, useRackPlan } from "@/screens/racks/use-rack-plan";
 import { useRunControls } from "@/screens/recording/use-run-controls";
+import { useAppNavigation } from "@/screens/routes";
 
 /** The racks of a board or a lone gun. A plan that names another job offers that job's setpoints. */
 export type RackWork = NextRack & {
@@ -24,6 +25,7 @@ export function useRackWork(
 ): RackWork {
   const { jobs, recorder } = useWorkspace();
   const { haptics } = useDeviceFeatures();
+  const navigation = useAppNavigation();
   const controls = useRunControls();
   const rack = useRackPlan(place, run?.record);
   const offerFor = useRunAgainOffer(guns.serials);
@@ -31,7 +33,8 @@ export function useRackWork(
 
   function offerSetpoints(next: RackPlan): void {
     if (jobs.named(next.job) === jobs.named(job) && !run?.record.colourChange) return;
-    void offerFor(next.job).then((action) => action && onOffer(action));
+    // A covered screen's sheet would lie over the one in view, and would not be redrawn.
+    void offerFor(next.job).then((action) => action && navigation.isFocused() && onOffer(action));
   }
 
   return {

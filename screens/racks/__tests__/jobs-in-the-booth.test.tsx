@@ -1,4 +1,4 @@
-import { expect, it } from "vitest";
+import { expect, it, vi } from "vitest";
 import { BLANK_WEIGH_IN } from "@/domain/runs/weigh-in";
 import { renderApp } from "@/test-support/app/render-app";
 import { STEADY } from "@/test-support/app/runs";
@@ -49,6 +49,30 @@ it("runs an order again with its powder, and offers each gun's own setpoints", a
   await app.rig.play(5000);
   await app.seeIn("live-totals", /Rack.2 · Gates/);
   expect(openRun(app)).toMatchObject({ prices: { powderPerKg: 3 }, weighIn: { areaM2: 0.05 } });
+});
+
+it("opens no late offer over the screen that the user has gone on to", async () => {
+  const app = await renderApp(BOOTH);
+  await app.rig.recordRun({ ...GATES, edit: WEIGHED });
+  app.gun("A1").changeAtGun({ kV: 80 });
+  await app.rig.recordRun({ ...GATES, job: "Doors" });
+  await openBoard(app);
+  await app.press(/^Job and powder: Doors/);
+  await app.press("Use the job Gates");
+  const { racks } = app.rig.workspace();
+  const { ofJob } = racks;
+  const hasGoneOn = app.find("heading", "A1");
+  const slowRead = vi.spyOn(racks, "ofJob");
+  slowRead.mockImplementation((jobId) => hasGoneOn.then(() => ofJob(jobId)));
+  await app.press("Done");
+  await app.press(/^A1/);
+  await slowRead.mock.results[0].value;
+  await app.rig.play(1000);
+  await new Promise((resolve) => setTimeout(resolve, 100));
+  expect(app.text()).not.toMatch(/Run again ·/);
+
+  await app.press("Back");
+  await app.find("button", "1 gun differs from the job");
 });
 
 it("books a colour change in one tap, and charges it to the job that follows", async () => {
