@@ -18,6 +18,7 @@ import type { SqlRow } from "@/infrastructure/sqlite/connection/upsert";
 import { readGunNames } from "@/infrastructure/sqlite/history/history-names";
 import { LABEL_COLUMNS } from "@/infrastructure/sqlite/runs/run-columns";
 import { whereRuns } from "@/infrastructure/sqlite/runs/run-filter";
+import { groupedBy } from "@/infrastructure/sqlite/runs/run-groups";
 
 type GunRow = GunFacts & { serial: string };
 type UsageRow = Prices &
@@ -39,6 +40,8 @@ const totals = (names: readonly string[]): string =>
 
 const sumsOf = (names: readonly string[]): string =>
   `${totals(names)}, count(*) AS runs, max(endedAt) AS endedAt`;
+
+const OLDEST_FIRST = "ORDER BY max(endedAt)";
 
 const BY_BUCKET = `SELECT currency, ${sumsOf(RUN_SUMS)} FROM json_each(?) AS bucket CROSS JOIN run
   ON isDemo = ? AND endedAt >= bucket.value ->> 'fromMs' AND endedAt < bucket.value ->> 'toMs'
@@ -64,6 +67,12 @@ export function createAnalysisSource({ database, isDemo }: WorkspaceTables): Ana
     return database.read((sql) => sql.rows<Row>(query, values));
   }
 
+  function selectByJob(columns: string, filter: RunFilter): Promise<SqlRow[]> {
+    const [completed, admitting] = whereRuns(isDemo, "completed", filter);
+    const [jobs, values] = groupedBy("jobId", `FROM run ${completed}`, admitting);
+    return database.read((sql) => sql.rows(`SELECT ${columns} ${jobs} ${OLDEST_FIRST}`, values));
+  }
+
   async function summed(
     filter: RunFilter,
     labels: readonly (keyof RunLabels)[],
@@ -76,7 +85,9 @@ export function createAnalysisSource({ database, isDemo }: WorkspaceTables): Ana
       const rows = await select(`${selected}, min(currency) <> max(currency) AS several`, filter);
       if (!rows[0]?.several) return rows.filter((row) => row.runs);
     }
-    const rows = await select(selected, filter, `GROUP BY ${columns} ORDER BY max(endedAt)`);
+    const rows = await (labels.join() === "job,currency"
+      ? selectByJob(selected, filter)
+      : select(selected, filter, `GROUP BY ${columns} ${OLDEST_FIRST}`));
     for (const row of rows) {
       const facts: Record<string, unknown> = row;
       for (const label of labels) facts[label] = LABEL_COLUMNS[label].get(row, label);

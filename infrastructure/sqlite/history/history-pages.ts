@@ -4,6 +4,7 @@ import type { WorkspaceTables } from "@/infrastructure/sqlite/connection/databas
 import type { SqlValue } from "@/infrastructure/sqlite/connection/driver";
 import { readGroupNames, readGunNames } from "@/infrastructure/sqlite/history/history-names";
 import { admittedRuns, whereRuns } from "@/infrastructure/sqlite/runs/run-filter";
+import { groupedBy } from "@/infrastructure/sqlite/runs/run-groups";
 import { readRuns } from "@/infrastructure/sqlite/runs/run-rows";
 
 const PAGE_RUNS = 30;
@@ -39,18 +40,18 @@ export function createRunHistory({ database, isDemo }: WorkspaceTables): RunHist
       }),
 
     sums(filter, by) {
-      const [runsAdmitted, values] = admittedRuns(isDemo, filter);
+      const [runsAdmitted, admitting] = admittedRuns(isDemo, filter);
       const [id, name] = by ? SUBJECTS[by] : ["NULL", "NULL"];
+      const [groups, values] = groupedBy(id, runsAdmitted, admitting);
       const [powderKg, cost] = filter.serial ? ["gunKg", "gunCost"] : ["powderKg", "cost"];
-      // Sorting takes most of the time, so it gets one key and no labels. Those come from the latest
-      // run, whose id SQLite gives beside a single max().
+      // The labels come from the latest run, whose id SQLite gives beside a single max().
       return rows(
         `SELECT ifnull(${id}, '') AS id, ${name} AS name, currency, sums.* FROM (
            SELECT id AS latestId, max(endedAt) AS latest,
              count(*) AS runs, total(endedAt - startedAt) AS durationMs, total(${powderKg}) AS powderKg,
              sum(${cost}) FILTER (WHERE costed) AS cost, ${filter.serial ? 0 : "total(credit)"} AS credit,
              total(incomplete) AS incomplete, total(costAtLeast) AS atLeast
-           ${runsAdmitted} GROUP BY concat(currency, ${id})
+           ${groups}
          ) AS sums CROSS JOIN run ON run.id = latestId ORDER BY latest`,
         values,
       );

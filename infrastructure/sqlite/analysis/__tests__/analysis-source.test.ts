@@ -1,10 +1,11 @@
 import { describe, expect, it } from "vitest";
 import { createRandom } from "@/core/random";
 import { readComparison, readOutlooks } from "@/domain/analysis/comparison";
-import { readEfficiencyReport } from "@/domain/analysis/efficiency-report";
+import { readBreakdown, readEfficiencyReport } from "@/domain/analysis/efficiency-report";
 import { readGunReport } from "@/domain/analysis/gun-report";
 import { PERIOD_UNITS, periodAt } from "@/domain/analysis/periods";
 import { readUsage } from "@/domain/analysis/usage";
+import { readCostReport } from "@/domain/history/cost-report";
 import { BLANK_WEIGH_IN } from "@/domain/runs/weigh-in";
 import { writeRun } from "@/infrastructure/sqlite/runs/run-rows";
 import { expectAnalysisOf, recipeNamed } from "@/test-support/analysed-runs";
@@ -192,5 +193,21 @@ describe("stored analysis", () => {
     );
     const bounded = /^SEARCH .*(rowid=|runId=|endedAt<|quarter<|serial>|PRIMARY KEY \(isDemo=\?\))/;
     expect([...steps].filter((step) => !bounded.test(step))).toEqual([]);
+  });
+
+  it("adds up a period job by job, without sorting its runs", async () => {
+    const { sql, workspace, clock } = await openShop("UTC", "2027-01-11T08:00:00Z");
+    const { rows, connection } = sql;
+    const plans = [];
+    sql.rows = (text, params) => {
+      const steps = connection.prepare(`EXPLAIN QUERY PLAN ${text}`).all(params);
+      const plan = steps.map(({ detail }) => detail).join();
+      if (text.includes("FROM run")) plans.push(plan.match(/(?<=INDEX )\w+|FOR GROUP BY/g));
+      return rows(text, params);
+    };
+    await readBreakdown(workspace.analysis, periodAt("year", clock.now()), "job");
+    await readCostReport(workspace.history, periodAt("year", clock.now()), "job");
+    const byJob = ["runByJobKey", "jobKeyByEnd"];
+    expect(plans).toEqual([byJob, byJob, ["colourChangeByEnd", "FOR GROUP BY"]]);
   });
 });

@@ -19,5 +19,12 @@ export const RECOVERY_AND_SETTINGS = `
     isDemo, endedAt, sound, jobId, jobName, settings,
     weighedKg, onPartsKg, passPct, passSquares, parts, rejects, filmKg, targetKg
   ) WHERE sound = 1;
+  -- A period's jobs, and then each one's runs. The first's condition always holds, and the second
+  -- begins with the key, so that SQLite takes neither for a query that has a better index.
+  CREATE INDEX jobKeyByEnd ON run (isDemo, endedAt, currency || ifnull(jobId, '')) WHERE currency > '';
+  CREATE INDEX runByJobKey ON run (
+    currency || ifnull(jobId, ''), isDemo, endedAt,
+    startedAt, powderKg, cost, costed, credit, incomplete, costAtLeast
+  );
   ${REWRITE_FIGURES}
 `;
