@@ -3,6 +3,7 @@ import { TABLES } from "@/infrastructure/sqlite/housekeeping/tables";
 import { backUp, deviceOnDisk, restore, rowsOf } from "@/test-support/backup-shop";
 import { breaking } from "@/test-support/broken-table";
 import { createFullShop } from "@/test-support/full-shop";
+import { connectNodeSqlite } from "@/test-support/node-sqlite";
 import { createSteadyShop } from "@/test-support/steady-shop";
 
 const SETUP = ["setting", "gun", "gunGroup", "recipe", "boothSetup", "powder", "bagTest", "job"];
@@ -41,7 +42,7 @@ it("restores every real row, also from behind the demo", async () => {
 it("restores the whole set-up, and no history, from a set-up backup", async () => {
   const [shop, next] = [await fullShop(), await launch()];
   const path = await backUp(shop, "setup");
-  expect(filled(await launch(deviceOnDisk(path)))).toEqual(SETUP);
+  expect(filled({ sql: connectNodeSqlite(path) })).toEqual(SETUP);
   await restore(next, path);
   const typed = ({ turn, powderIdFrom, areaM2From, targetFilmUmFrom, ...row }) => row;
   const setupOf = ({ sql }) => SETUP.map((table) => new Set(rowsOf(sql)[table].map(typed)));

@@ -1,6 +1,7 @@
-import { readFileSync, writeFileSync } from "node:fs";
+import { readdirSync, readFileSync, statSync, writeFileSync } from "node:fs";
 import Sqlite from "better-sqlite3";
 import { beforeAll, describe, expect, it } from "vitest";
+import { sumOf } from "@/core/numbers";
 import { Cancelled } from "@/domain/backup/effort";
 import {
   altered,
@@ -51,9 +52,10 @@ it.each([
   ["half a header", "cutShort", cut(50)],
   ["whole pages missing", "cutShort", cut(10 * PAGE_BYTES)],
   ["one byte missing", "cutShort", cut(-1)],
-  ["a zeroed page", "damaged", () => withZeroedPage(files.full, 12)],
+  ["a zeroed page", "damaged", () => withZeroedPage(files.full, 17)],
   ["one changed figure", "damaged", () => altered(files.full, "UPDATE recipe SET kV = 71")],
   ["a zeroed page and no seal", "damaged", () => withZeroedPage(files.former, 12)],
+  ["its seal taken off", "damaged", () => altered(files.full, "PRAGMA application_id = 0")],
   ["unreadable prices", "damaged", () => altered(files.former, "UPDATE setting SET value = '{'")],
   ["an export", "foreign", textFile],
   ["another app's tables", "foreign", otherDatabase],
@@ -73,6 +75,32 @@ it("finds a flipped bit on any page", async () => {
   for (let at = 2000; at < readFileSync(files.full).length; at += PAGE_BYTES + 1) {
     const flipped = altered(files.full, (bytes) => bytes.fill(bytes[at] ^ 1, at, at + 1));
     await expect(restore(shop, flipped)).rejects.toMatchObject({ fault: "damaged" });
+  }
+});
+
+it("takes room for one copy of the records and a piece, not for two", async () => {
+  const large = await formerShop();
+  await large.sql.script(`WITH RECURSIVE n (at) AS (SELECT 1 UNION ALL SELECT at + 1 FROM n LIMIT 20000)
+    INSERT INTO block SELECT 0, 'C', at, at, at, at, 0, 1, 0, x'', zeroblob(1000) FROM n`);
+  const shop = await createSteadyShop([]);
+  const { pathOf } = shop.device.folder;
+  const taken = () => sumOf(readdirSync(pathOf("")), (name) => statSync(pathOf(name)).size);
+  let most = 0;
+  shop.device.beforeStep = () => {
+    most = Math.max(most, taken());
+  };
+  await restore(shop, await backUp(large));
+  expect(taken()).toBeGreaterThan(20e6);
+  expect(most).toBeLessThan(1.3 * taken());
+});
+
+it("leaves no file when it is cancelled at any stage", async () => {
+  const shop = await formerShop();
+  for (const stopAt of [0.1, 0.25]) {
+    const signal = { aborted: false };
+    const onProgress = (share) => Object.assign(signal, { aborted: share >= stopAt });
+    await expect(restore(shop, files.full, { signal, onProgress })).rejects.toThrow(Cancelled);
+    expect(readdirSync(shop.device.folder.pathOf(""))).toEqual(["coating-slots.db"]);
   }
 });
 

@@ -71,6 +71,22 @@ export async function copyPiece(
   return reached && { ...range, [backwards ? "before" : "after"]: reached };
 }
 
+/** Copies the tables' real rows, and the counters of their ids. `reached` is a piece's last key. */
+export async function copyTables(
+  sql: SqlDriver,
+  shapes: readonly TableShape[],
+  afterPiece: (shape: TableShape, reached: Key) => Promise<void>,
+): Promise<void> {
+  for (const shape of shapes) {
+    let rest = await copyPiece(sql, shape, { after: null, before: null });
+    for (; rest?.after; rest = await copyPiece(sql, shape, rest)) {
+      await afterPiece(shape, rest.after);
+    }
+  }
+  await sql.script(`DELETE FROM copy.sqlite_sequence;
+    INSERT INTO copy.sqlite_sequence SELECT * FROM main.sqlite_sequence;`);
+}
+
 /** Gives `work` another file of the folder under the name `copy`, with foreign keys off. */
 export async function withAttached<T>(
   sql: SqlDriver,
@@ -90,10 +106,27 @@ export async function withAttached<T>(
 export const unsynced = (schema: string): string =>
   `PRAGMA ${schema}.journal_mode = MEMORY; PRAGMA ${schema}.synchronous = OFF;`;
 
+/** Gives the script that makes them again. */
+export async function dropTriggers(sql: SqlDriver): Promise<string> {
+  const triggers = await sql.rows<{ name: string; sql: string }>(
+    "SELECT name, sql FROM sqlite_master WHERE type = 'trigger'",
+    [],
+  );
+  for (const { name } of triggers) await sql.script(`DROP TRIGGER ${name}`);
+  return triggers.map((trigger) => `${trigger.sql};`).join("");
+}
+
+async function bytesOf(sql: SqlDriver, schema: "main" | "copy"): Promise<number> {
+  const pages = await queryNumber(sql, `PRAGMA ${schema}.page_count`);
+  return (pages ?? 0) * ((await queryNumber(sql, `PRAGMA ${schema}.page_size`)) ?? 0);
+}
+
 type Copying<T> = {
   folder: DatabaseFolder;
   into: string;
   format: number;
+  /** SQLite's usual size, unless given. */
+  pageBytes?: number;
   /** Gives the empty file that format's tables. */
   layOut(fresh: SqlDriver): Promise<void>;
   pace: Pace;
@@ -106,34 +139,28 @@ type Copying<T> = {
  * the demo and all that was ever deleted.
  */
 export async function copyRows<T>(sql: SqlDriver, copying: Copying<T>): Promise<T> {
-  const { folder, into, format, layOut, pace, fill } = copying;
+  const { folder, into, format, pageBytes, layOut, pace, fill } = copying;
   const { shapes, triggers } = await withDatabase(folder, into, async (database) => {
+    if (pageBytes) await database.maintain(`PRAGMA page_size = ${pageBytes}`);
     await database.maintain(`${unsynced("main")} PRAGMA auto_vacuum = INCREMENTAL;
       PRAGMA foreign_keys = OFF;`);
     return database.write(async (fresh) => {
       await layOut(fresh);
       await fresh.script(`PRAGMA user_version = ${format}`);
       // What triggers would derive is copied too.
-      const triggers = await fresh.rows<{ name: string; sql: string }>(
-        "SELECT name, sql FROM sqlite_master WHERE type = 'trigger'",
-        [],
-      );
-      for (const { name } of triggers) await fresh.script(`DROP TRIGGER ${name}`);
-      return { shapes: await readShapes(fresh), triggers };
+      return { triggers: await dropTriggers(fresh), shapes: await readShapes(fresh) };
     });
   });
 
   const result = await withAttached(sql, folder.pathOf(into), async () => {
     await sql.script(unsynced("copy"));
-    const pages = await queryNumber(sql, "PRAGMA main.page_count").catch(() => null);
-    return fill(shapes, async () =>
-      pace(((await queryNumber(sql, "PRAGMA copy.page_count")) ?? 0) / (pages || 1)),
-    );
+    const bytes = await bytesOf(sql, "main").catch(() => null);
+    return fill(shapes, async () => pace((await bytesOf(sql, "copy")) / (bytes || 1)));
   });
 
   await withDatabase(folder, into, async ({ maintain, write }) => {
     await maintain(unsynced("main"));
-    await write((copy) => copy.script(triggers.map((trigger) => `${trigger.sql};`).join("")));
+    await write((copy) => copy.script(triggers));
   });
   return result;
 }

@@ -2,12 +2,7 @@ import type { BackupLabel } from "@/domain/backup/backups";
 import { type Effort, paceOf } from "@/domain/backup/effort";
 import { writeLabel } from "@/infrastructure/sqlite/backup/backup-label";
 import { areTablesSound } from "@/infrastructure/sqlite/backup/read-back";
-import {
-  copyPiece,
-  copyRows,
-  type KeyRange,
-  unsynced,
-} from "@/infrastructure/sqlite/backup/row-copy";
+import { copyRows, copyTables, unsynced } from "@/infrastructure/sqlite/backup/row-copy";
 import { checksumOf, whileOpen } from "@/infrastructure/sqlite/backup/seal";
 import { inTransaction } from "@/infrastructure/sqlite/connection/database";
 import type { SqlDriver } from "@/infrastructure/sqlite/connection/driver";
@@ -17,6 +12,8 @@ import { MIGRATIONS } from "@/infrastructure/sqlite/migrations/schema";
 
 const COPIED = 0.6;
 const CHECKED = 0.8;
+/** A backup is only ever gone through in order, and large pages waste less room and fewer calls. */
+const PAGE_BYTES = 32_768;
 
 /** A log lets a second connection read beside the recorder. A browser has none, so there writes wait. */
 async function besideRecording(
@@ -30,10 +27,10 @@ async function besideRecording(
   return noteDamage(withDatabase(folder, slots.roles().live, ({ read }) => read(work)));
 }
 
-/** Far quicker than taking every migration step again. */
-async function readSchema(sql: SqlDriver): Promise<string> {
+/** Without their indexes and triggers, which a restore makes again. */
+async function readTables(sql: SqlDriver): Promise<string> {
   const rows = await sql.rows<{ sql: string }>(
-    "SELECT sql FROM sqlite_master WHERE name NOT LIKE 'sqlite%' ORDER BY type <> 'table', rowid",
+    "SELECT sql FROM sqlite_master WHERE type = 'table' AND name NOT LIKE 'sqlite%'",
     [],
   );
   return rows.map((row) => `${row.sql};`).join("");
@@ -52,22 +49,13 @@ export async function writeBackup(
       folder,
       into: spare,
       format: MIGRATIONS.length,
-      layOut: async (fresh) => fresh.script(await readSchema(sql)),
+      pageBytes: PAGE_BYTES,
+      layOut: async (fresh) => fresh.script(await readTables(sql)),
       pace: paceOf(effort, 0, COPIED),
-      fill: (shapes, onPiece) =>
-        inTransaction(
-          sql,
-          async () => {
-            for (const shape of shapes) {
-              if (label.kind === "setup" && shape.part !== "setup") continue;
-              let rest: KeyRange | null = { after: null, before: null };
-              for (; rest; rest = await copyPiece(sql, shape, rest)) await onPiece();
-            }
-            await sql.script(`DELETE FROM copy.sqlite_sequence;
-              INSERT INTO copy.sqlite_sequence SELECT * FROM main.sqlite_sequence;`);
-          },
-          "DEFERRED",
-        ),
+      fill(shapes, onPiece) {
+        const wanted = shapes.filter(({ part }) => label.kind === "full" || part === "setup");
+        return inTransaction(sql, () => copyTables(sql, wanted, onPiece), "DEFERRED");
+      },
     }),
   );
   await withDatabase(folder, spare, async ({ maintain, read, write }) => {

@@ -6,6 +6,8 @@ export const FIRST_SLOT = "coating.db";
 const SLOTS = [FIRST_SLOT, "coating-2.db", "coating-3.db"];
 /** A browser cannot rename a file, so one small transaction here is what replaces the database. */
 const POINTER = "coating-slots.db";
+/** The app's own copy of a backup, while it is unpacked into the spare. */
+export const INCOMING = "coating-incoming.db";
 
 type Roles = { live: string; damaged: string | null };
 
@@ -66,7 +68,7 @@ export async function loadSlots(folder: DatabaseFolder): Promise<Slots> {
   }
 
   async function sweep(): Promise<void> {
-    if (stored) for (const name of spares()) await folder.remove(name);
+    if (stored) for (const name of [...spares(), INCOMING]) await folder.remove(name);
   }
 
   return {
