@@ -1,7 +1,15 @@
 import { median } from "@/core/numbers";
 import { type FlowFlag, isTriggered, SAME_FAULT_MS } from "@/domain/flow/flow-flag";
 import type { FlowMemory } from "@/domain/flow/flow-memory";
-import { isFirm, isOwn, LESSON_S, sideOf, standIn, usualAfter } from "@/domain/flow/usual-flow";
+import {
+  isFirm,
+  isOwn,
+  LESSON_S,
+  sideOf,
+  standIn,
+  type UsualFlow,
+  usualAfter,
+} from "@/domain/flow/usual-flow";
 import type { Reading } from "@/domain/guns/gun";
 import { INTERVAL_CAP_MS } from "@/domain/samples/tally";
 
@@ -20,13 +28,16 @@ export class FlowTrack {
   private readonly serial: string;
   private readonly memory: FlowMemory;
   private readonly peersRate: () => number | null;
-  private last: Reading | null = null;
-  private second = 0;
+  private usual: UsualFlow | undefined;
+  private boot: number | null = null;
+  private tickMs = 0;
   private triggered = false;
   private setpointPct: number | null = null;
   private settlingMs = 0;
   /** Rates of unflagged seconds that the usual has not taken in yet. */
   private lesson: number[] = [];
+  /** Their median, once asked for. With a new powder, each peer asks at each of its readings. */
+  private lessonRate: number | null = null;
   private side: FlowFlag | null = null;
   /** Spraying time on this side of the usual. A pause neither adds to it nor resets it. */
   private sideMs = 0;
@@ -39,6 +50,7 @@ export class FlowTrack {
     this.serial = serial;
     this.memory = memory;
     this.peersRate = peersRate;
+    this.usual = memory.usualOf(serial);
   }
 
   /** Of the last reading; none with the trigger off. */
@@ -48,37 +60,53 @@ export class FlowTrack {
 
   /** Grams a second for each percent that this gun is known to give, by which peers are judged. */
   get knownRate(): number | null {
-    return this.memory.usualOf(this.serial)?.gsPerPct ?? median(this.lesson);
+    if (this.usual) return this.usual.gsPerPct;
+    this.lessonRate ??= median(this.lesson);
+    return this.lessonRate;
   }
 
   hear(reading: Reading, setpointPct: number): void {
-    const { last } = this;
-    const sameTick = last?.boot === reading.boot;
-    const second = Math.floor(reading.tickMs / 1000);
-    if (sameTick && second === this.second) return;
-    this.second = second;
-    const stepMs = sameTick ? Math.abs(reading.tickMs - last.tickMs) : Infinity;
-    const changed = (this.setpointPct ?? setpointPct) !== setpointPct;
-    this.settlingMs = changed ? SETTLE_MS : Math.max(0, this.settlingMs - stepMs);
-    this.setpointPct = setpointPct;
-    this.last = reading;
+    const { boot, tickMs } = reading;
+    const { tickMs: lastMs, triggered: wasTriggered } = this;
+    let stepMs = Infinity;
+    if (boot !== this.boot) this.boot = boot;
+    else if (tickMs - (tickMs % 1000) === lastMs - (lastMs % 1000)) return;
+    else stepMs = tickMs > lastMs ? tickMs - lastMs : lastMs - tickMs;
+    this.tickMs = tickMs;
+    if (setpointPct !== this.setpointPct) {
+      if (this.setpointPct !== null) this.settlingMs = SETTLE_MS;
+      this.setpointPct = setpointPct;
+    } else if (this.settlingMs > 0) this.settlingMs -= stepMs;
+    const triggered = isTriggered(reading);
+    this.triggered = triggered;
     // The first reading of a pull catches the flow on its way up.
-    const pulled = this.triggered && stepMs <= INTERVAL_CAP_MS;
-    this.triggered = isTriggered(reading);
-    const spraying = pulled && setpointPct > 0 && this.triggered;
-    this.restMs = spraying ? 0 : this.restMs + stepMs;
+    if (triggered && wasTriggered && setpointPct > 0 && stepMs <= INTERVAL_CAP_MS) {
+      this.restMs = 0;
+      if (this.settlingMs <= 0) this.judge(reading.powderGs, setpointPct, stepMs);
+      return;
+    }
+    this.judged = false;
+    this.restMs += stepMs;
     if (this.restMs >= SAME_FAULT_MS) this.acquit();
-    if (!spraying) this.judged = false;
-    else if (this.settlingMs === 0) this.judge(reading.powderGs, setpointPct, stepMs);
   }
 
   /** False for a gun that gives no powder, which is always low. */
   takeAsUsual(): boolean {
     if (this.lastRate === 0) return false;
-    this.memory.setUsual(this.serial, standIn(this.lastRate), "news");
-    this.lesson = [];
+    this.setUsual(standIn(this.lastRate), "news");
+    this.dropLesson();
     this.acquit();
     return true;
+  }
+
+  private setUsual(usual: UsualFlow, weight: "news" | "refinement"): void {
+    this.usual = usual;
+    this.memory.setUsual(this.serial, usual, weight);
+  }
+
+  private dropLesson(): void {
+    this.lesson = [];
+    this.lessonRate = null;
   }
 
   private acquit(): void {
@@ -87,20 +115,22 @@ export class FlowTrack {
   }
 
   private judge(flowGs: number, pct: number, stepMs: number): void {
-    const expected = this.expectedRate();
+    const expected = this.usual?.gsPerPct ?? this.guessedRate();
     const side = this.sideAgainst(expected, flowGs, pct);
+    const rate = flowGs / pct;
+    const sideMs = side === this.side ? this.sideMs + stepMs : stepMs;
     this.judged = true;
-    this.lastRate = flowGs / pct;
-    this.sideMs = side === this.side ? this.sideMs + stepMs : stepMs;
+    this.lastRate = rate;
+    this.sideMs = sideMs;
     this.side = side;
-    if (this.sideMs >= FLAG_AFTER_MS) this.decide(side, expected);
-    else if (side !== this.verdict && !this.lingers(expected, flowGs, pct)) this.verdict = null;
-    if (!side && !this.verdict) this.learn(this.lastRate);
+    if (side || this.verdict) {
+      if (sideMs >= FLAG_AFTER_MS) this.decide(side, expected);
+      else if (side !== this.verdict && !this.lingers(expected, flowGs, pct)) this.verdict = null;
+    }
+    if (!side && !this.verdict) this.learn(rate);
   }
 
-  private expectedRate(): number | null {
-    const usual = this.memory.usualOf(this.serial);
-    if (usual) return usual.gsPerPct;
+  private guessedRate(): number | null {
     const own = this.lesson.length >= FIRST_IMPRESSION_S ? this.knownRate : null;
     const peers = this.peersRate();
     return own === null || peers === null ? (own ?? peers) : Math.max(own, peers);
@@ -111,7 +141,7 @@ export class FlowTrack {
     const side = expected === null ? null : sideOf(flowGs, expected * pct);
     if (side !== "high") return side;
     // Only a gun's own usual can make it high, and a young one needs its peers to agree.
-    const usual = this.memory.usualOf(this.serial);
+    const { usual } = this;
     if (!isOwn(usual)) return null;
     if (isFirm(usual)) return "high";
     const peers = this.peersRate();
@@ -125,19 +155,18 @@ export class FlowTrack {
   private decide(verdict: FlowFlag | null, expected: number | null): void {
     this.verdict = verdict;
     if (!verdict) return;
-    this.lesson = [];
+    this.dropLesson();
     // Kept, so that the fault is not learned when the gun next sprays without its peers.
-    if (expected !== null && !this.memory.usualOf(this.serial)) {
-      this.memory.setUsual(this.serial, standIn(expected), "news");
-    }
+    if (expected !== null && !this.usual) this.setUsual(standIn(expected), "news");
   }
 
   private learn(rate: number): void {
+    this.lessonRate = null;
     if (this.lesson.push(rate) < LESSON_S) return;
-    const before = this.memory.usualOf(this.serial);
+    const before = this.usual;
     const after = usualAfter(before, median(this.lesson) ?? rate);
-    this.lesson = [];
+    this.dropLesson();
     if (after.gsPerPct === before?.gsPerPct && after.seenS === before.seenS) return;
-    this.memory.setUsual(this.serial, after, after.seenS === LESSON_S ? "news" : "refinement");
+    this.setUsual(after, after.seenS === LESSON_S ? "news" : "refinement");
   }
 }
