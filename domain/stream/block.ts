@@ -1,6 +1,6 @@
 import { INTERVAL_CAP_MS } from "@/domain/samples/tally";
 import { OutlinePacker } from "@/domain/stream/outline";
-import { ColumnPacker, DigitReader, digitsOf, wholeBytes } from "@/domain/stream/packed-column";
+import { ColumnPacker, DigitReader, packColumns } from "@/domain/stream/packed-column";
 import { type Block, NO_CONDITION, type StreamSample } from "@/domain/stream/stream";
 
 const MOST_READINGS = 300;
@@ -11,6 +11,8 @@ const CLOCK_SET_MS = 1000;
 const COLUMNS = ["gap", "slip", "voltage", "current", "powder", "air", "power"] as const;
 type Column = (typeof COLUMNS)[number];
 
+const NO_MEASURES = { voltage: 0, current: 0, powder: 0, air: 0, power: 0 };
+
 /** Packs readings as they come, so that a growing block can be stored again at little cost. */
 class BlockPacker {
   private readonly serial: string;
@@ -18,6 +20,8 @@ class BlockPacker {
   private last: StreamSample;
   private readings = 0;
   private sprays = false;
+  private gap = 0;
+  private slip = 0;
   private readonly outline = new OutlinePacker();
   private readonly columns: Record<Column, ColumnPacker> = {
     gap: new ColumnPacker(),
@@ -28,45 +32,50 @@ class BlockPacker {
     air: new ColumnPacker(),
     power: new ColumnPacker(),
   };
+  private readonly inOrder = COLUMNS.map((name) => this.columns[name]);
 
   constructor(serial: string, first: StreamSample) {
     this.serial = serial;
     this.first = first;
-    this.last = first;
+    this.last = { ...first, ...NO_MEASURES };
     this.add(first);
   }
 
   /** False if the reading must begin another block. */
   add(sample: StreamSample): boolean {
-    const { columns, last } = this;
-    const gap = sample.offsetMs - last.offsetMs;
-    const step = sample.at - last.at;
-    const shifted = sample.wallShiftMs !== last.wallShiftMs;
-    if (shifted || gap > INTERVAL_CAP_MS || step > INTERVAL_CAP_MS) return false;
-    if (this.readings === MOST_READINGS) return false;
-    columns.gap.add(gap);
-    columns.slip.add(step - gap);
-    columns.voltage.add(sample.voltage);
-    columns.current.add(sample.current);
-    columns.powder.add(sample.powder);
-    columns.air.add(sample.air);
-    columns.power.add(sample.power);
-    this.outline.add(sample.offsetMs - this.first.offsetMs, sample.powder);
-    if (sample.powder > 0) this.sprays = true;
-    this.readings += 1;
+    const { columns, last, readings } = this;
+    const { offsetMs, powder: flow } = sample;
+    const gap = offsetMs - last.offsetMs;
+    const slip = sample.at - last.at - gap;
+    if (readings === MOST_READINGS || sample.wallShiftMs !== last.wallShiftMs) return false;
+    if ((slip > 0 ? gap + slip : gap) > INTERVAL_CAP_MS) return false;
+    if (gap !== this.gap) {
+      columns.gap.add(readings, gap - this.gap);
+      this.gap = gap;
+    }
+    if (slip !== this.slip) {
+      columns.slip.add(readings, slip - this.slip);
+      this.slip = slip;
+    }
+    const voltage = sample.voltage - last.voltage;
+    if (voltage) columns.voltage.add(readings, voltage);
+    const current = sample.current - last.current;
+    if (current) columns.current.add(readings, current);
+    const powder = flow - last.powder;
+    if (powder) columns.powder.add(readings, powder);
+    const air = sample.air - last.air;
+    if (air) columns.air.add(readings, air);
+    const power = sample.power - last.power;
+    if (power) columns.power.add(readings, power);
+    this.outline.add(offsetMs - this.first.offsetMs, flow);
+    if (flow > 0) this.sprays = true;
+    this.readings = readings + 1;
     this.last = sample;
     return true;
   }
 
   block(): Block {
     const { serial, first, last, readings, sprays } = this;
-    let lengths = "";
-    let digits = "";
-    for (const name of COLUMNS) {
-      const column = this.columns[name].packed();
-      lengths += digitsOf(column.length);
-      digits += column;
-    }
     return {
       serial,
       fromAt: first.at,
@@ -77,7 +86,7 @@ class BlockPacker {
       readings,
       sprays,
       outline: this.outline.packed(),
-      packed: wholeBytes(lengths + digits),
+      packed: packColumns("", this.inOrder, readings),
     };
   }
 }

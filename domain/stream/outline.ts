@@ -1,4 +1,4 @@
-import { ColumnPacker, DigitReader, digitsOf, wholeBytes } from "@/domain/stream/packed-column";
+import { ColumnPacker, DigitReader, digitsOf, packColumns } from "@/domain/stream/packed-column";
 
 // A block's outline is its mean powder flow in each slice of time from its first reading on.
 // Hours of many guns are drawn from these, so that no reading has to be unpacked.
@@ -9,12 +9,15 @@ export const SLICE_MS = 15_000;
 export class OutlinePacker {
   private readonly means = new ColumnPacker();
   private slice = 0;
+  private lastMean = 0;
   private sum = 0;
   private count = 0;
 
   add(sinceFirstMs: number, powder: number): void {
     if (sinceFirstMs >= (this.slice + 1) * SLICE_MS) {
-      this.means.add(this.mean());
+      const mean = this.mean();
+      if (mean !== this.lastMean) this.means.add(this.slice, mean - this.lastMean);
+      this.lastMean = mean;
       this.slice += 1;
       this.sum = 0;
       this.count = 0;
@@ -25,8 +28,7 @@ export class OutlinePacker {
 
   /** The last slice may still grow, so it stands first, outside the column. */
   packed(): string {
-    const means = this.means.packed();
-    return wholeBytes(digitsOf(this.mean()) + digitsOf(means.length) + means);
+    return packColumns(digitsOf(this.mean()), [this.means], this.slice);
   }
 
   private mean(): number {

@@ -13,38 +13,51 @@ const SHORT = Array.from({ length: 512 }, (_, number) => spell(number));
 
 export const digitsOf = (number: number): string => SHORT[number] ?? spell(number);
 
-export const wholeBytes = (digits: string): string =>
-  digits.length % 2 === 0 ? digits : `${digits}0`;
+const staying = (times: number): string => `0${digitsOf(times - 1)}`;
 
+/** It hears only of changes, since most of a gun's values stay while its trigger is off. */
 export class ColumnPacker {
   private digits = "";
   private added = "";
-  private last = 0;
-  private stays = 0;
+  /** How many values the digits hold. */
+  private held = 0;
 
-  add(value: number): void {
-    const change = value - this.last;
-    if (change === 0) {
-      this.stays += 1;
-      return;
-    }
-    if (this.stays > 0) this.added += this.staying();
+  /** The value at `index` differs from the one before it, or from 0, by `change`. */
+  add(index: number, change: number): void {
+    const stays = index - this.held;
     const signed = change > 0 ? change * 2 - 1 : change * -2;
-    this.added += SHORT[signed] ?? spell(signed);
-    this.last = value;
-    this.stays = 0;
+    const digits = SHORT[signed] ?? spell(signed);
+    this.added += stays > 0 ? staying(stays) + digits : digits;
+    this.held = index + 1;
   }
 
-  packed(): string {
+  packed(count: number): string {
     // `join` makes one flat string, where `+` would leave a chain that each write walks again.
-    if (this.added) this.digits = [this.digits, this.added].join("");
-    this.added = "";
-    return this.stays === 0 ? this.digits : this.digits + this.staying();
+    if (this.added) {
+      this.digits = [this.digits, this.added].join("");
+      this.added = "";
+    }
+    const stays = count - this.held;
+    return stays > 0 ? this.digits + staying(stays) : this.digits;
   }
+}
 
-  private staying(): string {
-    return `0${digitsOf(this.stays - 1)}`;
+/** `first`, then the columns' lengths, and then the columns, in whole bytes. */
+export function packColumns(
+  first: string,
+  columns: readonly ColumnPacker[],
+  count: number,
+): string {
+  let head = first;
+  let body = "";
+  // Without a JIT, an iterator costs more than the rest of this loop.
+  for (let index = 0, column = columns[0]; column; column = columns[++index]) {
+    const digits = column.packed(count);
+    head += digitsOf(digits.length);
+    body += digits;
   }
+  const all = head + body;
+  return all.length % 2 === 0 ? all : `${all}0`;
 }
 
 const damaged = (): Error => new UnusableDatabase("damaged", "readings that do not unpack");

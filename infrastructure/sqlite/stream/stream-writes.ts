@@ -4,9 +4,11 @@ import type { SqlDriver } from "@/infrastructure/sqlite/connection/driver";
 import { SPANS, touches } from "@/infrastructure/sqlite/stream/stream-reader";
 
 // Rows travel as one JSON parameter: each bound value and each statement is a call into native code.
+// The OFFSET has each row parsed once, without a temporary table. OR FAIL spares the statement's
+// own journal, since a failure rolls the whole transaction back.
 const PUT_BLOCKS = `
-  WITH list AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
-  INSERT INTO block
+  WITH list AS (SELECT jsonb(value) AS value FROM json_each(?) LIMIT -1 OFFSET 0)
+  INSERT OR FAIL INTO block
   SELECT ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5,
     value ->> 6, value ->> 7, unhex(value ->> 8), substr(unhex(?), value ->> 9, value ->> 10)
   FROM list WHERE TRUE
