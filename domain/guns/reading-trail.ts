@@ -11,43 +11,45 @@ type ReadingTrail = {
 
 /** A gun's last minute of readings, which only ever moves forwards. */
 export function createReadingTrail(clock: TimeSource): ReadingTrail {
-  let kept: { elapsed: number; reading: Reading }[] = [];
+  const readings: Reading[] = [];
+  const arrivals: number[] = [];
   let trimmedAt = 0;
-  let newest: Reading | null = null;
+  let newestBoot: number | null = null;
+  let newestTickMs = 0;
   let earlierBoot: number | null = null;
   let doubted: Reading | null = null;
 
-  const recent = (now: number): typeof kept =>
-    kept.filter(({ elapsed }) => elapsed >= now - TRAIL_MS);
+  function trim(now: number): void {
+    const first = arrivals.findIndex((elapsed) => elapsed >= now - TRAIL_MS);
+    for (const list of [readings, arrivals]) list.splice(0, first < 0 ? list.length : first);
+    trimmedAt = now;
+  }
 
   return {
     admit(reading, elapsed, starved) {
-      const stale =
-        reading.boot === newest?.boot
-          ? reading.tickMs <= newest.tickMs
-          : reading.boot === earlierBoot;
-      if (stale) {
+      const { boot, tickMs } = reading;
+      if (boot === newestBoot ? tickMs <= newestTickMs : boot === earlierBoot) {
         // When nothing but "stale" readings come, and they rise, the odd one was the one kept.
-        const rises = reading.boot === doubted?.boot && reading.tickMs > doubted.tickMs;
+        const rises = boot === doubted?.boot && tickMs > doubted.tickMs;
         doubted = starved ? reading : null;
         if (!starved || !rises) return false;
       }
-      if (newest && newest.boot !== reading.boot) earlierBoot = newest.boot;
-      newest = reading;
+      if (boot !== newestBoot) earlierBoot = newestBoot;
+      newestBoot = boot;
+      newestTickMs = tickMs;
       doubted = null;
-      kept.push({ elapsed, reading });
-      if (elapsed - trimmedAt > TRAIL_MS) {
-        kept = recent(elapsed);
-        trimmedAt = elapsed;
-      }
+      readings.push(reading);
+      arrivals.push(elapsed);
+      if (elapsed - trimmedAt > TRAIL_MS) trim(elapsed);
       return true;
     },
     lastMinute() {
       const elapsed = clock.elapsed();
       const wallAtZero = clock.now() - elapsed;
-      return recent(elapsed).map((entry) => ({
-        at: wallAtZero + entry.elapsed,
-        reading: entry.reading,
+      trim(elapsed);
+      return readings.map((reading, index) => ({
+        at: wallAtZero + (arrivals[index] ?? 0),
+        reading,
       }));
     },
   };

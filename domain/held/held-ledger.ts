@@ -67,9 +67,9 @@ export class HeldLedger {
 
   /** A session has counted the gun's latest interval. */
   endSpell(serial: string): void {
-    const gun = this.of(serial);
-    gun.cutter.seal();
-    if (gun.pieces.length > 0) this.show(serial, []);
+    const gun = this.guns.get(serial);
+    gun?.cutter.seal();
+    if (gun?.pieces.length) this.show(serial, []);
   }
 
   /** What has been held so far will not grow, so it can be changed once it is stored. */

@@ -151,28 +151,28 @@ export class RecordingLoop {
     run.changed = true;
   }
 
-  private hear({ gun }: GunStream, sample: StreamSample, earlier: StreamSample | null): void {
-    const fed = this.fed.get(gun.id);
+  private hear(serial: string, sample: StreamSample, earlier: StreamSample | null): void {
+    const fed = this.fed.get(serial);
     const session = fed?.session;
-    const changed = fed && this.keepUp(fed, sample, earlier);
-    if (session?.take(sample)) this.ledger.endSpell(gun.id);
-    else if (earlier) this.ledger.hold(gun.id, earlier, sample);
-    // A piece that reached across the start of what is being taken in could not be taken out whole.
-    if (session?.backlog) this.ledger.seal(gun.id);
-    this.writer.noteReading(session?.isRecording ?? false);
+    const silentMs = earlier ? sample.offsetMs - earlier.offsetMs : 0;
+    const isNews = session?.awaited || silentMs > LOST_AFTER_MS;
+    const changed = fed && isNews && this.keepUp(fed, silentMs, earlier);
+    if (session?.take(sample)) {
+      this.ledger.endSpell(serial);
+      this.writer.noteReading(true);
+    } else {
+      if (earlier) this.ledger.hold(serial, earlier, sample);
+      // A piece that reached across the start of what is being taken in could not be taken out whole.
+      if (session?.backlog) this.ledger.seal(serial);
+      this.writer.noteReading(session?.isRecording ?? false);
+    }
     if (!changed) return;
     fed.run.changed = true;
     this.announce();
   }
 
   /** Whether the reading has interrupted its session, by coming too late, or set it recording. */
-  private keepUp(
-    { run, session }: Fed,
-    sample: StreamSample,
-    earlier: StreamSample | null,
-  ): boolean {
-    const silentMs = earlier ? sample.offsetMs - earlier.offsetMs : 0;
-    if (!session.awaited && silentMs <= LOST_AFTER_MS) return false;
+  private keepUp({ run, session }: Fed, silentMs: number, earlier: StreamSample | null): boolean {
     const { state } = session;
     if (session.graceLeftMs(silentMs) <= 0) session.interrupt();
     else if (session.awaited) this.follow(run, session, earlier);

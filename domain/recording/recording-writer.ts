@@ -102,7 +102,7 @@ export function createRecordingWriter(needs: Needs): RecordingWriter {
   return {
     fault,
     noteReading(recorded) {
-      flushAfter(WRITE_AFTER_MS);
+      if (!cancelTimer) flushAfter(WRITE_AFTER_MS);
       if (recorded) unwrittenSamples += 1;
       if (unwrittenSamples >= BACKLOG_MAX_SAMPLES && !fault.get()) fault.set({ kind: "backlog" });
     },

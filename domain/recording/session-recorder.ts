@@ -21,6 +21,8 @@ export class SessionRecorder {
   backlog: StreamSample[] | null = null;
   /** It records as soon as its gun reports. */
   awaited = false;
+  /** Follows `state`, and is asked at each reading and each beat. */
+  isRecording: boolean;
   private readonly clocks: Clocks;
   private record: SessionRecord;
   /** When it was last started or resumed, by the steady clock. */
@@ -30,6 +32,7 @@ export class SessionRecorder {
     this.clocks = clocks;
     this.stream = stream;
     this.record = record;
+    this.isRecording = record.state === "recording";
     this.fold = record.span ? null : new SessionFold(start, record.flowFactor);
     this.earliestAt = record.span?.fromAt ?? start.streamAt;
   }
@@ -40,10 +43,6 @@ export class SessionRecorder {
 
   get state(): SessionState {
     return this.record.state;
-  }
-
-  get isRecording(): boolean {
-    return this.record.state === "recording";
   }
 
   get isReporting(): boolean {
@@ -78,6 +77,7 @@ export class SessionRecorder {
 
   change(fields: Partial<Pick<SessionRecord, "state" | "coated" | "didNotSpray">>): void {
     this.record = { ...this.record, ...fields };
+    this.isRecording = this.record.state === "recording";
   }
 
   /** Begins with the previous rack's last sample, so that no second is lost between them. */
@@ -104,10 +104,11 @@ export class SessionRecorder {
 
   /** True if it counted the interval that this reading ends. */
   take(sample: StreamSample): boolean {
-    if (this.backlog) this.backlog.push(sample);
-    else if (this.isRecording && this.fold && sample.at >= this.earliestAt) {
-      const counted = this.fold.last !== null;
-      this.fold.add(sample);
+    const { backlog, fold } = this;
+    if (backlog) backlog.push(sample);
+    else if (this.isRecording && fold && sample.at >= this.earliestAt) {
+      const counted = fold.last !== null;
+      fold.add(sample);
       return counted;
     }
     return false;

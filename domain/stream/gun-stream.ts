@@ -24,15 +24,13 @@ export type StreamSurroundings = {
   time: StreamClock;
   presets: Signal<PresetBook>;
   flags: Signal<FlowFlags>;
-  onSample(stream: GunStream, sample: StreamSample, earlier: StreamSample | null): void;
+  onSample(serial: string, sample: StreamSample, earlier: StreamSample | null): void;
 };
 
 /** The growing end of one gun's stream, with all that has not been handed to storage yet. */
 export class GunStream {
   readonly gun: Gun;
   last: StreamSample | null;
-  /** When a reading last arrived, in stream time. */
-  heardAt = Number.NEGATIVE_INFINITY;
   private readonly around: StreamSurroundings;
   private readonly cadence: Cadence;
   private readonly blocks: BlockWriter;
@@ -40,7 +38,7 @@ export class GunStream {
   private readonly listening: Cancel[];
   private events: GunEvent[] = [];
   /** News that the next reading gives its place. */
-  private unplaced: GunNews[] = [];
+  private readonly unplaced: GunNews[] = [];
   private setpoints: Setpoints | null = null;
   private told = "";
   /** Unknown at first, since the last launch may have left a flag standing. */
@@ -53,11 +51,16 @@ export class GunStream {
     this.cadence = new Cadence(around.time, tail?.tick ?? null);
     this.blocks = new BlockWriter(gun.id);
     this.listening = [
-      gun.onReading((reading) => this.hear(reading)),
+      gun.onReading(this.hear.bind(this)),
       gun.state.watch(({ setpoints }) => setpoints === this.setpoints || this.noteSetpoints()),
       around.presets.watch(() => this.noteSetpoints()),
     ];
     this.noteSetpoints();
+  }
+
+  /** When a reading last arrived, in stream time. */
+  get heardAt(): number {
+    return this.cadence.heardAt;
   }
 
   /** It holds from the next sample on. While the gun is silent, it keeps its own instant. */
@@ -84,7 +87,8 @@ export class GunStream {
 
   tail(): StreamTail | null {
     const { last, cadence } = this;
-    return last && { last: { ...last, condition: NO_CONDITION }, tick: cadence.tick };
+    const tick = cadence.tick && { boot: cadence.tick.boot, tickMs: cadence.tick.tickMs };
+    return last && { last: { ...last, condition: NO_CONDITION }, tick };
   }
 
   close(): void {
@@ -115,20 +119,19 @@ export class GunStream {
   }
 
   private hear(reading: Reading): void {
-    const { last, around, cadence } = this;
+    const { last, around, cadence, unplaced } = this;
     const place = cadence.place(reading, last);
-    this.heardAt = around.time.now();
     if (!place) return;
     if (around.flags.get() !== this.flags) this.noteFlag();
-    if (cadence.gapUnknown) this.unplaced.push({ kind: "unknownGap" });
-    if (this.unplaced.length > 0) {
-      for (const news of this.unplaced.splice(0)) this.keep({ ...news, ...place });
+    if (cadence.gapUnknown) unplaced.push({ kind: "unknownGap" });
+    if (unplaced.length > 0) {
+      for (const news of unplaced.splice(0)) this.keep({ ...news, ...place });
     }
 
-    const wallShiftMs = steadyShift(around.clock.now() - this.heardAt, last?.wallShiftMs);
+    const wallShiftMs = steadyShift(around.clock.now() - cadence.heardAt, last?.wallShiftMs);
     const sample = toSample(reading, place, wallShiftMs, this.track.advanceTo(place.at));
     this.blocks.add(sample);
     this.last = sample;
-    around.onSample(this, sample, last);
+    around.onSample(this.gun.id, sample, last);
   }
 }

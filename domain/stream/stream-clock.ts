@@ -55,16 +55,19 @@ export class StreamClock {
 
   /** The present, for something that will be stored. `byTick` is the present as a gun has it. */
   settle(byTick?: number): number {
+    const { downtimeMs } = this;
     const sleptMs = this.sleptMs();
     const now = this.now();
+    // Nothing is a guess, as at nearly every reading.
+    if (downtimeMs === null && sleptMs === this.settledSleepMs && this.rewoundMs === 0) return now;
     const errorMs = (byTick ?? now) - now;
     let correctionMs = 0;
-    if (errorMs < (this.downtimeMs === null ? -IN_STEP_MS : 0)) {
-      correctionMs = Math.max(errorMs, this.settledSleepMs - sleptMs - (this.downtimeMs ?? 0));
+    if (errorMs < (downtimeMs === null ? -IN_STEP_MS : 0)) {
+      correctionMs = Math.max(errorMs, this.settledSleepMs - sleptMs - (downtimeMs ?? 0));
     } else if (errorMs > 0) {
-      correctionMs = this.downtimeMs === null ? Math.min(errorMs, this.rewoundMs) : errorMs;
+      correctionMs = downtimeMs === null ? Math.min(errorMs, this.rewoundMs) : errorMs;
     }
-    if (this.downtimeMs === null) this.rewoundMs -= correctionMs;
+    if (downtimeMs === null) this.rewoundMs -= correctionMs;
     else if (byTick !== undefined) this.lostTrackAt = null;
     this.baseMs += correctionMs;
     this.downtimeMs = null;

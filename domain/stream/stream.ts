@@ -29,7 +29,13 @@ export type StreamSample = Sample & {
   condition: Condition;
 };
 
-const { kV, mA, powderGs, airM3h, powerW } = SAMPLE_CHANNELS;
+const {
+  kV: { scale: perKV },
+  mA: { scale: perMA },
+  powderGs: { scale: perGs },
+  airM3h: { scale: perM3h },
+  powerW: { scale: perW },
+} = SAMPLE_CHANNELS;
 const { round } = Math;
 
 export const toSample = (
@@ -39,11 +45,11 @@ export const toSample = (
   condition: Condition,
 ): StreamSample => ({
   offsetMs: place.offsetMs,
-  voltage: round(measures.kV * kV.scale),
-  current: round(measures.mA * mA.scale),
-  powder: round(measures.powderGs * powderGs.scale),
-  air: round(measures.airM3h * airM3h.scale),
-  power: round(measures.powerW * powerW.scale),
+  voltage: round(measures.kV * perKV),
+  current: round(measures.mA * perMA),
+  powder: round(measures.powderGs * perGs),
+  air: round(measures.airM3h * perM3h),
+  power: round(measures.powerW * perW),
   at: place.at,
   wallShiftMs,
   condition,
@@ -80,6 +86,7 @@ export class ConditionTrack {
   }
 
   advanceTo(at: number): Condition {
+    if (this.ahead.length === 0) return this.condition;
     for (let next = this.ahead[0]; next && next.at <= at; next = this.ahead[0]) {
       this.condition = { ...this.condition, [next.kind]: next };
       this.ahead.shift();

@@ -108,24 +108,27 @@ function withSetpoints(bytes: Uint8Array, at: number, setpoints: Partial<Setpoin
   return bytes;
 }
 
-const isCredible = ({ kV, mA, powderGs, airM3h, powerW }: Measures): boolean =>
-  kV <= HIGHEST_READING.kV &&
-  mA <= HIGHEST_READING.mA &&
-  powderGs <= HIGHEST_READING.powderGs &&
-  airM3h <= HIGHEST_READING.airM3h &&
-  powerW <= HIGHEST_READING.powerW;
+// Nearly every frame is a reading, and without a JIT a view is quicker than `wordAt`.
+const readingBytes = new Uint8Array(READING.length);
+const readingView = new DataView(readingBytes.buffer);
 
 function decodeReading(bytes: Uint8Array): GunFrame | null {
-  const reading = {
-    boot: wordAt(bytes, READING.boot),
-    tickMs: wordAt(bytes, READING.tickLow) + wordAt(bytes, READING.tickHigh) * 0x10000,
-    kV: wordAt(bytes, READING.kV) / PER.kV,
-    mA: wordAt(bytes, READING.mA) / PER.mA,
-    powderGs: wordAt(bytes, READING.powderGs) / PER.powderGs,
-    airM3h: wordAt(bytes, READING.airM3h) / PER.airM3h,
-    powerW: wordAt(bytes, READING.powerW) / PER.powerW,
-  };
-  return isCredible(reading) ? { kind: "reading", reading } : null;
+  readingBytes.set(bytes);
+  const boot = readingView.getUint16(READING.boot, true);
+  const tickMs = readingView.getUint32(READING.tickLow, true);
+  const kV = readingView.getUint16(READING.kV, true) / PER.kV;
+  const mA = readingView.getUint16(READING.mA, true) / PER.mA;
+  const powderGs = readingView.getUint16(READING.powderGs, true) / PER.powderGs;
+  const airM3h = readingView.getUint16(READING.airM3h, true) / PER.airM3h;
+  const powerW = readingView.getUint16(READING.powerW, true) / PER.powerW;
+  const isCredible =
+    kV <= HIGHEST_READING.kV &&
+    mA <= HIGHEST_READING.mA &&
+    powderGs <= HIGHEST_READING.powderGs &&
+    airM3h <= HIGHEST_READING.airM3h &&
+    powerW <= HIGHEST_READING.powerW;
+  const reading = { boot, tickMs, kV, mA, powderGs, airM3h, powerW };
+  return isCredible ? { kind: "reading", reading } : null;
 }
 
 function encodeReading(reading: Reading): Uint8Array {

@@ -69,7 +69,7 @@ function dialGun(link: GunLink, bleId: string, clock: TimeSource, onPrompt: () =
   }
 
   function openOnceIntroduced(): void {
-    if (phase !== "dialling" || !identity || !setpoints) return;
+    if (!identity || !setpoints) return;
     phase = "open";
     stopAsking();
     const command: GunChannel["command"] = (sent) => write({ kind: "command", command: sent });
@@ -101,7 +101,7 @@ function dialGun(link: GunLink, bleId: string, clock: TimeSource, onPrompt: () =
       setpoints = frame.setpoints;
       listener?.onSetpoints(setpoints);
     }
-    openOnceIntroduced();
+    if (phase === "dialling") openOnceIntroduced();
     clock.runOverdue();
   });
 
