@@ -109,7 +109,7 @@ export class RunRecorder {
     if (grown.length === 0 && !this.changed) return null;
     const since = this.recounted
       ? -Infinity
-      : Math.min(...grown.map((one) => quarterOf(one.lastSampleAt ?? 0)));
+      : quarterOf(Math.min(...grown.map((one) => one.lastSampleAt ?? 0)));
     if (this.isCounted) this.recounted = false;
     const { incomplete } = runCoverage(run);
     const begun = grown.some((one) => one.span === null);
@@ -138,7 +138,7 @@ export class RunRecorder {
   }
 
   private quartersSince(quarter: number): RunWrite["quarters"] {
-    const folds = this.sessions.flatMap((session) => session.fold ?? []);
-    return quartersOf(this.isCounted ? folds : [], quarter);
+    const folds = this.sessions.map((session) => session.fold);
+    return quartersOf(folds.every((fold) => fold !== null) ? folds : [], quarter);
   }
 }

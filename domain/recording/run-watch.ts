@@ -15,6 +15,10 @@ type Needs = { clock: TimeSource; canResume(): boolean; interruptLost(): void };
 const sameGuns = (a?: readonly string[], b?: readonly string[]): boolean =>
   a?.join(" ") === b?.join(" ");
 
+/** A gun that reports is far from lost, so only the silent ones are asked. */
+const gracesLeftMs = (run: RunRecorder, silent = run.silent): number[] =>
+  silent.map((serial) => run.sessionOf(serial)?.graceLeftMs() ?? Infinity);
+
 /** The open runs as screens see them, kept fresh by a beat that also watches for lost guns. */
 export class RunWatch {
   readonly shown = createSignal<readonly OpenRun[]>([]);
@@ -41,7 +45,7 @@ export class RunWatch {
 
   add(run: RunRecorder): void {
     this.all = [...this.all, run];
-    if (!this.stopBeat) this.awaitBeat();
+    if (!this.stopBeat) this.awaitBeat(gracesLeftMs(run));
   }
 
   remove(run: RunRecorder): void {
@@ -70,20 +74,8 @@ export class RunWatch {
       .filter((id) => (this.holding(id) ?? run) === run);
   }
 
-  /** Only those that have run out, or will before the next beat. */
-  private gracesLeftMs(): number[] {
-    const graces: number[] = [];
-    for (const run of this.all) {
-      for (const session of run.sessions) {
-        const leftMs = session.graceLeftMs();
-        if (leftMs < BEAT_MS) graces.push(leftMs);
-      }
-    }
-    return graces;
-  }
-
   /** Comes once a second, and at the moment that a gun's grace runs out. */
-  private awaitBeat(graces = this.gracesLeftMs()): void {
+  private awaitBeat(graces: readonly number[]): void {
     const { clock } = this.needs;
     const since = clock.elapsed();
     const waitMs = Math.min(BEAT_MS, ...graces.filter((ms) => ms > 0));
@@ -91,18 +83,20 @@ export class RunWatch {
   }
 
   private beat(since: number): void {
-    const [now, graces] = [this.needs.clock.elapsed(), this.gracesLeftMs()];
+    const now = this.needs.clock.elapsed();
+    const runs = this.all;
+    const silent = runs.map((run) => run.silent);
+    const graces = runs.flatMap((run, at) => gracesLeftMs(run, silent[at]));
     this.awaitBeat(graces);
     if (now - since >= STALL_MS) this.stalledAt = now;
     if (now - this.stalledAt >= CATCH_UP_MS && Math.min(...graces) <= 0) this.needs.interruptLost();
     const shown = this.shown.get();
-    const silent = this.all.map((run) => run.silent);
-    const asShown = this.all.every(
+    const asShown = runs.every(
       (run, at) =>
         sameGuns(silent[at], shown[at]?.silent) &&
         sameGuns(this.gunsBack(run), shown[at]?.gunsBack),
     );
-    if (!asShown || shown.length !== this.all.length) this.show();
-    else for (const [at, run] of this.all.entries()) run.publish(silent[at]);
+    if (!asShown || shown.length !== runs.length) this.show();
+    else runs.forEach((run, at) => void run.publish(silent[at]));
   }
 }

@@ -3,14 +3,13 @@ import type { RunRecord, SessionRecord } from "@/domain/runs/run";
 import { isChange, type SettingsChange, settingsHeld } from "@/domain/runs/settings-held";
 import { isBagged, withFactor, withoutBagged } from "@/domain/samples/correction";
 import {
+  addGrowth,
   countedMsOf,
   countInterval,
   emptyTally,
   QUARTER_MS,
   quarterOf,
-  sumTallies,
   type Tally,
-  tallySince,
 } from "@/domain/samples/tally";
 import { replay } from "@/domain/stream/replay";
 import { ConditionTrack, type GunSpan, type StreamSample } from "@/domain/stream/stream";
@@ -46,6 +45,8 @@ export class SessionFold {
   private originAt = 0;
   private samples = 0;
   private lowFlowMs = 0;
+  /** At the last sample. */
+  private isLow = false;
   private unknownGap = false;
   private changes: readonly SettingsChange[] = [];
   /** The tally as each quarter-hour began. An interval belongs to that of its earlier sample. */
@@ -102,6 +103,9 @@ export class SessionFold {
     const firstSampleAt = originAt + first.offsetMs;
     // The sample that Next rack carries over is a little older than its run.
     const startedAt = Math.min(this.start.startedAt, firstSampleAt);
+    // Without a JIT, a literal within a literal takes a slow way.
+    const span = { fromAt: first.at, toAt: last.at, zeroMs: startedAt - originAt };
+    const tally = { ...this.tally };
     return {
       id: session.id,
       gun: session.gun,
@@ -114,8 +118,8 @@ export class SessionFold {
       firstSampleAt,
       lastSampleAt: originAt + last.offsetMs,
       samples,
-      tally: { ...this.tally },
-      span: { fromAt: first.at, toAt: last.at, zeroMs: startedAt - originAt },
+      tally,
+      span,
       lowFlowMs,
       unknownGap,
       setpoints: null,
@@ -130,14 +134,20 @@ export class SessionFold {
     return held === "mixed" ? { ...totals, recipe: held } : { ...totals, ...held };
   }
 
-  /** What it counted in each quarter-hour from `since` on, oldest first. */
-  quartersSince(since: number): { quarter: number; tally: Tally }[] {
-    return this.quarterStarts
-      .filter(({ quarter }) => quarter >= since)
-      .map(({ quarter, before }, at, all) => ({
-        quarter,
-        tally: tallySince(before, all[at + 1]?.before ?? this.tally),
-      }));
+  /** Adds what it counted in each quarter-hour from `since` on. */
+  addQuartersTo(quarters: Map<number, Tally>, since: number): void {
+    const starts = this.quarterStarts;
+    // Each write asks for the last one or two, however long the session.
+    let index = starts.length;
+    while (index > 0 && (starts[index - 1]?.quarter ?? since) >= since) index -= 1;
+    for (let start = starts[index]; start; start = starts[++index]) {
+      let sum = quarters.get(start.quarter);
+      if (!sum) {
+        sum = emptyTally();
+        quarters.set(start.quarter, sum);
+      }
+      addGrowth(sum, start.before, starts[index + 1]?.before ?? this.tally);
+    }
   }
 
   private count(earlier: StreamSample, later: StreamSample): void {
@@ -148,13 +158,12 @@ export class SessionFold {
       this.quarterEndsAt = (quarter + 1) * QUARTER_MS;
     }
     countInterval(this.tally, earlier, later.offsetMs);
-    if (earlier.condition.flow?.flag === "low") {
-      this.lowFlowMs += countedMsOf(earlier, later.offsetMs);
-    }
+    if (this.isLow) this.lowFlowMs += countedMsOf(earlier, later.offsetMs);
   }
 
-  private follow({ condition: { setpoints: told, unknownGap } }: StreamSample): void {
+  private follow({ condition: { setpoints: told, flow, unknownGap } }: StreamSample): void {
     const { changes, last } = this;
+    this.isLow = flow?.flag === "low";
     if (last && unknownGap && unknownGap.at > last.at) this.unknownGap = true;
     if (!told || !isChange(changes[changes.length - 1], told)) return;
     const powderSoFar = changes.length === 0 ? 0 : this.tally.powder;
@@ -164,11 +173,7 @@ export class SessionFold {
 
 /** A run's roll-ups, from the quarter-hour `since` on. */
 export function quartersOf(folds: Iterable<SessionFold>, since = -Infinity): Map<number, Tally> {
-  const parts = new Map<number, Tally[]>();
-  for (const fold of folds) {
-    for (const { quarter, tally } of fold.quartersSince(since)) {
-      if (!parts.get(quarter)?.push(tally)) parts.set(quarter, [tally]);
-    }
-  }
-  return new Map([...parts].map(([quarter, tallies]) => [quarter, sumTallies(tallies)]));
+  const quarters = new Map<number, Tally>();
+  for (const fold of folds) fold.addQuartersTo(quarters, since);
+  return quarters;
 }

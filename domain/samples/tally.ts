@@ -26,19 +26,23 @@ export const emptyTally = (): Tally => ({
 
 export const quarterOf = (instant: number): number => Math.floor(instant / QUARTER_MS);
 
+const { min, round } = Math;
+
 export const countedMsOf = (earlier: Sample, laterOffsetMs: number): number =>
-  Math.min(laterOffsetMs - earlier.offsetMs, INTERVAL_CAP_MS);
+  min(laterOffsetMs - earlier.offsetMs, INTERVAL_CAP_MS);
 
 /** The one integrator: an interval counts the earlier sample's rates. */
 export function countInterval(tally: Tally, earlier: Sample, laterOffsetMs: number): void {
   const ms = countedMsOf(earlier, laterOffsetMs);
-  // A corrected flow has decimals. Rounding at both ends keeps the errors of a steady one from adding up.
-  const from = earlier.offsetMs % FINE_STEPS;
-  tally.powder += Math.round(earlier.powder * (from + ms)) - Math.round(earlier.powder * from);
+  const { powder } = earlier;
   tally.air += earlier.air * ms;
   tally.energy += earlier.power * ms;
   tally.countedMs += ms;
-  if (earlier.powder > 0) tally.sprayingMs += ms;
+  if (powder === 0) return;
+  // A corrected flow has decimals. Rounding at both ends keeps the errors of a steady one from adding up.
+  const from = earlier.offsetMs % FINE_STEPS;
+  tally.powder += round(powder * (from + ms)) - round(powder * from);
+  tally.sprayingMs += ms;
 }
 
 export function sumTallies(tallies: Iterable<Tally>): Tally {
@@ -53,13 +57,13 @@ export function sumTallies(tallies: Iterable<Tally>): Tally {
   return sum;
 }
 
-export const tallySince = (before: Tally, now: Tally): Tally => ({
-  powder: now.powder - before.powder,
-  air: now.air - before.air,
-  energy: now.energy - before.energy,
-  countedMs: now.countedMs - before.countedMs,
-  sprayingMs: now.sprayingMs - before.sprayingMs,
-});
+export function addGrowth(sum: Tally, before: Tally, now: Tally): void {
+  sum.powder += now.powder - before.powder;
+  sum.air += now.air - before.air;
+  sum.energy += now.energy - before.energy;
+  sum.countedMs += now.countedMs - before.countedMs;
+  sum.sprayingMs += now.sprayingMs - before.sprayingMs;
+}
 
 export function quantitiesOf(tally: Pick<Tally, "powder" | "air" | "energy">): Quantities {
   return {
