@@ -51,8 +51,8 @@ export function packColumns(
   let head = first;
   let body = "";
   // Without a JIT, an iterator costs more than the rest of this loop.
-  for (let index = 0, column = columns[0]; column; column = columns[++index]) {
-    const digits = column.packed(count);
+  for (let index = 0; index < columns.length; index += 1) {
+    const digits = columns[index]?.packed(count) ?? "";
     head += digitsOf(digits.length);
     body += digits;
   }
