@@ -49,6 +49,9 @@ export type RootRoutes = {
   PowderForm: { powderId?: string } | undefined;
 };
 
+/** Opens the timeline of the run that a page shows. */
+export type OpenTimeline = (at?: Omit<RootRoutes["Timeline"], "runId">) => void;
+
 type AllRoutes = RootRoutes & TabRoutes & GroupRoutes;
 
 export type ScreenProps<Name extends keyof AllRoutes> = { route: RouteProp<AllRoutes, Name> };

@@ -12,7 +12,7 @@ import { ListRow, Page, TwoPane } from "@/design-system";
 import type { OpenRun } from "@/domain/recording/recorder";
 import { RunNotices } from "@/screens/recording/run-notices";
 import { useRunControls } from "@/screens/recording/use-run-controls";
-import { useAppNavigation } from "@/screens/routes";
+import { type OpenTimeline, useAppNavigation } from "@/screens/routes";
 import { RunFlags } from "@/screens/summary/run-flags";
 import { RunGuns } from "@/screens/summary/run-guns";
 import { RunLabelRow } from "@/screens/summary/run-label-row";
@@ -24,6 +24,8 @@ export function OpenRunPage({ run }: { run: OpenRun }): ReactNode {
   const navigation = useAppNavigation();
   const controls = useRunControls();
   const { record, silent } = useSignal(run.live);
+  const openTimeline: OpenTimeline = (at) =>
+    navigation.navigate("Timeline", { runId: record.id, ...at });
   return (
     <Page
       title={runTitle(record, wording)}
@@ -45,8 +47,8 @@ export function OpenRunPage({ run }: { run: OpenRun }): ReactNode {
               view={costView(record, wording)}
               onSetPrice={() => navigation.navigate("Prices")}
             />
-            <RunFlags run={record} />
-            <TracePreview run={record} />
+            <RunFlags run={record} onOpen={openTimeline} />
+            <TracePreview run={record} onOpen={openTimeline} />
             <TimePanel run={record} />
           </>
         }
@@ -60,7 +62,7 @@ export function OpenRunPage({ run }: { run: OpenRun }): ReactNode {
                 onPress={() => navigation.navigate("WeighIn", { runId: record.id })}
               />
             )}
-            <RunGuns run={record} silent={silent} />
+            <RunGuns run={record} onOpen={openTimeline} silent={silent} />
           </>
         }
       />

@@ -3,13 +3,12 @@ import { flaggedMarks } from "@/components/flow/flag-view";
 import { useWording } from "@/components/wording";
 import { FieldError, ListRow } from "@/design-system";
 import type { RunRecord } from "@/domain/runs/run";
-import { useAppNavigation } from "@/screens/routes";
+import type { OpenTimeline } from "@/screens/routes";
 import { useStories } from "@/screens/timeline/use-traces";
 
 /** A row for each gun that was flagged, which opens its timeline; nothing for a healthy run. */
-export function RunFlags({ run }: { run: RunRecord }): ReactNode {
+export function RunFlags({ run, onOpen }: { run: RunRecord; onOpen: OpenTimeline }): ReactNode {
   const wording = useWording();
-  const navigation = useAppNavigation();
   const { value: stories, error } = useStories(run);
   if (error) return <FieldError message={wording.t("flow.unreadable")} />;
   return stories.flatMap(({ session, flagged }) =>
@@ -18,7 +17,7 @@ export function RunFlags({ run }: { run: RunRecord }): ReactNode {
         key={`${session.id} ${mark.icon}`}
         {...mark}
         title={label}
-        onPress={() => navigation.navigate("Timeline", { runId: run.id, sessionId: session.id })}
+        onPress={() => onOpen({ sessionId: session.id })}
       />
     )),
   );

@@ -7,20 +7,15 @@ import { Column, RowsAfterPaint, SectionLabel } from "@/design-system";
 import type { RunRecord, SessionRecord } from "@/domain/runs/run";
 import { useAttempt } from "@/screens/hooks/use-attempt";
 import { useDeletion } from "@/screens/hooks/use-deletion";
-import { useAppNavigation } from "@/screens/routes";
+import type { OpenTimeline } from "@/screens/routes";
+
+type Props = { run: RunRecord; silent?: readonly string[]; onOpen: OpenTimeline };
 
 /** A row for each gun of the run. What is changed here is stored at once. */
-export function RunGuns({
-  run,
-  silent,
-}: {
-  run: RunRecord;
-  silent?: readonly string[];
-}): ReactNode {
+export function RunGuns({ run, silent, onOpen }: Props): ReactNode {
   const wording = useWording();
   const { t } = wording;
   const { runs } = useWorkspace();
-  const navigation = useAppNavigation();
   const { askAndDelete } = useDeletion();
   const { attempt } = useAttempt();
   // Deleting the only session is deleting the run, which has its own button.
@@ -47,7 +42,7 @@ export function RunGuns({
             <SessionRow
               key={sessionId}
               row={row}
-              onOpen={() => navigation.navigate("Timeline", { runId: run.id, sessionId })}
+              onOpen={() => onOpen({ sessionId })}
               onDidNotSpray={(said) =>
                 attempt(() => runs.edit(run.id, { didNotSpray: { [gun.id]: said } }))
               }

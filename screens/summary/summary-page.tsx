@@ -27,7 +27,7 @@ import { RunLinks } from "@/screens/job-page/run-links";
 import { UndoNotice } from "@/screens/mending/undo-notice";
 import { StorageFaultNotice } from "@/screens/recording/run-notices";
 import { UnrecordedStrip } from "@/screens/recording/unrecorded-strip";
-import { showTab, useAppNavigation } from "@/screens/routes";
+import { type OpenTimeline, showTab, useAppNavigation } from "@/screens/routes";
 import { ContinueButton } from "@/screens/summary/continue-button";
 import { DeletedRunPage } from "@/screens/summary/deleted-run-page";
 import { RunEndings } from "@/screens/summary/run-endings";
@@ -75,6 +75,11 @@ export function SummaryPage({ stored, stopped }: Props): ReactNode {
     if (await form.save()) navigation.navigate("WeighIn", { runId });
   }
 
+  // So does a mend on the timeline.
+  const openTimeline: OpenTimeline = async (at) => {
+    if (await form.save()) navigation.navigate("Timeline", { runId, ...at });
+  };
+
   async function remove(): Promise<void> {
     const question = {
       title: t("runs.remove.runTitle", { run: title }),
@@ -89,7 +94,7 @@ export function SummaryPage({ stored, stopped }: Props): ReactNode {
   const details = whole && (
     <>
       <TimePanel run={stored} />
-      <RunGuns run={stored} />
+      <RunGuns run={stored} onOpen={openTimeline} />
     </>
   );
 
@@ -127,8 +132,8 @@ export function SummaryPage({ stored, stopped }: Props): ReactNode {
         first={
           <>
             <RunCosts run={stored} onSetPrice={correctPrices} />
-            <RunFlags run={stored} />
-            <TracePreview run={stored} />
+            <RunFlags run={stored} onOpen={openTimeline} />
+            <TracePreview run={stored} onOpen={openTimeline} />
             {!onPhone && details}
           </>
         }
@@ -150,7 +155,7 @@ export function SummaryPage({ stored, stopped }: Props): ReactNode {
                   <RunLabelRow run={stored} />
                   <RunLinks run={stored} saveFirst={() => form.save()} />
                   <ListRow icon="sell" title={t("runs.prices.title")} onPress={correctPrices} />
-                  <MendLinks run={stored} saveFirst={() => form.save()} />
+                  <MendLinks run={stored} onOpen={openTimeline} />
                 </Column>
                 <ActionButton
                   compact

@@ -7,29 +7,23 @@ import { useWording } from "@/components/wording";
 import { dotted } from "@/components/wording/dotted";
 import { AppText, Banner, Icon, Panel, Row, useWindowClass } from "@/design-system";
 import type { RunRecord } from "@/domain/runs/run";
-import { useAppNavigation } from "@/screens/routes";
+import type { OpenTimeline } from "@/screens/routes";
 import { useRunTrace, useTimelineAhead } from "@/screens/timeline/use-traces";
 
 /** The powder flow of the run's guns together. It leads to the timeline. */
-export function TracePreview({ run }: { run: RunRecord }): ReactNode {
+export function TracePreview({ run, onOpen }: { run: RunRecord; onOpen: OpenTimeline }): ReactNode {
   const wording = useWording();
   const { t, format } = wording;
-  const navigation = useAppNavigation();
   const { whole, stories, lanes, kept, reads } = useRunTrace(run);
   useTimelineAhead(run);
   const events = runEvents(stories);
   const height = useWindowClass() === "phone" ? 60 : 110;
   const failed = reads.some((read) => read.error);
   const count = run.sessions.length;
-  const runId = run.id;
   if (!stories.some((story) => story.sampled)) return null;
   if (kept === "none") return <Banner hatched icon="auto-delete" title={t("timeline.gone")} />;
   return (
-    <Panel
-      gap="xs"
-      accessibilityLabel={t("timeline.openPreview")}
-      onPress={() => navigation.navigate("Timeline", { runId })}
-    >
+    <Panel gap="xs" accessibilityLabel={t("timeline.openPreview")} onPress={() => onOpen()}>
       <Row gap="xs">
         <AppText grow variant="label">
           {dotted(t("timeline.preview"), count > 1 && t("runs.guns", { count }))}

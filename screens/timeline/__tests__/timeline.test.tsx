@@ -91,19 +91,26 @@ it("joins the run before, keeping the weigh-in that is chosen, and goes on to th
   expect(await stored(app, 1, 2)).toMatchObject([weight(0.3), null]);
 });
 
-it("joins with the weight that was typed on the summary", async () => {
-  const app = await twoGuns();
-  await app.rig.recordRun({ seconds: 100, job: "Gates" });
-  await app.rig.recordRun({ seconds: 100, job: "Posts" });
-  await openFromHistory(app, "Posts");
-  await app.type(/^Deposited/, "0.3");
-  await app.press("Join two runs");
-  await app.press("Join");
-  await app.see("Two runs were joined.");
-  await app.press("Back");
-  await app.find("heading", "Gates");
-  expect(await stored(app, 1, 2)).toMatchObject([weight(0.3), null]);
-});
+it.each([null, "Open the timeline", /^A1/])(
+  "joins with the weight typed on the summary, by way of %s",
+  async (way) => {
+    const app = await twoGuns();
+    await app.rig.recordRun({ seconds: 100, job: "Gates" });
+    await app.rig.recordRun({ seconds: 100, job: "Posts" });
+    await openFromHistory(app, "Posts");
+    await app.type(/^Deposited/, "0.3");
+    if (way) {
+      await app.press(way);
+      await app.find("heading", "Timeline");
+    }
+    await app.press("Join two runs");
+    await app.press("Join");
+    await app.see("Two runs were joined.");
+    await app.press("Back");
+    await app.find("heading", "Gates");
+    expect(await stored(app, 1, 2)).toMatchObject([weight(0.3), null]);
+  },
+);
 
 it("keeps what was typed on the summary through a join that is undone", async () => {
   const app = await twoGuns();
