@@ -9,17 +9,19 @@ export function connectNodeSqlite(path = ":memory:"): NodeSqlite {
   // better-sqlite3 alone forbids reading past a damaged schema, which a repair needs.
   const connection = new Sqlite(path).unsafeMode();
   // Statements are prepared exactly as often as in the app.
-  const writes = new KeptStatements<Sqlite.Statement>();
+  const kept = new KeptStatements<Sqlite.Statement>();
+  function using<Result>(sql: string, work: (statement: Sqlite.Statement) => Result): Result {
+    const statement = kept.take(sql) ?? connection.prepare(sql);
+    const result = work(statement);
+    kept.keep(sql, statement);
+    return result;
+  }
   return {
     connection,
     script: async (sql) => void connection.exec(sql),
-    async run(sql, params) {
-      const statement = writes.take(sql) ?? connection.prepare(sql);
-      statement.run(params);
-      writes.keep(sql, statement);
-    },
+    run: async (sql, params) => void using(sql, (statement) => statement.run(params)),
     rows: async <Row>(sql: string, params: readonly unknown[]) =>
-      connection.prepare(sql).all(params) as Row[],
+      using(sql, (statement) => statement.all(params) as Row[]),
     close: async () => void connection.close(),
   };
 }
