@@ -26,8 +26,6 @@ async function download(app: App) {
 const rowsOf = (text, delimiter = ",") =>
   parse<Record<string, string>>(text, { header: true, delimiter, skipEmptyLines: true }).data;
 
-const _choose = (app: App, name) => app.page.getByRole("radio", { name }).click();
-
 it("12. Export", async () => {
   const app = await launchApp(SHOP);
   await app.rig.recordRun({ seconds: 30, guns: [NOZZLE], job: "Gates" });

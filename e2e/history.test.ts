@@ -1,39 +1,22 @@
 import { expect, it } from "vitest";
-import { BLANK_WEIGH_IN } from "@/domain/runs/weigh-in";
 import { type App, launchApp } from "@/e2e/support/app";
 
-const steady = { kV: 70, mA: 0.06, powderGs: 2, airM3h: 4, powerW: 30 };
-const LONG_GUN = "Reciprocator north wall, upper gun no. 3";
-const LONG_JOB = "Balcony railings, Hafenstraße 112, lot 7";
 const SHOP = {
   now: "2027-01-11T08:00:00Z",
   holdClock: true,
-  guns: ["A1", "A2", LONG_GUN].map((name) => ({ name, steady })),
-  groups: [{ name: "Booth 1", guns: ["A1", "A2"] }],
+  guns: 1,
   prices: { powderPerKg: 10, airPerM3: 0, energyPerKWh: 0 },
 };
 
-const weighing = (depositedKg) => ({ weighIn: { ...BLANK_WEIGH_IN, depositedKg } });
 const entries = (app: App) =>
   app.page.getByTestId("run-list").getByRole("button", { name: / kg ·/ });
 const titles = async (app: App) =>
   (await entries(app).evaluateAll((all) => all.map((one) => one.ariaLabel))).map(
     (label) => label.split(" · ")[0],
   );
-const _expectTitles = (app: App, expected) =>
-  expect.poll(() => titles(app), { timeout: 15_000 }).toEqual(expected);
-
-/** Gates on the 11th, then Brackets and the long job on the 12th. */
-async function _recordThreeRuns(app: App) {
-  await app.rig.recordRun({ seconds: 250, group: "Booth 1", job: "Gates", edit: weighing(0.6) });
-  await app.inPage((rig) => rig.services().clock.shiftWall(86_400_000));
-  await app.rig.recordRun({ seconds: 50, guns: ["A1"], job: "Brackets" });
-  await app.rig.recordRun({ seconds: 100, guns: [LONG_GUN], job: LONG_JOB });
-  await app.tab("History");
-}
 
 it("reaches the oldest run of a long history without drawing all of it", async () => {
-  const app = await launchApp({ ...SHOP, guns: 1, groups: [] });
+  const app = await launchApp(SHOP);
   await app.inPage(async (rig) => {
     const { recorder } = rig.workspace();
     for (let rack = 1; rack <= 100; rack += 1) {

@@ -1,7 +1,7 @@
 import { format } from "node:util";
 import { isHiddenFromAccessibility, renderAsync, screen } from "@testing-library/react-native";
 import type { ReactElement } from "react";
-import { Dimensions } from "react-native";
+import { Dimensions, View } from "react-native";
 import { FullScreenModal } from "@/design-system/overlays/full-screen-modal";
 import { faultsIn } from "@/e2e/native/faults";
 
@@ -30,6 +30,8 @@ export function createStage(window: { width: number; height: number }) {
   const laidOut = new WeakSet();
   const size = { ...window, scale: 2, fontScale: 1 };
   Dimensions.set({ window: size, screen: size });
+  // A phone's views have this, and the preset's stand-ins lack it.
+  Object.assign(View.prototype, { getBoundingClientRect: () => ({ x: 0, y: 0, ...window }) });
   // React reports an error that a screen's boundary caught only to the console.
   jest.spyOn(console, "error").mockImplementation((...logged) => {
     faults.push(`exception: ${format(...logged)}`);

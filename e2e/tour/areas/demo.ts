@@ -8,7 +8,8 @@ export const area: Area = {
     await look("demo");
     await app.tab("History");
     await app.rig.holdClock();
-    // The history fills in as the clock is played. Its latest forty runs hold both trials.
+    // After a pause, the history fills in as the clock is played. Its latest forty runs hold both trials.
+    await app.rig.play(500);
     for (const listed of [/^\d\d+ runs/, /^([4-9]|1\d)\d runs/]) {
       await app.rig.play(100);
       await app.see(listed);
