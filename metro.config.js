@@ -10,6 +10,7 @@ config.resolver.assetExts.push("wasm");
 // brings all that it imports, so that `useWarmUp` leaves nothing to load at a tap.
 const LOADED_WHOLE =
   /^(screens|components|design-system\/\w+|node_modules\/(@gorhom|victory[\w-]*))\/(?!index\.ts$)/;
+// Metro asks `file in blockList`.
 const blockList = new Proxy(
   {},
   { has: (_, file) => LOADED_WHOLE.test(path.relative(__dirname, file).replaceAll(path.sep, "/")) },

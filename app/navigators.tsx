@@ -25,7 +25,7 @@ const OPTIONS = {
   fullScreenGestureEnabled: false,
 };
 
-// Under any other screen, a browser's stack throws the covered one's layout away.
+// With any other presentation, a browser's stack throws a covered screen's layout away.
 const STACK_OPTIONS = {
   ...OPTIONS,
   ...Platform.select({ web: { presentation: "transparentModal" as const } }),

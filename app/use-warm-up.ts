@@ -22,7 +22,7 @@ export function useWarmUp(): void {
     function load([next, ...rest]: (() => unknown)[]): void {
       if (!next) return;
       timer = setTimeout(load, GAP_MS, rest);
-      // One that fails here fails again on its own screen, which says so.
+      // A chunk that a browser cannot fetch is reported by the screen that needs it.
       Promise.resolve()
         .then(next)
         .catch(() => undefined);

@@ -2,6 +2,7 @@ import { type ReactNode, useEffect, useState } from "react";
 
 /**
  * The value, one frame late, so that a tap is answered before what follows from it is drawn.
+ * It must be the same value until it changes, or each frame would redraw.
  * React's own deferring starts over at each reading, and sixteen guns leave it no time to finish.
  */
 export function useAfterPaint<Value>(value: Value, first: Value = value): Value {

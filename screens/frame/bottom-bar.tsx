@@ -77,7 +77,7 @@ export function BottomBar({ state, navigation, insets }: BottomTabBarProps): Rea
   useTabPreloading(navigation);
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };
   return (
-    // A covered bar measures nothing, and to report that would draw every tab again.
+    // A frozen bar measures nothing, and to report that would draw every tab again.
     <View
       onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && reportHeight?.(layout.height)}
     >

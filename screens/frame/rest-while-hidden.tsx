@@ -16,7 +16,7 @@ type Props = {
   children: ReactNode;
 };
 
-/** Stops the redraws and stored reads of what cannot be seen; it catches up when it shows again. */
+/** What cannot be seen follows no signal and makes no stored read, until it shows again. */
 export function RestWhileHidden({ preloading = false, children }: Props): ReactNode {
   const navigation = useNavigation();
   const shown = useIsFocused() || preloading;
