@@ -6,7 +6,7 @@ const CHEAPER = { name: "RAL 9016 smooth gloss", pricePerKg: 7.4, recoveryPct: 8
 /** The dialogs that explain at length, and the sheet of a long task. */
 export const area: Area = {
   setup: { ...SHOP, powders: [...(SHOP.powders ?? []), CHEAPER] },
-  async walk({ app, look, tap, peek }) {
+  async walk({ app, look, tap, dismiss }) {
     await recordRacks(app);
     await app.tab("History");
     await tap(starting(NAMES.job));
@@ -24,7 +24,10 @@ export const area: Area = {
 
     await app.tab("Settings");
     await tap(/^Free space/);
-    await peek("Remove samples", "free-space-question");
+    await tap(/^Remove samples$/);
+    await app.see(/^Remove the samples from before/);
+    await look("free-space-question");
+    await dismiss();
     await app.rig.stallBackupSharing();
     await tap(/^Back up/);
     await tap("Back up and share");

@@ -91,7 +91,7 @@ it("joins the run before, keeping the weigh-in that is chosen, and goes on to th
   expect(await stored(app, 1, 2)).toMatchObject([weight(0.3), null]);
 });
 
-it.each([null, "Open the timeline", /^A1/])(
+it.each([null, "Open the timeline", "Timeline of A1"])(
   "joins with the weight typed on the summary, by way of %s",
   async (way) => {
     const app = await twoGuns();
