@@ -9,7 +9,7 @@ import { SetpointControl } from "@/components/live/setpoint-control";
 import { useWording } from "@/components/wording";
 import { useServices, useWorkspace } from "@/composition/react";
 import { useSignal, useSignalPart } from "@/core/react/use-signal";
-import { Column, EmptyState, Page, TwoPane, useWindowClass } from "@/design-system";
+import { AfterPaint, Column, EmptyState, Page, TwoPane, useWindowClass } from "@/design-system";
 import type { Setpoints } from "@/domain/guns/gun";
 import { BagTestRow } from "@/screens/bag-test/bag-test-row";
 import { RadioNotices } from "@/screens/devices/radio-notices";
@@ -102,14 +102,16 @@ function GunPage({ serial, name }: { serial: string; name: string }): ReactNode 
             />
             {controls(["kV", "mA"])}
             {windowClass === "phone" && measures}
-            {controls(["powderFlowPct", "airFlowM3h"])}
+            <AfterPaint>{controls(["powderFlowPct", "airFlowM3h"])}</AfterPaint>
           </>
         }
         second={
           <>
             {windowClass !== "phone" && measures}
-            <BagTestRow serial={serial} />
-            {practice && <PracticePanel practice={practice} serial={serial} />}
+            <AfterPaint>
+              <BagTestRow serial={serial} />
+              {practice && <PracticePanel practice={practice} serial={serial} />}
+            </AfterPaint>
           </>
         }
       />

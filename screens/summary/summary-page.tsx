@@ -146,11 +146,11 @@ export function SummaryPage({ stored, stopped }: Props): ReactNode {
               onMore={weighIn}
             />
             <WeighInCautions problems={form.headline.problems} />
-            <RackStanding run={form.draft.run} />
-            <RunResult run={form.draft.run} />
-            {onPhone && details}
             {whole && (
               <>
+                <RackStanding run={form.draft.run} />
+                <RunResult run={form.draft.run} />
+                {onPhone && details}
                 <Column gap="s">
                   <RunLabelRow run={stored} />
                   <RunLinks run={stored} saveFirst={() => form.save()} />
